@@ -1,0 +1,54 @@
+import * as z from 'zod';
+import { metresBetween, pointSchema, type Point } from './geo';
+import { idSchema, lineSchema } from './text';
+
+export const RIDE_TYPES = ['cab', 'auto', 'rental', 'outstation', 'bus'] as const;
+export type RideType = (typeof RIDE_TYPES)[number];
+
+export const citySchema = z.object({
+  id: idSchema,
+  name: lineSchema(60),
+  center: pointSchema,
+  radiusKm: z.number().positive(),
+  /** The dialling code with its zero, such as 080. */
+  stdCode: z.string().optional(),
+  enabledPartnerIds: z.array(z.string()).default([]),
+  busEnabled: z.boolean().default(false),
+});
+export type City = z.infer<typeof citySchema>;
+
+/** Riders can read a partner, so it holds no secret or private address. */
+export const partnerSchema = z.object({
+  id: idSchema,
+  name: lineSchema(60),
+  rideTypes: z.array(z.enum(RIDE_TYPES)).min(1),
+  /** Labels as riders read them: Cash, UPI, Paytm. */
+  paymentMethods: z.array(lineSchema(40)).min(1),
+  needsLink: z.boolean(),
+  active: z.boolean(),
+  adapter: idSchema,
+  /** What the adapter's protocol calls this partner. */
+  externalId: lineSchema(200).optional(),
+});
+export type Partner = z.infer<typeof partnerSchema>;
+
+/** The cities whose circles hold the point, the one it lies deepest in first. */
+export const citiesAround = <Area extends Pick<City, 'id' | 'center' | 'radiusKm'>>(
+  point: Point,
+  cities: readonly Area[],
+): Area[] =>
+  cities
+    .map(city => ({ city, depth: metresBetween(point, city.center) / (city.radiusKm * 1000) }))
+    .filter(({ depth }) => depth <= 1)
+    .sort((a, b) => a.depth - b.depth || (a.city.id < b.city.id ? -1 : 1))
+    .map(({ city }) => city);
+
+export const cityAt = <Area extends Pick<City, 'id' | 'center' | 'radiusKm'>>(
+  point: Point,
+  cities: readonly Area[],
+): Area | undefined => citiesAround(point, cities)[0];
+
+export const partnersIn = (city: City, partners: readonly Partner[]): Partner[] => {
+  const enabled = new Set(city.enabledPartnerIds);
+  return partners.filter(partner => partner.active && enabled.has(partner.id));
+};

@@ -1,0 +1,82 @@
+import * as z from 'zod';
+import { mobileSchema } from './account';
+import { pointSchema } from './geo';
+import { MAX_SEARCH_LENGTH, MIN_SEARCH_LENGTH, type FoundPlace } from './place';
+import { MAX_RUPEES, offerSchema, type NearbyVehicle, type PricedQuote, type Quote } from './quote';
+import { idSchema, lineSchema } from './text';
+import type { IsoTime } from './time';
+import { tripSchema, type TripKind } from './trip';
+
+export const REGION = 'asia-south1';
+
+const nothing = z.object({});
+const ofRide = z.object({ rideId: idSchema });
+const ofPartner = z.object({ partnerId: idSchema });
+
+/** What each callable takes. */
+export const requestSchemas = {
+  ensureUser: nothing,
+  getQuotes: tripSchema.extend({ partnerId: idSchema.optional() }),
+  placeSearch: z.union([
+    z.object({
+      text: lineSchema(MAX_SEARCH_LENGTH).min(MIN_SEARCH_LENGTH),
+      near: pointSchema.optional(),
+    }),
+    z.object({ pin: pointSchema }),
+  ]),
+  nearbyVehicles: pointSchema,
+  linkPartner: ofPartner,
+  unlinkPartner: ofPartner,
+  bookRide: z.object({
+    trip: tripSchema,
+    /** The offer and the fare that the rider agreed to. It is consent, never a price. */
+    quote: offerSchema.safeExtend({ partnerId: idSchema }),
+    paymentMethod: lineSchema(40),
+    phone: mobileSchema,
+    /** The same key twice gives the same ride. */
+    bookingKey: idSchema,
+  }),
+  cancelRide: ofRide.extend({
+    acceptedFee: z.int().min(0).max(MAX_RUPEES).optional(),
+    acceptsUnknownFee: z.boolean().optional(),
+    /** Answer `fee_due` even for ₹0, and cancel nothing. */
+    feeOnly: z.boolean().optional(),
+  }),
+  closeRide: ofRide,
+  rateRide: ofRide.extend({ rating: z.int().min(1).max(5) }),
+  createShareLink: ofRide,
+  deleteAccount: nothing,
+};
+
+type Nothing = Record<string, never>;
+
+/** What each callable gives. */
+export interface Replies {
+  ensureUser: { serverTime: IsoTime };
+  getQuotes: { quotes: Quote[] };
+  placeSearch: { places: FoundPlace[] };
+  nearbyVehicles: { vehicles: NearbyVehicle[] };
+  linkPartner: { url: string };
+  unlinkPartner: Nothing;
+  bookRide:
+    { outcome: 'booked'; rideId: string } | { outcome: 'price_changed'; quote: PricedQuote };
+  /** A `fee` of null means that the partner would not say. */
+  cancelRide: { outcome: 'cancelled' } | { outcome: 'fee_due'; fee: number | null };
+  closeRide: Nothing;
+  rateRide: Nothing;
+  createShareLink: { url: string };
+  deleteAccount: Nothing;
+}
+
+/** The first chunk of a streamed `getQuotes`; one `{quotes}` for each partner follows. */
+export interface QuotesOpening {
+  asking: { id: string; name: string }[];
+  serverTime: IsoTime;
+  tripKind: TripKind;
+}
+
+export type QuotesChunk = QuotesOpening | Replies['getQuotes'];
+
+export type CallableName = keyof typeof requestSchemas;
+export type RequestOf<Name extends CallableName> = z.input<(typeof requestSchemas)[Name]>;
+export type CheckedRequestOf<Name extends CallableName> = z.output<(typeof requestSchemas)[Name]>;

@@ -1,0 +1,31 @@
+/** Whole rupees. */
+export interface Fare {
+  fareMin: number;
+  fareMax: number;
+}
+
+const MAX_SILENT_RISE_PERCENT = 10;
+
+const indianGrouping = new Intl.NumberFormat('en-IN', { maximumFractionDigits: 0 });
+
+export const formatRupees = (rupees: number): string => `₹${indianGrouping.format(rupees)}`;
+
+export const formatFare = ({ fareMin, fareMax }: Fare): string =>
+  fareMin === fareMax
+    ? formatRupees(fareMin)
+    : `${formatRupees(fareMin)}–${indianGrouping.format(fareMax)}`;
+
+const ENDS = ['fareMin', 'fareMax'] as const;
+
+/** Compared in integers, because 200 × 1.1 is a hair over 220 in floating point. */
+export const riseNeedsConsent = (accepted: Fare, fresh: Fare): boolean =>
+  ENDS.some(end => fresh[end] * 100 > accepted[end] * (100 + MAX_SILENT_RISE_PERCENT));
+
+export const risePercent = (accepted: Fare, fresh: Fare): number =>
+  Math.round(Math.max(...ENDS.map(end => (fresh[end] / accepted[end] - 1) * 100)));
+
+/** A refresh may lower what the rider has agreed to but never raise it, so rises cannot stack. */
+export const baselineAfterRefresh = (accepted: Fare, fresh: Fare): Fare => ({
+  fareMin: Math.min(accepted.fareMin, fresh.fareMin),
+  fareMax: Math.min(accepted.fareMax, fresh.fareMax),
+});

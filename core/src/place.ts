@@ -1,0 +1,34 @@
+import * as z from 'zod';
+import type { Point } from './geo';
+import { lineSchema } from './text';
+import { stopSchema, type Stop } from './trip';
+
+export const MIN_SEARCH_LENGTH = 3;
+export const MAX_SEARCH_LENGTH = 120;
+
+export interface FoundPlace extends Point {
+  /** "Koramangala" */
+  name: string;
+  /** The line under the name: "Bengaluru 560034". */
+  address: string;
+  /** As the place files have it: city, locality, airport… */
+  kind: string;
+  approx: boolean;
+}
+
+export const stopAt = ({ lat, lng, name, address, approx }: FoundPlace): Stop => ({
+  lat,
+  lng,
+  name,
+  address: [name, address].filter(Boolean).join(', '),
+  approx,
+});
+
+export const MAX_LABEL_LENGTH = 30;
+
+/** `users/{uid}/places/{id}`. Home and Work have their kind as their id, so there is one of each. */
+export const savedPlaceSchema = stopSchema.pick({ lat: true, lng: true, address: true }).extend({
+  label: lineSchema(MAX_LABEL_LENGTH, 'a label'),
+  kind: z.enum(['home', 'work', 'custom']),
+});
+export type SavedPlace = z.infer<typeof savedPlaceSchema> & { id: string };

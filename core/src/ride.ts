@@ -1,0 +1,106 @@
+import type { Fare } from './fare';
+import type { Point } from './geo';
+import type { VehicleKind } from './quote';
+import { MINUTE_MS, SECOND_MS, type IsoTime } from './time';
+import type { Trip, TripKind } from './trip';
+
+export const UNFINISHED_STATUSES = ['searching', 'assigned', 'arriving', 'on_trip'] as const;
+export const UNRIDDEN_STATUSES = ['cancelled', 'no_driver', 'failed'] as const;
+export const RIDE_STATUSES = [...UNFINISHED_STATUSES, 'completed', ...UNRIDDEN_STATUSES] as const;
+export type RideStatus = (typeof RIDE_STATUSES)[number];
+
+export const DRIVER_SEARCH_MS = 180 * SECOND_MS;
+export const SILENCE_LIMIT_MS = 15 * MINUTE_MS;
+export const ACTIVE_BEFORE_SCHEDULE_MS = 30 * MINUTE_MS;
+
+export interface Driver {
+  name: string;
+  phoneMasked?: string;
+  vehicle?: string;
+  plate?: string;
+  rating?: number;
+}
+
+/** Why a ride ended, where its status and `cancelledBy` do not say. */
+export type EndReason =
+  | 'partner_refused'
+  | 'price_changed'
+  | 'link_expired'
+  | 'driver_dropped'
+  | 'partner_silent'
+  | 'closed_by_rider';
+
+/** `users/{uid}/rides/{id}`. Its fare range is the one that was booked. */
+export interface Ride extends Fare {
+  id: string;
+  userId: string;
+  quoteId: string;
+  partnerId: string;
+  partnerName: string;
+  partnerRideId?: string;
+  status: RideStatus;
+  trip: Trip;
+  tripKind: TripKind;
+  vehicleClass: string;
+  vehicleKind: VehicleKind;
+  paymentMethod: string;
+  driver?: Driver;
+  otp?: string;
+  /** To the pickup, and to the drop once on the trip. */
+  etaMin?: number;
+  /** The partner's encoded polyline from pickup to drop. */
+  route?: string;
+  /** Set while a driver is being looked for, the first or a replacement. */
+  driverDeadline?: IsoTime;
+  /** A driver has dropped out; with a `driverDeadline`, no other has come yet. */
+  driverChanged?: boolean;
+  /** When the partner was last heard from, set only while it is silent. */
+  silentSince?: IsoTime;
+  fareFinal?: number;
+  /** Absent when unknown, which is not ₹0. */
+  cancelFee?: number;
+  cancelledBy?: 'rider' | 'partner';
+  endReason?: EndReason;
+  /** The partner's binding price, when `endReason` is `price_changed`. */
+  offeredFare?: Fare;
+  rating?: number;
+  createdAt: IsoTime;
+  updatedAt: IsoTime;
+  startedAt?: IsoTime;
+  endedAt?: IsoTime;
+}
+
+/** `users/{uid}/ridePositions/{rideId}` */
+export interface RidePosition extends Point {
+  rideId: string;
+  heading: number;
+  at: IsoTime;
+}
+
+export const isUnfinished = ({ status }: Pick<Ride, 'status'>): boolean =>
+  UNFINISHED_STATUSES.some(unfinished => unfinished === status);
+
+export const isCancellable = (ride: Pick<Ride, 'status'>): boolean =>
+  isUnfinished(ride) && ride.status !== 'on_trip';
+
+/** Far enough ahead that it is not yet the rider's one active ride. */
+export const isScheduled = (ride: Ride, now: number): boolean =>
+  isCancellable(ride) &&
+  ride.trip.scheduledAt !== undefined &&
+  Date.parse(ride.trip.scheduledAt) - now > ACTIVE_BEFORE_SCHEDULE_MS;
+
+/** On a trip whose partner has gone quiet, the rider may end it themselves. */
+export const isClosable = ({ status, silentSince }: Ride, now: number): boolean =>
+  status === 'on_trip' &&
+  silentSince !== undefined &&
+  now - Date.parse(silentSince) >= SILENCE_LIMIT_MS;
+
+export const startOf = (ride: Ride): number => Date.parse(ride.trip.scheduledAt ?? ride.createdAt);
+
+/** When two rides meet, the one under way stays active and the other comes next. */
+export const activeRideOf = (rides: readonly Ride[], now: number): Ride | undefined => {
+  const due = rides
+    .filter(ride => isUnfinished(ride) && !isScheduled(ride, now))
+    .sort((a, b) => startOf(a) - startOf(b));
+  return due.find(ride => ride.status === 'on_trip') ?? due[0];
+};
