@@ -1,0 +1,136 @@
+import type {
+  City,
+  Driver,
+  Fare,
+  NearbyVehicle,
+  Offer,
+  Partner,
+  Point,
+  RideStatus,
+  Trip,
+  TripKind,
+} from '@kitna/core';
+import type { HttpsFunction, HttpsOptions } from 'firebase-functions/https';
+
+/** Anything that survives JSON. */
+export type AdapterData = Record<string, unknown>;
+
+export interface PartnerCall {
+  partner: Partner;
+  riderId: string;
+  signal: AbortSignal;
+  /** The rider's token with this partner, if linked. Each use costs a read. */
+  token: () => Promise<string | undefined>;
+}
+
+/** One object for a whole comparison, so an adapter can key a shared upstream search on it. */
+export interface Search {
+  id: string;
+  trip: Trip;
+  tripKind: TripKind;
+  city: City;
+  /** Aborts once every partner has answered or timed out. */
+  signal: AbortSignal;
+}
+
+export interface PartnerOffer extends Offer {
+  /** What the adapter needs to book this offer. It never leaves the server. */
+  ref?: AdapterData;
+}
+
+export interface RideCall extends PartnerCall {
+  /** Also the idempotency key of the partner's booking. */
+  rideId: string;
+  trip: Trip;
+  /** The adapter's server-only notes on this ride, starting as the booked offer's `ref`. */
+  state: AdapterData;
+  /** Stores these top-level fields of `state`. Record each step before sending it. */
+  saveState: (fields: AdapterData) => Promise<void>;
+}
+
+export interface Order {
+  offer: Offer;
+  paymentMethod: string;
+  rider: { name: string; phone: string };
+  /** To be asked before confirming, by an adapter whose partner names its price late. */
+  acceptsFare: (fare: Fare) => boolean;
+}
+
+/** What a partner says of a ride. A field left out is unchanged. */
+export interface RideUpdate {
+  /** `searching` after a driver was assigned means that the driver dropped out. */
+  status?: RideStatus;
+  /** The partner's own time for this news, so that a late copy cannot undo a newer one. */
+  reportedAt?: string;
+  partnerRideId?: string;
+  driver?: Driver;
+  otp?: string;
+  etaMin?: number;
+  position?: Point & { heading?: number };
+  /** An encoded polyline. */
+  route?: string;
+  /** The binding estimate, where it differs from the offer. */
+  fare?: Fare;
+  fareFinal?: number;
+  cancelFee?: number;
+}
+
+export type BookingResult =
+  | { outcome: 'booked'; update: RideUpdate }
+  | { outcome: 'price_changed'; fare: Fare }
+  | { outcome: 'no_driver' };
+
+/** `abandoned`: Kitna gave up on the booking for a technical reason. */
+export type CancelCause = 'rider' | 'no_driver' | 'abandoned';
+
+export interface AccountLinking {
+  /** The partner's page, which ends at `callbackUrl` with `state`, and `code` or `error`. */
+  consentUrl: (partner: Partner, link: { state: string; callbackUrl: string }) => string;
+  exchangeCode: (call: PartnerCall, code: string) => Promise<string>;
+}
+
+/** What Kitna offers an adapter whose partners call back. */
+export interface AdapterHost {
+  /** Applies news at once. It is ignored unless the ride exists and is that partner's. */
+  pushUpdate: (
+    ride: { riderId: string; rideId: string; partnerId: string },
+    update: RideUpdate,
+  ) => Promise<void>;
+}
+
+/**
+ * One protocol by which partners are reached. Kitna validates whatever an adapter returns, and
+ * rounds its fares to the rupee.
+ * Throw `PartnerRefusal` for a definite no; any other error means that the outcome is unknown.
+ */
+export interface PartnerAdapter {
+  quote: (call: PartnerCall, search: Search) => Promise<PartnerOffer[]>;
+  book: (call: RideCall, order: Order) => Promise<BookingResult>;
+  /** Null when the partner holds no booking for this ride. */
+  follow: (call: RideCall) => Promise<RideUpdate | null>;
+  /** In rupees; null when the partner will not say. */
+  cancellationFee: (call: RideCall) => Promise<number | null>;
+  /** Safe to repeat, and to call when the partner holds no booking. */
+  cancel: (call: RideCall, cause: CancelCause) => Promise<{ fee?: number }>;
+  nearby?: (call: PartnerCall, point: Point) => Promise<Omit<NearbyVehicle, 'partnerId'>[]>;
+  link?: AccountLinking;
+  rate?: (call: RideCall, rating: number) => Promise<void>;
+  /** Removes whatever the adapter itself stored about a rider. */
+  forgetRider?: (riderId: string) => Promise<void>;
+  /** HTTP functions to deploy, by name. */
+  endpoints?: (host: AdapterHost) => Record<string, HttpsFunction>;
+  /** Bound to every function that calls partners. */
+  secrets?: HttpsOptions['secrets'];
+}
+
+/** By the name that a partner's `adapter` field gives. */
+export type Adapters = Readonly<Record<string, PartnerAdapter>>;
+
+export const secretsOf = (adapters: Adapters): HttpsOptions['secrets'] =>
+  Object.values(adapters).flatMap(adapter => adapter.secrets ?? []);
+
+/** The partner answered, and the answer was no. */
+export class PartnerRefusal extends Error {}
+
+/** The partner no longer honours the rider's token. */
+export class TokenRefusal extends PartnerRefusal {}

@@ -1,0 +1,41 @@
+import type { Point } from '@kitna/core';
+
+export type MarkerKind = 'pickup' | 'drop' | 'car' | 'auto';
+
+export interface MapMarker extends Point {
+  /** Stable, so that a marker moves instead of being drawn again. */
+  id: string;
+  kind: MarkerKind;
+  heading?: number;
+  /** How long a move to a new point takes. Without it the marker jumps. */
+  glideMs?: number;
+}
+
+export interface MapRoute {
+  points: Point[];
+  /** For a straight line in place of the partner's route. */
+  dashed: boolean;
+}
+
+/** The map fills its parent. */
+export interface MapViewProps {
+  /**
+   * One point is centred at street level; several are fitted. The camera moves only when these
+   * values, the padding or `focusKey` change, so it never fights the rider's finger.
+   */
+  focus: Point[];
+  /** Change it to return to an unchanged `focus`. */
+  focusKey?: number;
+  /** What covers the map's edges. Centring and fitting use the rest. */
+  padding?: { top: number; bottom: number };
+  markers?: MapMarker[];
+  route?: MapRoute;
+  dark: boolean;
+  routeColor: string;
+  /** A picture that takes no gestures. */
+  still?: boolean;
+  /** The rider began to move the map. */
+  onDragStart?: () => void;
+  /** The map came to rest after the rider moved it. */
+  onDragEnd?: (centre: Point) => void;
+}

@@ -1,0 +1,58 @@
+import type { Point } from '@kitna/core';
+import type { Auth, AuthCredential } from 'firebase/auth';
+import type { Firestore } from 'firebase/firestore';
+import type { Functions } from 'firebase/functions';
+import type { ComponentType } from 'react';
+import type { MapViewProps } from './mapView';
+
+export type SignInProvider = 'google' | 'facebook';
+
+/** After `denied` the app may ask again; after `blocked` only the phone's settings can allow it. */
+export type LocationPermission = 'undetermined' | 'granted' | 'denied' | 'blocked';
+
+export interface LocationService {
+  permission: () => Promise<LocationPermission>;
+  requestPermission: () => Promise<LocationPermission>;
+  /** May reject, or never settle. */
+  position: () => Promise<Point>;
+  openSettings: () => Promise<void>;
+}
+
+/** The page fills its parent. */
+export interface ConsentPageProps {
+  url: string;
+  onLoad: () => void;
+  onError: () => void;
+}
+
+export interface FirebaseHandles {
+  auth: Auth;
+  firestore: Firestore;
+  functions: Functions;
+}
+
+/** What an entry point hands to `App`: Firebase, and the things that only a phone has. */
+export interface Services extends FirebaseHandles {
+  MapView: ComponentType<MapViewProps>;
+  ConsentPage: ComponentType<ConsentPageProps>;
+  /** Null when the rider backs out. */
+  providerCredential: (provider: SignInProvider) => Promise<AuthCredential | null>;
+  location: LocationService;
+  dial: (number: string) => Promise<void>;
+  sms: {
+    isAvailable: () => Promise<boolean>;
+    compose: (numbers: string[], text: string) => Promise<void>;
+  };
+  share: (text: string) => Promise<void>;
+}
+
+let provided: Services | undefined;
+
+export const provideServices = (handedIn: Services): void => {
+  provided = handedIn;
+};
+
+export const services = (): Services => {
+  if (!provided) throw new Error('Services are used before App has been given them.');
+  return provided;
+};
