@@ -6,7 +6,7 @@ import type {
   Offer,
   Partner,
   Point,
-  RideStatus,
+  RideUpdate,
   Trip,
   TripKind,
 } from '@kitna/core';
@@ -56,24 +56,7 @@ export interface Order {
   acceptsFare: (fare: Fare) => boolean;
 }
 
-/** What a partner says of a ride. A field left out is unchanged. */
-export interface RideUpdate {
-  /** `searching` after a driver was assigned means that the driver dropped out. */
-  status?: RideStatus;
-  /** The partner's own time for this news, so that a late copy cannot undo a newer one. */
-  reportedAt?: string;
-  partnerRideId?: string;
-  driver?: Driver;
-  otp?: string;
-  etaMin?: number;
-  position?: Point & { heading?: number };
-  /** An encoded polyline. */
-  route?: string;
-  /** The binding estimate, where it differs from the offer. */
-  fare?: Fare;
-  fareFinal?: number;
-  cancelFee?: number;
-}
+export type { RideUpdate };
 
 export type BookingResult =
   | { outcome: 'booked'; update: RideUpdate }

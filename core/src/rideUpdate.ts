@@ -1,0 +1,110 @@
+import * as z from 'zod';
+import type { Fare } from './fare';
+import { pointSchema, type Point } from './geo';
+import { withoutUndefined } from './json';
+import { MAX_RUPEES } from './quote';
+import { RIDE_STATUSES, type Driver, type RideStatus } from './ride';
+import { lineSchema } from './text';
+import { MINUTE_MS, isoTimeSchema, type IsoTime } from './time';
+
+/** What a partner says of a ride. A field left out is unchanged. */
+export interface RideUpdate {
+  /** `searching` after a driver was assigned means that the driver dropped out. */
+  status?: RideStatus;
+  /** The partner's own time for this news, so that a late copy cannot undo a newer one. */
+  reportedAt?: IsoTime;
+  partnerRideId?: string;
+  driver?: Driver;
+  otp?: string;
+  etaMin?: number;
+  position?: Point & { heading?: number };
+  /** An encoded polyline. */
+  route?: string;
+  /** The binding estimate, where it differs from the offer. */
+  fare?: Fare;
+  fareFinal?: number;
+  cancelFee?: number;
+}
+
+const MAX_ETA_MINUTES = 7 * 24 * 60;
+const MAX_ROUTE_CHARACTERS = 100_000;
+/** News dated further ahead would make everything that follows it look old. */
+const MAX_CLOCK_LEAD_MS = 5 * MINUTE_MS;
+
+const ifValid = <Value>(schema: z.ZodType<Value>): z.ZodType<Value | undefined> =>
+  schema.optional().catch(undefined);
+
+const wholeNumber = (min: number, max: number): z.ZodType<number> =>
+  z.number().nonnegative().transform(Math.round).pipe(z.int().min(min).max(max));
+
+const priceSchema = wholeNumber(1, MAX_RUPEES);
+
+export const reportedFeeSchema = ifValid(wholeNumber(0, MAX_RUPEES));
+
+export const reportedFareSchema = ifValid(
+  z
+    .object({ fareMin: priceSchema, fareMax: priceSchema })
+    .refine(({ fareMin, fareMax }) => fareMin <= fareMax),
+);
+
+const driverSchema = z
+  .object({
+    name: ifValid(lineSchema(80)),
+    phoneMasked: ifValid(lineSchema(30).regex(/^\+?[\d ().,-]{3,}$/)),
+    vehicle: ifValid(lineSchema(80)),
+    plate: ifValid(lineSchema(20)),
+    rating: ifValid(z.number().min(1).max(5)),
+  })
+  .refine(({ name, plate }) => name ?? plate)
+  // The rider finds the car by its plate, so a bad name must not take that with it.
+  .transform(({ name = 'Your driver', ...rest }) => ({ name, ...rest }));
+
+const positionSchema = pointSchema
+  .extend({ heading: ifValid(wholeNumber(0, 360)) })
+  // A tracker with no fix reports 0,0.
+  .refine(({ lat, lng }) => lat !== 0 || lng !== 0);
+
+const updateSchema = z.object({
+  status: ifValid(z.enum(RIDE_STATUSES)),
+  reportedAt: ifValid(isoTimeSchema),
+  partnerRideId: ifValid(lineSchema(200)),
+  driver: ifValid(driverSchema),
+  otp: ifValid(lineSchema(12)),
+  etaMin: ifValid(wholeNumber(0, MAX_ETA_MINUTES)),
+  position: ifValid(positionSchema),
+  route: ifValid(
+    z
+      .string()
+      .max(MAX_ROUTE_CHARACTERS)
+      .regex(/^[?-~]+$/),
+  ),
+  fare: reportedFareSchema,
+  fareFinal: ifValid(priceSchema),
+  cancelFee: reportedFeeSchema,
+});
+
+/** The valid fields of what an adapter returned; undefined if it is not an update at all. */
+export const readRideUpdate = (sent: unknown, now: number): RideUpdate | undefined => {
+  const { data: update } = updateSchema.safeParse(sent);
+  if (!update) return undefined;
+  const { reportedAt, ...undated } = update;
+  const fromTheFuture = reportedAt && Date.parse(reportedAt) > now + MAX_CLOCK_LEAD_MS;
+  return withoutUndefined(fromTheFuture ? undated : update);
+};
+
+/** How an update stands to the latest one applied. */
+export type Recency = 'newer' | 'repeated' | 'older';
+
+export interface NewsTimes {
+  /** By Kitna's clock: when the partner was asked, or when its push came. */
+  heardAt: number;
+  reportedAt?: IsoTime;
+}
+
+/** Goes by the partner's clock where both have it, else by Kitna's, and never mixes the two. */
+export const recencyOf = (news: NewsTimes, latest: NewsTimes): Recency => {
+  if (!news.reportedAt || !latest.reportedAt)
+    return news.heardAt < latest.heardAt ? 'older' : 'newer';
+  if (news.reportedAt === latest.reportedAt) return 'repeated';
+  return news.reportedAt < latest.reportedAt ? 'older' : 'newer';
+};
