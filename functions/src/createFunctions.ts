@@ -1,4 +1,11 @@
+import { ensureUser } from './account/ensureUser';
 import type { Backend } from './backend';
+import { getQuotes } from './quotes/getQuotes';
+import { nearbyVehicles } from './quotes/nearbyVehicles';
 
 /** Every function that Kitna deploys, by name. */
-export const createFunctions = (backend: Backend): Record<string, unknown> => ({});
+export const createFunctions = (backend: Backend): Record<string, unknown> => ({
+  ensureUser: ensureUser(backend),
+  getQuotes: getQuotes(backend),
+  nearbyVehicles: nearbyVehicles(backend),
+});

@@ -6,22 +6,18 @@ import {
   type CheckedRequestOf,
   type Replies,
 } from '@kitna/core';
-import {
-  onCall,
-  type CallableOptions,
-  type CallableResponse,
-  type HttpsFunction,
-} from 'firebase-functions/https';
+import { onCall, type CallableOptions, type HttpsFunction } from 'firebase-functions/https';
 import { RateLimiterMemory } from 'rate-limiter-flexible';
 import * as z from 'zod';
 import { refusal } from './refusal';
 
 const MAX_REQUEST_CHARACTERS = 16_384;
+const MAX_REQUEST_DEPTH = 8;
 
 /** Rates are counted in each instance's memory, so this cap also bounds a rider's total rate. */
 export const FUNCTION_DEFAULTS = { region: REGION, maxInstances: 20 } as const;
 
-const CALLS_PER_MINUTE: Record<CallableName, number> = {
+export const CALLS_PER_MINUTE: Record<CallableName, number> = {
   ensureUser: 20,
   getQuotes: 30,
   placeSearch: 240,
@@ -38,7 +34,8 @@ const CALLS_PER_MINUTE: Record<CallableName, number> = {
 
 export interface Caller {
   riderId: string;
-  response: CallableResponse | undefined;
+  /** Streams part of the answer without waiting for the line. A plain caller gets none. */
+  sendChunk: (chunk: object) => void;
 }
 
 type Handler<Name extends CallableName> = (
@@ -46,10 +43,19 @@ type Handler<Name extends CallableName> = (
   caller: Caller,
 ) => Promise<Replies[Name]>;
 
+const isDeeperThan = (levels: number, value: unknown): boolean =>
+  typeof value === 'object' &&
+  value !== null &&
+  (levels === 0 || Object.values(value).some(child => isDeeperThan(levels - 1, child)));
+
 const readRequest = <Name extends CallableName>(
   name: Name,
   data: unknown,
 ): CheckedRequestOf<Name> => {
+  // First, because JSON overflows the stack on a deep value.
+  if (isDeeperThan(MAX_REQUEST_DEPTH, data)) {
+    throw refusal('invalid_input', { cause: `Over ${MAX_REQUEST_DEPTH} levels deep` });
+  }
   const text = JSON.stringify(data ?? {});
   if (text.length > MAX_REQUEST_CHARACTERS) {
     throw refusal('invalid_input', { cause: `Over ${MAX_REQUEST_CHARACTERS} characters` });
@@ -73,6 +79,11 @@ export const callable = <Name extends CallableName>(
     await limiter.consume(auth.uid).catch(() => {
       throw refusal('rate_limited');
     });
-    return withoutUndefined(await handle(readRequest(name, data), { riderId: auth.uid, response }));
+    const reply = await handle(readRequest(name, data), {
+      riderId: auth.uid,
+      // A write fails only when the rider has gone, and then there is nobody to tell.
+      sendChunk: chunk => void response?.sendChunk(withoutUndefined(chunk)).catch(() => false),
+    });
+    return withoutUndefined(reply);
   });
 };

@@ -1,0 +1,109 @@
+rules_version = '2';
+
+// Whatever is not allowed here is the server's alone: share links, tokens, link and adapter state.
+// The shapes mirror the schemas in core/src/account.ts and core/src/place.ts.
+service cloud.firestore {
+  match /databases/{database}/documents {
+    function isSignedIn() {
+      return request.auth != null;
+    }
+
+    // A pattern counts code points, as the schemas do; size() counts an emoji twice.
+    function isLine(text, maxLength) {
+      return text is string
+        && text.matches('\\P{Cc}{1,' + string(maxLength) + '}')
+        && text == text.trim();
+    }
+
+    function isMobile(phone) {
+      return phone is string && phone.matches('[6-9][0-9]{9}');
+    }
+
+    function isDegrees(angle, limit) {
+      return angle is number && angle >= -limit && angle <= limit;
+    }
+
+    match /cities/{cityId} {
+      allow read: if isSignedIn();
+    }
+
+    match /partners/{partnerId} {
+      allow read: if isSignedIn();
+    }
+
+    match /users/{uid} {
+      function isOwner() {
+        return isSignedIn() && request.auth.uid == uid;
+      }
+
+      // A token outlives a deleted account by up to an hour, and must bring nothing back.
+      function isOwnerWithAccount() {
+        return isOwner() && exists(/databases/$(database)/documents/users/$(uid));
+      }
+
+      function isProfileEdit(user) {
+        return user.diff(resource.data).affectedKeys().hasOnly(['name', 'phone', 'homeCityId'])
+          && isLine(user.name, 60)
+          && (!('phone' in user) || isMobile(user.phone))
+          && (!('homeCityId' in user) || isLine(user.homeCityId, 128));
+      }
+
+      allow get: if isOwner();
+      allow update: if isOwner() && isProfileEdit(request.resource.data);
+
+      match /places/{placeId} {
+        // Home and Work have their kind as their id, so there is one of each.
+        function isPlace(place) {
+          return place.keys().hasOnly(['label', 'kind', 'lat', 'lng', 'address'])
+            && place.kind == (placeId in ['home', 'work'] ? placeId : 'custom')
+            && isLine(place.label, 30)
+            && isLine(place.address, 300)
+            && isDegrees(place.lat, 90)
+            && isDegrees(place.lng, 180);
+        }
+
+        allow read: if isOwner();
+        allow create, update: if isOwnerWithAccount() && isPlace(request.resource.data);
+        allow delete: if isOwnerWithAccount();
+      }
+
+      match /contacts/{contactId} {
+        // Looks at the state after the write, so that one batch cannot add a number twice.
+        function repeats(phone, otherId) {
+          let other = /databases/$(database)/documents/users/$(uid)/contacts/$(otherId);
+          return otherId != contactId && existsAfter(other) && getAfter(other).data.phone == phone;
+        }
+
+        function isDuplicate(phone) {
+          return repeats(phone, '1') || repeats(phone, '2') || repeats(phone, '3')
+            || repeats(phone, '4') || repeats(phone, '5');
+        }
+
+        // Five ids, so five contacts.
+        function isContact(contact) {
+          return contactId in ['1', '2', '3', '4', '5']
+            && contact.keys().hasOnly(['name', 'phone'])
+            && isLine(contact.name, 60)
+            && isMobile(contact.phone)
+            && !isDuplicate(contact.phone);
+        }
+
+        allow read: if isOwner();
+        allow create, update: if isOwnerWithAccount() && isContact(request.resource.data);
+        allow delete: if isOwnerWithAccount();
+      }
+
+      match /rides/{rideId} {
+        allow read: if isOwner();
+      }
+
+      match /ridePositions/{rideId} {
+        allow read: if isOwner();
+      }
+
+      match /partnerLinks/{partnerId} {
+        allow read: if isOwner();
+      }
+    }
+  }
+}

@@ -1,0 +1,87 @@
+import {
+  PARTNER_TIMEOUT_MS,
+  QUOTE_LIFETIME_MS,
+  offerId,
+  toIso,
+  type Offer,
+  type Partner,
+  type PricedQuote,
+  type UnavailableReason,
+} from '@kitna/core';
+import {
+  PartnerRefusal,
+  type AdapterData,
+  type Adapters,
+  type PartnerOffer,
+  type Search,
+} from '../partners/adapter';
+import { partnerCall } from '../partners/partnerCall';
+import { DeadlinePassed, withDeadline } from '../platform/deadline';
+import { usableOffers } from './usableOffers';
+
+export interface Asker {
+  adapters: Adapters;
+  riderId: string;
+}
+
+export interface QuotedOffer {
+  quote: PricedQuote;
+  /** What the adapter needs to book it. It never leaves the server. */
+  ref: AdapterData;
+}
+
+export interface PartnerAnswer {
+  offers: QuotedOffer[];
+  /** Why there are no offers. */
+  unavailable?: UnavailableReason;
+  /** What the adapter threw. Its message may quote the rider's stops, so it is never logged. */
+  error?: unknown;
+}
+
+class UnknownAdapter extends Error {}
+
+const quoteFor = (offer: Offer, partner: Partner, search: Search): PricedQuote => ({
+  ...offer,
+  id: offerId(partner.id, offer),
+  requestId: search.id,
+  partnerId: partner.id,
+  partnerName: partner.name,
+  status: 'ok',
+  etaMin: search.trip.scheduledAt ? undefined : offer.etaMin,
+  paymentMethods: partner.paymentMethods,
+  needsLink: partner.needsLink,
+  expiresAt: toIso(Date.now() + QUOTE_LIFETIME_MS),
+});
+
+const answerFrom = (sent: PartnerOffer[], partner: Partner, search: Search): PartnerAnswer => {
+  if (!Array.isArray(sent)) return { offers: [], unavailable: 'invalid' };
+  if (sent.length === 0) return { offers: [], unavailable: 'no_vehicles' };
+  const offers = usableOffers(sent, partner.id).map(({ ref = {}, ...offer }) => ({
+    quote: quoteFor(offer, partner, search),
+    ref,
+  }));
+  return offers.length > 0 ? { offers } : { offers, unavailable: 'invalid' };
+};
+
+const reasonFor = (error: unknown): UnavailableReason => {
+  if (error instanceof DeadlinePassed) return 'timeout';
+  return error instanceof PartnerRefusal ? 'refused' : 'error';
+};
+
+/** One partner's checked offers, or why it has none, within the timeout whatever it does. */
+export const askPartner = async (
+  partner: Partner,
+  search: Search,
+  { adapters, riderId }: Asker,
+): Promise<PartnerAnswer> => {
+  try {
+    const adapter = adapters[partner.adapter];
+    if (!adapter) throw new UnknownAdapter(partner.adapter);
+    const sent = await withDeadline(PARTNER_TIMEOUT_MS, signal =>
+      adapter.quote(partnerCall({ partner, riderId, signal }), search),
+    );
+    return answerFrom(sent, partner, search);
+  } catch (error) {
+    return { offers: [], unavailable: reasonFor(error), error };
+  }
+};
