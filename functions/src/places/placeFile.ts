@@ -1,0 +1,47 @@
+import * as z from 'zod';
+import { readTable } from './csvTable';
+import {
+  checkInIndia,
+  codeCell,
+  flagCell,
+  listCell,
+  numberCell,
+  POINT_HEADINGS,
+  pointCells,
+} from './tableCells';
+
+const NOT_AN_IMPORTANCE = 'is not from 1 to 100';
+
+const placeRow = z
+  .object({
+    name: z.string(),
+    aliases: listCell,
+    kind: z
+      .string()
+      .overwrite(kind => kind.toLowerCase().replace(/[ -]/g, '_'))
+      .default('landmark'),
+    ...pointCells,
+    state: z.string().default(''),
+    pincode: codeCell.regex(/^[1-9]\d{5}$/, 'is not a six-digit PIN code').default(''),
+    importance: numberCell
+      .pipe(z.number().min(1, NOT_AN_IMPORTANCE).max(100, NOT_AN_IMPORTANCE))
+      .default(50),
+    source: z.string().default(''),
+    approx: flagCell.default(false),
+  })
+  .superRefine(checkInIndia);
+
+export type PlaceRow = z.output<typeof placeRow>;
+
+export function readPlaceFile(path: string): PlaceRow[] {
+  return readTable(path, {
+    row: placeRow,
+    otherHeadings: {
+      ...POINT_HEADINGS,
+      alias: 'aliases',
+      pin: 'pincode',
+      postcode: 'pincode',
+      approximate: 'approx',
+    },
+  });
+}
