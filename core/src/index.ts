@@ -20,3 +20,4 @@ export * from './text';
 export * from './time';
 export * from './trip';
 export * from './tripRules';
+export * from './tripPlanning';

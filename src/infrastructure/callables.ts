@@ -1,0 +1,23 @@
+import {
+  SECOND_MS,
+  withoutUndefined,
+  type CallableName,
+  type Replies,
+  type RequestOf,
+} from '@kitna/core';
+import { httpsCallable } from 'firebase/functions';
+import { requireOnline } from './failures';
+import { services } from './services';
+
+const CALL_TIMEOUT_MS = 30 * SECOND_MS;
+
+/** What it throws is read with `reasonOf` or `errorWords`. */
+export const call = async <Name extends CallableName>(
+  name: Name,
+  request: RequestOf<Name> & object,
+  timeout = CALL_TIMEOUT_MS,
+): Promise<Replies[Name]> => {
+  requireOnline();
+  const send = httpsCallable<object, Replies[Name]>(services().functions, name, { timeout });
+  return (await send(withoutUndefined(request))).data;
+};

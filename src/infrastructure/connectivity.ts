@@ -1,0 +1,13 @@
+import NetInfo from '@react-native-community/netinfo';
+import { create } from 'zustand';
+
+/** False only when the phone knows that it has no network. */
+export const useOnline = create<boolean>(() => true);
+
+export const isOnline = (): boolean => useOnline.getState();
+
+export const watchConnectivity = (): (() => void) => {
+  // Its reachability test would ping Google, and only `isConnected` is used.
+  NetInfo.configure({ reachabilityShouldRun: () => false });
+  return NetInfo.addEventListener(({ isConnected }) => useOnline.setState(isConnected !== false));
+};

@@ -1,0 +1,15 @@
+import type { IsoTime } from '@kitna/core';
+import { useCallback, useSyncExternalStore } from 'react';
+import { serverNow } from '../../infrastructure/clock';
+
+const everySecond = (tick: () => void): (() => void) => {
+  const timer = setInterval(tick, 1000);
+  return () => clearInterval(timer);
+};
+
+/** Renders again only when the answer changes, which a long list needs. */
+export const useExpired = (expiresAt: IsoTime | undefined): boolean =>
+  useSyncExternalStore(
+    everySecond,
+    useCallback(() => expiresAt !== undefined && Date.parse(expiresAt) <= serverNow(), [expiresAt]),
+  );

@@ -1,0 +1,16 @@
+import { useEffect } from 'react';
+import { useRiderId, watchUser } from '../../modules/auth';
+import { stopComparing } from '../../modules/quotes';
+
+/** Each starts a listener and returns the way to stop it. */
+const WATCHERS: (() => () => void)[] = [watchUser];
+
+/** Everything that listens for as long as a rider is signed in, and no longer. */
+export const useRiderWatchers = (): void => {
+  const riderId = useRiderId();
+  useEffect(() => {
+    if (!riderId) return;
+    const stops = [...WATCHERS.map(watch => watch()), stopComparing];
+    return () => stops.forEach(stop => stop());
+  }, [riderId]);
+};

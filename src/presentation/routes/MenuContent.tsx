@@ -1,0 +1,91 @@
+import { useDrawerStatus, type DrawerContentComponentProps } from '@react-navigation/drawer';
+import type { ReactElement } from 'react';
+import { ScrollView, StyleSheet, View } from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { useUser } from '../../modules/auth';
+import { Avatar, Icon, Text, Touchable } from '../../shared/components';
+import { space, useTheme } from '../../shared/theme';
+import { SignOutButton } from '../screens/welcome/SignOutButton';
+import type { MenuParams } from './params';
+
+const ENTRIES: { name: keyof MenuParams; label: string; icon: string }[] = [
+  { name: 'Home', label: 'Book a ride', icon: 'map' },
+  { name: 'History', label: 'Your rides', icon: 'clock-rotate-left' },
+  { name: 'SavedPlaces', label: 'Saved places', icon: 'bookmark' },
+  { name: 'Contacts', label: 'Trusted contacts', icon: 'user-shield' },
+  { name: 'Settings', label: 'Settings', icon: 'gear' },
+];
+
+export const MenuContent = ({ state, navigation }: DrawerContentComponentProps): ReactElement => {
+  const { colors } = useTheme();
+  const insets = useSafeAreaInsets();
+  const closed = useDrawerStatus() === 'closed';
+  const user = useUser();
+  const firstName = user?.name.split(' ')[0];
+  const currentLook = { backgroundColor: colors.primaryTint, borderColor: colors.primary };
+  return (
+    <ScrollView
+      role="navigation"
+      aria-hidden={closed}
+      contentContainerStyle={[
+        styles.menu,
+        { paddingTop: insets.top, paddingBottom: insets.bottom },
+      ]}
+    >
+      <Touchable
+        aria-label="View profile"
+        disabled={closed}
+        onPress={() => navigation.navigate('Settings')}
+        style={styles.profile}
+      >
+        <Avatar name={user?.name ?? ''} photoUrl={user?.photoUrl} />
+        <Text variant="title" numberOfLines={1} style={styles.greeting}>
+          {firstName ? `Hi, ${firstName}` : 'Hi'}
+        </Text>
+        <Text variant="smallStrong" color="primary">
+          View profile
+        </Text>
+      </Touchable>
+      {ENTRIES.map(({ name, label, icon }) => {
+        const current = state.routeNames[state.index] === name;
+        return (
+          <Touchable
+            key={name}
+            aria-label={label}
+            disabled={closed}
+            onPress={() => (current ? navigation.closeDrawer() : navigation.navigate(name))}
+            style={[styles.entry, current && currentLook]}
+          >
+            <View style={styles.icon}>
+              <Icon name={icon} size={17} color={current ? 'primary' : 'secondary'} />
+            </View>
+            <Text variant="label" color={current ? 'primary' : 'text'} style={styles.label}>
+              {label}
+            </Text>
+          </Touchable>
+        );
+      })}
+      <View style={styles.footer}>
+        <SignOutButton disabled={closed} />
+      </View>
+    </ScrollView>
+  );
+};
+
+const styles = StyleSheet.create({
+  menu: { flexGrow: 1 },
+  profile: { alignItems: 'center', gap: space.xs, padding: space.xl },
+  greeting: { marginTop: space.sm },
+  entry: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: space.lg,
+    minHeight: 54,
+    paddingHorizontal: space.xl,
+    borderLeftWidth: 4,
+    borderColor: 'transparent',
+  },
+  icon: { width: 22, alignItems: 'center' },
+  label: { flex: 1 },
+  footer: { marginTop: 'auto', padding: space.lg },
+});

@@ -1,0 +1,27 @@
+import { createDrawerNavigator } from '@react-navigation/drawer';
+import type { ReactElement } from 'react';
+import { useTheme } from '../../shared/theme';
+import { HomeScreen } from '../screens/home/HomeScreen';
+import { MenuContent } from './MenuContent';
+import type { MenuParams } from './params';
+
+const Drawer = createDrawerNavigator<MenuParams>();
+
+export const MenuDrawer = (): ReactElement => {
+  const { colors } = useTheme();
+  return (
+    <Drawer.Navigator
+      drawerContent={props => <MenuContent {...props} />}
+      screenOptions={{
+        headerShown: false,
+        drawerType: 'front',
+        drawerStyle: { width: 288, borderTopRightRadius: 0, borderBottomRightRadius: 0 },
+        overlayColor: colors.scrim,
+        overlayAccessibilityLabel: 'Close menu',
+      }}
+    >
+      {/* A swipe from the edge would fight the map. */}
+      <Drawer.Screen name="Home" component={HomeScreen} options={{ swipeEnabled: false }} />
+    </Drawer.Navigator>
+  );
+};

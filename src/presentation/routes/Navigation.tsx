@@ -1,0 +1,33 @@
+import { DefaultTheme, NavigationContainer } from '@react-navigation/native';
+import { hide as hideSplash } from 'expo-splash-screen';
+import { useMemo, type ReactElement } from 'react';
+import { PopupHost, ToastHost } from '../../shared/components';
+import { useTheme } from '../../shared/theme';
+import { useRiderWatchers } from '../providers/useRiderWatchers';
+import { RootStack } from './RootStack';
+
+export const Navigation = (): ReactElement => {
+  useRiderWatchers();
+  const { dark, colors } = useTheme();
+  const theme = useMemo(
+    () => ({
+      dark,
+      fonts: DefaultTheme.fonts,
+      colors: {
+        ...colors,
+        card: colors.background,
+        border: colors.line,
+        notification: colors.danger,
+      },
+    }),
+    [dark, colors],
+  );
+  return (
+    <NavigationContainer theme={theme} onReady={hideSplash} documentTitle={{ enabled: false }}>
+      <PopupHost>
+        <RootStack />
+      </PopupHost>
+      <ToastHost />
+    </NavigationContainer>
+  );
+};

@@ -1,0 +1,65 @@
+import type { ReactElement } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { Halo, Screen, Text } from '../../../shared/components';
+import { space } from '../../../shared/theme';
+import { BackButton } from '../../routes/HeaderButtons';
+
+const USES = [
+  {
+    icon: 'user',
+    title: 'Your account',
+    words:
+      'Google or Facebook gives us your name, photo and email. We never see your password and post nothing.',
+  },
+  {
+    icon: 'location-dot',
+    title: 'Your location',
+    words:
+      'It is read only while Kitna is open, to fill in your pickup and ask partners what is nearby. Google draws the map, so it learns which area you look at.',
+  },
+  {
+    icon: 'scale-balanced',
+    title: 'When you compare',
+    words:
+      'Partners get your pickup and drop so that they can quote, but not your name or number. A partner whose account you have linked can tell that it is you.',
+  },
+  {
+    icon: 'taxi',
+    title: 'When you book',
+    words:
+      'That partner alone also gets your name and mobile number. You pay them directly, so Kitna holds no card or wallet details.',
+  },
+  {
+    icon: 'user-shield',
+    title: 'When you share a trip',
+    words:
+      'Anyone with the link sees the route, driver, vehicle and its position until an hour after the ride. Texts to your trusted contacts go from your own phone.',
+  },
+  {
+    icon: 'trash-can',
+    title: 'When you leave',
+    words:
+      'We keep your rides, saved places and contacts until you delete your account in Settings, which removes them all. Partners keep their own records of your rides.',
+  },
+];
+
+export const DataUseScreen = (): ReactElement => (
+  <Screen title="How Kitna uses your data" leading={<BackButton />} scrolls>
+    {USES.map(({ icon, title, words }) => (
+      <View key={title} style={styles.use}>
+        <Halo icon={icon} accent="primary" />
+        <View style={styles.words}>
+          <Text variant="strong" role="heading">
+            {title}
+          </Text>
+          <Text color="secondary">{words}</Text>
+        </View>
+      </View>
+    ))}
+  </Screen>
+);
+
+const styles = StyleSheet.create({
+  use: { flexDirection: 'row', gap: space.md },
+  words: { flex: 1, gap: space.xs },
+});

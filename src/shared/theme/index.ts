@@ -1,0 +1,4 @@
+export * from './ThemeProvider';
+export * from './tokens';
+export * from './useInter';
+export * from './useTheme';
