@@ -1,0 +1,36 @@
+import { polyline, type Map as LeafletMap } from 'leaflet';
+import { useEffect, type ReactNode } from 'react';
+import { mapColors, ROUTE_WIDTH } from '../../../src/infrastructure/device/map/mapLook';
+import type { MapViewProps } from '../../../src/infrastructure/mapView';
+import { PreviewMarker } from './PreviewMarker';
+import { showLabels } from './showLabels';
+import { StreetLayer } from './StreetLayer';
+import { useCamera } from './useCamera';
+
+export function MapContents({ map, ...props }: MapViewProps & { map: LeafletMap }): ReactNode {
+  const { markers, route, routeColor, dark } = props;
+  useCamera(map, props);
+
+  useEffect(() => {
+    const streets = new StreetLayer(mapColors(dark)).addTo(map);
+    return () => void streets.remove();
+  }, [map, dark]);
+
+  useEffect(() => showLabels(map), [map]);
+
+  useEffect(() => {
+    if (!route) return;
+    const line = polyline(route.points, {
+      className: 'map-route',
+      color: routeColor,
+      weight: ROUTE_WIDTH,
+      dashArray: route.dashed ? '6 12' : undefined,
+      interactive: false,
+    }).addTo(map);
+    return () => void line.remove();
+  }, [map, route, routeColor]);
+
+  return markers?.map(marker => (
+    <PreviewMarker key={marker.id} map={map} marker={marker} dark={dark} />
+  ));
+}

@@ -1,0 +1,81 @@
+import { Asset } from 'expo-asset';
+import { divIcon, marker as leafletMarker, type Map as LeafletMap, type Point } from 'leaflet';
+import { useLayoutEffect, useRef, useState, type ReactNode } from 'react';
+import { createPortal } from 'react-dom';
+import auto from '../../../assets/art/markers/auto.svg';
+import car from '../../../assets/art/markers/car.svg';
+import dropDark from '../../../assets/art/markers/drop-dark.svg';
+import drop from '../../../assets/art/markers/drop.svg';
+import pickupDark from '../../../assets/art/markers/pickup-dark.svg';
+import pickup from '../../../assets/art/markers/pickup.svg';
+import type { MapMarker } from '../../../src/infrastructure/mapView';
+import { MARKER_LAYERS } from '../../../src/infrastructure/device/map/mapLook';
+
+const SIZE = 40;
+const LIGHT = { auto, car, drop, pickup };
+const DARK = { ...LIGHT, drop: dropDark, pickup: pickupDark };
+
+/** Slides a picture from where it was seen to where its marker now is, off the main thread. */
+const glide = (picture: HTMLElement, jump: Point, duration: number): void => {
+  const [x = 0, y = 0] = getComputedStyle(picture)
+    .translate.split(' ')
+    .map(part => parseFloat(part) || 0);
+  picture.animate({ translate: [`${x - jump.x}px ${y - jump.y}px`, '0px 0px'] }, { duration });
+};
+
+/** Turns the short way round: from 350° to 10° is 20°. */
+const turn = (picture: HTMLElement, heading: number): void => {
+  const from = parseFloat(picture.style.rotate) || 0;
+  picture.style.rotate = `${heading + 360 * Math.round((from - heading) / 360)}deg`;
+};
+
+interface Props {
+  map: LeafletMap;
+  marker: MapMarker;
+  dark: boolean;
+}
+
+export function PreviewMarker({ map, marker, dark }: Props): ReactNode {
+  const { kind, lat, lng, heading = 0, glideMs } = marker;
+  const picture = useRef<HTMLImageElement>(null);
+  const [holder] = useState(() => document.createElement('div'));
+  const [layer] = useState(() =>
+    leafletMarker([lat, lng], {
+      icon: divIcon({ html: holder, className: 'map-marker', iconSize: [SIZE, SIZE] }),
+      zIndexOffset: MARKER_LAYERS[kind] * 1000,
+      interactive: false,
+      keyboard: false,
+    }),
+  );
+
+  useLayoutEffect(() => {
+    if (picture.current) turn(picture.current, heading);
+  }, [heading]);
+
+  useLayoutEffect(() => {
+    layer.addTo(map);
+    return () => void layer.remove();
+  }, [map, layer]);
+
+  useLayoutEffect(() => {
+    const jump = map.project([lat, lng]).subtract(map.project(layer.getLatLng()));
+    layer.setLatLng([lat, lng]);
+    if (glideMs && picture.current) glide(picture.current, jump, glideMs);
+  }, [map, layer, lat, lng, glideMs]);
+
+  const { uri } = Asset.fromModule((dark ? DARK : LIGHT)[kind]);
+  return createPortal(
+    <img
+      ref={picture}
+      src={uri}
+      alt=""
+      width={SIZE}
+      height={SIZE}
+      data-marker={kind}
+      data-lat={lat}
+      data-lng={lng}
+      data-glides={Boolean(glideMs)}
+    />,
+    holder,
+  );
+}

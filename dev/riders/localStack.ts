@@ -1,0 +1,33 @@
+import { REGION } from '@kitna/core';
+import { initializeApp } from 'firebase/app';
+import { connectAuthEmulator, initializeAuth, type Persistence } from 'firebase/auth';
+import { connectFirestoreEmulator, getFirestore } from 'firebase/firestore';
+import { connectFunctionsEmulator, getFunctions } from 'firebase/functions';
+import * as z from 'zod';
+import type { FirebaseHandles } from '../../src/infrastructure/services';
+
+const setting = z.string('Start this entry with "npm run dev" or "npm run dev:phone".');
+const port = setting.transform(Number);
+
+/** Where the launcher started the emulators and the stand-in partners. */
+export const localStack = {
+  host: setting.parse(process.env.EXPO_PUBLIC_KITNA_HOST),
+  projectId: setting.parse(process.env.EXPO_PUBLIC_KITNA_PROJECT),
+  authPort: port.parse(process.env.EXPO_PUBLIC_KITNA_AUTH_PORT),
+  firestorePort: port.parse(process.env.EXPO_PUBLIC_KITNA_FIRESTORE_PORT),
+  functionsPort: port.parse(process.env.EXPO_PUBLIC_KITNA_FUNCTIONS_PORT),
+  partnersPort: port.parse(process.env.EXPO_PUBLIC_KITNA_PARTNERS_PORT),
+};
+
+export const connectToEmulators = (persistence: Persistence): FirebaseHandles => {
+  const { host, projectId, authPort, firestorePort, functionsPort } = localStack;
+  const app = initializeApp({ projectId, apiKey: 'any-key' });
+  // Unlike getAuth, this loads no popup resolver from Google.
+  const auth = initializeAuth(app, { persistence });
+  const firestore = getFirestore(app);
+  const functions = getFunctions(app, REGION);
+  connectAuthEmulator(auth, `http://${host}:${authPort}`, { disableWarnings: true });
+  connectFirestoreEmulator(firestore, host, firestorePort);
+  connectFunctionsEmulator(functions, host, functionsPort);
+  return { auth, firestore, functions };
+};
