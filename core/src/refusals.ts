@@ -39,6 +39,7 @@ export const REFUSALS = {
   ride_not_cancellable: ['failed-precondition', 'This ride can no longer be cancelled.'],
   ride_not_closable: ['failed-precondition', 'A ride can be closed after 15 minutes without news.'],
   ride_not_completed: ['failed-precondition', 'Only a completed ride can be rated.'],
+  share_expired: ['failed-precondition', 'A ride can be shared until an hour after it ends.'],
   ride_unfinished: ['failed-precondition', 'Finish or cancel your ride first.'],
   cancellation_pending: [
     'failed-precondition',
