@@ -1,0 +1,38 @@
+import { mkdir, writeFile } from 'node:fs/promises';
+import path from 'node:path';
+import * as z from 'zod';
+import { readCityFile } from './cityFile';
+import { compilePlaces } from './compilePlaces';
+import { readTable } from './csvTable';
+import { PLACE_DATA_FILE, type PlaceData } from './placeData';
+import { readPlaceFile } from './placeFile';
+import { listCell } from './tableCells';
+
+const postalTownRow = z.object({ town: z.string(), pinPrefixes: listCell });
+
+function shipped(file: string): string {
+  return path.join(__dirname, '../../data', file);
+}
+
+/** The files in `KITNA_EXTRA_PLACES`, which lists them with commas or as PATH does. */
+export function extraPlaceFiles(env: Record<string, string | undefined>): string[] {
+  return (env.KITNA_EXTRA_PLACES ?? '')
+    .split(new RegExp(`[,${path.delimiter}]`))
+    .flatMap(file => file.trim() || [])
+    .map(file => path.resolve(env.INIT_CWD ?? '', file));
+}
+
+/** Compiles the shipped places and the operator's into the file that `placeSearch` loads. */
+export async function buildPlaceData(outDir: string, extraFiles: string[]): Promise<void> {
+  const files = [shipped('places.csv'), shipped('well-known-places.csv'), ...extraFiles];
+  const postalTowns = readTable(shipped('postal-towns.csv'), { row: postalTownRow });
+  const data: PlaceData = {
+    ...compilePlaces(files.flatMap(readPlaceFile)),
+    cities: readCityFile(shipped('cities.csv')),
+    townsByPinPrefix: Object.fromEntries(
+      postalTowns.flatMap(({ town, pinPrefixes }) => pinPrefixes.map(prefix => [prefix, town])),
+    ),
+  };
+  await mkdir(outDir, { recursive: true });
+  await writeFile(path.join(outDir, PLACE_DATA_FILE), JSON.stringify(data));
+}

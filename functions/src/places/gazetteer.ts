@@ -1,0 +1,83 @@
+import { readFileSync } from 'node:fs';
+import path from 'node:path';
+import type { FoundPlace, Point } from '@kitna/core';
+import { NameMatcher } from './nameMatcher';
+import { addTo, isArea, kmBetween, PLACE_DATA_FILE, type Place, type PlaceData } from './placeData';
+import { isWithin, Qualifiers } from './qualifiers';
+import { nearnessPoints, Ranking } from './ranking';
+import { Surroundings } from './surroundings';
+import { Vocabulary } from './vocabulary';
+import { FILLER_WORDS } from './wordLists';
+import { soundOf, wordsOf } from './words';
+
+export const MAX_RESULTS = 8;
+
+/** A longer query is a postal address, whose last words say the most. */
+const MAX_QUERY_WORDS = 10;
+const SAME_AREA_KM = 4;
+const SAME_SPOT_KM = 0.5;
+
+/** Finds places by what a rider types, and names the point under a pin. */
+export class Gazetteer {
+  private readonly vocabulary: Vocabulary;
+  private readonly qualifiers: Qualifiers;
+  private readonly surroundings: Surroundings;
+  private readonly placesByKind = new Map<string, Place[]>();
+
+  constructor(data: PlaceData) {
+    this.vocabulary = new Vocabulary(data);
+    this.qualifiers = new Qualifiers(data);
+    this.surroundings = new Surroundings(data);
+    for (const place of data.places) addTo(this.placesByKind, place.kind, place);
+  }
+
+  search(text: string, near?: Point): FoundPlace[] {
+    const results: FoundPlace[] = [];
+    for (const place of this.rank(queryWords(text), near)) {
+      const { name, lat, lng, kind, approx } = place;
+      const found = { name, address: this.surroundings.addressOf(place), lat, lng, kind, approx };
+      if (!results.some(earlier => looksTheSame(earlier, found))) results.push(found);
+      if (results.length === MAX_RESULTS) break;
+    }
+    return results;
+  }
+
+  describePin(pin: Point): FoundPlace {
+    return this.surroundings.describePin(pin);
+  }
+
+  private rank(words: string[], near: Point | undefined): Place[] {
+    if (words.length === 0) return [];
+    const matcher = new NameMatcher(this.vocabulary, this.placesByKind, words);
+    const ranking = new Ranking();
+    for (const reading of this.qualifiers.readingsOf(words, matcher, near)) {
+      matcher.match(reading.words, (place, fit) => {
+        if (!isWithin(place, reading)) return;
+        const toRider = nearnessPoints(place, near);
+        const toArea = reading.area ? nearnessPoints(place, reading.area) : toRider;
+        ranking.add(place, fit * reading.factor, (toRider + toArea) / 2);
+      });
+    }
+    return ranking.bestFirst();
+  }
+}
+
+export function loadGazetteer(folder: string): Gazetteer {
+  const json = readFileSync(path.join(folder, PLACE_DATA_FILE), 'utf8');
+  return new Gazetteer(JSON.parse(json) as PlaceData);
+}
+
+function queryWords(text: string): string[] {
+  // The last word stays, since "the" may be on its way to "Theni".
+  return wordsOf(text)
+    .filter((word, at, words) => !FILLER_WORDS.has(word) || at === words.length - 1)
+    .slice(-MAX_QUERY_WORDS);
+}
+
+/** Whether a rider could not tell two results apart, or would not care to. */
+function looksTheSame(a: FoundPlace, b: FoundPlace): boolean {
+  const isWide = isArea(a) || isArea(b) || a.approx || b.approx;
+  const isClose = kmBetween(a, b) <= (isWide ? SAME_AREA_KM : SAME_SPOT_KM);
+  if (!isClose) return a.name === b.name && a.address === b.address;
+  return soundOf(wordsOf(a.name).join('')) === soundOf(wordsOf(b.name).join(''));
+}
