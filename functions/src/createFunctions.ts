@@ -1,8 +1,18 @@
 import { ensureUser } from './account/ensureUser';
 import type { Backend } from './backend';
+import { linkCallback } from './partners/linkCallback';
+import { linkPartner } from './partners/linkPartner';
+import { unlinkPartner } from './partners/unlinkPartner';
 import { placeSearch } from './places/placeSearch';
 import { getQuotes } from './quotes/getQuotes';
 import { nearbyVehicles } from './quotes/nearbyVehicles';
+import { adapterEndpoints } from './rides/adapterEndpoints';
+import { bookRide } from './rides/bookRide';
+import { cancelRide } from './rides/cancelRide';
+import { closeRide } from './rides/closeRide';
+import { followRide } from './rides/followRide';
+import { rateRide } from './rides/rateRide';
+import { sweepRides } from './rides/sweepRides';
 import { createShareLink } from './sharing/createShareLink';
 import { tripPage } from './sharing/tripPage';
 
@@ -12,6 +22,16 @@ export const createFunctions = (backend: Backend): Record<string, unknown> => ({
   getQuotes: getQuotes(backend),
   nearbyVehicles: nearbyVehicles(backend),
   placeSearch,
+  linkPartner: linkPartner(backend),
+  linkCallback: linkCallback(backend),
+  unlinkPartner,
+  bookRide: bookRide(backend),
+  followRide: followRide(backend),
+  sweepRides: sweepRides(backend),
+  cancelRide: cancelRide(backend),
+  closeRide: closeRide(backend),
+  rateRide: rateRide(backend),
   createShareLink,
   tripPage,
+  ...adapterEndpoints(backend),
 });

@@ -1,4 +1,64 @@
-import { getFirestore } from 'firebase-admin/firestore';
+import { toIso } from '@kitna/core';
+import type { DocumentReference, Transaction } from 'firebase-admin/firestore';
+import { db, partnerLinksOf, riderCollection, userDoc } from '../platform/firestore';
+import { refusal } from '../platform/refusal';
+
+interface PartnerToken {
+  token: string;
+}
+
+const tokenDoc = (riderId: string, partnerId: string): DocumentReference<PartnerToken> =>
+  riderCollection<PartnerToken>(riderId, 'partnerTokens').doc(partnerId);
 
 export const readToken = async (riderId: string, partnerId: string): Promise<string | undefined> =>
-  (await getFirestore().doc(`users/${riderId}/partnerTokens/${partnerId}`).get()).get('token');
+  (await tokenDoc(riderId, partnerId).get()).data()?.token;
+
+export const requireLink = async (
+  transaction: Transaction,
+  riderId: string,
+  partnerId: string,
+): Promise<void> => {
+  const link = (await transaction.get(partnerLinksOf(riderId).doc(partnerId))).data();
+  if (link?.status === 'expired') throw refusal('link_expired');
+  if (link?.status !== 'linked') throw refusal('link_required');
+};
+
+/** False, with nothing stored, if the rider has deleted their account meanwhile. */
+export const saveLink = (riderId: string, partnerId: string, token: string): Promise<boolean> =>
+  db().runTransaction(async transaction => {
+    if (!(await transaction.get(userDoc(riderId))).exists) return false;
+    const tokenRef = tokenDoc(riderId, partnerId);
+    transaction.set(tokenRef, { token });
+    transaction.set(partnerLinksOf(riderId).doc(partnerId), {
+      partnerId,
+      userId: riderId,
+      status: 'linked',
+      linkedAt: toIso(Date.now()),
+      tokenRef: tokenRef.path,
+    });
+    return true;
+  });
+
+/** A link made after the refused call began has a newer token, and stays. */
+export const expireLink = (
+  riderId: string,
+  partnerId: string,
+  askedAt = Date.now(),
+): Promise<void> =>
+  db().runTransaction(async transaction => {
+    const linkDoc = partnerLinksOf(riderId).doc(partnerId);
+    const link = (await transaction.get(linkDoc)).data();
+    if (link?.status === 'linked' && Date.parse(link.linkedAt) <= askedAt)
+      transaction.update(linkDoc, { status: 'expired' });
+  });
+
+export const revokeLink = async (
+  transaction: Transaction,
+  riderId: string,
+  partnerId: string,
+): Promise<void> => {
+  const linkDoc = partnerLinksOf(riderId).doc(partnerId);
+  if (!(await transaction.get(linkDoc)).exists) return;
+  transaction.update(linkDoc, { status: 'revoked' });
+  transaction.delete(tokenDoc(riderId, partnerId));
+};

@@ -1,0 +1,23 @@
+import { isClosable, isUnfinished } from '@kitna/core';
+import type { HttpsFunction } from 'firebase-functions/https';
+import type { Backend } from '../backend';
+import { callable } from '../platform/callable';
+import { refusal } from '../platform/refusal';
+import type { RideChange } from './booking';
+import { ending } from './rideChanges';
+import { changeRide, readRide } from './rideStore';
+
+const closingIfSilent: RideChange = (record, now) =>
+  isClosable(record.ride, now)
+    ? ending({ status: 'failed', endReason: 'closed_by_rider' })(record, now)
+    : record;
+
+/** Frees a rider from a trip whose partner has gone silent, without calling it completed. */
+export const closeRide = ({ scheduler }: Backend): HttpsFunction =>
+  callable('closeRide', {}, async ({ rideId }, { riderId }) => {
+    const stored = await readRide({ riderId, rideId });
+    const closed = stored && (await changeRide(stored, closingIfSilent, scheduler));
+    if (!closed) throw refusal('ride_not_found');
+    if (isUnfinished(closed.ride)) throw refusal('ride_not_closable');
+    return {};
+  });

@@ -1,0 +1,109 @@
+import {
+  MINUTE_MS,
+  SILENCE_LIMIT_MS,
+  awaitsNewDriver,
+  headingBetween,
+  isCancellable,
+  isUnfinished,
+  metresBetween,
+  readRideUpdate,
+  recencyOf,
+  rideAfter,
+  riseNeedsConsent,
+  toIso,
+  type Ending,
+  type Fare,
+  type Ride,
+  type RideEvent,
+  type RidePosition,
+  type RideUpdate,
+} from '@kitna/core';
+import type { CancelCause } from '../partners/adapter';
+import { partnerMayHold, withBooking, type RideChange, type RideRecord } from './booking';
+
+/** How long after the rider's unanswered request a cancellation still counts as theirs. */
+const RIDER_CANCEL_MS = 2 * MINUTE_MS;
+
+const causeOf = ({ status, cancelledBy, endReason }: Ride): CancelCause => {
+  if (cancelledBy === 'rider') return 'rider';
+  return status === 'no_driver' || endReason === 'driver_dropped' ? 'no_driver' : 'abandoned';
+};
+
+/** Not once the trip has started: the rider may still be in the car. */
+const cancelledAtPartner = (record: RideRecord): RideRecord => {
+  const { ride, booking } = record;
+  const unridden = !isUnfinished(ride) && ride.status !== 'completed' && !ride.startedAt;
+  if (!unridden || !partnerMayHold(booking) || booking.cancellation) return record;
+  return withBooking(record, { cancellation: { cause: causeOf(ride), tries: 0 } });
+};
+
+/** An ending that does not come from the partner has to be passed on to it. */
+const afterOwnEvent = (record: RideRecord, event: RideEvent, now: number): RideRecord =>
+  isUnfinished(record.ride)
+    ? cancelledAtPartner({ ride: rideAfter(record.ride, event, now), booking: record.booking })
+    : record;
+
+export const ending =
+  (how: Ending): RideChange =>
+  (record, now) =>
+    afterOwnEvent(record, { kind: 'end', ending: how }, now);
+
+export const priceChanged = (offeredFare: Fare): Ending => ({
+  status: 'failed',
+  endReason: 'price_changed',
+  offeredFare,
+});
+
+export const timePassing: RideChange = (record, now) => {
+  const { stage, heardAt } = record.booking;
+  // Otherwise a ride that no partner ever confirmed would show as scheduled until its day.
+  if (stage !== 'confirmed' && record.ride.trip.scheduledAt && now - heardAt >= SILENCE_LIMIT_MS)
+    return ending({ status: 'failed', endReason: 'partner_silent' })(record, now);
+  return afterOwnEvent(record, { kind: 'time', heardAt }, now);
+};
+
+const positionAfter = (
+  { ride, booking: { position: last } }: RideRecord,
+  seen: RideUpdate['position'],
+  now: number,
+): RidePosition | undefined => {
+  if (awaitsNewDriver(ride)) return undefined;
+  if (!seen || !isUnfinished(ride) || ride.status === 'searching') return last;
+  if (last && metresBetween(last, seen) === 0) return last;
+  const heading = seen.heading ?? (last ? headingBetween(last, seen) : 0);
+  return { rideId: ride.id, lat: seen.lat, lng: seen.lng, heading, at: toIso(now) };
+};
+
+const afterUpdate = (
+  { ride: before, booking }: RideRecord,
+  { update, askedAt }: { update: RideUpdate; askedAt: number },
+  now: number,
+): RideRecord => {
+  const recency = recencyOf({ heardAt: askedAt, reportedAt: update.reportedAt }, booking);
+  const riderIsCancelling = now - (booking.riderCancelledAt ?? 0) < RIDER_CANCEL_MS;
+  const ride = rideAfter(before, { kind: 'news', update, recency, riderIsCancelling }, now);
+  const heard = withBooking({ ride, booking }, { stage: 'confirmed', heardAt: now });
+  if (recency === 'older') return heard;
+
+  const record = withBooking(heard, {
+    reportedAt: update.reportedAt ?? booking.reportedAt,
+    position: positionAfter(heard, update.position, now),
+  });
+  const partnerStillComing = update.status && isCancellable({ status: update.status });
+  return partnerStillComing ? cancelledAtPartner(record) : record;
+};
+
+/** Whatever an adapter returned or pushed, unchecked. Any news shows that the booking exists. */
+export const hearing =
+  (sent: unknown, askedAt: number): RideChange =>
+  (record, now) => {
+    const update = readRideUpdate(sent, now);
+    if (!update) return record;
+    const { fare, ...unpriced } = update;
+    if (!fare || !riseNeedsConsent(record.booking.acceptedFare, fare))
+      return afterUpdate(record, { update, askedAt }, now);
+
+    const bookedTooDear = record.booking.stage !== 'confirmed';
+    const judged = bookedTooDear ? ending(priceChanged(fare))(record, now) : record;
+    return afterUpdate(judged, { update: unpriced, askedAt }, now);
+  };
