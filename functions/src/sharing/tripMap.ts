@@ -10,7 +10,7 @@ import { html } from 'hono/html';
 import type { Markup } from '../platform/page';
 
 const WIDTH = 390;
-const HEIGHT = 260;
+const HEIGHT = 290;
 const MARGIN = 44;
 /** About 500 m, so that a few metres do not fill the picture. */
 const MIN_SPAN_DEGREES = 0.005;
@@ -41,33 +41,36 @@ const projectionFitting = (points: Point[]): Projection => {
 const PICKUP = html`<circle class="glow" r="18" /><circle class="pickup" r="8" />`;
 const DROP = html`<rect class="drop" x="-8" y="-8" width="16" height="16" rx="4" />`;
 
+// The app's markers, drawn in a square of 40.
 const CAR = html`<rect
-    x="-8.5"
-    y="-16"
-    width="17"
-    height="32"
-    rx="6.5"
-    fill="#FFFFFF"
+    x="13"
+    y="6.5"
+    width="14"
+    height="27"
+    rx="5"
+    fill="#FFF"
     stroke="#43566A"
-    stroke-width="1.5"
+    stroke-width="1.2"
   />
-  <path d="M-6-7q6-3 12 0l-1.2 5h-9.6zM-4.8 7h9.6l.8 4q-5.6 2-11.2 0z" fill="#22384A" />`;
-
-const AUTO = html`<path
-    d="M-9 12V-3q2-13 9-13T9-3v15q0 3-3 3H-6q-3 0-3-3z"
+  <path d="M15 13.5q5-2 10 0l-1 4h-8zM16 26h8l.7 3q-4.7 1.4-9.4 0z" fill="#22384A" />`;
+const AUTO = html`<rect x="18.8" y="6.5" width="2.4" height="5" rx="1.2" fill="#1E2730" />
+  <path
+    d="M20 8.5c4.5 0 7.5 5 7.5 11V29a3 3 0 0 1-3 3h-9a3 3 0 0 1-3-3v-9.5c0-6 3-11 7.5-11z"
     fill="#12975E"
-    stroke="#FFFFFF"
-    stroke-width="1.5"
+    stroke="#0B5D3A"
   />
-  <path d="M-5.5-6q5.5-6 11 0z" fill="#22384A" />
-  <rect x="-7" y="-5" width="14" height="17.5" rx="3" fill="#FFC933" />`;
+  <path d="M16.3 12.5q3.7-1.6 7.4 0l1.3 3H15z" fill="#22384A" />
+  <path d="M14.8 16h10.4l.8 4v8.5a2 2 0 0 1-2 2h-8a2 2 0 0 1-2-2V20z" fill="#FFC933" />
+  <path d="M15.5 21h9M15.5 26h9" stroke="#DDA514" stroke-linecap="round" />`;
 
 const placed = (shape: Markup, at: string): Markup =>
   html`<g transform="translate(${at})">${shape}</g>`;
 
 const vehicleShape = (kind: VehicleKind, heading: number): Markup =>
   html`<circle class="glow pulse" r="26" />
-    <g class="vehicle" transform="rotate(${heading})">${kind === 'auto' ? AUTO : CAR}</g>`;
+    <g class="vehicle" transform="rotate(${heading}) scale(1.25) translate(-20,-20)"
+      >${kind === 'auto' ? AUTO : CAR}</g
+    >`;
 
 const routeLine = ({ points, dashed }: Route, project: Projection): Markup =>
   html`<polyline

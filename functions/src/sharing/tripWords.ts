@@ -27,7 +27,7 @@ const headlineOf = (ride: Ride, now: number): string => {
 };
 
 const timingOf = (ride: Ride, now: number): string | undefined => {
-  if (ride.endedAt) return `Ended at ${formatClock(ride.endedAt)} IST`;
+  if (ride.endedAt) return `At ${formatClock(ride.endedAt)} IST`;
   if (isScheduled(ride, now)) return `${formatDayAndClock(startOf(ride), now)} IST`;
   if (ride.etaMin === undefined || !ride.driver || ride.silentSince) return undefined;
   const minutes = ride.etaMin === 0 ? 'Under a minute' : `About ${ride.etaMin} min`;

@@ -1,0 +1,99 @@
+import { encode } from '@googlemaps/polyline-codec';
+import type { Ride, RidePosition } from '@kitna/core';
+import { expect, it } from 'vitest';
+import { tripView } from '../../../functions/src/sharing/tripView';
+import { tripWords } from '../../../functions/src/sharing/tripWords';
+import { COMMUTE, INDIRANAGAR, aRide } from '../support/samples';
+
+const AT = '2027-01-07T04:00:00.000Z';
+const NOW = Date.parse(AT);
+const POSITION: RidePosition = { rideId: 'ride1', lat: 12.95, lng: 77.63, heading: 200, at: AT };
+
+const pageOf = (fields: Partial<Ride>, position?: RidePosition): string =>
+  String(tripView(aRide(fields), position, NOW).body);
+
+it('shows the status, driver, vehicle, plate, stops and last position', () => {
+  const page = pageOf({}, POSITION);
+  const texts = [
+    'On the trip',
+    'Ravi K.',
+    'Blue WagonR',
+    'KA 01 AB 1234',
+    'Indiranagar',
+    'Koramangala',
+  ];
+  for (const text of [...texts, 'Today, 09:30 IST', 'query=12.95%2C77.63', 'rotate(200)']) {
+    expect(page).toContain(text);
+  }
+});
+
+it('holds no OTP, phone, fare, id or private label', () => {
+  const page = pageOf(
+    {
+      otp: '0482',
+      fareMin: 7771,
+      fareMax: 7772,
+      fareFinal: 7773,
+      driver: { name: 'Ravi K.', phoneMasked: '08046801234' },
+      trip: { ...COMMUTE, pickup: { ...INDIRANAGAR, name: 'Therapist' } },
+    },
+    POSITION,
+  );
+  expect(page).not.toMatch(/0482|7,?77\d|₹|08046801234|Therapist|asha|ride1/);
+});
+
+it('shows every rider’s and partner’s text as text', () => {
+  const text = '"><script>alert(1)</script>';
+  const stop = { ...INDIRANAGAR, address: text };
+  const page = pageOf({
+    partnerName: text,
+    silentSince: AT,
+    driver: { name: text, vehicle: text, plate: text },
+    trip: { ...COMMUTE, pickup: stop, drop: stop },
+  });
+  expect(page).not.toContain('<script');
+  expect(page.match(/&quot;&gt;&lt;script&gt;alert/g)).toHaveLength(7);
+});
+
+it('draws the partner’s route, else a dashed line', () => {
+  const route = encode([
+    [12.9719, 77.6412],
+    [12.96, 77.62],
+    [12.9352, 77.6245],
+  ]);
+  expect(pageOf({ route })).toMatch(/class="route"\s+points="\S+ \S+ \S+"/);
+  expect(pageOf({})).toMatch(/class="route dashed"\s+points="\S+ \S+"/);
+});
+
+it('centres a rental with no drop and no position', () => {
+  const page = pageOf({ trip: { pickup: INDIRANAGAR, rideType: 'rental' } });
+  expect(page).toContain('translate(195.0,145.0)');
+  expect(page).not.toMatch(/NaN|undefined|polyline|Drop|in maps/);
+});
+
+it.each<[string, string, Partial<Ride>]>([
+  [
+    'Driver arriving',
+    'Under a minute to the pickup · Neem Cabs',
+    { status: 'arriving', etaMin: 0 },
+  ],
+  ['On the trip', 'About 12 min to the drop · Neem Cabs', { etaMin: 12 }],
+  ['On the trip', 'Neem Cabs', { etaMin: 12, silentSince: AT }],
+  [
+    'Finding a new driver',
+    'Neem Cabs',
+    { status: 'assigned', driverChanged: true, driverDeadline: AT },
+  ],
+  [
+    'Tracking has stopped',
+    'At 09:30 IST · Neem Cabs',
+    { status: 'failed', startedAt: AT, endedAt: AT },
+  ],
+  [
+    'Ride scheduled',
+    'Tomorrow, 00:30 IST · Neem Cabs',
+    { status: 'searching', trip: { ...COMMUTE, scheduledAt: '2027-01-07T19:00:00.000Z' } },
+  ],
+])('tells a watcher "%s", "%s"', (headline, detail, fields) => {
+  expect(tripWords(aRide(fields), NOW)).toEqual({ headline, detail });
+});
