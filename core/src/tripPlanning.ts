@@ -2,7 +2,7 @@ import type { RideType } from './catalog';
 import { formatDayAndClock } from './ist';
 import { MINUTE_MS, toIso } from './time';
 import { RENTAL_PACKAGES, type RentalPackage, type Trip } from './trip';
-import { MIN_SCHEDULE_AHEAD_MS, scheduleProblem } from './tripRules';
+import { MAX_SCHEDULE_AHEAD_MS, MIN_SCHEDULE_AHEAD_MS, scheduleProblem } from './tripRules';
 
 /** IST is a whole number of these from UTC, so slots fall on the same marks in both. */
 export const SCHEDULE_STEP_MS = 30 * MINUTE_MS;
@@ -12,6 +12,9 @@ const TIME_TO_BOOK_MS = 10 * MINUTE_MS;
 
 export const earliestDeparture = (now: number): number =>
   Math.ceil((now + MIN_SCHEDULE_AHEAD_MS + TIME_TO_BOOK_MS) / SCHEDULE_STEP_MS) * SCHEDULE_STEP_MS;
+
+export const latestDeparture = (now: number): number =>
+  Math.floor((now + MAX_SCHEDULE_AHEAD_MS) / SCHEDULE_STEP_MS) * SCHEDULE_STEP_MS;
 
 /**
  * The trip with exactly what its ride type needs: it keeps a package or schedule that still
@@ -29,7 +32,7 @@ export const readyToCompare = (trip: Trip, now: number): Trip => {
   return {
     ...stops,
     scheduledAt: toIso(start),
-    returnAt: stay > 0 ? toIso(start + stay) : undefined,
+    returnAt: stay > 0 ? toIso(Math.min(start + stay, latestDeparture(now))) : undefined,
   };
 };
 

@@ -1,4 +1,5 @@
-import { stopsProblem, type Quote, type QuotesChunk, type Trip } from '@kitna/core';
+import { readyToCompare, stopsProblem, type Quote, type QuotesChunk, type Trip } from '@kitna/core';
+import { serverNow } from '../../infrastructure/clock';
 import { reasonOf, type FailureReason } from '../../infrastructure/failures';
 import { createRiderStore } from '../../infrastructure/riderStores';
 import { streamQuotes } from './streamQuotes';
@@ -40,8 +41,9 @@ export const stopComparing = (): void => {
 };
 
 /** Starts at once, so call it before navigating. Answers about an earlier trip are dropped. */
-export const compareFares = (trip: Trip): void => {
+export const compareFares = (wanted: Trip): void => {
   stopComparing();
+  const trip = readyToCompare(wanted, serverNow());
   const failure = stopsProblem(trip);
   useComparisonStore.setState({ comparison: { trip, settled: 0, quotes: [], failure } });
   if (failure) return;

@@ -17,6 +17,8 @@ export type RootParams = {
   Menu: NavigatorScreenParams<MenuParams> | undefined;
   /** The trip is the one given to `compareFares`. */
   Compare: undefined;
+  RentalPackage: { trip: Trip };
+  Schedule: { trip: Trip };
   LinkPartner: {
     partnerId: string;
     partnerName: string;

@@ -1,7 +1,6 @@
-import { readyToCompare, type Trip } from '@kitna/core';
+import type { Trip } from '@kitna/core';
 import { CommonActions, useNavigation, type NavigationState } from '@react-navigation/native';
 import { useCallback } from 'react';
-import { serverNow } from '../../infrastructure/clock';
 import { compareFares } from '../../modules/quotes';
 
 /** Home stays as it is, with Compare directly above it, so Back never returns to a spent screen. */
@@ -16,7 +15,7 @@ export const useOpenCompare = (): ((trip: Trip) => void) => {
   const navigation = useNavigation();
   return useCallback(
     trip => {
-      compareFares(readyToCompare(trip, serverNow()));
+      compareFares(trip);
       // A menu screen's own navigator is the drawer.
       (navigation.getParent() ?? navigation).dispatch(compareOverHome);
     },

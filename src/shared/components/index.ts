@@ -15,6 +15,7 @@ export * from './feedback/Banner';
 export * from './feedback/Popup';
 export * from './feedback/SkeletonRows';
 export * from './feedback/Toast';
+export * from './feedback/useBackButton';
 export * from './form/FormField';
 export * from './layout/EmptyState';
 export * from './layout/MapSheetLayout';

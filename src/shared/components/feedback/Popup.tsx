@@ -1,18 +1,12 @@
 import { Portal, PortalProvider } from '@gorhom/portal';
 import { Layout } from '@ui-kitten/components';
 import { useEffect, type PropsWithChildren, type ReactElement } from 'react';
-import {
-  BackHandler,
-  KeyboardAvoidingView,
-  Platform,
-  ScrollView,
-  StyleSheet,
-  View,
-} from 'react-native';
+import { KeyboardAvoidingView, ScrollView, StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { create } from 'zustand';
 import { radius, space, useTheme } from '../../theme';
 import { Notice, type NoticeProps } from '../layout/EmptyState';
+import { useBackButton } from './useBackButton';
 
 const useOpenPopups = create(() => 0);
 
@@ -46,14 +40,7 @@ export const Popup = ({ onDismiss, ...notice }: PopupProps): ReactElement => {
     return () => useOpenPopups.setState(count => count - 1);
   }, []);
 
-  useEffect(() => {
-    if (Platform.OS !== 'android') return;
-    const backButton = BackHandler.addEventListener('hardwareBackPress', () => {
-      onDismiss();
-      return true;
-    });
-    return () => backButton.remove();
-  }, [onDismiss]);
+  useBackButton(onDismiss);
 
   return (
     <Portal>
