@@ -1,0 +1,63 @@
+import { mkdir, writeFile } from 'node:fs/promises';
+import path from 'node:path';
+import { build, type BuildOptions, type Metafile, type Plugin } from 'esbuild';
+import { dependencies } from './package.json';
+import { buildPlaceData, extraPlaceFiles } from './src/places/buildPlaceData';
+
+export interface Bundle {
+  entry: string;
+  outDir: string;
+  /** Code that runs before any module loads. */
+  preamble?: string;
+}
+
+export const PRODUCTION_BUNDLE: Bundle = {
+  entry: path.join(__dirname, 'src/index.ts'),
+  outDir: path.join(__dirname, 'dist'),
+};
+
+/** Everything else is bundled: a workspace package named here would break the deploy. */
+const MANIFEST = {
+  name: 'kitna-functions',
+  private: true,
+  main: 'index.js',
+  engines: { node: '22' },
+  dependencies: {
+    'firebase-admin': dependencies['firebase-admin'],
+    'firebase-functions': dependencies['firebase-functions'],
+  },
+};
+
+/** Left to write for itself, esbuild deletes the last good bundle when a rebuild fails. */
+const writeOnSuccess: Plugin = {
+  name: 'write-on-success',
+  setup: ({ onEnd }) =>
+    onEnd(async ({ outputFiles = [] }) => {
+      await Promise.all(outputFiles.map(file => writeFile(file.path, file.contents)));
+    }),
+};
+
+export const bundleOptions = ({ entry, outDir, preamble = '' }: Bundle): BuildOptions => ({
+  absWorkingDir: path.dirname(__dirname),
+  entryPoints: [entry],
+  outfile: path.join(outDir, MANIFEST.main),
+  bundle: true,
+  platform: 'node',
+  format: 'cjs',
+  target: 'node20',
+  external: Object.keys(MANIFEST.dependencies),
+  banner: { js: preamble },
+  write: false,
+  plugins: [writeOnSuccess],
+});
+
+/** Fills `outDir` with all that Cloud Functions needs: the code, its manifest and the places. */
+export const buildBundle = async (bundle: Bundle): Promise<Metafile> => {
+  await mkdir(bundle.outDir, { recursive: true });
+  const [{ metafile }] = await Promise.all([
+    build({ ...bundleOptions(bundle), metafile: true }),
+    writeFile(path.join(bundle.outDir, 'package.json'), JSON.stringify(MANIFEST, null, 2)),
+    buildPlaceData(bundle.outDir, extraPlaceFiles(process.env)),
+  ]);
+  return metafile;
+};
