@@ -1,0 +1,19 @@
+import { initializeApp } from 'firebase-admin/app';
+import { createFunctions } from '../../functions/src/createFunctions';
+import { taskQueueScheduler } from '../../functions/src/rides/taskQueueScheduler';
+import { STAND_IN_ADAPTER } from '../partners/roster';
+import { adminOptions } from './adminOptions';
+import { standInAdapter } from './standInAdapter';
+import { waitingScheduler } from './waitingScheduler';
+
+// The CLI first loads this with none of our settings, only to list the functions.
+const { GCLOUD_PROJECT: projectId, KITNA_PARTNERS_URL: partnersUrl = '' } = process.env;
+
+initializeApp(adminOptions(projectId));
+
+export = createFunctions({
+  adapters: {
+    [STAND_IN_ADAPTER]: standInAdapter(partnersUrl),
+  },
+  scheduler: waitingScheduler(taskQueueScheduler),
+});

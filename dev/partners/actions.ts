@@ -1,0 +1,87 @@
+import { book, cancelBooking, feeOf, findBooking } from './bookings';
+import { redeemCode } from './consent';
+import { vehiclesNear } from './nearby';
+import { STATUS, type Action, type BodyOf } from './protocol';
+import { reportOn } from './rideReport';
+import { profileOf } from './roster';
+import type { Behaviour } from './scenarios';
+import { offersFor } from './tariffs';
+
+/** An answer, an error status, a page that is not JSON, or a line that drops with no answer. */
+export type Outcome = { json: unknown } | keyof typeof STATUS | 'rubbish' | 'hangUp';
+
+export type PartnerRequest<Name extends Action> = BodyOf<Name> & { partnerId: string };
+
+type Handlers = {
+  [Name in Action]: (request: PartnerRequest<Name>, behaviour: Behaviour) => Outcome;
+};
+
+const handlers: Handlers = {
+  quote: ({ partnerId, trip, token }, behaviour) =>
+    token && behaviour.refuseToken === true
+      ? 'tokenRefused'
+      : { json: offersFor(partnerId, trip, behaviour) },
+
+  nearby: ({ partnerId, point }) => ({ json: vehiclesNear(partnerId, point) }),
+
+  token: ({ partnerId, code }) => {
+    const token = redeemCode(partnerId, code);
+    return token ? { json: token } : 'refused';
+  },
+
+  book: ({ token, ...request }, behaviour) => {
+    const { needsLink } = profileOf(request.partnerId);
+    if (token ? behaviour.refuseToken : needsLink) return 'tokenRefused';
+    if (behaviour.booking === 'refused') return 'refused';
+    const booking = book(request);
+    return behaviour.booking === 'lost_reply' ? 'hangUp' : { json: reportOn(booking) };
+  },
+
+  follow: ({ rideId }) => {
+    const booking = findBooking(rideId);
+    return { json: booking ? reportOn(booking) : null };
+  },
+
+  fee: ({ rideId }) => {
+    const booking = findBooking(rideId);
+    return { json: booking ? feeOf(booking) : 0 };
+  },
+
+  cancel: ({ rideId }, { failCancel }) => {
+    if (failCancel) return 'broken';
+    const booking = findBooking(rideId);
+    if (booking?.status === 'on_trip' || booking?.status === 'completed') return 'refused';
+    if (booking) cancelBooking(booking, 'rider');
+    return { json: { fee: booking?.cancelFee } };
+  },
+
+  rate: ({ rideId, rating }) => {
+    const booking = findBooking(rideId);
+    if (!booking) return 'refused';
+    booking.rating = rating;
+    return { json: null };
+  },
+};
+
+const ABOUT_A_BOOKED_RIDE: Action[] = ['follow', 'fee', 'cancel', 'rate'];
+
+export const perform = <Name extends Action>(
+  action: Name,
+  request: PartnerRequest<Name>,
+  behaviour: Behaviour,
+): Outcome => {
+  if (behaviour.fail === 'refuse') return 'refused';
+  if (behaviour.fail === 'rubbish') return 'rubbish';
+  if (behaviour.fail) return 'broken';
+  if (behaviour.silent && ABOUT_A_BOOKED_RIDE.includes(action)) return 'hangUp';
+  return handlers[action](request, behaviour);
+};
+
+export const replyDelayMs = (action: Action, partnerId: string, behaviour: Behaviour): number => {
+  const delays: Partial<Record<Action, number>> = {
+    quote: behaviour.delayMs ?? profileOf(partnerId).delayMs,
+    nearby: behaviour.delayMs,
+    book: behaviour.bookDelayMs,
+  };
+  return delays[action] ?? 0;
+};

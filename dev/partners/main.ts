@@ -1,0 +1,14 @@
+import { createServer } from 'node:http';
+import { playBookings } from './bookings';
+import { createPartnersApp } from './server';
+
+const PLAY_EVERY_MS = 250;
+/** Two hundred riders comparing at once open thousands of connections in the same instant. */
+const BACKLOG = 8192;
+
+const [host, port] = process.argv.slice(2);
+
+createServer(createPartnersApp()).listen({ host, port: Number(port), backlog: BACKLOG }, () =>
+  console.log(`Partners listening on ${host}:${port}`),
+);
+setInterval(playBookings, PLAY_EVERY_MS);

@@ -1,0 +1,27 @@
+import { offerSchema, pointSchema, tripSchema } from '@kitna/core';
+import * as z from 'zod';
+
+const fromRider = z.object({ riderId: z.string(), token: z.string().optional() });
+const aboutRide = fromRider.extend({ rideId: z.string() });
+
+/** The body of `POST /partners/{partnerId}/{action}`. */
+export const actionSchemas = {
+  quote: fromRider.extend({ trip: tripSchema }),
+  nearby: fromRider.extend({ point: pointSchema }),
+  token: fromRider.extend({ code: z.string() }),
+  book: aboutRide.extend({
+    trip: tripSchema,
+    offer: offerSchema,
+    paymentMethod: z.string(),
+    rider: z.object({ name: z.string(), phone: z.string() }),
+  }),
+  follow: aboutRide,
+  fee: aboutRide,
+  cancel: aboutRide,
+  rate: aboutRide.extend({ rating: z.number() }),
+};
+
+export type Action = keyof typeof actionSchemas;
+export type BodyOf<Name extends Action> = z.infer<(typeof actionSchemas)[Name]>;
+
+export const STATUS = { tokenRefused: 401, refused: 403, broken: 500 } as const;

@@ -1,0 +1,59 @@
+import { encode } from '@googlemaps/polyline-codec';
+import { toIso } from '@kitna/core';
+import type { RideUpdate } from '../../functions/src/partners/adapter';
+import { stageProgress, waitsForItsTime, type Booking } from './bookings';
+import { chance, wholeBetween } from './chance';
+import { driverFor } from './drivers';
+import { pointAway, positionOn, streetsBetween, type Path } from './streets';
+import { roadKmOf } from './tariffs';
+
+const APPROACH_METRES = 1200;
+const RENTAL_OUTING_METRES = 4000;
+const USUAL_APPROACH_MINUTES = 5;
+/** The part of the approach that is driven while the status is still `assigned`. */
+const EARLY_APPROACH = 0.45;
+
+const approachPath = ({ trip, rideId, driversDropped }: Booking): Path => {
+  const heading = chance(`${rideId}:${driversDropped}`) * 360;
+  return streetsBetween(pointAway(trip.pickup, APPROACH_METRES, heading), trip.pickup);
+};
+
+const tripPath = ({ trip: { pickup, drop }, rideId }: Booking): Path =>
+  streetsBetween(pickup, drop ?? pointAway(pickup, RENTAL_OUTING_METRES, chance(rideId) * 360));
+
+const tripMinutes = ({ trip }: Booking): number => {
+  const kmPerHour = trip.rideType === 'outstation' ? 50 : 20;
+  return (trip.rentalPackage?.hours ?? roadKmOf(trip) / kmPerHour) * 60;
+};
+
+const underWay = (path: Path, minutes: number, share: number): RideUpdate => ({
+  position: positionOn(path, share),
+  etaMin: Math.ceil(minutes * (1 - share)),
+});
+
+const stageNews = (booking: Booking): RideUpdate => {
+  const { status, offer, rideId } = booking;
+  const progress = stageProgress(booking);
+  if (status === 'on_trip') return underWay(tripPath(booking), tripMinutes(booking), progress);
+  if (status === 'completed') {
+    const fareFinal = wholeBetween(offer.fareMin, offer.fareMax, `fare${rideId}`);
+    return { position: positionOn(tripPath(booking), 1), fareFinal };
+  }
+  if (waitsForItsTime(booking)) return {};
+  const [from, to] = status === 'assigned' ? [0, EARLY_APPROACH] : [EARLY_APPROACH, 1];
+  const minutes = offer.etaMin ?? USUAL_APPROACH_MINUTES;
+  return underWay(approachPath(booking), minutes, from + (to - from) * progress);
+};
+
+/** What the partner says of a booking at this moment. */
+export const reportOn = (booking: Booking): RideUpdate => {
+  const { status, partnerRideId, cancelFee, trip, rideId, offer, driversDropped } = booking;
+  const route = trip.drop && encode(tripPath(booking));
+  const report = { status, partnerRideId, cancelFee, route, reportedAt: toIso(Date.now()) };
+  if (status === 'searching' || status === 'cancelled') return report;
+  return {
+    ...report,
+    ...driverFor(rideId, offer.vehicleKind, driversDropped),
+    ...stageNews(booking),
+  };
+};

@@ -1,0 +1,47 @@
+import { HOUR_MS } from '@kitna/core';
+import * as z from 'zod';
+
+const delaySchema = z.number().min(0).max(HOUR_MS);
+
+const behaviourSchema = z
+  .strictObject({
+    /** Before quotes and nearby vehicles. */
+    delayMs: delaySchema,
+    /** Every call breaks (`true`), is turned down, or gets an answer that is not JSON. */
+    fail: z.literal([true, false, 'refuse', 'rubbish']),
+    priceFactor: z.number().positive(),
+    driver: z.enum(['auto', 'manual', 'never']),
+    /** Passed through unchecked, so that tests can send bad ones. */
+    quotes: z.array(z.unknown()),
+    /** Null: the partner will not say. */
+    cancelFee: z.number().min(0).nullable(),
+    failCancel: z.boolean(),
+    booking: z.enum(['lost_reply', 'refused']),
+    /** The booking is made at once, and only its reply is late. */
+    bookDelayMs: delaySchema,
+    /** `booking` still honours the token for quotes. */
+    refuseToken: z.literal([true, false, 'booking']),
+    /** Calls about a booked ride get no answer. */
+    silent: z.boolean(),
+  })
+  .partial();
+export type Behaviour = z.infer<typeof behaviourSchema>;
+
+export const scenarioSchema = z
+  .strictObject({ all: behaviourSchema, partners: z.record(z.string(), behaviourSchema) })
+  .partial();
+export type Scenario = z.infer<typeof scenarioSchema>;
+
+const scenarios = new Map<string, Scenario>();
+
+export const setScenario = (riderId: string, scenario: Scenario): void => {
+  scenarios.set(riderId, scenario);
+};
+
+export const scenarioOf = (riderId: string): Scenario => scenarios.get(riderId) ?? {};
+
+/** A partner's own entry replaces `all`. */
+export const behaviourOf = (riderId: string, partnerId: string): Behaviour => {
+  const { all, partners } = scenarioOf(riderId);
+  return partners?.[partnerId] ?? all ?? {};
+};
