@@ -1,0 +1,33 @@
+import { parseArgs } from 'node:util';
+import { DEV_STACK, LOOPBACK, urlOf, type StackAddress } from './stack/address';
+import { startBackend } from './stack/backend';
+import { startMetro } from './stack/expo';
+import { allOrNone, exitWithMessage, hold, prepareStack } from './stack/launch';
+
+const phoneSteps = (address: StackAddress): string => {
+  const { auth, firestore, functions, partners, web } = address.ports;
+  const open = `Kitna is ready: open ${urlOf(address, 'web')} in the development build.`;
+  if (address.host !== LOOPBACK) return `${open}\nAnyone on this network can reach the stack.`;
+  const ports = [auth, firestore, functions, partners, web].join(' ');
+  return `${open}\nOn Android, first: for p in ${ports}; do adb reverse tcp:$p tcp:$p; done`;
+};
+
+const main = async (): Promise<void> => {
+  const { values, positionals } = parseArgs({
+    allowPositionals: true,
+    options: { host: { type: 'string', default: LOOPBACK } },
+  });
+  const entry = positionals[0] === 'phone' ? 'phone' : 'browser';
+  if (entry === 'browser' && values.host !== LOOPBACK) {
+    throw new Error('Only npm run dev:phone takes --host.');
+  }
+  const address = { ...DEV_STACK, host: values.host };
+
+  const stack = await prepareStack(address);
+  console.log('Starting the emulators, the partners and the app…');
+  await allOrNone(stack, [startMetro(stack, entry), startBackend(stack, { watch: true })]);
+  console.log(entry === 'phone' ? phoneSteps(address) : `Kitna is ready: ${urlOf(address, 'web')}`);
+  await hold(stack);
+};
+
+main().catch(exitWithMessage);
