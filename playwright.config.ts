@@ -1,0 +1,28 @@
+import { defineConfig } from '@playwright/test';
+import { urlOf } from './dev/stack/address';
+import { inStackFolder } from './dev/stack/folders';
+import { testStack } from './test/support/address';
+import { chromiumOptions, PHONE_SCREEN } from './test/support/chromium';
+
+const SLOW = /@slow/;
+
+export default defineConfig({
+  testDir: 'test/e2e',
+  outputDir: inStackFolder(testStack, 'playwright'),
+  fullyParallel: true,
+  workers: 4,
+  reporter: 'list',
+  expect: { timeout: 20_000 },
+  use: {
+    ...PHONE_SCREEN,
+    baseURL: urlOf(testStack, 'web'),
+    launchOptions: chromiumOptions(),
+    actionTimeout: 30_000,
+    screenshot: 'only-on-failure',
+  },
+  // Slow tests mostly wait for real deadlines, so they start first and the others run beside them.
+  projects: [
+    { name: 'slow', grep: SLOW, timeout: 330_000 },
+    { name: 'quick', grepInvert: SLOW, timeout: 120_000, workers: 2 },
+  ],
+});

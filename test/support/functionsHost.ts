@@ -1,0 +1,52 @@
+// The process behind singleProcess.ts: every function of the dev bundle, and their task queue.
+import { createServer } from 'node:http';
+import { createRequire } from 'node:module';
+import { http, type HttpFunction } from '@google-cloud/functions-framework';
+import { getTestServer } from '@google-cloud/functions-framework/testing';
+import express, { type RequestHandler } from 'express';
+import { request } from 'undici';
+import { functionUrl } from '../../dev/stack/address';
+import { inStackFolder } from '../../dev/stack/folders';
+import { testStack } from './address';
+import type { Usage } from './singleProcess';
+
+const MEGABYTE = 2 ** 20;
+
+const bundle = createRequire(__filename)(inStackFolder(testStack, 'functions'));
+const functions = express();
+
+for (const [name, handler] of Object.entries<HttpFunction>(bundle)) {
+  http(name, handler);
+  const { pathname } = new URL(functionUrl(testStack, name));
+  const frameworkApp = getTestServer(name).listeners('request') as RequestHandler[];
+  // The second path is the one that the emulator gives a scheduled function.
+  functions.use([pathname, `${pathname}-0`], frameworkApp);
+}
+
+functions.get('/usage', (_request, response) => {
+  gc?.();
+  const { rss, heapUsed } = process.memoryUsage();
+  const sockets = process.getActiveResourcesInfo().filter(kind => kind === 'TCPSocketWrap').length;
+  response.json({ rssMb: rss / MEGABYTE, heapMb: heapUsed / MEGABYTE, sockets } satisfies Usage);
+});
+
+/** Runs each task once, at once. A task that fails is left to the sweep. */
+const taskQueue = express().post(
+  '/projects/:project/locations/:region/queues/:name/tasks',
+  express.json(),
+  ({ params, body }, response) => {
+    response.json({});
+    request(functionUrl(testStack, params.name), {
+      method: 'POST',
+      headers: { 'content-type': 'application/json' },
+      body: Buffer.from(body.task.httpRequest.body, 'base64'),
+    })
+      .then(answer => answer.body.dump())
+      .catch(console.error);
+  },
+);
+
+const { host, ports } = testStack;
+createServer(taskQueue).listen(ports.tasks, host, () =>
+  createServer(functions).listen(ports.functions, host, () => console.log('Functions listening')),
+);

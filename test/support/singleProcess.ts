@@ -1,0 +1,57 @@
+import { urlOf } from '../../dev/stack/address';
+import { adminEnvironment, backendEnvironment, SECRETS } from '../../dev/stack/environment';
+import {
+  typeScript,
+  type Program,
+  type Running,
+  type Supervisor,
+} from '../../dev/stack/supervisor';
+import { testStack } from './address';
+
+/** Measured after a garbage collection. */
+export interface Usage {
+  rssMb: number;
+  heapMb: number;
+  /** Open TCP connections in either direction, idle ones included. */
+  sockets: number;
+}
+
+export interface SingleProcess {
+  /** Kills the functions without warning if they are running, and starts them afresh. */
+  restart: () => Promise<void>;
+  usage: () => Promise<Usage>;
+}
+
+const HOST: Program = {
+  name: 'functions',
+  command: typeScript('test/support/functionsHost.ts'),
+  env: {
+    ...adminEnvironment(testStack),
+    ...backendEnvironment(testStack),
+    ...SECRETS,
+    NODE_OPTIONS: `--expose-gc ${process.env.NODE_OPTIONS ?? ''}`,
+    // The rest is what the Functions emulator sets for its own workers.
+    TZ: 'UTC',
+    FUNCTIONS_EMULATOR: 'true',
+    FIREBASE_CONFIG: JSON.stringify({ projectId: testStack.project }),
+  },
+  readyLine: /Functions listening/,
+};
+
+/**
+ * The dev functions in one process, as one busy instance runs them in production. The Functions
+ * emulator forks a process for each concurrent call, so it cannot be put under load.
+ */
+export const singleProcessOf = (supervisor: Supervisor): SingleProcess => {
+  let running: Running | undefined;
+  return {
+    restart: async () => {
+      await running?.stop('SIGKILL');
+      running = await supervisor.run(HOST);
+    },
+    usage: async () => {
+      const response = await fetch(`${urlOf(testStack, 'functions')}/usage`);
+      return (await response.json()) as Usage;
+    },
+  };
+};

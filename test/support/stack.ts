@@ -1,0 +1,33 @@
+import { startBackend } from '../../dev/stack/backend';
+import { startMetro } from '../../dev/stack/expo';
+import { allOrNone, prepareStack } from '../../dev/stack/launch';
+import type { Supervisor } from '../../dev/stack/supervisor';
+import { testStack } from './address';
+import { singleProcessOf, type SingleProcess } from './singleProcess';
+import { serveWebExport } from './webExport';
+
+export interface TestStackOptions {
+  functions?: 'emulator' | 'single';
+  /** The browser entry, as a production export or under Metro. */
+  web?: 'export' | 'metro';
+  watch?: boolean;
+}
+
+export interface TestStack {
+  supervisor: Supervisor;
+  /** Of use only with `functions: 'single'`. */
+  singleProcess: SingleProcess;
+  stop: () => Promise<void>;
+}
+
+export const startTestStack = async (options: TestStackOptions = {}): Promise<TestStack> => {
+  const supervisor = await prepareStack(testStack);
+  const singleProcess = singleProcessOf(supervisor);
+  const hostFunctions = options.functions === 'single' ? singleProcess.restart : undefined;
+  await allOrNone(supervisor, [
+    options.web === 'export' && serveWebExport(supervisor),
+    options.web === 'metro' && startMetro(supervisor, 'browser'),
+    startBackend(supervisor, { watch: options.watch, hostFunctions }),
+  ]);
+  return { supervisor, singleProcess, stop: () => supervisor.stop() };
+};

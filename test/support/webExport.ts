@@ -1,0 +1,26 @@
+import { once } from 'node:events';
+import { mkdir } from 'node:fs/promises';
+import express from 'express';
+import { appEnvironment } from '../../dev/stack/environment';
+import { expoCommand, MAP_LABELS } from '../../dev/stack/expo';
+import { inProject, inStackFolder } from '../../dev/stack/folders';
+import type { Supervisor } from '../../dev/stack/supervisor';
+
+/** Builds the browser entry in production mode, and serves it on the stack's web port. */
+export const serveWebExport = async (supervisor: Supervisor): Promise<void> => {
+  const { address } = supervisor;
+  const site = inStackFolder(address, 'web');
+  // Metro's cache lives in TMPDIR and keeps inlined settings, so each set of ports has its own.
+  const cache = inStackFolder(address, 'cache');
+  await mkdir(cache, { recursive: true });
+  await supervisor.run(MAP_LABELS);
+  await supervisor.run({
+    name: 'web-export',
+    command: expoCommand('export', '--platform=web', `--output-dir=${site}`),
+    cwd: inProject('dev/browser'),
+    env: { ...appEnvironment(address), TMPDIR: cache },
+  });
+  const server = express().use(express.static(site)).listen(address.ports.web, address.host);
+  supervisor.onStop(() => server.close().closeAllConnections());
+  await once(server, 'listening');
+};
