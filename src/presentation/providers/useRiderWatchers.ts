@@ -1,9 +1,16 @@
 import { useEffect } from 'react';
 import { useRiderId, watchUser } from '../../modules/auth';
+import { watchPartnerLinks } from '../../modules/partners';
 import { stopComparing } from '../../modules/quotes';
+import { watchLastRide, watchUnfinishedRides } from '../../modules/rides';
 
 /** Each starts a listener and returns the way to stop it. */
-const WATCHERS: (() => () => void)[] = [watchUser];
+const WATCHERS: (() => () => void)[] = [
+  watchUser,
+  watchUnfinishedRides,
+  watchLastRide,
+  watchPartnerLinks,
+];
 
 /** Everything that listens for as long as a rider is signed in, and no longer. */
 export const useRiderWatchers = (): void => {

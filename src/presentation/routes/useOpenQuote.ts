@@ -1,0 +1,19 @@
+import type { PricedQuote, Trip } from '@kitna/core';
+import { useNavigation } from '@react-navigation/native';
+import { useCallback } from 'react';
+import { isLinked } from '../../modules/partners';
+import type { RootNavigation } from './params';
+
+/** To Confirm, by way of the partner's consent page when it needs a link that the rider lacks. */
+export const useOpenQuote = (): ((trip: Trip, quote: PricedQuote) => void) => {
+  const navigation = useNavigation<RootNavigation>();
+  return useCallback(
+    (trip, quote) => {
+      const { partnerId, partnerName, needsLink } = quote;
+      const booking = { trip, quote };
+      if (!needsLink || isLinked(partnerId)) navigation.navigate('Confirm', booking);
+      else navigation.navigate('LinkPartner', { partnerId, partnerName, booking });
+    },
+    [navigation],
+  );
+};
