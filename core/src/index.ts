@@ -21,3 +21,6 @@ export * from './time';
 export * from './trip';
 export * from './tripRules';
 export * from './tripPlanning';
+export * from './commute';
+export * from './pin';
+export * from './placeWords';

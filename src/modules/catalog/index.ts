@@ -1,0 +1,2 @@
+export { usePartners, watchCatalog } from './catalog';
+export { useCoverage } from './useCoverage';

@@ -1,0 +1,5 @@
+export * from './describePoint';
+export * from './recentPicks';
+export * from './savedPlaces';
+export * from './usePinnedStop';
+export * from './usePlaceSearch';

@@ -1,0 +1,62 @@
+import { MIN_SEARCH_LENGTH, SECOND_MS, tidyLine, type FoundPlace, type Point } from '@kitna/core';
+import pTimeout from 'p-timeout';
+import { useEffect, useEffectEvent, useState } from 'react';
+import { call } from '../../infrastructure/callables';
+import { useOnline } from '../../infrastructure/connectivity';
+import { reasonOf, type FailureReason } from '../../infrastructure/failures';
+
+const TYPING_PAUSE_MS = 200;
+const SEARCH_TIMEOUT_MS = 12 * SECOND_MS;
+
+export interface PlaceAnswer {
+  text: string;
+  places: FoundPlace[];
+  failure?: FailureReason;
+}
+
+interface PlaceSearch {
+  status: 'too_short' | 'searching' | 'answered';
+  /** While searching, the answer to the same word a few letters ago, so the list does not blink. */
+  answer?: PlaceAnswer;
+  retry: () => void;
+}
+
+const findPlaces = (text: string, near?: Point): Promise<PlaceAnswer> =>
+  pTimeout(call('placeSearch', { text, near: near && { lat: near.lat, lng: near.lng } }), {
+    milliseconds: SEARCH_TIMEOUT_MS,
+  }).then(
+    ({ places }) => ({ text, places }),
+    (error: unknown) => ({ text, places: [], failure: reasonOf(error) }),
+  );
+
+export const usePlaceSearch = (typed: string, near?: Point): PlaceSearch => {
+  const text = tidyLine(typed);
+  const tooShort = Array.from(text).length < MIN_SEARCH_LENGTH;
+  const online = useOnline();
+  const [answer, setAnswer] = useState<PlaceAnswer>();
+  const [attempt, setAttempt] = useState(0);
+  // A GPS fix that arrives meanwhile must not reorder the list under the rider's finger.
+  const search = useEffectEvent((words: string) => findPlaces(words, near));
+
+  useEffect(() => {
+    if (tooShort) return;
+    let current = true;
+    const pause = setTimeout(async () => {
+      const found = await search(text);
+      if (current) setAnswer(found);
+    }, TYPING_PAUSE_MS);
+    return () => {
+      current = false;
+      clearTimeout(pause);
+    };
+  }, [text, tooShort, online, attempt]);
+
+  const retry = (): void => {
+    setAnswer(undefined);
+    setAttempt(attempt + 1);
+  };
+  if (tooShort) return { status: 'too_short', retry };
+  if (answer?.text === text) return { status: 'answered', answer, retry };
+  const related = answer && (text.startsWith(answer.text) || answer.text.startsWith(text));
+  return { status: 'searching', answer: related ? answer : undefined, retry };
+};
