@@ -1,6 +1,9 @@
 import { createStackNavigator } from '@react-navigation/stack';
 import type { ReactElement } from 'react';
 import { useRiderId } from '../../modules/auth';
+import { CompareScreen } from '../screens/compare/CompareScreen';
+import { RentalPackageScreen } from '../screens/compare/terms/RentalPackageScreen';
+import { ScheduleScreen } from '../screens/compare/terms/ScheduleScreen';
 import { DataUseScreen } from '../screens/welcome/DataUseScreen';
 import { WelcomeScreen } from '../screens/welcome/WelcomeScreen';
 import { MenuDrawer } from './MenuDrawer';
@@ -15,6 +18,9 @@ export const RootStack = (): ReactElement => {
       {riderId ? (
         <Stack.Group>
           <Stack.Screen name="Menu" component={MenuDrawer} />
+          <Stack.Screen name="Compare" component={CompareScreen} />
+          <Stack.Screen name="RentalPackage" component={RentalPackageScreen} />
+          <Stack.Screen name="Schedule" component={ScheduleScreen} />
         </Stack.Group>
       ) : (
         <Stack.Screen name="Welcome" component={WelcomeScreen} />

@@ -1,0 +1,92 @@
+import {
+  formatTripTerms,
+  isPriced,
+  RIDE_TYPE_NAMES,
+  stopTitle,
+  withStopsSwapped,
+  type Trip,
+} from '@kitna/core';
+import type { ReactElement } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { serverNow } from '../../../infrastructure/clock';
+import { compareFares, isAsking, useComparison } from '../../../modules/quotes';
+import { Banner, Icon, IconButton, Screen, Text } from '../../../shared/components';
+import { space } from '../../../shared/theme';
+import { BackButton } from '../../routes/HeaderButtons';
+import type { RootScreenProps } from '../../routes/params';
+import { Fares } from './Fares';
+import { NoFares } from './NoFares';
+
+const TripTitle = ({ trip }: { trip: Trip }): ReactElement => {
+  const from = stopTitle(trip.pickup);
+  const to = trip.drop && stopTitle(trip.drop);
+  const when = trip.scheduledAt ? 'Scheduled' : 'Now';
+  return (
+    <View>
+      <View
+        accessible
+        role="heading"
+        aria-label={to ? `${from} to ${to}` : `From ${from}`}
+        style={styles.stops}
+      >
+        <Text variant="button" numberOfLines={1} style={styles.stop}>
+          {from}
+        </Text>
+        {to && <Icon name="arrow-right" size={11} color="secondary" />}
+        <Text variant="button" numberOfLines={1} style={styles.stop}>
+          {to}
+        </Text>
+      </View>
+      <Text variant="small" color="secondary">
+        {`${RIDE_TYPE_NAMES[trip.rideType]} · ${when}`}
+      </Text>
+    </View>
+  );
+};
+
+export const CompareScreen = ({ navigation }: RootScreenProps<'Compare'>): ReactElement | null => {
+  const comparison = useComparison();
+  if (!comparison) return null;
+  const { trip, quotes } = comparison;
+  const swap = (): void => compareFares(withStopsSwapped(trip));
+  const changeTerms = (): void =>
+    navigation.navigate(trip.rentalPackage ? 'RentalPackage' : 'Schedule', { trip });
+  return (
+    <Screen
+      title={<TripTitle trip={trip} />}
+      leading={<BackButton />}
+      trailing={
+        trip.drop && (
+          <IconButton
+            icon="arrow-right-arrow-left"
+            label="Swap pickup and drop"
+            color="secondary"
+            onPress={swap}
+          />
+        )
+      }
+    >
+      {(trip.rentalPackage ?? trip.scheduledAt) && (
+        <View style={styles.terms}>
+          <Banner
+            accent="primary"
+            icon={trip.rentalPackage ? 'clock' : 'calendar-day'}
+            message={formatTripTerms(trip, serverNow())}
+            action={{ label: 'Change', onPress: changeTerms }}
+          />
+        </View>
+      )}
+      {isAsking(comparison) || quotes.some(isPriced) ? (
+        <Fares comparison={comparison} />
+      ) : (
+        <NoFares comparison={comparison} />
+      )}
+    </Screen>
+  );
+};
+
+const styles = StyleSheet.create({
+  stops: { flexDirection: 'row', alignItems: 'center', gap: 6 },
+  stop: { flexShrink: 1 },
+  terms: { paddingHorizontal: space.edge, paddingBottom: space.sm },
+});

@@ -1,0 +1,97 @@
+import { RIDE_TYPE_NAMES, type Trip } from '@kitna/core';
+import { useNavigation } from '@react-navigation/native';
+import type { ReactElement } from 'react';
+import { failureWords, type FailureReason } from '../../../infrastructure/failures';
+import { compareFares, type Comparison } from '../../../modules/quotes';
+import { Button, EmptyState, type NoticeProps } from '../../../shared/components';
+import type { RootNavigation } from '../../routes/params';
+
+const WAYS_ON = { retry: 'Try again', back: 'Change trip', outstation: 'See outstation fares' };
+
+type Explanation = NoticeProps & { wayOn: keyof typeof WAYS_ON };
+
+const explainFailure = (failure: FailureReason): Explanation => {
+  const words = failureWords(failure);
+  switch (failure) {
+    case 'too_close':
+      return {
+        icon: 'person-walking',
+        title: words,
+        message: 'They need to be at least 200 m apart.',
+        wayOn: 'back',
+      };
+    case 'too_far':
+      return {
+        icon: 'road',
+        title: 'That’s an outstation trip',
+        message: words,
+        wayOn: 'outstation',
+      };
+    case 'city_unsupported':
+      return {
+        icon: 'map-location-dot',
+        title: 'Not yet in your city',
+        message: words,
+        wayOn: 'back',
+      };
+    case 'bus_disabled':
+      return {
+        vehicle: 'bus',
+        title: 'Coming soon',
+        message: 'Buses cannot be booked from this city yet.',
+        wayOn: 'back',
+      };
+    case 'offline':
+      return {
+        icon: 'plug-circle-xmark',
+        accent: 'warning',
+        title: 'You’re offline',
+        message: 'Connect to see today’s fares.',
+        wayOn: 'retry',
+      };
+    default:
+      return {
+        icon: 'triangle-exclamation',
+        accent: 'warning',
+        title: 'We couldn’t get fares',
+        message: words,
+        wayOn: 'retry',
+      };
+  }
+};
+
+const nobodyServes = ({ rideType }: Trip): Explanation => ({
+  icon: 'ban',
+  title: 'Nobody serves this yet',
+  message: `No partner offers ${RIDE_TYPE_NAMES[rideType].toLowerCase()} rides from this pickup. Try another ride type.`,
+  wayOn: 'back',
+});
+
+const EVERYBODY_FAILED: Explanation = {
+  icon: 'hourglass-half',
+  accent: 'warning',
+  title: 'No fares right now',
+  message: 'Every partner we asked is unavailable. That often passes in a minute.',
+  wayOn: 'retry',
+};
+
+const explain = ({ failure, asked, trip }: Comparison): Explanation => {
+  if (failure) return explainFailure(failure);
+  return asked === 0 ? nobodyServes(trip) : EVERYBODY_FAILED;
+};
+
+/** A comparison that ended without a single fare: why, and what to do about it. */
+export const NoFares = ({ comparison }: { comparison: Comparison }): ReactElement => {
+  const navigation = useNavigation<RootNavigation>();
+  const { wayOn, ...notice } = explain(comparison);
+  const actions = {
+    retry: () => compareFares(comparison.trip),
+    back: () => navigation.goBack(),
+    outstation: () => compareFares({ ...comparison.trip, rideType: 'outstation' }),
+  };
+  return (
+    <EmptyState {...notice}>
+      <Button label={WAYS_ON[wayOn]} onPress={actions[wayOn]} />
+    </EmptyState>
+  );
+};

@@ -1,0 +1,20 @@
+import type { Page } from '@playwright/test';
+
+export const quoteRows = (page: Page) => page.getByTestId('quote');
+
+export const unavailableRows = (page: Page) => page.getByTestId('unavailable');
+
+/** A partner's behaviour: one Mini at this fare, at once. */
+export const quoting = (fareMin: number, fareMax = fareMin, offer = {}) => ({
+  delayMs: 0,
+  quotes: [{ vehicleClass: 'Mini', vehicleKind: 'mini', fareMin, fareMax, etaMin: 4, ...offer }],
+});
+
+/** Refresh takes the progress bar's place once every partner has answered. */
+export const comparisonEnds = (page: Page) =>
+  page.getByRole('button', { name: 'Refresh' }).waitFor();
+
+export const openQuote = async (page: Page, partnerName: string) => {
+  await comparisonEnds(page);
+  await quoteRows(page).filter({ hasText: partnerName }).first().click();
+};
