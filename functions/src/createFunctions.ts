@@ -1,3 +1,4 @@
+import { deleteAccount } from './account/deleteAccount';
 import { ensureUser } from './account/ensureUser';
 import type { Backend } from './backend';
 import { linkCallback } from './partners/linkCallback';
@@ -33,5 +34,6 @@ export const createFunctions = (backend: Backend): Record<string, unknown> => ({
   rateRide: rateRide(backend),
   createShareLink,
   tripPage,
+  deleteAccount: deleteAccount(backend),
   ...adapterEndpoints(backend),
 });

@@ -8,13 +8,16 @@ import {
   type PricedQuote,
   type UnavailableReason,
 } from '@kitna/core';
+import * as logger from 'firebase-functions/logger';
 import {
   PartnerRefusal,
+  TokenRefusal,
   type AdapterData,
   type Adapters,
   type PartnerOffer,
   type Search,
 } from '../partners/adapter';
+import { expireLink } from '../partners/linkStore';
 import { partnerCall } from '../partners/partnerCall';
 import { DeadlinePassed, withDeadline } from '../platform/deadline';
 import { usableOffers } from './usableOffers';
@@ -74,6 +77,7 @@ export const askPartner = async (
   search: Search,
   { adapters, riderId }: Asker,
 ): Promise<PartnerAnswer> => {
+  const askedAt = Date.now();
   try {
     const adapter = adapters[partner.adapter];
     if (!adapter) throw new UnknownAdapter(partner.adapter);
@@ -82,6 +86,9 @@ export const askPartner = async (
     );
     return answerFrom(sent, partner, search);
   } catch (error) {
+    if (error instanceof TokenRefusal) {
+      await expireLink(riderId, partner.id, askedAt).catch(logger.error);
+    }
     return { offers: [], unavailable: reasonFor(error), error };
   }
 };

@@ -1,4 +1,5 @@
 import {
+  awaitsNewDriver,
   formatClock,
   formatDayAndClock,
   isScheduled,
@@ -22,7 +23,7 @@ const headlineOf = (ride: Ride, now: number): string => {
   if (isScheduled(ride, now)) return 'Ride scheduled';
   // The rider may still be in the vehicle, so a watcher must not be told that nothing happened.
   if (ride.status === 'failed' && ride.startedAt) return 'Tracking has stopped';
-  if (ride.driverChanged && ride.driverDeadline && !ride.endedAt) return 'Finding a new driver';
+  if (awaitsNewDriver(ride)) return 'Finding a new driver';
   return HEADLINES[ride.status];
 };
 
