@@ -3,3 +3,4 @@ export * from './recentPicks';
 export * from './savedPlaces';
 export * from './usePinnedStop';
 export * from './usePlaceSearch';
+export * from './usePlaceForm';

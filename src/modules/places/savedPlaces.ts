@@ -9,6 +9,11 @@ export type PlaceKind = SavedPlace['kind'];
 export type PlaceFields = Omit<SavedPlace, 'id'>;
 
 export const PLACE_KINDS: readonly PlaceKind[] = ['home', 'work', 'custom'];
+export const PLACE_KIND_NAMES: Record<PlaceKind, string> = {
+  home: 'Home',
+  work: 'Work',
+  custom: 'Other',
+};
 
 const usePlacesCopy = createRiderCopy<{ places?: SavedPlace[] }>('places', {});
 const useLine = createRiderStore({ interrupted: false });

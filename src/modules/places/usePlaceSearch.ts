@@ -21,6 +21,9 @@ interface PlaceSearch {
   retry: () => void;
 }
 
+export const isSearchable = (typed: string): boolean =>
+  Array.from(tidyLine(typed)).length >= MIN_SEARCH_LENGTH;
+
 const findPlaces = (text: string, near?: Point): Promise<PlaceAnswer> =>
   pTimeout(call('placeSearch', { text, near: near && { lat: near.lat, lng: near.lng } }), {
     milliseconds: SEARCH_TIMEOUT_MS,
@@ -31,7 +34,7 @@ const findPlaces = (text: string, near?: Point): Promise<PlaceAnswer> =>
 
 export const usePlaceSearch = (typed: string, near?: Point): PlaceSearch => {
   const text = tidyLine(typed);
-  const tooShort = Array.from(text).length < MIN_SEARCH_LENGTH;
+  const tooShort = !isSearchable(typed);
   const online = useOnline();
   const [answer, setAnswer] = useState<PlaceAnswer>();
   const [attempt, setAttempt] = useState(0);

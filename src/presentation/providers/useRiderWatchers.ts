@@ -1,12 +1,16 @@
 import { useEffect } from 'react';
 import { useRiderId, watchUser } from '../../modules/auth';
+import { watchCatalog } from '../../modules/catalog';
 import { watchPartnerLinks } from '../../modules/partners';
+import { watchSavedPlaces } from '../../modules/places';
 import { stopComparing } from '../../modules/quotes';
 import { watchLastRide, watchUnfinishedRides } from '../../modules/rides';
 
 /** Each starts a listener and returns the way to stop it. */
 const WATCHERS: (() => () => void)[] = [
   watchUser,
+  watchCatalog,
+  watchSavedPlaces,
   watchUnfinishedRides,
   watchLastRide,
   watchPartnerLinks,

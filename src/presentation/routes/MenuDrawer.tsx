@@ -2,6 +2,7 @@ import { createDrawerNavigator } from '@react-navigation/drawer';
 import type { ReactElement } from 'react';
 import { useTheme } from '../../shared/theme';
 import { HomeScreen } from '../screens/home/HomeScreen';
+import { SavedPlacesScreen } from '../screens/savedPlaces/SavedPlacesScreen';
 import { MenuContent } from './MenuContent';
 import type { MenuParams } from './params';
 
@@ -22,6 +23,7 @@ export const MenuDrawer = (): ReactElement => {
     >
       {/* A swipe from the edge would fight the map. */}
       <Drawer.Screen name="Home" component={HomeScreen} options={{ swipeEnabled: false }} />
+      <Drawer.Screen name="SavedPlaces" component={SavedPlacesScreen} />
     </Drawer.Navigator>
   );
 };

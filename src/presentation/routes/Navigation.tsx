@@ -1,6 +1,7 @@
 import { DefaultTheme, NavigationContainer } from '@react-navigation/native';
 import { hide as hideSplash } from 'expo-splash-screen';
-import { useMemo, type ReactElement } from 'react';
+import { useEffect, useMemo, type ReactElement } from 'react';
+import { watchLocationPermission } from '../../modules/permissions';
 import { PopupHost, ToastHost } from '../../shared/components';
 import { useTheme } from '../../shared/theme';
 import { useRiderWatchers } from '../providers/useRiderWatchers';
@@ -8,6 +9,7 @@ import { RootStack } from './RootStack';
 
 export const Navigation = (): ReactElement => {
   useRiderWatchers();
+  useEffect(() => watchLocationPermission(), []);
   const { dark, colors } = useTheme();
   const theme = useMemo(
     () => ({

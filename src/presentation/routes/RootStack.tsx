@@ -1,9 +1,16 @@
 import { createStackNavigator } from '@react-navigation/stack';
 import type { ReactElement } from 'react';
 import { useRiderId } from '../../modules/auth';
+import { useLocationQuestionAnswered } from '../../modules/permissions';
 import { CompareScreen } from '../screens/compare/CompareScreen';
 import { RentalPackageScreen } from '../screens/compare/terms/RentalPackageScreen';
 import { ScheduleScreen } from '../screens/compare/terms/ScheduleScreen';
+import { ConfirmScreen } from '../screens/confirm/ConfirmScreen';
+import { LinkPartnerScreen } from '../screens/link/LinkPartnerScreen';
+import { RideScreen } from '../screens/ride/RideScreen';
+import { PermissionsScreen } from '../screens/permissions/PermissionsScreen';
+import { SavedPlaceScreen } from '../screens/savedPlaces/SavedPlaceScreen';
+import { SearchScreen } from '../screens/search/SearchScreen';
 import { DataUseScreen } from '../screens/welcome/DataUseScreen';
 import { WelcomeScreen } from '../screens/welcome/WelcomeScreen';
 import { MenuDrawer } from './MenuDrawer';
@@ -13,14 +20,21 @@ const Stack = createStackNavigator<RootParams>();
 
 export const RootStack = (): ReactElement => {
   const riderId = useRiderId();
+  const locationAnswered = useLocationQuestionAnswered();
   return (
     <Stack.Navigator screenOptions={{ headerShown: false, cardStyle: { flex: 1 } }}>
       {riderId ? (
         <Stack.Group>
+          {!locationAnswered && <Stack.Screen name="Permissions" component={PermissionsScreen} />}
           <Stack.Screen name="Menu" component={MenuDrawer} />
+          <Stack.Screen name="Search" component={SearchScreen} />
+          <Stack.Screen name="SavedPlace" component={SavedPlaceScreen} />
           <Stack.Screen name="Compare" component={CompareScreen} />
           <Stack.Screen name="RentalPackage" component={RentalPackageScreen} />
           <Stack.Screen name="Schedule" component={ScheduleScreen} />
+          <Stack.Screen name="LinkPartner" component={LinkPartnerScreen} />
+          <Stack.Screen name="Confirm" component={ConfirmScreen} />
+          <Stack.Screen name="Ride" component={RideScreen} />
         </Stack.Group>
       ) : (
         <Stack.Screen name="Welcome" component={WelcomeScreen} />

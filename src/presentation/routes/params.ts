@@ -1,6 +1,7 @@
-import type { PricedQuote, Trip } from '@kitna/core';
+import type { PricedQuote, SavedPlace, Trip } from '@kitna/core';
 import type { NavigatorScreenParams } from '@react-navigation/native';
 import type { StackNavigationProp, StackScreenProps } from '@react-navigation/stack';
+import type { StopEnd } from '../../modules/trip';
 
 export type MenuParams = {
   Home: undefined;
@@ -15,6 +16,10 @@ export type RootParams = {
   DataUse: undefined;
   Permissions: undefined;
   Menu: NavigatorScreenParams<MenuParams> | undefined;
+  /** `end` is the stop to begin with. A trip without a pickup starts from Home's. */
+  Search: { end: StopEnd; trip: Partial<Trip> & Pick<Trip, 'rideType'> };
+  /** Edits `place`, or adds one of `kind`. */
+  SavedPlace: { place?: SavedPlace; kind?: SavedPlace['kind'] };
   /** The trip is the one given to `compareFares`. */
   Compare: undefined;
   RentalPackage: { trip: Trip };

@@ -1,16 +1,86 @@
-import type { ReactElement } from 'react';
-import { MapSheetLayout, StopLine, StopsCard } from '../../../shared/components';
+import { stopLine } from '@kitna/core';
+import { useIsFocused, useNavigation } from '@react-navigation/native';
+import { useState, type ReactElement } from 'react';
+import { useInForeground } from '../../../infrastructure/foreground';
+import { useCoverage } from '../../../modules/catalog';
+import {
+  useFreshPickup,
+  useNearbyVehicles,
+  usePickup,
+  useReturnToGps,
+  useRiderArea,
+  useRideType,
+} from '../../../modules/trip';
+import { Button, IconButton, MapSheetLayout, Notice } from '../../../shared/components';
+import { ActiveRideBanner } from '../../parts/ActiveRideBanner';
+import { ALL_INDIA } from '../../parts/india';
+import { OfflineBanner } from '../../parts/OfflineBanner';
 import { ThemedMap } from '../../parts/ThemedMap';
 import { MenuButton } from '../../routes/HeaderButtons';
+import type { RootNavigation } from '../../routes/params';
+import { useReturnToRide } from '../../routes/useReturnToRide';
+import { homeMarkers } from './homeMarkers';
+import { LocationBanner } from './LocationBanner';
+import { Planner } from './Planner';
 
-export const HomeScreen = (): ReactElement => (
-  <MapSheetLayout
-    map={padding => <ThemedMap focus={[{ lat: 12.9719, lng: 77.5937 }]} padding={padding} />}
-    topLeft={<MenuButton floating />}
-  >
-    <StopsCard
-      pickup={<StopLine end="pickup" text="Set pickup" />}
-      drop={<StopLine end="drop" text="Where to?" />}
-    />
-  </MapSheetLayout>
-);
+export const HomeScreen = (): ReactElement => {
+  const navigation = useNavigation<RootNavigation>();
+  const inForeground = useInForeground();
+  const watched = useIsFocused() && inForeground;
+  const pickup = usePickup().stop;
+  const area = useRiderArea();
+  const { city, unserved } = useCoverage(pickup);
+  const rideType = useRideType(city);
+  const vehicles = useNearbyVehicles(unserved ? undefined : pickup, rideType, watched);
+  const returnToGps = useReturnToGps();
+  const [recentres, setRecentres] = useState(0);
+
+  useFreshPickup(watched);
+  useReturnToRide();
+
+  const recentre = (): void => {
+    setRecentres(recentres + 1);
+    void returnToGps();
+  };
+
+  return (
+    <MapSheetLayout
+      map={padding => (
+        <ThemedMap
+          focus={area ? [area] : ALL_INDIA}
+          focusKey={recentres}
+          padding={padding}
+          markers={homeMarkers(pickup, vehicles)}
+        />
+      )}
+      topLeft={<MenuButton floating />}
+      aboveSheet={
+        <IconButton
+          floating
+          icon="location-crosshairs"
+          label="Go to my location"
+          onPress={recentre}
+        />
+      }
+    >
+      <ActiveRideBanner />
+      <OfflineBanner consequence="Fares and booking are off." />
+      <LocationBanner />
+      {pickup && unserved ? (
+        <Notice
+          vehicle="auto"
+          haloSize={88}
+          title="Not yet in your city"
+          message={`No partner serves this pickup yet: ${stopLine(pickup)}.`}
+        >
+          <Button
+            label="Choose another pickup"
+            onPress={() => navigation.navigate('Search', { end: 'pickup', trip: { rideType } })}
+          />
+        </Notice>
+      ) : (
+        <Planner rideType={rideType} city={city} />
+      )}
+    </MapSheetLayout>
+  );
+};

@@ -1,0 +1,5 @@
+export { chooseRideType, isOffered, useRideType } from './habits';
+export { useFreshPickup, usePickup, useReturnToGps, useRiderArea, type Pickup } from './pickup';
+export * from './useLikelyTrip';
+export * from './useNearbyVehicles';
+export * from './useStopsDraft';

@@ -1,0 +1,77 @@
+import { HOUR_MS, type Point, type Stop } from '@kitna/core';
+import { useEffect } from 'react';
+import { serverNow } from '../../infrastructure/clock';
+import { useOnline } from '../../infrastructure/connectivity';
+import { createRiderStore } from '../../infrastructure/riderStores';
+import { askForLocation, useLocationPermission } from '../permissions';
+import { useSavedPlaces } from '../places';
+import { useLastRide } from '../rides';
+import { rememberArea, useLastArea } from './habits';
+import { forgetPosition, locate, usePosition } from './position';
+
+const CHOICE_LIFETIME_MS = HOUR_MS;
+
+const useChoice = createRiderStore<{ choice?: { stop: Stop; at: number } }>({});
+
+export interface Pickup {
+  stop?: Stop;
+  /** There is no stop yet, but the GPS may be about to give one. */
+  locating: boolean;
+}
+
+/** What the rider chose, else where the phone is. The two are kept apart so GPS overwrites nothing. */
+export const usePickup = (): Pickup => {
+  const chosen = useChoice(({ choice }) => choice?.stop);
+  const here = usePosition(({ fix }) => fix?.stop);
+  const gaveUp = usePosition(position => position.gaveUp);
+  const stop = chosen ?? here;
+  return { stop, locating: !stop && !gaveUp };
+};
+
+export const choosePickup = (stop: Stop): void => {
+  useChoice.setState({ choice: { stop, at: serverNow() } });
+  rememberArea(stop);
+};
+
+const forgetChoice = (): void => useChoice.setState({ choice: undefined });
+
+/** Gives the way back from a chosen pickup to the phone's position, false if not allowed. */
+export const useReturnToGps = (): (() => Promise<boolean>) => {
+  const granted = useLocationPermission() === 'granted';
+  return async () => {
+    if (!granted && !(await askForLocation())) return false;
+    forgetChoice();
+    void locate();
+    return true;
+  };
+};
+
+/** The best guess at where the rider is looking, for ranking places and aiming a map. */
+export const useRiderArea = (): Point | undefined => {
+  const { stop } = usePickup();
+  const lastArea = useLastArea();
+  const places = useSavedPlaces();
+  const area = stop ?? lastArea ?? places?.[0];
+  return area && { lat: area.lat, lng: area.lng };
+};
+
+/** Keeps the pickup true each time the rider comes to look at it. */
+export const useFreshPickup = (watched: boolean): void => {
+  const permission = useLocationPermission();
+  const online = useOnline();
+  const lastRideEnd = useLastRide()?.endedAt;
+
+  // Coming online gives a fix that has no address another chance.
+  useEffect(() => {
+    if (permission && permission !== 'granted') forgetPosition();
+    else if (permission && watched) void locate();
+  }, [permission, watched, online]);
+
+  // The pickup of this morning's ride is not where this evening's starts.
+  useEffect(() => {
+    const { choice } = useChoice.getState();
+    if (!watched || !choice) return;
+    const ridden = lastRideEnd !== undefined && Date.parse(lastRideEnd) > choice.at;
+    if (ridden || serverNow() - choice.at > CHOICE_LIFETIME_MS) forgetChoice();
+  }, [watched, lastRideEnd]);
+};

@@ -1,0 +1,54 @@
+import { MINUTE_MS, SECOND_MS, bareStop, metresBetween, type Point, type Stop } from '@kitna/core';
+import { createRiderStore } from '../../infrastructure/riderStores';
+import { services } from '../../infrastructure/services';
+import { describePoint } from '../places';
+import { rememberArea } from './habits';
+
+const GPS_PATIENCE_MS = 4 * SECOND_MS;
+/** An older fix may be from the other end of a ride. */
+const FIX_LIFETIME_MS = 2 * MINUTE_MS;
+const GPS_JITTER_METRES = 20;
+
+interface Position {
+  fix?: { stop: Stop; named: boolean; at: number };
+  /** The phone has failed, or is taking too long, to say where it is. */
+  gaveUp: boolean;
+  /** The one read whose answer counts. A sign-out wipes it too. */
+  read?: symbol;
+}
+
+export const usePosition = createRiderStore<Position>({ gaveUp: false });
+
+const isCurrent = (read: symbol): boolean => usePosition.getState().read === read;
+
+const takeFix = async (point: Point, read: symbol): Promise<void> => {
+  const at = Date.now();
+  const { fix } = usePosition.getState();
+  if (fix?.named && metresBetween(fix.stop, point) <= GPS_JITTER_METRES) {
+    return usePosition.setState({ fix: { ...fix, at } });
+  }
+  rememberArea(point);
+  // The rider can compare fares from here before the address arrives, or if it never does.
+  usePosition.setState({ fix: { stop: bareStop(point, 'GPS location'), named: false, at } });
+  const stop = await describePoint(point);
+  if (stop && isCurrent(read)) usePosition.setState({ fix: { stop, named: true, at } });
+};
+
+/** Reads the GPS. A read that is given up on still counts if it answers later. */
+export const locate = async (): Promise<void> => {
+  const read = Symbol();
+  usePosition.setState(({ fix }) => ({
+    read,
+    gaveUp: false,
+    fix: fix && Date.now() - fix.at < FIX_LIFETIME_MS ? fix : undefined,
+  }));
+  const giveUp = (): void => {
+    if (isCurrent(read)) usePosition.setState({ gaveUp: true });
+  };
+  const patience = setTimeout(giveUp, GPS_PATIENCE_MS);
+  const point = await services().location.position().catch(giveUp);
+  clearTimeout(patience);
+  if (point && isCurrent(read)) await takeFix(point, read);
+};
+
+export const forgetPosition = (): void => usePosition.setState({ gaveUp: true }, true);

@@ -1,0 +1,28 @@
+import { RIDE_TYPE_NAMES, stopTitle, type LikelyTrip } from '@kitna/core';
+import type { ReactElement } from 'react';
+import { useLikelyTrip } from '../../../modules/trip';
+import { Icon, ListRow } from '../../../shared/components';
+import { useOpenCompare } from '../../routes/useOpenCompare';
+
+const LOOKS: Record<LikelyTrip['reason'], { icon: string; offer: string }> = {
+  commute: { icon: 'route', offer: 'Compare your commute' },
+  last_trip: { icon: 'clock-rotate-left', offer: 'Compare this trip again' },
+};
+
+export const LikelyTripRow = (): ReactElement | null => {
+  const likely = useLikelyTrip();
+  const openCompare = useOpenCompare();
+  if (!likely) return null;
+
+  const { pickup, drop, rideType } = likely.trip;
+  const { icon, offer } = LOOKS[likely.reason];
+  return (
+    <ListRow
+      icon={icon}
+      title={drop ? `${stopTitle(pickup)} to ${stopTitle(drop)}` : `From ${stopTitle(pickup)}`}
+      subtitle={`${offer} · ${RIDE_TYPE_NAMES[rideType]}`}
+      trailing={<Icon name="chevron-right" size={13} color="secondary" />}
+      onPress={() => openCompare(likely.trip)}
+    />
+  );
+};

@@ -1,0 +1,82 @@
+import type { City, RideType, Stop } from '@kitna/core';
+import { useNavigation } from '@react-navigation/native';
+import type { ReactElement } from 'react';
+import { View } from 'react-native';
+import { PLACE_KIND_NAMES, unsavedKinds, useSavedPlaces } from '../../../modules/places';
+import { usePickup, type StopEnd } from '../../../modules/trip';
+import { Button, Chip, ChipRow, StopLine, StopsCard, Text } from '../../../shared/components';
+import { SAVED_ICONS } from '../../parts/placeIcons';
+import { SavedPlaceChips } from '../../parts/SavedPlaceChips';
+import { END_WORDS, StopButton } from '../../parts/StopButton';
+import type { RootNavigation } from '../../routes/params';
+import { useOpenCompare } from '../../routes/useOpenCompare';
+import { LikelyTripRow } from './LikelyTripRow';
+import { RideTypeTabs } from './RideTypeTabs';
+
+const PlaceShortcuts = ({ onChoose }: { onChoose: (drop: Stop) => void }): ReactElement => {
+  const navigation = useNavigation<RootNavigation>();
+  const places = useSavedPlaces();
+  return (
+    <ChipRow>
+      <SavedPlaceChips onChoose={onChoose} />
+      {places &&
+        unsavedKinds(places).map(kind => (
+          <Chip
+            key={kind}
+            icon={SAVED_ICONS[kind]}
+            label={`Add ${PLACE_KIND_NAMES[kind]}`}
+            onPress={() => navigation.navigate('SavedPlace', { kind })}
+          />
+        ))}
+      <Chip
+        icon="plus"
+        aria-label="Add a place"
+        onPress={() => navigation.navigate('SavedPlace', {})}
+      />
+    </ChipRow>
+  );
+};
+
+export const Planner = ({ rideType, city }: { rideType: RideType; city?: City }): ReactElement => {
+  const navigation = useNavigation<RootNavigation>();
+  const openCompare = useOpenCompare();
+  const pickup = usePickup();
+  const rental = rideType === 'rental';
+
+  const search = (end: StopEnd, drop?: Stop): void =>
+    navigation.navigate('Search', { end, trip: { rideType, drop } });
+  const goTo = (drop?: Stop): void =>
+    pickup.stop ? openCompare({ rideType, pickup: pickup.stop, drop }) : search('pickup', drop);
+
+  return (
+    <>
+      <RideTypeTabs value={rideType} city={city} />
+      <StopsCard
+        pickup={<StopButton end="pickup" {...pickup} onPress={() => search('pickup')} />}
+        drop={
+          <StopLine
+            end="drop"
+            onPress={() => search('drop')}
+            trailing={
+              rental && (
+                <Text variant="small" color="secondary" maxFontSizeMultiplier={1.3}>
+                  Optional
+                </Text>
+              )
+            }
+          >
+            <Text variant="heading">{END_WORDS.drop.prompt}</Text>
+          </StopLine>
+        }
+      />
+      {rental ? (
+        <Button label="Compare rentals" onPress={() => goTo()} />
+      ) : (
+        <View>
+          <PlaceShortcuts onChoose={goTo} />
+          <LikelyTripRow />
+        </View>
+      )}
+    </>
+  );
+};

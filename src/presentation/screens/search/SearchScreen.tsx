@@ -1,0 +1,141 @@
+import { stopLine, type Stop } from '@kitna/core';
+import { useState, type ReactElement } from 'react';
+import { rememberPick } from '../../../modules/places';
+import { useRiderArea, useStopsDraft, type StopEnd, type Stops } from '../../../modules/trip';
+import {
+  Button,
+  Halo,
+  IconButton,
+  ListRow,
+  Screen,
+  StopLine,
+  StopsCard,
+} from '../../../shared/components';
+import { PinPicker } from '../../parts/PinPicker';
+import { MatchingSavedPlaces, RecentPicks } from '../../parts/placeSearch/KnownPlaces';
+import { PlaceInput } from '../../parts/placeSearch/PlaceInput';
+import { PlaceResults } from '../../parts/placeSearch/PlaceResults';
+import { SearchLayout } from '../../parts/placeSearch/SearchLayout';
+import { SavedPlaceChips } from '../../parts/SavedPlaceChips';
+import { END_WORDS, StopButton } from '../../parts/StopButton';
+import { BackButton } from '../../routes/HeaderButtons';
+import type { RootScreenProps } from '../../routes/params';
+import { useOpenCompare } from '../../routes/useOpenCompare';
+
+export const SearchScreen = ({ navigation, route }: RootScreenProps<'Search'>): ReactElement => {
+  const { trip } = route.params;
+  const openCompare = useOpenCompare();
+  const area = useRiderArea();
+  const draft = useStopsDraft(trip);
+  const { stops } = draft;
+  const [end, setEnd] = useState(route.params.end);
+  const [typed, setTyped] = useState({ pickup: '', drop: '' });
+  const [pinning, setPinning] = useState(false);
+
+  /** Compares once both stops are known. A rider who came only for the pickup is then done. */
+  const moveOn = ({ pickup, drop }: Stops): void => {
+    if (pickup && drop) openCompare({ ...trip, pickup, drop });
+    else if (!drop && route.params.end === 'pickup') navigation.goBack();
+    else setEnd(drop ? 'pickup' : 'drop');
+  };
+  const choose = (stop: Stop): void => {
+    moveOn(draft.set(end, stop));
+    setTyped({ ...typed, [end]: '' });
+    setPinning(false);
+  };
+  const chooseAndRemember = (stop: Stop): void => {
+    choose(stop);
+    rememberPick(stop);
+  };
+  const startFromHere = async (): Promise<void> => {
+    if (!(await draft.returnToGps())) return;
+    if (stops.drop) setEnd('drop');
+    else moveOn({});
+  };
+  const swap = (): void => {
+    setEnd(draft.swap().pickup ? 'drop' : 'pickup');
+    setTyped({ pickup: typed.drop, drop: typed.pickup });
+  };
+
+  if (pinning) {
+    return (
+      <PinPicker
+        title={`Pin your ${end}`}
+        start={stops[end] ?? area}
+        confirmLabel={`Confirm ${end}`}
+        onConfirm={chooseAndRemember}
+        onCancel={() => setPinning(false)}
+      />
+    );
+  }
+
+  const fieldFor = (line: StopEnd): ReactElement => {
+    const stop = stops[line];
+    return line === end ? (
+      <StopLine end={line}>
+        <PlaceInput
+          aria-label={END_WORDS[line].label}
+          placeholder={stop ? stopLine(stop) : END_WORDS[line].prompt}
+          value={typed[line]}
+          onChangeText={text => setTyped({ ...typed, [line]: text })}
+        />
+      </StopLine>
+    ) : (
+      <StopButton
+        end={line}
+        stop={stop}
+        locating={line === 'pickup' && draft.locating}
+        onPress={() => setEnd(line)}
+      />
+    );
+  };
+  const list = { typed: typed[end], from: stops.pickup };
+
+  return (
+    <Screen
+      title={`Set ${end}`}
+      leading={<BackButton />}
+      footer={
+        stops.pickup &&
+        stops.drop &&
+        !list.typed && <Button label="Compare fares" onPress={() => moveOn(stops)} />
+      }
+    >
+      <SearchLayout
+        fields={
+          <StopsCard
+            pickup={fieldFor('pickup')}
+            drop={fieldFor('drop')}
+            trailing={
+              <IconButton
+                icon="arrows-up-down"
+                label="Swap stops"
+                color="secondary"
+                onPress={swap}
+              />
+            }
+          />
+        }
+        onPin={() => setPinning(true)}
+        chips={<SavedPlaceChips onChoose={choose} />}
+      >
+        {end === 'pickup' && !list.typed && (
+          <ListRow
+            divided
+            leading={<Halo icon="location-crosshairs" accent="primary" />}
+            title="Use current location"
+            titleColor="primary"
+            onPress={() => void startFromHere()}
+          />
+        )}
+        <MatchingSavedPlaces {...list} onChoose={choose} />
+        <RecentPicks {...list} onChoose={chooseAndRemember} />
+        <PlaceResults
+          {...list}
+          near={stops.pickup ?? stops.drop ?? area}
+          onChoose={chooseAndRemember}
+        />
+      </SearchLayout>
+    </Screen>
+  );
+};
