@@ -1,11 +1,9 @@
 import {
   awaitsNewDriver,
-  formatDayAndClock,
   formatFare,
   formatPackage,
   formatRupees,
   isScheduled,
-  startOf,
   stopTitle,
   type Ride,
   type Trip,
@@ -18,7 +16,7 @@ const formatMinutes = (total: number): string => {
 
 /** Where an unfinished ride stands. An ETA that may be stale is left out. */
 export const rideHeadline = (ride: Ride, now: number, outOfTouch: boolean): string => {
-  if (isScheduled(ride, now)) return `Scheduled · ${formatDayAndClock(startOf(ride), now)}`;
+  if (isScheduled(ride, now)) return 'Scheduled';
   if (ride.status === 'searching') return 'Finding your driver';
   if (awaitsNewDriver(ride)) return 'Finding another driver';
   const eta = outOfTouch || ride.silentSince ? undefined : ride.etaMin;

@@ -1,4 +1,4 @@
-import { MINUTE_MS, type Ride } from '@kitna/core';
+import { SECOND_MS, formatDayAndClock, startOf, type Ride } from '@kitna/core';
 import { useNavigation } from '@react-navigation/native';
 import type { ReactElement } from 'react';
 import { StyleSheet } from 'react-native';
@@ -17,7 +17,9 @@ import type { RootNavigation } from '../routes/params';
 const RideLink = ({ ride, live }: { ride: Ride; live?: boolean }): ReactElement => {
   const navigation = useNavigation<RootNavigation>();
   const { colors } = useTheme();
-  const title = rideHeadline(ride, useServerNow(MINUTE_MS), useOutOfTouch());
+  const now = useServerNow(15 * SECOND_MS);
+  const headline = rideHeadline(ride, now, useOutOfTouch());
+  const title = live ? headline : `Scheduled · ${formatDayAndClock(startOf(ride), now)}`;
   const subtitle = `${ride.driver?.plate ?? ride.partnerName} · ${destinationWords(ride.trip)}`;
   return (
     <ListRow

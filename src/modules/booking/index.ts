@@ -1,0 +1,4 @@
+export * from './draft';
+export * from './rememberMobile';
+export * from './useBooking';
+export * from './useDraft';

@@ -1,0 +1,39 @@
+import { stopTitle, type Trip } from '@kitna/core';
+import type { ReactElement, ReactNode } from 'react';
+import type { TripEnd } from '../../../modules/booking';
+import { Badge, StopLine, StopsCard, Text } from '../../../shared/components';
+
+interface AdjustableStopsProps {
+  trip: Trip;
+  disabled?: boolean;
+  onAdjust: (end: TripEnd) => void;
+}
+
+export const AdjustableStops = ({
+  trip,
+  disabled,
+  onAdjust,
+}: AdjustableStopsProps): ReactElement => {
+  const lineFor = (end: TripEnd): ReactNode => {
+    const stop = trip[end];
+    if (!stop) return null;
+    const hint = stop.approx ? (
+      <Badge label="Approximate" accent="warning" />
+    ) : (
+      <Text variant="smallStrong" color="primary">
+        Adjust
+      </Text>
+    );
+    return (
+      <StopLine
+        end={end}
+        text={stopTitle(stop)}
+        trailing={hint}
+        aria-label={`Adjust ${stop.approx ? 'approximate ' : ''}${end}: ${stopTitle(stop)}`}
+        disabled={disabled}
+        onPress={() => onAdjust(end)}
+      />
+    );
+  };
+  return <StopsCard pickup={lineFor('pickup')} drop={lineFor('drop')} />;
+};

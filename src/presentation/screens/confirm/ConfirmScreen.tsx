@@ -1,0 +1,115 @@
+import type { Fare } from '@kitna/core';
+import { useState, type ReactElement } from 'react';
+import { useOnline } from '../../../infrastructure/connectivity';
+import {
+  draftOf,
+  uncheckedEnd,
+  useBooking,
+  useDraft,
+  withFreshQuote,
+  withStop,
+  type TripEnd,
+} from '../../../modules/booking';
+import { Button, MapSheetLayout } from '../../../shared/components';
+import { BookingProblem } from '../../parts/BookingProblem';
+import { OfflineBanner } from '../../parts/OfflineBanner';
+import { PinPicker } from '../../parts/PinPicker';
+import { ThemedMap } from '../../parts/ThemedMap';
+import { tripOnMap } from '../../parts/tripOnMap';
+import { TripTerms } from '../../parts/TripTerms';
+import { useMobileNumber } from '../../parts/useMobileNumber';
+import { BackButton } from '../../routes/HeaderButtons';
+import type { RootScreenProps } from '../../routes/params';
+import { useOpenBookedRide } from '../../routes/useOpenBookedRide';
+import { AdjustableStops } from './AdjustableStops';
+import { OfferHeader } from './OfferHeader';
+import { PaymentPicker, usePaymentChoice } from './PaymentPicker';
+import { PriceRisePopup } from './PriceRisePopup';
+
+export const ConfirmScreen = ({ route: { params } }: RootScreenProps<'Confirm'>): ReactElement => {
+  const { draft, setDraft, stale } = useDraft(params.trip, params.quote);
+  const { trip, quote } = draft;
+  const online = useOnline();
+  const [paymentMethod, choosePayment] = usePaymentChoice(quote);
+  const { withMobile, mobilePopup } = useMobileNumber(quote.partnerName);
+  const [pinning, setPinning] = useState<TripEnd>();
+  const [askingRise, setAskingRise] = useState(false);
+
+  const booking = useBooking(quote.id, dearer => {
+    setDraft(before => withFreshQuote(before, dearer));
+    setAskingRise(true);
+  });
+  useOpenBookedRide(booking.rideId);
+
+  const bookAt = (fare: Fare): void =>
+    withMobile(phone => booking.book({ trip, quote: { ...quote, ...fare }, paymentMethod, phone }));
+  const book = (): void => bookAt(draft.accepted);
+  const acceptRise = (): void => {
+    const agreed = draftOf(trip, quote);
+    setDraft(agreed);
+    setAskingRise(false);
+    bookAt(agreed.accepted);
+  };
+
+  if (pinning) {
+    return (
+      <PinPicker
+        title={`Check your ${pinning}`}
+        start={trip[pinning]}
+        confirmLabel={`Confirm ${pinning}`}
+        onCancel={() => setPinning(undefined)}
+        onConfirm={stop => {
+          setDraft(before => withStop(before, pinning, stop));
+          booking.clearFailure();
+          setPinning(undefined);
+        }}
+      />
+    );
+  }
+
+  const problem = draft.problem ?? (stale ? undefined : booking.failure);
+  const unchecked = uncheckedEnd(trip);
+  const footer = (
+    <>
+      <OfflineBanner consequence="Booking needs a connection." />
+      {problem && online ? (
+        <BookingProblem
+          reason={problem}
+          trip={trip}
+          partner={quote}
+          onRetry={draft.problem ? () => setDraft({ ...draft, problem: undefined }) : book}
+          onLeave={booking.clearFailure}
+          onMovePin={draft.moved && (() => setPinning(draft.moved))}
+        />
+      ) : null}
+      {unchecked ? (
+        <Button label={`Check ${unchecked} pin`} onPress={() => setPinning(unchecked)} />
+      ) : (
+        <Button label="Book" busy={booking.busy} disabled={!online || stale} onPress={book} />
+      )}
+    </>
+  );
+  return (
+    <>
+      <MapSheetLayout
+        map={padding => <ThemedMap {...tripOnMap({ trip })} padding={padding} />}
+        topLeft={<BackButton floating />}
+        footer={footer}
+      >
+        <OfferHeader draft={draft} stale={stale} />
+        <TripTerms trip={trip} />
+        <AdjustableStops trip={trip} disabled={booking.busy} onAdjust={setPinning} />
+        <PaymentPicker
+          quote={quote}
+          value={paymentMethod}
+          disabled={booking.busy}
+          onChange={choosePayment}
+        />
+      </MapSheetLayout>
+      {mobilePopup}
+      {askingRise && (
+        <PriceRisePopup draft={draft} onAccept={acceptRise} onClose={() => setAskingRise(false)} />
+      )}
+    </>
+  );
+};

@@ -1,0 +1,40 @@
+import { riseNeedsConsent, risePercent } from '@kitna/core';
+import { useEffect, type ReactElement } from 'react';
+import type { Draft } from '../../../modules/booking';
+import { Button, Popup } from '../../../shared/components';
+import { FareRise } from '../../parts/FareRise';
+import { useOpenCompare } from '../../routes/useOpenCompare';
+
+interface PriceRisePopupProps {
+  draft: Draft;
+  onAccept: () => void;
+  onClose: () => void;
+}
+
+export const PriceRisePopup = ({ draft, onAccept, onClose }: PriceRisePopupProps): ReactElement => {
+  const { trip, quote, accepted } = draft;
+  const openCompare = useOpenCompare();
+  const compareAgain = (): void => {
+    onClose();
+    openCompare(trip);
+  };
+
+  // A refresh may bring the fare down again while the rider is deciding.
+  useEffect(() => {
+    if (!riseNeedsConsent(accepted, quote)) onClose();
+  }, [accepted, quote, onClose]);
+
+  return (
+    <Popup
+      icon="arrow-trend-up"
+      accent="warning"
+      title="The fare has gone up"
+      message={`${quote.partnerName} now asks ${risePercent(accepted, quote)}% more.`}
+      onDismiss={onClose}
+    >
+      <FareRise from={accepted} to={quote} />
+      <Button label="Accept and book" onPress={onAccept} />
+      <Button variant="ghost" label="Compare again" onPress={compareAgain} />
+    </Popup>
+  );
+};

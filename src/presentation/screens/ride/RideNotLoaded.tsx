@@ -1,0 +1,34 @@
+import type { ReactElement } from 'react';
+import { failureWords } from '../../../infrastructure/failures';
+import type { WatchedRide } from '../../../modules/rides';
+import { Button, EmptyState, Screen, SkeletonRows } from '../../../shared/components';
+import { BackButton } from '../../routes/HeaderButtons';
+
+const NOTICES = {
+  ride_not_found: {
+    icon: 'magnifying-glass',
+    title: 'Nothing here',
+    message: failureWords('ride_not_found'),
+  },
+  unreachable: {
+    icon: 'plug-circle-xmark',
+    title: 'No connection',
+    message: 'Your ride will open here as soon as you are back online.',
+  },
+};
+
+interface RideNotLoadedProps extends Pick<WatchedRide, 'failure'> {
+  onBack: () => void;
+}
+
+export const RideNotLoaded = ({ failure, onBack }: RideNotLoadedProps): ReactElement => (
+  <Screen title="Your ride" leading={<BackButton />} scrolls={!failure}>
+    {failure ? (
+      <EmptyState accent="warning" {...NOTICES[failure]}>
+        <Button variant="outline" label="Go back" onPress={onBack} />
+      </EmptyState>
+    ) : (
+      <SkeletonRows label="Loading your ride" />
+    )}
+  </Screen>
+);

@@ -1,0 +1,75 @@
+import { SECOND_MS, isCancellable, isScheduled, type Ride } from '@kitna/core';
+import { useState, type ReactElement } from 'react';
+import { useServerNow } from '../../../infrastructure/clock';
+import { useRidePosition } from '../../../modules/rides';
+import { Button, IconButton, MapSheetLayout } from '../../../shared/components';
+import { CancelPopup } from './CancelPopup';
+import { LiveMap } from './live/LiveMap';
+import { LivePanel } from './live/LivePanel';
+import { RideNotices } from './RideNotices';
+import { SearchingMap } from './waiting/SearchingMap';
+import { WaitingPanel } from './waiting/WaitingPanel';
+
+interface UnfinishedRideProps {
+  ride: Ride;
+  onMinimise: () => void;
+}
+
+/** Scheduled, searching or live. They share one sheet, so a question stays open across a change. */
+export const UnfinishedRide = ({ ride, onMinimise }: UnfinishedRideProps): ReactElement => {
+  const now = useServerNow(5 * SECOND_MS);
+  const position = useRidePosition(ride.id);
+  const [cancelling, setCancelling] = useState(false);
+  const [following, setFollowing] = useState(true);
+
+  const scheduled = isScheduled(ride, now);
+  const live = ride.status !== 'searching';
+  const cancel = (): void => setCancelling(true);
+  return (
+    <>
+      <MapSheetLayout
+        map={padding =>
+          live || scheduled ? (
+            <LiveMap
+              ride={ride}
+              position={scheduled ? undefined : position}
+              padding={padding}
+              following={following}
+              onDragStart={() => setFollowing(false)}
+            />
+          ) : (
+            <SearchingMap pickup={ride.trip.pickup} padding={padding} />
+          )
+        }
+        topLeft={<IconButton floating icon="chevron-down" label="Minimise" onPress={onMinimise} />}
+        aboveSheet={
+          following ? null : (
+            <IconButton
+              floating
+              icon="location-crosshairs"
+              label="Follow the ride"
+              onPress={() => setFollowing(true)}
+            />
+          )
+        }
+        footer={
+          live ? null : (
+            <Button
+              variant="dangerOutline"
+              label={scheduled ? 'Cancel ride' : 'Cancel request'}
+              onPress={cancel}
+            />
+          )
+        }
+      >
+        <RideNotices ride={ride} position={position} now={now} />
+        {live ? (
+          <LivePanel ride={ride} now={now} onCancel={isCancellable(ride) ? cancel : undefined} />
+        ) : (
+          <WaitingPanel ride={ride} now={now} />
+        )}
+      </MapSheetLayout>
+      {cancelling && <CancelPopup ride={ride} onClose={() => setCancelling(false)} />}
+    </>
+  );
+};

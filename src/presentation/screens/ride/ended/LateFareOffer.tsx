@@ -1,0 +1,44 @@
+import type { Fare, Ride } from '@kitna/core';
+import { useState, type ReactElement } from 'react';
+import { useOnline } from '../../../../infrastructure/connectivity';
+import { useBooking } from '../../../../modules/booking';
+import { Button } from '../../../../shared/components';
+import { BookingProblem } from '../../../parts/BookingProblem';
+import { FareRise } from '../../../parts/FareRise';
+import { OfflineBanner } from '../../../parts/OfflineBanner';
+import { useMobileNumber } from '../../../parts/useMobileNumber';
+import { useOpenBookedRide } from '../../../routes/useOpenBookedRide';
+
+/**
+ * Books the same offer at the price that its partner named late. It skips Confirm, whose refresh
+ * would bring back the lower price that the partner quotes but does not honour.
+ */
+export const LateFareOffer = ({ ride, fare }: { ride: Ride; fare: Fare }): ReactElement => {
+  const { trip, partnerId, vehicleClass, vehicleKind, paymentMethod } = ride;
+  const [offered, setOffered] = useState(fare);
+  const online = useOnline();
+  const { withMobile, mobilePopup } = useMobileNumber(ride.partnerName);
+  const booking = useBooking(ride.quoteId, setOffered);
+  useOpenBookedRide(booking.rideId);
+
+  const quote = { partnerId, vehicleClass, vehicleKind, ...offered };
+  const accept = (): void =>
+    withMobile(phone => booking.book({ trip, quote, paymentMethod, phone }));
+  return (
+    <>
+      <FareRise from={ride} to={offered} />
+      <OfflineBanner consequence="Booking needs a connection." />
+      {booking.failure && online ? (
+        <BookingProblem
+          reason={booking.failure}
+          trip={trip}
+          partner={ride}
+          onRetry={accept}
+          onLeave={booking.clearFailure}
+        />
+      ) : null}
+      <Button label="Accept and book" busy={booking.busy} disabled={!online} onPress={accept} />
+      {mobilePopup}
+    </>
+  );
+};

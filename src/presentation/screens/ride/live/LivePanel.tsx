@@ -1,0 +1,77 @@
+import { formatFare, stopTitle, type Ride } from '@kitna/core';
+import type { ReactElement } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { services } from '../../../../infrastructure/services';
+import { destinationWords } from '../../../../modules/rides';
+import { Button, Text, showToast } from '../../../../shared/components';
+import { space } from '../../../../shared/theme';
+import { TripTerms } from '../../../parts/TripTerms';
+import { RideHeading } from '../RideHeading';
+import { DriverCard } from './DriverCard';
+import { StageBar } from './StageBar';
+
+const callDriver = (number: string): void =>
+  void services()
+    .dial(number)
+    .catch(() => showToast(`We couldn’t start the call. Dial ${number}.`));
+
+interface LivePanelProps {
+  ride: Ride;
+  now: number;
+  onCancel?: () => void;
+}
+
+export const LivePanel = ({ ride, now, onCancel }: LivePanelProps): ReactElement => {
+  const { trip, driver } = ride;
+  const number = driver?.phoneMasked;
+  const aboard = ride.status === 'on_trip';
+  return (
+    <>
+      <RideHeading
+        ride={ride}
+        now={now}
+        detail={`${aboard ? 'From' : 'Meet at'} ${stopTitle(trip.pickup)}`}
+      />
+      {trip.scheduledAt && !aboard ? <TripTerms trip={trip} /> : null}
+      <StageBar status={ride.status} />
+      {driver && <DriverCard ride={ride} driver={driver} />}
+      <View style={styles.row}>
+        {number ? (
+          <Button
+            compact
+            variant="outline"
+            icon="phone"
+            label="Call"
+            aria-label="Call driver"
+            onPress={() => callDriver(number)}
+            style={styles.action}
+          />
+        ) : null}
+        {onCancel && (
+          <Button
+            compact
+            variant="dangerOutline"
+            label="Cancel"
+            aria-label="Cancel ride"
+            onPress={onCancel}
+            style={styles.action}
+          />
+        )}
+      </View>
+      <View style={styles.row}>
+        <Text variant="small" color="secondary" style={styles.shrink}>
+          {destinationWords(trip)}
+        </Text>
+        <Text variant="smallStrong" style={styles.shrink}>
+          {formatFare(ride)} · {ride.paymentMethod}
+        </Text>
+      </View>
+    </>
+  );
+};
+
+const styles = StyleSheet.create({
+  row: { flexDirection: 'row', flexWrap: 'wrap', justifyContent: 'space-between', gap: space.sm },
+  action: { flexGrow: 1, minWidth: 80 },
+  shrink: { flexShrink: 1 },
+});

@@ -1,0 +1,24 @@
+import { formatFare, isScheduled, type Ride } from '@kitna/core';
+import type { ReactElement } from 'react';
+import { Text } from '../../../../shared/components';
+import { RideStops } from '../../../parts/RideStops';
+import { TripTerms } from '../../../parts/TripTerms';
+import { RideHeading } from '../RideHeading';
+
+/** A ride that has had no driver yet. */
+export const WaitingPanel = ({ ride, now }: { ride: Ride; now: number }): ReactElement => (
+  <>
+    <RideHeading
+      ride={ride}
+      now={now}
+      detail={`${ride.partnerName} · ${ride.vehicleClass} · ${formatFare(ride)}`}
+    />
+    <TripTerms trip={ride.trip} />
+    <RideStops ride={ride} />
+    {isScheduled(ride, now) && (
+      <Text variant="caption" color="secondary">
+        Times are in IST. Your driver will show here once {ride.partnerName} assigns one.
+      </Text>
+    )}
+  </>
+);
