@@ -1,9 +1,8 @@
-import { REGION } from '@kitna/core';
-import { initializeApp } from 'firebase/app';
-import { connectAuthEmulator, initializeAuth, type Persistence } from 'firebase/auth';
-import { connectFirestoreEmulator, getFirestore } from 'firebase/firestore';
-import { connectFunctionsEmulator, getFunctions } from 'firebase/functions';
+import { connectAuthEmulator, type Persistence } from 'firebase/auth';
+import { connectFirestoreEmulator } from 'firebase/firestore';
+import { connectFunctionsEmulator } from 'firebase/functions';
 import * as z from 'zod';
+import { connectFirebase } from '../../src/infrastructure/device/firebase';
 import type { FirebaseHandles } from '../../src/infrastructure/services';
 
 const setting = z.string('Start this entry with "npm run dev" or "npm run dev:phone".');
@@ -21,11 +20,10 @@ export const localStack = {
 
 export const connectToEmulators = (persistence: Persistence): FirebaseHandles => {
   const { host, projectId, authPort, firestorePort, functionsPort } = localStack;
-  const app = initializeApp({ projectId, apiKey: 'any-key' });
-  // Unlike getAuth, this loads no popup resolver from Google.
-  const auth = initializeAuth(app, { persistence });
-  const firestore = getFirestore(app);
-  const functions = getFunctions(app, REGION);
+  const { auth, firestore, functions } = connectFirebase(
+    { projectId, apiKey: 'any-key' },
+    persistence,
+  );
   connectAuthEmulator(auth, `http://${host}:${authPort}`, { disableWarnings: true });
   connectFirestoreEmulator(firestore, host, firestorePort);
   connectFunctionsEmulator(functions, host, functionsPort);

@@ -8,7 +8,7 @@ import { StreetLayer } from './StreetLayer';
 import { useCamera } from './useCamera';
 
 export function MapContents({ map, ...props }: MapViewProps & { map: LeafletMap }): ReactNode {
-  const { markers, route, routeColor, dark } = props;
+  const { markers = [], route, routeColor, dark } = props;
   useCamera(map, props);
 
   useEffect(() => {
@@ -16,7 +16,9 @@ export function MapContents({ map, ...props }: MapViewProps & { map: LeafletMap 
     return () => void streets.remove();
   }, [map, dark]);
 
-  useEffect(() => showLabels(map), [map]);
+  // As text, so that the names are laid out again only when a stop has really moved.
+  const stops = JSON.stringify(markers.filter(({ kind }) => kind === 'pickup' || kind === 'drop'));
+  useEffect(() => showLabels(map, JSON.parse(stops)), [map, stops]);
 
   useEffect(() => {
     if (!route) return;
@@ -30,7 +32,7 @@ export function MapContents({ map, ...props }: MapViewProps & { map: LeafletMap 
     return () => void line.remove();
   }, [map, route, routeColor]);
 
-  return markers?.map(marker => (
+  return markers.map(marker => (
     <PreviewMarker key={marker.id} map={map} marker={marker} dark={dark} />
   ));
 }

@@ -1,13 +1,13 @@
-import { Map as LeafletMap } from 'leaflet';
+import { latLngBounds, Map as LeafletMap } from 'leaflet';
 import { useCallback, useState, type ReactNode } from 'react';
-import { mapColors, NO_PADDING } from '../../../src/infrastructure/device/map/mapLook';
+import { mapColors, NO_PADDING, WHOLE_INDIA } from '../../../src/infrastructure/device/map/mapLook';
 import type { MapViewProps } from '../../../src/infrastructure/mapView';
 import './map.css';
 import { MapContents } from './MapContents';
 
 const createMap = (container: HTMLElement): LeafletMap =>
   new LeafletMap(container, {
-    center: [22, 79],
+    center: latLngBounds(WHOLE_INDIA).getCenter(),
     zoom: 4,
     minZoom: 3,
     maxZoom: 18,

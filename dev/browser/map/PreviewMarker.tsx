@@ -2,6 +2,7 @@ import { Asset } from 'expo-asset';
 import { divIcon, marker as leafletMarker, type Map as LeafletMap, type Point } from 'leaflet';
 import { useLayoutEffect, useRef, useState, type ReactNode } from 'react';
 import { createPortal } from 'react-dom';
+import { useReducedMotion } from 'react-native-reanimated';
 import auto from '../../../assets/art/markers/auto.svg';
 import car from '../../../assets/art/markers/car.svg';
 import dropDark from '../../../assets/art/markers/drop-dark.svg';
@@ -10,6 +11,7 @@ import pickupDark from '../../../assets/art/markers/pickup-dark.svg';
 import pickup from '../../../assets/art/markers/pickup.svg';
 import type { MapMarker } from '../../../src/infrastructure/mapView';
 import { MARKER_LAYERS } from '../../../src/infrastructure/device/map/mapLook';
+import { nearestTurn, TURN_MS } from '../../../src/infrastructure/device/map/turning';
 
 const SIZE = 40;
 const LIGHT = { auto, car, drop, pickup };
@@ -23,10 +25,9 @@ const glide = (picture: HTMLElement, jump: Point, duration: number): void => {
   picture.animate({ translate: [`${x - jump.x}px ${y - jump.y}px`, '0px 0px'] }, { duration });
 };
 
-/** Turns the short way round: from 350° to 10° is 20°. */
 const turn = (picture: HTMLElement, heading: number): void => {
   const from = parseFloat(picture.style.rotate) || 0;
-  picture.style.rotate = `${heading + 360 * Math.round((from - heading) / 360)}deg`;
+  picture.style.rotate = `${nearestTurn(from, heading)}deg`;
 };
 
 interface Props {
@@ -36,7 +37,8 @@ interface Props {
 }
 
 export function PreviewMarker({ map, marker, dark }: Props): ReactNode {
-  const { kind, lat, lng, heading = 0, glideMs } = marker;
+  const { kind, lat, lng, heading = 0 } = marker;
+  const glideMs = useReducedMotion() ? undefined : marker.glideMs;
   const picture = useRef<HTMLImageElement>(null);
   const [holder] = useState(() => document.createElement('div'));
   const [layer] = useState(() =>
@@ -74,7 +76,7 @@ export function PreviewMarker({ map, marker, dark }: Props): ReactNode {
       data-marker={kind}
       data-lat={lat}
       data-lng={lng}
-      data-glides={Boolean(glideMs)}
+      style={{ transition: glideMs ? `rotate ${TURN_MS}ms` : undefined }}
     />,
     holder,
   );

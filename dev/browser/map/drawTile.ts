@@ -6,7 +6,7 @@ export const TILE_SIZE = 256;
 
 const DISTRICT_SPACING = 128;
 const STREETS_FROM_ZOOM = 11;
-const PARK_SHARE = 0.22;
+const PARK_SHARE = 0.28;
 const PARK_CORNERS = 7;
 
 type Pen = CanvasRenderingContext2D;
@@ -67,9 +67,8 @@ const drawStreets = (
     pen.restore();
   });
 
-/** Roads grow with the zoom. Further out, every second zoom starts a coarser network. */
-const growthAt = (zoom: number): number =>
-  2 ** (zoom >= STREET_ZOOM ? zoom - STREET_ZOOM : (STREET_ZOOM - zoom) % 2);
+/** Closer than street level the same roads grow. Further out, each zoom has its own. */
+const growthAt = (zoom: number): number => 2 ** Math.max(0, zoom - STREET_ZOOM);
 
 export const drawTile = (pen: Pen, tile: Coords, colors: MapColors): void => {
   const corner = { x: tile.x * TILE_SIZE, y: tile.y * TILE_SIZE };

@@ -47,15 +47,12 @@
   display: block;
 }
 
-.map-marker [data-glides='true'] {
-  transition: rotate 0.6s;
-}
-
 .map-notice,
 .map-label span {
   position: absolute;
-  font-size: 11px;
-  font-weight: 500;
+  font:
+    11px Inter_500Medium,
+    sans-serif;
   white-space: nowrap;
   -webkit-text-stroke-width: 3px;
   paint-order: stroke;
@@ -67,9 +64,8 @@
   margin: 6px 12px;
 }
 
-/* Below its point, where a stop's marker does not hide it. */
 .map-label span {
-  translate: -50% 12px;
+  translate: -50% -50%;
 }
 
 .map-label span::before {
@@ -77,6 +73,7 @@
 }
 
 .map-city span {
-  font-size: 13px;
-  font-weight: 700;
+  font:
+    13px Inter_700Bold,
+    sans-serif;
 }

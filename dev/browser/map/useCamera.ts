@@ -1,5 +1,6 @@
 import { latLngBounds, type Map as LeafletMap } from 'leaflet';
 import { useEffect, useEffectEvent, useRef } from 'react';
+import { useReducedMotion } from 'react-native-reanimated';
 import { focusSignature } from '../../../src/infrastructure/device/map/focusSignature';
 import {
   FIT_MARGIN,
@@ -34,12 +35,12 @@ const aim = (
 export function useCamera(map: LeafletMap, props: MapViewProps): void {
   const mover = useRef<'app' | 'rider'>('app');
   const dragging = useRef(false);
+  const reducedMotion = useReducedMotion();
 
   const refocus = useEffectEvent((animate: boolean) => {
     if (dragging.current) return;
     mover.current = 'app';
-    const calm = props.still || matchMedia('(prefers-reduced-motion: reduce)').matches;
-    aim(map, props, animate && !calm);
+    aim(map, props, animate && !props.still && !reducedMotion);
   });
 
   const onMoveStart = useEffectEvent(() => {
@@ -69,13 +70,11 @@ export function useCamera(map: LeafletMap, props: MapViewProps): void {
       mover.current = 'rider';
     };
     for (const input of RIDER_INPUT) {
-      map
-        .getContainer()
-        .addEventListener(input, byRider, {
-          capture: true,
-          passive: true,
-          signal: listening.signal,
-        });
+      map.getContainer().addEventListener(input, byRider, {
+        capture: true,
+        passive: true,
+        signal: listening.signal,
+      });
     }
     const handlers = {
       movestart: () => onMoveStart(),

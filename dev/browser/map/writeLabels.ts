@@ -34,7 +34,9 @@ const toLabel = ({ name, lat, lng, kind, importance }: PlaceRow): Label => ({
 });
 
 const writeLabels = (): void => {
-  const labels = SOURCES.flatMap(file => readPlaceFile(file)).map(toLabel);
+  const labels = SOURCES.flatMap(file => readPlaceFile(file))
+    .filter(({ kind }) => kind !== 'pincode')
+    .map(toLabel);
   const cities = labels.filter(({ importance }) => importance >= CITY_IMPORTANCE);
   const squares: Record<string, Label[]> = {};
   for (const label of labels) {

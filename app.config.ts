@@ -1,0 +1,101 @@
+import type { ExpoConfig } from 'expo/config';
+import { withAndroidManifest, withInfoPlist } from 'expo/config-plugins';
+
+const GREEN = '#0B7A4B';
+
+interface Build {
+  name: string;
+  appId: string | undefined;
+  schemes: string[];
+  /** The way from the Expo project to the assets folder. */
+  assets: string;
+  /** Settings that the build needs besides its platform's Maps key. */
+  needs: string[];
+}
+
+const setting = (name: string): string | undefined => {
+  const { [name]: value } = process.env;
+  return value?.trim() || undefined;
+};
+
+/** Mods run only when a native project is generated, so bundling alone needs no keys. */
+const requiring =
+  (names: string[]) =>
+  <Mod>(mod: Mod): Mod => {
+    const missing = names.filter(name => !setting(name));
+    if (missing.length > 0) throw new Error(`Set ${missing.join(', ')} in .env.`);
+    return mod;
+  };
+
+const plugins = (assets: string): ExpoConfig['plugins'] => [
+  [
+    'expo-location',
+    {
+      locationWhenInUsePermission:
+        'Kitna uses your location to set your pickup and show the cabs and autos near you.',
+      locationAlwaysAndWhenInUsePermission: false,
+      locationAlwaysPermission: false,
+      motionUsagePermission: false,
+    },
+  ],
+  [
+    'expo-splash-screen',
+    { image: `${assets}/splash.png`, imageWidth: 180, backgroundColor: GREEN },
+  ],
+  'expo-web-browser',
+  [
+    'react-native-maps',
+    {
+      iosGoogleMapsApiKey: setting('GOOGLE_MAPS_IOS_API_KEY'),
+      androidGoogleMapsApiKey: setting('GOOGLE_MAPS_ANDROID_API_KEY'),
+    },
+  ],
+];
+
+export const configFor = ({ name, appId, schemes, assets, needs }: Build): ExpoConfig => {
+  const config: ExpoConfig = {
+    name,
+    slug: 'kitna',
+    version: '1.0.0',
+    platforms: ['ios', 'android'],
+    orientation: 'portrait',
+    userInterfaceStyle: 'automatic',
+    primaryColor: GREEN,
+    icon: `${assets}/icon.png`,
+    scheme: schemes,
+    ios: { bundleIdentifier: appId, config: { usesNonExemptEncryption: false } },
+    android: {
+      package: appId,
+      // The offline copies hold addresses, contacts and the ride's OTP.
+      allowBackup: false,
+      adaptiveIcon: {
+        foregroundImage: `${assets}/adaptive-icon.png`,
+        monochromeImage: `${assets}/monochrome-icon.png`,
+        backgroundColor: GREEN,
+      },
+      blockedPermissions: [
+        'android.permission.READ_EXTERNAL_STORAGE',
+        'android.permission.WRITE_EXTERNAL_STORAGE',
+        'android.permission.SYSTEM_ALERT_WINDOW',
+      ],
+    },
+    plugins: plugins(assets),
+  };
+  return withAndroidManifest(
+    withInfoPlist(config, requiring([...needs, 'GOOGLE_MAPS_IOS_API_KEY'])),
+    requiring([...needs, 'GOOGLE_MAPS_ANDROID_API_KEY']),
+  );
+};
+
+export default (): ExpoConfig => {
+  const appId = setting('EXPO_PUBLIC_APP_ID');
+  const facebookAppId = setting('EXPO_PUBLIC_FACEBOOK_APP_ID');
+  return configFor({
+    name: 'Kitna',
+    appId,
+    // Where Google and Facebook send the rider back after sign-in.
+    schemes: appId && facebookAppId ? [appId, `fb${facebookAppId}`] : [],
+    assets: './assets',
+    needs: ['EXPO_PUBLIC_APP_ID', 'EXPO_PUBLIC_FACEBOOK_APP_ID'],
+  });
+};

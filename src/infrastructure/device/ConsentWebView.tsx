@@ -1,0 +1,31 @@
+import { useRef, type ReactElement } from 'react';
+import { WebView } from 'react-native-webview';
+import type { ConsentPageProps } from '../services';
+
+const schemeOf = (url: string): string => url.slice(0, url.indexOf(':')).toLowerCase();
+
+export const ConsentWebView = ({ url, onLoad, onError }: ConsentPageProps): ReactElement => {
+  // A server's error page goes on to report that it has loaded.
+  const failedUrl = useRef<string>(undefined);
+  const fail = (): void => {
+    failedUrl.current = url;
+    onError();
+  };
+  const allowedSchemes = ['https', 'about', schemeOf(url)];
+  return (
+    <WebView
+      source={{ uri: url }}
+      // The next rider on this phone must not inherit a partner's login.
+      incognito
+      // WebView hands whatever is off this list to other apps, so the handler does the refusing.
+      originWhitelist={['*']}
+      onShouldStartLoadWithRequest={request => allowedSchemes.includes(schemeOf(request.url))}
+      onLoad={() => failedUrl.current !== url && onLoad()}
+      onError={fail}
+      // Below 500 the page explains itself: a wrong password, a link that has expired.
+      onHttpError={({ nativeEvent }) => nativeEvent.statusCode >= 500 && fail()}
+      onContentProcessDidTerminate={fail}
+      onRenderProcessGone={fail}
+    />
+  );
+};

@@ -1,0 +1,95 @@
+import { useEffect, useEffectEvent, useRef, useState, type ReactElement } from 'react';
+import { StyleSheet, View } from 'react-native';
+import MapView, { PROVIDER_GOOGLE } from 'react-native-maps';
+import { useReducedMotion } from 'react-native-reanimated';
+import type { MapViewProps } from '../../mapView';
+import { cameraFor, type Size } from './camera';
+import { focusSignature } from './focusSignature';
+import { googleStyle } from './googleStyle';
+import { ImageMarker } from './ImageMarker';
+import { mapColors, NO_PADDING } from './mapLook';
+import { RouteLine } from './RouteLine';
+
+/** New padding stops a camera move on Android, so the move waits until the padding is in place. */
+const PADDING_SETTLES_MS = 50;
+
+const SizedMap = ({ size, ...props }: MapViewProps & { size: Size }): ReactElement => {
+  const { markers, route, routeColor, dark, still, padding = NO_PADDING } = props;
+  const map = useRef<MapView>(null);
+  const dragging = useRef(false);
+  const aimedBefore = useRef(false);
+  const [ready, setReady] = useState(false);
+  const [initialCamera] = useState(() => cameraFor(props, size));
+  const reducedMotion = useReducedMotion();
+
+  const aim = useEffectEvent(() => {
+    if (dragging.current) return;
+    const camera = cameraFor(props, size);
+    if (aimedBefore.current && !still && !reducedMotion) map.current?.animateCamera(camera);
+    else map.current?.setCamera(camera);
+    aimedBefore.current = true;
+  });
+
+  const signature = focusSignature(props);
+  useEffect(() => {
+    if (!ready) return;
+    const wait = setTimeout(() => aim(), PADDING_SETTLES_MS);
+    return () => clearTimeout(wait);
+  }, [ready, signature]);
+
+  return (
+    <MapView
+      ref={map}
+      provider={PROVIDER_GOOGLE}
+      style={StyleSheet.absoluteFill}
+      initialCamera={initialCamera}
+      // The style alone makes it dark: Android reads this prop once, and the theme can change.
+      userInterfaceStyle="light"
+      customMapStyle={googleStyle(mapColors(dark))}
+      // Android crashes on padding that arrives before its map exists.
+      mapPadding={ready ? { ...padding, left: 0, right: 0 } : undefined}
+      onMapReady={() => setReady(true)}
+      onRegionChangeStart={(_, { isGesture }) => {
+        if (!isGesture || dragging.current) return;
+        dragging.current = true;
+        props.onDragStart?.();
+      }}
+      onRegionChangeComplete={({ latitude, longitude }) => {
+        if (!dragging.current) return;
+        dragging.current = false;
+        props.onDragEnd?.({ lat: latitude, lng: longitude });
+      }}
+      rotateEnabled={false}
+      pitchEnabled={false}
+      toolbarEnabled={false}
+      moveOnMarkerPress={false}
+      showsIndoors={false}
+      showsMyLocationButton={false}
+      zoomControlEnabled={false}
+    >
+      {route && <RouteLine route={route} color={routeColor} />}
+      {markers?.map(marker => (
+        <ImageMarker key={marker.id} marker={marker} dark={dark} />
+      ))}
+    </MapView>
+  );
+};
+
+export const GoogleMap = (props: MapViewProps): ReactElement => {
+  const [size, setSize] = useState<Size>();
+  return (
+    <View
+      style={[
+        StyleSheet.absoluteFill,
+        {
+          backgroundColor: mapColors(props.dark).land,
+          pointerEvents: props.still ? 'none' : 'auto',
+        },
+      ]}
+      aria-hidden={props.still}
+      onLayout={({ nativeEvent: { layout } }) => layout.height > 0 && setSize(layout)}
+    >
+      {size && <SizedMap size={size} {...props} />}
+    </View>
+  );
+};

@@ -1,0 +1,49 @@
+import type { ReactElement } from 'react';
+import { Platform, type ImageRequireSource } from 'react-native';
+import { Marker } from 'react-native-maps';
+import type { MapMarker, MarkerKind } from '../../mapView';
+import { toLatLng } from './camera';
+import { MARKER_LAYERS } from './mapLook';
+import { useGlide } from './useGlide';
+
+const LIGHT: Record<MarkerKind, ImageRequireSource> = {
+  pickup: require('../../../../assets/markers/pickup.png'),
+  drop: require('../../../../assets/markers/drop.png'),
+  car: require('../../../../assets/markers/car.png'),
+  auto: require('../../../../assets/markers/auto.png'),
+};
+
+const DARK: typeof LIGHT = {
+  ...LIGHT,
+  pickup: require('../../../../assets/markers/pickup-dark.png'),
+  drop: require('../../../../assets/markers/drop-dark.png'),
+};
+
+const CENTRE = { x: 0.5, y: 0.5 };
+
+/** Android reads only `image`. On iOS that makes a view of the picture, and `icon` a plain bitmap. */
+const PICTURE_PROP = Platform.OS === 'ios' ? 'icon' : 'image';
+
+/** A picture, since markers made of views flicker on Android. */
+export const ImageMarker = ({
+  marker,
+  dark,
+}: {
+  marker: MapMarker;
+  dark: boolean;
+}): ReactElement => {
+  const pose = useGlide(marker);
+  return (
+    <Marker
+      {...{ [PICTURE_PROP]: (dark ? DARK : LIGHT)[marker.kind] }}
+      identifier={marker.id}
+      coordinate={toLatLng(pose)}
+      rotation={pose.heading}
+      anchor={CENTRE}
+      zIndex={MARKER_LAYERS[marker.kind]}
+      flat
+      tappable={false}
+      tracksViewChanges={false}
+    />
+  );
+};

@@ -1,0 +1,44 @@
+import { useEffect, useRef, useState } from 'react';
+import { useReducedMotion } from 'react-native-reanimated';
+import type { MapMarker } from '../../mapView';
+import { nearestTurn, TURN_MS } from './turning';
+
+type Pose = Required<Pick<MapMarker, 'lat' | 'lng' | 'heading'>>;
+
+/** A vehicle covers a few points a second, so this is smooth and spares the battery. */
+const STEP_MS = 50;
+
+const between = (from: number, to: number, share: number): number =>
+  share >= 1 ? to : from + (to - from) * share;
+
+/** Stepped here because `animateMarkerToCoordinate` does nothing on Google's map for iOS. */
+export const useGlide = (marker: MapMarker): Pose => {
+  const { lat, lng, heading = 0 } = marker;
+  const glideMs = useReducedMotion() ? undefined : marker.glideMs;
+  const [gliding, setGliding] = useState<Pose>({ lat, lng, heading });
+  const shown = useRef(gliding);
+
+  useEffect(() => {
+    const from = shown.current;
+    if (from.lat === lat && from.lng === lng && from.heading === heading) return;
+    const start = performance.now();
+    const steps = setInterval(() => {
+      const elapsed = performance.now() - start;
+      const share = glideMs ? elapsed / glideMs : 1;
+      shown.current = {
+        lat: between(from.lat, lat, share),
+        lng: between(from.lng, lng, share),
+        heading: between(
+          from.heading,
+          nearestTurn(from.heading, heading),
+          Math.max(share, elapsed / TURN_MS),
+        ),
+      };
+      setGliding(shown.current);
+      if (share >= 1) clearInterval(steps);
+    }, STEP_MS);
+    return () => clearInterval(steps);
+  }, [lat, lng, heading, glideMs]);
+
+  return glideMs ? gliding : { lat, lng, heading };
+};

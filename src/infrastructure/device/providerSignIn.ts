@@ -1,0 +1,69 @@
+import {
+  AuthRequest,
+  exchangeCodeAsync,
+  Prompt,
+  ResponseType,
+  type DiscoveryDocument,
+} from 'expo-auth-session';
+import { discovery as facebook } from 'expo-auth-session/providers/facebook';
+import { discovery as google } from 'expo-auth-session/providers/google';
+import { FacebookAuthProvider, GoogleAuthProvider, type AuthCredential } from 'firebase/auth';
+import type { SignInSettings } from '../../config/settings';
+import type { Services } from '../services';
+
+/** One parameter of the provider's answer, or null when the rider backs out or declines. */
+const promptFor = async (
+  parameter: string,
+  request: AuthRequest,
+  provider: DiscoveryDocument,
+): Promise<string | null> => {
+  const result = await request.promptAsync(provider);
+  if (result.type !== 'success' && result.type !== 'error') return null;
+  if (result.params.error === 'access_denied') return null;
+  if (result.error) throw result.error;
+  const value = result.params[parameter];
+  if (!value) throw new Error(`The sign-in provider sent no ${parameter}.`);
+  return value;
+};
+
+/** Installed apps trade a code for the token, with PKCE in place of a client secret. */
+const googleCredential = async ({
+  appId,
+  googleClientId,
+}: SignInSettings): Promise<AuthCredential | null> => {
+  const client = { clientId: googleClientId, redirectUri: `${appId}:/oauthredirect` };
+  const request = new AuthRequest({
+    ...client,
+    scopes: ['openid', 'profile', 'email'],
+    prompt: Prompt.SelectAccount,
+  });
+  const code = await promptFor('code', request, google);
+  if (code === null) return null;
+  const { idToken, accessToken } = await exchangeCodeAsync(
+    { ...client, code, extraParams: { code_verifier: request.codeVerifier ?? '' } },
+    google,
+  );
+  return GoogleAuthProvider.credential(idToken, accessToken);
+};
+
+/** Asks for the token itself, so that the app secret stays out of the app. */
+const facebookCredential = async ({
+  facebookAppId,
+}: SignInSettings): Promise<AuthCredential | null> => {
+  const request = new AuthRequest({
+    clientId: facebookAppId,
+    redirectUri: `fb${facebookAppId}://authorize`,
+    scopes: ['public_profile', 'email'],
+    responseType: ResponseType.Token,
+    usePKCE: false,
+  });
+  const token = await promptFor('access_token', request, facebook);
+  return token === null ? null : FacebookAuthProvider.credential(token);
+};
+
+const FLOWS = { google: googleCredential, facebook: facebookCredential };
+
+export const providerSignIn =
+  (settings: SignInSettings): Services['providerCredential'] =>
+  provider =>
+    FLOWS[provider](settings);
