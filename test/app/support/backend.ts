@@ -1,0 +1,49 @@
+import { act } from '@testing-library/react-native';
+import { createStore } from 'zustand';
+
+export const RIDER_ID = 'rider-1';
+
+export type Fields = Record<string, unknown>;
+
+export const signedIn = createStore<{ uid: string } | null>(() => null);
+export const documents = createStore<Record<string, Fields | undefined>>(() => ({}));
+
+const callables = new Map<string, jest.Mock>();
+
+/** What the app's Firebase calls meet in Jest. Rules and real queries are tested on the emulators. */
+export const backend = {
+  /** Writes a document as the server would, or deletes it. Listeners hear of it. */
+  put: (path: string, fields: object | undefined): Promise<void> =>
+    act(async () => documents.setState({ [path]: fields as Fields | undefined })),
+
+  read: (path: string): Fields | undefined => documents.getState()[path],
+
+  /** Gets the request. A streamed function answers with its chunks, as any iterable. */
+  callable: (name: string): jest.Mock => {
+    const handler =
+      callables.get(name) ?? jest.fn().mockRejectedValue(new Error(`No answer for ${name}.`));
+    callables.set(name, handler);
+    return handler;
+  },
+};
+
+/** What a callable rejects with when the server refuses. */
+export const refusal = (reason: string): Error => {
+  const { FunctionsError } = jest.requireActual('firebase/functions');
+  return new FunctionsError('failed-precondition', reason, { reason });
+};
+
+export const resetBackend = (): void => {
+  signedIn.setState(null, true);
+  documents.setState({}, true);
+  callables.clear();
+  backend.callable('nearbyVehicles').mockResolvedValue({ vehicles: [] });
+  backend.callable('ensureUser').mockImplementation(async () => {
+    const serverTime = new Date().toISOString();
+    const path = `users/${RIDER_ID}`;
+    if (!backend.read(path)) {
+      documents.setState({ [path]: { authId: RIDER_ID, name: 'Asha Rao', createdAt: serverTime } });
+    }
+    return { serverTime };
+  });
+};

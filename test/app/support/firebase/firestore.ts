@@ -1,0 +1,111 @@
+import { backend, documents, type Fields } from '../backend';
+
+interface Snapshot {
+  id: string;
+  exists: () => boolean;
+  data: () => Fields | undefined;
+}
+
+type Constraint = (found: Snapshot[]) => Snapshot[];
+
+interface Reference {
+  id: string;
+  path: string;
+  /** Only collections and queries have them. */
+  constraints?: Constraint[];
+}
+
+const metadata = { fromCache: false, hasPendingWrites: false };
+
+let lastId = 0;
+
+export const doc = (parent: { path?: string }, ...names: string[]): Reference => {
+  const path = [parent.path ?? [], names.length > 0 ? names : `new-${++lastId}`].flat().join('/');
+  return { path, id: path.slice(path.lastIndexOf('/') + 1) };
+};
+
+export const collection = (parent: { path?: string }, ...names: string[]): Reference =>
+  query(doc(parent, ...names));
+
+export const query = (source: Reference, ...added: Constraint[]): Reference => ({
+  ...source,
+  constraints: [...(source.constraints ?? []), ...added],
+});
+
+const compare = (a: unknown, b: unknown): number =>
+  a === b ? 0 : (a as string) < (b as string) ? -1 : 1;
+
+const OPERATORS = {
+  '==': (value, wanted) => value === wanted,
+  in: (value, wanted) => (wanted as unknown[]).includes(value),
+} satisfies Record<string, (value: unknown, wanted: unknown) => boolean>;
+
+export const where =
+  (field: string, operator: keyof typeof OPERATORS, wanted: unknown): Constraint =>
+  found =>
+    found.filter(({ data }) => OPERATORS[operator](data()?.[field], wanted));
+
+export const orderBy =
+  (field: string, direction = 'asc'): Constraint =>
+  found =>
+    [...found].sort(
+      (a, b) => compare(a.data()?.[field], b.data()?.[field]) * (direction === 'asc' ? 1 : -1),
+    );
+
+export const limit =
+  (count: number): Constraint =>
+  found =>
+    found.slice(0, count);
+
+const documentAt = ({ id, path }: Reference): Snapshot => {
+  const fields = backend.read(path);
+  return { id, exists: () => fields !== undefined, data: () => fields };
+};
+
+const find = (source: Reference): Snapshot[] => {
+  if (!source.constraints) return [documentAt(source)];
+  const inside = Object.keys(documents.getState())
+    .map(path => doc({}, path))
+    .filter(({ id, path }) => path === `${source.path}/${id}` && backend.read(path))
+    .map(documentAt);
+  return source.constraints.reduce((found, constrain) => constrain(found), inside);
+};
+
+const read = (source: Reference): object => {
+  const docs = find(source);
+  return source.constraints
+    ? { metadata, docs, empty: docs.length === 0 }
+    : { metadata, ...docs[0] };
+};
+
+export const onSnapshot = (
+  source: Reference,
+  _options: unknown,
+  listener: (snapshot: object) => void,
+): (() => void) => {
+  let delivered: string | undefined;
+  const deliverNews = (): void => {
+    const content = JSON.stringify(find(source).map(({ id, data }) => [id, data()]));
+    if (content === delivered) return;
+    delivered = content;
+    listener(read(source));
+  };
+  deliverNews();
+  return documents.subscribe(deliverNews);
+};
+
+const write = async ({ path }: Reference, fields?: Fields): Promise<void> =>
+  documents.setState({ [path]: fields });
+
+export const getDoc = jest.fn(async (source: Reference) => read(source));
+export const getDocs = getDoc;
+export const setDoc = jest.fn(write);
+export const deleteDoc = jest.fn((target: Reference) => write(target));
+export const updateDoc = jest.fn((target: Reference, fields: Fields) =>
+  write(target, { ...backend.read(target.path), ...fields }),
+);
+
+export const runTransaction = jest.fn(
+  async (_firestore: unknown, work: (transaction: object) => unknown) =>
+    work({ get: getDoc, set: setDoc, update: updateDoc, delete: deleteDoc }),
+);

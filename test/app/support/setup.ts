@@ -1,0 +1,38 @@
+import AsyncStorage from '@react-native-async-storage/async-storage';
+import { configure } from '@testing-library/react-native';
+import { UIManager } from 'react-native';
+import { resetBackend } from './backend';
+import { resetPhone } from './phone';
+
+jest.mock('@react-native-async-storage/async-storage', () =>
+  jest.requireActual('@react-native-async-storage/async-storage/jest/async-storage-mock'),
+);
+jest.mock(
+  'react-native-safe-area-context',
+  () => jest.requireActual('react-native-safe-area-context/jest/mock').default,
+);
+jest.mock('react-native-maps/src/specs/NativeAirMapsModule', () => ({}));
+jest.mock('react-native-webview/lib/NativeRNCWebViewModule', () => ({
+  shouldStartLoadWithLockIdentifier: jest.fn(),
+}));
+jest.mock('@react-native-community/netinfo', () => jest.requireActual('./phone').netInfo);
+jest.mock('firebase/auth', () => jest.requireActual('./firebase/auth'));
+jest.mock('firebase/firestore', () => jest.requireActual('./firebase/firestore'));
+jest.mock('firebase/functions', () => jest.requireActual('./firebase/functions'));
+
+UIManager.measureInWindow = jest.fn();
+UIManager.hasViewManagerConfig = name => name === 'AIRGoogleMap';
+
+// The first render of a file loads most of React Native.
+configure({ asyncUtilTimeout: 10_000 });
+
+beforeEach(async () => {
+  resetBackend();
+  resetPhone();
+  await AsyncStorage.clear();
+});
+
+// The stack navigator reads a deprecated API on import, and the test renderer has no node handles.
+const LIBRARY_NOISE = /^InteractionManager has been deprecated|scrollable node handle id/;
+const { warn } = console;
+console.warn = (message, ...rest) => LIBRARY_NOISE.test(message) || warn(message, ...rest);
