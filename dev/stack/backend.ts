@@ -6,7 +6,8 @@ import { copyRulesOnEdits, startEmulators } from './emulators';
 import { adminEnvironment, backendEnvironment, SECRETS } from './environment';
 import { sweepOnTimer, warmFunctions } from './functionCalls';
 import { buildDevFunctions, rebuildOnEdits } from './functionsBundle';
-import { typeScript, type Supervisor } from './supervisor';
+import { typeScript } from './program';
+import type { Supervisor } from './supervisor';
 
 export interface BackendOptions {
   /** Reload the functions and the rules on edits. */

@@ -36,6 +36,7 @@ export const OFFLINE_EXPO: Environment = {
 /** Tells an Expo entry under dev/ where the stack is. */
 export const appEnvironment = ({ host, project, ports }: StackAddress): Environment => ({
   ...OFFLINE_EXPO,
+  EXPO_NO_TYPESCRIPT_SETUP: '1',
   EXPO_PUBLIC_KITNA_HOST: host,
   EXPO_PUBLIC_KITNA_PROJECT: project,
   EXPO_PUBLIC_KITNA_AUTH_PORT: String(ports.auth),

@@ -1,14 +1,10 @@
 import { LOOPBACK, urlOf, type StackAddress } from './address';
 import { appEnvironment } from './environment';
 import { inProject } from './folders';
-import { typeScript, type Program, type Supervisor } from './supervisor';
+import { packageCommand, typeScript, type Program } from './program';
+import type { Supervisor } from './supervisor';
 
 export type Entry = 'browser' | 'phone';
-
-export const expoCommand = (...args: string[]): Program['command'] => [
-  inProject('node_modules/.bin/expo'),
-  ...args,
-];
 
 /** Writes the place names that the browser entry's map fetches. */
 export const MAP_LABELS: Program = {
@@ -30,7 +26,8 @@ export const startMetro = async (supervisor: Supervisor, entry: Entry): Promise<
   if (entry === 'browser') await supervisor.run(MAP_LABELS);
   await supervisor.run({
     name: 'metro',
-    command: expoCommand(
+    command: packageCommand(
+      'expo',
       'start',
       entry === 'browser' ? '--web' : '--dev-client',
       address.host === LOOPBACK ? '--localhost' : '--lan',

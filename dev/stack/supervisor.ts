@@ -4,33 +4,15 @@ import path from 'node:path';
 import { createInterface } from 'node:readline';
 import { setTimeout as sleep } from 'node:timers/promises';
 import type { StackAddress } from './address';
-import type { Environment } from './environment';
-import { inProject, inStackFolder } from './folders';
+import { inProject, logFileOf } from './folders';
+import type { Program } from './program';
 
 /** The Firebase CLI waits up to a minute for running functions before it stops Firestore. */
 const STOP_GRACE_MS = 70_000;
 
-export interface Program {
-  /** Also names its log file. */
-  name: string;
-  command: [string, ...string[]];
-  env?: Environment;
-  cwd?: string;
-  /** The line by which a server says that it is ready. Without one, it runs to its end. */
-  readyLine?: RegExp;
-}
-
 export interface Running {
   stop: (signal?: NodeJS.Signals) => Promise<void>;
 }
-
-export const typeScript = (file: string, ...args: string[]): Program['command'] => [
-  process.execPath,
-  '--import',
-  'tsx',
-  inProject(file),
-  ...args,
-];
 
 const signalGroup = ({ pid }: ChildProcess, signal: NodeJS.Signals): void => {
   try {
@@ -70,7 +52,7 @@ export class Supervisor {
   /** Each program leads a process group, so that stopping it also ends whatever it started. */
   async run({ name, command: [file, ...args], env, cwd, readyLine }: Program): Promise<Running> {
     if (this.stopping) throw new Error('The stack was stopped.');
-    const logFile = inStackFolder(this.address, 'logs', `${name}.log`);
+    const logFile = logFileOf(this.address, name);
     const log = createWriteStream(logFile, { flags: 'a' });
     const child = spawn(file, args, {
       cwd: cwd ?? inProject(),

@@ -1,11 +1,7 @@
 import { urlOf } from '../../dev/stack/address';
 import { adminEnvironment, backendEnvironment, SECRETS } from '../../dev/stack/environment';
-import {
-  typeScript,
-  type Program,
-  type Running,
-  type Supervisor,
-} from '../../dev/stack/supervisor';
+import { typeScript, type Program } from '../../dev/stack/program';
+import type { Running, Supervisor } from '../../dev/stack/supervisor';
 import { testStack } from './address';
 
 /** Measured after a garbage collection. */

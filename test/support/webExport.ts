@@ -2,8 +2,9 @@ import { once } from 'node:events';
 import { mkdir } from 'node:fs/promises';
 import express from 'express';
 import { appEnvironment } from '../../dev/stack/environment';
-import { expoCommand, MAP_LABELS } from '../../dev/stack/expo';
+import { MAP_LABELS } from '../../dev/stack/expo';
 import { inProject, inStackFolder } from '../../dev/stack/folders';
+import { packageCommand } from '../../dev/stack/program';
 import type { Supervisor } from '../../dev/stack/supervisor';
 
 /** Builds the browser entry in production mode, and serves it on the stack's web port. */
@@ -16,7 +17,7 @@ export const serveWebExport = async (supervisor: Supervisor): Promise<void> => {
   await supervisor.run(MAP_LABELS);
   await supervisor.run({
     name: 'web-export',
-    command: expoCommand('export', '--platform=web', `--output-dir=${site}`),
+    command: packageCommand('expo', 'export', '--platform=web', `--output-dir=${site}`),
     cwd: inProject('dev/browser'),
     env: { ...appEnvironment(address), TMPDIR: cache },
   });
