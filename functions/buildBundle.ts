@@ -1,4 +1,4 @@
-import { mkdir, writeFile } from 'node:fs/promises';
+import { copyFile, mkdir, writeFile } from 'node:fs/promises';
 import path from 'node:path';
 import { build, type BuildOptions, type Metafile, type Plugin } from 'esbuild';
 import { dependencies } from './package.json';
@@ -57,6 +57,7 @@ export const buildBundle = async (bundle: Bundle): Promise<Metafile> => {
   const [{ metafile }] = await Promise.all([
     build({ ...bundleOptions(bundle), metafile: true }),
     writeFile(path.join(bundle.outDir, 'package.json'), JSON.stringify(MANIFEST, null, 2)),
+    copyFile(path.join(__dirname, 'data/std-areas.csv'), path.join(bundle.outDir, 'std-areas.csv')),
     buildPlaceData(bundle.outDir, extraPlaceFiles(process.env)),
   ]);
   return metafile;

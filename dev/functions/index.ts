@@ -1,6 +1,8 @@
 import { initializeApp } from 'firebase-admin/app';
 import { createFunctions } from '../../functions/src/createFunctions';
+import { ondcAdapter } from '../../functions/src/partners/ondc/ondcAdapter';
 import { taskQueueScheduler } from '../../functions/src/rides/taskQueueScheduler';
+import { standInOndcConfig } from '../ondc/config';
 import { STAND_IN_ADAPTER } from '../partners/roster';
 import { adminOptions } from './adminOptions';
 import { standInAdapter } from './standInAdapter';
@@ -14,6 +16,7 @@ initializeApp(adminOptions(projectId));
 export = createFunctions({
   adapters: {
     [STAND_IN_ADAPTER]: standInAdapter(partnersUrl),
+    ondc: ondcAdapter(standInOndcConfig(process.env)),
   },
   scheduler: waitingScheduler(taskQueueScheduler),
 });

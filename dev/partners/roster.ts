@@ -109,9 +109,16 @@ const REGIONAL = [
 
 export const ROSTER: readonly PartnerProfile[] = [...NATIONWIDE, ...REGIONAL];
 
+/** Reached through the real ONDC adapter and the network in dev/ondc. */
+const ONDC_SELLERS = [
+  partner('shikra', 'Shikra Rides', CITY, 700, 1.01, { cars: { mini: 'Hatchback', suv: 'SUV' } }),
+  partner('nilgai', 'Nilgai Cabs', CAB, 1150, 0.98, { cars: { sedan: 'Sedan' }, spread: 0 }),
+  partner('gilhari', 'Gilhari Go', CITY, 1650, 1.03, { cars: { mini: 'Economy' } }),
+].map(profile => ({ ...profile, reach: 1 }));
+
 /** An id that is not on the roster plays an average partner with three classes. */
 export const profileOf = (partnerId: string): PartnerProfile =>
-  ROSTER.find(({ id }) => id === partnerId) ??
+  [...ROSTER, ...ONDC_SELLERS].find(({ id }) => id === partnerId) ??
   partner(partnerId, partnerId, [...CITY, ...HIRE], 200, 1, {
     cars: { mini: 'Mini', sedan: 'Sedan', suv: 'SUV' },
   });

@@ -1,6 +1,7 @@
 import cors from 'cors';
 import express, { type ErrorRequestHandler, type Express } from 'express';
 import * as z from 'zod';
+import { ondcNetwork } from '../ondc/network';
 import { consentRoutes } from './consentRoutes';
 import { controlRoutes } from './controlRoutes';
 import { partnerRoutes } from './partnerRoutes';
@@ -17,5 +18,6 @@ export const createPartnersApp = (): Express =>
     .disable('etag')
     .use(partnerRoutes)
     .use(consentRoutes)
+    .use('/ondc', ondcNetwork)
     .use(cors({ origin: LOOPBACK_ORIGIN }), controlRoutes)
     .use(explainBadInput);

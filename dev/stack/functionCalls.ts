@@ -6,11 +6,12 @@ import type { Supervisor } from './supervisor';
 const SWEEP_EVERY_MS = 15 * SECOND_MS;
 
 /** The functions on the way to the first booking. The others start on their first call. */
-const WARMED: CallableName[] = [
+const WARMED: (CallableName | 'ondc')[] = [
   'ensureUser',
   'nearbyVehicles',
   'placeSearch',
   'getQuotes',
+  'ondc',
   'bookRide',
 ];
 

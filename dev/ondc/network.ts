@@ -1,0 +1,118 @@
+import { DAY_MS, idSchema, toIso } from '@kitna/core';
+import { raw, Router, type ErrorRequestHandler, type RequestHandler } from 'express';
+import * as z from 'zod';
+import { isCurrent, isSignedBy, readSignature } from '../../functions/src/partners/ondc/signing';
+import { bookingEvents } from '../partners/bookings';
+import type { Action } from '../partners/protocol';
+import { callBack, pushChange } from './callbacks';
+import { BUYER_ID } from './config';
+import { findDeal, logFor, openDeal, type Deal } from './deals';
+import { KEY_ID, publicKeyOf } from './keys';
+import { Failure, replies } from './replies';
+import { cancelSchema, envelopeSchema, searchSchema, type Context } from './requests';
+import { riderWhoSearched } from './riders';
+import { plainSeller, sellers, sellerUrl } from './sellers';
+
+const ACK = { message: { ack: { status: 'ACK' } } };
+const nack = (code: string): object => ({ message: { ack: { status: 'NACK' } }, error: { code } });
+
+const buyerKey = publicKeyOf(BUYER_ID);
+
+const requireBuyersSignature: RequestHandler = (request, response, next) => {
+  const signature = readSignature(request.get('authorization') ?? '');
+  const body: Buffer = request.body ?? Buffer.alloc(0);
+  if (!signature || !isCurrent(signature, Date.now()) || !isSignedBy(buyerKey, signature, body)) {
+    return void response.status(401).json(nack('30016'));
+  }
+  request.body = JSON.parse(body.toString());
+  next();
+};
+
+const lookUp: RequestHandler = ({ body }, response) => {
+  const listed = [...sellers.values()].filter(seller => seller.subscriberId === body.subscriber_id);
+  const entries = listed.map(seller => ({
+    subscriber_id: seller.subscriberId,
+    subscriber_url: sellerUrl(seller),
+    ukId: KEY_ID,
+    signing_public_key: publicKeyOf(seller.subscriberId)
+      .export({ format: 'der', type: 'spki' })
+      .subarray(-32)
+      .toString('base64'),
+    status: 'SUBSCRIBED',
+    valid_until: toIso(Date.now() + DAY_MS),
+  }));
+  response.json(entries);
+};
+
+/** The gateway has already said ACK, so a seller can fail a search only in its callback. */
+const searchResult = (deal: Deal): object => {
+  try {
+    return { message: replies.search(deal, undefined) };
+  } catch (error) {
+    if (!(error instanceof Failure)) throw error;
+    if (error.how === 'rubbish') return { message: 'Down for maintenance' };
+    return { error: { code: error.how === 'refused' ? '90201' : '31001' } };
+  }
+};
+
+const broadcastSearch: RequestHandler = async ({ body }, response) => {
+  const { context, message } = envelopeSchema.parse(body);
+  const [pickup, drop] = searchSchema.parse(message).intent.fulfillment.stops;
+  const riderId = (await riderWhoSearched(context)) ?? 'unknown';
+  response.json(ACK);
+  for (const seller of sellers.values()) {
+    const deal = openDeal({ seller, context, riderId, stops: { pickup, drop } });
+    callBack(deal, context, searchResult(deal), logFor(deal, 'quote'));
+  }
+};
+
+/** What the call log and the scenarios call this request, if they know of it. */
+const sharedActionOf = ({ action }: Context, message: unknown): Action | undefined => {
+  if (action === 'cancel')
+    return cancelSchema.parse(message).descriptor.code === 'SOFT_CANCEL' ? 'fee' : 'cancel';
+  const names: Partial<Record<string, Action>> = {
+    confirm: 'book',
+    status: 'follow',
+    rating: 'rate',
+  };
+  return names[action];
+};
+
+const serveSeller: RequestHandler<{ partnerId: string; action: string }> = async (
+  { params, body },
+  response,
+) => {
+  const { context, message } = envelopeSchema.parse(body);
+  const seller = sellers.get(params.partnerId);
+  const deal = seller && params.action === context.action ? findDeal(seller, context) : undefined;
+  if (!deal) throw new Failure('30018');
+
+  const action = sharedActionOf(context, message);
+  const call = action && logFor(deal, action);
+  const reply = await replies[context.action](deal, message);
+  response.json(ACK);
+  callBack(deal, context, { message: reply }, call);
+};
+
+const playFailure: ErrorRequestHandler = (error, _request, response, next) => {
+  if (error instanceof z.ZodError) response.status(400).json(nack('30000'));
+  else if (!(error instanceof Failure)) next(error);
+  else if (error.how === 'hangUp') response.destroy();
+  else if (error.how === 'rubbish') response.send('Down for maintenance');
+  else if (error.how === 'broken') response.sendStatus(500);
+  else response.json(nack(error.how === 'refused' ? '30000' : error.how));
+};
+
+bookingEvents.on('change', pushChange);
+
+/** ONDC in small: a registry, a gateway and the sellers, all signing and checking for real. */
+export const ondcNetwork = Router()
+  .put('/registry/sellers/:partnerId', ({ params }, response) => {
+    sellers.set(params.partnerId, plainSeller(idSchema.parse(params.partnerId)));
+    response.json(ACK);
+  })
+  .use(raw({ type: 'application/json' }), requireBuyersSignature)
+  .post('/registry/lookup', lookUp)
+  .post('/gateway/search', broadcastSearch)
+  .post('/sellers/:partnerId/:action', serveSeller)
+  .use(playFailure);

@@ -1,0 +1,152 @@
+import { encode } from '@googlemaps/polyline-codec';
+import type { Offer, Point, RideStatus, RideUpdate } from '@kitna/core';
+import { feeOf, type Booking } from '../partners/bookings';
+import { driverFor } from '../partners/drivers';
+import { reportOn } from '../partners/rideReport';
+import { streetsBetween } from '../partners/streets';
+import { itemOf, money, PROVIDER_ID, vehicleOf } from './catalog';
+import type { Deal } from './deals';
+import type { Seller } from './sellers';
+
+export const PAYMENT_ID = 'payment-1';
+/** How long after the end a seller that `changesFareAfterEnd` adds its waiting charge. */
+export const LATE_FARE_MS = 2000;
+const WAITING_CHARGE = 12;
+
+const DUMMY_POLYLINE = encode([
+  [48.85, 2.35],
+  [48.86, 2.29],
+]);
+
+const STATES: Partial<Record<RideStatus, string>> = {
+  searching: 'RIDE_CONFIRMED',
+  assigned: 'RIDE_ASSIGNED',
+  arriving: 'RIDE_ENROUTE_PICKUP',
+  on_trip: 'RIDE_STARTED',
+  completed: 'RIDE_ENDED',
+  cancelled: 'RIDE_CANCELLED',
+};
+
+export const gpsOf = ({ lat, lng }: Point): string => `${lat.toFixed(6)},${lng.toFixed(6)}`;
+
+const tagsOf = ({ habits }: Seller, code: string, values: Record<string, unknown>): unknown => {
+  const list = Object.entries(values).map(([name, value]) => ({
+    descriptor: { code: name },
+    value: value?.toString(),
+  }));
+  const group = { descriptor: { code }, list };
+  return habits.has('nestsTags') ? [null, [group]] : [group];
+};
+
+const routeTags = ({ seller, stops }: Deal): unknown => {
+  const path = streetsBetween(stops.pickup, stops.drop);
+  return tagsOf(seller, 'ROUTE_INFO', {
+    ENCODED_POLYLINE: seller.habits.has('sendsDummyPolyline') ? DUMMY_POLYLINE : encode(path),
+    WAYPOINTS: JSON.stringify(path.map(point => ({ gps: gpsOf(point) }))),
+  });
+};
+
+const fulfillmentOf = (
+  deal: Deal,
+  offer: Offer,
+  { driver, otp }: RideUpdate,
+  state?: string,
+): object => ({
+  id: deal.fulfillmentId,
+  type: 'DELIVERY',
+  state: state && { descriptor: { code: state } },
+  agent: driver && { person: { name: driver.name }, contact: { phone: driver.phoneMasked } },
+  vehicle: {
+    ...vehicleOf(deal.seller, offer.vehicleKind),
+    model: driver?.vehicle,
+    registration: driver?.plate,
+  },
+  stops: [
+    {
+      type: 'START',
+      location: { gps: gpsOf(deal.stops.pickup) },
+      authorization: otp && { type: 'OTP', token: otp },
+    },
+    { type: 'END', location: { gps: gpsOf(deal.stops.drop) } },
+  ],
+  tags: routeTags(deal),
+});
+
+const quoteOf = ({ quoteTtl }: Seller, total: unknown, lines: Record<string, unknown>): object => ({
+  price: { currency: 'INR', value: money(total) },
+  breakup: Object.entries(lines).map(([title, rupees]) => ({
+    title,
+    price: { currency: 'INR', value: money(rupees) },
+  })),
+  ttl: quoteTtl,
+});
+
+/** The order before it is confirmed, or with what `report` knows of the ride since. */
+export const orderOf = (
+  deal: Deal,
+  offer: Offer,
+  report: RideUpdate = offer,
+  state?: string,
+): object => {
+  const { seller, itemId = '', fulfillmentId = '' } = deal;
+  const total = report.fareFinal ?? Math.round((offer.fareMin + offer.fareMax) / 2);
+  const tags = tagsOf(seller, 'INFO', { ETA_TO_NEAREST_DRIVER_MIN: report.etaMin });
+  return {
+    provider: { id: PROVIDER_ID },
+    items: [{ ...itemOf(itemId, fulfillmentId, offer), tags }],
+    fulfillments: [fulfillmentOf(deal, offer, report, state)],
+    payments: [{ id: PAYMENT_ID, collected_by: 'BPP', type: 'ON-FULFILLMENT' }],
+    quote: quoteOf(seller, total, { BASE_FARE: total }),
+  };
+};
+
+const reportBy = ({ habits }: Seller, booking: Booking): RideUpdate => {
+  const report = reportOn(booking);
+  const { status, rideId, offer, driversDropped, since } = booking;
+  if (status === 'searching' && driversDropped === 0) {
+    if (habits.has('assignsBeforeDriver')) report.status = 'assigned';
+    if (habits.has('sendsOtpBeforeDriver'))
+      report.otp = driverFor(rideId, offer.vehicleKind, 0).otp;
+  }
+  if (
+    report.fareFinal &&
+    habits.has('changesFareAfterEnd') &&
+    Date.now() - since < LATE_FARE_MS / 2
+  ) {
+    report.fareFinal -= WAITING_CHARGE;
+  }
+  return report;
+};
+
+const orderStatusOf = (
+  { seller: { habits }, softCancelled }: Deal,
+  { status }: Booking,
+): string | undefined => {
+  if (habits.has('omitsOrderStatus')) return undefined;
+  if (status === 'cancelled' || status === 'completed') return status.toUpperCase();
+  return softCancelled && habits.has('staysSoftCancelled') ? 'SOFT_CANCEL' : 'ACTIVE';
+};
+
+const feeQuote = (seller: Seller, { offer }: Booking, fee: unknown): object =>
+  quoteOf(seller, seller.habits.has('leavesFareInCancelledQuote') ? offer.fareMin : fee, {
+    CANCELLATION_CHARGES: fee,
+  });
+
+export const bookedOrder = (deal: Deal, booking: Booking): object => {
+  const report = reportBy(deal.seller, booking);
+  return {
+    ...orderOf(deal, booking.offer, report, report.status && STATES[report.status]),
+    id: booking.partnerRideId,
+    status: orderStatusOf(deal, booking),
+    ...(booking.cancelledBy && {
+      cancellation: { cancelled_by: booking.cancelledBy === 'rider' ? 'CONSUMER' : 'PROVIDER' },
+      quote: feeQuote(deal.seller, booking, booking.cancelFee),
+    }),
+  };
+};
+
+export const softCancelledOrder = (deal: Deal, booking: Booking): object => ({
+  ...bookedOrder(deal, booking),
+  status: 'SOFT_CANCEL',
+  quote: feeQuote(deal.seller, booking, feeOf(booking)),
+});

@@ -1,0 +1,52 @@
+import { EventEmitter, once } from 'node:events';
+import type { Envelope } from './messages';
+import type { OndcConfig } from './settings';
+import { recordRequest, watchAnswers, type SellerAnswer } from './store';
+import { send } from './transport';
+
+/** Waits until at least one answer matches, and gives all that do. */
+export type Inbox = (
+  matches: (answer: SellerAnswer) => boolean,
+  signal: AbortSignal,
+) => Promise<[SellerAnswer, ...SellerAnswer[]]>;
+
+interface Posting {
+  riderId: string;
+  url: string;
+  envelope: Envelope;
+  /** Must abort once no more answers are wanted, which is what ends the listener. */
+  until: AbortSignal;
+}
+
+/** Posts a request and listens for its answers, whichever instance they are delivered to. */
+export const postAndListen = async (
+  config: OndcConfig,
+  { riderId, url, envelope, until }: Posting,
+): Promise<Inbox> => {
+  await recordRequest(riderId, envelope.context);
+  until.throwIfAborted();
+
+  const state: { answers: SellerAnswer[]; error?: unknown } = { answers: [] };
+  const changes = new EventEmitter().setMaxListeners(Infinity);
+  const change = (news: Partial<typeof state>): void => {
+    Object.assign(state, news);
+    changes.emit('change');
+  };
+  const fail = (error: unknown): void => change({ error });
+
+  until.addEventListener(
+    'abort',
+    watchAnswers(envelope.context, answers => change({ answers }), fail),
+  );
+  // Not awaited: an answer can arrive before the ACK does.
+  send(config, url, envelope, until).catch(fail);
+
+  return async (matches, signal) => {
+    for (;;) {
+      const [first, ...others] = state.answers.filter(matches);
+      if (first) return [first, ...others];
+      if (state.error) throw state.error;
+      await once(changes, 'change', { signal });
+    }
+  };
+};

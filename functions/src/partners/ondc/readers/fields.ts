@@ -1,0 +1,68 @@
+import { pointSchema, tidyLine, type Fare } from '@kitna/core';
+import * as z from 'zod';
+
+// Many real messages break the official schema, so a bad field costs only that field.
+
+const MAX_NESTING = 4;
+
+export const maybe = <Value>(
+  schema: z.ZodType<Value>,
+): z.ZodOptional<z.ZodType<Value | undefined>> => schema.optional().catch(undefined).optional();
+
+/** The readable entries of a list, which may come as a lone entry, nested, or with nulls in it. */
+export const listOf = <Entry>(schema: z.ZodType<Entry>): z.ZodType<Entry[]> =>
+  z
+    .unknown()
+    .transform(value =>
+      [value].flat(MAX_NESTING).flatMap(entry => schema.safeParse(entry).data ?? []),
+    )
+    .prefault([]);
+
+const scalar = z.union([z.string(), z.number().transform(String)]);
+
+/** Kept exactly as sent, since it is echoed back. */
+export const id = scalar.pipe(z.string().min(1).max(300));
+
+export const text = id.transform(tidyLine).pipe(z.string().min(1));
+
+/** An enum value however it is spelt: `auto-rickshaw` is `AUTO_RICKSHAW`. */
+export const code = text.transform(value => value.toUpperCase().replace(/[ -]/g, '_'));
+
+export const described = z
+  .object({ descriptor: z.object({ code }) })
+  .transform(({ descriptor }) => descriptor.code);
+
+export const decimal = text.pipe(z.string().regex(/^-?\d+(\.\d+)?$/)).transform(Number);
+
+export const rupees = decimal.transform(Math.round);
+
+export const gps = z
+  .string()
+  .transform(value => value.split(',').map(parseFloat))
+  .pipe(z.tuple([z.number(), z.number()]))
+  .transform(([lat, lng]) => ({ lat, lng }))
+  .pipe(pointSchema);
+
+/** An unreadable price becomes ₹0, which Kitna refuses like any other bad fare. */
+export const fare = z
+  .object({ value: maybe(rupees), minimum_value: maybe(rupees), maximum_value: maybe(rupees) })
+  .transform(({ value = 0, minimum_value, maximum_value }): Fare => ({
+    fareMin: minimum_value ?? value,
+    fareMax: maximum_value ?? value,
+  }));
+
+const tag = z.object({ descriptor: z.object({ code }), value: scalar });
+
+/** Values by code. Sellers disagree on the groups' names, so those are ignored. */
+export const tags = listOf(z.object({ list: listOf(tag) })).transform(
+  groups =>
+    new Map(groups.flatMap(({ list }) => list.map(entry => [entry.descriptor.code, entry.value]))),
+);
+
+export const parseJson = (json: string): unknown => {
+  try {
+    return JSON.parse(json);
+  } catch {
+    return undefined;
+  }
+};

@@ -1,0 +1,51 @@
+import type { Agent } from 'undici';
+import * as z from 'zod';
+import type { Envelope } from './messages';
+import { errorFor } from './protocol';
+import { code, maybe, parseJson, text } from './readers/fields';
+import type { OndcConfig } from './settings';
+import { authorizationFor, readSigningKey } from './signing';
+
+/** In either direction. */
+export const MAX_BODY_BYTES = 512 * 1024;
+
+let dispatcher: Agent | undefined;
+
+const receiptSchema = z.object({
+  message: z.object({ ack: z.object({ status: code }) }),
+  error: maybe(z.object({ code: text })),
+});
+
+/** Redirects are not followed, so a request reaches the given address or nobody. */
+export const signedPost = async (
+  { subscriberId, keyId, signingKey }: OndcConfig,
+  url: string,
+  payload: object,
+  signal: AbortSignal,
+): Promise<{ status: number; json: unknown }> => {
+  const body = Buffer.from(JSON.stringify(payload));
+  const signer = { subscriberId, keyId, privateKey: readSigningKey(signingKey()) };
+  const headers = {
+    'content-type': 'application/json',
+    authorization: authorizationFor(body, signer, Date.now()),
+  };
+  // Loaded here, so that functions which never post do not start slower for it.
+  const undici = await import('undici');
+  dispatcher ??= new undici.Agent({ maxResponseSize: MAX_BODY_BYTES });
+  const response = await undici.request(url, { method: 'POST', headers, body, signal, dispatcher });
+  return { status: response.statusCode, json: parseJson(await response.body.text()) };
+};
+
+/** Resolves on an ACK. The answer itself comes later, as a callback. */
+export const send = async (
+  config: OndcConfig,
+  url: string,
+  envelope: Envelope,
+  signal: AbortSignal,
+): Promise<void> => {
+  const { status, json } = await signedPost(config, url, envelope, signal);
+  const receipt = receiptSchema.safeParse(json).data;
+  if (!receipt || status >= 500)
+    throw new Error(`ONDC ${envelope.context.action} was not acknowledged (HTTP ${status})`);
+  if (receipt.message.ack.status !== 'ACK') throw errorFor(receipt.error?.code ?? 'NACK');
+};

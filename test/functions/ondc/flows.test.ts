@@ -1,0 +1,225 @@
+import { riseNeedsConsent, type Fare } from '@kitna/core';
+import { describe, expect, it } from 'vitest';
+import { PartnerRefusal } from '../../../functions/src/partners/adapter';
+import { book } from '../../../functions/src/partners/ondc/booking';
+import { cancel, cancellationFee } from '../../../functions/src/partners/ondc/cancelling';
+import { follow } from '../../../functions/src/partners/ondc/following';
+import type { Request } from '../../../functions/src/partners/ondc/messages';
+import { errorFor } from '../../../functions/src/partners/ondc/protocol';
+import { readAnswer } from '../../../functions/src/partners/ondc/readers/callback';
+import type { RideNotes, Session } from '../../../functions/src/partners/ondc/session';
+import { CONFIG, DRAFT, DRIVER, orderCallback, quoteOf, tagGroup, TRIP } from '../../ondc/fixtures';
+import { anOffer } from '../support/samples';
+
+const CONFIRMED = { confirmSent: true, orderId: 'order-1' };
+
+/** A seller that answers each request with the next callback, or fails with the next error. */
+const scripted = (
+  known: Partial<RideNotes>,
+  ...script: object[]
+): Session & { sent: Request[] } => {
+  const notes = {
+    transaction: { transactionId: 'txn', cityCode: 'std:080' },
+    ids: DRAFT.ids,
+    vehicle: DRAFT.vehicle,
+    ...known,
+  };
+  const sent: Request[] = [];
+  return {
+    notes,
+    sent,
+    note: async fields => void Object.assign(notes, fields),
+    acceptPushes: async () => {},
+    tell: async request => void sent.push(request),
+    ask: async request => {
+      const next = script[sent.push(request) - 1] ?? new Error('No answer');
+      if (next instanceof Error) throw next;
+      return readAnswer(next);
+    },
+  };
+};
+
+const bookWith = (seller: Session, accepted: Fare = { fareMin: 200, fareMax: 200 }) =>
+  book(CONFIG, seller, TRIP, {
+    offer: anOffer(accepted),
+    paymentMethod: 'Cash',
+    rider: DRAFT.rider,
+    acceptsFare: fare => !riseNeedsConsent(accepted, fare),
+  });
+
+const pricedAt = (total: string) => orderCallback(undefined, {}, { quote: quoteOf(total) });
+
+describe('booking', () => {
+  it('echoes the ids of the latest callback, and keeps an ETA that came only with on_select', async () => {
+    const items = [{ id: 'sedan-2', tags: tagGroup('INFO', { ETA_TO_NEAREST_DRIVER_MIN: '7' }) }];
+    const seller = scripted(
+      {},
+      orderCallback(undefined, { id: 'as-selected' }, { items }),
+      orderCallback(
+        undefined,
+        { id: 'as-initialised' },
+        { id: 'order-1', payments: [{ id: 'pay-1' }] },
+      ),
+      orderCallback('RIDE_CONFIRMED'),
+    );
+    expect(await bookWith(seller)).toMatchObject({
+      outcome: 'booked',
+      update: { status: 'searching', etaMin: 7 },
+    });
+    const customer = { person: { name: 'Asha Rao' }, contact: { phone: '9876543210' } };
+    expect(seller.sent.map(({ message }) => message)).toMatchObject([
+      { order: { items: [{ id: 'sedan' }], fulfillments: [{ id: 'as-searched' }] } },
+      { order: { items: [{ id: 'sedan-2' }], fulfillments: [{ id: 'as-selected', customer }] } },
+      {
+        order: {
+          id: 'order-1',
+          fulfillments: [{ id: 'as-initialised', customer }],
+          payments: [{ id: 'pay-1' }],
+        },
+      },
+    ]);
+    expect(JSON.stringify(seller.sent[0])).toContain('"12.935212, 77.624500"');
+  });
+
+  it.each([
+    [['221'], 221],
+    [['216', '233'], 233],
+  ])('stops before confirm when ₹200 becomes %j', async (totals, rupees) => {
+    const seller = scripted({}, ...totals.map(pricedAt));
+    expect(await bookWith(seller)).toEqual({
+      outcome: 'price_changed',
+      fare: { fareMin: rupees, fareMax: rupees },
+    });
+    expect(seller.sent).toHaveLength(totals.length);
+  });
+
+  it.each([
+    [
+      { fareMin: 200, fareMax: 200 },
+      { fareMin: 220, fareMax: 220 },
+    ],
+    [
+      { fareMin: 180, fareMax: 240 },
+      { fareMin: 180, fareMax: 240 },
+    ],
+  ])('books %j at a total of ₹220', async (accepted, fare) => {
+    const seller = scripted({}, pricedAt('220'), pricedAt('220'), orderCallback('RIDE_CONFIRMED'));
+    expect(await bookWith(seller, accepted)).toMatchObject({ outcome: 'booked', update: { fare } });
+  });
+
+  it('ends with no driver on error 90203, as a callback or a NACK', async () => {
+    for (const answer of [{ error: { code: '90203' } }, errorFor('90203')]) {
+      expect(await bookWith(scripted({}, pricedAt('200'), pricedAt('200'), answer))).toEqual({
+        outcome: 'no_driver',
+      });
+    }
+  });
+
+  it('is refused when the quote has gone, but only in doubt when told to retry', async () => {
+    await expect(bookWith(scripted({}, errorFor('40003')))).rejects.toBeInstanceOf(PartnerRefusal);
+    await expect(bookWith(scripted({}, errorFor('31001')))).rejects.not.toBeInstanceOf(
+      PartnerRefusal,
+    );
+  });
+});
+
+describe('after an unanswered confirm', () => {
+  it('never confirms again', async () => {
+    const seller = scripted({}, pricedAt('200'), pricedAt('200'));
+    await expect(bookWith(seller)).rejects.toThrow('No answer');
+    await expect(bookWith(seller)).rejects.toBeInstanceOf(PartnerRefusal);
+    expect(seller.sent.map(({ action }) => action)).toEqual(['select', 'init', 'confirm']);
+  });
+
+  it('asks by ref_id and cancels with 000', async () => {
+    const held = orderCallback('RIDE_CONFIRMED');
+    const seller = scripted({ confirmSent: true }, held, held, orderCallback('RIDE_CANCELLED'));
+    expect(await follow(seller)).toEqual({ status: 'failed' });
+    expect(seller.sent.map(({ message }) => message)).toEqual([
+      { ref_id: 'txn' },
+      { order_id: 'order-1', cancellation_reason_id: '000', descriptor: { code: 'SOFT_CANCEL' } },
+      {
+        order_id: 'order-1',
+        cancellation_reason_id: '000',
+        descriptor: { code: 'CONFIRM_CANCEL' },
+      },
+    ]);
+  });
+
+  it('follows an order that already has a driver', async () => {
+    const seller = scripted({ confirmSent: true }, orderCallback('RIDE_ASSIGNED', DRIVER));
+    expect(await follow(seller)).toMatchObject({ status: 'assigned' });
+    expect(seller.notes.orderId).toBe('order-1');
+  });
+
+  it('reports no booking only when the seller says so', async () => {
+    expect(await follow(scripted({ confirmSent: true }, errorFor('30018')))).toBeNull();
+    await expect(follow(scripted({ confirmSent: true }))).rejects.toThrow('No answer');
+  });
+});
+
+describe('following', () => {
+  const started = orderCallback('RIDE_STARTED', DRIVER);
+
+  it('adds the position, and keeps the status when the seller cannot track', async () => {
+    const tracked = { message: { tracking: { location: { gps: '12.95, 77.63' } } } };
+    expect(await follow(scripted(CONFIRMED, started, tracked))).toMatchObject({
+      status: 'on_trip',
+      position: { lat: 12.95 },
+    });
+    expect(await follow(scripted(CONFIRMED, started, errorFor('90202')))).toMatchObject({
+      status: 'on_trip',
+      position: undefined,
+    });
+  });
+
+  it('ends a trip whose cancelled order no longer names the driver', async () => {
+    const seller = scripted(CONFIRMED, started, {}, orderCallback('RIDE_CANCELLED'));
+    await follow(seller);
+    expect((await follow(seller))?.status).toBe('cancelled');
+  });
+});
+
+describe('cancelling', () => {
+  const charged = (state: string) =>
+    orderCallback(state, DRIVER, { quote: quoteOf('200', { CANCELLATION_CHARGES: '30' }) });
+
+  it('asks the fee by a soft cancel alone', async () => {
+    const seller = scripted(CONFIRMED, charged('RIDE_ASSIGNED'));
+    expect(await cancellationFee(seller)).toBe(30);
+    expect(seller.sent).toMatchObject([{ message: { descriptor: { code: 'SOFT_CANCEL' } } }]);
+  });
+
+  it("cancels the order when Kitna's own wait for a driver runs out", async () => {
+    const seller = scripted(
+      CONFIRMED,
+      orderCallback('RIDE_CONFIRMED'),
+      orderCallback('RIDE_CANCELLED'),
+    );
+    expect(await cancel(seller, 'no_driver')).toEqual({ fee: 0 });
+    expect(seller.sent[1]?.message).toMatchObject({
+      cancellation_reason_id: '000',
+      descriptor: { code: 'CONFIRM_CANCEL' },
+    });
+  });
+
+  it('is safe to repeat, and sends nothing before a confirm', async () => {
+    expect(
+      await cancel(scripted(CONFIRMED, errorFor('50001'), charged('RIDE_CANCELLED')), 'rider'),
+    ).toEqual({ fee: 30 });
+    const unconfirmed = scripted({});
+    expect([await cancel(unconfirmed, 'rider'), unconfirmed.sent]).toEqual([{}, []]);
+  });
+
+  it('is refused while the ride goes on', async () => {
+    const started = charged('RIDE_STARTED');
+    for (const script of [
+      [errorFor('50001'), started],
+      [started, started, started],
+    ]) {
+      await expect(cancel(scripted(CONFIRMED, ...script), 'rider')).rejects.toBeInstanceOf(
+        PartnerRefusal,
+      );
+    }
+  });
+});

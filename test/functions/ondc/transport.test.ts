@@ -1,0 +1,92 @@
+import { once } from 'node:events';
+import { createServer } from 'node:http';
+import type { AddressInfo } from 'node:net';
+import { afterAll, beforeAll, describe, expect, it } from 'vitest';
+import { PartnerRefusal } from '../../../functions/src/partners/adapter';
+import { envelopeFor, trackRequest } from '../../../functions/src/partners/ondc/messages';
+import { createRegistry } from '../../../functions/src/partners/ondc/registry';
+import { send } from '../../../functions/src/partners/ondc/transport';
+import { CONFIG } from '../../ondc/fixtures';
+
+let url: string;
+let reply = { status: 200, json: {} as unknown, calls: 0 };
+const answerWith = (json: unknown, status = 200) => (reply = { status, json, calls: 0 });
+
+const server = createServer((_request, response) => {
+  reply.calls += 1;
+  response.writeHead(reply.status, { location: '/elsewhere' }).end(JSON.stringify(reply.json));
+});
+
+beforeAll(async () => {
+  await once(server.listen(0, '127.0.0.1'), 'listening');
+  url = `http://127.0.0.1:${(server.address() as AddressInfo).port}`;
+});
+afterAll(() => void server.close());
+
+describe('the registry', () => {
+  const entry = {
+    subscriber_id: 'seller.example',
+    ukId: 'k1',
+    subscriber_url: 'http://seller.example/rides',
+    signing_public_key: Buffer.alloc(32, 7).toString('base64'),
+  };
+  const newRegistry = () => createRegistry({ ...CONFIG, registryUrl: url });
+
+  it('is asked once for a seller, whatever key ids are named', async () => {
+    answerWith([entry]);
+    const registry = newRegistry();
+    const keys = await Promise.all(
+      ['k1', 'k2', 'k3'].map(keyId => registry.keyOf('seller.example', keyId)),
+    );
+    expect(keys.map(Boolean)).toEqual([true, false, false]);
+    expect([await registry.urlOf('seller.example'), reply.calls]).toEqual([
+      entry.subscriber_url,
+      1,
+    ]);
+  });
+
+  it.each([
+    { subscriber_id: 'other.example' },
+    { status: 'UNSUBSCRIBED' },
+    { valid_until: '2020-01-01T00:00:00Z' },
+    { valid_from: '2099-01-01T00:00:00Z' },
+    { subscriber_url: 'ftp://seller.example' },
+    { signing_public_key: 'c2hvcnQ=' },
+  ])('gives no key or address from an entry with %j', async change => {
+    answerWith([{ ...entry, ...change }]);
+    expect(await newRegistry().keyOf('seller.example', 'k1')).toBeUndefined();
+    await expect(newRegistry().urlOf('seller.example')).rejects.toThrow('does not list');
+  });
+
+  it('is asked again after a failure', async () => {
+    const registry = newRegistry();
+    answerWith({}, 503);
+    await expect(registry.urlOf('seller.example')).rejects.toThrow('HTTP 503');
+    answerWith([entry]);
+    expect(await registry.urlOf('seller.example')).toBe(entry.subscriber_url);
+  });
+});
+
+describe('a request', () => {
+  const envelope = envelopeFor(
+    CONFIG,
+    { transactionId: 'txn', cityCode: 'std:080' },
+    trackRequest('order-1'),
+  );
+  const receipt = (status: string, rest = {}) => ({ message: { ack: { status } }, ...rest });
+
+  it.each([
+    ['an ACK', receipt('ACK'), 200, 'sent'],
+    ['a NACK', receipt('NACK', { error: { code: '30004' } }), 400, 'refused'],
+    ['a NACK from a server that broke', receipt('NACK'), 500, 'in doubt'],
+    ['a redirect', {}, 307, 'in doubt'],
+    ['an oversize reply', receipt('ACK', { padding: 'x'.repeat(600_000) }), 200, 'in doubt'],
+  ])('is posted once and judged by %s', async (_name, json, status, expected) => {
+    answerWith(json, status);
+    const outcome = await send(CONFIG, url, envelope, new AbortController().signal).then(
+      () => 'sent',
+      error => (error instanceof PartnerRefusal ? 'refused' : 'in doubt'),
+    );
+    expect([outcome, reply.calls]).toEqual([expected, 1]);
+  });
+});
