@@ -9,8 +9,7 @@ import {
   type Trip,
 } from '@kitna/core';
 import type { FailureReason } from '../../infrastructure/failures';
-
-export type TripEnd = 'pickup' | 'drop';
+import type { StopEnd } from '../trip';
 
 /** A booking that the rider is still looking at. */
 export interface Draft {
@@ -20,7 +19,7 @@ export interface Draft {
   /** What a rise is measured against. Only the rider can raise it. */
   accepted: Fare;
   /** The pin that has moved since `quote` was given. */
-  moved?: TripEnd;
+  moved?: StopEnd;
   /** Why the fare could not be refreshed. */
   problem?: FailureReason;
 }
@@ -45,7 +44,7 @@ export const withAnswer = (draft: Draft, answer: Quote[]): Draft => {
   return { ...draft, problem: unanswered ? 'partner_unavailable' : 'offer_gone' };
 };
 
-export const withStop = (draft: Draft, end: TripEnd, stop: Stop): Draft => {
+export const withStop = (draft: Draft, end: StopEnd, stop: Stop): Draft => {
   const trip = { ...draft.trip, [end]: stop };
   const before = draft.trip[end];
   if (before?.lat === stop.lat && before.lng === stop.lng) return { ...draft, trip };
@@ -53,5 +52,5 @@ export const withStop = (draft: Draft, end: TripEnd, stop: Stop): Draft => {
 };
 
 /** The first stop whose pin the rider has to check before booking. */
-export const uncheckedEnd = (trip: Trip): TripEnd | undefined =>
+export const uncheckedEnd = (trip: Trip): StopEnd | undefined =>
   (['pickup', 'drop'] as const).find(end => trip[end]?.approx);

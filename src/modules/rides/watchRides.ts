@@ -1,6 +1,7 @@
 import { UNFINISHED_STATUSES, isUnfinished, type Ride } from '@kitna/core';
 import { doc, query, where } from 'firebase/firestore';
 import { watchDocument, watchQuery, type Watcher } from '../../infrastructure/listeners';
+import { reconnectPromptly } from '../../infrastructure/reconnect';
 import { riderCollection } from '../auth';
 import { forgetRide, keepRides, useFollowedRides } from './followedRides';
 import { useInterruptions } from './interruptions';
@@ -37,5 +38,6 @@ export const watchUnfinishedRides = (): (() => void) => {
       onInterrupted: () => useInterruptions.setState({ rides: true }),
     },
   );
-  return () => [stop, ...lookUps.values()].forEach(detach => detach());
+  const stopReconnecting = reconnectPromptly(() => useInterruptions.getState().rides);
+  return () => [stop, stopReconnecting, ...lookUps.values()].forEach(detach => detach());
 };

@@ -1,12 +1,12 @@
 import { stopTitle, type Trip } from '@kitna/core';
 import type { ReactElement, ReactNode } from 'react';
-import type { TripEnd } from '../../../modules/booking';
+import type { StopEnd } from '../../../modules/trip';
 import { Badge, StopLine, StopsCard, Text } from '../../../shared/components';
 
 interface AdjustableStopsProps {
   trip: Trip;
   disabled?: boolean;
-  onAdjust: (end: TripEnd) => void;
+  onAdjust: (end: StopEnd) => void;
 }
 
 export const AdjustableStops = ({
@@ -14,7 +14,7 @@ export const AdjustableStops = ({
   disabled,
   onAdjust,
 }: AdjustableStopsProps): ReactElement => {
-  const lineFor = (end: TripEnd): ReactNode => {
+  const lineFor = (end: StopEnd): ReactNode => {
     const stop = trip[end];
     if (!stop) return null;
     const hint = stop.approx ? (

@@ -8,8 +8,8 @@ import {
   useDraft,
   withFreshQuote,
   withStop,
-  type TripEnd,
 } from '../../../modules/booking';
+import type { StopEnd } from '../../../modules/trip';
 import { Button, MapSheetLayout } from '../../../shared/components';
 import { BookingProblem } from '../../parts/BookingProblem';
 import { OfflineBanner } from '../../parts/OfflineBanner';
@@ -32,7 +32,7 @@ export const ConfirmScreen = ({ route: { params } }: RootScreenProps<'Confirm'>)
   const online = useOnline();
   const [paymentMethod, choosePayment] = usePaymentChoice(quote);
   const { withMobile, mobilePopup } = useMobileNumber(quote.partnerName);
-  const [pinning, setPinning] = useState<TripEnd>();
+  const [pinning, setPinning] = useState<StopEnd>();
   const [askingRise, setAskingRise] = useState(false);
 
   const booking = useBooking(quote.id, dearer => {

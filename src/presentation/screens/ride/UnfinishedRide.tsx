@@ -3,9 +3,10 @@ import { useState, type ReactElement } from 'react';
 import { useServerNow } from '../../../infrastructure/clock';
 import { useRidePosition } from '../../../modules/rides';
 import { Button, IconButton, MapSheetLayout } from '../../../shared/components';
+import { ThemedMap } from '../../parts/ThemedMap';
 import { CancelPopup } from './CancelPopup';
-import { LiveMap } from './live/LiveMap';
 import { LivePanel } from './live/LivePanel';
+import { useLiveMap } from './live/useLiveMap';
 import { RideNotices } from './RideNotices';
 import { SearchingMap } from './waiting/SearchingMap';
 import { WaitingPanel } from './waiting/WaitingPanel';
@@ -20,9 +21,9 @@ export const UnfinishedRide = ({ ride, onMinimise }: UnfinishedRideProps): React
   const now = useServerNow(5 * SECOND_MS);
   const position = useRidePosition(ride.id);
   const [cancelling, setCancelling] = useState(false);
-  const [following, setFollowing] = useState(true);
-
   const scheduled = isScheduled(ride, now);
+  const { view, followAgain } = useLiveMap(ride, scheduled ? undefined : position);
+
   const live = ride.status !== 'searching';
   const cancel = (): void => setCancelling(true);
   return (
@@ -30,25 +31,19 @@ export const UnfinishedRide = ({ ride, onMinimise }: UnfinishedRideProps): React
       <MapSheetLayout
         map={padding =>
           live || scheduled ? (
-            <LiveMap
-              ride={ride}
-              position={scheduled ? undefined : position}
-              padding={padding}
-              following={following}
-              onDragStart={() => setFollowing(false)}
-            />
+            <ThemedMap {...view} padding={padding} />
           ) : (
             <SearchingMap pickup={ride.trip.pickup} padding={padding} />
           )
         }
         topLeft={<IconButton floating icon="chevron-down" label="Minimise" onPress={onMinimise} />}
         aboveSheet={
-          following ? null : (
+          followAgain && (
             <IconButton
               floating
               icon="location-crosshairs"
               label="Follow the ride"
-              onPress={() => setFollowing(true)}
+              onPress={followAgain}
             />
           )
         }

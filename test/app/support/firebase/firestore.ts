@@ -109,3 +109,6 @@ export const runTransaction = jest.fn(
   async (_firestore: unknown, work: (transaction: object) => unknown) =>
     work({ get: getDoc, set: setDoc, update: updateDoc, delete: deleteDoc }),
 );
+
+export const disableNetwork = jest.fn(async () => {});
+export const enableNetwork = jest.fn(async () => {});

@@ -1,0 +1,45 @@
+import {
+  LIVE_LOOK_MS,
+  awaitsNewDriver,
+  type Point,
+  type Ride,
+  type RidePosition,
+} from '@kitna/core';
+import { useMemo, useState } from 'react';
+import { useReducedMotion } from 'react-native-reanimated';
+import type { MapMarker, MapViewProps } from '../../../../infrastructure/mapView';
+import { tripOnMap } from '../../../parts/tripOnMap';
+
+interface LiveMap {
+  view: Pick<MapViewProps, 'focus' | 'focusKey' | 'markers' | 'route' | 'onDragStart'>;
+  /** Given once the rider has moved the map, which then stays where they put it. */
+  followAgain?: () => void;
+}
+
+const nextStops = ({ status, trip }: Ride): Point[] => {
+  if (status !== 'on_trip') return [trip.pickup];
+  return trip.drop ? [trip.drop] : [];
+};
+
+/** Keeps the vehicle and its next stop in view, or the whole trip while there is no vehicle. */
+export const useLiveMap = (ride: Ride, position?: RidePosition): LiveMap => {
+  const [{ held, focusKey }, setCamera] = useState<{ held?: Point[]; focusKey: number }>({
+    focusKey: 0,
+  });
+  const whole = useMemo(() => tripOnMap(ride), [ride]);
+  const glideMs = useReducedMotion() ? undefined : LIVE_LOOK_MS;
+  const kind = ride.vehicleKind === 'auto' ? 'auto' : 'car';
+  const vehicle: MapMarker[] =
+    position && !awaitsNewDriver(ride) ? [{ ...position, id: 'vehicle', kind, glideMs }] : [];
+  const focus = held ?? (vehicle.length > 0 ? [...vehicle, ...nextStops(ride)] : whole.focus);
+  return {
+    view: {
+      focus,
+      focusKey,
+      markers: [...whole.markers, ...vehicle],
+      route: whole.route,
+      onDragStart: () => setCamera({ held: focus, focusKey }),
+    },
+    followAgain: held && (() => setCamera({ focusKey: focusKey + 1 })),
+  };
+};

@@ -1,0 +1,212 @@
+import { DAY_MS, MINUTE_MS, toIso, type Ride } from '@kitna/core';
+import { act, fireEvent, screen } from '@testing-library/react-native';
+import { enableNetwork } from 'firebase/firestore';
+import { RideScreen } from '../../../src/presentation/screens/ride/RideScreen';
+import { COMMUTE } from '../../functions/support/samples';
+import {
+  backend,
+  refusal,
+  renderApp,
+  renderScreen,
+  RIDER_ID,
+  setAppState,
+  setOnline,
+} from '../support';
+import { button, press, skip, storeMobile, storeRide, wait } from './support';
+
+jest.useFakeTimers();
+
+const NINE_IST = Date.parse('2027-01-08T03:30:00Z');
+
+const openRide = async (fields: Partial<Ride>) => {
+  await storeRide(fields);
+  return renderScreen(RideScreen, { params: { rideId: 'ride1' }, prepare: storeMobile });
+};
+
+const storePosition = (lat: number) =>
+  backend.put(`users/${RIDER_ID}/ridePositions/ride1`, {
+    rideId: 'ride1',
+    lat,
+    lng: 77.64,
+    heading: 0,
+    at: toIso(Date.now()),
+  });
+
+const vehicle = () =>
+  screen.getByTestId('map').props.markers.find(({ kind }: { kind: string }) => kind === 'car');
+
+const expectShown = (text: string | RegExp) => expect(screen.getByText(text)).toBeOnTheScreen();
+
+beforeEach(() => jest.setSystemTime(NINE_IST));
+
+test.each<[Partial<Ride>, string]>([
+  [{ status: 'no_driver' }, 'No driver found'],
+  [{ status: 'failed' }, 'This ride fell through'],
+  [{ status: 'failed', endReason: 'partner_refused' }, 'Neem Cabs could not take this booking.'],
+  [{ status: 'failed', endReason: 'partner_silent' }, 'No news from Neem Cabs'],
+  [{ status: 'failed', endReason: 'link_expired' }, 'Link Neem Cabs again'],
+  [{ status: 'cancelled', cancelledBy: 'partner', cancelFee: 40 }, 'Cancellation fee: ₹40'],
+  [
+    { status: 'cancelled', cancelledBy: 'partner', endReason: 'driver_dropped' },
+    'Your driver dropped out',
+  ],
+])('the ending %j shows "%s" and compares the same trip again', async (ending, words) => {
+  await openRide(ending);
+  expectShown(words);
+  await press('Try another partner');
+  expect(backend.callable('getQuotes')).toHaveBeenCalledWith(COMMUTE);
+});
+
+test('a price named late is offered, and accepting it books at that price', async () => {
+  const offeredFare = { fareMin: 200, fareMax: 210 };
+  const bookRide = backend
+    .callable('bookRide')
+    .mockResolvedValue({ outcome: 'booked', rideId: 'ride2' });
+  const { navigated } = await openRide({
+    status: 'failed',
+    endReason: 'price_changed',
+    offeredFare,
+  });
+  expect(screen.getByLabelText('Was ₹150–170, now ₹200–210')).toBeOnTheScreen();
+
+  await press('Accept and book');
+  expect(bookRide.mock.calls).toMatchObject([
+    [{ trip: COMMUTE, quote: { ...offeredFare, vehicleClass: 'Mini' } }],
+  ]);
+  expect(JSON.stringify(navigated.mock.calls)).toContain('ride2');
+});
+
+test('an unknown fee is not called free, before cancelling or after', async () => {
+  const cancelRide = backend.callable('cancelRide');
+  cancelRide
+    .mockResolvedValueOnce({ outcome: 'fee_due', fee: null })
+    .mockResolvedValue({ outcome: 'cancelled' });
+  await openRide({ status: 'searching', driver: undefined });
+  await press('Cancel request');
+  expectShown(/They may charge one/);
+
+  await press('Cancel ride');
+  expect(cancelRide.mock.calls).toEqual([
+    [{ rideId: 'ride1', feeOnly: true }],
+    [{ rideId: 'ride1', acceptsUnknownFee: true }],
+  ]);
+  await storeRide({ status: 'cancelled', cancelledBy: 'rider' });
+  expectShown('Neem Cabs has not said whether there is a fee');
+});
+
+test('a trip that starts while the rider is deciding can no longer be cancelled', async () => {
+  backend.callable('cancelRide').mockResolvedValue({ outcome: 'fee_due', fee: 0 });
+  await openRide({ status: 'arriving' });
+  await press('Cancel ride');
+  await storeRide({ status: 'on_trip' });
+
+  expectShown(/can no longer be cancelled/);
+  expect(screen.queryByRole('button', { name: 'Cancel ride' })).toBeNull();
+});
+
+test('a silent partner leaves the trip on screen, to be closed after 15 minutes', async () => {
+  backend.callable('closeRide').mockResolvedValue({});
+  await openRide({ status: 'on_trip', etaMin: 9, silentSince: toIso(NINE_IST) });
+  await skip(14 * MINUTE_MS);
+  await wait(5000);
+  expectShown(/^No news since 09:00/);
+  expectShown('KA 01 AB 1234');
+  expect(screen.queryByText(/9 min|Close ride/)).toBeNull();
+
+  await wait(MINUTE_MS);
+  await press('Close ride');
+  expect(backend.callable('closeRide')).not.toHaveBeenCalled();
+  await press('Close ride');
+  expect(backend.callable('closeRide')).toHaveBeenCalledWith({ rideId: 'ride1' });
+});
+
+test('tomorrow’s ride stays scheduled when its driver drops out tonight', async () => {
+  await openRide({
+    status: 'assigned',
+    trip: { ...COMMUTE, rideType: 'outstation', scheduledAt: toIso(NINE_IST + DAY_MS) },
+    driver: undefined,
+    driverChanged: true,
+    driverDeadline: toIso(NINE_IST + DAY_MS + 3 * MINUTE_MS),
+  });
+  expectShown('Scheduled');
+  expectShown(/Tomorrow, 09:00/);
+  expectShown(/Your driver dropped out/);
+  expect(screen.queryByText(/keep looking/)).toBeNull();
+});
+
+test('offline keeps the last position with its time, and coming back reconnects at once', async () => {
+  await openRide({ status: 'on_trip' });
+  await skip(3 * MINUTE_MS);
+  await storePosition(12.95);
+  await skip(2 * MINUTE_MS);
+  await setOnline(false);
+  expectShown('Offline – last update at 09:03');
+  expect(vehicle()).toMatchObject({ lat: 12.95, glideMs: 5000 });
+
+  jest.mocked(enableNetwork).mockClear();
+  await setOnline(true);
+  expect(enableNetwork).toHaveBeenCalled();
+  expect(screen.queryByText(/^Offline/)).toBeNull();
+});
+
+test('listeners that end in an error are attached again', async () => {
+  const firestore = jest.requireMock('firebase/firestore');
+  await storePosition(12.95);
+  const failing = jest.spyOn(firestore, 'onSnapshot').mockImplementation((...args) => {
+    setTimeout(args[3] as () => void);
+    return () => {};
+  });
+  await openRide({ status: 'on_trip' });
+  await wait(100);
+  failing.mockRestore();
+  expectShown('No connection');
+
+  await wait(5000);
+  expect(vehicle()).toMatchObject({ lat: 12.95 });
+  expect(screen.queryByText(/^Offline/)).toBeNull();
+});
+
+test('Summary waits for the final fare, and follows a change to it', async () => {
+  await openRide({ status: 'completed' });
+  expectShown('Final fare on its way');
+  await storeRide({ status: 'completed', fareFinal: 162 });
+  expectShown('Within the ₹150–170 estimate');
+  await storeRide({ status: 'completed', fareFinal: 195 });
+  expectShown('₹195');
+  expectShown('₹25 above the ₹150–170 estimate');
+});
+
+test('a rating that was not saved says so and is not shown as given', async () => {
+  backend.callable('rateRide').mockRejectedValue(refusal('rate_limited'));
+  await openRide({ status: 'completed', fareFinal: 162 });
+  await act(async () => fireEvent.press(screen.getByRole('radio', { name: '5 stars' })));
+
+  expectShown(/^Your rating wasn’t saved/);
+  expect(screen.queryByRole('radio', { checked: true })).toBeNull();
+});
+
+test('the app opens on the active ride, and returns to it once when it ends in the background', async () => {
+  await storeRide({ status: 'arriving', etaMin: 3 });
+  await renderApp();
+  await screen.findByRole('button', { name: 'Minimise' });
+  await press('Minimise');
+  await wait(2000);
+  expect(button(/^Live ride: Arriving in 3 min/)).toBeOnTheScreen();
+
+  await setAppState('background');
+  await storeRide({ status: 'completed', fareFinal: 162 });
+  await setAppState('active');
+  expectShown('₹162');
+
+  await press('Done');
+  await wait(2000);
+  expect(button('Where to?')).toBeOnTheScreen();
+  expect(screen.queryByRole('button', { name: /^Live ride/ })).toBeNull();
+});
+
+test('news of a cancelled ride leaves the next one on screen', async () => {
+  await storeRide({ id: 'earlier', status: 'cancelled' });
+  await openRide({ status: 'arriving', etaMin: 3 });
+  await storeRide({ id: 'earlier', status: 'cancelled', cancelFee: 30 });
+  expectShown('Arriving in 3 min');
+});

@@ -1,0 +1,41 @@
+import { QUOTE_LIFETIME_MS, toIso, type PricedQuote, type Ride } from '@kitna/core';
+import { act, fireEvent, screen } from '@testing-library/react-native';
+import { serverNow } from '../../../src/infrastructure/clock';
+import { anOffer, aRide } from '../../functions/support/samples';
+import { backend, RIDER_ID } from '../support';
+
+export const MOBILE = '9876543210';
+
+export const aQuote = (fare: number, fields: Partial<PricedQuote> = {}): PricedQuote => ({
+  ...anOffer({ fareMin: fare, fareMax: fare }),
+  id: 'neem:mini:mini',
+  requestId: 'search',
+  partnerId: 'neem',
+  partnerName: 'Neem Cabs',
+  status: 'ok',
+  paymentMethods: ['Cash', 'UPI'],
+  needsLink: false,
+  expiresAt: toIso(serverNow() + QUOTE_LIFETIME_MS),
+  ...fields,
+});
+
+export const storeRide = (fields: Partial<Ride>): Promise<void> => {
+  const ride = aRide(fields);
+  return backend.put(`users/${RIDER_ID}/rides/${ride.id}`, ride);
+};
+
+export const storeMobile = (): Promise<void> =>
+  backend.put(`users/${RIDER_ID}`, { name: 'Asha Rao', phone: MOBILE });
+
+export const button = (name: string | RegExp) => screen.getByRole('button', { name });
+
+export const press = (name: string | RegExp): Promise<void> =>
+  act(async () => fireEvent.press(button(name)));
+
+export const wait = (ms: number): Promise<void> => act(() => jest.advanceTimersByTimeAsync(ms));
+
+/** Time passes as it does in the background: the clock moves, and only then do timers run. */
+export const skip = async (ms: number): Promise<void> => {
+  jest.setSystemTime(Date.now() + ms);
+  await wait(1000);
+};

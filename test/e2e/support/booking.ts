@@ -1,0 +1,89 @@
+import { isUnfinished, type Ride } from '@kitna/core';
+import { expect, type Locator, type Page } from '@playwright/test';
+import { db } from '../../support/admin';
+import type { BrowserRider } from '../../support/browserRider';
+import { advanceRide, bookingsOf, setScenario, type Behaviour } from '../../support/partners';
+import { openQuote, quoting } from './compare';
+import { allowLocation, chooseDrop } from './plan';
+import { signIn } from './signIn';
+
+export const MOBILE = '9876543210';
+
+export const button = (within: Page | Locator, name: string | RegExp): Locator =>
+  within.getByRole('button', { name, exact: true });
+
+export const heading = (page: Page, name: string | RegExp): Locator =>
+  page.getByRole('heading', { name });
+
+export const stageBar = (page: Page): Locator =>
+  page.getByRole('progressbar', { name: 'Ride progress' });
+
+/** Every partner offers one Mini at ₹150–170 at once, and its ride moves only when told to. */
+export const directPartners = (rider: { uid: string }, behaviour: Behaviour = {}) =>
+  setScenario(rider.uid, { all: { ...quoting(150, 170), driver: 'manual', ...behaviour } });
+
+export const storedRides = async (rider: { uid: string }): Promise<Ride[]> => {
+  const { docs } = await db.collection(`users/${rider.uid}/rides`).orderBy('createdAt').get();
+  return docs.map(doc => doc.data() as Ride);
+};
+
+/** From a fresh install to Home, as a rider whose mobile number is already known. */
+export const arriveHome = async (page: Page, rider: BrowserRider): Promise<void> => {
+  await signIn(page, rider);
+  await allowLocation(page);
+  await db.doc(`users/${rider.uid}`).update({ phone: MOBILE });
+};
+
+/** On Confirm, accepts the pin of each approximate stop. */
+export const checkPins = async (page: Page): Promise<void> => {
+  const check = button(page, /^Check (pickup|drop) pin$/);
+  await check.or(button(page, 'Book')).waitFor();
+  if (!(await check.isVisible())) return;
+  await check.click();
+  await button(page, /^Confirm (pickup|drop)$/).click();
+  await checkPins(page);
+};
+
+/** From Compare to Confirm, ready to book. */
+export const confirmQuote = async (page: Page, partnerName = 'Neem Cabs'): Promise<void> => {
+  await openQuote(page, partnerName);
+  await checkPins(page);
+};
+
+/** From Confirm to the ride's screen, once the partner holds the booking. */
+export const book = async (page: Page, rider: BrowserRider): Promise<void> => {
+  const before = (await bookingsOf(rider.uid)).length;
+  await button(page, 'Book').click();
+  await button(page, 'Minimise').waitFor();
+  await expect.poll(() => bookingsOf(rider.uid)).toHaveLength(before + 1);
+};
+
+/** From a fresh install to Searching, for a cab to Koramangala. */
+export const bookCommute = async (
+  page: Page,
+  rider: BrowserRider,
+  behaviour?: Behaviour,
+): Promise<void> => {
+  await directPartners(rider, behaviour);
+  await arriveHome(page, rider);
+  await chooseDrop(page);
+  await confirmQuote(page);
+  await book(page, rider);
+};
+
+const STAGES = {
+  Assigned: 'assigned',
+  Arriving: 'arriving',
+  'On trip': 'on_trip',
+  Completed: 'completed',
+};
+
+/** Moves the latest booking on until the screen shows the stage, and gives that booking. */
+export const advanceTo = async (page: Page, rider: BrowserRider, stage: keyof typeof STAGES) => {
+  let booking = await advanceRide(rider.uid);
+  while (booking.status !== STAGES[stage] && isUnfinished(booking))
+    booking = await advanceRide(rider.uid);
+  if (stage === 'Completed') await expect(heading(page, 'Ride completed')).toBeVisible();
+  else await expect(stageBar(page)).toHaveAttribute('aria-valuetext', stage);
+  return booking;
+};
