@@ -1,7 +1,7 @@
 import { mergeDuplicates } from './mergeDuplicates';
 import { CODE_MARK, type Place, type PlaceData } from './placeData';
 import type { PlaceRow } from './placeFile';
-import { KIND_WORDS, SYNONYMS } from './wordLists';
+import { KIND_NAMES, SYNONYMS } from './wordLists';
 import { outlineOf, soundOf, wordsOf } from './words';
 
 const CODED_KINDS = new Set(['airport', 'rail_station']);
@@ -17,41 +17,44 @@ export function compilePlaces(rows: PlaceRow[]): Pick<PlaceData, 'places' | 'wor
     ids.set(word, words.length);
     return words.push([word, sound, outlineOf(sound)]) - 1;
   };
-  // Short words keep their spelling, or "Block C" would be "Block K".
+  const labels = new Map<string, number[]>();
+  const labelOf = (name: string): number[] => {
+    const label = labels.get(name) ?? wordsOf(name).map(idOf);
+    labels.set(name, label);
+    return label;
+  };
   const keyOf = (name: string): string =>
-    wordsOf(name)
-      .map(word => (word.length > 3 && words[idOf(word)]?.[1]) || word)
+    labelOf(name)
+      .map(id => keyPart(words[id]))
       .join('');
 
   const merged = mergeDuplicates(rows, keyOf);
-  const places = merged.map(row => toPlace(row, idOf));
+  const places = merged.map(row => {
+    const aliases = row.aliases.map(alias =>
+      isCode(alias, row.kind) ? [idOf(CODE_MARK + alias.toLowerCase())] : labelOf(alias),
+    );
+    return toPlace(row, [labelOf(row.name), ...aliases]);
+  });
   const synonyms = [...SYNONYMS, ...merged.filter(row => row.kind === 'city').map(oneWordNames)];
-  const kindWords = Object.values(KIND_WORDS).flatMap(({ naming, extra }) => [naming, extra]);
-  [...synonyms, ...kindWords].flat().forEach(idOf);
+  [...synonyms.flat(), ...KIND_NAMES].forEach(idOf);
   return { places, words, synonyms };
 }
 
-function toPlace(row: PlaceRow, idOf: (word: string) => number): Place {
-  const { name, aliases, kind, lat, lng, state, pincode, importance, approx } = row;
-  const labels = [wordsOf(name), ...aliases.map(alias => aliasWords(alias, kind))];
-  // Riders know a PIN code by its post office. The digits go on the second line.
-  const titles =
-    kind === 'pincode' ? { name: aliases[0] ?? name, pincode: name } : { name, pincode };
-  return {
-    ...titles,
-    kind,
-    lat,
-    lng,
-    state,
-    importance,
-    approx,
-    labels: labels.map(label => label.map(idOf)),
-  };
+/** Short words keep their spelling, or "Block C" would be "Block K". */
+function keyPart([text, sound]: PlaceData['words'][number] = ['', '', '']): string {
+  return (text.length > 3 && sound) || text;
 }
 
-function aliasWords(alias: string, kind: string): string[] {
-  const isCode = CODED_KINDS.has(kind) && /^[A-Z]{1,4}$/.test(alias);
-  return isCode ? [CODE_MARK + alias.toLowerCase()] : wordsOf(alias);
+function isCode(alias: string, kind: string): boolean {
+  return CODED_KINDS.has(kind) && /^[A-Z]{1,4}$/.test(alias);
+}
+
+function toPlace(row: PlaceRow, labels: number[][]): Place {
+  const { kind, lat, lng, state, importance, approx } = row;
+  // Riders know a PIN code by its post office. The digits go on the second line.
+  const name = (kind === 'pincode' && row.aliases[0]) || row.name;
+  const pincode = kind === 'pincode' ? row.name : row.pincode;
+  return { name, kind, lat, lng, state, pincode, importance, approx, labels };
 }
 
 /** A city's names stand for each other inside other names too: "Bangalore Palace". */

@@ -55,6 +55,7 @@ export function readTable<Schema extends z.ZodObject>(
     }
     rows.push(row);
   });
+  if (rows.length === 0) throw new TableError(path, undefined, 'has no rows under its header');
   return rows;
 }
 
@@ -67,7 +68,7 @@ function readText(path: string): string {
 }
 
 function squash(heading: string): string {
-  return heading.toLowerCase().replace(/[\s"'_.()#*-]/g, '');
+  return heading.toLowerCase().replace(/[\s"'_.()#*@-]/g, '');
 }
 
 /** The header is the early line that, split one way or another, names the most columns. */
@@ -134,7 +135,7 @@ function labelCells(cells: string[], header: Header, refuse: Refuse): Record<str
     const column = header.columns[at];
     if (!column) return;
     if (cell.includes('\ufffd')) refuse(`"${cell}" is not UTF-8. Save the file as "CSV UTF-8"`);
-    labelled[column] = cell.normalize();
+    labelled[column] = cell.normalize('NFKC');
   });
   return labelled;
 }

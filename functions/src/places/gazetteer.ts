@@ -1,19 +1,22 @@
 import { readFileSync } from 'node:fs';
 import path from 'node:path';
 import type { FoundPlace, Point } from '@kitna/core';
-import { NameMatcher } from './nameMatcher';
+import { NameMatcher, UNMATCHED_WORD_FACTOR } from './nameMatcher';
 import { addTo, isArea, kmBetween, PLACE_DATA_FILE, type Place, type PlaceData } from './placeData';
-import { isWithin, Qualifiers } from './qualifiers';
+import { isWithin, Qualifiers, type Reading } from './qualifiers';
 import { nearnessPoints, Ranking } from './ranking';
 import { Surroundings } from './surroundings';
 import { Vocabulary } from './vocabulary';
 import { FILLER_WORDS } from './wordLists';
 import { soundOf, wordsOf } from './words';
 
-export const MAX_RESULTS = 8;
+const MAX_RESULTS = 8;
 
 /** A longer query is a postal address, whose last words say the most. */
 const MAX_QUERY_WORDS = 10;
+/** When the building in an address is unknown, its locality or city is the next best thing. */
+const AREA_ONLY_FIT = 0.55;
+const CITY_ONLY_FIT = 0.35;
 const SAME_AREA_KM = 4;
 const SAME_SPOT_KM = 0.5;
 
@@ -51,12 +54,10 @@ export class Gazetteer {
     const matcher = new NameMatcher(this.vocabulary, this.placesByKind, words);
     const ranking = new Ranking();
     for (const reading of this.qualifiers.readingsOf(words, matcher, near)) {
-      matcher.match(reading.words, (place, fit) => {
-        if (!isWithin(place, reading)) return;
-        const toRider = nearnessPoints(place, near);
-        const toArea = reading.area ? nearnessPoints(place, reading.area) : toRider;
-        ranking.add(place, fit * reading.factor, (toRider + toArea) / 2);
-      });
+      // Once "Thane station" is found by name, the other stations around Thane are not wanted.
+      const isAnswered = ranking.leadingFit > UNMATCHED_WORD_FACTOR;
+      if (isAnswered && matcher.isVague(reading.words)) continue;
+      rankReading(reading, matcher, ranking, near);
     }
     return ranking.bestFirst();
   }
@@ -65,6 +66,28 @@ export class Gazetteer {
 export function loadGazetteer(folder: string): Gazetteer {
   const json = readFileSync(path.join(folder, PLACE_DATA_FILE), 'utf8');
   return new Gazetteer(JSON.parse(json) as PlaceData);
+}
+
+function rankReading(reading: Reading, matcher: NameMatcher, ranking: Ranking, near?: Point): void {
+  const { area, factor, words } = reading;
+  const nearnessOf = (place: Place): number =>
+    area
+      ? (nearnessPoints(place, near) + nearnessPoints(place, area)) / 2
+      : nearnessPoints(place, near);
+  if (area)
+    ranking.add(
+      area,
+      factor * (area.kind === 'city' ? CITY_ONLY_FIT : AREA_ONLY_FIT),
+      nearnessOf(area),
+    );
+  for (const { places, fitOf } of matcher.candidatesFor(words)) {
+    for (const place of places) {
+      if (!isWithin(place, reading) || (area && place.kind === 'city')) continue;
+      const nearness = nearnessOf(place);
+      if (ranking.wouldKeep(place, factor, nearness))
+        ranking.add(place, factor * fitOf(place), nearness);
+    }
+  }
 }
 
 function queryWords(text: string): string[] {

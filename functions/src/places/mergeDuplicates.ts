@@ -3,6 +3,8 @@ import type { PlaceRow } from './placeFile';
 
 const EXACT_POINTS_KM = 0.3;
 const APPROXIMATE_POINT_KM = 2.5;
+/** An exact point replaces an approximate one only where the two roughly agree. */
+const CONFIRMS_KM = 1.5;
 
 /** Often named after what is next to them, so each merges only with its own kind. */
 const DISTINCT_KINDS = new Set(['city', 'airport', 'rail_station', 'metro_station', 'bus_stop']);
@@ -16,8 +18,8 @@ export function mergeDuplicates(rows: PlaceRow[], keyOf: (name: string) => strin
   const byAlias = new Map<string, PlaceRow[]>();
   const merged: PlaceRow[] = [];
   for (const row of rows.toSorted((a, b) => b.importance - a.importance)) {
-    const name = keyOf(row.name);
-    const aliases = row.aliases.map(keyOf);
+    const name = keyOf(withoutEnding(row.name, row.kind));
+    const aliases = row.aliases.map(alias => keyOf(withoutEnding(alias, row.kind)));
     const twin = [byName.get(name), byAlias.get(name), ...aliases.map(alias => byName.get(alias))]
       .map(namesakes => namesakes?.find(other => isSamePlace(row, other)))
       .find(Boolean);
@@ -31,6 +33,11 @@ export function mergeDuplicates(rows: PlaceRow[], keyOf: (name: string) => strin
     for (const alias of aliases) addTo(byAlias, alias, kept);
   }
   return merged;
+}
+
+function withoutEnding(name: string, kind: string): string {
+  if (kind === 'rail_station') return name.replace(/( Junction)? Railway Station$/i, '');
+  return kind === 'airport' ? name.replace(/( International)? Airport$/i, '') : name;
 }
 
 function isSamePlace(a: PlaceRow, b: PlaceRow): boolean {
@@ -47,6 +54,7 @@ function absorb(kept: PlaceRow, row: PlaceRow): void {
   kept.aliases = [...names];
   kept.pincode ||= row.pincode;
   kept.state ||= row.state;
-  if (kept.approx && !row.approx)
+  // The post office named after a monument is no surer a point for the monument.
+  if (kept.approx && !row.approx && kept.kind === row.kind && kmBetween(kept, row) <= CONFIRMS_KM)
     Object.assign(kept, { lat: row.lat, lng: row.lng, approx: false });
 }

@@ -3,19 +3,23 @@ import type { Leeway, Term, Vocabulary } from './vocabulary';
 
 /** The share of a fit that depends on how much of the place's name was typed. */
 const WHOLE_NAME_SHARE = 0.35;
-const UNMATCHED_WORD_FACTOR = 0.75;
+/** A fit above this accounts for every word typed. */
+export const UNMATCHED_WORD_FACTOR = 0.75;
 const WORD_ORDER_FACTOR = 0.96;
 const IMPLIED_KIND_FACTOR = 0.9;
-const RESPACED_FACTOR = 0.98;
-const MIN_FIT = 0.25;
 
 /** A word in more places than this is no reason by itself to look at them. */
 const TELLING_WORD_PLACES = 500;
 const MAX_WORDS_TO_CORRECT_JOINED = 3;
 
-export type OnMatch = (place: Place, fit: number) => void;
+/** Places worth a look. A fit costs time, so it is worked out only for those that could rank. */
+export interface Candidates {
+  places: Place[];
+  /** From 0 to 1. */
+  fitOf: (place: Place) => number;
+}
 
-/** Finds the places whose names fit the words of one query, with a fit from 0 to 1. */
+/** Finds the places whose names fit the words of one query. */
 export class NameMatcher {
   private readonly terms = new Map<string, Term>();
 
@@ -25,23 +29,26 @@ export class NameMatcher {
     private readonly query: string[],
   ) {}
 
-  /** `words` is the whole query or a stretch of it. A place may be reported more than once. */
-  match(words: string[], onMatch: OnMatch): void {
+  /** `words` is the whole query or a stretch of it. A place may come up more than once. */
+  *candidatesFor(words: string[]): Generator<Candidates> {
     const asTyped = words.map(word => this.termFor(word));
-    this.matchKinds(asTyped, onMatch);
     const telling = asTyped.filter(term => term.placeCount <= TELLING_WORD_PLACES);
-    for (const place of this.placesWithAny([rarest(asTyped), ...telling])) {
-      const fit = this.fitOf(place, asTyped, UNMATCHED_WORD_FACTOR);
-      if (fit >= MIN_FIT) onMatch(place, fit);
+    yield* this.byKind(asTyped);
+    for (const term of new Set([rarest(asTyped), ...telling])) {
+      yield* this.byName(term, asTyped, UNMATCHED_WORD_FACTOR);
     }
     for (const terms of this.respacings(words, asTyped)) {
       if (terms.some(term => term.words.size === 0)) continue;
-      this.matchKinds(terms, onMatch);
-      for (const place of this.placesWithAny([rarest(terms)])) {
-        const fit = this.fitOf(place, terms, 0) * RESPACED_FACTOR;
-        if (fit >= MIN_FIT) onMatch(place, fit);
-      }
+      yield* this.byKind(terms);
+      yield* this.byName(rarest(terms), terms, 0);
     }
+  }
+
+  /** Whether the words name nothing in particular, like "station" or "main road". */
+  isVague(words: string[]): boolean {
+    return words
+      .map(word => this.termFor(word))
+      .every(term => term.kinds.size > 0 || term.placeCount > TELLING_WORD_PLACES);
   }
 
   termFor(word: string, limits: Partial<Leeway> = {}): Term {
@@ -58,45 +65,47 @@ export class NameMatcher {
 
   /** The query with a space taken out ("indira nagar") or put in ("mgroad"). */
   private *respacings(words: string[], asTyped: Term[]): Generator<Term[]> {
-    const typos = this.query.length <= MAX_WORDS_TO_CORRECT_JOINED;
+    const isShortQuery = this.query.length <= MAX_WORDS_TO_CORRECT_JOINED;
     for (const [at, word] of words.entries()) {
       for (const count of [2, 3].filter(length => at + length <= words.length)) {
-        const joined = words.slice(at, at + count).join('');
-        yield asTyped.toSpliced(at, count, this.termFor(joined, { typos: typos && count === 2 }));
+        const parts = words.slice(at, at + count);
+        const joined = parts.join('');
+        if (!/^(\d+|\D+)$/.test(joined)) continue;
+        // With a short part, correcting the joined word would only delete that part again.
+        const typos = isShortQuery && count === 2 && parts.every(part => part.length >= 3);
+        yield asTyped.toSpliced(at, count, this.termFor(joined, { typos }));
       }
       if (/^\d/.test(word)) continue;
-      for (let cut = 1; cut <= word.length - 3; cut++) {
-        if (!this.vocabulary.has(word.slice(0, cut))) continue;
-        const head = this.termFor(word.slice(0, cut), { prefix: false, typos: false });
-        yield asTyped.toSpliced(at, 1, head, this.termFor(word.slice(cut), { typos: false }));
-      }
+      const cuts = isShortQuery && asTyped[at]?.words.size === 0 ? 2 : 1;
+      for (const parts of this.splits(word, cuts)) yield asTyped.toSpliced(at, 1, ...parts);
+    }
+  }
+
+  private *splits(word: string, cuts: number): Generator<Term[]> {
+    for (let cut = 1; cut <= word.length - 3; cut++) {
+      const [start, rest] = [word.slice(0, cut), word.slice(cut)];
+      if (!this.vocabulary.has(start)) continue;
+      const head = this.termFor(start, { prefix: false, typos: false });
+      yield [head, this.termFor(rest, { typos: false })];
+      if (cuts > 1) for (const tail of this.splits(rest, cuts - 1)) yield [head, ...tail];
     }
   }
 
   /** "Airport" or "bus stand" fits every place of its kind, whatever its name. */
-  private matchKinds(terms: Term[], onMatch: OnMatch): void {
+  private *byKind(terms: Term[]): Generator<Candidates> {
     for (const kind of new Set(terms.flatMap(term => term.namedKinds))) {
       const fit = Math.min(...terms.map(term => term.kinds.get(kind) ?? 0));
-      if (fit > 0) this.placesByKind.get(kind)?.forEach(place => onMatch(place, fit));
+      if (fit > 0) yield { places: this.placesByKind.get(kind) ?? [], fitOf: () => fit };
     }
   }
 
-  private placesWithAny(terms: Term[]): Set<Place> {
-    const places = new Set<Place>();
-    for (const term of new Set(terms)) {
-      for (const id of term.words.keys()) {
-        for (const place of this.vocabulary.placesWith(id)) places.add(place);
-      }
-    }
-    return places;
-  }
-
-  private fitOf(place: Place, terms: Term[], unmatchedFactor: number): number {
-    let best = 0;
-    for (const label of place.labels) {
-      best = Math.max(best, this.fitOfLabel(label, place.kind, terms, unmatchedFactor));
-    }
-    return best;
+  private *byName(lookUp: Term, terms: Term[], unmatchedFactor: number): Generator<Candidates> {
+    const fitOf = ({ labels, kind }: Place): number =>
+      labels.reduce(
+        (best, label) => Math.max(best, this.fitOfLabel(label, kind, terms, unmatchedFactor)),
+        0,
+      );
+    for (const id of lookUp.words.keys()) yield { places: this.vocabulary.placesWith(id), fitOf };
   }
 
   private fitOfLabel(
@@ -111,7 +120,8 @@ export class NameMatcher {
       const at = bestPosition(label, term, taken);
       const named = term.words.get(label[at] ?? -1) ?? 0;
       const quality = Math.max(named, (term.kinds.get(kind) ?? 0) * IMPLIED_KIND_FACTOR);
-      if (quality === 0) factor = unmatchedFactor;
+      // Nearly any few letters are some station's code, so a code must explain the whole query.
+      if (quality === 0) factor = this.vocabulary.isCode(label) ? 0 : unmatchedFactor;
       if (named > 0 && at < (taken.at(-1) ?? 0)) factor = Math.min(factor, WORD_ORDER_FACTOR);
       if (named > 0) taken.push(at);
       asked += term.weight;

@@ -29,6 +29,12 @@ export function isArea({ kind }: Pick<Place, 'kind'>): boolean {
   return AREA_KINDS.has(kind);
 }
 
+const WELL_KNOWN_IMPORTANCE = 63;
+
+export function isWellKnown({ importance }: Place): boolean {
+  return importance >= WELL_KNOWN_IMPORTANCE;
+}
+
 /** Allocates nothing, unlike `metresBetween`: one search can measure ten thousand places. */
 export function kmBetween(from: Point, to: Point): number {
   return distance(from.lng, from.lat, to.lng, to.lat);

@@ -18,7 +18,13 @@ const placeRow = z
     aliases: listCell,
     kind: z
       .string()
-      .overwrite(kind => kind.toLowerCase().replace(/[ -]/g, '_'))
+      .overwrite(kind =>
+        kind
+          .toLowerCase()
+          .split(/[^\p{L}\p{M}\d]+/u)
+          .filter(Boolean)
+          .join('_'),
+      )
       .default('landmark'),
     ...pointCells,
     state: z.string().default(''),

@@ -2,12 +2,13 @@ import type { Point } from '@kitna/core';
 import type { NameMatcher } from './nameMatcher';
 import { addTo, isArea, kmBetween, type Place, type PlaceData } from './placeData';
 import { nearnessPoints, Ranking } from './ranking';
+import { KIND_NAMES } from './wordLists';
 import { wordsOf } from './words';
 
 const CITY_REACH_KM = 45;
 const NEIGHBOURHOOD_REACH_KM = 7;
 const MAX_QUALIFIER_WORDS = 3;
-const MAX_READINGS = 6;
+const MAX_READINGS = 8;
 const QUALIFIED_FACTOR = 0.93;
 
 /** One way to take a query: the words that name the place, and where the others say it is. */
@@ -49,6 +50,8 @@ export class Qualifiers {
     const readings: Reading[] = [{ words, factor: 1 }];
     for (const outer of readings) {
       for (const [qualifier, rest] of endsOf(outer.words)) {
+        // There are post offices called "Airport" and "Station", but no rider means them.
+        if (qualifier.length === 1 && KIND_NAMES.has(qualifier.join())) continue;
         const inner = { ...outer, words: rest };
         const reading =
           this.asRegion(qualifier, inner) ??

@@ -1,7 +1,7 @@
 import { cityAt, type FoundPlace, type Point } from '@kitna/core';
 import { around } from 'geokdbush';
 import KDBush from 'kdbush';
-import { isArea, kmBetween, type Place, type PlaceData } from './placeData';
+import { isArea, isWellKnown, kmBetween, type Place, type PlaceData } from './placeData';
 
 const RIGHT_THERE_KM = 0.06;
 const LANDMARK_KM = 0.3;
@@ -28,13 +28,11 @@ export class Surroundings {
   /** The line under a name: "Koramangala, Bengaluru 560034". */
   addressOf(spot: Spot): string {
     if (spot.kind === 'city') return spot.state;
-    const hasLocality = !isArea(spot) && spot.kind !== 'airport';
-    const locality = hasLocality ? this.bestKnown(spot, LOCALITY_KM, isNeighbourhood) : undefined;
-    const parts = new Set(this.townOf(spot));
-    if (parts.size > 1) parts.delete(spot.name);
-    const isNews = locality && !spot.name.includes(locality.name) && !parts.has(locality.name);
-    const names = [isNews && locality.name, ...parts].filter(Boolean);
-    return `${names.join(', ')} ${spot.pincode}`.trim();
+    const town = this.townOf(spot);
+    const names = [this.localityOf(spot, town[0]), ...town].filter(
+      name => name && name !== spot.name,
+    );
+    return `${names.join(', ') || spot.state} ${spot.pincode}`.trim();
   }
 
   /** Names a pin without moving it. */
@@ -50,8 +48,21 @@ export class Surroundings {
     }
     const isThere = !place.approx && kmBetween(pin, place) <= RIGHT_THERE_KM;
     // A neighbour's PIN code need not be the pin's.
-    const address = this.addressOf(isThere ? place : { ...place, lat, lng, pincode: '' });
+    const neighbour = { ...place, ...(isArea(place) && { lat, lng }), pincode: '' };
+    const address = this.addressOf(isThere ? place : neighbour);
     return { ...pin, name: isThere ? place.name : `Near ${place.name}`, address };
+  }
+
+  /** Most localities are obscure post offices, which would help nobody to place a spot. */
+  private localityOf(spot: Spot, town: string | undefined): string | undefined {
+    if (isArea(spot) || spot.kind === 'airport') return undefined;
+    const locality = this.bestKnown(
+      spot,
+      LOCALITY_KM,
+      other => isNeighbourhood(other) && isWellKnown(other),
+    );
+    if (!locality || locality.name === town || spot.name.includes(locality.name)) return undefined;
+    return this.townOf(locality)[0] === town ? locality.name : undefined;
   }
 
   /** A city by itself, or a lesser town with its state. */

@@ -18,7 +18,7 @@ export const listCell = z
   .transform(cell => cell.split('|').flatMap(item => item.trim() || []));
 
 /** A code of digits, without what a spreadsheet adds when it takes one for a number. */
-export const codeCell = z.string().overwrite(cell => cell.replace(/[.,]0{1,2}$|[\s,'-]/g, ''));
+export const codeCell = z.string().overwrite(cell => cell.replace(/[.,]0{1,2}$|[\s.,'-]/g, ''));
 
 export const pointCells = { lat: numberCell, lng: numberCell };
 

@@ -1,5 +1,5 @@
 import SearchableMap from 'minisearch/SearchableMap';
-import { addTo, CODE_MARK, type Place, type PlaceData } from './placeData';
+import { addTo, CODE_MARK, isWellKnown, type Place, type PlaceData } from './placeData';
 import { KIND_WORDS } from './wordLists';
 import { isLatin, outlineOf, soundOf } from './words';
 
@@ -75,6 +75,10 @@ export class Vocabulary {
     return this.ids.has(word);
   }
 
+  isCode([id = -1]: number[]): boolean {
+    return this.data.words[id]?.[0].startsWith(CODE_MARK) ?? false;
+  }
+
   termFor(word: string, leeway: Leeway): Term {
     const words = this.meaningsOf(word, leeway);
     const bestOf = (texts: string[]): number =>
@@ -83,8 +87,9 @@ export class Vocabulary {
     const namedKinds: string[] = [];
     for (const [kind, { naming, extra }] of Object.entries(KIND_WORDS)) {
       const quality = bestOf([...naming, ...extra]);
-      if (quality > 0) kinds.set(kind, quality);
-      if (quality > 0 && bestOf(naming) === quality) namedKinds.push(kind);
+      if (quality === 0) continue;
+      kinds.set(kind, quality);
+      if ((word.length >= 3 || !isLatin(word)) && bestOf(naming) === quality) namedKinds.push(kind);
     }
     let placeCount = 0;
     for (const id of words.keys()) placeCount += this.placesWith(id).length;
@@ -113,9 +118,11 @@ export class Vocabulary {
     // A number that is nearly right is another sector or PIN code altogether.
     const isNumber = /^\d/.test(word);
     if (prefix && (!isNumber || word.length >= 3)) this.offerCompletions(word, offer);
-    if (isNumber || this.placesWith(id ?? -1).length >= COMMON_WORD_PLACES) return meanings;
-    if (word.length >= 4 || !isLatin(word)) this.offerSoundAlikes(word, offer);
-    if (typos && word.length >= 4) this.offerCorrections(word, offer);
+    const places = this.placesWith(id ?? -1);
+    if (isNumber || places.length >= COMMON_WORD_PLACES || this.synonyms.has(word)) return meanings;
+    if (word.length >= 3 || !isLatin(word)) this.offerSoundAlikes(word, offer);
+    // "Rampur" is no slip for "Raipur", even when typed in Raipur.
+    if (typos && word.length >= 4 && !places.some(isWellKnown)) this.offerCorrections(word, offer);
     return meanings;
   }
 

@@ -69,3 +69,7 @@ export const KIND_WORDS: Record<string, KindWords> = {
   worship: { naming: [], extra: ['temple'] },
   junction: { naming: [], extra: ['junction', 'signal', 'circle', 'flyover'] },
 };
+
+export const KIND_NAMES = new Set(
+  Object.values(KIND_WORDS).flatMap(({ naming, extra }) => [...naming, ...extra]),
+);

@@ -1,0 +1,59 @@
+import path from 'node:path';
+import { describe, expect, it } from 'vitest';
+import { buildPlaceData, extraPlaceFiles } from '../../../functions/src/places/buildPlaceData';
+import { compilePlaces } from '../../../functions/src/places/compilePlaces';
+import { loadGazetteer } from '../../../functions/src/places/gazetteer';
+import { readPlaceFile } from '../../../functions/src/places/placeFile';
+import { saved, scratch } from './scratch';
+
+describe('KITNA_EXTRA_PLACES', () => {
+  it('names no file when unset or blank', () => {
+    expect([{}, { KITNA_EXTRA_PLACES: ' ' }].flatMap(extraPlaceFiles)).toEqual([]);
+  });
+
+  it('names files relative to where npm was run', () => {
+    const env = { KITNA_EXTRA_PLACES: `a.csv, /b c.csv${path.delimiter}d.csv,`, INIT_CWD: '/ops' };
+    expect(extraPlaceFiles(env)).toEqual(['/ops/a.csv', '/b c.csv', '/ops/d.csv']);
+  });
+
+  it('adds places to the shipped ones', async () => {
+    await buildPlaceData(scratch, [saved('Name;Lat;Lng\nNeem Tree Cafe;12,9751;77,6402')]);
+    expect(loadGazetteer(scratch).search('neem tree')[0]).toMatchObject({
+      name: 'Neem Tree Cafe',
+      address: 'Indiranagar, Bengaluru',
+    });
+  });
+
+  it('stops the build on a faulty file', async () => {
+    const build = buildPlaceData(scratch, [saved('name,lat,lng\nCafe,77.6,12.9')]);
+    await expect(build).rejects.toThrow('table.csv, row 2: lat 77.6 and lng 12.9 are swapped');
+  });
+});
+
+describe('merging rows', () => {
+  const compile = (...rows: string[]) => {
+    const file = saved(['name,kind,lat,lng,importance,approx', ...rows].join('\n'));
+    return compilePlaces(readPlaceFile(file)).places;
+  };
+
+  it('keeps the more important name and the surer point', () => {
+    expect(
+      compile('Indira Nagar,locality,13.005,77,40,0', 'Indiranagar,locality,13,77,80,1'),
+    ).toMatchObject([{ name: 'Indiranagar', importance: 80, lat: 13.005, approx: false }]);
+  });
+
+  it('does not move a monument to the post office named after it', () => {
+    expect(
+      compile('Red Fort,landmark,13,77,80,1', 'Red Fort,locality,13.01,77,40,0'),
+    ).toMatchObject([{ lat: 13, approx: true }]);
+  });
+
+  it.each([
+    ['distant namesakes', 'MG Road,road,13,77,50,1', 'MG Road,road,18,74,50,1'],
+    ['two branches', 'Apollo,hospital,13,77,50,0', 'Apollo,hospital,13.01,77,50,0'],
+    ['numbered sectors', 'Sector 1,locality,13,77,50,1', 'Sector 11,locality,13,77,50,1'],
+    ['a town and its station', 'Neral,town,19,73,50,0', 'Neral Railway Station,rail_station,19,73'],
+  ])('keeps %s apart', (_, one, other) => {
+    expect(compile(one, other)).toHaveLength(2);
+  });
+});

@@ -1,0 +1,65 @@
+import fc from 'fast-check';
+import { describe, expect, it } from 'vitest';
+import { outlineOf, soundOf, wordsOf } from '../../../functions/src/places/words';
+
+const typed = fc.string({ unit: fc.constantFrom(..."abmgsthRD  .,-'&/16é६कोरमंड़\u200d") });
+
+describe('wordsOf', () => {
+  it.each([
+    ['M. G. Road', 'mg road'],
+    ['T.Nagar', 't nagar'],
+    ['St John’s  HOSPITAL', 'st johns hospital'],
+    ['Koramangala 6th Block', 'koramangala 6 block'],
+    ['Sector-18A', 'sector 18 a'],
+    ['सेक्टर ६२', 'सेक्टर 62'],
+    ['Café & Co', 'cafe and co'],
+  ])('reads "%s" as "%s"', (text, words) => {
+    expect(wordsOf(text)).toEqual(words.split(' '));
+  });
+
+  it('gives only letters or only digits, whatever the text', () => {
+    fc.assert(
+      fc.property(fc.oneof(typed, fc.string({ unit: 'binary' })), text => {
+        for (const word of wordsOf(text)) expect(word).toMatch(/^(\d+|[\p{L}\p{M}]+)$/u);
+      }),
+    );
+  });
+
+  it('changes nothing the second time', () => {
+    fc.assert(
+      fc.property(typed, text => {
+        expect(wordsOf(wordsOf(text).join(' '))).toEqual(wordsOf(text));
+      }),
+    );
+  });
+
+  it('ignores case, padding and Unicode form', () => {
+    fc.assert(
+      fc.property(typed, text => {
+        const retyped = ` ${text.toUpperCase().replaceAll(' ', ' \t')} `.normalize('NFD');
+        expect(wordsOf(retyped)).toEqual(wordsOf(text));
+      }),
+    );
+  });
+});
+
+describe('soundOf', () => {
+  it.each([
+    ['yeshwanthpur', 'yesvantpur'],
+    ['velachery', 'velacheri'],
+    ['ameerpet', 'amirpet'],
+    ['कोरमंगला', 'koramangala'],
+    ['चंडीगढ़', 'chandigarh'],
+    ['चेंबूर', 'chembur'],
+  ])('is the same for %s and %s', (one, other) => {
+    expect(soundOf(one)).toBe(soundOf(other));
+  });
+
+  it('keeps different names apart', () => {
+    expect(new Set(['pune', 'puri', 'patna', 'panaji'].map(soundOf)).size).toBe(4);
+  });
+
+  it('keeps the consonants of an English word written in Devanagari', () => {
+    expect(outlineOf(soundOf('प्लेस'))).toBe(outlineOf(soundOf('place')));
+  });
+});
