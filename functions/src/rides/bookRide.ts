@@ -11,7 +11,7 @@ import type { HttpsFunction } from 'firebase-functions/https';
 import { createHash } from 'node:crypto';
 import type { Backend } from '../backend';
 import { TokenRefusal, secretsOf, type Adapters } from '../partners/adapter';
-import { expireLink, requireLink } from '../partners/linkStore';
+import { requireLink } from '../partners/linkStore';
 import { callable } from '../platform/callable';
 import { db, requireUser, ridesOf } from '../platform/firestore';
 import { refusal } from '../platform/refusal';
@@ -43,14 +43,10 @@ const freshOffer = async (
   plan: SearchPlan,
   adapters: Adapters,
 ): Promise<QuotedOffer> => {
-  const askedAt = Date.now();
   const { offers, unavailable, error } = await withSearch(plan, search =>
     askPartner(partner, search, { adapters, riderId }),
   );
-  if (error instanceof TokenRefusal) {
-    await expireLink(riderId, partner.id, askedAt);
-    throw refusal('link_expired');
-  }
+  if (error instanceof TokenRefusal) throw refusal('link_expired');
   if (unavailable && unavailable !== 'no_vehicles') throw refusal('partner_unavailable');
   const same = offers.find(offer => offer.quote.id === offerId(partner.id, quote));
   if (!same) throw refusal('offer_gone');

@@ -1,5 +1,4 @@
 import {
-  baselineAfterRefresh,
   driverDeadlineFor,
   offerSchema,
   toIso,
@@ -51,7 +50,7 @@ export const newRide = (
   const booking: Booking = {
     partner,
     order: { offer: offerSchema.parse(quote), paymentMethod, rider },
-    acceptedFare: baselineAfterRefresh(request.quote, quote),
+    acceptedFare: { fareMin: request.quote.fareMin, fareMax: request.quote.fareMax },
     state: packState(ref),
     stage: 'due',
     attempts: 0,

@@ -89,8 +89,10 @@ const afterUpdate = (
     reportedAt: update.reportedAt ?? booking.reportedAt,
     position: positionAfter(heard, update.position, now),
   });
-  const partnerStillComing = update.status && isCancellable({ status: update.status });
-  return partnerStillComing ? cancelledAtPartner(record) : record;
+  const { status } = update;
+  if (!status) return record;
+  if (isCancellable({ status })) return cancelledAtPartner(record);
+  return withBooking(record, { cancellation: undefined });
 };
 
 /** Whatever an adapter returned or pushed, unchecked. Any news shows that the booking exists. */
