@@ -9,10 +9,10 @@ import {
 import { onCall, type CallableOptions, type HttpsFunction } from 'firebase-functions/https';
 import { RateLimiterMemory } from 'rate-limiter-flexible';
 import * as z from 'zod';
+import { plainDataOnly } from './plainDataOnly';
 import { refusal } from './refusal';
 
 const MAX_REQUEST_CHARACTERS = 16_384;
-const MAX_REQUEST_DEPTH = 8;
 
 /** Rates are counted in each instance's memory, so this cap also bounds a rider's total rate. */
 export const FUNCTION_DEFAULTS = { region: REGION, maxInstances: 20 } as const;
@@ -43,19 +43,10 @@ type Handler<Name extends CallableName> = (
   caller: Caller,
 ) => Promise<Replies[Name]>;
 
-const isDeeperThan = (levels: number, value: unknown): boolean =>
-  typeof value === 'object' &&
-  value !== null &&
-  (levels === 0 || Object.values(value).some(child => isDeeperThan(levels - 1, child)));
-
 const readRequest = <Name extends CallableName>(
   name: Name,
   data: unknown,
 ): CheckedRequestOf<Name> => {
-  // First, because JSON overflows the stack on a deep value.
-  if (isDeeperThan(MAX_REQUEST_DEPTH, data)) {
-    throw refusal('invalid_input', { cause: `Over ${MAX_REQUEST_DEPTH} levels deep` });
-  }
   const text = JSON.stringify(data ?? {});
   if (text.length > MAX_REQUEST_CHARACTERS) {
     throw refusal('invalid_input', { cause: `Over ${MAX_REQUEST_CHARACTERS} characters` });
@@ -74,7 +65,7 @@ export const callable = <Name extends CallableName>(
   handle: Handler<Name>,
 ): HttpsFunction => {
   const limiter = new RateLimiterMemory({ points: CALLS_PER_MINUTE[name], duration: 60 });
-  return onCall({ ...FUNCTION_DEFAULTS, ...options }, async ({ auth, data }, response) => {
+  const checked = onCall({ ...FUNCTION_DEFAULTS, ...options }, async ({ auth, data }, response) => {
     if (!auth) throw refusal('signed_out');
     await limiter.consume(auth.uid).catch(() => {
       throw refusal('rate_limited');
@@ -82,8 +73,9 @@ export const callable = <Name extends CallableName>(
     const reply = await handle(readRequest(name, data), {
       riderId: auth.uid,
       // A write fails only when the rider has gone, and then there is nobody to tell.
-      sendChunk: chunk => void response?.sendChunk(withoutUndefined(chunk)).catch(() => false),
+      sendChunk: chunk => void response?.sendChunk(chunk).catch(() => false),
     });
     return withoutUndefined(reply);
   });
+  return plainDataOnly(checked);
 };

@@ -8,12 +8,13 @@ import {
   type PricedQuote,
   type UnavailableReason,
 } from '@kitna/core';
-import * as logger from 'firebase-functions/logger';
 import {
   PartnerRefusal,
   TokenRefusal,
   type AdapterData,
   type Adapters,
+  type PartnerAdapter,
+  type PartnerCall,
   type PartnerOffer,
   type Search,
 } from '../partners/adapter';
@@ -71,24 +72,34 @@ const reasonFor = (error: unknown): UnavailableReason => {
   return error instanceof PartnerRefusal ? 'refused' : 'error';
 };
 
+/** After a refused token it asks without one: the rider needs a fare to tap in order to relink. */
+const fetchOffers = (
+  adapter: PartnerAdapter,
+  call: PartnerCall,
+  search: Search,
+): Promise<PartnerOffer[]> => {
+  const askedAt = Date.now();
+  return adapter.quote(call, search).catch(async (error: unknown) => {
+    if (!(error instanceof TokenRefusal) || call.signal.aborted) throw error;
+    await expireLink(call.riderId, call.partner.id, askedAt);
+    return adapter.quote({ ...call, token: async () => undefined }, search);
+  });
+};
+
 /** One partner's checked offers, or why it has none, within the timeout whatever it does. */
 export const askPartner = async (
   partner: Partner,
   search: Search,
   { adapters, riderId }: Asker,
 ): Promise<PartnerAnswer> => {
-  const askedAt = Date.now();
   try {
     const adapter = adapters[partner.adapter];
     if (!adapter) throw new UnknownAdapter(partner.adapter);
     const sent = await withDeadline(PARTNER_TIMEOUT_MS, signal =>
-      adapter.quote(partnerCall({ partner, riderId, signal }), search),
+      fetchOffers(adapter, partnerCall({ partner, riderId, signal }), search),
     );
     return answerFrom(sent, partner, search);
   } catch (error) {
-    if (error instanceof TokenRefusal) {
-      await expireLink(riderId, partner.id, askedAt).catch(logger.error);
-    }
     return { offers: [], unavailable: reasonFor(error), error };
   }
 };

@@ -3,6 +3,7 @@ import { vi } from 'vitest';
 import type { Backend } from '../../../functions/src/backend';
 import * as catalog from '../../../functions/src/catalog/loadCatalog';
 import type { PartnerAdapter } from '../../../functions/src/partners/adapter';
+import { backendWith } from '../support/callDirectly';
 import { aCity, aPartner } from '../support/samples';
 
 type Unchecked<Name extends 'quote' | 'nearby'> = (
@@ -21,7 +22,7 @@ export const openMarket = (sellers: Record<string, Seller>, city: Partial<City> 
     cities: [aCity({ enabledPartnerIds: Object.keys(sellers), ...city })],
     partners: Object.entries(sellers).map(([id, seller]) => aPartner(id, seller)),
   });
-  return { adapters: sellers as Backend['adapters'], scheduler: { enqueue: async () => {} } };
+  return backendWith(sellers);
 };
 
 export const after = (ms: number, answer: unknown) => (): Promise<unknown> =>

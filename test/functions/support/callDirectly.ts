@@ -1,3 +1,5 @@
+import type { Backend } from '../../../functions/src/backend';
+
 interface Runnable {
   run: (request: object, response: object) => Promise<unknown>;
 }
@@ -21,3 +23,9 @@ export const callDirectly = <Reply>(
 
 /** For `rejects.toMatchObject`. */
 export const refusedFor = (reason: string): object => ({ details: { reason } });
+
+/** Each adapter needs only the methods that the test reaches. */
+export const backendWith = (adapters: Record<string, object>): Backend => ({
+  adapters: adapters as Backend['adapters'],
+  scheduler: { enqueue: async () => {} },
+});

@@ -1,0 +1,108 @@
+import { isPriced, type QuotesChunk, type Replies } from '@kitna/core';
+import { httpsCallable } from 'firebase/functions';
+import { describe, expect, it, vi } from 'vitest';
+import { functionUrl } from '../../../dev/stack/address';
+import { testStack } from '../../support/address';
+import { db } from '../../support/admin';
+import { answerConsent, callsOf, setScenario } from '../../support/partners';
+import { signUpRider } from '../../support/rider';
+import { refusedFor } from '../support/callDirectly';
+import { COMMUTE, INDIRANAGAR, anOffer, northOf } from '../support/samples';
+import { tracesOf } from '../support/tracesOf';
+
+describe('getQuotes', () => {
+  it('streams each partner once, lists the bad ones as unavailable, and hangs up on the late one', async () => {
+    const rider = await signUpRider();
+    await setScenario(rider.uid, {
+      all: { delayMs: 0 },
+      partners: {
+        neem: {
+          quotes: [anOffer({ fareMin: 149.6, etaMin: undefined }), anOffer({ fareMin: -1 })],
+        },
+        gulmohar: { delayMs: 30_000 },
+        monsoon: { fail: 'refuse' },
+        banyan: { fail: 'rubbish' },
+      },
+    });
+    const getQuotes = httpsCallable<object, Replies['getQuotes'], QuotesChunk>(
+      rider.functions,
+      'getQuotes',
+    );
+    const { stream, data } = await getQuotes.stream(COMMUTE);
+    const chunks: QuotesChunk[] = [];
+    for await (const chunk of stream) chunks.push(chunk);
+
+    const answers = chunks.flatMap(chunk => ('quotes' in chunk ? [chunk.quotes] : []));
+    const byPartner = Object.fromEntries(answers.map(quotes => [quotes[0]?.partnerId, quotes]));
+    expect(chunks[0]).toMatchObject({
+      asking: Object.keys(byPartner)
+        .sort()
+        .map(id => ({ id })),
+    });
+    expect(byPartner).toMatchObject({
+      neem: [{ partnerName: 'Neem Cabs', fareMin: 150, fareMax: 170 }],
+      gulmohar: [{ reason: 'timeout' }],
+      monsoon: [{ reason: 'refused' }],
+      banyan: [{ reason: 'error' }],
+    });
+    expect(byPartner.neem[0]).not.toHaveProperty('etaMin');
+    expect(new Set((await data).quotes)).toEqual(new Set(answers.flat()));
+    await vi.waitFor(async () =>
+      expect(await callsOf(rider.uid)).toContainEqual(
+        expect.objectContaining({ partnerId: 'gulmohar', abortedAt: expect.any(Number) }),
+      ),
+    );
+  });
+
+  it('answers a plain call for one partner, and stores nothing', async () => {
+    const rider = await signUpRider();
+    const { quotes } = await rider.call('getQuotes', {
+      ...COMMUTE,
+      scheduledAt: undefined,
+      partnerId: 'neem',
+    });
+    expect(quotes.filter(isPriced).map(({ id }) => id)).toEqual(['neem:mini:mini', 'neem:suv:suv']);
+    expect(await tracesOf(rider.uid)).toEqual([`users/${rider.uid}`]);
+  });
+
+  it('tells the client why it refuses', async () => {
+    const rider = await signUpRider();
+    const short = { ...COMMUTE, drop: northOf(INDIRANAGAR, 100) };
+    await expect(rider.call('getQuotes', short)).rejects.toMatchObject(refusedFor('too_close'));
+    await expect(rider.call('getQuotes', 'cab')).rejects.toMatchObject(refusedFor('invalid_input'));
+  });
+
+  it('marks a link expired when its token is refused, and still shows the fare', async () => {
+    const rider = await signUpRider();
+    const { url } = await rider.call('linkPartner', { partnerId: 'koel' });
+    await fetch(await answerConsent(url, 'allow'));
+    await setScenario(rider.uid, { all: { delayMs: 0, refuseToken: true } });
+    const request = { ...COMMUTE, partnerId: 'koel' };
+    expect((await rider.call('getQuotes', request)).quotes[0]?.status).toBe('ok');
+    expect((await db.doc(`users/${rider.uid}/partnerLinks/koel`).get()).get('status')).toBe(
+      'expired',
+    );
+  });
+});
+
+it('nearbyVehicles gives a handful of cars and of autos', async () => {
+  const rider = await signUpRider();
+  await setScenario(rider.uid, { all: { delayMs: 0 } });
+  const { vehicles } = await rider.call('nearbyVehicles', northOf(INDIRANAGAR, 7000));
+  const autos = vehicles.filter(({ vehicleKind }) => vehicleKind === 'auto');
+  expect([vehicles.length, autos.length]).toEqual([16, 8]);
+});
+
+it.each([
+  ['a guest', 401, 'signed_out', '{}'],
+  ['deep nesting', 400, 'invalid_input', '['.repeat(20_000) + ']'.repeat(20_000)],
+  ['an unknown @type', 400, 'invalid_input', '{"pickup": {"@type": "Place"}}'],
+])('a callable answers %s with %i', async (_what, status, reason, data) => {
+  const response = await fetch(functionUrl(testStack, 'getQuotes'), {
+    method: 'POST',
+    headers: { 'content-type': 'application/json' },
+    body: `{"data": ${data}}`,
+  });
+  expect(response.status).toBe(status);
+  expect(await response.json()).toMatchObject({ error: refusedFor(reason) });
+});
