@@ -90,8 +90,14 @@ export const onSnapshot = (
     delivered = content;
     listener(read(source));
   };
-  deliverNews();
-  return documents.subscribe(deliverNews);
+  // As in the SDK, the first snapshot comes only after `onSnapshot` has returned.
+  let attached = true;
+  void Promise.resolve().then(() => attached && deliverNews());
+  const unsubscribe = documents.subscribe(deliverNews);
+  return () => {
+    attached = false;
+    unsubscribe();
+  };
 };
 
 const write = async ({ path }: Reference, fields?: Fields): Promise<void> =>
