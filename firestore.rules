@@ -8,7 +8,7 @@ service cloud.firestore {
       return request.auth != null;
     }
 
-    // A pattern counts code points, as the schemas do; size() counts an emoji twice.
+    // A pattern counts code points, as the schemas do, so both take an emoji as one character.
     function isLine(text, maxLength) {
       return text is string
         && text.matches('\\P{Cc}{1,' + string(maxLength) + '}')

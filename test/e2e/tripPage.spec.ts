@@ -1,0 +1,33 @@
+import axe from 'axe-core';
+import { storeRide } from '../functions/support/storeRide';
+import { db } from '../support/admin';
+import { expect, test } from './support/fixtures';
+
+test('The shared trip page shows a driver’s name as text, and follows the ride by itself', async ({
+  page,
+  rider,
+}) => {
+  await rider.call('ensureUser');
+  const driver = { name: '<script>alert(1)</script>', plate: 'KA 01 AB 1234' };
+  const ride = await storeRide(rider.uid, { status: 'arriving', driver });
+  const position = { ...ride, lat: 12.96, lng: 77.63, heading: 20, at: new Date().toISOString() };
+  await db.doc(`users/${rider.uid}/ridePositions/${ride.rideId}`).set(position);
+  const { url } = await rider.call('createShareLink', ride);
+
+  const requested = new Set<string>();
+  page.on('request', request => requested.add(request.url()));
+  await page.setViewportSize({ width: 320, height: 568 });
+  await page.goto(url);
+  expect(await page.evaluate(`${axe.source}; axe.run().then(found => found.violations)`)).toEqual(
+    [],
+  );
+  await expect(page.getByRole('heading')).toHaveText('Driver arriving');
+  await expect(page.getByText(driver.name)).toBeVisible();
+  await expect(page.getByText(driver.plate)).toHaveCSS('background-color', 'rgb(255, 201, 51)');
+  await expect(page.locator('.vehicle')).toBeInViewport();
+  await expect(page.locator('html')).toHaveJSProperty('scrollWidth', 320);
+
+  await storeRide(rider.uid, { status: 'on_trip', driver });
+  await expect(page.getByRole('heading')).toHaveText('On the trip', { timeout: 30_000 });
+  expect([...requested]).toEqual([url]);
+});
