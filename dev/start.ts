@@ -1,3 +1,4 @@
+import { isIPv4 } from 'node:net';
 import { parseArgs } from 'node:util';
 import { DEV_STACK, LOOPBACK, urlOf, type StackAddress } from './stack/address';
 import { startBackend } from './stack/backend';
@@ -21,6 +22,7 @@ const main = async (): Promise<void> => {
   if (entry === 'browser' && values.host !== LOOPBACK) {
     throw new Error('Only npm run dev:phone takes --host.');
   }
+  if (!isIPv4(values.host)) throw new Error("--host takes this computer's IPv4 address.");
   const address = { ...DEV_STACK, host: values.host };
 
   const stack = await prepareStack(address);

@@ -1,5 +1,6 @@
 import { SECOND_MS, type CallableName } from '@kitna/core';
 import { functionUrl, type StackAddress } from './address';
+import { logFileOf } from './folders';
 import type { Supervisor } from './supervisor';
 
 /** More often than in production, because every reload loses the waiting scheduler's timers. */
@@ -11,13 +12,22 @@ const WARMED: (CallableName | 'ondc')[] = [
   'nearbyVehicles',
   'placeSearch',
   'getQuotes',
+  // A process for each seller, since they call back at the same time.
+  'ondc',
+  'ondc',
   'ondc',
   'bookRide',
 ];
 
 /** Starts each function's process with a preflight request, which runs none of our code. */
 export const warmFunctions = async (address: StackAddress): Promise<void> => {
-  await Promise.all(WARMED.map(name => fetch(functionUrl(address, name), { method: 'OPTIONS' })));
+  const replies = await Promise.all(
+    WARMED.map(name => fetch(functionUrl(address, name), { method: 'OPTIONS' })),
+  );
+  // The CLI reports itself ready even when the bundle threw as it loaded.
+  if (!replies.some(reply => reply.ok)) {
+    throw new Error(`The functions did not load. See ${logFileOf(address, 'emulators')}`);
+  }
 };
 
 /** The emulator never fires a schedule, but runs the function on a POST to this name. */

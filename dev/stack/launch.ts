@@ -6,15 +6,21 @@ import { inStackFolder } from './folders';
 import { preflight } from './preflight';
 import { Supervisor } from './supervisor';
 
+/** A benchmark run starts several stacks, one after another. */
+const supervisors: Supervisor[] = [];
+
+const exitWith = (code: number): void =>
+  void Promise.all(supervisors.map(stack => stack.stop())).then(() => process.exit(code));
+
 /** Whatever ends this process, short of SIGKILL, first ends everything that it started. */
 const stopBeforeExit = (supervisor: Supervisor): void => {
-  const exitWith = (code: number): void => void supervisor.stop().then(() => process.exit(code));
+  if (supervisors.push(supervisor) > 1) return;
   for (const signal of ['SIGINT', 'SIGTERM', 'SIGHUP'] as const) {
     process.on(signal, () => exitWith(128 + constants.signals[signal]));
   }
-  process.once('uncaughtException', error => {
-    exitWith(1);
+  process.on('uncaughtException', error => {
     console.error(error);
+    exitWith(1);
   });
 };
 

@@ -1,7 +1,8 @@
 import { urlOf } from '../../dev/stack/address';
+import type { Child } from '../../dev/stack/child';
 import { adminEnvironment, backendEnvironment, SECRETS } from '../../dev/stack/environment';
 import { typeScript, type Program } from '../../dev/stack/program';
-import type { Running, Supervisor } from '../../dev/stack/supervisor';
+import type { Supervisor } from '../../dev/stack/supervisor';
 import { testStack } from './address';
 
 /** Measured after a garbage collection. */
@@ -39,7 +40,7 @@ const HOST: Program = {
  * emulator forks a process for each concurrent call, so it cannot be put under load.
  */
 export const singleProcessOf = (supervisor: Supervisor): SingleProcess => {
-  let running: Running | undefined;
+  let running: Child | undefined;
   return {
     restart: async () => {
       await running?.stop('SIGKILL');
