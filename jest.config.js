@@ -21,7 +21,10 @@ const projectFor = platform => {
     testMatch: ['**/*.test.ts?(x)'],
     resolver: 'react-native-worklets/jest/resolver',
     moduleNameMapper: { '^@gorhom/bottom-sheet$': '@gorhom/bottom-sheet/src' },
-    transform: { '\\.mjs$': transform[SCRIPTS] },
+    transform: {
+      'node_modules/@?firebase/.+\\.m?js$': '<rootDir>/test/app/support/toCommonJs.js',
+      '\\.mjs$': transform[SCRIPTS],
+    },
     transformIgnorePatterns: [
       `/node_modules/(?!${UNCOMPILED.join('|')})`,
       '/node_modules/(react-native-(reanimated|worklets)/plugin|@react-native/babel-preset)/',

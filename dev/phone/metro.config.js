@@ -1,0 +1,3 @@
+const { metroConfigFor } = require('../metroConfig');
+
+module.exports = metroConfigFor(module.path);
