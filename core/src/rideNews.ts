@@ -58,7 +58,7 @@ export const progressed = (ride: Ride, news: News, now: number): Ride => {
   const status = update.status ?? (update.driver && 'assigned');
 
   if (status && status !== 'searching') {
-    const ofFormerDriver = recency === 'older' && awaitsNewDriver(ride) && status !== 'on_trip';
+    const ofFormerDriver = recency === 'older' && ride.driverDeadline && status !== 'on_trip';
     return ofFormerDriver ? ride : withDriver(advancedTo(status, ride, now), news);
   }
   // An OTP can come before a driver does.

@@ -1,0 +1,155 @@
+import { startWorld, type World } from './world';
+import { MINUTE_MS } from '@kitna/core';
+import { beforeEach, describe, expect, it, vi } from 'vitest';
+import { PartnerRefusal } from '../../../functions/src/partners/adapter';
+import { anOffer } from '../support/samples';
+import { RAVI, unanswered } from './scriptedPartner';
+
+let world: World;
+beforeEach(async () => {
+  world = await startWorld();
+});
+
+const never = (): Promise<never> => new Promise(() => {});
+
+describe('a booking call with no answer', () => {
+  it('is followed if it went through', async () => {
+    world.adapter.book.mockImplementation(call => world.behaves.book(call).then(unanswered));
+    const rideId = await world.book();
+    await world.pass();
+    await world.says(rideId, { status: 'assigned', ...RAVI });
+    expect(await world.ride(rideId)).toMatchObject({ status: 'assigned', ...RAVI });
+    expect(world.adapter.book).toHaveBeenCalledOnce();
+  });
+
+  it('is sent again only once the partner says that it holds nothing', async () => {
+    world.adapter.book.mockImplementationOnce(unanswered);
+    world.adapter.follow.mockImplementationOnce(unanswered);
+    const rideId = await world.book();
+    await world.pass(5000);
+    expect(world.adapter.book).toHaveBeenCalledOnce();
+    await world.pass(5000);
+    expect(await world.ride(rideId)).toMatchObject({ status: 'searching', partnerRideId: 'P-0' });
+  });
+
+  it('is given up after three tries, and cancelled if it lands later all the same', async () => {
+    world.adapter.book.mockImplementation(unanswered);
+    const rideId = await world.book();
+    await world.pass(MINUTE_MS);
+    expect(world.adapter.book).toHaveBeenCalledTimes(3);
+    expect((await world.ride(rideId))?.status).toBe('failed');
+    expect(await world.unsettled()).toBe('cancellation_pending');
+
+    world.held.set(rideId, { status: 'assigned', ...RAVI });
+    await world.pass(6 * MINUTE_MS);
+    expect(world.held.get(rideId)?.status).toBe('cancelled');
+    expect(await world.unsettled()).toBeUndefined();
+  });
+
+  it('is cut off at the 180 s deadline even if the adapter takes no notice', async () => {
+    world.adapter.book.mockImplementation(call => world.behaves.book(call).then(never));
+    const rideId = await world.book();
+    await world.jump(179_950);
+    expect(world.adapter.book.mock.calls[0]?.[0].signal.aborted).toBe(true);
+    await world.pass(5000);
+    expect((await world.ride(rideId))?.status).toBe('no_driver');
+    expect(world.held.get(rideId)?.status).toBe('cancelled');
+  });
+
+  it('is taken up when the lease of a task that died runs out', async () => {
+    world.adapter.book.mockImplementation(call => world.behaves.book(call).then(never));
+    const rideId = await world.book();
+    void world.pass();
+    await vi.waitUntil(() => world.held.has(rideId), { timeout: 20_000 });
+    world.held.set(rideId, { status: 'assigned', ...RAVI });
+
+    await world.pass(MINUTE_MS);
+    await world.sweep();
+    await world.pass();
+    expect(world.adapter.follow).not.toHaveBeenCalled();
+    await world.pass(40_000);
+    expect((await world.ride(rideId))?.status).toBe('assigned');
+    expect(world.adapter.book).toHaveBeenCalledOnce();
+  });
+
+  it.each([null, 'ok', { outcome: 'booked' }])('is assumed when the reply is %j', async reply => {
+    world.adapter.book.mockResolvedValue(reply as never);
+    const rideId = await world.bookUntil({ status: 'assigned' });
+    await world.pass(5000);
+    expect((await world.ride(rideId))?.status).toBe('assigned');
+  });
+});
+
+describe('a definite no', () => {
+  it('fails the ride and leaves nothing to do', async () => {
+    world.adapter.book.mockRejectedValue(new PartnerRefusal());
+    const rideId = await world.book();
+    await world.pass(5 * MINUTE_MS);
+    expect(await world.ride(rideId)).toMatchObject({ endReason: 'partner_refused' });
+    expect(world.adapter.follow).not.toHaveBeenCalled();
+    expect(await world.unsettled()).toBeUndefined();
+    expect(world.queued).toEqual([]);
+  });
+
+  it('can be that there is no driver', async () => {
+    world.adapter.book.mockResolvedValue({ outcome: 'no_driver' });
+    const rideId = await world.book();
+    await world.pass();
+    expect((await world.ride(rideId))?.status).toBe('no_driver');
+  });
+
+  it('to a second attempt still cancels the unanswered first', async () => {
+    world.adapter.book.mockImplementationOnce(unanswered).mockRejectedValue(new PartnerRefusal());
+    await world.book();
+    await world.pass(5000);
+    expect(world.adapter.cancel).toHaveBeenCalledWith(expect.anything(), 'abandoned');
+  });
+});
+
+describe('the task queue', () => {
+  it('may deliver every task three times: one booking, one chain', async () => {
+    await world.book();
+    for (const ms of [0, 5000, 5000]) {
+      world.queued.splice(0, 0, ...world.queued.slice(0, 1), ...world.queued.slice(0, 1));
+      await world.pass(ms);
+    }
+    world.adapter.follow.mockClear();
+    await world.pass(20_000);
+    expect(world.adapter.book).toHaveBeenCalledOnce();
+    expect(world.adapter.follow).toHaveBeenCalledTimes(4);
+  });
+
+  it('may be down when the ride is written: the sweep books it', async () => {
+    world.enqueue.mockImplementationOnce(unanswered).mockImplementationOnce(unanswered);
+    const rideId = await world.book();
+    await world.pass(30_000);
+    expect(world.held.size).toBe(0);
+    await world.sweep();
+    await world.pass();
+    expect(world.held.has(rideId)).toBe(true);
+  });
+
+  it('may be so late that the ride is no longer worth booking', async () => {
+    const rideId = await world.book();
+    await world.jump(4 * MINUTE_MS);
+    expect((await world.ride(rideId))?.status).toBe('no_driver');
+    expect(world.adapter.book).not.toHaveBeenCalled();
+  });
+});
+
+it("keeps an adapter's notes from the offer onwards, away from the rider", async () => {
+  const ref = { item: 'a1', tags: [[1], [null]], spent: true };
+  world.offers.splice(0, 1, { ...anOffer(), ref });
+  world.adapter.book.mockImplementation(async call => {
+    await call.saveState({ 'order.id': 'secret-7', spent: undefined });
+    return world.behaves.book(call);
+  });
+  const rideId = await world.book();
+  await world.pass(5000);
+  expect(world.adapter.follow.mock.calls[0]?.[0].state).toStrictEqual({
+    item: 'a1',
+    tags: [[1], [null]],
+    'order.id': 'secret-7',
+  });
+  expect(JSON.stringify(await world.ride(rideId))).not.toContain('secret-7');
+});

@@ -1,0 +1,121 @@
+import '../support/logEntries';
+import { toIso, type CallableName, type Replies, type RideUpdate } from '@kitna/core';
+import { initializeApp } from 'firebase-admin/app';
+import { randomUUID } from 'node:crypto';
+import { beforeAll, onTestFinished, vi } from 'vitest';
+import { adminOptions } from '../../../dev/functions/adminOptions';
+import { adminEnvironment } from '../../../dev/stack/environment';
+import { createFunctions } from '../../../functions/src/createFunctions';
+import { db, ridePositionsOf, ridesOf, userDoc } from '../../../functions/src/platform/firestore';
+import type { RideTask } from '../../../functions/src/rides/scheduler';
+import { unsettledRideOf } from '../../../functions/src/rides/unsettledRide';
+import { testStack } from '../../support/address';
+import { callDirectly } from '../support/callDirectly';
+import { COMMUTE, aCity, aPartner, anOffer } from '../support/samples';
+import { scriptedPartner } from './scriptedPartner';
+
+// A project of this file's own, out of reach of the stack's sweep and its real clock.
+Object.assign(process.env, adminEnvironment(testStack));
+initializeApp(adminOptions(`demo-rides-${randomUUID().slice(0, 8)}`));
+
+/** 09:00 IST. */
+export const MORNING = Date.parse('2027-03-10T03:30:00Z');
+
+export const quoteAt = (fare: number, partnerId = 'neem') => ({
+  ...anOffer({ fareMin: fare, fareMax: fare }),
+  partnerId,
+});
+
+beforeAll(async () => {
+  const rideTypes = ['cab', 'auto', 'rental', 'outstation', 'bus'] as const;
+  const enabledPartnerIds = ['neem', 'koel'];
+  await db().doc('cities/bengaluru').set(aCity({ enabledPartnerIds }));
+  for (const id of enabledPartnerIds) {
+    const fields = { adapter: 'scripted', rideTypes: [...rideTypes], needsLink: id === 'koel' };
+    await db().doc(`partners/${id}`).set(aPartner(id, fields));
+  }
+});
+
+/** A clock that moves only when told to, and a task queue that runs by it. */
+const manualTime = (run: (task: RideTask) => Promise<unknown>) => {
+  vi.useFakeTimers({ toFake: ['Date'], now: MORNING });
+  onTestFinished(() => void vi.useRealTimers());
+  const advanceTo = (at: number) => vi.setSystemTime(Math.max(at, Date.now()));
+
+  const queued: { task: RideTask; at: number }[] = [];
+  const enqueue = vi.fn(async (task: RideTask, delayMs: number) => {
+    queued.push({ task, at: Date.now() + delayMs });
+    queued.sort((a, b) => a.at - b.at);
+  });
+  /** Runs every task that falls due on the way, each at its own time. */
+  const pass = async (ms = 0) => {
+    const until = Date.now() + ms;
+    while (queued[0] && queued[0].at <= Math.max(Date.now(), until)) {
+      advanceTo(queued[0].at);
+      const due = queued.splice(0, queued.filter(({ at }) => at <= Date.now()).length);
+      await Promise.all(due.map(({ task }) => run(task)));
+    }
+    advanceTo(until);
+  };
+  /** Skips the looks in between. */
+  const jump = (ms: number) => {
+    advanceTo(Date.now() + ms);
+    return pass();
+  };
+  return { queued, enqueue, pass, jump };
+};
+
+/** The real functions on the real Firestore emulator, with one rider and a scripted partner. */
+export const startWorld = async () => {
+  const partner = scriptedPartner();
+  const time = manualTime(task => callDirectly(functions.followRide, task));
+  const functions = createFunctions({ adapters: { scripted: partner.adapter }, scheduler: time });
+  // A new writer, because the shared one stalls when the clock goes back.
+  await db().recursiveDelete(db().collection('users'), db().bulkWriter());
+
+  const addRider = async () => {
+    const riderId = randomUUID();
+    await userDoc(riderId).set({ authId: riderId, name: 'Asha Rao', createdAt: toIso(MORNING) });
+    const call = <Name extends CallableName>(name: Name, data: object) =>
+      callDirectly<Replies[Name]>(functions[name], data, { riderId });
+    const request = (fields: object = {}) =>
+      call('bookRide', {
+        trip: COMMUTE,
+        quote: quoteAt(200),
+        paymentMethod: 'Cash',
+        phone: '+91 98765 43210',
+        bookingKey: randomUUID(),
+        ...fields,
+      });
+    /** Stops at `searching`, before the task has run. */
+    const book = async (fields?: object) => {
+      const reply = await request(fields);
+      if (reply.outcome !== 'booked') throw new Error('The price changed');
+      return reply.rideId;
+    };
+    const push = (rideId: string, update: object, partnerId = 'neem') =>
+      partner.push({ riderId, rideId, partnerId }, update);
+    /** A confirmed ride that the partner has moved on to `update`. */
+    const bookUntil = async (update: RideUpdate, fields?: object) => {
+      const rideId = await book(fields);
+      partner.held.set(rideId, update);
+      await time.pass();
+      return rideId;
+    };
+    const ride = async (rideId: string) => (await ridesOf(riderId).doc(rideId).get()).data();
+    const rides = async () => (await ridesOf(riderId).get()).docs.map(doc => doc.data());
+    const position = async (id: string) => (await ridePositionsOf(riderId).doc(id).get()).data();
+    const unsettled = () => db().runTransaction(reader => unsettledRideOf(riderId, reader));
+    return { riderId, call, request, book, bookUntil, push, ride, rides, position, unsettled };
+  };
+
+  /** The partner says this from now on, and the next live look hears it. */
+  const says = (rideId: string, update: object) => {
+    partner.held.set(rideId, update);
+    return time.pass(5000);
+  };
+  const sweep = () => callDirectly(functions.sweepRides, {});
+  return { ...partner, ...time, ...(await addRider()), addRider, functions, says, sweep };
+};
+
+export type World = Awaited<ReturnType<typeof startWorld>>;
