@@ -32,7 +32,7 @@
   height: 100%;
   max-height: 844px;
   border-radius: 40px;
-  background: #fff;
+  background: #14202b;
   box-shadow:
     0 0 0 8px #14202b,
     0 20px 48px #14202b59;
