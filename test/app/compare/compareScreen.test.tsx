@@ -1,0 +1,173 @@
+import { toIso } from '@kitna/core';
+import { act, fireEvent, screen } from '@testing-library/react-native';
+import { PassThrough } from 'node:stream';
+import { useOnline } from '../../../src/infrastructure/connectivity';
+import { compareFares } from '../../../src/modules/quotes';
+import { CompareScreen } from '../../../src/presentation/screens/compare/CompareScreen';
+import { backend, INDIRANAGAR, refusal, renderScreen, setOnline } from '../support';
+
+const pickup = { ...INDIRANAGAR, address: 'Indiranagar' };
+const drop = { lat: 12.9352, lng: 77.6245, address: 'Koramangala' };
+const mysuru = { lat: 12.2958, lng: 76.6394, address: 'Mysuru' };
+// The phone's clock is ten minutes ahead of the server's in every test.
+const serverNow = () => Date.now() - 600_000;
+
+let lines: PassThrough[];
+
+beforeEach(() => {
+  jest.useFakeTimers({ doNotFake: ['nextTick', 'setImmediate'] });
+  useOnline.setState(true);
+  lines = [];
+  backend.callable('getQuotes').mockImplementation(async () => {
+    lines.push(new PassThrough({ objectMode: true }));
+    return lines.at(-1);
+  });
+});
+afterEach(() => jest.useRealTimers());
+
+const compare = (trip = {}) =>
+  renderScreen(CompareScreen, {
+    prepare: () => compareFares({ pickup, drop, rideType: 'cab', ...trip }),
+  });
+
+const pass = ms => act(() => jest.advanceTimersByTimeAsync(ms));
+
+const onLine = action =>
+  act(async () => {
+    action();
+    await new Promise(setImmediate);
+  });
+
+const asking = (...names) =>
+  onLine(() =>
+    lines
+      .at(-1)
+      .write({ asking: names.map(name => ({ id: name, name })), serverTime: toIso(serverNow()) }),
+  );
+
+const answer = (name, fields, line = lines.at(-1)) =>
+  onLine(() =>
+    line.write({ quotes: [{ id: name, partnerId: name, partnerName: name, ...fields }] }),
+  );
+
+const fare = (rupees, fields = {}) => ({
+  status: 'ok',
+  vehicleClass: 'Mini',
+  vehicleKind: 'mini',
+  fareMin: rupees,
+  fareMax: rupees,
+  paymentMethods: ['Cash', 'UPI'],
+  expiresAt: toIso(serverNow() + 120_000),
+  ...fields,
+});
+
+const listed = () =>
+  screen.queryAllByTestId('quote').map(row => row.props.accessibilityLabel.split(' ')[0]);
+
+const press = name => act(async () => fireEvent.press(screen.getByRole('button', { name })));
+
+test('each fare shows as it arrives, as one sentence, with no guess at a missing ETA', async () => {
+  await compare();
+  await asking('Neem', 'Koel', 'Slow');
+  await answer('Neem', fare(180, { etaMin: 4, surge: true }));
+  await answer('Koel', fare(150, { needsLink: true }));
+
+  expect(screen.getByText('Asking 3 partners · 2 answered')).toBeOnTheScreen();
+  const [first, second] = screen.getAllByTestId('quote');
+  expect(first).toHaveAccessibleName(
+    'Koel Mini, 150 rupees, the cheapest, pay with Cash or UPI, needs a linked account.',
+  );
+  expect(second).toHaveAccessibleName(
+    'Neem Mini, 180 rupees, surge pricing, 4 minutes away, pay with Cash or UPI.',
+  );
+});
+
+test('the order holds still while a finger is on the list', async () => {
+  await compare();
+  await asking('Neem', 'Koel');
+  await answer('Neem', fare(180));
+  fireEvent(screen.getByTestId('quote'), 'touchStart');
+  await answer('Koel', fare(150));
+  expect(listed()).toEqual(['Neem']);
+
+  fireEvent(screen.getByTestId('quote'), 'touchEnd');
+  expect(listed()).toEqual(['Koel', 'Neem']);
+});
+
+test('swapping the stops asks again, and drops answers about the old trip', async () => {
+  await compare();
+  await asking('Neem');
+  await press('Swap pickup and drop');
+  await asking('Neem', 'Koel');
+  await answer('Neem', fare(99), lines[0]);
+  await answer('Koel', fare(150));
+
+  expect(backend.callable('getQuotes')).toHaveBeenLastCalledWith({
+    pickup: drop,
+    drop: pickup,
+    rideType: 'cab',
+  });
+  expect(listed()).toEqual(['Koel']);
+});
+
+test.each([
+  ['breaks', () => onLine(() => lines[0].destroy(new Error('reset')))],
+  ['ends early', () => onLine(() => lines[0].end())],
+  ['goes quiet', () => pass(12_000)],
+  ['loses the network', () => setOnline(false)],
+])('what arrived stays when the line %s', async (_name, dropLine) => {
+  await compare();
+  await asking('Neem', 'Koel');
+  await answer('Neem', fare(180));
+  await dropLine();
+
+  expect(screen.getByText(/The connection dropped/)).toBeOnTheScreen();
+  expect(screen.getByText('1 of 2 partners answered')).toBeOnTheScreen();
+  expect(listed()).toEqual(['Neem']);
+});
+
+test('fares expire after 120 s by the server’s clock, and Refresh asks again', async () => {
+  await compare();
+  await asking('Neem');
+  await answer('Neem', fare(180));
+  await pass(118_000);
+  expect(screen.queryByText(/have expired/)).toBeNull();
+  await pass(3000);
+  expect(screen.getByText(/have expired/)).toBeOnTheScreen();
+
+  await press('Refresh');
+  await asking('Neem');
+  await answer('Neem', fare(190));
+  expect(screen.getByText('₹190')).toBeOnTheScreen();
+  expect(screen.queryByText(/have expired/)).toBeNull();
+});
+
+test('a cab trip over 80 km offers Outstation in one tap', async () => {
+  await compare({ drop: mysuru });
+  expect(backend.callable('getQuotes')).not.toHaveBeenCalled();
+
+  await press('See outstation fares');
+  expect(backend.callable('getQuotes')).toHaveBeenCalledWith({
+    pickup,
+    drop: mysuru,
+    rideType: 'outstation',
+    scheduledAt: expect.any(String),
+  });
+});
+
+test.each([
+  ['Nobody serves this yet', () => asking()],
+  [
+    'No fares right now',
+    async () => {
+      await asking('Neem');
+      await answer('Neem', { status: 'unavailable', reason: 'error' });
+    },
+  ],
+  ['We couldn’t get fares', () => onLine(() => lines[0].end())],
+  ['Not yet in your city', () => onLine(() => lines[0].destroy(refusal('city_unsupported')))],
+])('a comparison can end in “%s”', async (title, end) => {
+  await compare();
+  await end();
+  expect(screen.getByText(title)).toBeOnTheScreen();
+});

@@ -1,0 +1,116 @@
+import { DAY_MS, inIst } from '@kitna/core';
+import { callsOf, setScenario } from '../support/partners';
+import { comparisonEnds, quoteRows, quoting, unavailableRows } from './support/compare';
+import { expect, test } from './support/fixtures';
+import { allowLocation, chooseDrop, chooseRideType } from './support/plan';
+import { continueAs, signIn } from './support/signIn';
+
+const NO_VEHICLES = { delayMs: 0, quotes: [] };
+
+const nextTripAsked = async page =>
+  (
+    await page.waitForRequest(
+      request => request.url().endsWith('/getQuotes') && request.method() === 'POST',
+    )
+  ).postDataJSON().data;
+
+test('Check 3: fare comparison', async ({ page, rider }) => {
+  const gulmohar = quoting(180, 200, { vehicleClass: 'Sedan', vehicleKind: 'sedan', etaMin: 1 });
+  const neem = { ...quoting(150, 170), delayMs: 500 };
+  await setScenario(rider.uid, { all: NO_VEHICLES, partners: { gulmohar, neem } });
+  await signIn(page, rider);
+  await allowLocation(page);
+  await chooseDrop(page);
+
+  const cheapest = /Neem Cabs.*₹150–170Cheapest/;
+  const dearer = /Gulmohar Taxi.*₹180–200₹30 more/;
+  await expect(quoteRows(page)).toHaveText([cheapest, dearer]);
+
+  for (const name of ['Fastest', 'Best value']) {
+    await page.getByRole('radio', { name }).click();
+    await expect(quoteRows(page)).toHaveText([dearer, cheapest]);
+  }
+  await page.getByRole('radio', { name: 'Sedan' }).click();
+  await expect(quoteRows(page)).toHaveText([/₹180–200Cheapest/]);
+});
+
+test('Check 4: partner timeout', async ({ page, rider }) => {
+  await setScenario(rider.uid, { all: quoting(150), partners: { mynah: { delayMs: 10_000 } } });
+  await signIn(page, rider);
+  await allowLocation(page);
+  await chooseDrop(page);
+
+  await expect(quoteRows(page).first()).toBeVisible();
+  await expect(page.getByText(/^Asking \d+ partners/)).toBeVisible();
+  await comparisonEnds(page);
+  await quoteRows(page).first().hover();
+  await expect(async () => {
+    await page.mouse.wheel(0, 2000);
+    await expect(unavailableRows(page)).toBeInViewport({ timeout: 300 });
+  }).toPass();
+
+  await expect(unavailableRows(page)).toHaveText([/Mynah GoDid not answer in timeUnavailable/]);
+  await expect(quoteRows(page).last()).toBeInViewport();
+  const calls = await callsOf(rider.uid);
+  const slow = calls.find(call => call.partnerId === 'mynah' && call.action === 'quote');
+  expect(slow).toHaveProperty('abortedAt');
+});
+
+test('a rental is compared on the package that the rider picks', async ({ page, rider }) => {
+  await setScenario(rider.uid, { all: { delayMs: 0 } });
+  await signIn(page, rider);
+  await allowLocation(page);
+  await chooseRideType(page, 'Rental');
+  await page.getByRole('button', { name: 'Compare rentals' }).click();
+  await comparisonEnds(page);
+
+  await page.getByRole('button', { name: 'Change', exact: true }).click();
+  await page.getByRole('radio', { name: /^4 hours/ }).click();
+  const asked = nextTripAsked(page);
+  await page.getByRole('button', { name: 'Compare fares' }).click();
+
+  expect(await asked).toMatchObject({ rideType: 'rental', rentalPackage: { hours: 4, km: 40 } });
+  await expect(page.getByText('4 h · 40 km')).toBeVisible();
+  await expect(quoteRows(page).first()).toContainText('Cheapest');
+});
+
+test.describe('on a phone set to New York', () => {
+  test.use({ timezoneId: 'America/New_York' });
+
+  test('a far drop becomes an outstation round trip, planned in IST', async ({ page, rider }) => {
+    await setScenario(rider.uid, { all: { delayMs: 0 } });
+    await signIn(page, rider);
+    await allowLocation(page);
+    await chooseDrop(page, 'Mysuru');
+    await page.getByRole('button', { name: 'See outstation fares' }).click();
+    await comparisonEnds(page);
+
+    const leaves = inIst(Date.now() + 3 * DAY_MS)
+      .startOf('day')
+      .add(30, 'minutes');
+    await page.getByRole('button', { name: 'Change', exact: true }).click();
+    for (const name of [leaves.format('dddd, D MMMM'), 'Night', '00:30', 'Round trip']) {
+      await page.getByRole('radio', { name, exact: true }).click();
+    }
+    const asked = nextTripAsked(page);
+    await page.getByRole('button', { name: 'Compare fares' }).click();
+
+    expect(await asked).toMatchObject({
+      scheduledAt: leaves.toISOString(),
+      returnAt: leaves.clone().add(1, 'day').toISOString(),
+    });
+    await expect(page.getByText(`${leaves.format('ddd, D MMM')}`).first()).toContainText('00:30');
+    await expect(quoteRows(page).first()).toContainText('Cheapest');
+    await expect(quoteRows(page).first()).not.toContainText('away');
+  });
+});
+
+test('an email already used with Google points to that button', async ({ page, rider }) => {
+  await page.goto(rider.url);
+  await continueAs(page, rider.name, 'Facebook');
+
+  await expect(page.getByRole('alert')).toHaveText(
+    'This email is already used with Google. Tap Continue with Google.',
+  );
+  await expect(page.getByRole('button', { name: 'Continue with Google' })).toBeEnabled();
+});
