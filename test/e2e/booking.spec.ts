@@ -1,4 +1,5 @@
 import { DAY_MS, MINUTE_MS, inIst } from '@kitna/core';
+import type { Route } from '@playwright/test';
 import { db } from '../support/admin';
 import { bookingsOf } from '../support/partners';
 import {
@@ -86,14 +87,18 @@ test('hammering Book while the reply is lost gives one ride', async ({
   await arriveHome(page, rider);
   await chooseDrop(page);
   await confirmQuote(page);
-  await page.route('**/bookRide', async route => {
-    await route.fetch();
-    await route.abort();
-  });
+  const held: Route[] = [];
+  await page.route('**/bookRide', route => held.push(route));
 
   await button(page, 'Book').evaluate((element: HTMLElement) => {
     for (let taps = 0; taps < 10; taps++) element.click();
   });
+  await button(page, 'Back').click();
+  await expect(page.getByRole('alert')).toContainText('Your ride is being booked');
+  for (const route of held) {
+    await route.fetch();
+    await route.abort();
+  }
 
   await expect(heading(page, 'Finding your driver')).toBeVisible();
   await expect.poll(() => bookingsOf(rider.uid)).toHaveLength(1);
@@ -123,7 +128,7 @@ test.describe('a phone in New York whose clock is seven minutes fast', () => {
 
     await chooseRideType(page, 'Outstation');
     await chooseDrop(page, 'Mysuru');
-    await button(page, /One way/).click();
+    await button(page, 'Change').click();
     await page.getByRole('radio', { name: leaving.format('dddd, D MMMM') }).click();
     await page.getByRole('radio', { name: 'Night' }).click();
     await page.getByRole('radio', { name: '00:30', exact: true }).click();

@@ -24,14 +24,15 @@ export interface Booking extends Outcome {
  */
 export const useBooking = (quoteId: string, onPriceRise: (quote: PricedQuote) => void): Booking => {
   const [bookingKey] = useState(() => randomUUID());
-  const [outcome, setOutcome] = useState<Outcome>();
+  const [outcome, setOutcome] = useState<Outcome>({});
   // Taps can come faster than renders.
   const sending = useRef(false);
 
   const rides = useUnfinishedRides();
-  const [earlierIds] = useState(() => rides.map(ride => ride.id));
+  const [earlierIds, setEarlierIds] = useState<string[]>();
   // The ride may show up before the reply does, or when the reply has been lost.
-  const written = rides.find(ride => ride.quoteId === quoteId && !earlierIds.includes(ride.id));
+  const written =
+    earlierIds && rides.find(ride => ride.quoteId === quoteId && !earlierIds.includes(ride.id));
 
   const send = async (order: Order): Promise<Outcome> => {
     try {
@@ -47,11 +48,13 @@ export const useBooking = (quoteId: string, onPriceRise: (quote: PricedQuote) =>
   };
 
   return {
-    ...(outcome && { rideId: written?.id, ...outcome }),
-    clearFailure: () => setOutcome(before => before && { ...before, failure: undefined }),
+    rideId: written?.id,
+    ...outcome,
+    clearFailure: () => setOutcome({ ...outcome, failure: undefined }),
     book: order => {
       if (sending.current) return;
       sending.current = true;
+      setEarlierIds(earlierIds ?? rides.map(ride => ride.id));
       setOutcome({ busy: true });
       void send(order).then(setOutcome);
     },

@@ -1,5 +1,11 @@
 export * from './endingWords';
-export { leaveRide, useActiveRide, useRideToShow, useUnfinishedRides } from './followedRides';
+export {
+  leaveRide,
+  useActiveRide,
+  useFollowedRides,
+  useRideToShow,
+  useUnfinishedRides,
+} from './followedRides';
 export { useOutOfTouch } from './interruptions';
 export * from './lastRide';
 export * from './position';

@@ -17,7 +17,7 @@ export const FinalFare = ({ ride }: { ride: Ride }): ReactElement => (
           Final fare on its way
         </Text>
         <Text variant="small" color="secondary" centred>
-          {ride.partnerName} has not sent it yet. {estimateWords(ride)}.
+          {`${ride.partnerName} has not sent it yet.\n${estimateWords(ride)}.`}
         </Text>
       </>
     ) : (

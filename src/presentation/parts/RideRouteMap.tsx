@@ -5,12 +5,18 @@ import { radius } from '../../shared/theme';
 import { ThemedMap } from './ThemedMap';
 import { tripOnMap } from './tripOnMap';
 
-export const RideRouteMap = ({ ride }: { ride: Ride }): ReactElement => (
-  <View style={styles.frame} aria-hidden>
+export const RideRouteMap = ({
+  ride,
+  height = 190,
+}: {
+  ride: Ride;
+  height?: number;
+}): ReactElement => (
+  <View style={[styles.frame, { height }]} aria-hidden>
     <ThemedMap {...tripOnMap(ride)} still />
   </View>
 );
 
 const styles = StyleSheet.create({
-  frame: { height: 190, borderRadius: radius.control, overflow: 'hidden' },
+  frame: { borderRadius: radius.control, overflow: 'hidden' },
 });

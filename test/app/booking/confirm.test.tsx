@@ -102,7 +102,8 @@ test('hammering Book sends one request, and a retry after a lost reply sends the
   });
   expect(bookRide()).toHaveBeenCalledTimes(1);
 
-  await press('Try again');
+  expect(screen.getByText(/We couldn’t reach Kitna/)).toBeOnTheScreen();
+  await press('Book');
   const [[first], [second]] = bookRide().mock.calls;
   expect(first.bookingKey).toMatch(/^[\w-]{36}$/);
   expect(second).toEqual(first);

@@ -1,7 +1,8 @@
 import { act, screen } from '@testing-library/react-native';
+import { watchPartnerLinks } from '../../../src/modules/partners';
 import { LinkPartnerScreen } from '../../../src/presentation/screens/link/LinkPartnerScreen';
 import { backend, renderScreen, RIDER_ID } from '../support';
-import { press } from './support';
+import { press, wait } from './support';
 
 jest.useFakeTimers();
 
@@ -10,12 +11,21 @@ const storeLink = (status: string, linkedAt: string) =>
 
 const consentPage = () => screen.getByTestId('consent-page').props;
 
+const hearOfLinks = async () => {
+  const stop = watchPartnerLinks();
+  await wait(0);
+  stop();
+};
+
 const openLink = () => {
   let states = 0;
   backend
     .callable('linkPartner')
     .mockImplementation(async () => ({ url: `https://koel.example/consent/${++states}` }));
-  return renderScreen(LinkPartnerScreen, { params: { partnerId: 'koel', partnerName: 'Koel' } });
+  return renderScreen(LinkPartnerScreen, {
+    params: { partnerId: 'koel', partnerName: 'Koel' },
+    prepare: hearOfLinks,
+  });
 };
 
 test('only a new link closes the page: not a page load, nor the link that was just refused', async () => {

@@ -29,7 +29,7 @@ export const AdjustableStops = ({
         end={end}
         text={stopTitle(stop)}
         trailing={hint}
-        aria-label={`Adjust ${stop.approx ? 'approximate ' : ''}${end}: ${stopTitle(stop)}`}
+        aria-label={`${stopTitle(stop)}. ${stop.approx ? 'Approximate' : 'Adjust'} ${end} pin`}
         disabled={disabled}
         onPress={() => onAdjust(end)}
       />

@@ -12,7 +12,6 @@ import {
 import type { StopEnd } from '../../../modules/trip';
 import { Button, MapSheetLayout } from '../../../shared/components';
 import { BookingProblem } from '../../parts/BookingProblem';
-import { OfflineBanner } from '../../parts/OfflineBanner';
 import { PinPicker } from '../../parts/PinPicker';
 import { ThemedMap } from '../../parts/ThemedMap';
 import { tripOnMap } from '../../parts/tripOnMap';
@@ -39,7 +38,7 @@ export const ConfirmScreen = ({ route: { params } }: RootScreenProps<'Confirm'>)
     setDraft(before => withFreshQuote(before, dearer));
     setAskingRise(true);
   });
-  useOpenBookedRide(booking.rideId);
+  useOpenBookedRide(booking);
 
   const bookAt = (fare: Fare): void =>
     withMobile(phone => booking.book({ trip, quote: { ...quote, ...fare }, paymentMethod, phone }));
@@ -71,17 +70,14 @@ export const ConfirmScreen = ({ route: { params } }: RootScreenProps<'Confirm'>)
   const unchecked = uncheckedEnd(trip);
   const footer = (
     <>
-      <OfflineBanner consequence="Booking needs a connection." />
-      {problem && online ? (
-        <BookingProblem
-          reason={problem}
-          trip={trip}
-          partner={quote}
-          onRetry={draft.problem ? () => setDraft({ ...draft, problem: undefined }) : book}
-          onLeave={booking.clearFailure}
-          onMovePin={draft.moved && (() => setPinning(draft.moved))}
-        />
-      ) : null}
+      <BookingProblem
+        reason={problem}
+        trip={trip}
+        partner={quote}
+        onRetry={draft.problem && (() => setDraft({ ...draft, problem: undefined }))}
+        onLeave={booking.clearFailure}
+        onMovePin={draft.moved && (() => setPinning(draft.moved))}
+      />
       {unchecked ? (
         <Button label={`Check ${unchecked} pin`} onPress={() => setPinning(unchecked)} />
       ) : (

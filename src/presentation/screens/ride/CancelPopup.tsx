@@ -10,7 +10,7 @@ const feeWords = ({ fee, feeChanged, busy }: Cancellation, partner: string): str
   if (fee === undefined) return busy ? `Asking ${partner} whether there is a fee…` : undefined;
   if (fee === null) return `${partner} has not said whether there is a fee. They may charge one.`;
   if (fee === 0) return 'There is no cancellation fee.';
-  return `${partner} ${feeChanged ? 'now ' : ''}charges a ${formatRupees(fee)} cancellation fee.`;
+  return `${partner} ${feeChanged ? 'now ' : ''}charges ${formatRupees(fee)} to cancel.`;
 };
 
 const proceedLabel = ({ fee, failure }: Cancellation): string => {

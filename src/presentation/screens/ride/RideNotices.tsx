@@ -5,9 +5,12 @@ import {
   type Ride,
   type RidePosition,
 } from '@kitna/core';
+import { useNavigation } from '@react-navigation/native';
 import { useState, type ReactElement } from 'react';
+import { usePartnerLinks } from '../../../modules/partners';
 import { useOutOfTouch } from '../../../modules/rides';
 import { Banner } from '../../../shared/components';
+import type { RootNavigation } from '../../routes/params';
 import { ClosePopup } from './ClosePopup';
 
 interface RideNoticesProps {
@@ -34,7 +37,7 @@ const Staleness = ({ ride, position, now }: RideNoticesProps): ReactElement | nu
     <>
       <Banner
         icon="satellite-dish"
-        message={`No news since ${formatClock(ride.silentSince)}. We keep asking ${ride.partnerName}.`}
+        message={`No news since ${formatClock(ride.silentSince)}. We’re still asking.`}
         action={isClosable(ride, now) ? close : undefined}
       />
       {closing && <ClosePopup ride={ride} onKeep={() => setClosing(false)} />}
@@ -50,9 +53,24 @@ const DriverChange = ({ ride }: { ride: Ride }): ReactElement | null => {
   return <Banner icon="arrows-rotate" message={message} />;
 };
 
+const ExpiredLink = ({ ride: { partnerId, partnerName } }: { ride: Ride }): ReactElement | null => {
+  const navigation = useNavigation<RootNavigation>();
+  const link = usePartnerLinks().find(each => each.partnerId === partnerId);
+  if (link?.status !== 'expired') return null;
+  const relink = (): void => navigation.navigate('LinkPartner', { partnerId, partnerName });
+  return (
+    <Banner
+      icon="link-slash"
+      message={`Your link with ${partnerName} has expired, so we cannot follow this ride.`}
+      action={{ label: 'Link again', onPress: relink }}
+    />
+  );
+};
+
 export const RideNotices = (props: RideNoticesProps): ReactElement => (
   <>
     <Staleness {...props} />
+    <ExpiredLink ride={props.ride} />
     <DriverChange ride={props.ride} />
   </>
 );

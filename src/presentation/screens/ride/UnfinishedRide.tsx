@@ -4,6 +4,7 @@ import { useServerNow } from '../../../infrastructure/clock';
 import { useRidePosition } from '../../../modules/rides';
 import { Button, IconButton, MapSheetLayout } from '../../../shared/components';
 import { ThemedMap } from '../../parts/ThemedMap';
+import { SosButton } from '../safety/SosButton';
 import { CancelPopup } from './CancelPopup';
 import { LivePanel } from './live/LivePanel';
 import { useLiveMap } from './live/useLiveMap';
@@ -37,6 +38,7 @@ export const UnfinishedRide = ({ ride, onMinimise }: UnfinishedRideProps): React
           )
         }
         topLeft={<IconButton floating icon="chevron-down" label="Minimise" onPress={onMinimise} />}
+        topRight={live && <SosButton ride={ride} />}
         aboveSheet={
           followAgain && (
             <IconButton
@@ -59,7 +61,12 @@ export const UnfinishedRide = ({ ride, onMinimise }: UnfinishedRideProps): React
       >
         <RideNotices ride={ride} position={position} now={now} />
         {live ? (
-          <LivePanel ride={ride} now={now} onCancel={isCancellable(ride) ? cancel : undefined} />
+          <LivePanel
+            ride={ride}
+            position={position}
+            now={now}
+            onCancel={isCancellable(ride) ? cancel : undefined}
+          />
         ) : (
           <WaitingPanel ride={ride} now={now} />
         )}

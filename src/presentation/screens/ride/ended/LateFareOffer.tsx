@@ -5,7 +5,6 @@ import { useBooking } from '../../../../modules/booking';
 import { Button } from '../../../../shared/components';
 import { BookingProblem } from '../../../parts/BookingProblem';
 import { FareRise } from '../../../parts/FareRise';
-import { OfflineBanner } from '../../../parts/OfflineBanner';
 import { useMobileNumber } from '../../../parts/useMobileNumber';
 import { useOpenBookedRide } from '../../../routes/useOpenBookedRide';
 
@@ -19,7 +18,7 @@ export const LateFareOffer = ({ ride, fare }: { ride: Ride; fare: Fare }): React
   const online = useOnline();
   const { withMobile, mobilePopup } = useMobileNumber(ride.partnerName);
   const booking = useBooking(ride.quoteId, setOffered);
-  useOpenBookedRide(booking.rideId);
+  useOpenBookedRide(booking);
 
   const quote = { partnerId, vehicleClass, vehicleKind, ...offered };
   const accept = (): void =>
@@ -27,16 +26,13 @@ export const LateFareOffer = ({ ride, fare }: { ride: Ride; fare: Fare }): React
   return (
     <>
       <FareRise from={ride} to={offered} />
-      <OfflineBanner consequence="Booking needs a connection." />
-      {booking.failure && online ? (
-        <BookingProblem
-          reason={booking.failure}
-          trip={trip}
-          partner={ride}
-          onRetry={accept}
-          onLeave={booking.clearFailure}
-        />
-      ) : null}
+      <BookingProblem
+        reason={booking.failure}
+        trip={trip}
+        partner={ride}
+
+        onLeave={booking.clearFailure}
+      />
       <Button label="Accept and book" busy={booking.busy} disabled={!online} onPress={accept} />
       {mobilePopup}
     </>

@@ -1,4 +1,4 @@
-import { formatFare, stopTitle, type Ride } from '@kitna/core';
+import { formatFare, stopTitle, type Ride, type RidePosition } from '@kitna/core';
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { services } from '../../../../infrastructure/services';
@@ -6,6 +6,7 @@ import { destinationWords } from '../../../../modules/rides';
 import { Button, Text, showToast } from '../../../../shared/components';
 import { space } from '../../../../shared/theme';
 import { TripTerms } from '../../../parts/TripTerms';
+import { ShareTripButton } from '../../safety/ShareTripButton';
 import { RideHeading } from '../RideHeading';
 import { DriverCard } from './DriverCard';
 import { StageBar } from './StageBar';
@@ -17,22 +18,18 @@ const callDriver = (number: string): void =>
 
 interface LivePanelProps {
   ride: Ride;
+  position?: RidePosition;
   now: number;
   onCancel?: () => void;
 }
 
-export const LivePanel = ({ ride, now, onCancel }: LivePanelProps): ReactElement => {
+export const LivePanel = ({ ride, position, now, onCancel }: LivePanelProps): ReactElement => {
   const { trip, driver } = ride;
   const number = driver?.phoneMasked;
-  const aboard = ride.status === 'on_trip';
   return (
     <>
-      <RideHeading
-        ride={ride}
-        now={now}
-        detail={`${aboard ? 'From' : 'Meet at'} ${stopTitle(trip.pickup)}`}
-      />
-      {trip.scheduledAt && !aboard ? <TripTerms trip={trip} /> : null}
+      <RideHeading ride={ride} now={now} detail={`Pickup: ${stopTitle(trip.pickup)}`} />
+      {trip.scheduledAt && ride.status !== 'on_trip' ? <TripTerms trip={trip} /> : null}
       <StageBar status={ride.status} />
       {driver && <DriverCard ride={ride} driver={driver} />}
       <View style={styles.row}>
@@ -47,6 +44,7 @@ export const LivePanel = ({ ride, now, onCancel }: LivePanelProps): ReactElement
             style={styles.action}
           />
         ) : null}
+        <ShareTripButton ride={ride} position={position} style={styles.action} />
         {onCancel && (
           <Button
             compact

@@ -16,11 +16,6 @@ interface LiveMap {
   followAgain?: () => void;
 }
 
-const nextStops = ({ status, trip }: Ride): Point[] => {
-  if (status !== 'on_trip') return [trip.pickup];
-  return trip.drop ? [trip.drop] : [];
-};
-
 /** Keeps the vehicle and its next stop in view, or the whole trip while there is no vehicle. */
 export const useLiveMap = (ride: Ride, position?: RidePosition): LiveMap => {
   const [{ held, focusKey }, setCamera] = useState<{ held?: Point[]; focusKey: number }>({
@@ -31,13 +26,17 @@ export const useLiveMap = (ride: Ride, position?: RidePosition): LiveMap => {
   const kind = ride.vehicleKind === 'auto' ? 'auto' : 'car';
   const vehicle: MapMarker[] =
     position && !awaitsNewDriver(ride) ? [{ ...position, id: 'vehicle', kind, glideMs }] : [];
-  const focus = held ?? (vehicle.length > 0 ? [...vehicle, ...nextStops(ride)] : whole.focus);
+  const aboard = ride.status === 'on_trip';
+  const nextStop = aboard ? ride.trip.drop : ride.trip.pickup;
+  const leg = vehicle.flatMap<Point>(at => (nextStop ? [at, nextStop] : [at]));
+  const focus = held ?? (leg.length > 0 ? leg : whole.focus);
   return {
     view: {
       focus,
       focusKey,
       markers: [...whole.markers, ...vehicle],
-      route: whole.route,
+      // Partners send no road for the driver's approach.
+      route: leg.length > 0 && !aboard ? { points: leg, dashed: true } : whole.route,
       onDragStart: () => setCamera({ held: focus, focusKey }),
     },
     followAgain: held && (() => setCamera({ focusKey: focusKey + 1 })),
