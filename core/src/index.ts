@@ -24,3 +24,4 @@ export * from './tripPlanning';
 export * from './commute';
 export * from './pin';
 export * from './placeWords';
+export * from './mapsLink';

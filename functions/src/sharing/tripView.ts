@@ -2,6 +2,7 @@ import {
   formatClock,
   formatDayAndClock,
   isUnfinished,
+  mapsLink,
   type Driver,
   type Ride,
   type RidePosition,
@@ -61,12 +62,8 @@ const stopsCard = ({ pickup, drop }: Trip): Markup =>
     ${drop && html`<li class="drop"><small>Drop</small>${drop.address}</li>`}
   </ul>`;
 
-const mapsButton = ({ lat, lng }: RidePosition): Markup => {
-  const search = new URLSearchParams({ api: '1', query: `${lat},${lng}` });
-  return html`<a class="button" href="https://www.google.com/maps/search/?${search.toString()}"
-    >Open position in maps</a
-  >`;
-};
+const mapsButton = (position: RidePosition): Markup =>
+  html`<a class="button" href="${mapsLink(position)}">Open position in maps</a>`;
 
 const lastSeen = ({ at }: RidePosition, now: number): Markup =>
   html`<p class="seen">Last position: ${formatDayAndClock(at, now)} IST</p>`;

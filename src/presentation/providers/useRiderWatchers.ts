@@ -1,10 +1,12 @@
 import { useEffect } from 'react';
 import { useRiderId, watchUser } from '../../modules/auth';
 import { watchCatalog } from '../../modules/catalog';
+import { watchHistory } from '../../modules/history';
 import { watchPartnerLinks } from '../../modules/partners';
 import { watchSavedPlaces } from '../../modules/places';
 import { stopComparing } from '../../modules/quotes';
 import { watchLastRide, watchUnfinishedRides } from '../../modules/rides';
+import { watchContacts, watchShareLinks } from '../../modules/safety';
 
 /** Each starts a listener and returns the way to stop it. */
 const WATCHERS: (() => () => void)[] = [
@@ -14,6 +16,9 @@ const WATCHERS: (() => () => void)[] = [
   watchUnfinishedRides,
   watchLastRide,
   watchPartnerLinks,
+  watchContacts,
+  watchShareLinks,
+  watchHistory,
 ];
 
 /** Everything that listens for as long as a rider is signed in, and no longer. */

@@ -1,8 +1,11 @@
 import { createDrawerNavigator } from '@react-navigation/drawer';
 import type { ReactElement } from 'react';
 import { useTheme } from '../../shared/theme';
+import { ContactsScreen } from '../screens/contacts/ContactsScreen';
+import { HistoryScreen } from '../screens/history/HistoryScreen';
 import { HomeScreen } from '../screens/home/HomeScreen';
 import { SavedPlacesScreen } from '../screens/savedPlaces/SavedPlacesScreen';
+import { SettingsScreen } from '../screens/settings/SettingsScreen';
 import { MenuContent } from './MenuContent';
 import type { MenuParams } from './params';
 
@@ -23,7 +26,10 @@ export const MenuDrawer = (): ReactElement => {
     >
       {/* A swipe from the edge would fight the map. */}
       <Drawer.Screen name="Home" component={HomeScreen} options={{ swipeEnabled: false }} />
+      <Drawer.Screen name="History" component={HistoryScreen} />
       <Drawer.Screen name="SavedPlaces" component={SavedPlacesScreen} />
+      <Drawer.Screen name="Contacts" component={ContactsScreen} />
+      <Drawer.Screen name="Settings" component={SettingsScreen} />
     </Drawer.Navigator>
   );
 };

@@ -6,11 +6,16 @@ import { CompareScreen } from '../screens/compare/CompareScreen';
 import { RentalPackageScreen } from '../screens/compare/terms/RentalPackageScreen';
 import { ScheduleScreen } from '../screens/compare/terms/ScheduleScreen';
 import { ConfirmScreen } from '../screens/confirm/ConfirmScreen';
+import { ContactScreen } from '../screens/contacts/ContactScreen';
+import { RideDetailScreen } from '../screens/history/RideDetailScreen';
 import { LinkPartnerScreen } from '../screens/link/LinkPartnerScreen';
 import { RideScreen } from '../screens/ride/RideScreen';
 import { PermissionsScreen } from '../screens/permissions/PermissionsScreen';
+import { SosScreen } from '../screens/safety/SosScreen';
 import { SavedPlaceScreen } from '../screens/savedPlaces/SavedPlaceScreen';
 import { SearchScreen } from '../screens/search/SearchScreen';
+import { CreditsScreen } from '../screens/settings/CreditsScreen';
+import { ProfileScreen } from '../screens/settings/ProfileScreen';
 import { DataUseScreen } from '../screens/welcome/DataUseScreen';
 import { WelcomeScreen } from '../screens/welcome/WelcomeScreen';
 import { MenuDrawer } from './MenuDrawer';
@@ -35,6 +40,15 @@ export const RootStack = (): ReactElement => {
           <Stack.Screen name="LinkPartner" component={LinkPartnerScreen} />
           <Stack.Screen name="Confirm" component={ConfirmScreen} />
           <Stack.Screen name="Ride" component={RideScreen} />
+          <Stack.Screen
+            name="Sos"
+            component={SosScreen}
+            options={{ presentation: 'transparentModal', animation: 'none', gestureEnabled: false }}
+          />
+          <Stack.Screen name="RideDetail" component={RideDetailScreen} />
+          <Stack.Screen name="Contact" component={ContactScreen} />
+          <Stack.Screen name="Profile" component={ProfileScreen} />
+          <Stack.Screen name="Credits" component={CreditsScreen} />
         </Stack.Group>
       ) : (
         <Stack.Screen name="Welcome" component={WelcomeScreen} />

@@ -1,4 +1,4 @@
-import type { PricedQuote, SavedPlace, Trip } from '@kitna/core';
+import type { PricedQuote, Ride, SavedPlace, Trip, TrustedContact } from '@kitna/core';
 import type { NavigatorScreenParams } from '@react-navigation/native';
 import type { StackNavigationProp, StackScreenProps } from '@react-navigation/stack';
 import type { StopEnd } from '../../modules/trip';
@@ -34,6 +34,12 @@ export type RootParams = {
   /** Searching, live, summary or an ending, as the ride's status has it. */
   Ride: { rideId: string };
   RideDetail: { rideId: string };
+  /** The whole ride, so that SOS has nothing to load. */
+  Sos: { ride: Ride };
+  /** Edits `contact`, or adds one. */
+  Contact: { contact?: TrustedContact };
+  Profile: undefined;
+  Credits: undefined;
 };
 
 export type RootScreenProps<Name extends keyof RootParams> = StackScreenProps<RootParams, Name>;

@@ -8,6 +8,9 @@ export type Fields = Record<string, unknown>;
 export const signedIn = createStore<{ uid: string } | null>(() => null);
 export const documents = createStore<Record<string, Fields | undefined>>(() => ({}));
 
+export const reachable = createStore(() => true);
+export const listeners = new Set<{ path: string }>();
+
 const callables = new Map<string, jest.Mock>();
 
 /** What the app's Firebase calls meet in Jest. Rules and real queries are tested on the emulators. */
@@ -17,6 +20,11 @@ export const backend = {
     act(async () => documents.setState({ [path]: fields as Fields | undefined })),
 
   read: (path: string): Fields | undefined => documents.getState()[path],
+
+  /** While it is not, every listener hears only the SDK's cache, which is empty. */
+  setReachable: (value: boolean): Promise<void> => act(async () => reachable.setState(value)),
+
+  listenedPaths: (): string[] => [...listeners].map(({ path }) => path),
 
   /** Gets the request. A streamed function answers with its chunks, as any iterable. */
   callable: (name: string): jest.Mock => {
@@ -36,6 +44,7 @@ export const refusal = (reason: string): Error => {
 export const resetBackend = (): void => {
   signedIn.setState(null, true);
   documents.setState({}, true);
+  reachable.setState(true);
   callables.clear();
   backend.callable('nearbyVehicles').mockResolvedValue({ vehicles: [] });
   backend.callable('ensureUser').mockImplementation(async () => {

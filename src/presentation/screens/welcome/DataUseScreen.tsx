@@ -15,7 +15,7 @@ const USES = [
     icon: 'location-dot',
     title: 'Your location',
     words:
-      'It is read only while Kitna is open, to fill in your pickup and ask partners what is nearby. Google draws the map, so it learns which area you look at.',
+      'It is read only while Kitna is open, to fill in your pickup, ask partners what is nearby and say where you are in an SOS text. Google draws the map, so it learns which area you look at.',
   },
   {
     icon: 'scale-balanced',

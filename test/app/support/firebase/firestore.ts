@@ -1,4 +1,4 @@
-import { backend, documents, type Fields } from '../backend';
+import { backend, documents, listeners, reachable, type Fields } from '../backend';
 
 interface Snapshot {
   id: string;
@@ -16,6 +16,8 @@ interface Reference {
 }
 
 const metadata = { fromCache: false, hasPendingWrites: false };
+
+const EMPTY_CACHE = { metadata: { ...metadata, fromCache: true }, docs: [], data: () => undefined };
 
 let lastId = 0;
 
@@ -52,6 +54,15 @@ export const orderBy =
       (a, b) => compare(a.data()?.[field], b.data()?.[field]) * (direction === 'asc' ? 1 : -1),
     );
 
+/** No field has this name, so ordering by it leaves ties as they are. */
+export const documentId = (): string => '__name__';
+
+/** The last value is a document's id. */
+export const startAfter =
+  (...values: unknown[]): Constraint =>
+  found =>
+    found.slice(found.findIndex(({ id }) => id === values.at(-1)) + 1);
+
 export const limit =
   (count: number): Constraint =>
   found =>
@@ -85,23 +96,27 @@ export const onSnapshot = (
 ): (() => void) => {
   let delivered: string | undefined;
   const deliverNews = (): void => {
-    const content = JSON.stringify(find(source).map(({ id, data }) => [id, data()]));
+    const found = reachable.getState() && find(source).map(({ id, data }) => [id, data()]);
+    const content = JSON.stringify(found);
     if (content === delivered) return;
     delivered = content;
-    listener(read(source));
+    listener(found ? read(source) : EMPTY_CACHE);
   };
   // As in the SDK, the first snapshot comes only after `onSnapshot` has returned.
-  let attached = true;
-  void Promise.resolve().then(() => attached && deliverNews());
-  const unsubscribe = documents.subscribe(deliverNews);
+  const attached = { path: source.path };
+  listeners.add(attached);
+  void Promise.resolve().then(() => listeners.has(attached) && deliverNews());
+  const stops = [documents.subscribe(deliverNews), reachable.subscribe(deliverNews)];
   return () => {
-    attached = false;
-    unsubscribe();
+    listeners.delete(attached);
+    stops.forEach(stop => stop());
   };
 };
 
 const write = async ({ path }: Reference, fields?: Fields): Promise<void> =>
   documents.setState({ [path]: fields });
+
+export const deleteField = (): undefined => undefined;
 
 export const getDoc = jest.fn(async (source: Reference) => read(source));
 export const getDocs = getDoc;

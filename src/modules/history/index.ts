@@ -1,0 +1,3 @@
+export * from './listing';
+export { useHistoryInterrupted, watchHistory } from './pages';
+export * from './useHistory';

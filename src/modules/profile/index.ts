@@ -1,0 +1,2 @@
+export * from './deleteAccount';
+export * from './useProfileForm';

@@ -1,0 +1,82 @@
+import { CONTACT_IDS, formatMobile, type TrustedContact } from '@kitna/core';
+import { useNavigation } from '@react-navigation/native';
+import type { ReactElement } from 'react';
+import { View } from 'react-native';
+import { useOnline } from '../../../infrastructure/connectivity';
+import {
+  CONTACTS_FULL,
+  hasRoom,
+  useContacts,
+  useContactsInterrupted,
+} from '../../../modules/safety';
+import {
+  Avatar,
+  Button,
+  EmptyState,
+  Icon,
+  ListRow,
+  Screen,
+  Text,
+} from '../../../shared/components';
+import { NotLoaded } from '../../parts/NotLoaded';
+import { OfflineBanner } from '../../parts/OfflineBanner';
+import { MenuButton } from '../../routes/HeaderButtons';
+import type { RootNavigation } from '../../routes/params';
+
+const PURPOSE = `SOS and Share trip open a text to up to ${CONTACT_IDS.length} people you trust, with your ride’s live link and number plate.`;
+
+interface ContactListProps {
+  contacts: TrustedContact[];
+  onEdit: (contact: TrustedContact) => void;
+}
+
+const ContactList = ({ contacts, onEdit }: ContactListProps): ReactElement =>
+  contacts.length === 0 ? (
+    <EmptyState icon="user-shield" title="No trusted contacts yet" message={PURPOSE} />
+  ) : (
+    <>
+      <Text color="secondary">{PURPOSE}</Text>
+      <View>
+        {contacts.map(contact => (
+          <ListRow
+            key={contact.id}
+            divided
+            leading={<Avatar name={contact.name} size={44} />}
+            title={contact.name}
+            subtitle={formatMobile(contact.phone)}
+            aria-label={`Edit ${contact.name}, ${formatMobile(contact.phone)}`}
+            trailing={<Icon name="pen" size={13} color="secondary" />}
+            onPress={() => onEdit(contact)}
+          />
+        ))}
+      </View>
+    </>
+  );
+
+export const ContactsScreen = (): ReactElement => {
+  const navigation = useNavigation<RootNavigation>();
+  const contacts = useContacts();
+  const interrupted = useContactsInterrupted();
+  const online = useOnline();
+  const open = (contact?: TrustedContact): void => navigation.navigate('Contact', { contact });
+  const footer = hasRoom(contacts ?? []) ? (
+    <Button icon="plus" label="Add a contact" disabled={!online} onPress={open} />
+  ) : (
+    <Text variant="small" color="secondary" centred>
+      {CONTACTS_FULL}
+    </Text>
+  );
+  return (
+    <Screen scrolls title="Trusted contacts" leading={<MenuButton />} footer={footer}>
+      <OfflineBanner
+        unreachable={contacts && interrupted}
+        consequence="SOS still works, but contacts can’t be changed."
+      />
+      {contacts ? (
+        <ContactList contacts={contacts} onEdit={open} />
+      ) : (
+        <NotLoaded what="your contacts" interrupted={interrupted} />
+      )}
+    </Screen>
+  );
+};

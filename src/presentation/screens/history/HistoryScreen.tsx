@@ -1,0 +1,92 @@
+import { useNavigation } from '@react-navigation/native';
+import { useState, type ReactElement } from 'react';
+import { StyleSheet, View } from 'react-native';
+import {
+  HISTORY_FILTERS,
+  useHistory,
+  useHistoryInterrupted,
+  type HistoryFilter,
+} from '../../../modules/history';
+import { Button, Chip, ChipRow, EmptyState, Screen } from '../../../shared/components';
+import { space } from '../../../shared/theme';
+import { NotLoaded } from '../../parts/NotLoaded';
+import { OfflineBanner } from '../../parts/OfflineBanner';
+import { MenuButton } from '../../routes/HeaderButtons';
+import type { RootNavigation } from '../../routes/params';
+import { RideList } from './RideList';
+
+const LABELS = { upcoming: 'Upcoming', completed: 'Completed', cancelled: 'Cancelled' };
+
+const NOTHING = {
+  ever: { title: 'No rides yet', message: 'Rides you book with any partner will show up here.' },
+  upcoming: {
+    title: 'No upcoming rides',
+    message: 'Rides that are scheduled or under way show up here.',
+  },
+  completed: { title: 'No completed rides', message: 'Rides show up here with their final fare.' },
+  cancelled: {
+    title: 'No cancelled rides',
+    message: 'Rides that were called off or found no driver show up here.',
+  },
+};
+
+const NoRides = ({ among }: { among: keyof typeof NOTHING }): ReactElement => {
+  const navigation = useNavigation<RootNavigation>();
+  return (
+    <EmptyState vehicle="auto" {...NOTHING[among]}>
+      <Button label="Book a ride" onPress={() => navigation.navigate('Menu', { screen: 'Home' })} />
+    </EmptyState>
+  );
+};
+
+interface FiltersProps {
+  value: HistoryFilter;
+  onChange: (filter: HistoryFilter) => void;
+}
+
+const Filters = ({ value, onChange }: FiltersProps): ReactElement => (
+  <View role="radiogroup" aria-label="Which rides">
+    <ChipRow>
+      {HISTORY_FILTERS.map(filter => (
+        <Chip
+          key={filter}
+          label={LABELS[filter]}
+          selected={filter === value}
+          onPress={() => onChange(filter)}
+        />
+      ))}
+    </ChipRow>
+  </View>
+);
+
+export const HistoryScreen = (): ReactElement => {
+  const history = useHistory();
+  const interrupted = useHistoryInterrupted();
+  const [chosen, setChosen] = useState<HistoryFilter>();
+  const neverRode = HISTORY_FILTERS.every(each => history[each].rides?.length === 0);
+  const filter = chosen ?? HISTORY_FILTERS.find(each => history[each].rides?.length) ?? 'completed';
+  const { rides, loadMore } = history[filter];
+  return (
+    <Screen title="Your rides" leading={<MenuButton />}>
+      <View style={styles.top}>
+        <OfflineBanner
+          unreachable={rides && interrupted}
+          consequence="Showing the rides saved on this phone."
+        />
+        {!neverRode && <Filters value={filter} onChange={setChosen} />}
+      </View>
+      {!rides && (
+        <View style={styles.waiting}>
+          <NotLoaded what="your rides" interrupted={interrupted} />
+        </View>
+      )}
+      {rides?.length === 0 && <NoRides among={neverRode ? 'ever' : filter} />}
+      {rides?.length ? <RideList key={filter} rides={rides} loadMore={loadMore} /> : null}
+    </Screen>
+  );
+};
+
+const styles = StyleSheet.create({
+  top: { gap: space.xs, paddingHorizontal: space.edge, paddingBottom: space.sm },
+  waiting: { flex: 1, paddingHorizontal: space.edge },
+});

@@ -1,0 +1,88 @@
+import { MINUTE_MS, formatDayAndClock, type Ride, type Trip } from '@kitna/core';
+import type { ReactElement } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { useServerNow } from '../../../infrastructure/clock';
+import { useOnline } from '../../../infrastructure/connectivity';
+import { listedTimeOf, returnTripOf, useListedRide } from '../../../modules/history';
+import { chargeWords, endingWords } from '../../../modules/rides';
+import { Button, Notice, Screen, Text } from '../../../shared/components';
+import { space } from '../../../shared/theme';
+import { FinalFare } from '../../parts/FinalFare';
+import { OfflineBanner } from '../../parts/OfflineBanner';
+import { RideRating } from '../../parts/RideRating';
+import { RideRouteMap } from '../../parts/RideRouteMap';
+import { RideStops } from '../../parts/RideStops';
+import { TripTerms } from '../../parts/TripTerms';
+import { BackButton } from '../../routes/HeaderButtons';
+import type { RootScreenProps } from '../../routes/params';
+import { useOpenCompare } from '../../routes/useOpenCompare';
+import { DriverCard } from '../ride/live/DriverCard';
+import { RideNotLoaded } from '../ride/RideNotLoaded';
+import { RideFacts } from './RideFacts';
+
+const WhyItEnded = ({ ride }: { ride: Ride }): ReactElement => {
+  const charge = chargeWords(ride);
+  return (
+    <Notice {...endingWords(ride)}>
+      {charge && (
+        <Text variant="strong" centred>
+          {charge}
+        </Text>
+      )}
+    </Notice>
+  );
+};
+
+const RideAgain = ({ trip }: { trip: Trip }): ReactElement => {
+  const openCompare = useOpenCompare();
+  const wayBack = returnTripOf(trip);
+  const shared = { disabled: !useOnline(), style: styles.action };
+  return (
+    <View style={styles.actions}>
+      {wayBack && (
+        <Button
+          {...shared}
+          variant="outline"
+          label="Return trip"
+          onPress={() => openCompare(wayBack)}
+        />
+      )}
+      <Button {...shared} label="Book again" onPress={() => openCompare(trip)} />
+    </View>
+  );
+};
+
+export const RideDetailScreen = ({
+  navigation,
+  route,
+}: RootScreenProps<'RideDetail'>): ReactElement => {
+  const { ride, failure } = useListedRide(route.params.rideId);
+  const now = useServerNow(MINUTE_MS);
+  if (!ride) return <RideNotLoaded failure={failure} onBack={navigation.goBack} />;
+
+  const completed = ride.status === 'completed';
+  return (
+    <Screen
+      scrolls
+      title={formatDayAndClock(listedTimeOf(ride), now)}
+      leading={<BackButton />}
+      footer={<RideAgain trip={ride.trip} />}
+    >
+      <OfflineBanner
+        consequence={`${completed ? 'Rating and booking are' : 'Booking is'} off until you reconnect.`}
+      />
+      {completed ? <FinalFare ride={ride} /> : <WhyItEnded ride={ride} />}
+      <RideRouteMap ride={ride} />
+      <TripTerms trip={ride.trip} />
+      <RideStops ride={ride} />
+      {completed && <RideRating ride={ride} />}
+      {ride.driver && <DriverCard ride={ride} driver={ride.driver} />}
+      <RideFacts ride={ride} />
+    </Screen>
+  );
+};
+
+const styles = StyleSheet.create({
+  actions: { flexDirection: 'row', flexWrap: 'wrap', gap: space.sm },
+  action: { flexGrow: 1 },
+});

@@ -1,0 +1,64 @@
+import { isUnfinished, type Ride } from '@kitna/core';
+import { useNavigation } from '@react-navigation/native';
+import { Layout } from '@ui-kitten/components';
+import { memo, type ReactElement } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { rowWords } from '../../../modules/history';
+import { Badge, Icon, Text, Touchable, VehiclePicture } from '../../../shared/components';
+import { space } from '../../../shared/theme';
+import { useLargeText } from '../../../shared/useLargeText';
+import type { RootNavigation } from '../../routes/params';
+
+const PICTURE_WIDTH = 52;
+
+export const RowDivider = (): ReactElement => <Layout level="3" style={styles.divider} />;
+
+const Row = ({ ride, now }: { ride: Ride; now: number }): ReactElement => {
+  const navigation = useNavigation<RootNavigation>();
+  const largeText = useLargeText();
+  const unfinished = isUnfinished(ride);
+  const { title, detail, standing, amount } = rowWords(ride, now);
+  const figure = amount ? <Text variant="strong">{amount}</Text> : null;
+  return (
+    <Touchable
+      testID="ride"
+      aria-label={[title, detail, standing, amount].filter(Boolean).join(', ')}
+      onPress={() => navigation.navigate(unfinished ? 'Ride' : 'RideDetail', { rideId: ride.id })}
+      style={styles.row}
+    >
+      {!largeText && <VehiclePicture kind={ride.vehicleKind} width={PICTURE_WIDTH} />}
+      <View style={styles.words}>
+        <Text variant="strong" numberOfLines={2}>
+          {title}
+        </Text>
+        <Text variant="small" color="secondary" numberOfLines={2}>
+          {detail}
+        </Text>
+        {standing ? (
+          <View style={styles.standing}>
+            <Badge label={standing} accent={unfinished ? 'primary' : 'warning'} />
+          </View>
+        ) : null}
+        {largeText && figure}
+      </View>
+      {!largeText && figure}
+      <Icon name="chevron-right" size={12} color="disabled" />
+    </Touchable>
+  );
+};
+
+export const RideRow = memo(Row);
+
+const styles = StyleSheet.create({
+  row: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: space.md,
+    minHeight: 72,
+    paddingHorizontal: space.edge,
+    paddingVertical: space.md,
+  },
+  words: { flex: 1 },
+  standing: { alignSelf: 'flex-start', maxWidth: '100%', marginTop: space.xs },
+  divider: { height: 1, marginLeft: space.edge + PICTURE_WIDTH + space.md },
+});

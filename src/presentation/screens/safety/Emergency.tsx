@@ -1,0 +1,100 @@
+import { formatClock } from '@kitna/core';
+import type { ReactElement } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { EMERGENCY_NUMBER, namesOf, type Sos } from '../../../modules/safety';
+import {
+  Banner,
+  Button,
+  IconButton,
+  ListRow,
+  Screen,
+  SectionLabel,
+  StopLine,
+  StopsCard,
+} from '../../../shared/components';
+import { space } from '../../../shared/theme';
+import { OfflineBanner } from '../../parts/OfflineBanner';
+import { DriverCard } from '../ride/live/DriverCard';
+
+const FAILURES = {
+  call: `The call didn’t start. Try again, or dial ${EMERGENCY_NUMBER} on any phone.`,
+  text: 'The message didn’t open. Try again, or pass on the details below.',
+};
+
+/** What an emergency operator asks for. */
+const Particulars = ({ facts }: Pick<Sos, 'facts'>): ReactElement => {
+  const { ride, phoneSeen, vehicleSeen } = facts;
+  const { pickup, drop } = ride.trip;
+  const seen = phoneSeen ?? vehicleSeen;
+  return (
+    <View style={styles.particulars}>
+      <SectionLabel>Tell the operator</SectionLabel>
+      {ride.driver && <DriverCard ride={ride} driver={ride.driver} />}
+      <StopsCard
+        pickup={<StopLine end="pickup" text={pickup.address} />}
+        drop={drop && <StopLine end="drop" text={drop.address} />}
+      />
+      {seen && (
+        <ListRow
+          icon="location-crosshairs"
+          title={`${seen.lat.toFixed(5)}, ${seen.lng.toFixed(5)}`}
+          subtitle={`${phoneSeen ? 'Your position' : 'Vehicle last seen'} at ${formatClock(seen.at)}`}
+        />
+      )}
+    </View>
+  );
+};
+
+interface EmergencyProps {
+  sos: Sos;
+  onAddContact: () => void;
+  onClose: () => void;
+}
+
+export const Emergency = ({ sos, onAddContact, onClose }: EmergencyProps): ReactElement => {
+  const hasContacts = sos.contacts.length > 0;
+  return (
+    <Screen
+      scrolls
+      title="Emergency"
+      leading={<IconButton icon="xmark" label="Close SOS" onPress={onClose} />}
+      footer={
+        <>
+          <Button
+            variant="danger"
+            icon="phone"
+            label={`Call ${EMERGENCY_NUMBER}`}
+            onPress={sos.call}
+          />
+          <Button
+            variant="outline"
+            icon={hasContacts ? 'message' : 'share-nodes'}
+            label={hasContacts ? 'Text my contacts' : 'Message someone'}
+            onPress={sos.text}
+          />
+        </>
+      }
+    >
+      {sos.failed && (
+        <Banner icon="circle-exclamation" accent="danger" message={FAILURES[sos.failed]} />
+      )}
+      {hasContacts ? (
+        <Banner
+          icon="user-shield"
+          accent="primary"
+          message={`A text to ${namesOf(sos.contacts)} is ready. It goes only when you tap Send in your messages.`}
+        />
+      ) : (
+        <Banner
+          icon="user-shield"
+          message="Add trusted contacts, so that SOS can text them your ride."
+          action={{ label: 'Add contacts', onPress: onAddContact }}
+        />
+      )}
+      <OfflineBanner consequence="Calls and texts need no internet." />
+      <Particulars facts={sos.facts} />
+    </Screen>
+  );
+};
+
+const styles = StyleSheet.create({ particulars: { gap: space.sm } });

@@ -1,0 +1,33 @@
+import type { ReactElement } from 'react';
+import { EMERGENCY_NUMBER, useSos } from '../../../modules/safety';
+import { Button, Popup } from '../../../shared/components';
+import type { RootScreenProps } from '../../routes/params';
+import { Emergency } from './Emergency';
+
+/** A route of its own over the ride, question included, so that the ride's ending cannot close it. */
+export const SosScreen = ({ navigation, route }: RootScreenProps<'Sos'>): ReactElement => {
+  const sos = useSos(route.params.ride);
+  if (sos.raised) {
+    return (
+      <Emergency
+        sos={sos}
+        onAddContact={() => navigation.navigate('Contact', {})}
+        onClose={navigation.goBack}
+      />
+    );
+  }
+  const afterwards =
+    sos.contacts.length > 0 ? ' When you come back, a text to your trusted contacts opens.' : '';
+  return (
+    <Popup
+      icon="shield-halved"
+      accent="danger"
+      title="Call emergency services?"
+      message={`${EMERGENCY_NUMBER} reaches police, ambulance and fire.${afterwards}`}
+      onDismiss={navigation.goBack}
+    >
+      <Button variant="danger" icon="phone" label={`Call ${EMERGENCY_NUMBER}`} onPress={sos.call} />
+      <Button variant="ghost" label="Not now" onPress={navigation.goBack} />
+    </Popup>
+  );
+};
