@@ -30,6 +30,13 @@ const Surface = ({ style }: Pick<ViewProps, 'style'>): ReactElement => (
   <Layout style={[style, styles.surface]} />
 );
 
+/** A hidden screen measures zero, which would leave the sheet lowered when it comes back. */
+const onHeight =
+  (set: (height: number) => void): ViewProps['onLayout'] =>
+  ({ nativeEvent: { layout } }) => {
+    if (layout.height > 0) set(layout.height);
+  };
+
 /** A full-bleed map under floating buttons and a sheet that is as tall as its content. */
 export const MapSheetLayout = ({
   map,
@@ -55,10 +62,7 @@ export const MapSheetLayout = ({
 
   return (
     <Layout style={styles.fill}>
-      <View
-        style={styles.stage}
-        onLayout={event => setStageHeight(event.nativeEvent.layout.height)}
-      >
+      <View style={styles.stage} onLayout={onHeight(setStageHeight)}>
         <View style={StyleSheet.absoluteFill}>{map({ top, bottom })}</View>
         <View style={[styles.left, { top: insets.top + space.md }]}>{topLeft}</View>
         <View style={[styles.right, { top: insets.top + space.md }]}>{topRight}</View>
@@ -79,7 +83,7 @@ export const MapSheetLayout = ({
           <BottomSheetScrollView>
             <View
               style={[styles.content, { paddingBottom: bottomInset + space.md }]}
-              onLayout={event => setContentHeight(event.nativeEvent.layout.height)}
+              onLayout={onHeight(setContentHeight)}
             >
               {children}
             </View>
