@@ -14,8 +14,13 @@ import { refusal } from './refusal';
 
 const MAX_REQUEST_CHARACTERS = 16_384;
 
-/** Rates are counted in each instance's memory, so this cap also bounds a rider's total rate. */
-export const FUNCTION_DEFAULTS = { region: REGION, maxInstances: 20 } as const;
+export const FUNCTION_DEFAULTS = {
+  region: REGION,
+  // Rates are counted in each instance's memory, so this cap also bounds a rider's total rate.
+  maxInstances: 20,
+  // An instance serves 80 requests at once, and the libraries take half of the default 256 MiB.
+  memory: '512MiB',
+} as const;
 
 export const CALLS_PER_MINUTE: Record<CallableName, number> = {
   ensureUser: 20,

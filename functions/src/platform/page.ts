@@ -7,8 +7,12 @@ import {
 } from 'firebase-functions/https';
 import * as logger from 'firebase-functions/logger';
 import { html, raw } from 'hono/html';
+import { RateLimiterMemory } from 'rate-limiter-flexible';
 import { FUNCTION_DEFAULTS } from './callable';
 import { PAGE_STYLE } from './pageStyle';
+
+/** A hundred open trip pages, since mobile networks put many phones behind one address. */
+export const PAGES_PER_MINUTE = 600;
 
 /** Made only by the `html` tag, which escapes whatever is put into it. */
 export type Markup = ReturnType<typeof html>;
@@ -83,6 +87,16 @@ const FAILURE: Page = {
   refreshSeconds: 10,
 };
 
+const TOO_MANY: Page = {
+  ...noticePage({
+    status: 429,
+    tone: 'problem',
+    title: 'Too many visits from your network',
+    text: 'Keep this page open, and it will try again in a moment.',
+  }),
+  refreshSeconds: 20,
+};
+
 const documentOf = ({ title, body }: Page, style: string): Markup =>
   html`<!doctype html>
     <html lang="en-IN">
@@ -119,21 +133,35 @@ const headersFor = (
   ...(refreshSeconds && { Refresh: String(refreshSeconds) }),
 });
 
+/** Google's front end adds the last entry. `request.ip` is the first, which a visitor can forge. */
+const addressOf = (request: Request): string => request.ips.at(-1) ?? request.ip ?? '';
+
 /** The one way to declare an HTTP function that shows a page to a person. */
 export const pageFunction = (
   options: HttpsOptions,
   render: (request: Request) => Promise<Page>,
-): HttpsFunction =>
-  onRequest({ ...FUNCTION_DEFAULTS, ...options }, async (request, response) => {
-    const page = ['GET', 'HEAD'].includes(request.method)
-      ? await render(request).catch((error: unknown) => {
-          logger.error('Could not draw a page', error);
-          return FAILURE;
-        })
-      : WRONG_METHOD;
-    const style = PAGE_STYLE + (page.style ?? '');
-    response
-      .status(page.status)
-      .set(headersFor(page, style))
-      .send(String(await documentOf(page, style)));
-  });
+): HttpsFunction => {
+  const limiter = new RateLimiterMemory({ points: PAGES_PER_MINUTE, duration: 60 });
+  const pageFor = async (request: Request): Promise<Page> => {
+    if (!['GET', 'HEAD'].includes(request.method)) return WRONG_METHOD;
+    return limiter.consume(addressOf(request)).then(
+      () => render(request),
+      () => TOO_MANY,
+    );
+  };
+
+  return onRequest(
+    { ...FUNCTION_DEFAULTS, invoker: 'public', ...options },
+    async (request, response) => {
+      const page = await pageFor(request).catch((error: unknown) => {
+        logger.error('Could not draw a page', error);
+        return FAILURE;
+      });
+      const style = PAGE_STYLE + (page.style ?? '');
+      response
+        .status(page.status)
+        .set(headersFor(page, style))
+        .send(String(await documentOf(page, style)));
+    },
+  );
+};
