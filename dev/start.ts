@@ -7,7 +7,7 @@ import { allOrNone, exitWithMessage, hold, prepareStack } from './stack/launch';
 
 const phoneSteps = (address: StackAddress): string => {
   const { auth, firestore, functions, partners, web } = address.ports;
-  const open = `Kitna is ready: open ${urlOf(address, 'web')} in the development build.`;
+  const open = `Kitna is ready for the debug build of dev/phone. Metro is at ${urlOf(address, 'web')}`;
   if (address.host !== LOOPBACK) return `${open}\nAnyone on this network can reach the stack.`;
   const ports = [auth, firestore, functions, partners, web].join(' ');
   return `${open}\nOn Android, first: for p in ${ports}; do adb reverse tcp:$p tcp:$p; done`;

@@ -10,18 +10,22 @@ import { formatTally, tallyOf, totalOf, type Tally } from './support/tally';
 
 const reportFile = (runner: string): string => inStackFolder(testStack, 'logs', `${runner}.json`);
 
+/** `npm test -- WORD…` runs only the files whose paths hold one of the words. */
+const FILTERS = process.argv.slice(2);
+
 const runner = (name: string, ...args: string[]): Program => ({
   name,
-  command: packageCommand(name, ...args),
+  command: packageCommand(name, ...args, ...FILTERS),
 });
 
 const PLAYWRIGHT: Program = {
-  ...runner('playwright', 'test', '--forbid-only', '--reporter=list,json'),
+  ...runner('playwright', 'test', '--forbid-only', '--pass-with-no-tests', '--reporter=list,json'),
   env: { PLAYWRIGHT_JSON_OUTPUT_FILE: reportFile('playwright') },
 };
 const VITEST = runner(
   'vitest',
   'run',
+  '--passWithNoTests',
   // More than the cores, because tests on the stack mostly wait.
   '--maxWorkers=4',
   '--reporter=default',
@@ -31,6 +35,7 @@ const VITEST = runner(
 const JEST = runner(
   'jest',
   '--ci',
+  '--passWithNoTests',
   '--maxWorkers=2',
   '--json',
   `--outputFile=${reportFile('jest')}`,
@@ -62,7 +67,7 @@ const main = async (): Promise<void> => {
 
   const total = totalOf(tallies);
   console.log(formatTally(total));
-  process.exitCode = total.failed > 0 ? 1 : 0;
+  process.exitCode = total.failed === 0 && total.passed > 0 ? 0 : 1;
 };
 
 main().catch(exitWithMessage);

@@ -9,9 +9,9 @@ import { standInAdapter } from './standInAdapter';
 import { waitingScheduler } from './waitingScheduler';
 
 // The CLI first loads this with none of our settings, only to list the functions.
-const { GCLOUD_PROJECT: projectId, KITNA_PARTNERS_URL: partnersUrl = '' } = process.env;
+const partnersUrl = process.env.KITNA_PARTNERS_URL ?? '';
 
-initializeApp(adminOptions(projectId));
+initializeApp(adminOptions(process.env.GCLOUD_PROJECT));
 
 export = createFunctions({
   adapters: {

@@ -1,7 +1,7 @@
 import { book, cancelBooking, feeOf, findBooking } from './bookings';
 import { redeemCode } from './consent';
 import { vehiclesNear } from './nearby';
-import { STATUS, type Action, type BodyOf } from './protocol';
+import type { Action, BodyOf, STATUS } from './protocol';
 import { reportOn } from './rideReport';
 import { profileOf } from './roster';
 import type { Behaviour } from './scenarios';
