@@ -203,9 +203,18 @@ describe('cancelling', () => {
     });
   });
 
+  it('goes ahead when only the soft cancel is refused', async () => {
+    const seller = scripted(CONFIRMED, errorFor('30000'), charged('RIDE_CANCELLED'));
+    expect(await cancel(seller, 'rider')).toEqual({ fee: 30 });
+    expect(seller.sent[1]?.message).toMatchObject({ descriptor: { code: 'CONFIRM_CANCEL' } });
+  });
+
   it('is safe to repeat, and sends nothing before a confirm', async () => {
     expect(
-      await cancel(scripted(CONFIRMED, errorFor('50001'), charged('RIDE_CANCELLED')), 'rider'),
+      await cancel(
+        scripted(CONFIRMED, errorFor('50001'), errorFor('50001'), charged('RIDE_CANCELLED')),
+        'rider',
+      ),
     ).toEqual({ fee: 30 });
     const unconfirmed = scripted({});
     expect([await cancel(unconfirmed, 'rider'), unconfirmed.sent]).toEqual([{}, []]);
@@ -214,7 +223,7 @@ describe('cancelling', () => {
   it('is refused while the ride goes on', async () => {
     const started = charged('RIDE_STARTED');
     for (const script of [
-      [errorFor('50001'), started],
+      [started, errorFor('50001'), started],
       [started, started, started],
     ]) {
       await expect(cancel(scripted(CONFIRMED, ...script), 'rider')).rejects.toBeInstanceOf(

@@ -1,12 +1,13 @@
 import { once } from 'node:events';
 import { createServer } from 'node:http';
 import type { AddressInfo } from 'node:net';
-import { afterAll, beforeAll, describe, expect, it } from 'vitest';
+import { afterAll, beforeAll, describe, expect, it, vi } from 'vitest';
 import { PartnerRefusal } from '../../../functions/src/partners/adapter';
 import { envelopeFor, trackRequest } from '../../../functions/src/partners/ondc/messages';
 import { createRegistry } from '../../../functions/src/partners/ondc/registry';
 import { send } from '../../../functions/src/partners/ondc/transport';
 import { CONFIG } from '../../ondc/fixtures';
+import { ageCaches } from '../support/ageCaches';
 
 let url: string;
 let reply = { status: 200, json: {} as unknown, calls: 0 };
@@ -56,6 +57,22 @@ describe('the registry', () => {
     answerWith([{ ...entry, ...change }]);
     expect(await newRegistry().keyOf('seller.example', 'k1')).toBeUndefined();
     await expect(newRegistry().urlOf('seller.example')).rejects.toThrow('does not list');
+  });
+
+  it('is outlasted when it is down, and obeyed once it has dropped a seller', async () => {
+    const registry = newRegistry();
+    const hasKey = async (json: unknown, status?: number) => {
+      answerWith(json, status);
+      return Boolean(await registry.keyOf('seller.example', 'k1'));
+    };
+    await hasKey([entry]);
+    await ageCaches(301_000);
+    expect([await hasKey({}, 503), await hasKey({}, 503), await hasKey([])]).toEqual([
+      true,
+      true,
+      false,
+    ]);
+    vi.restoreAllMocks();
   });
 
   it('is asked again after a failure', async () => {

@@ -25,7 +25,10 @@ export const cancelOrder = async (
   orderId: string,
   cause: CancelCause,
 ): Promise<{ fee?: number }> => {
-  await ask(cancelRequest(orderId, 'SOFT_CANCEL', cause));
+  await ask(cancelRequest(orderId, 'SOFT_CANCEL', cause)).catch((error: unknown) => {
+    // A seller that will not name its fee may still cancel.
+    if (!(error instanceof PartnerRefusal)) throw error;
+  });
   const { order, update } = await ask(cancelRequest(orderId, 'CONFIRM_CANCEL', cause));
   if (!isOff(update)) throw new PartnerRefusal('The seller has not cancelled the order');
   return { fee: order?.cancelFee };

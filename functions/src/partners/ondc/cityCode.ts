@@ -7,6 +7,9 @@ import type { StdArea } from '../../places/cityFile';
  */
 const CITY_REACH = 2.2;
 
+/** Its own type, since that is all that the log of a comparison tells. */
+class MissingStdCode extends Error {}
+
 /** Sellers go by the dialling code of the pickup's own town: Gurugram is not Delhi. */
 export const cityCodeAt = (pickup: Point, city: City, towns: readonly StdArea[]): string => {
   const [town] = towns
@@ -15,6 +18,6 @@ export const cityCodeAt = (pickup: Point, city: City, towns: readonly StdArea[])
     .filter(({ metres }) => metres * CITY_REACH < metresBetween(pickup, city.center))
     .sort((a, b) => a.metres - b.metres);
   const { stdCode } = town ?? city;
-  if (!stdCode) throw new Error(`The city ${city.id} has no stdCode`);
+  if (!stdCode) throw new MissingStdCode(`The city ${city.id} has no stdCode`);
   return `std:${stdCode}`;
 };

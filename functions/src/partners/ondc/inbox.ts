@@ -1,4 +1,5 @@
 import { EventEmitter, once } from 'node:events';
+import * as logger from 'firebase-functions/logger';
 import type { Envelope } from './messages';
 import type { OndcConfig } from './settings';
 import { recordRequest, watchAnswers, type SellerAnswer } from './store';
@@ -32,7 +33,12 @@ export const postAndListen = async (
     Object.assign(state, news);
     changes.emit('change');
   };
-  const fail = (error: unknown): void => change({ error });
+  const fail = (error: unknown): void => {
+    const { action, bpp_id: sellerId } = envelope.context;
+    if (!until.aborted)
+      logger.warn('An ONDC request failed', { action, sellerId, cause: String(error) });
+    change({ error });
+  };
 
   until.addEventListener(
     'abort',

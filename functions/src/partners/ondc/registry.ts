@@ -59,8 +59,11 @@ export const createRegistry = (config: OndcConfig): Registry => {
     ttl: CACHE_MS,
     fetchMethod: sellerId => lookUp(config, sellerId),
   });
-  const entriesOf = async (sellerId: string): Promise<Entry[]> =>
-    (await cache.forceFetch(sellerId)).filter(isInForce);
+  const entriesOf = async (sellerId: string): Promise<Entry[]> => {
+    // Rides outlast an outage of the registry. With nothing to fall back on, its error is kept.
+    const allowStaleOnFetchRejection = cache.peek(sellerId, { allowStale: true }) !== undefined;
+    return (await cache.forceFetch(sellerId, { allowStaleOnFetchRejection })).filter(isInForce);
+  };
 
   return {
     keyOf: async (sellerId, keyId) =>

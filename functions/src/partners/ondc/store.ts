@@ -6,6 +6,7 @@ import {
   Timestamp,
   type DocumentReference,
 } from 'firebase-admin/firestore';
+import { deleteOwnedIn } from '../../platform/deleteOwnedIn';
 import { db, requireUser } from '../../platform/firestore';
 import { ignoreCode } from '../../platform/ignoreCode';
 import type { Answer } from './readers/callback';
@@ -105,8 +106,5 @@ export const markApplied = (transactionId: string, fingerprint: string): Promise
   addTo(rideDoc(transactionId), 'applied', fingerprint);
 
 export const forgetRider = async (riderId: string): Promise<void> => {
-  for (const collection of [REQUESTS, RIDES]) {
-    const owned = await db().collection(collection).where('userId', '==', riderId).select().get();
-    await Promise.all(owned.docs.map(({ ref }) => ref.delete()));
-  }
+  await Promise.all([REQUESTS, RIDES].map(collection => deleteOwnedIn(collection, riderId)));
 };
