@@ -1,6 +1,6 @@
 import { randomUUID } from 'node:crypto';
 import { toIso } from '@kitna/core';
-import { request } from 'undici';
+import { Agent, request } from 'undici';
 import { authorizationFor } from '../../functions/src/partners/ondc/signing';
 import { replyDelayMs } from '../partners/actions';
 import type { Booking } from '../partners/bookings';
@@ -15,6 +15,15 @@ import { sellerUrl, type Seller } from './sellers';
 
 // Not a request's own `bap_uri`, so that the sellers can never be made to post anywhere else.
 const buyerUrl = standInOndcConfig(process.env).subscriberUrl;
+
+const lines = new Map<Seller, Agent>();
+
+/** One connection a seller, because the emulator starts a process for each concurrent call. */
+const lineOf = (seller: Seller): Agent => {
+  const line = lines.get(seller) ?? new Agent({ connections: 1 });
+  lines.set(seller, line);
+  return line;
+};
 
 const post = (seller: Seller, action: string, about: Context, content: object): void => {
   const { subscriberId, version } = seller;
@@ -32,7 +41,7 @@ const post = (seller: Seller, action: string, about: Context, content: object): 
     'content-type': 'application/json',
     authorization: authorizationFor(body, signerOf(subscriberId), Date.now()),
   };
-  request(`${buyerUrl}/${action}`, { method: 'POST', headers, body })
+  request(`${buyerUrl}/${action}`, { method: 'POST', headers, body, dispatcher: lineOf(seller) })
     .then(response => response.body.dump())
     .catch((error: Error) =>
       console.warn(`${seller.partnerId} could not deliver ${action}: ${error.message}`),

@@ -2,6 +2,7 @@ import path from 'node:path';
 import { citySchema, partnerSchema, type City, type Partner } from '@kitna/core';
 import type { Firestore } from 'firebase-admin/firestore';
 import { readCityFile } from '../../functions/src/places/cityFile';
+import { ONDC_PARTNERS } from '../ondc/partners';
 import { chance } from '../partners/chance';
 import { ROSTER, STAND_IN_ADAPTER } from '../partners/roster';
 
@@ -12,6 +13,7 @@ const HOME_CITY = 'bengaluru';
 /** `reach` is the share of the other cities that a partner serves. */
 const PARTNERS: (Partner & { reach: number })[] = [
   ...ROSTER.map(profile => ({ ...profile, active: true, adapter: STAND_IN_ADAPTER })),
+  ...ONDC_PARTNERS,
 ];
 
 const partnerIdsIn = (cityId: string): string[] =>
