@@ -16,8 +16,8 @@ import {
 
 interface PlaceForm {
   form: UseFormReturn<PlaceFields>;
-  /** Leaves out a Home or Work that is already another place. */
-  kinds: PlaceKind[];
+  /** Each kind's name, less a Home or Work that is already another place. */
+  kinds: Partial<Record<PlaceKind, string>>;
   setKind: (kind: PlaceKind) => void;
   setLocation: (stop: Stop) => void;
   /** A failure becomes the form's root error. */
@@ -56,6 +56,7 @@ export const usePlaceForm = (edited?: SavedPlace, startKind: PlaceKind = 'custom
     );
   });
 
-  const kinds = PLACE_KINDS.filter(kind => ['custom', edited?.kind, ...unsaved].includes(kind));
+  const open = PLACE_KINDS.filter(kind => ['custom', edited?.kind, ...unsaved].includes(kind));
+  const kinds = Object.fromEntries(open.map(kind => [kind, PLACE_KIND_NAMES[kind]]));
   return { form, kinds, setKind, setLocation, save };
 };

@@ -7,7 +7,7 @@ import { askForLocation, useLocationPermission } from '../permissions';
 import { useSavedPlaces } from '../places';
 import { useLastRide } from '../rides';
 import { rememberArea, useLastArea } from './habits';
-import { forgetPosition, locate, usePosition } from './position';
+import { forgetPosition, locate, markFixSeen, usePosition } from './position';
 
 const CHOICE_LIFETIME_MS = HOUR_MS;
 
@@ -64,7 +64,9 @@ export const useFreshPickup = (watched: boolean): void => {
   // Coming online gives a fix that has no address another chance.
   useEffect(() => {
     if (permission && permission !== 'granted') forgetPosition();
-    else if (permission && watched) void locate();
+    if (permission !== 'granted' || !watched) return;
+    void locate();
+    return markFixSeen;
   }, [permission, watched, online]);
 
   // The pickup of this morning's ride is not where this evening's starts.

@@ -5,7 +5,7 @@ import { describePoint } from '../places';
 import { rememberArea } from './habits';
 
 const GPS_PATIENCE_MS = 4 * SECOND_MS;
-/** An older fix may be from the other end of a ride. */
+/** A fix that has been out of sight for longer may be from the other end of a ride. */
 const FIX_LIFETIME_MS = 2 * MINUTE_MS;
 const GPS_JITTER_METRES = 20;
 
@@ -50,5 +50,9 @@ export const locate = async (): Promise<void> => {
   clearTimeout(patience);
   if (point && isCurrent(read)) await takeFix(point, read);
 };
+
+/** A fix ages from when the rider last had it in front of them. */
+export const markFixSeen = (): void =>
+  usePosition.setState(({ fix }) => ({ fix: fix && { ...fix, at: Date.now() } }));
 
 export const forgetPosition = (): void => usePosition.setState({ gaveUp: true }, true);

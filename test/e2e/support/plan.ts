@@ -33,8 +33,12 @@ export const chooseDrop = async (page: Page, text = 'Koramangala'): Promise<void
 };
 
 /** From Home and back to it, by the first result for `text`. */
-export const choosePickup = async (page: Page, text: string): Promise<void> => {
-  await pickupField(page).click();
+export const choosePickup = async (
+  page: Page,
+  text: string,
+  opener = pickupField(page),
+): Promise<void> => {
+  await opener.click();
   await page.getByRole('textbox', { name: 'Pickup' }).fill(text);
   await placeResults(page).first().click();
 };

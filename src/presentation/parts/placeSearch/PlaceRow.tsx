@@ -11,6 +11,7 @@ import type { ReactElement } from 'react';
 import { StyleSheet } from 'react-native';
 import { ListRow, Text } from '../../../shared/components';
 import { fonts } from '../../../shared/theme';
+import { useLargeText } from '../../../shared/useLargeText';
 
 export interface PlaceListProps {
   typed: string;
@@ -25,13 +26,14 @@ interface PlaceRowProps extends PlaceListProps {
 }
 
 export const PlaceRow = ({ stop, icon, typed, from, onChoose }: PlaceRowProps): ReactElement => {
+  const largeText = useLargeText();
   const title = stopTitle(stop);
   const detail = stopDetail(stop);
   const distance = from && formatDistance(metresBetween(from, stop));
   return (
     <ListRow
       divided
-      icon={icon}
+      icon={largeText ? undefined : icon}
       aria-label={[title, detail, distance].filter(Boolean).join(', ')}
       title={splitByMatch(title, typed).map(({ text, matched }, index) => (
         <Text key={index} variant="label" style={matched && styles.matched}>

@@ -1,7 +1,6 @@
 import { stopLine } from '@kitna/core';
-import { useIsFocused, useNavigation } from '@react-navigation/native';
+import { useNavigation } from '@react-navigation/native';
 import { useState, type ReactElement } from 'react';
-import { useInForeground } from '../../../infrastructure/foreground';
 import { useCoverage } from '../../../modules/catalog';
 import {
   useFreshPickup,
@@ -19,14 +18,14 @@ import { ThemedMap } from '../../parts/ThemedMap';
 import { MenuButton } from '../../routes/HeaderButtons';
 import type { RootNavigation } from '../../routes/params';
 import { useReturnToRide } from '../../routes/useReturnToRide';
+import { useWatched } from '../../routes/useWatched';
 import { homeMarkers } from './homeMarkers';
 import { LocationBanner } from './LocationBanner';
 import { Planner } from './Planner';
 
 export const HomeScreen = (): ReactElement => {
   const navigation = useNavigation<RootNavigation>();
-  const inForeground = useInForeground();
-  const watched = useIsFocused() && inForeground;
+  const watched = useWatched();
   const pickup = usePickup().stop;
   const area = useRiderArea();
   const { city, unserved } = useCoverage(pickup);

@@ -17,7 +17,7 @@ export const LocationBanner = (): ReactElement | null => {
     return (
       <Banner
         icon="location-crosshairs"
-        message="Location is off, so enter your pickup yourself."
+        message="Location is off for Kitna."
         action={{
           label: permission === 'undetermined' ? 'Turn on' : 'Open settings',
           onPress: () =>

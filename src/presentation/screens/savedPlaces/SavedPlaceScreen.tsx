@@ -1,27 +1,21 @@
 import { stopSchema } from '@kitna/core';
 import { useState, type ReactElement } from 'react';
 import { useWatch } from 'react-hook-form';
-import { StyleSheet, View } from 'react-native';
-import { PLACE_KIND_NAMES, usePlaceForm } from '../../../modules/places';
+import { usePlaceForm } from '../../../modules/places';
 import {
   Button,
-  Chip,
   FieldError,
   FormField,
-  Icon,
   Screen,
-  SectionLabel,
-  StopLine,
-  StopsCard,
+  SegmentedControl,
 } from '../../../shared/components';
-import { space } from '../../../shared/theme';
 import { DiscardGuard } from '../../parts/DiscardGuard';
 import { OfflineBanner } from '../../parts/OfflineBanner';
-import { SAVED_ICONS } from '../../parts/placeIcons';
 import { BackButton } from '../../routes/HeaderButtons';
 import type { RootScreenProps } from '../../routes/params';
 import { DeletePlaceButton } from './DeletePlaceButton';
 import { LocationChooser } from './LocationChooser';
+import { LocationField } from './LocationField';
 
 export const SavedPlaceScreen = ({ route }: RootScreenProps<'SavedPlace'>): ReactElement => {
   const { place } = route.params;
@@ -30,11 +24,11 @@ export const SavedPlaceScreen = ({ route }: RootScreenProps<'SavedPlace'>): Reac
   const values = useWatch({ control: form.control });
   const [choosing, setChoosing] = useState(false);
   const [deleted, setDeleted] = useState(false);
-  const location = values.address ?? 'Choose a location';
+  const location = stopSchema.safeParse(values).data;
 
   const page = choosing ? (
     <LocationChooser
-      current={stopSchema.safeParse(values).data}
+      current={location}
       onChoose={stop => {
         setLocation(stop);
         setChoosing(false);
@@ -55,18 +49,13 @@ export const SavedPlaceScreen = ({ route }: RootScreenProps<'SavedPlace'>): Reac
       }
     >
       <OfflineBanner consequence="Places can’t be saved until you reconnect." />
-      {kinds.length > 1 && (
-        <View role="radiogroup" aria-label="Kind of place" style={styles.kinds}>
-          {kinds.map(kind => (
-            <Chip
-              key={kind}
-              icon={SAVED_ICONS[kind]}
-              label={PLACE_KIND_NAMES[kind]}
-              selected={kind === values.kind}
-              onPress={() => setKind(kind)}
-            />
-          ))}
-        </View>
+      {Object.keys(kinds).length > 1 && (
+        <SegmentedControl
+          label="Kind of place"
+          options={kinds}
+          value={values.kind ?? 'custom'}
+          onChange={setKind}
+        />
       )}
       <FormField
         control={form.control}
@@ -75,21 +64,11 @@ export const SavedPlaceScreen = ({ route }: RootScreenProps<'SavedPlace'>): Reac
         placeholder="Gym, Mum’s place…"
         enterKeyHint="done"
       />
-      <View style={styles.field}>
-        <SectionLabel>Location</SectionLabel>
-        <StopsCard
-          pickup={
-            <StopLine
-              end="pickup"
-              text={location}
-              aria-label={`Location: ${location}`}
-              trailing={<Icon name="chevron-right" size={13} color="secondary" />}
-              onPress={() => setChoosing(true)}
-            />
-          }
-        />
-        <FieldError>{errors.address && 'Choose where this place is.'}</FieldError>
-      </View>
+      <LocationField
+        location={location}
+        missing={Boolean(errors.address)}
+        onPress={() => setChoosing(true)}
+      />
     </Screen>
   );
 
@@ -100,8 +79,3 @@ export const SavedPlaceScreen = ({ route }: RootScreenProps<'SavedPlace'>): Reac
     </>
   );
 };
-
-const styles = StyleSheet.create({
-  kinds: { flexDirection: 'row', flexWrap: 'wrap', columnGap: space.sm },
-  field: { gap: 6 },
-});

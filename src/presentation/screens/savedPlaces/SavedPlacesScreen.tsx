@@ -1,45 +1,23 @@
 import { useNavigation } from '@react-navigation/native';
 import type { ReactElement } from 'react';
 import { View } from 'react-native';
-import { useOnline } from '../../../infrastructure/connectivity';
 import {
   PLACE_KIND_NAMES,
   unsavedKinds,
   useSavedPlaces,
   useSavedPlacesInterrupted,
 } from '../../../modules/places';
-import {
-  Button,
-  EmptyState,
-  Halo,
-  Icon,
-  ListRow,
-  Screen,
-  SkeletonRows,
-} from '../../../shared/components';
+import { Button, EmptyState, Halo, Icon, ListRow, Screen } from '../../../shared/components';
+import { NotLoaded } from '../../parts/NotLoaded';
 import { OfflineBanner } from '../../parts/OfflineBanner';
 import { SAVED_ICONS } from '../../parts/placeIcons';
 import { MenuButton } from '../../routes/HeaderButtons';
 import type { RootNavigation, RootParams } from '../../routes/params';
 
-const NotLoaded = (): ReactElement => {
-  const online = useOnline();
-  const interrupted = useSavedPlacesInterrupted();
-  return online && !interrupted ? (
-    <SkeletonRows label="Loading your places" count={3} />
-  ) : (
-    <EmptyState
-      icon="plug-circle-xmark"
-      accent="warning"
-      title="We couldn’t load your places"
-      message="Check your connection. They will appear as soon as we can reach Kitna."
-    />
-  );
-};
-
 const Places = ({ open }: { open: (form: RootParams['SavedPlace']) => void }): ReactElement => {
   const places = useSavedPlaces();
-  if (!places) return <NotLoaded />;
+  const interrupted = useSavedPlacesInterrupted();
+  if (!places) return <NotLoaded what="your places" interrupted={interrupted} />;
   if (places.length === 0) {
     return (
       <EmptyState

@@ -1,26 +1,24 @@
-import { stopLine, type Stop } from '@kitna/core';
+import type { Stop } from '@kitna/core';
 import { useState, type ReactElement } from 'react';
 import { rememberPick } from '../../../modules/places';
-import { useRiderArea, useStopsDraft, type StopEnd, type Stops } from '../../../modules/trip';
 import {
-  Button,
-  Halo,
-  IconButton,
-  ListRow,
-  Screen,
-  StopLine,
-  StopsCard,
-} from '../../../shared/components';
+  useFreshPickup,
+  useRiderArea,
+  useStopsDraft,
+  type StopEnd,
+  type Stops,
+} from '../../../modules/trip';
+import { Button, Halo, ListRow, Screen } from '../../../shared/components';
 import { PinPicker } from '../../parts/PinPicker';
 import { MatchingSavedPlaces, RecentPicks } from '../../parts/placeSearch/KnownPlaces';
-import { PlaceInput } from '../../parts/placeSearch/PlaceInput';
 import { PlaceResults } from '../../parts/placeSearch/PlaceResults';
 import { SearchLayout } from '../../parts/placeSearch/SearchLayout';
 import { SavedPlaceChips } from '../../parts/SavedPlaceChips';
-import { END_WORDS, StopButton } from '../../parts/StopButton';
 import { BackButton } from '../../routes/HeaderButtons';
 import type { RootScreenProps } from '../../routes/params';
 import { useOpenCompare } from '../../routes/useOpenCompare';
+import { useWatched } from '../../routes/useWatched';
+import { StopFields } from './StopFields';
 
 export const SearchScreen = ({ navigation, route }: RootScreenProps<'Search'>): ReactElement => {
   const { trip } = route.params;
@@ -32,17 +30,17 @@ export const SearchScreen = ({ navigation, route }: RootScreenProps<'Search'>): 
   const [typed, setTyped] = useState({ pickup: '', drop: '' });
   const [pinning, setPinning] = useState(false);
 
+  useFreshPickup(useWatched());
+
   /** Compares once both stops are known. A rider who came only for the pickup is then done. */
   const moveOn = ({ pickup, drop }: Stops): void => {
-    if (pickup && drop) openCompare({ ...trip, pickup, drop });
-    else if (!drop && route.params.end === 'pickup') navigation.goBack();
-    else setEnd(drop ? 'pickup' : 'drop');
-  };
-  const choose = (stop: Stop): void => {
-    moveOn(draft.set(end, stop));
+    if (pickup && drop) return openCompare({ ...trip, pickup, drop });
+    if (!drop && route.params.end === 'pickup') return navigation.goBack();
+    setEnd(drop ? 'pickup' : 'drop');
     setTyped({ ...typed, [end]: '' });
     setPinning(false);
   };
+  const choose = (stop: Stop): void => moveOn(draft.set(end, stop));
   const chooseAndRemember = (stop: Stop): void => {
     choose(stop);
     rememberPick(stop);
@@ -69,26 +67,6 @@ export const SearchScreen = ({ navigation, route }: RootScreenProps<'Search'>): 
     );
   }
 
-  const fieldFor = (line: StopEnd): ReactElement => {
-    const stop = stops[line];
-    return line === end ? (
-      <StopLine end={line}>
-        <PlaceInput
-          aria-label={END_WORDS[line].label}
-          placeholder={stop ? stopLine(stop) : END_WORDS[line].prompt}
-          value={typed[line]}
-          onChangeText={text => setTyped({ ...typed, [line]: text })}
-        />
-      </StopLine>
-    ) : (
-      <StopButton
-        end={line}
-        stop={stop}
-        locating={line === 'pickup' && draft.locating}
-        onPress={() => setEnd(line)}
-      />
-    );
-  };
   const list = { typed: typed[end], from: stops.pickup };
 
   return (
@@ -103,17 +81,14 @@ export const SearchScreen = ({ navigation, route }: RootScreenProps<'Search'>): 
     >
       <SearchLayout
         fields={
-          <StopsCard
-            pickup={fieldFor('pickup')}
-            drop={fieldFor('drop')}
-            trailing={
-              <IconButton
-                icon="arrows-up-down"
-                label="Swap stops"
-                color="secondary"
-                onPress={swap}
-              />
-            }
+          <StopFields
+            stops={stops}
+            locating={draft.locating}
+            editing={end}
+            typed={list.typed}
+            onType={text => setTyped({ ...typed, [end]: text })}
+            onEdit={setEnd}
+            onSwap={swap}
           />
         }
         onPin={() => setPinning(true)}

@@ -8,7 +8,7 @@ import { Touchable } from './Touchable';
 interface SegmentedControlProps<Value extends string> {
   label: string;
   /** Each choice and its words, in order. */
-  options: Record<Value, string>;
+  options: Partial<Record<Value, string>>;
   value: Value;
   onChange: (value: Value) => void;
 }
