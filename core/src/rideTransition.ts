@@ -1,5 +1,11 @@
 import { withoutUndefined } from './json';
-import { isScheduled, isUnfinished, type Ride, type UNRIDDEN_STATUSES } from './ride';
+import {
+  isCancellable,
+  isScheduled,
+  isUnfinished,
+  type Ride,
+  type UNRIDDEN_STATUSES,
+} from './ride';
 import { SILENCE_NOTICE_MS, silenceDeadlineOf } from './rideDeadlines';
 import { awaitsNewDriver, progressed, type News } from './rideNews';
 import type { RideUpdate } from './rideUpdate';
@@ -71,11 +77,12 @@ const chargesIn = (update: RideUpdate, ride: Ride): Pick<Ride, 'fareFinal' | 'ca
 
 const afterNews = (before: Ride, news: NewsEvent, now: number): Ride => {
   const { update, recency } = news;
-  const ride = isUnfinished(before) ? afterStatus(before, news, now) : before;
+  // The binding fare is named once, in a reply that a push may have overtaken.
+  const priced = isCancellable(before) ? { ...before, ...update.fare } : before;
+  const ride = isUnfinished(before) ? afterStatus(priced, news, now) : before;
   const facts = withoutUndefined({
     partnerRideId: update.partnerRideId,
     ...(isUnfinished(before) && { route: update.route }),
-    ...(before.status === 'searching' && update.fare),
     ...chargesIn(update, ride),
   });
   return recency === 'older' ? { ...facts, ...ride } : { ...ride, ...facts };

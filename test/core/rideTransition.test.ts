@@ -156,6 +156,14 @@ describe('news', () => {
     expect([ride.cancelFee, ride.fareFinal]).toEqual([30, undefined]);
   });
 
+  it('of the binding fare counts even when a push has overtaken it', () => {
+    const fare = { fareMin: 162, fareMax: 162 };
+    expect(hear(assigned, { status: 'searching', fare }, 'older')).toEqual({
+      ...assigned,
+      ...fare,
+    });
+  });
+
   it('does not replace a final fare with an older one', () => {
     const completed = hear(assigned, { status: 'completed', fareFinal: 166 });
     expect(hear(completed, { status: 'completed', fareFinal: 142 }, 'older').fareFinal).toBe(166);

@@ -1,32 +1,17 @@
-import {
-  MAX_CANCEL_TRIES,
-  SECOND_MS,
-  idSchema,
-  isUnfinished,
-  reportedFeeSchema,
-  rideAfter,
-  type RideUpdate,
-} from '@kitna/core';
-import * as logger from 'firebase-functions/logger';
+import { SECOND_MS, idSchema, isUnfinished, type RideUpdate } from '@kitna/core';
 import { onTaskDispatched, type TaskQueueFunction } from 'firebase-functions/tasks';
 import * as z from 'zod';
 import type { Backend } from '../backend';
-import { PartnerRefusal, TokenRefusal, secretsOf } from '../partners/adapter';
+import { secretsOf } from '../partners/adapter';
 import { FUNCTION_DEFAULTS } from '../platform/callable';
 import { refusal } from '../platform/refusal';
-import {
-  BOOKING_DOUBT_MS,
-  BOOKING_LEASE_MS,
-  MAX_BOOKING_ATTEMPTS,
-  withBooking,
-  type Booking,
-  type RideChange,
-} from './booking';
+import { BOOKING_LEASE_MS, MAX_BOOKING_ATTEMPTS, withBooking, type RideChange } from './booking';
 import { callPartner, type Reply } from './callPartner';
 import { placeBooking } from './placeBooking';
 import { ending, hearing } from './rideChanges';
 import { changeRide, readRide, type StoredRide } from './rideStore';
 import type { RideTask } from './scheduler';
+import { sendCancellation } from './sendCancellation';
 import { endingTurn, isTurnOf } from './turns';
 
 const taskSchema = z.object({ riderId: idSchema, rideId: idSchema, turn: z.int() });
@@ -43,52 +28,17 @@ const afterFollowing =
       : ending({ status: 'failed', endReason: 'partner_silent' })(record, now);
   };
 
-const mayStillLand = ({ stage, lease }: Booking, now: number): boolean =>
-  stage !== 'confirmed' && lease !== undefined && now < lease.takenAt + BOOKING_DOUBT_MS;
-
-/** After a refusal the ride is still watched, and cancelled again if a driver is still coming. */
-const isAnswered = (reply: Reply<unknown>): boolean =>
-  reply.ok || (reply.error instanceof PartnerRefusal && !(reply.error instanceof TokenRefusal));
-
-const afterCancelling =
-  (reply: Reply<{ fee?: number } | undefined>): RideChange =>
-  ({ ride, booking }, now) => {
-    const update = { cancelFee: reply.ok ? reportedFeeSchema.parse(reply.answer?.fee) : undefined };
-    const record = {
-      ride: rideAfter(ride, { kind: 'news', update, recency: 'newer' }, now),
-      booking,
-    };
-    if (!booking.cancellation) return record;
-    const tries = booking.cancellation.tries + 1;
-    const over = tries >= MAX_CANCEL_TRIES || (isAnswered(reply) && !mayStillLand(booking, now));
-    return withBooking(record, {
-      cancellation: over ? undefined : { ...booking.cancellation, tries },
-    });
-  };
-
-const consultPartner = async (stored: StoredRide, backend: Backend): Promise<RideChange> => {
-  const { cancellation } = stored.booking;
-  if (!cancellation)
-    return afterFollowing(
-      await callPartner(stored, backend, (adapter, call) => adapter.follow(call)),
-    );
-
-  const reply = await callPartner(stored, backend, (adapter, call) =>
-    adapter.cancel(call, cancellation.cause),
-  );
-  if (!isAnswered(reply) && cancellation.tries + 1 >= MAX_CANCEL_TRIES) {
-    const { id: rideId, partnerId, partnerRideId } = stored.ride;
-    logger.error('Gave up cancelling a booking', { rideId, partnerId, partnerRideId });
-  }
-  return afterCancelling(reply);
-};
+const askAfter = async (stored: StoredRide, backend: Backend): Promise<RideChange> =>
+  afterFollowing(await callPartner(stored, backend, (adapter, call) => adapter.follow(call)));
 
 const lookAtRide = async (task: RideTask, backend: Backend): Promise<void> => {
   const stored = await readRide(task);
   if (!stored || !isTurnOf(task, stored)) return;
-  if (stored.booking.stage === 'due' && isUnfinished(stored.ride))
-    return placeBooking(stored, task, backend);
-  const outcome = await consultPartner(stored, backend);
+  const { stage, cancellation } = stored.booking;
+  if (stage === 'due' && isUnfinished(stored.ride)) return placeBooking(stored, task, backend);
+  const outcome = cancellation
+    ? await sendCancellation(stored, cancellation.cause, backend)
+    : await askAfter(stored, backend);
   await changeRide(stored, endingTurn(task, outcome), backend.scheduler);
 };
 

@@ -89,6 +89,15 @@ describe('once the partner has confirmed', () => {
     expect((await world.ride(rideId))?.cancelFee).toBe(25);
   });
 
+  it('keeps its fee when late news makes Kitna cancel once more', async () => {
+    world.adapter.cancel.mockResolvedValueOnce({ fee: 30 }).mockResolvedValue({ fee: 0 });
+    await cancel();
+    await world.push(rideId, { status: 'arriving' });
+    await world.pass();
+    expect(world.adapter.cancel).toHaveBeenCalledTimes(2);
+    expect((await world.ride(rideId))?.cancelFee).toBe(30);
+  });
+
   it('leaves the rider on the ride when it fails', async () => {
     world.adapter.cancel.mockImplementationOnce(unanswered);
     await expect(cancel()).rejects.toMatchObject(refusedFor('partner_unavailable'));
