@@ -30,13 +30,6 @@ const Surface = ({ style }: Pick<ViewProps, 'style'>): ReactElement => (
   <Layout style={[style, styles.surface]} />
 );
 
-/** A hidden screen measures zero, which would leave the sheet lowered when it comes back. */
-const onHeight =
-  (set: (height: number) => void): ViewProps['onLayout'] =>
-  ({ nativeEvent: { layout } }) => {
-    if (layout.height > 0) set(layout.height);
-  };
-
 /** A full-bleed map under floating buttons and a sheet that is as tall as its content. */
 export const MapSheetLayout = ({
   map,
@@ -50,6 +43,14 @@ export const MapSheetLayout = ({
   const [stageHeight, setStageHeight] = useState(0);
   const [contentHeight, setContentHeight] = useState(0);
   const [lowered, setLowered] = useState(false);
+  const [hidden, setHidden] = useState(false);
+
+  // A hidden screen measures zero, where a sheet's snap points coincide and it comes back lowered.
+  const measureStage = (height: number): void => {
+    setHidden(height === 0);
+    if (height === 0) setLowered(false);
+    else setStageHeight(height);
+  };
 
   const top = insets.top + space.md + size.touch + space.md;
   const bottomInset = footer ? 0 : insets.bottom;
@@ -62,33 +63,37 @@ export const MapSheetLayout = ({
 
   return (
     <Layout style={styles.fill}>
-      <View style={styles.stage} onLayout={onHeight(setStageHeight)}>
+      <View style={styles.stage} onLayout={event => measureStage(event.nativeEvent.layout.height)}>
         <View style={StyleSheet.absoluteFill}>{map({ top, bottom })}</View>
         <View style={[styles.left, { top: insets.top + space.md }]}>{topLeft}</View>
         <View style={[styles.right, { top: insets.top + space.md }]}>{topRight}</View>
         <View style={[styles.right, { bottom: covered + space.md }]}>{aboveSheet}</View>
-        <BottomSheet
-          index={1}
-          snapPoints={snapPoints}
-          enableDynamicSizing={false}
-          animateOnMount={false}
-          onChange={index => setLowered(index === 0)}
-          handleComponent={Handle}
-          backgroundComponent={Surface}
-          // By default a screen reader meets the sheet as one slider and none of its controls.
-          accessible={false}
-          accessibilityRole="none"
-          accessibilityLabel={null}
-        >
-          <BottomSheetScrollView>
-            <View
-              style={[styles.content, { paddingBottom: bottomInset + space.md }]}
-              onLayout={onHeight(setContentHeight)}
-            >
-              {children}
-            </View>
-          </BottomSheetScrollView>
-        </BottomSheet>
+        {!hidden && (
+          <BottomSheet
+            index={1}
+            snapPoints={snapPoints}
+            enableDynamicSizing={false}
+            animateOnMount={false}
+            onChange={index => setLowered(index === 0)}
+            handleComponent={Handle}
+            backgroundComponent={Surface}
+            // By default a screen reader meets the sheet as one slider and none of its controls.
+            accessible={false}
+            accessibilityRole="none"
+            accessibilityLabel={null}
+          >
+            <BottomSheetScrollView>
+              <View
+                style={[styles.content, { paddingBottom: bottomInset + space.md }]}
+                onLayout={event =>
+                  setContentHeight(event.nativeEvent.layout.height || contentHeight)
+                }
+              >
+                {children}
+              </View>
+            </BottomSheetScrollView>
+          </BottomSheet>
+        )}
       </View>
       {footer ? (
         <View style={[styles.footer, { paddingBottom: insets.bottom + space.md }]}>{footer}</View>
