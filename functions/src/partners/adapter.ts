@@ -1,6 +1,5 @@
 import type {
   City,
-  Driver,
   Fare,
   NearbyVehicle,
   Offer,
