@@ -13,10 +13,8 @@ interface Build {
   needs: string[];
 }
 
-const setting = (name: string): string | undefined => {
-  const { [name]: value } = process.env;
-  return value?.trim() || undefined;
-};
+const setting = (name: string, environment = process.env): string | undefined =>
+  environment[name]?.trim() || undefined;
 
 /** Mods run only when a native project is generated, so bundling alone needs no keys. */
 const requiring =
