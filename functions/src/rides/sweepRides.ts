@@ -18,7 +18,8 @@ export const sweepRides = ({ scheduler }: Backend): ScheduleFunction =>
     const overdue = db()
       .collectionGroup(BOOKINGS)
       .where('nextCheckAt', '<', Date.now() - OVERDUE_AFTER_MS)
-      .select('turn');
+      // The client resumes a dropped stream from the last document's `nextCheckAt`.
+      .select('turn', 'nextCheckAt');
 
     await Readable.from(overdue.stream()).forEach(
       (booking: QueryDocumentSnapshot) => {
