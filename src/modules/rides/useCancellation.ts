@@ -1,7 +1,10 @@
-import type { RequestOf } from '@kitna/core';
+import { MINUTE_MS, type RequestOf } from '@kitna/core';
 import { useCallback, useEffect, useState } from 'react';
 import { call } from '../../infrastructure/callables';
 import { reasonOf, type FailureReason } from '../../infrastructure/failures';
+
+/** The server may wait on the partner twice: for the fee, and then to cancel. */
+const CANCEL_TIMEOUT_MS = MINUTE_MS;
 
 interface Progress {
   busy: boolean;
@@ -30,7 +33,7 @@ export const useCancellation = (rideId: string): Cancellation => {
 
   const send = useCallback(
     (fee: Progress['fee']): void => {
-      call('cancelRide', { rideId, ...consentTo(fee) }).then(
+      call('cancelRide', { rideId, ...consentTo(fee) }, CANCEL_TIMEOUT_MS).then(
         reply => {
           if (reply.outcome === 'cancelled') return;
           setProgress({ busy: false, fee: reply.fee, feeChanged: fee !== undefined });

@@ -1,11 +1,14 @@
 import { isUnfinished, type Ride } from '@kitna/core';
-import { expect, type Locator, type Page } from '@playwright/test';
+import { expect as baseExpect, type Locator, type Page } from '@playwright/test';
 import { db } from '../../support/admin';
 import type { BrowserRider } from '../../support/browserRider';
 import { advanceRide, bookingsOf, setScenario, type Behaviour } from '../../support/partners';
 import { openQuote, quoting } from './compare';
 import { allowLocation, chooseDrop } from './plan';
 import { signIn } from './signIn';
+
+// Benchmarks use these steps without Playwright's config, and a partner is asked only every 5 s.
+const expect = baseExpect.configure({ timeout: 20_000 });
 
 export const MOBILE = '9876543210';
 

@@ -6,6 +6,7 @@ import type { Draft } from '../../../modules/booking';
 import { Badge, Text, VehiclePicture } from '../../../shared/components';
 import { space } from '../../../shared/theme';
 import { useLargeText } from '../../../shared/useLargeText';
+import { useShortScreen } from '../../../shared/useShortScreen';
 import { Countdown } from '../../parts/Countdown';
 import { classAndEta } from '../compare/quoteWords';
 
@@ -15,9 +16,10 @@ export const OfferHeader = ({ draft, stale }: { draft: Draft; stale: boolean }):
   const { quote, problem } = draft;
   const refreshing = useOnline() && !problem;
   const largeText = useLargeText();
+  const cramped = useShortScreen() || largeText;
   return (
     <View style={[styles.row, largeText && styles.stacked]}>
-      {largeText ? null : <VehiclePicture kind={quote.vehicleKind} />}
+      {cramped ? null : <VehiclePicture kind={quote.vehicleKind} />}
       <View style={!largeText && styles.offer}>
         <Text variant="heading" role="heading" numberOfLines={2}>
           {quote.partnerName}
