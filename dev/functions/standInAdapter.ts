@@ -9,7 +9,7 @@ import { STATUS, type Action, type BodyOf } from '../partners/protocol';
 
 const errorFor = (status: number): Error => {
   if (status === STATUS.tokenRefused) return new TokenRefusal('The partner refused the token');
-  if (status === STATUS.refused) return new PartnerRefusal('The partner refused');
+  if (status === STATUS.refused) return new PartnerRefusal('The partner said no');
   return new Error(`The partner answered ${status}`);
 };
 
