@@ -92,6 +92,8 @@ test('a rider outside every city can still compare fares from inside one', async
     'Pune station',
     page.getByRole('button', { name: 'Choose another pickup' }),
   );
+  await expect(page.locator('[data-marker=car]').first()).toBeAttached();
+  await expect(whereTo(page)).toBeInViewport();
   await chooseDrop(page, 'airport');
 
   await expect(page.getByRole('heading', { name: /^Pune.* to Pune.*Airport/ })).toBeVisible();

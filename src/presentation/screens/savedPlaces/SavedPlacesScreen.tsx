@@ -1,3 +1,4 @@
+import type { SavedPlace } from '@kitna/core';
 import { useNavigation } from '@react-navigation/native';
 import type { ReactElement } from 'react';
 import { View } from 'react-native';
@@ -14,10 +15,12 @@ import { SAVED_ICONS } from '../../parts/placeIcons';
 import { MenuButton } from '../../routes/HeaderButtons';
 import type { RootNavigation, RootParams } from '../../routes/params';
 
-const Places = ({ open }: { open: (form: RootParams['SavedPlace']) => void }): ReactElement => {
-  const places = useSavedPlaces();
-  const interrupted = useSavedPlacesInterrupted();
-  if (!places) return <NotLoaded what="your places" interrupted={interrupted} />;
+interface PlacesProps {
+  places: SavedPlace[];
+  open: (form: RootParams['SavedPlace']) => void;
+}
+
+const Places = ({ places, open }: PlacesProps): ReactElement => {
   if (places.length === 0) {
     return (
       <EmptyState
@@ -57,6 +60,8 @@ const Places = ({ open }: { open: (form: RootParams['SavedPlace']) => void }): R
 
 export const SavedPlacesScreen = (): ReactElement => {
   const navigation = useNavigation<RootNavigation>();
+  const places = useSavedPlaces();
+  const interrupted = useSavedPlacesInterrupted();
   const open = (form: RootParams['SavedPlace']): void => navigation.navigate('SavedPlace', form);
   return (
     <Screen
@@ -65,8 +70,15 @@ export const SavedPlacesScreen = (): ReactElement => {
       leading={<MenuButton />}
       footer={<Button icon="plus" label="Add a place" onPress={() => open({})} />}
     >
-      <OfflineBanner consequence="You can see your places, but not change them." />
-      <Places open={open} />
+      <OfflineBanner
+        unreachable={places && interrupted}
+        consequence="You can see your places, but not change them."
+      />
+      {places ? (
+        <Places places={places} open={open} />
+      ) : (
+        <NotLoaded what="your places" interrupted={interrupted} />
+      )}
     </Screen>
   );
 };
