@@ -1,3 +1,4 @@
+import { citySchema } from '@kitna/core';
 import * as z from 'zod';
 import { readTable } from './csvTable';
 import {
@@ -28,13 +29,17 @@ const stdCodeCell = codeCell
   .regex(/^0?[1-9]\d{1,3}$/, 'is not a dialling code such as 080')
   .transform(code => code.replace(/^0?/, '0'));
 
+const fitting = (field: z.ZodString): z.ZodString =>
+  z.string().refine(cell => field.safeParse(cell).success, 'is too long');
+
 const cityRow = z
   .object({
     id: z
       .string()
       .toLowerCase()
-      .regex(/^[a-z\d]+(-[a-z\d]+)*$/, 'may hold only letters, digits and hyphens'),
-    name: z.string(),
+      .regex(/^[a-z\d]+(-[a-z\d]+)*$/, 'may hold only letters, digits and hyphens')
+      .pipe(fitting(citySchema.shape.id)),
+    name: fitting(citySchema.shape.name),
     aliases: listCell,
     state: z.string().default(''),
     ...pointCells,

@@ -28,7 +28,7 @@ export function compilePlaces(rows: PlaceRow[]): Pick<PlaceData, 'places' | 'wor
       .map(id => keyPart(words[id]))
       .join('');
 
-  const merged = mergeDuplicates(rows, keyOf);
+  const merged = mergeDuplicates(withStatesAlike(rows), keyOf);
   const places = merged.map(row => {
     const aliases = row.aliases.map(alias =>
       isCode(alias, row.kind) ? [idOf(CODE_MARK + alias.toLowerCase())] : labelOf(alias),
@@ -38,6 +38,14 @@ export function compilePlaces(rows: PlaceRow[]): Pick<PlaceData, 'places' | 'wor
   const synonyms = [...SYNONYMS, ...merged.filter(row => row.kind === 'city').map(oneWordNames)];
   [...synonyms.flat(), ...KIND_NAMES].forEach(idOf);
   return { places, words, synonyms };
+}
+
+/** Search compares states as text, so each takes its first spelling, which is the shipped one. */
+function withStatesAlike(rows: PlaceRow[]): PlaceRow[] {
+  const spellings = [...new Set(rows.map(row => row.state))];
+  const keys = spellings.map(state => wordsOf(state).join(''));
+  const first = new Map(keys.map((key, at) => [spellings[at], spellings[keys.indexOf(key)]]));
+  return rows.map(row => ({ ...row, state: first.get(row.state) ?? row.state }));
 }
 
 /** Short words keep their spelling, or "Block C" would be "Block K". */

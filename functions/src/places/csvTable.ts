@@ -68,7 +68,10 @@ function readText(path: string): string {
 }
 
 function squash(heading: string): string {
-  return heading.toLowerCase().replace(/[\s"'_.()#*@-]/g, '');
+  return heading
+    .normalize('NFKC')
+    .toLowerCase()
+    .replace(/[\s"'_.()#*@-]/g, '');
 }
 
 /** The header is the early line that, split one way or another, names the most columns. */
@@ -77,6 +80,7 @@ function findHeader<Schema extends z.ZodObject>(
   text: string,
   { row: schema, otherHeadings = {} }: TableFormat<Schema>,
 ): Header {
+  if (!text.trim()) throw new TableError(path, undefined, 'is empty');
   if (text.includes('\0')) {
     throw new TableError(path, undefined, 'is not CSV text. Save it as "CSV UTF-8"');
   }

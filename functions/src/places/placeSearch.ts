@@ -3,7 +3,7 @@ import type { Gazetteer } from './gazetteer';
 
 let gazetteer: Gazetteer | undefined;
 
-export const placeSearch = callable('placeSearch', { memory: '512MiB' }, async request => {
+export const placeSearch = callable('placeSearch', {}, async request => {
   // Imported here, so that no other function loads the search libraries or the data.
   const { loadGazetteer } = await import('./gazetteer');
   gazetteer ??= loadGazetteer(__dirname);

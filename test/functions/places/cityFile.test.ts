@@ -33,6 +33,7 @@ describe('a city file', () => {
   it.each([
     ['row 3: id "pune" is on an earlier row too', 'pune,Pune,18.5,73.9,22\nPune,Poona,18.5,73.9,9'],
     ['row 2: id "a/b" may hold only letters', 'a/b,Pune,18.5,73.9,22'],
+    ['Pune" is too long', `pune,${'Pune'.repeat(16)},18.5,73.9,22`],
     ['row 2: radiusKm "22000" is over 200 km', 'pune,Pune,18.5,73.9,22000'],
   ])('is refused with "%s"', (message, rows) => {
     expect(() => readCityFile(saved(HEADER + rows))).toThrow(message);

@@ -21,6 +21,8 @@ const MAJESTIC = {
 };
 
 const reversed = (line: string): string => line.split(',').reverse().join(',');
+const fullWidth = (line: string): string =>
+  line.replace(/[\w.|]/g, sign => String.fromCharCode(sign.charCodeAt(0) + 0xfee0));
 
 describe('a place file', () => {
   it.each<[string, string | Buffer]>([
@@ -44,6 +46,8 @@ describe('a place file', () => {
     ['a PIN code saved as a decimal', CLEAN.replace('560009', '560009.0')],
     ['a spaced PIN code', CLEAN.replace('560009', '560 009')],
     ['a PIN code with a thousands mark', CLEAN.replace('560009', '560.009')],
+    ['full-width cells', `${HEADER}\n${fullWidth(ROW)}`],
+    ['full-width headings', `${fullWidth(HEADER)}\n${ROW}`],
     ['TRUE for a flag', CLEAN.replace('survey,1', 'survey,TRUE')],
     ['yes for a flag', CLEAN.replace('survey,1', 'survey,yes')],
     ['a kind written as words', CLEAN.replace('bus_station', 'Bus Station.')],
@@ -72,6 +76,7 @@ describe('a place file', () => {
     [', row 1: the header has two columns for lat', 'name,lat,latitude,lng\nA,12,13,77'],
     [', row 2: "Caf\ufffd" is not UTF-8', Buffer.from('name,lat,lng\nCafé,12,77', 'latin1')],
     [': is not CSV text', 'PK\u0003\u0004\u0000'],
+    [': is empty', '\r\n'],
     [': has no rows under its header', HEADER],
   ])('is refused with "table.csv%s"', (message, contents) => {
     expect(() => readPlaceFile(saved(contents))).toThrow(`table.csv${message}`);
