@@ -18,7 +18,7 @@ export const FUNCTION_DEFAULTS = {
   region: REGION,
   // Rates are counted in each instance's memory, so this cap also bounds a rider's total rate.
   maxInstances: 20,
-  // An instance serves 80 requests at once, and the libraries take half of the default 256 MiB.
+  // An instance serves 80 requests at once, and the code alone takes a third of the default.
   memory: '512MiB',
 } as const;
 

@@ -43,7 +43,7 @@ const compare = (
 export const getQuotes = ({ adapters }: Backend): HttpsFunction =>
   callable(
     'getQuotes',
-    { secrets: secretsOf(adapters), memory: '512MiB', timeoutSeconds: 30 },
+    { secrets: secretsOf(adapters), timeoutSeconds: 30 },
     async ({ partnerId, ...trip }, { riderId, sendChunk }) => ({
       quotes: await compare(await planSearch(trip, partnerId), { adapters, riderId }, sendChunk),
     }),
