@@ -1,12 +1,12 @@
-import path from 'node:path';
-import { citySchema, partnerSchema, type City, type Partner } from '@kitna/core';
+import { partnerSchema, type City, type Partner } from '@kitna/core';
 import type { Firestore } from 'firebase-admin/firestore';
+import { applyChanges, type Change } from '../../functions/src/ops/catalogStore';
+import { SHIPPED_CITY_FILE, newCity } from '../../functions/src/ops/cities';
 import { readCityFile } from '../../functions/src/places/cityFile';
 import { ONDC_PARTNERS } from '../ondc/partners';
 import { chance } from '../partners/chance';
 import { ROSTER, STAND_IN_ADAPTER } from '../partners/roster';
 
-const CITY_FILE = path.join(__dirname, '../../functions/data/cities.csv');
 /** Where the test rider starts, so every partner serves it. */
 const HOME_CITY = 'bengaluru';
 
@@ -24,13 +24,13 @@ const partnerIdsIn = (cityId: string): string[] =>
 export const seedPartners = (): Partner[] => PARTNERS.map(partner => partnerSchema.parse(partner));
 
 export const seedCities = (): City[] =>
-  readCityFile(CITY_FILE).map(row =>
-    citySchema.parse({ ...row, enabledPartnerIds: partnerIdsIn(row.id) }),
-  );
+  readCityFile(SHIPPED_CITY_FILE).map(row => ({
+    ...newCity(row),
+    enabledPartnerIds: partnerIdsIn(row.id),
+  }));
 
-export const seedCatalog = async (db: Firestore): Promise<void> => {
-  const batch = db.batch();
-  for (const city of seedCities()) batch.set(db.doc(`cities/${city.id}`), city);
-  for (const partner of seedPartners()) batch.set(db.doc(`partners/${partner.id}`), partner);
-  await batch.commit();
-};
+const seeding = (collection: string, documents: (City | Partner)[]): Change[] =>
+  documents.map(fields => ({ path: `${collection}/${fields.id}`, write: 'replace', fields }));
+
+export const seedCatalog = (db: Firestore): Promise<void> =>
+  applyChanges(db, [...seeding('cities', seedCities()), ...seeding('partners', seedPartners())]);

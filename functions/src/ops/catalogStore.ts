@@ -14,16 +14,19 @@ export interface StoredCatalog {
 }
 
 export interface Change {
-  /** What staff read. */
-  words: string;
   path: string;
   /** `create` fails if the document is there, and `merge` keeps the fields that it does not name. */
   write: 'create' | 'merge' | 'replace';
   fields: DocumentData;
 }
 
+export interface PlannedChange extends Change {
+  /** What staff read. */
+  words: string;
+}
+
 /** Works out a command's changes without making them, or throws why it cannot. */
-export type Plan = (catalog: StoredCatalog) => Change[];
+export type Plan = (catalog: StoredCatalog) => PlannedChange[];
 
 export const readCatalog = async (db: Firestore): Promise<StoredCatalog> => {
   const malformed = new Map<string, string>();

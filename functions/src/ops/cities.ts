@@ -4,8 +4,8 @@ import { withoutUndefined } from '@kitna/core';
 import type { CityRow } from '../places/cityFile';
 import {
   storedCitySchema,
-  type Change,
   type Plan,
+  type PlannedChange,
   type StoredCatalog,
   type StoredCity,
 } from './catalogStore';
@@ -33,7 +33,7 @@ export const pickCities = (typed: string[], { cities }: StoredCatalog): StoredCi
 export const newCity = (row: CityRow): StoredCity =>
   storedCitySchema.parse(withoutUndefined({ ...row, stdCode: row.stdCode || undefined }));
 
-const loadCity = (city: StoredCity, { cities, malformed }: StoredCatalog): Change[] => {
+const loadCity = (city: StoredCity, { cities, malformed }: StoredCatalog): PlannedChange[] => {
   const path = `cities/${city.id}`;
   const stored = cities.find(({ id }) => id === city.id);
   if (!stored && !malformed.has(path))
