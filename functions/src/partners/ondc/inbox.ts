@@ -24,14 +24,15 @@ export const postAndListen = async (
   config: OndcConfig,
   { riderId, url, envelope, until }: Posting,
 ): Promise<Inbox> => {
-  await recordRequest(riderId, envelope.context);
-  until.throwIfAborted();
-
-  const state: { answers: SellerAnswer[]; error?: unknown } = { answers: [] };
+  const state: { answers?: SellerAnswer[]; error?: unknown } = {};
   const changes = new EventEmitter().setMaxListeners(Infinity);
-  const change = (news: Partial<typeof state>): void => {
+  const change = (news: typeof state): void => {
     Object.assign(state, news);
     changes.emit('change');
+  };
+  const nextChange = async (signal: AbortSignal): Promise<void> => {
+    if (state.error) throw state.error;
+    await once(changes, 'change', { signal });
   };
   const fail = (error: unknown): void => {
     const { action, bpp_id: sellerId } = envelope.context;
@@ -40,19 +41,20 @@ export const postAndListen = async (
     change({ error });
   };
 
-  until.addEventListener(
-    'abort',
-    watchAnswers(envelope.context, answers => change({ answers }), fail),
-  );
+  until.throwIfAborted();
+  const stopListening = watchAnswers(envelope.context, answers => change({ answers }), fail);
+  until.addEventListener('abort', stopListening);
+  await recordRequest(riderId, envelope.context);
+  // A listener that is still opening can miss a quick answer.
+  while (!state.answers) await nextChange(until);
   // Not awaited: an answer can arrive before the ACK does.
   send(config, url, envelope, until).catch(fail);
 
   return async (matches, signal) => {
     for (;;) {
-      const [first, ...others] = state.answers.filter(matches);
+      const [first, ...others] = state.answers?.filter(matches) ?? [];
       if (first) return [first, ...others];
-      if (state.error) throw state.error;
-      await once(changes, 'change', { signal });
+      await nextChange(signal);
     }
   };
 };
