@@ -46,7 +46,12 @@ export const RootStack = (): ReactElement => {
             options={{ presentation: 'transparentModal', animation: 'none', gestureEnabled: false }}
           />
           <Stack.Screen name="RideDetail" component={RideDetailScreen} />
-          <Stack.Screen name="Contact" component={ContactScreen} />
+          {/* Opened from SOS, it would otherwise become a modal too. */}
+          <Stack.Screen
+            name="Contact"
+            component={ContactScreen}
+            options={{ presentation: 'card' }}
+          />
           <Stack.Screen name="Profile" component={ProfileScreen} />
           <Stack.Screen name="Credits" component={CreditsScreen} />
         </Stack.Group>

@@ -1,7 +1,9 @@
 import { readFileSync } from 'node:fs';
 import { DAY_MS, toIso } from '@kitna/core';
 import AsyncStorage from '@react-native-async-storage/async-storage';
-import { screen } from '@testing-library/react-native';
+import { screen, within } from '@testing-library/react-native';
+import { Image } from 'react-native';
+import { SettingsScreen } from '../../../src/presentation/screens/settings/SettingsScreen';
 import { darkColors, lightColors } from '../../../src/shared/theme';
 import { aPartner, COMMUTE } from '../../functions/support/samples';
 import { button, storeRide } from '../booking/support';
@@ -23,7 +25,13 @@ beforeEach(async () => {
 });
 
 test('the name and mobile number are edited, and the number can be removed', async () => {
+  const photoUrl = 'https://example.com/asha.jpg';
+  await backend.put(USER, { name: 'Asha Rao', email: 'asha@example.com', photoUrl });
   await startAt('Settings');
+  expectShown('Asha Rao', 'asha@example.com');
+  const photo = within(screen.UNSAFE_getByType(SettingsScreen)).UNSAFE_getByType(Image);
+  expect(photo.props.source).toEqual({ uri: photoUrl });
+
   await go(/Edit profile/);
   await type('Name', ' Asha  R ');
   await type('Mobile number', '5876543210');

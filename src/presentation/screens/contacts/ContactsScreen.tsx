@@ -9,15 +9,7 @@ import {
   useContacts,
   useContactsInterrupted,
 } from '../../../modules/safety';
-import {
-  Avatar,
-  Button,
-  EmptyState,
-  Icon,
-  ListRow,
-  Screen,
-  Text,
-} from '../../../shared/components';
+import { Button, EmptyState, Halo, Icon, ListRow, Screen, Text } from '../../../shared/components';
 import { NotLoaded } from '../../parts/NotLoaded';
 import { OfflineBanner } from '../../parts/OfflineBanner';
 import { MenuButton } from '../../routes/HeaderButtons';
@@ -41,7 +33,7 @@ const ContactList = ({ contacts, onEdit }: ContactListProps): ReactElement =>
           <ListRow
             key={contact.id}
             divided
-            leading={<Avatar name={contact.name} size={44} />}
+            leading={<Halo icon="user" accent="primary" />}
             title={contact.name}
             subtitle={formatMobile(contact.phone)}
             aria-label={`Edit ${contact.name}, ${formatMobile(contact.phone)}`}

@@ -18,7 +18,10 @@ import { RideList } from './RideList';
 const LABELS = { upcoming: 'Upcoming', completed: 'Completed', cancelled: 'Cancelled' };
 
 const NOTHING = {
-  ever: { title: 'No rides yet', message: 'Rides you book with any partner will show up here.' },
+  ever: {
+    title: 'No rides yet',
+    message: 'Rides you book will show up here, whichever partner they are with.',
+  },
   upcoming: {
     title: 'No upcoming rides',
     message: 'Rides that are scheduled or under way show up here.',

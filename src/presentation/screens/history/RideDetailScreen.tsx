@@ -60,14 +60,10 @@ export const RideDetailScreen = ({
   const now = useServerNow(MINUTE_MS);
   if (!ride) return <RideNotLoaded failure={failure} onBack={navigation.goBack} />;
 
+  const when = formatDayAndClock(listedTimeOf(ride), now);
   const completed = ride.status === 'completed';
   return (
-    <Screen
-      scrolls
-      title={formatDayAndClock(listedTimeOf(ride), now)}
-      leading={<BackButton />}
-      footer={<RideAgain trip={ride.trip} />}
-    >
+    <Screen scrolls title={when} leading={<BackButton />} footer={<RideAgain trip={ride.trip} />}>
       <OfflineBanner
         consequence={`${completed ? 'Rating and booking are' : 'Booking is'} off until you reconnect.`}
       />
@@ -77,7 +73,7 @@ export const RideDetailScreen = ({
       <RideStops ride={ride} />
       {completed && <RideRating ride={ride} />}
       {ride.driver && <DriverCard ride={ride} driver={ride.driver} />}
-      <RideFacts ride={ride} />
+      <RideFacts ride={ride} when={when} />
     </Screen>
   );
 };

@@ -15,10 +15,11 @@ const Fact = ({ name, value }: { name: string; value?: string }): ReactElement |
   ) : null;
 
 /** What was booked, and what the partner asks for when a rider takes a ride up with them. */
-export const RideFacts = ({ ride }: { ride: Ride }): ReactElement => {
+export const RideFacts = ({ ride, when }: { ride: Ride; when: string }): ReactElement => {
   const kinds = new Set([RIDE_TYPE_NAMES[ride.trip.rideType], ride.vehicleClass]);
   return (
     <View style={styles.facts}>
+      <Fact name="When" value={when} />
       <Fact name="Partner" value={ride.partnerName} />
       <Fact name="Ride" value={[...kinds].join(' · ')} />
       <Fact name="Estimate" value={formatFare(ride)} />

@@ -85,11 +85,13 @@ export const Emergency = ({ sos, onAddContact, onClose }: EmergencyProps): React
           message={`A text to ${namesOf(sos.contacts)} is ready. It goes only when you tap Send in your messages.`}
         />
       ) : (
-        <Banner
-          icon="user-shield"
-          message="Add trusted contacts, so that SOS can text them your ride."
-          action={{ label: 'Add contacts', onPress: onAddContact }}
-        />
+        <>
+          <Banner
+            icon="user-shield"
+            message="Add trusted contacts, so that SOS can text them your ride."
+          />
+          <Button variant="outline" icon="plus" label="Add contacts" onPress={onAddContact} />
+        </>
       )}
       <OfflineBanner consequence="Calls and texts need no internet." />
       <Particulars facts={sos.facts} />

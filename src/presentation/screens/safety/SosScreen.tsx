@@ -1,6 +1,6 @@
 import type { ReactElement } from 'react';
 import { EMERGENCY_NUMBER, useSos } from '../../../modules/safety';
-import { Button, Popup } from '../../../shared/components';
+import { Button, Popup, Text } from '../../../shared/components';
 import type { RootScreenProps } from '../../routes/params';
 import { Emergency } from './Emergency';
 
@@ -16,17 +16,21 @@ export const SosScreen = ({ navigation, route }: RootScreenProps<'Sos'>): ReactE
       />
     );
   }
-  const afterwards =
-    sos.contacts.length > 0 ? ' When you come back, a text to your trusted contacts opens.' : '';
+  // Few words stand above the button, so that it is in view on a small phone with large text.
   return (
     <Popup
       icon="shield-halved"
       accent="danger"
-      title="Call emergency services?"
-      message={`${EMERGENCY_NUMBER} reaches police, ambulance and fire.${afterwards}`}
+      title="Call for help?"
+      message="Police, ambulance or fire."
       onDismiss={navigation.goBack}
     >
       <Button variant="danger" icon="phone" label={`Call ${EMERGENCY_NUMBER}`} onPress={sos.call} />
+      {sos.contacts.length > 0 && (
+        <Text variant="small" color="secondary" centred>
+          When you come back, a text to your trusted contacts opens.
+        </Text>
+      )}
       <Button variant="ghost" label="Not now" onPress={navigation.goBack} />
     </Popup>
   );
