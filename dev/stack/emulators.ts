@@ -1,5 +1,5 @@
-import { unwatchFile, watchFile } from 'node:fs';
-import { copyFile, mkdir, mkdtemp, rm, writeFile } from 'node:fs/promises';
+import { rmSync, unwatchFile, watchFile } from 'node:fs';
+import { copyFile, mkdir, mkdtemp, symlink, writeFile } from 'node:fs/promises';
 import { tmpdir } from 'node:os';
 import path from 'node:path';
 import { LOOPBACK, type StackAddress } from './address';
@@ -38,13 +38,20 @@ const copyRules = (address: StackAddress): Promise<void> =>
  * no Google login, and today's notices marked as fetched, so that it calls nobody. It lies outside
  * the project because the workers' sockets go in it, and a socket's path must be short.
  */
-const createCliHome = async (supervisor: Supervisor): Promise<string> => {
+const createCliHome = async (address: StackAddress): Promise<string> => {
   const home = await mkdtemp(path.join(tmpdir(), 'kitna-'));
-  supervisor.onStop(() => rm(home, { recursive: true, force: true }));
+  process.on('exit', () => rmSync(home, { recursive: true, force: true }));
   await mkdir(path.join(home, 'configstore'));
   const settings = JSON.stringify({ motd: { fetched: Date.now() } });
   await writeFile(path.join(home, 'configstore/firebase-tools.json'), settings);
   return home;
+};
+
+/** The CLI ignores edits under a folder whose name starts with a dot, so it gets another way in. */
+const linkConfig = async (address: StackAddress, home: string): Promise<string> => {
+  await symlink(inStackFolder(address), path.join(home, 'stack'));
+  await symlink(inProject('node_modules'), path.join(home, 'node_modules'));
+  return path.join(home, 'stack/firebase.json');
 };
 
 export const startEmulators = async (supervisor: Supervisor, only: Emulator[]): Promise<void> => {
@@ -52,10 +59,19 @@ export const startEmulators = async (supervisor: Supervisor, only: Emulator[]): 
   const config = JSON.stringify(firebaseConfig(address), null, 2);
   await writeFile(inStackFolder(address, 'firebase.json'), config);
   await copyRules(address);
-  const home = await createCliHome(supervisor);
+  const home = await createCliHome(address);
   await supervisor.run({
     name: 'emulators',
-    command: ['firebase', 'emulators:start', '--only', only.join(), '--project', address.project],
+    command: [
+      'firebase',
+      'emulators:start',
+      '--only',
+      only.join(),
+      '--project',
+      address.project,
+      '--config',
+      await linkConfig(address, home),
+    ],
     cwd: inStackFolder(address),
     env: {
       ...metadataGuards(address),
