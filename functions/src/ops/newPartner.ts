@@ -6,7 +6,8 @@ import {
   type RideType,
 } from '@kitna/core';
 import anyAscii from 'any-ascii';
-import { ADAPTER_NEEDS, type AdapterNeeds } from './adapterNeeds';
+import type { AdapterNeeds } from '../partners/adapter';
+import { ADAPTER_NEEDS } from './adapterNeeds';
 import { entriesOf, keyOf, pickAll, pickOne, type Choices } from './typedNames';
 
 export interface TypedPartner {

@@ -5,6 +5,7 @@ import type {
   Offer,
   Partner,
   Point,
+  RideType,
   RideUpdate,
   Trip,
   TripKind,
@@ -103,6 +104,15 @@ export interface PartnerAdapter {
   endpoints?: (host: AdapterHost) => Record<string, HttpsFunction>;
   /** Bound to every function that calls partners. */
   secrets?: HttpsOptions['secrets'];
+}
+
+/** What the operations command checks, since a partner that does not fit would never quote. */
+export interface AdapterNeeds {
+  name: string;
+  rideTypes: RideType[];
+  links: boolean;
+  /** What the protocol calls the id that every partner must have, if there is one. */
+  externalId?: string;
 }
 
 /** By the name that a partner's `adapter` field gives. */

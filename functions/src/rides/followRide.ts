@@ -48,7 +48,6 @@ export const followRide = (backend: Backend): TaskQueueFunction<unknown> =>
     {
       ...FUNCTION_DEFAULTS,
       secrets: secretsOf(backend.adapters),
-      memory: '512MiB',
       timeoutSeconds: BOOKING_LEASE_MS / SECOND_MS + 20,
       // Only Kitna's own failures are retried here, and after these the sweep takes over.
       retryConfig: { maxAttempts: 4, minBackoffSeconds: 1, maxBackoffSeconds: 8 },

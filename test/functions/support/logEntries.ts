@@ -4,7 +4,9 @@ import { beforeEach, vi } from 'vitest';
 export const logEntries: Record<string, unknown>[] = [];
 
 for (const level of ['info', 'warn', 'error'] as const) {
-  vi.spyOn(console, level).mockImplementation(line => void logEntries.push(JSON.parse(line)));
+  vi.spyOn(console, level).mockImplementation(
+    (...[line]) => void logEntries.push(JSON.parse(line)),
+  );
 }
 
 beforeEach(() => {

@@ -49,7 +49,7 @@ export const ondcEndpoint = (
   host: AdapterHost,
   secrets: PartnerAdapter['secrets'],
 ): HttpsFunction =>
-  onRequest({ ...FUNCTION_DEFAULTS, secrets }, async (request, response) => {
+  onRequest({ ...FUNCTION_DEFAULTS, invoker: 'public', secrets }, async (request, response) => {
     try {
       response.send(await replyTo(network, host, request));
     } catch (error) {
