@@ -6,6 +6,7 @@ import {
   arriveHome,
   book,
   button,
+  cancelAndCompare,
   checkPins,
   confirmQuote,
   directPartners,
@@ -103,6 +104,17 @@ test('hammering Book while the reply is lost gives one ride', async ({
   await expect(heading(page, 'Finding your driver')).toBeVisible();
   await expect.poll(() => bookingsOf(rider.uid)).toHaveLength(1);
   expect(await storedRides(rider)).toHaveLength(1);
+
+  await test.step('once that is cancelled, the same offer can be booked afresh', async () => {
+    await page.unrouteAll();
+    await cancelAndCompare(page);
+    await confirmQuote(page);
+    await book(page, rider);
+    expect(await storedRides(rider)).toMatchObject([
+      { status: 'cancelled' },
+      { status: 'searching' },
+    ]);
+  });
 });
 
 test.describe('a phone in New York whose clock is seven minutes fast', () => {

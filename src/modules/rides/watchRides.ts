@@ -23,7 +23,10 @@ export const watchUnfinishedRides = (): (() => void) => {
   const lookUpEndings = (unfinished: Ride[]): void => {
     for (const { id } of useFollowedRides.getState().rides.filter(isUnfinished)) {
       if (lookUps.has(id) || unfinished.some(ride => ride.id === id)) continue;
-      lookUps.set(id, watchRide(id, { onValue: () => lookUps.get(id)?.() }));
+      const stopOnceEnded = (ride?: Ride): void => {
+        if (!ride || !isUnfinished(ride)) lookUps.get(id)?.();
+      };
+      lookUps.set(id, watchRide(id, { onValue: stopOnceEnded }));
     }
   };
 

@@ -74,6 +74,12 @@ export const bookCommute = async (
   await book(page, rider);
 };
 
+/** From Searching back to Compare. */
+export const cancelAndCompare = async (page: Page): Promise<void> => {
+  for (const name of ['Cancel request', 'Cancel ride', 'Compare again'])
+    await button(page, name).click();
+};
+
 const STAGES = {
   Assigned: 'assigned',
   Arriving: 'arriving',

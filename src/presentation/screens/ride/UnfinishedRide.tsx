@@ -2,7 +2,7 @@ import { SECOND_MS, isCancellable, isScheduled, type Ride } from '@kitna/core';
 import { useState, type ReactElement } from 'react';
 import { useServerNow } from '../../../infrastructure/clock';
 import { useRidePosition } from '../../../modules/rides';
-import { Button, IconButton, MapSheetLayout } from '../../../shared/components';
+import { IconButton, MapSheetLayout } from '../../../shared/components';
 import { ThemedMap } from '../../parts/ThemedMap';
 import { SosButton } from '../safety/SosButton';
 import { CancelPopup } from './CancelPopup';
@@ -49,15 +49,6 @@ export const UnfinishedRide = ({ ride, onMinimise }: UnfinishedRideProps): React
             />
           )
         }
-        footer={
-          live ? null : (
-            <Button
-              variant="dangerOutline"
-              label={scheduled ? 'Cancel ride' : 'Cancel request'}
-              onPress={cancel}
-            />
-          )
-        }
       >
         <RideNotices ride={ride} position={position} now={now} />
         {live ? (
@@ -68,7 +59,7 @@ export const UnfinishedRide = ({ ride, onMinimise }: UnfinishedRideProps): React
             onCancel={isCancellable(ride) ? cancel : undefined}
           />
         ) : (
-          <WaitingPanel ride={ride} now={now} />
+          <WaitingPanel ride={ride} now={now} onCancel={cancel} />
         )}
       </MapSheetLayout>
       {cancelling && <CancelPopup ride={ride} onClose={() => setCancelling(false)} />}

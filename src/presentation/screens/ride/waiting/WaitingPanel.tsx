@@ -1,12 +1,18 @@
 import { formatFare, isScheduled, type Ride } from '@kitna/core';
 import type { ReactElement } from 'react';
-import { Text } from '../../../../shared/components';
+import { Button, Text } from '../../../../shared/components';
 import { RideStops } from '../../../parts/RideStops';
 import { TripTerms } from '../../../parts/TripTerms';
 import { RideHeading } from '../RideHeading';
 
+interface WaitingPanelProps {
+  ride: Ride;
+  now: number;
+  onCancel: () => void;
+}
+
 /** A ride that has had no driver yet. */
-export const WaitingPanel = ({ ride, now }: { ride: Ride; now: number }): ReactElement => (
+export const WaitingPanel = ({ ride, now, onCancel }: WaitingPanelProps): ReactElement => (
   <>
     <RideHeading
       ride={ride}
@@ -20,5 +26,10 @@ export const WaitingPanel = ({ ride, now }: { ride: Ride; now: number }): ReactE
         Times are in IST. Your driver will show here once {ride.partnerName} assigns one.
       </Text>
     )}
+    <Button
+      variant="dangerOutline"
+      label={isScheduled(ride, now) ? 'Cancel ride' : 'Cancel request'}
+      onPress={onCancel}
+    />
   </>
 );
