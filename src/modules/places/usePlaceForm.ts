@@ -29,8 +29,10 @@ const labelFor = (kind: PlaceKind): string => (kind === 'custom' ? '' : PLACE_KI
 export const usePlaceForm = (edited?: SavedPlace, startKind: PlaceKind = 'custom'): PlaceForm => {
   const places = useSavedPlaces();
   const [spareId] = useState(newPlaceId);
-  // Fixed as the form opens, so that saving again after a lost reply writes the same document.
-  const [unsaved] = useState(() => (places ? unsavedKinds(places) : []));
+  // The list as first known, so that saving again after a lost reply writes the same document.
+  const [firstKnown, setFirstKnown] = useState(places);
+  if (places && !firstKnown) setFirstKnown(places);
+  const unsaved = firstKnown ? unsavedKinds(firstKnown) : [];
   const form = useForm<PlaceFields>({
     resolver: zodResolver(savedPlaceSchema),
     defaultValues: edited ?? { kind: startKind, label: labelFor(startKind) },

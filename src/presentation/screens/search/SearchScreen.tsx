@@ -1,13 +1,7 @@
 import type { Stop } from '@kitna/core';
 import { useState, type ReactElement } from 'react';
 import { rememberPick } from '../../../modules/places';
-import {
-  useFreshPickup,
-  useRiderArea,
-  useStopsDraft,
-  type StopEnd,
-  type Stops,
-} from '../../../modules/trip';
+import { useFreshPickup, useRiderArea, useStopsDraft, type Stops } from '../../../modules/trip';
 import { Button, Halo, ListRow, Screen } from '../../../shared/components';
 import { PinPicker } from '../../parts/PinPicker';
 import { MatchingSavedPlaces, RecentPicks } from '../../parts/placeSearch/KnownPlaces';
