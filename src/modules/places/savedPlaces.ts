@@ -1,9 +1,7 @@
 import type { SavedPlace } from '@kitna/core';
 import { doc } from 'firebase/firestore';
-import { watchQuery } from '../../infrastructure/listeners';
-import { createRiderCopy, createRiderStore } from '../../infrastructure/riderStores';
 import { writeNow } from '../../infrastructure/writes';
-import { riderCollection, useSession } from '../auth';
+import { createRiderList, riderCollection } from '../auth';
 
 export type PlaceKind = SavedPlace['kind'];
 export type PlaceFields = Omit<SavedPlace, 'id'>;
@@ -15,30 +13,16 @@ export const PLACE_KIND_NAMES: Record<PlaceKind, string> = {
   custom: 'Other',
 };
 
-const usePlacesCopy = createRiderCopy<{ places?: SavedPlace[] }>('places', {});
-const useLine = createRiderStore({ interrupted: false });
+/** Home, Work, then the rest by label. */
+const list = createRiderList<SavedPlace>(
+  'places',
+  (a, b) =>
+    PLACE_KINDS.indexOf(a.kind) - PLACE_KINDS.indexOf(b.kind) || a.label.localeCompare(b.label),
+);
 
-/** Home, Work, then the rest by label. Undefined until this phone has had them once. */
-export const useSavedPlaces = (): SavedPlace[] | undefined => usePlacesCopy(copy => copy.places);
-
-export const useSavedPlacesInterrupted = (): boolean => useLine(line => line.interrupted);
-
-const keep = (places: SavedPlace[]): void =>
-  usePlacesCopy.setState({
-    places: places.sort(
-      (a, b) =>
-        PLACE_KINDS.indexOf(a.kind) - PLACE_KINDS.indexOf(b.kind) || a.label.localeCompare(b.label),
-    ),
-  });
-
-export const watchSavedPlaces = (): (() => void) =>
-  watchQuery<SavedPlace>(riderCollection('places'), {
-    onValue: places => {
-      keep(places);
-      useLine.setState({ interrupted: false });
-    },
-    onInterrupted: () => useLine.setState({ interrupted: true }),
-  });
+export const useSavedPlaces = list.useItems;
+export const useSavedPlacesInterrupted = list.useInterrupted;
+export const watchSavedPlaces = list.watch;
 
 /** Of Home and Work, those that the rider has yet to save. */
 export const unsavedKinds = (places: readonly SavedPlace[]): PlaceKind[] =>
@@ -47,19 +31,17 @@ export const unsavedKinds = (places: readonly SavedPlace[]): PlaceKind[] =>
 /** Made once for each form, so that saving again after a lost reply adds no second place. */
 export const newPlaceId = (): string => doc(riderCollection('places')).id;
 
-const replacePlace = async (oldId: string | undefined, next?: SavedPlace): Promise<void> => {
-  const { riderId } = useSession.getState();
+const replacePlace = (oldId: string | undefined, next?: SavedPlace): Promise<void> => {
   const places = riderCollection('places');
-  await writeNow(transaction => {
+  const write = writeNow(transaction => {
     if (oldId && oldId !== next?.id) transaction.delete(doc(places, oldId));
     if (!next) return;
     const { id, ...fields } = next;
     transaction.set(doc(places, id), fields);
   });
-  // The listener says the same, but after a reconnect it can be many seconds behind.
-  const listed = usePlacesCopy.getState().places;
-  if (!listed || riderId !== useSession.getState().riderId) return;
-  keep(listed.filter(({ id }) => id !== oldId && id !== next?.id).concat(next ?? []));
+  return list.showOnceWritten(write, (_, listed) =>
+    listed?.filter(({ id }) => id !== oldId && id !== next?.id).concat(next ?? []),
+  );
 };
 
 /** Home and Work have their kind as their id, so a change of kind moves the document. */

@@ -1,31 +1,14 @@
 import { CONTACT_IDS, type TrustedContact } from '@kitna/core';
 import { doc, type CollectionReference, type Transaction } from 'firebase/firestore';
-import { watchQuery } from '../../infrastructure/listeners';
-import { createRiderCopy, createRiderStore } from '../../infrastructure/riderStores';
 import { writeNow } from '../../infrastructure/writes';
-import { riderCollection, useSession } from '../auth';
+import { createRiderList, riderCollection } from '../auth';
 import { slotFor, type ContactFields, type ContactProblem } from './contactSlots';
 
-const useContactsCopy = createRiderCopy<{ contacts?: TrustedContact[] }>('contacts', {});
-const useLine = createRiderStore({ interrupted: false });
+const list = createRiderList<TrustedContact>('contacts', (a, b) => a.name.localeCompare(b.name));
 
-/** By name. Undefined until this phone has had them once. */
-export const useContacts = (): TrustedContact[] | undefined =>
-  useContactsCopy(copy => copy.contacts);
-
-export const useContactsInterrupted = (): boolean => useLine(line => line.interrupted);
-
-const keep = (contacts: TrustedContact[]): void =>
-  useContactsCopy.setState({ contacts: contacts.sort((a, b) => a.name.localeCompare(b.name)) });
-
-export const watchContacts = (): (() => void) =>
-  watchQuery<TrustedContact>(riderCollection('contacts'), {
-    onValue: contacts => {
-      useLine.setState({ interrupted: false });
-      keep(contacts);
-    },
-    onInterrupted: () => useLine.setState({ interrupted: true }),
-  });
+export const useContacts = list.useItems;
+export const useContactsInterrupted = list.useInterrupted;
+export const watchContacts = list.watch;
 
 const readContacts = async (
   transaction: Transaction,
@@ -46,9 +29,8 @@ interface Change {
 const changeContacts = async (
   decide: (stored: TrustedContact[]) => Change,
 ): Promise<ContactProblem | undefined> => {
-  const { riderId } = useSession.getState();
   const slots = riderCollection('contacts');
-  const { contacts, problem } = await writeNow(async transaction => {
+  const write = writeNow(async transaction => {
     const stored = await readContacts(transaction, slots);
     const change = decide(stored);
     const gone = stored.filter(({ id }) => !change.contacts.some(contact => contact.id === id));
@@ -57,8 +39,7 @@ const changeContacts = async (
     for (const { id, ...fields } of fresh) transaction.set(doc(slots, id), fields);
     return change;
   });
-  // SOS must have a new contact at once, however far behind the listener is.
-  if (riderId === useSession.getState().riderId) keep(contacts);
+  const { problem } = await list.showOnceWritten(write, change => change.contacts);
   return problem;
 };
 
