@@ -2,7 +2,7 @@ import { DAY_MS, inIst } from '@kitna/core';
 import { callsOf, setScenario } from '../support/partners';
 import { comparisonEnds, quoteRows, quoting, unavailableRows } from './support/compare';
 import { expect, test } from './support/fixtures';
-import { allowLocation, chooseDrop, chooseRideType } from './support/plan';
+import { allowLocation, chooseDrop, choosePickup, chooseRideType } from './support/plan';
 import { continueAs, signIn } from './support/signIn';
 
 const NO_VEHICLES = { delayMs: 0, quotes: [] };
@@ -71,6 +71,13 @@ test('a rental is compared on the package that the rider picks', async ({ page, 
 
   expect(await asked).toMatchObject({ rideType: 'rental', rentalPackage: { hours: 4, km: 40 } });
   await expect(page.getByText('4 h · 40 km')).toBeVisible();
+
+  const askedAgain = nextTripAsked(page);
+  await choosePickup(page, 'Koramangala', page.getByRole('button', { name: /Change stops$/ }));
+  expect(await askedAgain).toMatchObject({
+    pickup: { name: 'Koramangala' },
+    rentalPackage: { hours: 4 },
+  });
   await expect(quoteRows(page).first()).toContainText('Cheapest');
 });
 

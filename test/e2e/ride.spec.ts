@@ -17,7 +17,7 @@ import {
   storedRides,
 } from './support/booking';
 import { comparisonEnds, quoteRows } from './support/compare';
-import { expect, test } from './support/fixtures';
+import { expect, test, UNREACHABLE } from './support/fixtures';
 import { allowLocation, chooseDrop, chooseRideType, whereTo } from './support/plan';
 import { signIn } from './support/signIn';
 
@@ -120,7 +120,7 @@ test('a ride outlasts a lost connection and a restart with no backend', async ({
   rider,
   allowConsoleError,
 }) => {
-  allowConsoleError(/net::ERR_|Could not reach Cloud Firestore/);
+  allowConsoleError(UNREACHABLE);
   const offlineLabel = page.getByText(/^Offline – last update at \d\d:\d\d$/);
   await bookCommute(page, rider);
   const { driver, otp } = await advanceTo(page, rider, 'Assigned');

@@ -2,7 +2,7 @@ import type { Page } from '@playwright/test';
 import type { OutboxEntry } from '../../dev/browser/phone/outbox';
 import { db } from '../support/admin';
 import { advanceTo, bookCommute, button, storedRides } from './support/booking';
-import { expect, test } from './support/fixtures';
+import { expect, test, UNREACHABLE } from './support/fixtures';
 import { rideRows, storePastRides } from './support/history';
 import { openFromMenu } from './support/signIn';
 
@@ -46,7 +46,7 @@ test('a cold start with no backend opens the live ride, SOS, history, contacts a
   rider,
   allowConsoleError,
 }) => {
-  allowConsoleError(/net::ERR_|Could not reach Cloud Firestore/);
+  allowConsoleError(UNREACHABLE);
   const gym = { kind: 'custom', label: 'Gym', lat: 12.93, lng: 77.62, address: 'Ejipura' };
   await db.doc(`users/${rider.uid}/places/gym`).set(gym);
   await db.doc(`users/${rider.uid}/contacts/1`).set({ name: 'Amma', phone: '9123456789' });

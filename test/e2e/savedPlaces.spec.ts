@@ -1,7 +1,7 @@
 import type { Page } from '@playwright/test';
 import { db } from '../support/admin';
 import { quoteRows } from './support/compare';
-import { expect, test } from './support/fixtures';
+import { expect, test, UNREACHABLE } from './support/fixtures';
 import { allowLocation, placeResults } from './support/plan';
 import { openFromMenu, signIn } from './support/signIn';
 
@@ -53,7 +53,7 @@ test('from opening the app to the commute’s fares is one tap', async ({ page, 
   await page.reload();
   await page.getByRole('button', { name: 'Home to Work' }).click();
 
-  await expect(page.getByRole('heading', { name: 'Home to Work' })).toBeVisible();
+  await expect(page.getByRole('button', { name: /^Home to Work.*Change stops$/ })).toBeVisible();
   await expect(quoteRows(page).first()).toBeVisible();
 });
 
@@ -63,7 +63,7 @@ test('saved places open with no backend, and a save that cannot be made says so'
   rider,
   allowConsoleError,
 }) => {
-  allowConsoleError(/net::ERR_|Could not reach Cloud Firestore/);
+  allowConsoleError(UNREACHABLE);
   await db.doc(`users/${rider.uid}/places/work`).set(WORK);
   await signIn(page, rider);
   await allowLocation(page);

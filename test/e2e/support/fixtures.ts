@@ -3,6 +3,9 @@ import { createBrowserRider, type BrowserRider } from '../../support/browserRide
 
 export { expect, type BrowserRider };
 
+/** What the console says while the backend is out of reach. */
+export const UNREACHABLE = /net::ERR_|Could not reach Cloud Firestore/;
+
 interface Fixtures {
   rider: BrowserRider;
   /** Excuses the console errors that a test causes on purpose, such as by going offline. */

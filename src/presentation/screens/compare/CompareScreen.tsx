@@ -10,25 +10,26 @@ import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { serverNow } from '../../../infrastructure/clock';
 import { compareFares, isAsking, useComparison } from '../../../modules/quotes';
-import { Banner, Icon, IconButton, Screen, Text } from '../../../shared/components';
-import { space } from '../../../shared/theme';
+import { Banner, Icon, IconButton, Screen, Text, Touchable } from '../../../shared/components';
+import { size, space } from '../../../shared/theme';
 import { BackButton } from '../../routes/HeaderButtons';
 import type { RootScreenProps } from '../../routes/params';
 import { Fares } from './Fares';
 import { NoFares } from './NoFares';
 
-const TripTitle = ({ trip }: { trip: Trip }): ReactElement => {
+const TripTitle = ({ trip, onPress }: { trip: Trip; onPress: () => void }): ReactElement => {
   const from = stopTitle(trip.pickup);
   const to = trip.drop && stopTitle(trip.drop);
   const when = trip.scheduledAt ? 'Scheduled' : 'Now';
+  const terms = `${RIDE_TYPE_NAMES[trip.rideType]} · ${when}`;
+  const stops = to ? `${from} to ${to}` : `From ${from}`;
   return (
-    <View>
-      <View
-        accessible
-        role="heading"
-        aria-label={to ? `${from} to ${to}` : `From ${from}`}
-        style={styles.stops}
-      >
+    <Touchable
+      aria-label={`${stops}, ${terms}. Change stops`}
+      onPress={onPress}
+      style={styles.title}
+    >
+      <View style={styles.stops}>
         <Text variant="button" numberOfLines={1} style={styles.stop}>
           {from}
         </Text>
@@ -38,9 +39,9 @@ const TripTitle = ({ trip }: { trip: Trip }): ReactElement => {
         </Text>
       </View>
       <Text variant="small" color="secondary">
-        {`${RIDE_TYPE_NAMES[trip.rideType]} · ${when}`}
+        {terms}
       </Text>
-    </View>
+    </Touchable>
   );
 };
 
@@ -49,11 +50,13 @@ export const CompareScreen = ({ navigation }: RootScreenProps<'Compare'>): React
   if (!comparison) return null;
   const { trip, quotes } = comparison;
   const swap = (): void => compareFares(withStopsSwapped(trip));
+  const changeStops = (): void =>
+    navigation.navigate('Search', { end: trip.drop ? 'drop' : 'pickup', trip });
   const changeTerms = (): void =>
     navigation.navigate(trip.rentalPackage ? 'RentalPackage' : 'Schedule', { trip });
   return (
     <Screen
-      title={<TripTitle trip={trip} />}
+      title={<TripTitle trip={trip} onPress={changeStops} />}
       leading={<BackButton />}
       trailing={
         trip.drop && (
@@ -86,6 +89,7 @@ export const CompareScreen = ({ navigation }: RootScreenProps<'Compare'>): React
 };
 
 const styles = StyleSheet.create({
+  title: { minHeight: size.touch, justifyContent: 'center' },
   stops: { flexDirection: 'row', alignItems: 'center', gap: 6 },
   stop: { flexShrink: 1 },
   terms: { paddingHorizontal: space.edge, paddingBottom: space.sm },

@@ -6,7 +6,13 @@ import { compareFares, type Comparison } from '../../../modules/quotes';
 import { Button, EmptyState, type NoticeProps } from '../../../shared/components';
 import type { RootNavigation } from '../../routes/params';
 
-const WAYS_ON = { retry: 'Try again', back: 'Change trip', outstation: 'See outstation fares' };
+const WAYS_ON = {
+  retry: 'Try again',
+  back: 'Choose another ride type',
+  pickup: 'Change pickup',
+  drop: 'Change drop',
+  outstation: 'See outstation fares',
+};
 
 type Explanation = NoticeProps & { wayOn: keyof typeof WAYS_ON };
 
@@ -18,7 +24,7 @@ const explainFailure = (failure: FailureReason): Explanation => {
         icon: 'person-walking',
         title: words,
         message: 'They need to be at least 200 m apart.',
-        wayOn: 'back',
+        wayOn: 'drop',
       };
     case 'too_far':
       return {
@@ -32,7 +38,7 @@ const explainFailure = (failure: FailureReason): Explanation => {
         icon: 'map-location-dot',
         title: 'Not yet in your city',
         message: words,
-        wayOn: 'back',
+        wayOn: 'pickup',
       };
     case 'bus_disabled':
       return {
@@ -63,7 +69,7 @@ const explainFailure = (failure: FailureReason): Explanation => {
 const nobodyServes = ({ rideType }: Trip): Explanation => ({
   icon: 'ban',
   title: 'Nobody serves this yet',
-  message: `No partner offers ${RIDE_TYPE_NAMES[rideType].toLowerCase()} rides from this pickup. Try another ride type.`,
+  message: `No partner offers ${RIDE_TYPE_NAMES[rideType].toLowerCase()} rides from this pickup.`,
   wayOn: 'back',
 });
 
@@ -84,10 +90,13 @@ const explain = ({ failure, asked, trip }: Comparison): Explanation => {
 export const NoFares = ({ comparison }: { comparison: Comparison }): ReactElement => {
   const navigation = useNavigation<RootNavigation>();
   const { wayOn, ...notice } = explain(comparison);
+  const { trip } = comparison;
   const actions = {
-    retry: () => compareFares(comparison.trip),
+    retry: () => compareFares(trip),
     back: () => navigation.goBack(),
-    outstation: () => compareFares({ ...comparison.trip, rideType: 'outstation' }),
+    pickup: () => navigation.navigate('Search', { end: 'pickup', trip }),
+    drop: () => navigation.navigate('Search', { end: 'drop', trip }),
+    outstation: () => compareFares({ ...trip, rideType: 'outstation' }),
   };
   return (
     <EmptyState {...notice}>

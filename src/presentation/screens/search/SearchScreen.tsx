@@ -28,7 +28,8 @@ export const SearchScreen = ({ navigation, route }: RootScreenProps<'Search'>): 
 
   /** Compares once both stops are known. A rider who came only for the pickup is then done. */
   const moveOn = ({ pickup, drop }: Stops): void => {
-    if (pickup && drop) return openCompare({ ...trip, pickup, drop });
+    // A rental has its package once it is being compared, and needs no drop.
+    if (pickup && (drop || trip.rentalPackage)) return openCompare({ ...trip, pickup, drop });
     if (!drop && route.params.end === 'pickup') return navigation.goBack();
     setEnd(drop ? 'pickup' : 'drop');
     setTyped({ ...typed, [end]: '' });
