@@ -148,17 +148,46 @@ test('with reduced motion the marker and the camera jump', () => {
   expect(jumps).toHaveBeenCalledTimes(2);
 });
 
-test('dashes are in the platform’s unit, and a real route is a new, solid line', () => {
+test('dashes are in the platform’s unit, and a real route takes their place', () => {
   const points = [PICKUP, DROP];
-  show({ route: { points, dashed: true } });
-  const { instance, props } = screen.UNSAFE_getByType(Polyline);
-  expect(props.lineDashPattern[0]).toBeCloseTo(
-    Platform.OS === 'ios' ? 141 : 9 * PixelRatio.get(),
-    0,
-  );
+  const drawnPatterns = () =>
+    screen
+      .UNSAFE_getAllByType(Polyline)
+      .filter(({ props }) => props.coordinates.length > 1)
+      .map(({ props }) => props.lineDashPattern?.map(Math.round));
+  const dash = Platform.OS === 'ios' ? 141 : 9 * PixelRatio.get();
 
+  show({ route: { points, dashed: true } });
+  expect(drawnPatterns()).toEqual([[dash, dash]]);
   change({ route: { points, dashed: false } });
-  const solid = screen.UNSAFE_getByType(Polyline);
-  expect(solid.props.lineDashPattern).toBeUndefined();
-  expect(solid.instance).not.toBe(instance);
+  expect(drawnPatterns()).toEqual([undefined]);
+  change({});
+  expect(drawnPatterns()).toEqual([]);
+});
+
+test('as vehicles come and go, none of the map’s children is removed or moved', () => {
+  const cars = (...lats: number[]) => lats.map(lat => ({ ...DRIVER, id: `car${lat}`, lat }));
+  const all = () => screen.UNSAFE_getAllByType(Marker);
+  const seen = () => all().flatMap(({ props }) => (props.opacity ? props.coordinate.latitude : []));
+  show({ markers: cars(1, 2, 3) });
+  const first = all().map(({ instance }) => instance);
+
+  change({ markers: cars(3, 1) });
+  expect(seen()).toEqual([1, 3]);
+  // The newcomer that takes the empty slot does not glide from where the last one left.
+  change({ markers: cars(4, 5, 3, 1) });
+  expect(seen()).toEqual([1, 4, 3, 5]);
+  change({});
+  expect(seen()).toEqual([]);
+  expect(all().map(({ instance }) => first.indexOf(instance))).toEqual([0, 1, 2, -1]);
+});
+
+test('a map that Android builds anew is aimed at the focus that it missed', () => {
+  show();
+  change({ focus: [DROP] });
+  flights.mockClear();
+
+  act(() => nativeMap().props.onMapReady());
+  wait(100);
+  expect(flights.mock.lastCall?.[0].center?.longitude).toBe(DROP.lng);
 });

@@ -9,6 +9,7 @@ import { googleStyle } from './googleStyle';
 import { ImageMarker } from './ImageMarker';
 import { mapColors, NO_PADDING } from './mapLook';
 import { RouteLine } from './RouteLine';
+import { useMarkerSlots } from './useMarkerSlots';
 
 /** New padding stops a camera move on Android, so the move waits until the padding is in place. */
 const PADDING_SETTLES_MS = 50;
@@ -18,7 +19,9 @@ const SizedMap = ({ size, ...props }: MapViewProps & { size: Size }): ReactEleme
   const map = useRef<MapView>(null);
   const dragging = useRef(false);
   const aimedBefore = useRef(false);
-  const [ready, setReady] = useState(false);
+  // Android builds its map anew, with the old camera, each time the screen comes back into view.
+  const [timesBuilt, setTimesBuilt] = useState(0);
+  const slots = useMarkerSlots(markers);
   const [initialCamera] = useState(() => cameraFor(props, size));
   const reducedMotion = useReducedMotion();
 
@@ -32,10 +35,10 @@ const SizedMap = ({ size, ...props }: MapViewProps & { size: Size }): ReactEleme
 
   const signature = focusSignature(props);
   useEffect(() => {
-    if (!ready) return;
+    if (timesBuilt === 0) return;
     const wait = setTimeout(() => aim(), PADDING_SETTLES_MS);
     return () => clearTimeout(wait);
-  }, [ready, signature]);
+  }, [timesBuilt, signature]);
 
   return (
     <MapView
@@ -47,8 +50,8 @@ const SizedMap = ({ size, ...props }: MapViewProps & { size: Size }): ReactEleme
       userInterfaceStyle="light"
       customMapStyle={googleStyle(mapColors(dark))}
       // Android crashes on padding that arrives before its map exists.
-      mapPadding={ready ? { ...padding, left: 0, right: 0 } : undefined}
-      onMapReady={() => setReady(true)}
+      mapPadding={timesBuilt > 0 ? { ...padding, left: 0, right: 0 } : undefined}
+      onMapReady={() => setTimesBuilt(times => times + 1)}
       onRegionChangeStart={(_, { isGesture }) => {
         if (!isGesture || dragging.current) return;
         dragging.current = true;
@@ -67,9 +70,10 @@ const SizedMap = ({ size, ...props }: MapViewProps & { size: Size }): ReactEleme
       showsMyLocationButton={false}
       zoomControlEnabled={false}
     >
-      {route && <RouteLine route={route} color={routeColor} />}
-      {markers?.map(marker => (
-        <ImageMarker key={marker.id} marker={marker} dark={dark} />
+      <RouteLine route={route} dashed color={routeColor} />
+      <RouteLine route={route} dashed={false} color={routeColor} />
+      {slots.map((slot, index) => (
+        <ImageMarker key={index} {...slot} dark={dark} />
       ))}
     </MapView>
   );

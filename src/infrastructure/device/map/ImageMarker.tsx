@@ -1,10 +1,11 @@
 import type { ReactElement } from 'react';
 import { Platform, type ImageRequireSource } from 'react-native';
 import { Marker } from 'react-native-maps';
-import type { MapMarker, MarkerKind } from '../../mapView';
+import type { MarkerKind } from '../../mapView';
 import { toLatLng } from './camera';
 import { MARKER_LAYERS } from './mapLook';
 import { useGlide } from './useGlide';
+import type { MarkerSlot } from './useMarkerSlots';
 
 const LIGHT: Record<MarkerKind, ImageRequireSource> = {
   pickup: require('../../../../assets/markers/pickup.png'),
@@ -27,11 +28,9 @@ const PICTURE_PROP = Platform.OS === 'ios' ? 'icon' : 'image';
 /** A picture, since markers made of views flicker on Android. */
 export const ImageMarker = ({
   marker,
+  vacant,
   dark,
-}: {
-  marker: MapMarker;
-  dark: boolean;
-}): ReactElement => {
+}: MarkerSlot & { dark: boolean }): ReactElement => {
   const pose = useGlide(marker);
   return (
     <Marker
@@ -39,6 +38,7 @@ export const ImageMarker = ({
       identifier={marker.id}
       coordinate={toLatLng(pose)}
       rotation={pose.heading}
+      opacity={vacant ? 0 : 1}
       anchor={CENTRE}
       zIndex={MARKER_LAYERS[marker.kind]}
       flat

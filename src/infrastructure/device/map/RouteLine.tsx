@@ -8,6 +8,9 @@ import { ROUTE_WIDTH } from './mapLook';
 
 const DASH_POINTS = 9;
 const DASHES_AND_GAPS = 35;
+const SHORTEST_DASH_METRES = 25;
+/** One point draws nothing, where iOS ignores an empty list and keeps the old line. */
+const NO_LINE: Point[] = [{ lat: 0, lng: 0 }];
 
 const lengthOf = (points: Point[]): number =>
   points.reduce((sum, point, index) => sum + metresBetween(points[index - 1] ?? point, point), 0);
@@ -16,27 +19,30 @@ const lengthOf = (points: Point[]): number =>
 const dashPattern = (points: Point[]): number[] => {
   const dash =
     Platform.OS === 'ios'
-      ? Math.max(1, lengthOf(points) / DASHES_AND_GAPS)
+      ? Math.max(SHORTEST_DASH_METRES, lengthOf(points) / DASHES_AND_GAPS)
       : PixelRatio.getPixelSizeForLayoutSize(DASH_POINTS);
   return [dash, dash];
 };
 
-export const RouteLine = ({
-  route: { points, dashed },
-  color,
-}: {
-  route: MapRoute;
+interface RouteLineProps {
+  route: MapRoute | undefined;
+  /** Fixed, because neither platform takes a pattern off a line that has had one. */
+  dashed: boolean;
   color: string;
-}): ReactElement => (
-  <Polyline
-    // Neither platform takes a pattern off a line that has had one.
-    key={dashed ? 'dashed' : 'solid'}
-    coordinates={points.map(toLatLng)}
-    strokeColor={color}
-    strokeWidth={ROUTE_WIDTH}
-    lineDashPattern={dashed ? dashPattern(points) : undefined}
-    // With round caps Android draws dots in place of dashes.
-    lineCap={dashed ? 'butt' : 'round'}
-    lineJoin="round"
-  />
-);
+}
+
+/** Draws the route if it is of this line's sort, and otherwise stays on the map unseen. */
+export const RouteLine = ({ route, dashed, color }: RouteLineProps): ReactElement => {
+  const points = route?.dashed === dashed ? route.points : NO_LINE;
+  return (
+    <Polyline
+      coordinates={points.map(toLatLng)}
+      strokeColor={color}
+      strokeWidth={ROUTE_WIDTH}
+      lineDashPattern={dashed ? dashPattern(points) : undefined}
+      // With round caps Android draws dots in place of dashes.
+      lineCap={dashed ? 'butt' : 'round'}
+      lineJoin="round"
+    />
+  );
+};

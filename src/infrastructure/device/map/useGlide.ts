@@ -3,7 +3,7 @@ import { useReducedMotion } from 'react-native-reanimated';
 import type { MapMarker } from '../../mapView';
 import { nearestTurn, TURN_MS } from './turning';
 
-type Pose = Required<Pick<MapMarker, 'lat' | 'lng' | 'heading'>>;
+type Pose = Required<Pick<MapMarker, 'id' | 'lat' | 'lng' | 'heading'>>;
 
 /** A vehicle covers a few points a second, so this is smooth and spares the battery. */
 const STEP_MS = 50;
@@ -13,19 +13,21 @@ const between = (from: number, to: number, share: number): number =>
 
 /** Stepped here because `animateMarkerToCoordinate` does nothing on Google's map for iOS. */
 export const useGlide = (marker: MapMarker): Pose => {
-  const { lat, lng, heading = 0 } = marker;
+  const { id, lat, lng, heading = 0 } = marker;
   const glideMs = useReducedMotion() ? undefined : marker.glideMs;
-  const [gliding, setGliding] = useState<Pose>({ lat, lng, heading });
+  const [gliding, setGliding] = useState<Pose>({ id, lat, lng, heading });
   const shown = useRef(gliding);
 
   useEffect(() => {
     const from = shown.current;
-    if (from.lat === lat && from.lng === lng && from.heading === heading) return;
+    const sameVehicle = from.id === id;
+    if (sameVehicle && from.lat === lat && from.lng === lng && from.heading === heading) return;
     const start = performance.now();
     const steps = setInterval(() => {
       const elapsed = performance.now() - start;
-      const share = glideMs ? elapsed / glideMs : 1;
+      const share = glideMs && sameVehicle ? elapsed / glideMs : 1;
       shown.current = {
+        id,
         lat: between(from.lat, lat, share),
         lng: between(from.lng, lng, share),
         heading: between(
@@ -38,7 +40,7 @@ export const useGlide = (marker: MapMarker): Pose => {
       if (share >= 1) clearInterval(steps);
     }, STEP_MS);
     return () => clearInterval(steps);
-  }, [lat, lng, heading, glideMs]);
+  }, [id, lat, lng, heading, glideMs]);
 
-  return glideMs ? gliding : { lat, lng, heading };
+  return glideMs && gliding.id === id ? gliding : { id, lat, lng, heading };
 };
