@@ -12,8 +12,9 @@ export const PROVIDER_NAMES: Record<SignInProvider, string> = {
 
 /** Creates the User record if there is none, and learns the server's time. */
 export const ensureUser = async (): Promise<void> => {
+  const askedAt = Date.now();
   const { serverTime } = await call('ensureUser', {});
-  syncClock(serverTime);
+  syncClock(serverTime, askedAt);
 };
 
 export const signOut = (): Promise<void> => endFirebaseSession(services().auth);

@@ -9,6 +9,7 @@ import { httpsCallable } from 'firebase/functions';
 import { syncClock } from '../../infrastructure/clock';
 import { useOnline } from '../../infrastructure/connectivity';
 import { requireOnline } from '../../infrastructure/failures';
+import { isInForeground, onReturnToForeground } from '../../infrastructure/foreground';
 import { services } from '../../infrastructure/services';
 
 /** The server is never quiet for longer than a partner may take, so past that the line is dead. */
@@ -18,6 +19,7 @@ type OnChunk = (chunk: QuotesChunk) => void;
 
 const readAnswers = async (trip: Trip, signal: AbortSignal, onChunk: OnChunk): Promise<void> => {
   const getQuotes = httpsCallable<Trip, unknown, QuotesChunk>(services().functions, 'getQuotes');
+  const askedAt = Date.now();
   const { stream, data } = await getQuotes.stream(withoutUndefined(trip), { signal });
   // `data` repeats the stream's error, and never settles when the reply is not a stream at all.
   data.catch(() => undefined);
@@ -25,7 +27,7 @@ const readAnswers = async (trip: Trip, signal: AbortSignal, onChunk: OnChunk): P
   let awaited = Infinity;
   for await (const chunk of stream) {
     if (signal.aborted) break;
-    if ('asking' in chunk) syncClock(chunk.serverTime);
+    if ('asking' in chunk) syncClock(chunk.serverTime, askedAt);
     awaited = 'asking' in chunk ? chunk.asking.length : awaited - 1;
     onChunk(chunk);
   }
@@ -42,17 +44,25 @@ export const streamQuotes = async (
   const hangUp = (): void => line.abort();
   // The SDK does not look at the signal while it waits for a fresh sign-in token.
   const hungUp = new Promise<never>((_, reject) => line.signal.addEventListener('abort', reject));
-  let quiet = setTimeout(hangUp, QUIET_LIMIT_MS);
-  const stopWatchingNetwork = useOnline.subscribe(online => online || hangUp());
+  let quiet: ReturnType<typeof setTimeout> | undefined;
+  // iOS runs a suspended app's overdue timers before it hands over the answers that are waiting.
+  const waitAfresh = (): void => {
+    clearTimeout(quiet);
+    quiet = setTimeout(() => isInForeground() && hangUp(), QUIET_LIMIT_MS);
+  };
+  const stops = [
+    useOnline.subscribe(online => online || hangUp()),
+    onReturnToForeground(waitAfresh),
+  ];
+  waitAfresh();
   try {
     const answers = readAnswers(trip, line.signal, chunk => {
-      clearTimeout(quiet);
-      quiet = setTimeout(hangUp, QUIET_LIMIT_MS);
+      waitAfresh();
       onChunk(chunk);
     });
     await Promise.race([answers, hungUp]);
   } finally {
     clearTimeout(quiet);
-    stopWatchingNetwork();
+    stops.forEach(stop => stop());
   }
 };

@@ -4,7 +4,7 @@ import { PassThrough } from 'node:stream';
 import { useOnline } from '../../../src/infrastructure/connectivity';
 import { compareFares } from '../../../src/modules/quotes';
 import { CompareScreen } from '../../../src/presentation/screens/compare/CompareScreen';
-import { backend, INDIRANAGAR, refusal, renderScreen, setOnline } from '../support';
+import { backend, INDIRANAGAR, refusal, renderScreen, setAppState, setOnline } from '../support';
 
 const pickup = { ...INDIRANAGAR, address: 'Indiranagar' };
 const drop = { lat: 12.9352, lng: 77.6245, address: 'Koramangala' };
@@ -124,6 +124,19 @@ test.each([
   expect(screen.getByText(/The connection dropped/)).toBeOnTheScreen();
   expect(screen.getByText('1 of 2 partners answered')).toBeOnTheScreen();
   expect(listed()).toEqual(['Neem']);
+});
+
+test('time in the background does not count as a quiet line', async () => {
+  await compare();
+  await asking('Neem', 'Koel');
+  await setAppState('background');
+  await pass(30_000);
+  await setAppState('active');
+  await pass(11_000);
+  expect(screen.getByText(/Asking 2 partners/)).toBeOnTheScreen();
+
+  await pass(1000);
+  expect(screen.getByText('We couldn’t get fares')).toBeOnTheScreen();
 });
 
 test('fares expire after 120 s by the server’s clock, and Refresh asks again', async () => {

@@ -58,6 +58,10 @@ export const QuoteList = ({ ranking, asking, onOpen }: QuoteListProps): ReactEle
           <Animated.View entering={asking ? fadeIn : undefined}>{rowFor(item)}</Animated.View>
         )}
         itemLayoutAnimation={slide}
+        // Sorting makes a new list, whose rows have not just arrived.
+        skipEnteringExitingAnimations
+        // Android would clip a sliding row by where it was, and leave a gap where it lands.
+        removeClippedSubviews={false}
         initialNumToRender={ROWS_ON_A_SCREEN}
         windowSize={5}
         ListFooterComponent={asking ? skeletons : null}
