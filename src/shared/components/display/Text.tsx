@@ -15,12 +15,15 @@ export const Text = ({
   centred,
   style,
   children,
+  'aria-live': live,
   ...props
 }: TextProps): ReactElement => {
   const { colors } = useTheme();
   return (
     <KittenText
       maxFontSizeMultiplier={2}
+      // React Native reads `aria-live` on a view, and not on text.
+      accessibilityLiveRegion={live === 'off' ? 'none' : live}
       {...props}
       style={[
         typography[variant],

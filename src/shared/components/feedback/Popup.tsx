@@ -1,7 +1,7 @@
 import { Portal, PortalProvider } from '@gorhom/portal';
 import { Layout } from '@ui-kitten/components';
 import { useEffect, type PropsWithChildren, type ReactElement } from 'react';
-import { KeyboardAvoidingView, ScrollView, StyleSheet, View } from 'react-native';
+import { Keyboard, KeyboardAvoidingView, ScrollView, StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { create } from 'zustand';
 import { radius, space, useTheme } from '../../theme';
@@ -23,7 +23,7 @@ export const PopupHost = ({ children }: PropsWithChildren): ReactElement => {
 };
 
 interface PopupProps extends NoticeProps {
-  /** Android's back button. */
+  /** Android's back button, and VoiceOver's escape gesture. */
   onDismiss: () => void;
 }
 
@@ -36,6 +36,8 @@ export const Popup = ({ onDismiss, ...notice }: PopupProps): ReactElement => {
   const insets = useSafeAreaInsets();
 
   useEffect(() => {
+    // KeyboardAvoidingView knows nothing of a keyboard that is already up.
+    Keyboard.dismiss();
     useOpenPopups.setState(count => count + 1);
     return () => useOpenPopups.setState(count => count - 1);
   }, []);
@@ -48,6 +50,7 @@ export const Popup = ({ onDismiss, ...notice }: PopupProps): ReactElement => {
         behavior="padding"
         role="dialog"
         aria-modal
+        onAccessibilityEscape={() => onDismiss()}
         aria-label={notice.title}
         style={[StyleSheet.absoluteFill, { backgroundColor: colors.scrim }]}
       >

@@ -3,6 +3,7 @@ import { useController, type Control, type FieldPath, type FieldValues } from 'r
 import { StyleSheet, TextInput, View, type TextInputProps } from 'react-native';
 import { fonts, radius, size, space, useTheme } from '../../theme';
 import { Text } from '../display/Text';
+import { useAnnouncement } from '../feedback/useAnnouncement';
 
 interface FormFieldProps<Values extends FieldValues> extends TextInputProps {
   control: Control<Values>;
@@ -17,12 +18,14 @@ export const SectionLabel = ({ children }: { children: string }): ReactElement =
   </Text>
 );
 
-export const FieldError = ({ children }: { children?: string }): ReactElement | null =>
-  children ? (
+export const FieldError = ({ children }: { children?: string }): ReactElement | null => {
+  useAnnouncement(children);
+  return children ? (
     <Text variant="small" color="danger" role="alert">
       {children}
     </Text>
   ) : null;
+};
 
 /** A labelled text input of a react-hook-form, with its error beneath it. */
 export const FormField = <Values extends FieldValues>({
