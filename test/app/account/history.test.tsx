@@ -91,7 +91,8 @@ test('a ride’s detail has its facts, takes a late rating, and compares it agai
   await storePast(72, { fareFinal: 162, partnerRideId: 'NEEM-4821' });
   await startAt('Your rides');
   await go(/₹162/);
-  expectShown('Tue, 5 Jan, 09:00', '₹162', '₹150–170', 'Ravi K.', 'KA 01 AB 1234', 'NEEM-4821');
+  expect(screen.getByRole('heading', { name: 'Tue, 5 Jan, 09:00' })).toBeOnTheScreen();
+  expectShown('₹162', '₹150–170', 'Ravi K.', 'KA 01 AB 1234', 'NEEM-4821');
   await press('4 stars', 'radio');
   expect(backend.callable('rateRide')).toHaveBeenCalledWith({ rideId: 'past72', rating: 4 });
 
