@@ -5,6 +5,7 @@ import { SafeAreaProvider } from 'react-native-safe-area-context';
 import { watchConnectivity } from './src/infrastructure/connectivity';
 import { provideServices, type Services } from './src/infrastructure/services';
 import { useSession, watchSession } from './src/modules/auth';
+import { Contained } from './src/presentation/routes/Contained';
 import { Navigation } from './src/presentation/routes/Navigation';
 import { ThemeProvider, useInter } from './src/shared/theme';
 
@@ -23,7 +24,9 @@ export const App = ({ services }: { services: Services }): ReactElement => {
   return (
     <GestureHandlerRootView>
       <SafeAreaProvider>
-        <ThemeProvider>{fontsReady && sessionKnown && <Navigation />}</ThemeProvider>
+        <ThemeProvider>
+          <Contained>{fontsReady && sessionKnown && <Navigation />}</Contained>
+        </ThemeProvider>
       </SafeAreaProvider>
     </GestureHandlerRootView>
   );

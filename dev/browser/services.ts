@@ -21,4 +21,6 @@ export const browserServices: Services = {
     compose: async (numbers, text) => record({ kind: 'sms', numbers, text }),
   },
   share: async text => record({ kind: 'share', text }),
+  // The preview has no sheets or keyboard of the phone's to colour.
+  setAppearance: () => undefined,
 };

@@ -10,11 +10,16 @@ export type SignInProvider = 'google' | 'facebook';
 /** After `denied` the app may ask again; after `blocked` only the phone's settings can allow it. */
 export type LocationPermission = 'undetermined' | 'granted' | 'denied' | 'blocked';
 
+export interface Fix extends Point {
+  /** The signal is poor, or the rider allows only an approximate location. */
+  approx?: boolean;
+}
+
 export interface LocationService {
   permission: () => Promise<LocationPermission>;
   requestPermission: () => Promise<LocationPermission>;
   /** May reject, or never settle. */
-  position: () => Promise<Point>;
+  position: () => Promise<Fix>;
   openSettings: () => Promise<void>;
 }
 
@@ -44,6 +49,8 @@ export interface Services extends FirebaseHandles {
     compose: (numbers: string[], text: string) => Promise<void>;
   };
   share: (text: string) => Promise<void>;
+  /** Colours what the phone draws for the app: sheets, menus, scroll bars and the keyboard. */
+  setAppearance: (choice: 'light' | 'dark' | 'system') => void;
 }
 
 let provided: Services | undefined;

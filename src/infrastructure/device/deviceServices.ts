@@ -1,6 +1,6 @@
 import { openURL } from 'expo-linking';
 import { isAvailableAsync, sendSMSAsync } from 'expo-sms';
-import { Share } from 'react-native';
+import { Appearance, Share } from 'react-native';
 import type { FirebaseHandles, Services } from '../services';
 import { ConsentWebView } from './ConsentWebView';
 import { location } from './location';
@@ -26,4 +26,5 @@ export const deviceServices: Omit<Services, keyof FirebaseHandles | 'providerCre
   share: async message => {
     await Share.share({ message });
   },
+  setAppearance: choice => Appearance.setColorScheme(choice === 'system' ? 'unspecified' : choice),
 };

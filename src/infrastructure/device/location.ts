@@ -8,7 +8,7 @@ import {
   requestForegroundPermissionsAsync,
   type LocationPermissionResponse,
 } from 'expo-location';
-import { SECOND_MS } from '@kitna/core';
+import { SAME_PLACE_METRES, SECOND_MS } from '@kitna/core';
 import type { LocationPermission, LocationService } from '../services';
 
 /** A new fix can take seconds; one this fresh and this close (in metres) is as good for a pickup. */
@@ -28,7 +28,8 @@ export const location: LocationService = {
         accuracy: Accuracy.High,
         mayShowUserSettingsDialog: false,
       }));
-    return { lat: coords.latitude, lng: coords.longitude };
+    const approx = (coords.accuracy ?? 0) > SAME_PLACE_METRES;
+    return { lat: coords.latitude, lng: coords.longitude, approx };
   },
   openSettings,
 };

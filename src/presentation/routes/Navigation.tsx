@@ -1,15 +1,18 @@
 import { DefaultTheme, NavigationContainer } from '@react-navigation/native';
 import { hide as hideSplash } from 'expo-splash-screen';
 import { useEffect, useMemo, type ReactElement } from 'react';
+import { services } from '../../infrastructure/services';
 import { watchLocationPermission } from '../../modules/permissions';
 import { PopupHost, ToastHost } from '../../shared/components';
-import { useTheme } from '../../shared/theme';
+import { useTheme, useThemeChoice } from '../../shared/theme';
 import { useRiderWatchers } from '../providers/useRiderWatchers';
 import { RootStack } from './RootStack';
 
 export const Navigation = (): ReactElement => {
   useRiderWatchers();
   useEffect(() => watchLocationPermission(), []);
+  const { choice } = useThemeChoice();
+  useEffect(() => services().setAppearance(choice), [choice]);
   const { dark, colors } = useTheme();
   const theme = useMemo(
     () => ({

@@ -2,6 +2,7 @@ import { createStackNavigator } from '@react-navigation/stack';
 import type { ReactElement } from 'react';
 import { useRiderId } from '../../modules/auth';
 import { useLocationQuestionAnswered } from '../../modules/permissions';
+import { leaveRide } from '../../modules/rides';
 import { CompareScreen } from '../screens/compare/CompareScreen';
 import { RentalPackageScreen } from '../screens/compare/terms/RentalPackageScreen';
 import { ScheduleScreen } from '../screens/compare/terms/ScheduleScreen';
@@ -18,6 +19,8 @@ import { CreditsScreen } from '../screens/settings/CreditsScreen';
 import { ProfileScreen } from '../screens/settings/ProfileScreen';
 import { DataUseScreen } from '../screens/welcome/DataUseScreen';
 import { WelcomeScreen } from '../screens/welcome/WelcomeScreen';
+import { Contained } from './Contained';
+import { BackButton } from './HeaderButtons';
 import { MenuDrawer } from './MenuDrawer';
 import type { RootParams } from './params';
 
@@ -27,7 +30,12 @@ export const RootStack = (): ReactElement => {
   const riderId = useRiderId();
   const locationAnswered = useLocationQuestionAnswered();
   return (
-    <Stack.Navigator screenOptions={{ headerShown: false, cardStyle: { flex: 1 } }}>
+    <Stack.Navigator
+      screenOptions={{ headerShown: false, cardStyle: { flex: 1 } }}
+      screenLayout={({ navigation, children }) => (
+        <Contained wayBack={navigation.canGoBack() && <BackButton />}>{children}</Contained>
+      )}
+    >
       {riderId ? (
         <Stack.Group>
           {!locationAnswered && <Stack.Screen name="Permissions" component={PermissionsScreen} />}
@@ -39,7 +47,12 @@ export const RootStack = (): ReactElement => {
           <Stack.Screen name="Schedule" component={ScheduleScreen} />
           <Stack.Screen name="LinkPartner" component={LinkPartnerScreen} />
           <Stack.Screen name="Confirm" component={ConfirmScreen} />
-          <Stack.Screen name="Ride" component={RideScreen} />
+          <Stack.Screen
+            name="Ride"
+            component={RideScreen}
+            // Outside the screen, so that Home does not keep reopening a ride that fails to render.
+            listeners={({ route }) => ({ beforeRemove: () => leaveRide(route.params.rideId) })}
+          />
           <Stack.Screen
             name="Sos"
             component={SosScreen}

@@ -1,6 +1,6 @@
 import * as Location from 'expo-location';
 import * as Sms from 'expo-sms';
-import { Linking, Share } from 'react-native';
+import { Appearance, Linking, Share } from 'react-native';
 import { deviceServices } from '../../../src/infrastructure/device/deviceServices';
 
 jest.mock('expo-location');
@@ -9,8 +9,8 @@ jest.mock('expo-sms');
 const { dial, location, share, sms } = deviceServices;
 const gps = jest.mocked(Location);
 
-const fixAt = (latitude: number, longitude: number): Location.LocationObject =>
-  ({ coords: { latitude, longitude } }) as Location.LocationObject;
+const fixAt = (latitude: number, longitude: number, accuracy = 20): Location.LocationObject =>
+  ({ coords: { latitude, longitude, accuracy } }) as Location.LocationObject;
 
 beforeEach(() => jest.clearAllMocks());
 
@@ -33,7 +33,7 @@ describe('location', () => {
   test('a fresh, close fix is used without waiting for the GPS', async () => {
     gps.getLastKnownPositionAsync.mockResolvedValue(fixAt(12.9, 77.6));
 
-    expect(await location.position()).toEqual({ lat: 12.9, lng: 77.6 });
+    expect(await location.position()).toEqual({ lat: 12.9, lng: 77.6, approx: false });
     expect(gps.getLastKnownPositionAsync).toHaveBeenCalledWith({
       maxAge: 30_000,
       requiredAccuracy: 50,
@@ -45,7 +45,14 @@ describe('location', () => {
     gps.getLastKnownPositionAsync.mockResolvedValue(null);
     gps.getCurrentPositionAsync.mockResolvedValue(fixAt(19.1, 72.9));
 
-    expect(await location.position()).toEqual({ lat: 19.1, lng: 72.9 });
+    expect(await location.position()).toEqual({ lat: 19.1, lng: 72.9, approx: false });
+  });
+
+  test('a rider who allows only an approximate location gets a fix that says so', async () => {
+    gps.getLastKnownPositionAsync.mockResolvedValue(null);
+    gps.getCurrentPositionAsync.mockResolvedValue(fixAt(19.1, 72.9, 2000));
+
+    expect(await location.position()).toMatchObject({ approx: true });
   });
 
   test('settings are the phone’s own', async () => {
@@ -71,6 +78,13 @@ describe('the dialler', () => {
     jest.mocked(Linking.openURL).mockRejectedValueOnce(new Error('No activity found'));
     await expect(dial('112')).rejects.toThrow('No activity found');
   });
+});
+
+test('the phone is handed the rider’s theme, and its own back', () => {
+  const setScheme = jest.spyOn(Appearance, 'setColorScheme');
+  deviceServices.setAppearance('dark');
+  deviceServices.setAppearance('system');
+  expect(setScheme.mock.calls.flat()).toEqual(['dark', 'unspecified']);
 });
 
 test('one text is composed to all the numbers', async () => {

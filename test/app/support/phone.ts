@@ -7,6 +7,7 @@ const appState = createStore<AppStateStatus>(() => 'active');
 
 export const netInfo = {
   configure: jest.fn(),
+  refresh: jest.fn(),
   addEventListener: (listener: (state: { isConnected: boolean }) => void): (() => void) => {
     listener(network.getState());
     return network.subscribe(listener);

@@ -27,4 +27,5 @@ export const testServices = (): TestServices =>
     dial: jest.fn(async () => {}),
     sms: { isAvailable: jest.fn(async () => true), compose: jest.fn(async () => {}) },
     share: jest.fn(async () => {}),
+    setAppearance: jest.fn(),
   });
