@@ -14,7 +14,9 @@ const LOCATE_EVERY_MS = 15 * SECOND_MS;
 const locatePhone = async (onSeen: (seen: Sighting) => void): Promise<void> => {
   const { location } = services();
   if ((await location.permission()) !== 'granted') return;
-  onSeen({ ...(await location.position()), at: toIso(serverNow()) });
+  const { approx, ...point } = await location.position();
+  // A rough fix would send help to the wrong street.
+  if (!approx) onSeen({ ...point, at: toIso(serverNow()) });
 };
 
 /** Offline, or with the partner silent, only the phone still knows where the rider is. */

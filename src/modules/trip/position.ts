@@ -1,6 +1,6 @@
-import { MINUTE_MS, SECOND_MS, bareStop, metresBetween, type Point, type Stop } from '@kitna/core';
+import { MINUTE_MS, SECOND_MS, bareStop, metresBetween, type Stop } from '@kitna/core';
 import { createRiderStore } from '../../infrastructure/riderStores';
-import { services } from '../../infrastructure/services';
+import { services, type Fix } from '../../infrastructure/services';
 import { describePoint } from '../places';
 import { rememberArea } from './habits';
 
@@ -21,17 +21,19 @@ export const usePosition = createRiderStore<Position>({ gaveUp: false });
 
 const isCurrent = (read: symbol): boolean => usePosition.getState().read === read;
 
-const takeFix = async (point: Point, read: symbol): Promise<void> => {
+const takeFix = async ({ approx = false, ...point }: Fix, read: symbol): Promise<void> => {
   const at = Date.now();
+  const keep = (stop: Stop, named: boolean): void =>
+    usePosition.setState({ fix: { stop: { ...stop, approx }, named, at } });
   const { fix } = usePosition.getState();
   if (fix?.named && metresBetween(fix.stop, point) <= GPS_JITTER_METRES) {
-    return usePosition.setState({ fix: { ...fix, at } });
+    return keep(fix.stop, true);
   }
   rememberArea(point);
   // The rider can compare fares from here before the address arrives, or if it never does.
-  usePosition.setState({ fix: { stop: bareStop(point, 'GPS location'), named: false, at } });
+  keep(bareStop(point, 'GPS location'), false);
   const stop = await describePoint(point);
-  if (stop && isCurrent(read)) usePosition.setState({ fix: { stop, named: true, at } });
+  if (stop && isCurrent(read)) keep(stop, true);
 };
 
 /** Reads the GPS. A read that is given up on still counts if it answers later. */

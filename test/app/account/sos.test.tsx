@@ -164,6 +164,15 @@ describe('SOS', () => {
     expect(sms.compose.mock.lastCall[1]).toMatch(/My position at 09:00: \S+=12.9719%2C77.6412/);
   });
 
+  test('a rough fix is not passed off as the rider’s position', async () => {
+    const { location, sms } = await ride();
+    location.position.mockResolvedValue({ lat: 13, lng: 77.6, approx: true });
+    await raiseSos();
+    await returnFromCall();
+    expect(sms.compose.mock.lastCall[1]).toMatch(VEHICLE_SEEN);
+    expect(sms.compose.mock.lastCall[1]).not.toMatch(/My position/);
+  });
+
   test('it never asks for location', async () => {
     const { location } = await ride();
     location.permission.mockResolvedValue('denied');

@@ -78,6 +78,14 @@ describe('the pickup', () => {
     expect(screen.getByText(HERE)).toBeOnTheScreen();
   });
 
+  test('from a rough fix is approximate, so that its pin is checked before booking', async () => {
+    await backend.put(placePath('work'), WORK);
+    const sendFix = await startWithSlowGps();
+    await sendFix({ ...INDIRANAGAR, approx: true });
+    await press('Work');
+    expect(comparedTrip()).toMatchObject({ pickup: { address: HERE, approx: true } });
+  });
+
   test('is never where the phone was hours ago', async () => {
     const { services } = await renderApp();
     services.location.position.mockRejectedValue(new Error('No fix.'));
