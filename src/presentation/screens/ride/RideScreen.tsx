@@ -1,6 +1,6 @@
 import { isUnfinished } from '@kitna/core';
-import { useEffect, type ReactElement } from 'react';
-import { leaveRide, useRide } from '../../../modules/rides';
+import type { ReactElement } from 'react';
+import { useRide } from '../../../modules/rides';
 import type { RootScreenProps } from '../../routes/params';
 import { Ending } from './ended/Ending';
 import { Summary } from './ended/Summary';
@@ -11,11 +11,6 @@ export const RideScreen = ({ navigation, route }: RootScreenProps<'Ride'>): Reac
   const { rideId } = route.params;
   const { ride, failure } = useRide(rideId);
   const goHome = (): void => navigation.popTo('Menu', { screen: 'Home' });
-
-  useEffect(
-    () => navigation.addListener('beforeRemove', () => leaveRide(rideId)),
-    [navigation, rideId],
-  );
 
   if (!ride) return <RideNotLoaded failure={failure} onBack={navigation.goBack} />;
   if (isUnfinished(ride)) return <UnfinishedRide ride={ride} onMinimise={navigation.goBack} />;

@@ -1,16 +1,16 @@
 import type { ReactElement } from 'react';
 import { Image, StyleSheet, View } from 'react-native';
-import { useSafeAreaFrame, useSafeAreaInsets } from 'react-native-safe-area-context';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { Text, VehiclePicture } from '../../../shared/components';
 import { brand, fonts, radius, space } from '../../../shared/theme';
+import { useShortScreen } from '../../../shared/useShortScreen';
 
 const TOWER_HEIGHTS = ['46%', '80%', '60%', '100%', '53%', '85%', '64%', '94%'] as const;
 const ROAD_HEIGHT = 44;
-const SHORT_SCREEN = 700;
 
 export const WelcomeHero = (): ReactElement => {
   const insets = useSafeAreaInsets();
-  const short = useSafeAreaFrame().height < SHORT_SCREEN;
+  const short = useShortScreen();
   const logo = short ? 56 : 80;
   const vehicle = short ? 104 : 160;
   return (
