@@ -1,5 +1,5 @@
 import type { ExpoConfig } from 'expo/config';
-import { withAndroidManifest, withInfoPlist } from 'expo/config-plugins';
+import { withAndroidManifest, withInfoPlist, withXcodeProject } from 'expo/config-plugins';
 
 const GREEN = '#0B7A4B';
 
@@ -24,6 +24,14 @@ const requiring =
     if (missing.length > 0) throw new Error(`Set ${missing.join(', ')} in .env.`);
     return mod;
   };
+
+/** Without SOURCEMAP_FILE, an Xcode build keeps Hermes debug info in the bytecode. */
+const withIosSourceMap = (config: ExpoConfig): ExpoConfig =>
+  withXcodeProject(config, mod => {
+    const sourceMapPath = '"$(DERIVED_FILE_DIR)/main.jsbundle.map"';
+    mod.modResults.addBuildProperty('SOURCEMAP_FILE', sourceMapPath, 'Release');
+    return mod;
+  });
 
 const plugins = (assets: string): ExpoConfig['plugins'] => [
   [
@@ -50,7 +58,7 @@ const plugins = (assets: string): ExpoConfig['plugins'] => [
   ],
 ];
 
-export const configFor = ({ name, appId, schemes, assets, needs }: Build): ExpoConfig => {
+export const createExpoConfig = ({ name, appId, schemes, assets, needs }: Build): ExpoConfig => {
   const config: ExpoConfig = {
     name,
     slug: 'kitna',
@@ -80,7 +88,7 @@ export const configFor = ({ name, appId, schemes, assets, needs }: Build): ExpoC
     plugins: plugins(assets),
   };
   return withAndroidManifest(
-    withInfoPlist(config, requiring([...needs, 'GOOGLE_MAPS_IOS_API_KEY'])),
+    withInfoPlist(withIosSourceMap(config), requiring([...needs, 'GOOGLE_MAPS_IOS_API_KEY'])),
     requiring([...needs, 'GOOGLE_MAPS_ANDROID_API_KEY']),
   );
 };
@@ -88,7 +96,7 @@ export const configFor = ({ name, appId, schemes, assets, needs }: Build): ExpoC
 export default (): ExpoConfig => {
   const appId = setting('EXPO_PUBLIC_APP_ID');
   const facebookAppId = setting('EXPO_PUBLIC_FACEBOOK_APP_ID');
-  return configFor({
+  return createExpoConfig({
     name: 'Kitna',
     appId,
     // Where Google and Facebook send the rider back after sign-in.

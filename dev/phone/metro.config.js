@@ -1,3 +1,3 @@
-const { metroConfigFor } = require('../metroConfig');
+const { createMetroConfig } = require('../metroConfig');
 
-module.exports = metroConfigFor(module.path);
+module.exports = createMetroConfig(module.path);

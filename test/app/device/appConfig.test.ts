@@ -3,6 +3,7 @@ import { execFileSync } from 'node:child_process';
 import { existsSync } from 'node:fs';
 import { join } from 'node:path';
 import { Platform } from 'react-native';
+import appConfig from '../../../app.config';
 import { SAMPLE_SETTINGS } from './sampleSettings';
 
 /** The Info.plist and manifest as Expo's plugins would make them, worked out in memory. */
@@ -41,6 +42,16 @@ if (Platform.OS === 'ios') {
     ]);
   });
 
+  test('the Xcode Release configuration sets SOURCEMAP_FILE', async () => {
+    const { mods } = appConfig() as ExportedConfig;
+    const project = { addBuildProperty: jest.fn() };
+    await mods?.ios?.xcodeproj?.({ modResults: project, modRequest: {} } as never);
+
+    expect(project.addBuildProperty.mock.calls).toEqual([
+      ['SOURCEMAP_FILE', expect.stringContaining('.map'), 'Release'],
+    ]);
+  });
+
   test('the development build is an app of its own that finds the shared pictures', () => {
     const { icon = '', ios } = nativeConfig('dev/phone', { EXPO_PUBLIC_FACEBOOK_APP_ID: '' });
 
@@ -69,6 +80,12 @@ if (Platform.OS === 'ios') {
     expect(application['meta-data']).toContainEqual({
       $: { 'android:name': 'com.google.android.geo.API_KEY', 'android:value': 'android-maps-key' },
     });
+  });
+
+  test('the manifest disables predictive back, so BackHandler receives back presses', () => {
+    const { manifest } = nativeConfig('.')._internal?.modResults.android.manifest ?? {};
+
+    expect(manifest.application[0].$['android:enableOnBackInvokedCallback']).toBe('false');
   });
 
   test('a native project is not made without its Maps key', () => {
