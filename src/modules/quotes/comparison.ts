@@ -1,4 +1,5 @@
 import { readyToCompare, stopsProblem, type Quote, type QuotesChunk, type Trip } from '@kitna/core';
+import { useShallow } from 'zustand/react/shallow';
 import { serverNow } from '../../infrastructure/clock';
 import { reasonOf, type FailureReason } from '../../infrastructure/failures';
 import { createRiderStore } from '../../infrastructure/riderStores';
@@ -17,13 +18,16 @@ export interface Comparison {
 
 const useComparisonStore = createRiderStore<{ comparison?: Comparison }>({});
 
-export const useComparison = (): Comparison | undefined =>
-  useComparisonStore(state => state.comparison);
+/** Re-renders only when the result of `selector` changes, by shallow comparison. */
+export const useComparison = <Value>(
+  selector: (comparison: Comparison) => Value,
+): Value | undefined =>
+  useComparisonStore(useShallow(({ comparison }) => comparison && selector(comparison)));
 
 export const isAsking = ({ asked, settled, failure }: Comparison): boolean =>
   !failure && settled !== asked;
 
-const withChunk = (comparison: Comparison, chunk: QuotesChunk): Comparison =>
+const applyChunk = (comparison: Comparison, chunk: QuotesChunk): Comparison =>
   'asking' in chunk
     ? { ...comparison, asked: chunk.asking.length }
     : {
@@ -32,30 +36,35 @@ const withChunk = (comparison: Comparison, chunk: QuotesChunk): Comparison =>
         quotes: [...comparison.quotes, ...chunk.quotes],
       };
 
-let currentLine: AbortController | undefined;
+let activeController: AbortController | undefined;
 
 export const stopComparing = (): void => {
-  const line = currentLine;
-  currentLine = undefined;
-  line?.abort();
+  const controller = activeController;
+  activeController = undefined;
+  controller?.abort();
 };
 
-/** Starts at once, so call it before navigating. Answers about an earlier trip are dropped. */
-export const compareFares = (wanted: Trip): void => {
+/** Sends the request immediately, so call it before navigating. Aborts the previous comparison. */
+export const compareFares = (requestedTrip: Trip): void => {
   stopComparing();
-  const trip = readyToCompare(wanted, serverNow());
-  const failure = stopsProblem(trip);
-  useComparisonStore.setState({ comparison: { trip, settled: 0, quotes: [], failure } });
-  if (failure) return;
+  const trip = readyToCompare(requestedTrip, serverNow());
+  let comparison: Comparison = { trip, settled: 0, quotes: [], failure: stopsProblem(trip) };
+  useComparisonStore.setState({ comparison });
+  if (comparison.failure) return;
 
-  const line = new AbortController();
-  currentLine = line;
-  const update = (change: (comparison: Comparison) => Comparison): void => {
-    const { comparison } = useComparisonStore.getState();
-    if (line !== currentLine || !comparison || !isAsking(comparison)) return;
-    useComparisonStore.setState({ comparison: change(comparison) });
+  const controller = new AbortController();
+  activeController = controller;
+  const publishComparison = (): void => {
+    if (controller === activeController) useComparisonStore.setState({ comparison });
   };
-  streamQuotes(trip, line, chunk => update(comparison => withChunk(comparison, chunk))).catch(
-    (error: unknown) => update(comparison => ({ ...comparison, failure: reasonOf(error) })),
-  );
+  const handleChunk = (chunk: QuotesChunk): void => {
+    comparison = applyChunk(comparison, chunk);
+    // A store update renders synchronously. Deferring it batches buffered chunks into one render.
+    setTimeout(publishComparison, 0);
+  };
+  const handleError = (error: unknown): void => {
+    if (isAsking(comparison)) comparison = { ...comparison, failure: reasonOf(error) };
+    publishComparison();
+  };
+  streamQuotes(trip, controller, handleChunk).catch(handleError);
 };

@@ -1,8 +1,8 @@
 import { toIso } from '@kitna/core';
-import { act, fireEvent, screen } from '@testing-library/react-native';
+import { act, fireEvent, renderHook, screen } from '@testing-library/react-native';
 import { PassThrough } from 'node:stream';
 import { useOnline } from '../../../src/infrastructure/connectivity';
-import { compareFares } from '../../../src/modules/quotes';
+import { compareFares, useComparison } from '../../../src/modules/quotes';
 import { CompareScreen } from '../../../src/presentation/screens/compare/CompareScreen';
 import { backend, INDIRANAGAR, refusal, renderScreen, setAppState, setOnline } from '../support';
 
@@ -32,21 +32,22 @@ const compare = (trip = {}) =>
 
 const pass = ms => act(() => jest.advanceTimersByTimeAsync(ms));
 
-const onLine = action =>
+const runAndFlush = action =>
   act(async () => {
     action();
     await new Promise(setImmediate);
+    await jest.advanceTimersByTimeAsync(0);
   });
 
 const asking = (...names) =>
-  onLine(() =>
+  runAndFlush(() =>
     lines
       .at(-1)
       .write({ asking: names.map(name => ({ id: name, name })), serverTime: toIso(serverNow()) }),
   );
 
 const answer = (name, fields, line = lines.at(-1)) =>
-  onLine(() =>
+  runAndFlush(() =>
     line.write({ quotes: [{ id: name, partnerId: name, partnerName: name, ...fields }] }),
   );
 
@@ -82,6 +83,20 @@ test('each fare shows as it arrives, as one sentence, with no guess at a missing
   );
 });
 
+test('chunks that are buffered together cause one store update', async () => {
+  await compare();
+  await asking('Neem', 'Koel', 'Tulsi');
+  const observedQuoteCounts = new Set();
+  renderHook(() => useComparison(({ quotes }) => void observedQuoteCounts.add(quotes.length)));
+
+  await runAndFlush(() => {
+    for (const name of ['Neem', 'Koel', 'Tulsi'])
+      lines[0].write({ quotes: [{ id: name, partnerId: name, partnerName: name, ...fare(150) }] });
+  });
+
+  expect([...observedQuoteCounts]).toEqual([0, 3]);
+});
+
 test('the order holds still while a finger is on the list', async () => {
   await compare();
   await asking('Neem', 'Koel');
@@ -111,8 +126,8 @@ test('swapping the stops asks again, and drops answers about the old trip', asyn
 });
 
 test.each([
-  ['breaks', () => onLine(() => lines[0].destroy(new Error('reset')))],
-  ['ends early', () => onLine(() => lines[0].end())],
+  ['breaks', () => runAndFlush(() => lines[0].destroy(new Error('reset')))],
+  ['ends early', () => runAndFlush(() => lines[0].end())],
   ['goes quiet', () => pass(12_000)],
   ['loses the network', () => setOnline(false)],
 ])('what arrived stays when the line %s', async (_name, dropLine) => {
@@ -177,8 +192,8 @@ test.each([
       await answer('Neem', { status: 'unavailable', reason: 'error' });
     },
   ],
-  ['We couldn’t get fares', () => onLine(() => lines[0].end())],
-  ['Not yet in your city', () => onLine(() => lines[0].destroy(refusal('city_unsupported')))],
+  ['We couldn’t get fares', () => runAndFlush(() => lines[0].end())],
+  ['Not yet in your city', () => runAndFlush(() => lines[0].destroy(refusal('city_unsupported')))],
 ])('a comparison can end in “%s”', async (title, end) => {
   await compare();
   await end();

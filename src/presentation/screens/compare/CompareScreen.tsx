@@ -45,11 +45,19 @@ const TripTitle = ({ trip, onPress }: { trip: Trip; onPress: () => void }): Reac
   );
 };
 
-export const CompareScreen = ({ navigation }: RootScreenProps<'Compare'>): ReactElement | null => {
-  const comparison = useComparison();
+/** Subscribes separately from the screen, so that a quotes chunk does not re-render the header. */
+const ComparisonResults = (): ReactElement | null => {
+  const comparison = useComparison(current => current);
   if (!comparison) return null;
-  const { trip, quotes } = comparison;
-  const swap = (): void => compareFares(withStopsSwapped(trip));
+  if (isAsking(comparison) || comparison.quotes.some(isPriced))
+    return <Fares comparison={comparison} />;
+  return <NoFares comparison={comparison} />;
+};
+
+export const CompareScreen = ({ navigation }: RootScreenProps<'Compare'>): ReactElement | null => {
+  const trip = useComparison(comparison => comparison.trip);
+  if (!trip) return null;
+  const swapStops = (): void => compareFares(withStopsSwapped(trip));
   const changeStops = (): void =>
     navigation.navigate('Search', { end: trip.drop ? 'drop' : 'pickup', trip });
   const changeTerms = (): void =>
@@ -64,7 +72,7 @@ export const CompareScreen = ({ navigation }: RootScreenProps<'Compare'>): React
             icon="arrow-right-arrow-left"
             label="Swap pickup and drop"
             color="secondary"
-            onPress={swap}
+            onPress={swapStops}
           />
         )
       }
@@ -79,11 +87,7 @@ export const CompareScreen = ({ navigation }: RootScreenProps<'Compare'>): React
           />
         </View>
       )}
-      {isAsking(comparison) || quotes.some(isPriced) ? (
-        <Fares comparison={comparison} />
-      ) : (
-        <NoFares comparison={comparison} />
-      )}
+      <ComparisonResults />
     </Screen>
   );
 };

@@ -5,7 +5,7 @@ import {
   type SortOrder,
   type VehicleKind,
 } from '@kitna/core';
-import { useCallback, useMemo, useState, type ReactElement } from 'react';
+import { memo, useCallback, useMemo, useState, type ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { isAsking, useExpired, type Comparison } from '../../../modules/quotes';
 import { Banner, Button, EmptyState, SegmentedControl } from '../../../shared/components';
@@ -36,24 +36,36 @@ const Caveat = ({ comparison }: { comparison: Comparison }): ReactElement | null
   );
 };
 
+interface SortControlProps {
+  order: SortOrder;
+  onChange: (order: SortOrder) => void;
+}
+
+// Memoized, like KindFilter and the rows, because `Fares` re-renders for every quotes chunk.
+const SortControl = memo(function SortControl({ order, onChange }: SortControlProps): ReactElement {
+  return (
+    <SegmentedControl label="Sort by" options={SORT_NAMES} value={order} onChange={onChange} />
+  );
+});
+
 export const Fares = ({ comparison }: { comparison: Comparison }): ReactElement => {
   const { trip, quotes } = comparison;
   const [order, setOrder] = useState<SortOrder>('cheapest');
   const [kind, setKind] = useState<VehicleKind>();
   const ranking = useMemo(() => rankQuotes(quotes, order, kind), [quotes, order, kind]);
-  const asking = isAsking(comparison);
+  const isLoading = isAsking(comparison);
   const openQuote = useOpenQuote();
   const open = useCallback((quote: PricedQuote) => openQuote(trip, quote), [openQuote, trip]);
 
   return (
     <>
       <View style={styles.controls}>
-        <SegmentedControl label="Sort by" options={SORT_NAMES} value={order} onChange={setOrder} />
-        <KindFilter comparison={comparison} kind={kind} onChange={setKind} />
+        <SortControl order={order} onChange={setOrder} />
+        <KindFilter kind={kind} onChange={setKind} />
         <Caveat comparison={comparison} />
         <Progress comparison={comparison} />
       </View>
-      {kind && !asking && ranking.priced.length === 0 ? (
+      {kind && !isLoading && ranking.priced.length === 0 ? (
         <EmptyState
           vehicle={kind}
           title={`No ${KIND_NAMES[kind]} fares`}
@@ -62,8 +74,8 @@ export const Fares = ({ comparison }: { comparison: Comparison }): ReactElement 
           <Button label="Show all vehicles" onPress={() => setKind(undefined)} />
         </EmptyState>
       ) : (
-        // A new list starts at its top and draws one screenful, however many quotes there are.
-        <QuoteList key={`${order} ${kind}`} ranking={ranking} asking={asking} onOpen={open} />
+        // The key remounts the list, which resets the scroll offset and renders only one viewport.
+        <QuoteList key={`${order} ${kind}`} ranking={ranking} isLoading={isLoading} onOpen={open} />
       )}
     </>
   );

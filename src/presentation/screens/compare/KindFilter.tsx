@@ -1,7 +1,7 @@
 import { isPriced, VEHICLE_KINDS, type RideType, type VehicleKind } from '@kitna/core';
-import type { ReactElement } from 'react';
+import { memo, type ReactElement } from 'react';
 import { View } from 'react-native';
-import type { Comparison } from '../../../modules/quotes';
+import { useComparison, type Comparison } from '../../../modules/quotes';
 import { Chip, ChipRow } from '../../../shared/components';
 import { KIND_NAMES } from './quoteWords';
 
@@ -16,25 +16,28 @@ const EXPECTED_KINDS: Record<RideType, VehicleKind[]> = {
   bus: ['bus'],
 };
 
+const selectVehicleKinds = ({ trip, quotes }: Comparison): VehicleKind[] => {
+  const quotedKinds = quotes.filter(isPriced).map(quote => quote.vehicleKind);
+  const availableKinds = new Set([...EXPECTED_KINDS[trip.rideType], ...quotedKinds]);
+  return VEHICLE_KINDS.filter(kind => availableKinds.has(kind));
+};
+
 interface KindFilterProps {
-  comparison: Comparison;
   kind: VehicleKind | undefined;
   onChange: (kind: VehicleKind | undefined) => void;
 }
 
-export const KindFilter = ({
-  comparison,
+export const KindFilter = memo(function KindFilter({
   kind,
   onChange,
-}: KindFilterProps): ReactElement | null => {
-  const quoted = comparison.quotes.filter(isPriced).map(quote => quote.vehicleKind);
-  const present = new Set([...EXPECTED_KINDS[comparison.trip.rideType], ...quoted]);
-  if (present.size < 2) return null;
+}: KindFilterProps): ReactElement | null {
+  const options = useComparison(selectVehicleKinds) ?? [];
+  if (options.length < 2) return null;
   return (
     <View role="radiogroup" aria-label="Vehicle">
       <ChipRow>
         <Chip label="All" selected={!kind} onPress={() => onChange(undefined)} />
-        {VEHICLE_KINDS.filter(option => present.has(option)).map(option => (
+        {options.map(option => (
           <Chip
             key={option}
             label={KIND_NAMES[option]}
@@ -45,4 +48,4 @@ export const KindFilter = ({
       </ChipRow>
     </View>
   );
-};
+});

@@ -1,72 +1,97 @@
 import type { PricedQuote, Quote, Ranking } from '@kitna/core';
-import { useMemo, type ReactElement } from 'react';
-import { StyleSheet, View } from 'react-native';
-import Animated, { FadeIn, LinearTransition } from 'react-native-reanimated';
+import { memo, useMemo, type ReactElement } from 'react';
+import { FlatList, StyleSheet, View, type CellRendererProps } from 'react-native';
+import Animated, { FadeIn, LayoutAnimationConfig, LinearTransition } from 'react-native-reanimated';
 import { usePartnerLinks } from '../../../modules/partners';
 import { SkeletonRows } from '../../../shared/components';
 import { space } from '../../../shared/theme';
-import { QUOTE_ROW_HEIGHT, QuoteRow } from './QuoteRow';
+import { LowestFareContext, QUOTE_ROW_HEIGHT, QuoteRow } from './QuoteRow';
 import { UnavailableRow } from './UnavailableRow';
 import { useHeldWhileTouched } from './useHeldWhileTouched';
 
-const ROWS_ON_A_SCREEN = 8;
+const VIEWPORT_ROW_COUNT = 8;
 
-// Reanimated skips both when the phone asks for reduced motion.
-const fadeIn = FadeIn.duration(120);
-const slide = LinearTransition.duration(200);
+// Reanimated skips both when the system's reduce-motion setting is on.
+const ENTERING_ANIMATION = FadeIn.duration(120);
+const LAYOUT_TRANSITION = LinearTransition.duration(200);
+
+/** Animates only the first viewport: one insertion would otherwise animate every row below it. */
+const QuoteCell = ({
+  index,
+  style,
+  onLayout,
+  children,
+}: CellRendererProps<Quote>): ReactElement => {
+  const isAnimated = index < VIEWPORT_ROW_COUNT;
+  return (
+    <Animated.View
+      entering={isAnimated ? ENTERING_ANIMATION : undefined}
+      layout={isAnimated ? LAYOUT_TRANSITION : undefined}
+      style={style}
+      onLayout={onLayout}
+    >
+      {children}
+    </Animated.View>
+  );
+};
+
+const QuoteSkeletons = memo(function QuoteSkeletons({
+  rowCount,
+}: {
+  rowCount: number;
+}): ReactElement {
+  return (
+    <View style={styles.skeletons}>
+      <SkeletonRows label="Waiting for more fares" count={rowCount} rowHeight={QUOTE_ROW_HEIGHT} />
+    </View>
+  );
+});
 
 interface QuoteListProps {
   ranking: Ranking;
-  asking: boolean;
+  isLoading: boolean;
   onOpen: (quote: PricedQuote) => void;
 }
 
-export const QuoteList = ({ ranking, asking, onOpen }: QuoteListProps): ReactElement => {
+export const QuoteList = ({ ranking, isLoading, onOpen }: QuoteListProps): ReactElement => {
   const { shown, touchHandlers, scrollHandlers } = useHeldWhileTouched(ranking);
-  const linked = usePartnerLinks().filter(link => link.status === 'linked');
+  const activeLinks = usePartnerLinks().filter(link => link.status === 'linked');
   const rows = useMemo(() => [...shown.priced, ...shown.unavailable], [shown]);
+  const skeletonRowCount = Math.max(1, VIEWPORT_ROW_COUNT - rows.length);
 
-  const rowFor = (quote: Quote): ReactElement =>
+  const renderRow = ({ item: quote }: { item: Quote }): ReactElement =>
     quote.status === 'ok' ? (
       <QuoteRow
         quote={quote}
-        cheapest={quote === shown.cheapest}
-        extra={quote.fareMin - (shown.cheapest ?? quote).fareMin}
-        unlinked={quote.needsLink && !linked.some(link => link.partnerId === quote.partnerId)}
+        isCheapest={quote === shown.cheapest}
+        isUnlinked={
+          quote.needsLink && !activeLinks.some(link => link.partnerId === quote.partnerId)
+        }
         onOpen={onOpen}
       />
     ) : (
       <UnavailableRow quote={quote} />
     );
 
-  const skeletons = (
-    <View style={styles.skeletons}>
-      <SkeletonRows
-        label="Waiting for more fares"
-        count={Math.max(1, ROWS_ON_A_SCREEN - rows.length)}
-        rowHeight={QUOTE_ROW_HEIGHT}
-      />
-    </View>
-  );
-
   return (
     <View style={styles.fill} {...touchHandlers}>
-      <Animated.FlatList
-        {...scrollHandlers}
-        data={rows}
-        renderItem={({ item }) => (
-          <Animated.View entering={asking ? fadeIn : undefined}>{rowFor(item)}</Animated.View>
-        )}
-        itemLayoutAnimation={slide}
-        // Sorting makes a new list, whose rows have not just arrived.
-        skipEnteringExitingAnimations
-        // Android would clip a sliding row by where it was, and leave a gap where it lands.
-        removeClippedSubviews={false}
-        initialNumToRender={ROWS_ON_A_SCREEN}
-        windowSize={5}
-        ListFooterComponent={asking ? skeletons : null}
-        contentContainerStyle={styles.list}
-      />
+      {/* A sort change remounts the list, and its rows must not fade in again. */}
+      <LayoutAnimationConfig skipEntering>
+        <LowestFareContext value={shown.cheapest?.fareMin}>
+          <FlatList
+            {...scrollHandlers}
+            data={rows}
+            renderItem={renderRow}
+            CellRendererComponent={QuoteCell}
+            // Android clips an animating row by its previous position, which leaves a gap.
+            removeClippedSubviews={false}
+            initialNumToRender={VIEWPORT_ROW_COUNT}
+            windowSize={3}
+            ListFooterComponent={isLoading ? <QuoteSkeletons rowCount={skeletonRowCount} /> : null}
+            contentContainerStyle={styles.list}
+          />
+        </LowestFareContext>
+      </LayoutAnimationConfig>
     </View>
   );
 };

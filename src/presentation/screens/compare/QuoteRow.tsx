@@ -1,70 +1,78 @@
 import { formatFare, formatRupees, type PricedQuote } from '@kitna/core';
-import { memo, type ReactElement } from 'react';
+import { createContext, memo, useContext, type ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { useSafeAreaFrame } from 'react-native-safe-area-context';
 import { Badge, Icon, Text, Touchable, VehiclePicture } from '../../../shared/components';
 import { radius, space, useTheme } from '../../../shared/theme';
 import { useLargeText } from '../../../shared/useLargeText';
-import { classAndEta, quoteSentence } from './quoteWords';
+import { classAndEta, formatQuoteLabel } from './quoteWords';
 
 export const QUOTE_ROW_HEIGHT = 82;
 const NARROW_SCREEN = 360;
 
 export const usePictureWidth = (): number => (useSafeAreaFrame().width < NARROW_SCREEN ? 44 : 60);
 
+/** The lowest `fareMin` listed. As a context, a change re-renders one label and not each row. */
+export const LowestFareContext = createContext<number | undefined>(undefined);
+
+const FareDifference = ({ fareMin }: { fareMin: number }): ReactElement | null => {
+  const lowestFare = useContext(LowestFareContext) ?? fareMin;
+  if (fareMin === lowestFare) return null;
+  return (
+    <Text variant="caption" color="secondary">
+      {`${formatRupees(fareMin - lowestFare)} more`}
+    </Text>
+  );
+};
+
 interface QuoteRowProps {
   quote: PricedQuote;
-  cheapest: boolean;
-  /** Rupees above the cheapest quote shown. */
-  extra: number;
-  unlinked: boolean;
+  isCheapest: boolean;
+  isUnlinked: boolean;
   onOpen: (quote: PricedQuote) => void;
 }
 
-const FareNote = ({ quote, cheapest, extra }: QuoteRowProps): ReactElement => (
-  <>
-    {cheapest && <Badge label="Cheapest" accent="yellow" />}
-    {quote.surge && <Badge label="Surge" accent="warning" icon="bolt" />}
-    {!quote.surge && extra > 0 && (
-      <Text variant="caption" color="secondary">
-        {`${formatRupees(extra)} more`}
-      </Text>
-    )}
-  </>
-);
-
-export const QuoteRow = memo(function QuoteRow(props: QuoteRowProps): ReactElement {
-  const { quote, cheapest, unlinked, onOpen } = props;
+export const QuoteRow = memo(function QuoteRow({
+  quote,
+  isCheapest,
+  isUnlinked,
+  onOpen,
+}: QuoteRowProps): ReactElement {
   const { colors } = useTheme();
-  const pictureWidth = usePictureWidth();
-  const stacked = useLargeText();
-  const look = cheapest
+  const imageWidth = usePictureWidth();
+  const isStacked = useLargeText();
+  const variantStyle = isCheapest
     ? [styles.cheapest, { borderColor: colors.primary, backgroundColor: colors.primaryTint }]
     : { borderBottomColor: colors.line };
   return (
     <Touchable
       testID="quote"
-      aria-label={quoteSentence(quote, props)}
+      aria-label={formatQuoteLabel(quote, { isCheapest, isUnlinked })}
       onPress={() => onOpen(quote)}
-      style={[styles.row, look]}
+      style={[styles.row, variantStyle]}
     >
-      <VehiclePicture kind={quote.vehicleKind} width={pictureWidth} />
-      <View style={[styles.body, !stacked && styles.sideBySide]}>
-        <View style={!stacked && styles.grow}>
+      <VehiclePicture kind={quote.vehicleKind} width={imageWidth} />
+      <View style={[styles.body, !isStacked && styles.sideBySide]}>
+        <View style={!isStacked && styles.grow}>
           <View style={styles.partner}>
             <Text variant="strong" numberOfLines={2} style={styles.shrink}>
               {quote.partnerName}
             </Text>
-            {unlinked && <Icon name="link" size={11} color="secondary" />}
+            {isUnlinked && <Icon name="link" size={11} color="secondary" />}
           </View>
           <Text variant="small">{classAndEta(quote)}</Text>
           <Text variant="caption" color="secondary" numberOfLines={2}>
             {quote.paymentMethods.join(' · ')}
           </Text>
         </View>
-        <View style={[styles.fare, { alignItems: stacked ? 'flex-start' : 'flex-end' }]}>
+        <View style={[styles.fare, { alignItems: isStacked ? 'flex-start' : 'flex-end' }]}>
           <Text variant="fare">{formatFare(quote)}</Text>
-          <FareNote {...props} />
+          {isCheapest && <Badge label="Cheapest" accent="yellow" />}
+          {quote.surge ? (
+            <Badge label="Surge" accent="warning" icon="bolt" />
+          ) : (
+            <FareDifference fareMin={quote.fareMin} />
+          )}
         </View>
       </View>
     </Touchable>

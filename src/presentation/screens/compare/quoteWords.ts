@@ -21,20 +21,20 @@ export const classAndEta = ({ vehicleClass, etaMin }: PricedQuote): string => {
   return `${vehicleClass} · ${etaMin === 0 ? 'under a minute' : `${etaMin} min`} away`;
 };
 
-/** What a screen reader says for a whole row. */
-export const quoteSentence = (
+/** Returns the accessibility label of the row for `quote`, as one sentence. */
+export const formatQuoteLabel = (
   quote: PricedQuote,
-  marks: { cheapest: boolean; unlinked: boolean },
+  { isCheapest, isUnlinked }: { isCheapest: boolean; isUnlinked: boolean },
 ): string => {
   const { partnerName, vehicleClass, fareMin, fareMax, etaMin } = quote;
   const parts = [
     `${partnerName} ${vehicleClass}`,
     fareMin === fareMax ? `${fareMin} rupees` : `${fareMin} to ${fareMax} rupees`,
-    marks.cheapest && 'the cheapest',
+    isCheapest && 'the cheapest',
     quote.surge && 'surge pricing',
     etaMin !== undefined && `${etaMin} ${etaMin === 1 ? 'minute' : 'minutes'} away`,
     `pay with ${quote.paymentMethods.join(' or ')}`,
-    marks.unlinked && 'needs a linked account',
+    isUnlinked && 'needs a linked account',
   ];
   return `${parts.filter(Boolean).join(', ')}.`;
 };

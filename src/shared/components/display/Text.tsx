@@ -1,5 +1,5 @@
 import { Text as KittenText } from '@ui-kitten/components';
-import type { ReactElement } from 'react';
+import { memo, type ReactElement } from 'react';
 import type { TextProps as NativeTextProps } from 'react-native';
 import { typography, useTheme, type ColorName, type TextVariant } from '../../theme';
 
@@ -9,7 +9,8 @@ interface TextProps extends NativeTextProps {
   centred?: boolean;
 }
 
-export const Text = ({
+/** Memoized because UI Kitten recomputes its themed style on every render. */
+export const Text = memo(function Text({
   variant = 'body',
   color = 'text',
   centred,
@@ -17,7 +18,7 @@ export const Text = ({
   children,
   'aria-live': live,
   ...props
-}: TextProps): ReactElement => {
+}: TextProps): ReactElement {
   const { colors } = useTheme();
   return (
     <KittenText
@@ -35,4 +36,4 @@ export const Text = ({
       {children as string}
     </KittenText>
   );
-};
+});
