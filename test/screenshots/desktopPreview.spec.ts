@@ -1,0 +1,16 @@
+import { advanceTo, bookCommute } from '../e2e/support/booking';
+import { pressButton } from './support/actions';
+import { test } from './support/fixtures';
+
+test('the test rider chooser', async ({ page, rider, captureScreen }) => {
+  await page.goto(rider.url);
+  await pressButton(page, 'Continue with Google');
+  await captureScreen('preview-sign-in', rider.name);
+});
+
+test('the side panel during a ride', async ({ page, rider, captureScreen }) => {
+  await bookCommute(page, rider);
+  await advanceTo(page, rider, 'Assigned');
+  await pressButton(page, 'Share trip');
+  await captureScreen('preview-live-ride');
+});

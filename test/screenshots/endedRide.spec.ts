@@ -1,0 +1,55 @@
+import { toIso, type Ride } from '@kitna/core';
+import { storeRide } from '../functions/support/storeRide';
+import { openStoredRide } from './support/actions';
+import { test } from './support/fixtures';
+import { LONG_NAMES } from './support/longNames';
+
+interface EndState extends Partial<Ride> {
+  expectedText: string;
+}
+
+const END_STATES: Record<string, EndState> = {
+  'cancelled-by-rider': {
+    expectedText: 'Ride cancelled',
+    status: 'cancelled',
+    cancelledBy: 'rider',
+    cancelFee: 30,
+  },
+  'cancelled-by-partner': {
+    expectedText: 'Cabs cancelled',
+    status: 'cancelled',
+    cancelledBy: 'partner',
+  },
+  'no-driver': { expectedText: 'No driver found', status: 'no_driver' },
+  'driver-dropped': {
+    expectedText: 'dropped out',
+    status: 'cancelled',
+    endReason: 'driver_dropped',
+  },
+  failed: { expectedText: 'fell through', status: 'failed' },
+  refused: { expectedText: 'could not take', status: 'failed', endReason: 'partner_refused' },
+  'fare-increase': {
+    expectedText: 'gone up',
+    status: 'failed',
+    endReason: 'price_changed',
+    offeredFare: { fareMin: 195, fareMax: 195 },
+  },
+  'link-expired': { expectedText: 'has expired', status: 'failed', endReason: 'link_expired' },
+  'partner-silent': { expectedText: 'No news from', status: 'failed', endReason: 'partner_silent' },
+  closed: { expectedText: 'Ride closed', status: 'failed', endReason: 'closed_by_rider' },
+  'no-final-fare': { expectedText: 'The estimate was', status: 'completed' },
+  'long-names': {
+    expectedText: 'above the',
+    ...LONG_NAMES,
+    status: 'completed',
+    fareFinal: 124_000,
+  },
+};
+
+test('each end state of a ride', async ({ page, rider, captureScreen }) => {
+  await openStoredRide(page, rider);
+  for (const [stateName, { expectedText, ...overrides }] of Object.entries(END_STATES)) {
+    await storeRide(rider.uid, { ...overrides, endedAt: toIso(Date.now()) });
+    await captureScreen(`ended-${stateName}`, expectedText);
+  }
+});

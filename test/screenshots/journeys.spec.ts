@@ -1,0 +1,172 @@
+import { DAY_MS, inIst, toIso, type Point, type Ride } from '@kitna/core';
+import type { Page } from '@playwright/test';
+import { advanceTo, book, confirmQuote, MOBILE } from '../e2e/support/booking';
+import { comparisonEnds, openQuote } from '../e2e/support/compare';
+import { rideRows } from '../e2e/support/history';
+import {
+  allowLocation,
+  chooseDrop,
+  choosePickup,
+  chooseRideType,
+  placeResults,
+} from '../e2e/support/plan';
+import { continueAs, openFromMenu, signIn } from '../e2e/support/signIn';
+import { aRide } from '../functions/support/samples';
+import { db } from '../support/admin';
+import type { BrowserRider } from '../support/browserRider';
+import { setScenario } from '../support/partners';
+import { fillField, pressButton, selectRadio } from './support/actions';
+import { test } from './support/fixtures';
+import { seedCommuter } from './support/seedCommuter';
+
+const DELHI_AIRPORT: Point = { lat: 28.5562, lng: 77.1 };
+const MUMBAI: Point = { lat: 19.0596, lng: 72.8295 };
+const PUNE: Point = { lat: 18.5204, lng: 73.8567 };
+
+/** Opens Home with the GPS at `position` and the rider's mobile number already stored. */
+const openHomeAt = async (page: Page, rider: BrowserRider, position: Point): Promise<void> => {
+  await signIn(page, rider, `&at=${position.lat},${position.lng}`);
+  await allowLocation(page);
+  await db.doc(`users/${rider.uid}`).update({ phone: MOBILE });
+};
+
+const updateStoredRides = async (uid: string, fields: Partial<Ride>): Promise<void> => {
+  const rideRefs = await db.collection(`users/${uid}/rides`).listDocuments();
+  for (const rideRef of rideRefs) await rideRef.update(fields);
+};
+
+test.beforeEach(async ({ rider }) => {
+  // Partners quote their default tariffs, and a ride changes status only through `advanceTo`.
+  await setScenario(rider.uid, { all: { delayMs: 0, driver: 'manual' } });
+});
+
+test('a commute in Bengaluru', async ({ page, rider, captureScreen }) => {
+  await seedCommuter(rider.uid);
+  await page.goto(rider.url);
+  await captureScreen('commute-welcome', 'Compare cabs and autos');
+  await continueAs(page, rider.name);
+  await captureScreen('commute-permissions', 'Find rides near you');
+  await allowLocation(page);
+  await page.locator('[data-marker=car]').first().waitFor({ state: 'attached' });
+  await captureScreen('commute-home');
+
+  await pressButton(page, 'Where to?');
+  await fillField(page, 'Drop', 'koram');
+  await placeResults(page).first().waitFor();
+  await captureScreen('commute-search');
+  await pressButton(page, 'Work');
+  await comparisonEnds(page);
+  await captureScreen('commute-compare');
+  await confirmQuote(page);
+  await captureScreen('commute-confirm');
+  await pressButton(page, 'Book');
+  await captureScreen('commute-mobile-number', 'Your mobile number');
+  await fillField(page, 'Mobile number', MOBILE);
+  await pressButton(page, 'Save and book');
+
+  await captureScreen('commute-searching', 'Finding your driver');
+  await advanceTo(page, rider, 'Assigned');
+  await captureScreen('commute-assigned');
+  await advanceTo(page, rider, 'On trip');
+  await captureScreen('commute-on-trip');
+  await advanceTo(page, rider, 'Completed');
+  await selectRadio(page, '4 stars');
+  await captureScreen('commute-summary', 'Thanks for rating');
+  await pressButton(page, 'Done');
+  await openFromMenu(page, 'Your rides');
+  await captureScreen('commute-history', 'Yesterday');
+});
+
+test('Delhi airport to Gurugram, with a partner that requires a linked account', async ({
+  page,
+  rider,
+  captureScreen,
+}) => {
+  await openHomeAt(page, rider, DELHI_AIRPORT);
+  await choosePickup(page, 'Delhi airport');
+  await chooseDrop(page, 'Gurugram');
+  await comparisonEnds(page);
+  await captureScreen('airport-compare');
+
+  await openQuote(page, 'Koel');
+  const consentFrame = page.frameLocator('iframe[title="Partner consent page"]');
+  await consentFrame.getByRole('heading').waitFor();
+  await captureScreen('airport-consent');
+  await consentFrame.getByRole('button', { name: 'Allow' }).click();
+  await captureScreen('airport-confirm', 'Pay Koel with');
+  await pressButton(page, /Adjust drop pin$/);
+  await captureScreen('airport-pin', 'Check your');
+  await pressButton(page, 'Confirm drop');
+  await book(page, rider);
+
+  await advanceTo(page, rider, 'Arriving');
+  await captureScreen('airport-arriving');
+  await pressButton(page, 'Minimise');
+  await captureScreen('airport-minimised');
+  await pressButton(page, /^Live ride/);
+  await advanceTo(page, rider, 'Completed');
+  await captureScreen('airport-summary');
+});
+
+test('a four-hour rental in Mumbai', async ({ page, rider, captureScreen }) => {
+  await openHomeAt(page, rider, MUMBAI);
+  await chooseRideType(page, 'Rental');
+  await captureScreen('rental-home');
+  await pressButton(page, 'Compare rentals');
+  await pressButton(page, 'Change');
+  await selectRadio(page, /^4 hours/);
+  await captureScreen('rental-package');
+  await pressButton(page, 'Compare fares');
+  await comparisonEnds(page);
+  await captureScreen('rental-compare');
+  await confirmQuote(page);
+  await captureScreen('rental-confirm');
+  await book(page, rider);
+
+  await advanceTo(page, rider, 'On trip');
+  await captureScreen('rental-on-trip');
+  await advanceTo(page, rider, 'Completed');
+  await captureScreen('rental-summary');
+});
+
+test('Pune to Mumbai and back tomorrow', async ({ page, rider, captureScreen }) => {
+  const tomorrowLabel = inIst(Date.now() + DAY_MS).format('dddd, D MMMM');
+  await openHomeAt(page, rider, PUNE);
+  await chooseRideType(page, 'Outstation');
+  await captureScreen('outstation-home');
+  await chooseDrop(page, 'Mumbai');
+
+  await pressButton(page, 'Change');
+  await selectRadio(page, tomorrowLabel);
+  await selectRadio(page, 'Morning');
+  await selectRadio(page, '07:00');
+  await captureScreen('outstation-departure');
+  await selectRadio(page, 'Round trip');
+  await selectRadio(page, /^Return/);
+  await captureScreen('outstation-return');
+  await selectRadio(page, 'Evening');
+  await selectRadio(page, tomorrowLabel);
+  await pressButton(page, 'Compare fares');
+  await comparisonEnds(page);
+  await captureScreen('outstation-compare');
+  await confirmQuote(page);
+  await captureScreen('outstation-confirm');
+  await book(page, rider);
+
+  await captureScreen('outstation-scheduled');
+  await pressButton(page, 'Minimise');
+  await captureScreen('outstation-minimised');
+  await openFromMenu(page, 'Your rides');
+  await captureScreen('outstation-upcoming', 'Upcoming');
+
+  // The server polls tomorrow's ride only every 30 minutes, so the test writes its later statuses.
+  await rideRows(page).click();
+  await updateStoredRides(rider.uid, { status: 'assigned', driver: aRide().driver, otp: '4821' });
+  await captureScreen('outstation-assigned', 'Share trip');
+  await updateStoredRides(rider.uid, {
+    status: 'completed',
+    fareFinal: 3720,
+    endedAt: toIso(Date.now()),
+  });
+  await captureScreen('outstation-summary', 'Ride completed');
+});

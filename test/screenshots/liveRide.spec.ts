@@ -1,0 +1,86 @@
+import { HOUR_MS, MINUTE_MS, toIso } from '@kitna/core';
+import type { Page } from '@playwright/test';
+import { advanceTo, arriveHome, book, checkPins, directPartners } from '../e2e/support/booking';
+import { UNREACHABLE, type BrowserRider } from '../e2e/support/fixtures';
+import { chooseDrop } from '../e2e/support/plan';
+import { storeRide } from '../functions/support/storeRide';
+import { db } from '../support/admin';
+import { dropDriver, type Behaviour } from '../support/partners';
+import { openCheapestQuote, openStoredRide, pressButton } from './support/actions';
+import { test } from './support/fixtures';
+import { LONG_NAMES } from './support/longNames';
+import { seedContact } from './support/seedCommuter';
+
+const bookAssignedRide = async (
+  page: Page,
+  rider: BrowserRider,
+  partnerBehaviour?: Behaviour,
+): Promise<void> => {
+  await directPartners(rider, partnerBehaviour);
+  await arriveHome(page, rider);
+  await chooseDrop(page);
+  await openCheapestQuote(page);
+  await checkPins(page);
+  await book(page, rider);
+  await advanceTo(page, rider, 'Assigned');
+};
+
+test('long names and fares', async ({ page, rider, captureScreen }) => {
+  await openStoredRide(page, rider, { ...LONG_NAMES, status: 'arriving' });
+  await captureScreen('ride-long-names', 'OTP');
+});
+
+test('a partner that stops responding', async ({ page, rider, captureScreen }) => {
+  await openStoredRide(page, rider, { silentSince: toIso(Date.now() - 20 * MINUTE_MS) });
+  await captureScreen('ride-partner-silent', 'No news since');
+  await pressButton(page, 'Close ride');
+  await captureScreen('ride-close', 'Close this ride?');
+});
+
+test('SOS', async ({ page, rider, captureScreen }) => {
+  await openStoredRide(page, rider);
+  await pressButton(page, 'SOS');
+  await captureScreen('sos-confirm', 'Call 112');
+  await pressButton(page, 'Call 112');
+  await pressButton(page, 'End call');
+  await captureScreen('sos-no-contacts', 'Add trusted contacts');
+  await seedContact(rider.uid);
+  await captureScreen('sos-with-contacts', 'Text my contacts');
+});
+
+test('a cancellation that fails', async ({ page, rider, captureScreen, allowConsoleError }) => {
+  allowConsoleError(/cancelRide/);
+  await bookAssignedRide(page, rider, { cancelFee: 30, failCancel: true });
+  await pressButton(page, 'Cancel ride');
+  await captureScreen('ride-cancel', 'Cancel and pay');
+  await pressButton(page, 'Cancel and pay ₹30');
+  await captureScreen('ride-cancel-failed', 'Your ride is still on');
+});
+
+test('a driver who drops out', async ({ page, rider, captureScreen }) => {
+  await bookAssignedRide(page, rider);
+  await dropDriver(rider.uid);
+  await captureScreen('ride-driver-dropped', 'Finding another driver');
+});
+
+test('offline', async ({ page, context, rider, captureScreen, allowConsoleError }) => {
+  allowConsoleError(UNREACHABLE);
+  await bookAssignedRide(page, rider);
+  await context.setOffline(true);
+  await captureScreen('ride-offline', 'last update');
+});
+
+test('the shared trip page', async ({ page, rider, captureScreen, allowConsoleError }) => {
+  allowConsoleError(/status of 4\d\d .*tripPage/);
+  await rider.call('ensureUser');
+  const { rideId } = await storeRide(rider.uid);
+  const position = { rideId, lat: 12.96, lng: 77.635, heading: 200, at: toIso(Date.now()) };
+  await db.doc(`users/${rider.uid}/ridePositions/${rideId}`).set(position);
+  const { url } = await rider.call('createShareLink', { rideId });
+  await page.goto(url);
+  await captureScreen('trip-page-live', 'On the trip');
+
+  await storeRide(rider.uid, { status: 'completed', endedAt: toIso(Date.now() - 2 * HOUR_MS) });
+  await page.reload();
+  await captureScreen('trip-page-expired', 'expired');
+});

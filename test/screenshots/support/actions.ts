@@ -1,0 +1,32 @@
+import type { Ride } from '@kitna/core';
+import type { Page } from '@playwright/test';
+import { arriveHome, button, stageBar } from '../../e2e/support/booking';
+import { comparisonEnds, quoteRows } from '../../e2e/support/compare';
+import { storeRide } from '../../functions/support/storeRide';
+import type { BrowserRider } from '../../support/browserRider';
+
+export const pressButton = (page: Page, name: string | RegExp): Promise<void> =>
+  button(page, name).click();
+
+export const selectRadio = (page: Page, name: string | RegExp): Promise<void> =>
+  page.getByRole('radio', { name, exact: true }).click();
+
+export const fillField = (page: Page, name: string, value: string): Promise<void> =>
+  page.getByRole('textbox', { name }).fill(value);
+
+export const openCheapestQuote = async (page: Page): Promise<void> => {
+  await comparisonEnds(page);
+  await quoteRows(page).first().click();
+};
+
+/** Signs in, stores a live ride with `overrides`, and relaunches the app, which opens that ride. */
+export const openStoredRide = async (
+  page: Page,
+  rider: BrowserRider,
+  overrides: Partial<Ride> = {},
+): Promise<void> => {
+  await arriveHome(page, rider);
+  await storeRide(rider.uid, overrides);
+  await page.reload();
+  await stageBar(page).waitFor();
+};
