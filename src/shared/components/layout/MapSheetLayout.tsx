@@ -7,6 +7,8 @@ import { floatingShadow, radius, size, space } from '../../theme';
 
 const HANDLE_HEIGHT = 20;
 const PEEK_HEIGHT = 104;
+/** Minimum map height, between the top buttons and the sheet, that can show a route. */
+const MIN_MAP_HEIGHT = 96;
 
 interface MapSheetLayoutProps {
   /** Draws the map, given how much of it the buttons and the sheet cover. */
@@ -40,41 +42,58 @@ export const MapSheetLayout = ({
   children,
 }: MapSheetLayoutProps): ReactElement => {
   const insets = useSafeAreaInsets();
-  const [stageHeight, setStageHeight] = useState(0);
+  const [containerHeight, setContainerHeight] = useState(0);
   const [contentHeight, setContentHeight] = useState(0);
-  const [lowered, setLowered] = useState(false);
+  const [collapsed, setCollapsed] = useState(false);
   const [hidden, setHidden] = useState(false);
 
-  // A hidden screen measures zero, where a sheet's snap points coincide and it comes back lowered.
-  const measureStage = (height: number): void => {
+  // An inactive screen reports height 0, at which the snap points coincide and the sheet collapses.
+  const updateContainerHeight = (height: number): void => {
     setHidden(height === 0);
-    if (height === 0) setLowered(false);
-    else setStageHeight(height);
+    if (height === 0) setCollapsed(false);
+    else setContainerHeight(height);
   };
 
-  const top = insets.top + space.md + size.touch + space.md;
+  const topBarHeight = insets.top + space.md + size.touch + space.md;
+  const availableHeight = containerHeight - topBarHeight;
   const bottomInset = footer ? 0 : insets.bottom;
-  const peek = PEEK_HEIGHT + bottomInset;
-  const full = Math.max(peek + 1, Math.min(contentHeight + HANDLE_HEIGHT, stageHeight - top));
-  const snapPoints = useMemo(() => [peek, full], [peek, full]);
-  const covered = lowered ? peek : full;
-  // A map cannot fit anything into no room, so on a small phone part of it lies under the sheet.
-  const bottom = Math.max(0, Math.min(covered, stageHeight - top - 2 * size.touch));
+  const collapsedHeight = PEEK_HEIGHT + bottomInset;
+  const fittedHeight = Math.min(contentHeight + HANDLE_HEIGHT, availableHeight);
+  const expandedHeight = Math.max(collapsedHeight + 1, fittedHeight);
+  const snapPoints = useMemo(
+    () => [collapsedHeight, expandedHeight],
+    [collapsedHeight, expandedHeight],
+  );
+  const sheetHeight = collapsed ? collapsedHeight : expandedHeight;
+
+  // Under MIN_MAP_HEIGHT the camera also uses the area between the top buttons.
+  const isMapShort = availableHeight - sheetHeight < MIN_MAP_HEIGHT;
+  const mapPadding = { top: isMapShort ? insets.top : topBarHeight, bottom: sheetHeight };
+  // On a short map `aboveSheet` would overlap `topRight`, so it moves into the same row.
+  const sharesTopRow = isMapShort && Boolean(topRight);
 
   return (
     <Layout style={styles.fill}>
-      <View style={styles.stage} onLayout={event => measureStage(event.nativeEvent.layout.height)}>
-        <View style={StyleSheet.absoluteFill}>{map({ top, bottom })}</View>
+      <View
+        style={styles.container}
+        onLayout={event => updateContainerHeight(event.nativeEvent.layout.height)}
+      >
+        <View style={StyleSheet.absoluteFill}>{map(mapPadding)}</View>
         <View style={[styles.left, { top: insets.top + space.md }]}>{topLeft}</View>
-        <View style={[styles.right, { top: insets.top + space.md }]}>{topRight}</View>
-        <View style={[styles.right, { bottom: covered + space.md }]}>{aboveSheet}</View>
+        <View style={[styles.right, { top: insets.top + space.md }]}>
+          {sharesTopRow && aboveSheet}
+          {topRight}
+        </View>
+        {!sharesTopRow && (
+          <View style={[styles.right, { bottom: sheetHeight + space.md }]}>{aboveSheet}</View>
+        )}
         {!hidden && (
           <BottomSheet
             index={1}
             snapPoints={snapPoints}
             enableDynamicSizing={false}
             animateOnMount={false}
-            onChange={index => setLowered(index === 0)}
+            onChange={index => setCollapsed(index === 0)}
             handleComponent={Handle}
             backgroundComponent={Surface}
             // By default a screen reader meets the sheet as one slider and none of its controls.
@@ -104,9 +123,9 @@ export const MapSheetLayout = ({
 
 const styles = StyleSheet.create({
   fill: { flex: 1 },
-  stage: { flex: 1, overflow: 'hidden' },
+  container: { flex: 1, overflow: 'hidden' },
   left: { position: 'absolute', left: space.lg },
-  right: { position: 'absolute', right: space.lg },
+  right: { position: 'absolute', right: space.lg, flexDirection: 'row', gap: space.sm },
   surface: {
     borderTopLeftRadius: radius.sheet,
     borderTopRightRadius: radius.sheet,
