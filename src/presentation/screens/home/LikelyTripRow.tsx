@@ -19,7 +19,7 @@ export const LikelyTripRow = (): ReactElement | null => {
   return (
     <ListRow
       icon={icon}
-      title={drop ? `${stopTitle(pickup)} to ${stopTitle(drop)}` : `From ${stopTitle(pickup)}`}
+      title={drop ? `${stopTitle(pickup)} to ${stopTitle(drop)}` : stopTitle(pickup)}
       subtitle={`${offer} · ${RIDE_TYPE_NAMES[rideType]}`}
       trailing={<Icon name="chevron-right" size={13} color="secondary" />}
       onPress={() => openCompare(likely.trip)}

@@ -2,22 +2,29 @@ import { useState, type ReactElement } from 'react';
 import { signOut } from '../../../modules/auth';
 import { Button, Popup, type ButtonProps } from '../../../shared/components';
 
-export const SignOutButton = (look: Pick<ButtonProps, 'variant' | 'disabled'>): ReactElement => {
-  const [asking, setAsking] = useState(false);
-  const stay = (): void => setAsking(false);
+export const SignOutButton = (
+  buttonProps: Pick<ButtonProps, 'variant' | 'disabled'>,
+): ReactElement => {
+  const [confirming, setConfirming] = useState(false);
+  const closePopup = (): void => setConfirming(false);
   return (
     <>
-      <Button variant="dangerGhost" {...look} label="Sign out" onPress={() => setAsking(true)} />
-      {asking && (
+      <Button
+        variant="dangerGhost"
+        {...buttonProps}
+        label="Sign out"
+        onPress={() => setConfirming(true)}
+      />
+      {confirming && (
         <Popup
           icon="arrow-right-from-bracket"
           accent="danger"
           title="Sign out?"
-          message="Your rides, places and contacts stay in your account and leave this phone. A booked ride carries on."
-          onDismiss={stay}
+          message="Your rides, places and contacts are removed from this phone but stay in your account. A booked ride is not cancelled."
+          onDismiss={closePopup}
         >
           <Button variant="danger" label="Sign out" onPress={() => void signOut()} />
-          <Button variant="ghost" label="Stay signed in" onPress={stay} />
+          <Button variant="ghost" label="Stay signed in" onPress={closePopup} />
         </Popup>
       )}
     </>

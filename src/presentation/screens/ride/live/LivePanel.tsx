@@ -25,22 +25,25 @@ interface LivePanelProps {
 
 export const LivePanel = ({ ride, position, now, onCancel }: LivePanelProps): ReactElement => {
   const { trip, driver } = ride;
-  const number = driver?.phoneMasked;
+  const driverPhone = driver?.phoneMasked;
+  const isOnTrip = ride.status === 'on_trip';
+  const pickupLabel = `Pickup: ${stopTitle(trip.pickup)}`;
+  const destinationLabel = destinationWords(trip);
   return (
     <>
-      <RideHeading ride={ride} now={now} detail={`Pickup: ${stopTitle(trip.pickup)}`} />
-      {trip.scheduledAt && ride.status !== 'on_trip' ? <TripTerms trip={trip} /> : null}
+      <RideHeading ride={ride} now={now} detail={isOnTrip ? destinationLabel : pickupLabel} />
+      {trip.scheduledAt && !isOnTrip ? <TripTerms trip={trip} /> : null}
       <StageBar status={ride.status} />
       {driver && <DriverCard ride={ride} driver={driver} />}
       <View style={styles.row}>
-        {number ? (
+        {driverPhone ? (
           <Button
             compact
             variant="outline"
             icon="phone"
             label="Call"
             aria-label="Call driver"
-            onPress={() => callDriver(number)}
+            onPress={() => callDriver(driverPhone)}
             style={styles.action}
           />
         ) : null}
@@ -58,7 +61,7 @@ export const LivePanel = ({ ride, position, now, onCancel }: LivePanelProps): Re
       </View>
       <View style={styles.row}>
         <Text variant="small" color="secondary" style={styles.shrink}>
-          {destinationWords(trip)}
+          {isOnTrip ? pickupLabel : destinationLabel}
         </Text>
         <Text variant="smallStrong" style={styles.shrink}>
           {formatFare(ride)} · {ride.paymentMethod}
