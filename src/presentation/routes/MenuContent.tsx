@@ -22,7 +22,7 @@ export const MenuContent = ({ state, navigation }: DrawerContentComponentProps):
   const closed = useDrawerStatus() === 'closed';
   const user = useUser();
   const firstName = user?.name.split(' ')[0];
-  const currentLook = { backgroundColor: colors.primaryTint, borderColor: colors.primary };
+  const currentEntryStyle = { backgroundColor: colors.primaryTint, borderColor: colors.primary };
   return (
     <ScrollView
       role="navigation"
@@ -33,7 +33,6 @@ export const MenuContent = ({ state, navigation }: DrawerContentComponentProps):
       ]}
     >
       <Touchable
-        aria-label="View profile"
         disabled={closed}
         onPress={() => navigation.navigate('Settings')}
         style={styles.profile}
@@ -54,7 +53,7 @@ export const MenuContent = ({ state, navigation }: DrawerContentComponentProps):
             aria-label={label}
             disabled={closed}
             onPress={() => (current ? navigation.closeDrawer() : navigation.navigate(name))}
-            style={[styles.entry, current && currentLook]}
+            style={[styles.entry, current && currentEntryStyle]}
           >
             <View style={styles.icon}>
               <Icon name={icon} size={17} color={current ? 'primary' : 'secondary'} />
