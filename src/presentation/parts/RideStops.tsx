@@ -2,7 +2,7 @@ import { formatClock, stopTitle, type IsoTime, type Ride } from '@kitna/core';
 import type { ReactElement, ReactNode } from 'react';
 import { StopLine, StopsCard, Text } from '../../shared/components';
 
-const clockAt = (time?: IsoTime): ReactNode =>
+const renderTime = (time?: IsoTime): ReactNode =>
   time ? (
     <Text variant="small" color="secondary">
       {formatClock(time)}
@@ -13,11 +13,11 @@ const clockAt = (time?: IsoTime): ReactNode =>
 export const RideStops = ({ ride }: { ride: Ride }): ReactElement => {
   const { pickup, drop } = ride.trip;
   const droppedAt = ride.status === 'completed' ? ride.endedAt : undefined;
-  const dropWords = drop ? stopTitle(drop) : droppedAt && 'End of rental';
+  const dropLabel = drop ? stopTitle(drop) : droppedAt && 'End of rental';
   return (
     <StopsCard
-      pickup={<StopLine end="pickup" text={stopTitle(pickup)} trailing={clockAt(ride.startedAt)} />}
-      drop={dropWords && <StopLine end="drop" text={dropWords} trailing={clockAt(droppedAt)} />}
+      pickup={<StopLine end="pickup" text={stopTitle(pickup)} note={renderTime(ride.startedAt)} />}
+      drop={dropLabel && <StopLine end="drop" text={dropLabel} note={renderTime(droppedAt)} />}
     />
   );
 };

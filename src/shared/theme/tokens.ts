@@ -86,6 +86,7 @@ export const typography = {
   small: face(fonts.regular, 13, 18),
   captionStrong: face(fonts.semiBold, 12, 16),
   caption: face(fonts.regular, 12, 16),
+  tabCaption: face(fonts.medium, 10, 14),
 };
 
 export type TextVariant = keyof typeof typography;

@@ -14,7 +14,7 @@ export const AdjustableStops = ({
   disabled,
   onAdjust,
 }: AdjustableStopsProps): ReactElement => {
-  const lineFor = (end: StopEnd): ReactNode => {
+  const renderStopLine = (end: StopEnd): ReactNode => {
     const stop = trip[end];
     if (!stop) return null;
     const hint = stop.approx ? (
@@ -28,12 +28,12 @@ export const AdjustableStops = ({
       <StopLine
         end={end}
         text={stopTitle(stop)}
-        trailing={hint}
+        note={hint}
         aria-label={`${stopTitle(stop)}. ${stop.approx ? 'Approximate' : 'Adjust'} ${end} pin`}
         disabled={disabled}
         onPress={() => onAdjust(end)}
       />
     );
   };
-  return <StopsCard pickup={lineFor('pickup')} drop={lineFor('drop')} />;
+  return <StopsCard pickup={renderStopLine('pickup')} drop={renderStopLine('drop')} />;
 };

@@ -9,7 +9,15 @@ import {
   useContacts,
   useContactsInterrupted,
 } from '../../../modules/safety';
-import { Button, EmptyState, Halo, Icon, ListRow, Screen, Text } from '../../../shared/components';
+import {
+  Button,
+  InlineEmptyState,
+  Halo,
+  Icon,
+  ListRow,
+  Screen,
+  Text,
+} from '../../../shared/components';
 import { NotLoaded } from '../../parts/NotLoaded';
 import { OfflineBanner } from '../../parts/OfflineBanner';
 import { MenuButton } from '../../routes/HeaderButtons';
@@ -24,7 +32,7 @@ interface ContactListProps {
 
 const ContactList = ({ contacts, onEdit }: ContactListProps): ReactElement =>
   contacts.length === 0 ? (
-    <EmptyState icon="user-shield" title="No trusted contacts yet" message={PURPOSE} />
+    <InlineEmptyState icon="user-shield" title="No trusted contacts yet" message={PURPOSE} />
   ) : (
     <>
       <Text color="secondary">{PURPOSE}</Text>

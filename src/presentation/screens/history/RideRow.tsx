@@ -7,6 +7,7 @@ import { rowWords } from '../../../modules/history';
 import { Badge, Icon, Text, Touchable, VehiclePicture } from '../../../shared/components';
 import { space } from '../../../shared/theme';
 import { useLargeText } from '../../../shared/useLargeText';
+import { useNarrowScreen } from '../../../shared/useNarrowScreen';
 import type { RootNavigation } from '../../routes/params';
 
 const PICTURE_WIDTH = 52;
@@ -16,9 +17,12 @@ export const RowDivider = (): ReactElement => <Layout level="3" style={styles.di
 const Row = ({ ride, now }: { ride: Ride; now: number }): ReactElement => {
   const navigation = useNavigation<RootNavigation>();
   const largeText = useLargeText();
+  const narrowScreen = useNarrowScreen();
   const unfinished = isUnfinished(ride);
   const { title, detail, standing, amount } = rowWords(ride, now);
-  const figure = amount ? <Text variant="strong">{amount}</Text> : null;
+  // An unfinished ride shows a fare range, which is too wide for a column on a narrow screen.
+  const stacksAmount = largeText || (narrowScreen && unfinished);
+  const amountText = amount ? <Text variant="strong">{amount}</Text> : null;
   return (
     <Touchable
       testID="ride"
@@ -27,7 +31,7 @@ const Row = ({ ride, now }: { ride: Ride; now: number }): ReactElement => {
       style={styles.row}
     >
       {!largeText && <VehiclePicture kind={ride.vehicleKind} width={PICTURE_WIDTH} />}
-      <View style={styles.words}>
+      <View style={styles.textColumn}>
         <Text variant="strong" numberOfLines={2}>
           {title}
         </Text>
@@ -39,9 +43,9 @@ const Row = ({ ride, now }: { ride: Ride; now: number }): ReactElement => {
             <Badge label={standing} accent={unfinished ? 'primary' : 'warning'} />
           </View>
         ) : null}
-        {largeText && figure}
+        {stacksAmount && amountText}
       </View>
-      {!largeText && figure}
+      {!stacksAmount && amountText}
       <Icon name="chevron-right" size={12} color="disabled" />
     </Touchable>
   );
@@ -58,7 +62,7 @@ const styles = StyleSheet.create({
     paddingHorizontal: space.edge,
     paddingVertical: space.md,
   },
-  words: { flex: 1 },
+  textColumn: { flex: 1 },
   standing: { alignSelf: 'flex-start', maxWidth: '100%', marginTop: space.xs },
   divider: { height: 1, marginLeft: space.edge + PICTURE_WIDTH + space.md },
 });

@@ -3,9 +3,9 @@ import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { chooseRideType, isOffered } from '../../../modules/trip';
 import { Icon, Text, Touchable, VehiclePicture } from '../../../shared/components';
-import { radius, size, space, useTheme, type ColorName } from '../../../shared/theme';
+import { radius, space, useTheme, type ColorName } from '../../../shared/theme';
 
-const PICTURE_WIDTH = 44;
+const PICTURE_WIDTH = 42;
 const ICONS = { rental: 'clock', outstation: 'road', bus: 'bus' };
 
 const TabPicture = ({ rideType, color }: { rideType: RideType; color: ColorName }): ReactElement =>
@@ -17,36 +17,36 @@ const TabPicture = ({ rideType, color }: { rideType: RideType; color: ColorName 
 
 interface TabProps {
   rideType: RideType;
-  chosen: boolean;
+  selected: boolean;
   offered: boolean;
 }
 
-const Tab = ({ rideType, chosen, offered }: TabProps): ReactElement => {
+const Tab = ({ rideType, selected, offered }: TabProps): ReactElement => {
   const { colors } = useTheme();
   const name = RIDE_TYPE_NAMES[rideType];
-  const [ink, iconInk]: [ColorName, ColorName] = offered
+  const [textColor, iconColor]: [ColorName, ColorName] = offered
     ? ['text', 'secondary']
     : ['secondary', 'disabled'];
   return (
     <Touchable
       role="radio"
-      aria-checked={chosen}
+      aria-checked={selected}
       aria-label={offered ? name : `${name}, coming soon`}
       disabled={!offered}
       onPress={() => chooseRideType(rideType)}
       style={[
         styles.tab,
-        chosen && { borderColor: colors.primary, backgroundColor: colors.primaryTint },
+        selected && { borderColor: colors.primary, backgroundColor: colors.primaryTint },
       ]}
     >
       <View style={styles.picture}>
-        <TabPicture rideType={rideType} color={chosen ? 'primary' : iconInk} />
+        <TabPicture rideType={rideType} color={selected ? 'primary' : iconColor} />
       </View>
-      <Text variant="captionStrong" color={chosen ? 'primary' : ink}>
+      <Text variant="captionStrong" color={selected ? 'primary' : textColor} style={styles.name}>
         {name}
       </Text>
       {!offered && (
-        <Text variant="caption" color="secondary">
+        <Text variant="tabCaption" color="secondary">
           Coming soon
         </Text>
       )}
@@ -60,7 +60,7 @@ export const RideTypeTabs = ({ value, city }: { value: RideType; city?: City }):
       <Tab
         key={rideType}
         rideType={rideType}
-        chosen={rideType === value}
+        selected={rideType === value}
         offered={isOffered(rideType, city)}
       />
     ))}
@@ -68,12 +68,13 @@ export const RideTypeTabs = ({ value, city }: { value: RideType; city?: City }):
 );
 
 const styles = StyleSheet.create({
-  // Large text takes a second row.
+  // At large font scales the tabs wrap onto a second row.
   tabs: { flexDirection: 'row', flexWrap: 'wrap', marginHorizontal: -space.sm },
   tab: {
     flexGrow: 1,
     alignItems: 'center',
-    minWidth: size.touch,
+    // The largest share at which five tabs, including the two with long labels, fit 320 points.
+    minWidth: '17%',
     minHeight: 70,
     paddingTop: 10,
     borderWidth: 1,
@@ -81,4 +82,5 @@ const styles = StyleSheet.create({
     borderRadius: radius.control,
   },
   picture: { height: 28, justifyContent: 'center' },
+  name: { paddingHorizontal: space.xs },
 });

@@ -8,7 +8,7 @@ import {
   useSavedPlaces,
   useSavedPlacesInterrupted,
 } from '../../../modules/places';
-import { Button, EmptyState, Halo, Icon, ListRow, Screen } from '../../../shared/components';
+import { Button, InlineEmptyState, Halo, Icon, ListRow, Screen } from '../../../shared/components';
 import { NotLoaded } from '../../parts/NotLoaded';
 import { OfflineBanner } from '../../parts/OfflineBanner';
 import { SAVED_ICONS } from '../../parts/placeIcons';
@@ -23,7 +23,7 @@ interface PlacesProps {
 const Places = ({ places, open }: PlacesProps): ReactElement => {
   if (places.length === 0) {
     return (
-      <EmptyState
+      <InlineEmptyState
         icon="bookmark"
         title="No saved places yet"
         message="Save Home and Work, and your commute is one tap away."

@@ -2,6 +2,7 @@ import type { PropsWithChildren, ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { ScrollView } from 'react-native-gesture-handler';
 import { radius, size, space, useTheme } from '../../theme';
+import { useNarrowScreen } from '../../useNarrowScreen';
 import { Icon } from '../display/Icon';
 import { Text } from '../display/Text';
 import { Touchable, type TouchableProps } from './Touchable';
@@ -16,10 +17,11 @@ interface ChipProps extends Omit<TouchableProps, 'children' | 'style'> {
 
 export const Chip = ({ label, icon, selected, ...props }: ChipProps): ReactElement => {
   const { colors } = useTheme();
-  const look = selected
+  const narrowScreen = useNarrowScreen();
+  const colorStyle = selected
     ? { borderColor: colors.primary, backgroundColor: colors.primaryTint }
     : { borderColor: colors.line };
-  const ink = props.disabled ? 'disabled' : selected ? 'primary' : 'text';
+  const textColor = props.disabled ? 'disabled' : selected ? 'primary' : 'text';
   return (
     <Touchable
       role={selected === undefined ? 'button' : 'radio'}
@@ -28,10 +30,10 @@ export const Chip = ({ label, icon, selected, ...props }: ChipProps): ReactEleme
       {...props}
       style={styles.target}
     >
-      <View style={[styles.chip, look]}>
-        {icon ? <Icon name={icon} size={13} color={label ? 'primary' : ink} /> : null}
+      <View style={[styles.chip, narrowScreen && styles.narrowChip, colorStyle]}>
+        {icon ? <Icon name={icon} size={13} color={label ? 'primary' : textColor} /> : null}
         {label ? (
-          <Text variant="chip" color={ink} numberOfLines={1}>
+          <Text variant="chip" color={textColor} numberOfLines={1}>
             {label}
           </Text>
         ) : null}
@@ -65,6 +67,7 @@ const styles = StyleSheet.create({
     borderWidth: 1,
     borderRadius: radius.round,
   },
+  narrowChip: { gap: 6, paddingHorizontal: space.sm },
   row: { flexGrow: 0, flexShrink: 0, marginHorizontal: -space.edge },
   rowContent: { gap: space.sm, paddingHorizontal: space.edge },
 });

@@ -35,8 +35,10 @@ export const SegmentedControl = <Value extends string>({
               variant="chip"
               color={option === value ? 'onPrimary' : 'secondary'}
               centred
+              numberOfLines={1}
+              adjustsFontSizeToFit
               maxFontSizeMultiplier={1.3}
-              style={option === value && styles.chosen}
+              style={option === value && styles.selected}
             >
               {options[option]}
             </Text>
@@ -51,5 +53,5 @@ const styles = StyleSheet.create({
   track: { flexDirection: 'row', paddingHorizontal: space.xs, borderRadius: radius.control },
   target: { flex: 1, minHeight: size.touch, paddingVertical: space.xs },
   segment: { flexGrow: 1, justifyContent: 'center', borderRadius: 9, overflow: 'hidden' },
-  chosen: { fontFamily: fonts.semiBold },
+  selected: { fontFamily: fonts.semiBold },
 });

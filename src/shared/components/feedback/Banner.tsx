@@ -1,6 +1,7 @@
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { radius, size, space, useTheme, type Accent } from '../../theme';
+import { useLargeText } from '../../useLargeText';
 import { Touchable } from '../button/Touchable';
 import { Icon } from '../display/Icon';
 import { Text } from '../display/Text';
@@ -20,22 +21,30 @@ export const Banner = ({
   action,
 }: BannerProps): ReactElement => {
   const { colors } = useTheme();
+  const largeText = useLargeText();
   return (
     <View aria-live="polite" style={[styles.banner, { backgroundColor: colors[`${accent}Tint`] }]}>
       <Icon name={icon} size={14} color={accent} />
-      <Text variant="small" style={styles.message}>
-        {message}
-      </Text>
-      {action && (
-        <Touchable onPress={action.onPress} style={styles.action}>
-          <Text variant="smallStrong" color={accent} centred>
-            {action.label}
-          </Text>
-        </Touchable>
-      )}
+      <View style={largeText ? styles.column : styles.row}>
+        <Text variant="small" style={[styles.message, !largeText && styles.inlineMessage]}>
+          {message}
+        </Text>
+        {action && (
+          <Touchable
+            onPress={action.onPress}
+            style={[styles.action, largeText ? styles.stackedAction : styles.inlineAction]}
+          >
+            <Text variant="smallStrong" color={accent} centred={!largeText}>
+              {action.label}
+            </Text>
+          </Touchable>
+        )}
+      </View>
     </View>
   );
 };
+
+const MESSAGE_MARGIN = 10;
 
 const styles = StyleSheet.create({
   banner: {
@@ -45,11 +54,11 @@ const styles = StyleSheet.create({
     paddingHorizontal: space.md,
     borderRadius: radius.control,
   },
-  message: { flex: 1, marginVertical: 10 },
-  action: {
-    minHeight: size.touch,
-    minWidth: size.touch,
-    maxWidth: '40%',
-    justifyContent: 'center',
-  },
+  row: { flex: 1, flexDirection: 'row', alignItems: 'center', gap: space.md },
+  column: { flex: 1 },
+  message: { marginVertical: MESSAGE_MARGIN },
+  inlineMessage: { flex: 1 },
+  action: { minHeight: size.touch, minWidth: size.touch, justifyContent: 'center' },
+  inlineAction: { maxWidth: '40%' },
+  stackedAction: { alignSelf: 'flex-start', marginTop: -MESSAGE_MARGIN },
 });

@@ -5,6 +5,9 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { size, space } from '../../theme';
 import { Text } from '../display/Text';
 
+/** The header does not scroll, so a larger title would take the content's height. */
+const MAX_TITLE_FONT_SCALE = 1.5;
+
 interface ScreenProps {
   /** Words are centred; anything else fills the space between the two buttons. */
   title?: ReactNode;
@@ -34,7 +37,13 @@ export const Screen = ({
             <View style={styles.side}>{leading}</View>
             <View style={styles.fill}>
               {typeof title === 'string' ? (
-                <Text variant="heading" role="heading" centred numberOfLines={1}>
+                <Text
+                  variant="heading"
+                  role="heading"
+                  centred
+                  numberOfLines={2}
+                  maxFontSizeMultiplier={MAX_TITLE_FONT_SCALE}
+                >
                   {title}
                 </Text>
               ) : (

@@ -35,10 +35,10 @@ export const Choice = ({
   ...props
 }: ChoiceProps): ReactElement => {
   const { colors } = useTheme();
-  const look = selected
+  const colorStyle = selected
     ? { borderColor: colors.primary, backgroundColor: colors.primaryTint }
     : { borderColor: bare ? colors.background : colors.line };
-  const ink = props.disabled ? 'disabled' : selected ? 'primary' : 'text';
+  const textColor = props.disabled ? 'disabled' : selected ? 'primary' : 'text';
   return (
     <Touchable
       {...props}
@@ -46,12 +46,17 @@ export const Choice = ({
       aria-checked={selected}
       style={[styles.cell, { width: `${99.9 / columns}%` }, style]}
     >
-      <View style={[styles.tile, detail ? styles.tall : null, look]}>
-        <Text variant={selected ? 'strong' : 'label'} color={ink} maxFontSizeMultiplier={1.4}>
+      <View style={[styles.tile, detail ? styles.tall : null, colorStyle]}>
+        <Text
+          variant={selected ? 'strong' : 'label'}
+          color={textColor}
+          centred
+          maxFontSizeMultiplier={1.4}
+        >
           {title}
         </Text>
         {detail ? (
-          <Text variant="small" color="secondary" maxFontSizeMultiplier={1.4}>
+          <Text variant="small" color="secondary" centred maxFontSizeMultiplier={1.4}>
             {detail}
           </Text>
         ) : null}
@@ -72,5 +77,5 @@ const styles = StyleSheet.create({
     borderWidth: 1,
     borderRadius: radius.control,
   },
-  tall: { paddingVertical: space.lg },
+  tall: { paddingVertical: space.sm },
 });

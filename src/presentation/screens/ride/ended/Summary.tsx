@@ -11,14 +11,14 @@ import { RideRouteMap } from '../../../parts/RideRouteMap';
 import { RideStops } from '../../../parts/RideStops';
 
 export const Summary = ({ ride, onDone }: { ride: Ride; onDone: () => void }): ReactElement => {
-  const short = useShortScreen();
+  const shortScreen = useShortScreen();
   return (
     <Screen scrolls footer={<Button label="Done" onPress={onDone} />}>
-      <View style={styles.outcome}>
-        {short ? null : <Halo icon="check" accent="primary" size={64} />}
+      <View style={[styles.outcome, !shortScreen && styles.topPadding]}>
+        {shortScreen ? null : <Halo icon="check" accent="primary" size={64} />}
         <FinalFare ride={ride} />
       </View>
-      <RideRouteMap ride={ride} height={short ? 112 : undefined} />
+      <RideRouteMap ride={ride} height={shortScreen ? 112 : undefined} />
       <RideStops ride={ride} />
       <RideRating ride={ride} />
       <OfflineBanner consequence="You can rate this ride later, in Your rides." />
@@ -27,5 +27,6 @@ export const Summary = ({ ride, onDone }: { ride: Ride; onDone: () => void }): R
 };
 
 const styles = StyleSheet.create({
-  outcome: { alignItems: 'center', gap: space.md, paddingTop: space.lg },
+  outcome: { alignItems: 'center', gap: space.md },
+  topPadding: { paddingTop: space.lg },
 });

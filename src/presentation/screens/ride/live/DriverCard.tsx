@@ -5,16 +5,21 @@ import { StyleSheet, View } from 'react-native';
 import { Icon, Text, VehiclePicture } from '../../../../shared/components';
 import { brand, radius, space } from '../../../../shared/theme';
 import { useLargeText } from '../../../../shared/useLargeText';
+import { useNarrowScreen } from '../../../../shared/useNarrowScreen';
+
+/** The largest scale at which a number plate fits one line on a 320-point screen. */
+const MAX_PLATE_FONT_SCALE = 1.6;
 
 export const DriverCard = ({ ride, driver }: { ride: Ride; driver: Driver }): ReactElement => {
   const largeText = useLargeText();
+  const imageWidth = useNarrowScreen() ? 60 : 84;
   const rating = driver.rating?.toFixed(1);
   return (
     <Layout level="2" style={styles.card}>
-      <View style={styles.words}>
+      <View style={styles.textColumn}>
         {driver.plate ? (
           <View style={styles.plate}>
-            <Text variant="fare" color="ink">
+            <Text variant="fare" color="ink" maxFontSizeMultiplier={MAX_PLATE_FONT_SCALE}>
               {driver.plate}
             </Text>
           </View>
@@ -36,7 +41,7 @@ export const DriverCard = ({ ride, driver }: { ride: Ride; driver: Driver }): Re
           {driver.vehicle ?? ride.vehicleClass} · {ride.partnerName}
         </Text>
       </View>
-      {largeText ? null : <VehiclePicture kind={ride.vehicleKind} width={84} />}
+      {largeText ? null : <VehiclePicture kind={ride.vehicleKind} width={imageWidth} />}
     </Layout>
   );
 };
@@ -49,7 +54,7 @@ const styles = StyleSheet.create({
     padding: space.md,
     borderRadius: radius.control,
   },
-  words: { flex: 1 },
+  textColumn: { flex: 1 },
   plate: {
     alignSelf: 'flex-start',
     marginBottom: space.sm,
