@@ -17,6 +17,14 @@ const SIZE = 40;
 const LIGHT = { auto, car, drop, pickup };
 const DARK = { ...LIGHT, drop: dropDark, pickup: pickupDark };
 
+// A phone bundles its marker images. The browser has to fetch both sets before it goes offline.
+for (const markerImage of new Set([...Object.values(LIGHT), ...Object.values(DARK)])) {
+  const preloadedImage = new Image();
+  preloadedImage.src = Asset.fromModule(markerImage).uri;
+  preloadedImage.hidden = true;
+  document.body.append(preloadedImage);
+}
+
 /** Slides a picture from where it was seen to where its marker now is, off the main thread. */
 const glide = (picture: HTMLElement, jump: Point, duration: number): void => {
   const [x = 0, y = 0] = getComputedStyle(picture)
