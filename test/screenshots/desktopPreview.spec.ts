@@ -1,5 +1,4 @@
-import { advanceTo, bookCommute } from '../e2e/support/booking';
-import { pressButton } from './support/actions';
+import { bookAssignedRide, pressButton } from './support/actions';
 import { test } from './support/fixtures';
 
 test('the test rider chooser', async ({ page, rider, captureScreen }) => {
@@ -9,8 +8,7 @@ test('the test rider chooser', async ({ page, rider, captureScreen }) => {
 });
 
 test('the side panel during a ride', async ({ page, rider, captureScreen }) => {
-  await bookCommute(page, rider);
-  await advanceTo(page, rider, 'Assigned');
+  await bookAssignedRide(page, rider);
   await pressButton(page, 'Share trip');
   await captureScreen('preview-live-ride');
 });

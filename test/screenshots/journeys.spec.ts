@@ -1,6 +1,6 @@
-import { DAY_MS, inIst, toIso, type Point, type Ride } from '@kitna/core';
+import { DAY_MS, inIst, LIVE_LOOK_MS, toIso, type Point, type Ride } from '@kitna/core';
 import type { Page } from '@playwright/test';
-import { advanceTo, book, confirmQuote, MOBILE } from '../e2e/support/booking';
+import { advanceTo, book, confirmQuote, MOBILE, storedRides } from '../e2e/support/booking';
 import { comparisonEnds, openQuote } from '../e2e/support/compare';
 import { rideRows } from '../e2e/support/history';
 import {
@@ -12,6 +12,7 @@ import {
 } from '../e2e/support/plan';
 import { continueAs, openFromMenu, signIn } from '../e2e/support/signIn';
 import { aRide } from '../functions/support/samples';
+import { storeRide } from '../functions/support/storeRide';
 import { db } from '../support/admin';
 import type { BrowserRider } from '../support/browserRider';
 import { setScenario } from '../support/partners';
@@ -23,6 +24,9 @@ const DELHI_AIRPORT: Point = { lat: 28.5562, lng: 77.1 };
 const MUMBAI: Point = { lat: 19.0596, lng: 72.8295 };
 const PUNE: Point = { lat: 18.5204, lng: 73.8567 };
 
+/** The vehicle marker takes one polling interval to reach a new position. */
+const MARKER_ANIMATION_MS = LIVE_LOOK_MS;
+
 /** Opens Home with the GPS at `position` and the rider's mobile number already stored. */
 const openHomeAt = async (page: Page, rider: BrowserRider, position: Point): Promise<void> => {
   await signIn(page, rider, `&at=${position.lat},${position.lng}`);
@@ -30,9 +34,8 @@ const openHomeAt = async (page: Page, rider: BrowserRider, position: Point): Pro
   await db.doc(`users/${rider.uid}`).update({ phone: MOBILE });
 };
 
-const updateStoredRides = async (uid: string, fields: Partial<Ride>): Promise<void> => {
-  const rideRefs = await db.collection(`users/${uid}/rides`).listDocuments();
-  for (const rideRef of rideRefs) await rideRef.update(fields);
+const updateStoredRides = async (uid: string, overrides: Partial<Ride>): Promise<void> => {
+  for (const ride of await storedRides({ uid })) await storeRide(uid, { ...ride, ...overrides });
 };
 
 test.beforeEach(async ({ rider }) => {
@@ -68,6 +71,7 @@ test('a commute in Bengaluru', async ({ page, rider, captureScreen }) => {
   await advanceTo(page, rider, 'Assigned');
   await captureScreen('commute-assigned');
   await advanceTo(page, rider, 'On trip');
+  await page.waitForTimeout(MARKER_ANIMATION_MS);
   await captureScreen('commute-on-trip');
   await advanceTo(page, rider, 'Completed');
   await selectRadio(page, '4 stars');
@@ -124,6 +128,7 @@ test('a four-hour rental in Mumbai', async ({ page, rider, captureScreen }) => {
   await book(page, rider);
 
   await advanceTo(page, rider, 'On trip');
+  await page.waitForTimeout(MARKER_ANIMATION_MS);
   await captureScreen('rental-on-trip');
   await advanceTo(page, rider, 'Completed');
   await captureScreen('rental-summary');
@@ -161,8 +166,13 @@ test('Pune to Mumbai and back tomorrow', async ({ page, rider, captureScreen }) 
 
   // The server polls tomorrow's ride only every 30 minutes, so the test writes its later statuses.
   await rideRows(page).click();
-  await updateStoredRides(rider.uid, { status: 'assigned', driver: aRide().driver, otp: '4821' });
-  await captureScreen('outstation-assigned', 'Share trip');
+  await updateStoredRides(rider.uid, {
+    status: 'assigned',
+    driver: aRide().driver,
+    otp: '4821',
+    driverDeadline: undefined,
+  });
+  await captureScreen('outstation-assigned', 'OTP');
   await updateStoredRides(rider.uid, {
     status: 'completed',
     fareFinal: 3720,

@@ -1,33 +1,23 @@
 import { HOUR_MS, MINUTE_MS, toIso } from '@kitna/core';
-import type { Page } from '@playwright/test';
-import { advanceTo, arriveHome, book, checkPins, directPartners } from '../e2e/support/booking';
-import { UNREACHABLE, type BrowserRider } from '../e2e/support/fixtures';
-import { chooseDrop } from '../e2e/support/plan';
+import { UNREACHABLE } from '../e2e/support/fixtures';
 import { storeRide } from '../functions/support/storeRide';
 import { db } from '../support/admin';
-import { dropDriver, type Behaviour } from '../support/partners';
-import { openCheapestQuote, openStoredRide, pressButton } from './support/actions';
+import { dropDriver } from '../support/partners';
+import { bookAssignedRide, openStoredRide, pressButton } from './support/actions';
 import { test } from './support/fixtures';
 import { LONG_NAMES } from './support/longNames';
 import { seedContact } from './support/seedCommuter';
 
-const bookAssignedRide = async (
-  page: Page,
-  rider: BrowserRider,
-  partnerBehaviour?: Behaviour,
-): Promise<void> => {
-  await directPartners(rider, partnerBehaviour);
-  await arriveHome(page, rider);
-  await chooseDrop(page);
-  await openCheapestQuote(page);
-  await checkPins(page);
-  await book(page, rider);
-  await advanceTo(page, rider, 'Assigned');
-};
-
 test('long names and fares', async ({ page, rider, captureScreen }) => {
   await openStoredRide(page, rider, { ...LONG_NAMES, status: 'arriving' });
   await captureScreen('ride-long-names', 'OTP');
+});
+
+test('a map that the rider has panned', async ({ page, rider, captureScreen }) => {
+  await openStoredRide(page, rider, { ...LONG_NAMES, status: 'arriving' });
+  await page.getByRole('group', { name: 'Map' }).press('ArrowLeft');
+  await page.getByRole('button', { name: 'Follow the ride' }).waitFor();
+  await captureScreen('ride-map-panned');
 });
 
 test('a partner that stops responding', async ({ page, rider, captureScreen }) => {

@@ -58,8 +58,8 @@ test.describe('Search', () => {
 
   test('no results', async ({ page, captureScreen }) => {
     await pressButton(page, 'Where to?');
-    await fillField(page, 'Drop', 'qqqzzz');
-    await captureScreen('search-no-results', /^No /);
+    await fillField(page, 'Drop', 'xkcdqwrtplmn');
+    await captureScreen('search-no-results', 'No places found');
   });
 
   test('recent places', async ({ page, captureScreen }) => {

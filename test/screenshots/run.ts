@@ -25,12 +25,14 @@ const main = async (): Promise<void> => {
   if (fileFilters.length === 0) await rm(OUTPUT_DIRECTORY, { recursive: true, force: true });
 
   console.log(`Writing screenshots to ${path.relative(process.cwd(), OUTPUT_DIRECTORY)}…`);
+  const logPath = logFileOf(testStack, PROGRAM_NAME);
+  console.log(`Progress is logged to ${path.relative(process.cwd(), logPath)}.`);
   const command = packageCommand('playwright', 'test', `--config=${__dirname}`, ...fileFilters);
   try {
     await stack.supervisor.run({ name: PROGRAM_NAME, command });
   } finally {
     await stack.stop();
-    console.log(await readFile(logFileOf(testStack, PROGRAM_NAME), 'utf8'));
+    console.log(await readFile(logPath, 'utf8'));
   }
   if (options.readme) await writeReadmeImages();
 };
