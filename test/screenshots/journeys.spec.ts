@@ -15,7 +15,7 @@ import { aRide } from '../functions/support/samples';
 import { storeRide } from '../functions/support/storeRide';
 import { db } from '../support/admin';
 import type { BrowserRider } from '../support/browserRider';
-import { setScenario } from '../support/partners';
+import { advanceRide, setScenario } from '../support/partners';
 import { fillField, pressButton, selectRadio } from './support/actions';
 import { test } from './support/fixtures';
 import { seedCommuter } from './support/seedCommuter';
@@ -164,8 +164,10 @@ test('Pune to Mumbai and back tomorrow', async ({ page, rider, captureScreen }) 
   await openFromMenu(page, 'Your rides');
   await captureScreen('outstation-upcoming', 'Upcoming');
 
-  // The server polls tomorrow's ride only every 30 minutes, so the test writes its later statuses.
   await rideRows(page).click();
+  // The next poll of tomorrow's ride can be 30 minutes away, so the test writes its statuses.
+  // The partner also assigns a driver, or an earlier poll would report that the driver dropped out.
+  await advanceRide(rider.uid);
   await updateStoredRides(rider.uid, {
     status: 'assigned',
     driver: aRide().driver,

@@ -1,3 +1,4 @@
+import { execFileSync } from 'node:child_process';
 import { readFileSync } from 'node:fs';
 import { chromium } from '@playwright/test';
 import { inProject } from '../../../dev/stack/folders';
@@ -33,6 +34,11 @@ const createImageTag = (colorScheme: ColorScheme, screenName: string): string =>
   return `<img src="data:image/png;base64,${readFileSync(screenshotPath, 'base64')}">`;
 };
 
+/** Converts a PNG to a 256-colour palette to reduce its file size. Requires ImageMagick. */
+const quantizeImage = (imagePath: string): void => {
+  execFileSync('mogrify', ['-strip', '-dither', 'None', '-colors', '256', imagePath]);
+};
+
 /** Writes each README image to docs/images as one row of the commute journey's screenshots. */
 export const writeReadmeImages = async (): Promise<void> => {
   const browser = await chromium.launch(chromiumOptions());
@@ -40,7 +46,9 @@ export const writeReadmeImages = async (): Promise<void> => {
   for (const { fileName, colorScheme, screenNames } of README_IMAGES) {
     const imageTags = screenNames.map(screenName => createImageTag(colorScheme, screenName));
     await page.setContent(`<!doctype html><style>${STYLESHEET}</style>${imageTags.join('')}`);
-    await page.locator('body').screenshot({ path: inProject('docs/images', fileName) });
+    const imagePath = inProject('docs/images', fileName);
+    await page.locator('body').screenshot({ path: imagePath });
+    quantizeImage(imagePath);
   }
   await browser.close();
 };
