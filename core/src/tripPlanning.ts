@@ -27,13 +27,15 @@ export const readyToCompare = (trip: Trip, now: number): Trip => {
   }
   if (trip.rideType !== 'outstation') return stops;
   if (!scheduleProblem(trip, now)) return { ...stops, scheduledAt, returnAt };
-  const start = earliestDeparture(now);
-  const stay = scheduledAt && returnAt ? Date.parse(returnAt) - Date.parse(scheduledAt) : 0;
-  return {
-    ...stops,
-    scheduledAt: toIso(start),
-    returnAt: stay > 0 ? toIso(Math.min(start + stay, latestDeparture(now))) : undefined,
-  };
+
+  const departureMs = earliestDeparture(now);
+  const rescheduled = { ...stops, scheduledAt: toIso(departureMs), returnAt };
+  if (!scheduleProblem(rescheduled, now)) return rescheduled;
+
+  // `returnAt` is no longer valid either, so it moves and preserves the trip's duration.
+  const durationMs = scheduledAt && returnAt ? Date.parse(returnAt) - Date.parse(scheduledAt) : 0;
+  const returnMs = Math.min(departureMs + durationMs, latestDeparture(now));
+  return { ...rescheduled, returnAt: durationMs > 0 ? toIso(returnMs) : undefined };
 };
 
 export const RIDE_TYPE_NAMES: Record<RideType, string> = {

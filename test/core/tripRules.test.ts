@@ -96,6 +96,15 @@ describe('readyToCompare', () => {
     );
   });
 
+  test('keeps a valid returnAt when only the departure has to move', () => {
+    const trip = { ...stops, ...outstation(HOUR_MS / 3, DAY_MS) };
+
+    expect(readyToCompare(trip, NOW)).toMatchObject({
+      scheduledAt: '2027-01-07T11:30:00.000Z',
+      returnAt: trip.returnAt,
+    });
+  });
+
   test('keeps a schedule that still holds, and moves a past one with its length of stay', () => {
     const upcoming = { ...stops, ...outstation(DAY_MS, 2 * DAY_MS) };
     expect(readyToCompare(upcoming, NOW)).toEqual(upcoming);
