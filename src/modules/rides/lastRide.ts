@@ -1,35 +1,35 @@
 import type { Ride } from '@kitna/core';
-import { limit, orderBy, query, where } from 'firebase/firestore';
+import { limit, orderBy, query, where, type QueryConstraint } from 'firebase/firestore';
 import { useEffect, useState } from 'react';
 import { watchQuery } from '../../infrastructure/listeners';
 import { createRiderCopy } from '../../infrastructure/riderStores';
 import { riderCollection } from '../auth';
 
-const watchLatestWith = <Field extends 'status' | 'partnerId'>(
-  field: Field,
-  value: Ride[Field],
+const watchFirstRide = (
+  constraints: QueryConstraint[],
   onRide: (ride?: Ride) => void,
 ): (() => void) =>
-  watchQuery<Ride>(
-    query(
-      riderCollection('rides'),
-      where(field, '==', value),
-      orderBy('createdAt', 'desc'),
-      limit(1),
-    ),
-    { onValue: ([ride]) => onRide(ride) },
-  );
+  watchQuery<Ride>(query(riderCollection('rides'), ...constraints, limit(1)), {
+    onValue: ([ride]) => onRide(ride),
+  });
 
 const useLastRideCopy = createRiderCopy<{ ride?: Ride }>('lastRide', {});
 
-/** The latest completed ride. */
+/** The completed ride with the latest `endedAt`. */
 export const useLastRide = (): Ride | undefined => useLastRideCopy(copy => copy.ride);
 
 export const watchLastRide = (): (() => void) =>
-  watchLatestWith('status', 'completed', ride => void useLastRideCopy.setState({ ride }));
+  watchFirstRide(
+    [where('status', '==', 'completed'), orderBy('endedAt', 'desc')],
+    ride => void useLastRideCopy.setState({ ride }),
+  );
 
 export const useLastPaymentMethod = (partnerId: string): string | undefined => {
   const [ride, setRide] = useState<Ride>();
-  useEffect(() => watchLatestWith('partnerId', partnerId, setRide), [partnerId]);
+  useEffect(
+    () =>
+      watchFirstRide([where('partnerId', '==', partnerId), orderBy('createdAt', 'desc')], setRide),
+    [partnerId],
+  );
   return ride?.paymentMethod;
 };

@@ -21,19 +21,22 @@ export const usePosition = createRiderStore<Position>({ gaveUp: false });
 
 const isCurrent = (read: symbol): boolean => usePosition.getState().read === read;
 
-const takeFix = async ({ approx = false, ...point }: Fix, read: symbol): Promise<void> => {
+/** Booked rides store this name and are offered again, so it must not mean "current position". */
+const UNNAMED_STOP_NAME = 'Pinned location';
+
+const applyFix = async ({ approx = false, ...point }: Fix, read: symbol): Promise<void> => {
   const at = Date.now();
-  const keep = (stop: Stop, named: boolean): void =>
+  const storeStop = (stop: Stop, named: boolean): void =>
     usePosition.setState({ fix: { stop: { ...stop, approx }, named, at } });
   const { fix } = usePosition.getState();
   if (fix?.named && metresBetween(fix.stop, point) <= GPS_JITTER_METRES) {
-    return keep(fix.stop, true);
+    return storeStop(fix.stop, true);
   }
   rememberArea(point);
   // The rider can compare fares from here before the address arrives, or if it never does.
-  keep(bareStop(point, 'GPS location'), false);
+  storeStop(bareStop(point, UNNAMED_STOP_NAME), false);
   const stop = await describePoint(point);
-  if (stop && isCurrent(read)) keep(stop, true);
+  if (stop && isCurrent(read)) storeStop(stop, true);
 };
 
 /** Reads the GPS. A read that is given up on still counts if it answers later. */
@@ -50,7 +53,7 @@ export const locate = async (): Promise<void> => {
   const patience = setTimeout(giveUp, GPS_PATIENCE_MS);
   const point = await services().location.position().catch(giveUp);
   clearTimeout(patience);
-  if (point && isCurrent(read)) await takeFix(point, read);
+  if (point && isCurrent(read)) await applyFix(point, read);
 };
 
 /** A fix ages from when the rider last had it in front of them. */

@@ -21,18 +21,28 @@ export const useStopsDraft = (initial: Stops): StopsDraft => {
   const [draft, setDraft] = useState({ ...initial, followsHome: !initial.pickup });
   const stops = { pickup: draft.followsHome ? home.stop : draft.pickup, drop: draft.drop };
 
-  const change = (changes: Stops): Stops => {
-    if (changes.pickup) choosePickup(changes.pickup);
-    const followsHome = 'pickup' in changes ? Boolean(changes.pickup) : draft.followsHome;
-    setDraft({ ...draft, ...changes, followsHome });
-    return { ...stops, ...changes };
+  const setStop = (end: StopEnd, stop: Stop): Stops => {
+    if (end === 'pickup') {
+      choosePickup(stop);
+      setDraft({ ...draft, followsHome: true });
+    } else {
+      setDraft({ ...draft, drop: stop });
+    }
+    return { ...stops, [end]: stop };
+  };
+
+  // Changes only the draft, so that an abandoned swap leaves Home's pickup unchanged.
+  const swapStops = (): Stops => {
+    const swappedStops = { pickup: stops.drop, drop: stops.pickup };
+    setDraft({ ...swappedStops, followsHome: false });
+    return swappedStops;
   };
 
   return {
     stops,
     locating: draft.followsHome && home.locating,
-    set: (end, stop) => change({ [end]: stop }),
-    swap: () => change({ pickup: stops.drop, drop: stops.pickup }),
+    set: setStop,
+    swap: swapStops,
     returnToGps: () => {
       setDraft({ ...draft, followsHome: true });
       return returnHomeToGps();

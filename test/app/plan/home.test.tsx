@@ -101,6 +101,15 @@ describe('the pickup', () => {
     expect(screen.getByText(HERE)).toBeOnTheScreen();
   });
 
+  test('without an address has a name that stays true in a stored ride', async () => {
+    await backend.put(placePath('work'), WORK);
+    backend.callable('placeSearch').mockRejectedValue(new Error('placeSearch is unavailable.'));
+    await renderApp();
+    await press('Work');
+
+    expect(comparedTrip()).toMatchObject({ pickup: { name: 'Pinned location' } });
+  });
+
   test('works without an address, and a rental needs nothing more', async () => {
     backend.callable('placeSearch').mockRejectedValue(new Error('Down.'));
     await renderApp();
@@ -188,6 +197,21 @@ describe('one tap', () => {
       pickup: INDIRANAGAR,
       drop: { name: 'Home' },
     });
+  });
+
+  test('offers the ride that ended last, not the one booked last', async () => {
+    const storeCompletedRide = (address: string, createdAt: string, endedAt: string) =>
+      backend.put(`users/${RIDER_ID}/rides/${address}`, {
+        status: 'completed',
+        trip: { rideType: 'cab', pickup: { ...INDIRANAGAR, address }, drop: WORK },
+        createdAt,
+        endedAt,
+      });
+    await storeCompletedRide('Domlur', '2027-01-01T08:00:00Z', '2027-01-02T09:00:00Z');
+    await storeCompletedRide('Hebbal', '2027-01-01T10:00:00Z', '2027-01-01T11:00:00Z');
+    await renderApp();
+
+    expect(screen.getByRole('button', { name: /Domlur to Whitefield/ })).toBeOnTheScreen();
   });
 
   test('repeats the last trip, whose end puts the pickup back on the GPS', async () => {

@@ -92,6 +92,19 @@ test('after a swap the pickup is the drop, and a saved place is found by its lab
   expect(comparedTrip()).toMatchObject({ pickup: { name: 'Work' }, drop: INDIRANAGAR });
 });
 
+test('an abandoned swap leaves the pickup on Home unchanged', async () => {
+  await renderApp();
+  await press('Work');
+  await press(/Change stops$/);
+  await press('Swap stops');
+  await press('Back');
+  await pass(1000);
+  await press('Back');
+  await pass(1000);
+
+  expect(screen.getByRole('button', { name: /^Pickup: Near Indiranagar/ })).toBeOnTheScreen();
+});
+
 test('the pickup can be changed and put back to the current location', async () => {
   await openSearch();
   await press(/^Pickup:/);
@@ -100,6 +113,21 @@ test('the pickup can be changed and put back to the current location', async () 
   await press(/Use current location/);
   await press('Work');
   expect(comparedTrip()).toMatchObject({ pickup: INDIRANAGAR, drop: { name: 'Work' } });
+});
+
+test('a rental with no drop can be compared again from the current location', async () => {
+  await renderApp();
+  await press(/^Pickup:/);
+  await press('Work');
+  await pass(1000);
+  await press('Rental', 'radio');
+  await press('Compare rentals');
+
+  await press(/Change stops$/);
+  await press(/Use current location/);
+  await press('Compare fares');
+
+  expect(comparedTrip()).toMatchObject({ rideType: 'rental', pickup: INDIRANAGAR });
 });
 
 test('with location off, a chip on Home asks only for the pickup', async () => {

@@ -9,6 +9,7 @@ import {
   withFreshQuote,
   withStop,
 } from '../../../modules/booking';
+import { compareFares } from '../../../modules/quotes';
 import type { StopEnd } from '../../../modules/trip';
 import { Button, MapSheetLayout } from '../../../shared/components';
 import { BookingProblem } from '../../parts/BookingProblem';
@@ -59,6 +60,8 @@ export const ConfirmScreen = ({ route: { params } }: RootScreenProps<'Confirm'>)
         onCancel={() => setPinning(undefined)}
         onConfirm={stop => {
           setDraft(before => withStop(before, pinning, stop));
+          // Compare is still mounted below, and its other quotes must use the adjusted stop too.
+          compareFares({ ...trip, [pinning]: stop });
           booking.clearFailure();
           setPinning(undefined);
         }}

@@ -26,24 +26,27 @@ export const SearchScreen = ({ navigation, route }: RootScreenProps<'Search'>): 
 
   useFreshPickup(useWatched());
 
-  /** Compares once both stops are known. A rider who came only for the pickup is then done. */
-  const moveOn = ({ pickup, drop }: Stops): void => {
-    // A rental has its package once it is being compared, and needs no drop.
-    if (pickup && (drop || trip.rentalPackage)) return openCompare({ ...trip, pickup, drop });
+  // A rental has `rentalPackage` once it is being compared.
+  const isDropOptional = trip.rentalPackage !== undefined;
+  const needsDrop = !stops.drop && !isDropOptional;
+
+  /** Opens Compare if the trip is complete, and otherwise asks for the missing stop or goes back. */
+  const submitStops = ({ pickup, drop }: Stops): void => {
+    if (pickup && (drop || isDropOptional)) return openCompare({ ...trip, pickup, drop });
     if (!drop && route.params.end === 'pickup') return navigation.goBack();
     setEnd(drop ? 'pickup' : 'drop');
     setTyped({ ...typed, [end]: '' });
     setPinning(false);
   };
-  const choose = (stop: Stop): void => moveOn(draft.set(end, stop));
+  const choose = (stop: Stop): void => submitStops(draft.set(end, stop));
   const chooseAndRemember = (stop: Stop): void => {
     choose(stop);
     rememberPick(stop);
   };
-  const startFromHere = async (): Promise<void> => {
+  const selectCurrentLocation = async (): Promise<void> => {
     if (!(await draft.returnToGps())) return;
-    if (stops.drop) setEnd('drop');
-    else moveOn({});
+    if (needsDrop) submitStops({});
+    else setEnd('drop');
   };
   const swap = (): void => {
     setEnd(draft.swap().pickup ? 'drop' : 'pickup');
@@ -70,8 +73,8 @@ export const SearchScreen = ({ navigation, route }: RootScreenProps<'Search'>): 
       leading={<BackButton />}
       footer={
         stops.pickup &&
-        stops.drop &&
-        !list.typed && <Button label="Compare fares" onPress={() => moveOn(stops)} />
+        !needsDrop &&
+        !list.typed && <Button label="Compare fares" onPress={() => submitStops(stops)} />
       }
     >
       <SearchLayout
@@ -95,7 +98,7 @@ export const SearchScreen = ({ navigation, route }: RootScreenProps<'Search'>): 
             leading={<Halo icon="location-crosshairs" accent="primary" />}
             title="Use current location"
             titleColor="primary"
-            onPress={() => void startFromHere()}
+            onPress={() => void selectCurrentLocation()}
           />
         )}
         <MatchingSavedPlaces {...list} onChoose={choose} />
