@@ -8,6 +8,7 @@ import {
 } from 'firebase/firestore';
 
 const REATTACH_MS = 5 * SECOND_MS;
+const FIRST_SNAPSHOT_TIMEOUT_MS = 5 * SECOND_MS;
 const WITH_METADATA = { includeMetadataChanges: true };
 
 export interface Watcher<Value> {
@@ -22,28 +23,32 @@ type Attach<Value> = (
   fail: () => void,
 ) => Unsubscribe;
 
-/** Firestore resumes a listener after a reconnect, but ends it for good on an error. */
-const keepAttached = <Value>(
+/** Firestore resumes a listener after a reconnect, but terminates it on an error. */
+const attachWithRetry = <Value>(
   attach: Attach<Value>,
   { onValue, onInterrupted }: Watcher<Value>,
 ): Unsubscribe => {
   let detach: Unsubscribe;
-  let retry: ReturnType<typeof setTimeout> | undefined;
-  const start = (): void => {
+  let retryTimer: ReturnType<typeof setTimeout> | undefined;
+  // On a stalled connection Firestore emits nothing until Auth initialises, which can take 60 s.
+  const firstSnapshotTimer = setTimeout(() => onInterrupted?.(), FIRST_SNAPSHOT_TIMEOUT_MS);
+  const startListener = (): void => {
     detach = attach(
       ({ fromCache, hasPendingWrites }, value) => {
+        clearTimeout(firstSnapshotTimer);
         if (fromCache) onInterrupted?.();
         else if (!hasPendingWrites) onValue(value);
       },
       () => {
         onInterrupted?.();
-        retry = setTimeout(start, REATTACH_MS);
+        retryTimer = setTimeout(startListener, REATTACH_MS);
       },
     );
   };
-  start();
+  startListener();
   return () => {
-    clearTimeout(retry);
+    clearTimeout(firstSnapshotTimer);
+    clearTimeout(retryTimer);
     detach();
   };
 };
@@ -53,7 +58,7 @@ export const watchQuery = <Item extends object>(
   query: Query,
   watcher: Watcher<Item[]>,
 ): Unsubscribe =>
-  keepAttached(
+  attachWithRetry(
     (deliver, fail) =>
       onSnapshot(
         query,
@@ -72,7 +77,7 @@ export const watchDocument = <Item extends object>(
   reference: DocumentReference,
   watcher: Watcher<Item | undefined>,
 ): Unsubscribe =>
-  keepAttached(
+  attachWithRetry(
     (deliver, fail) =>
       onSnapshot(
         reference,

@@ -1,27 +1,54 @@
-import type { RidePosition } from '@kitna/core';
+import { activeRideOf, type RidePosition } from '@kitna/core';
 import { doc } from 'firebase/firestore';
 import { useEffect } from 'react';
+import { serverNow } from '../../infrastructure/clock';
 import { watchDocument } from '../../infrastructure/listeners';
 import { createRiderCopy } from '../../infrastructure/riderStores';
 import { riderCollection } from '../auth';
+import { useFollowedRides } from './followedRides';
 import { useInterruptions } from './interruptions';
 
-const usePositionCopy = createRiderCopy<{ position?: RidePosition }>('ridePosition', {});
+const usePositionsCopy = createRiderCopy<{ positions: RidePosition[] }>('ridePositions', {
+  positions: [],
+});
 
-/** Where the vehicle was last seen, also offline and after a restart. */
-export const useRidePosition = (rideId: string): RidePosition | undefined => {
-  useEffect(() => {
-    const stop = watchDocument<RidePosition>(doc(riderCollection('ridePositions'), rideId), {
-      onValue: position => {
-        useInterruptions.setState({ position: false });
-        usePositionCopy.setState({ position });
-      },
-      onInterrupted: () => useInterruptions.setState({ position: true }),
-    });
-    return () => {
-      stop();
+/** Replaces the entry for `rideId`, and evicts those of rides that are no longer followed. */
+const storePosition = (rideId: string, position: RidePosition | undefined): void => {
+  const followedIds = useFollowedRides.getState().rides.map(ride => ride.id);
+  const otherPositions = usePositionsCopy
+    .getState()
+    .positions.filter(other => other.rideId !== rideId && followedIds.includes(other.rideId));
+  usePositionsCopy.setState({
+    positions: position ? [...otherPositions, position] : otherPositions,
+  });
+};
+
+const watchPosition = (rideId: string): (() => void) => {
+  const unsubscribe = watchDocument<RidePosition>(doc(riderCollection('ridePositions'), rideId), {
+    onValue: position => {
       useInterruptions.setState({ position: false });
-    };
-  }, [rideId]);
-  return usePositionCopy(({ position }) => (position?.rideId === rideId ? position : undefined));
+      storePosition(rideId, position);
+    },
+    onInterrupted: () => useInterruptions.setState({ position: true }),
+  });
+  return () => {
+    unsubscribe();
+    useInterruptions.setState({ position: false });
+  };
+};
+
+/** Returns the vehicle's last known position, also offline and after a restart. */
+export const useRidePosition = (rideId: string): RidePosition | undefined => {
+  useEffect(() => watchPosition(rideId), [rideId]);
+  return usePositionsCopy(({ positions }) =>
+    positions.find(position => position.rideId === rideId),
+  );
+};
+
+/** Keeps the stored position current while the ride's screen is closed, for an offline SOS. */
+export const useActiveRidePositionListener = (isSignedIn: boolean): void => {
+  const rideId = useFollowedRides(({ rides }) => activeRideOf(rides, serverNow())?.id);
+  useEffect(() => {
+    if (isSignedIn && rideId) return watchPosition(rideId);
+  }, [isSignedIn, rideId]);
 };

@@ -172,6 +172,33 @@ test('offline keeps the last position with its time, and coming back reconnects 
   expect(screen.queryByText(/^Offline/)).toBeNull();
 });
 
+test('a stored ride is labelled offline when no snapshot arrives within 5 s of launch', async () => {
+  await storeRide({ status: 'arriving', etaMin: 4 });
+  await renderApp();
+  screen.unmount();
+  const firestore = jest.requireMock('firebase/firestore');
+  const onSnapshotSpy = jest.spyOn(firestore, 'onSnapshot').mockReturnValue(() => {});
+
+  await renderApp();
+  await wait(5000);
+  onSnapshotSpy.mockRestore();
+
+  expectShown(/^Offline – last update at/);
+});
+
+test('a position received while the ride is minimised is available offline', async () => {
+  await storeRide({ status: 'on_trip' });
+  await renderApp();
+  await press('Minimise');
+  await wait(2000);
+  await storePosition(12.95);
+
+  await backend.setReachable(false);
+  await press(/^Live ride/);
+
+  expect(vehicle()).toMatchObject({ lat: 12.95 });
+});
+
 test('listeners that end in an error are attached again', async () => {
   const firestore = jest.requireMock('firebase/firestore');
   await storePosition(12.95);
