@@ -1,4 +1,4 @@
-import type { Page } from '@playwright/test';
+import { expect, type Page } from '@playwright/test';
 
 export const quoteRows = (page: Page) => page.getByTestId('quote');
 
@@ -16,5 +16,11 @@ export const comparisonEnds = (page: Page) =>
 
 export const openQuote = async (page: Page, partnerName: string) => {
   await comparisonEnds(page);
-  await quoteRows(page).filter({ hasText: partnerName }).first().click();
+  const partnerRow = quoteRows(page).filter({ hasText: partnerName }).first();
+  // The list is virtualized, so a row far below the viewport mounts only after scrolling.
+  await expect(async () => {
+    if (!(await partnerRow.isVisible())) await quoteRows(page).last().scrollIntoViewIfNeeded();
+    await expect(partnerRow).toBeVisible({ timeout: 1000 });
+  }).toPass({ timeout: 30_000 });
+  await partnerRow.click();
 };
