@@ -2,7 +2,7 @@ import * as eva from '@eva-design/eva';
 import { fonts, radius } from './tokens';
 import type { Theme } from './useTheme';
 
-const { Button, Calendar, CalendarCell, Divider, Layout, Text } = eva.mapping.components;
+const { Layout, Text } = eva.mapping.components;
 
 // Each weight of Inter is a family of its own; Android drops a family that is asked for another.
 const plainWeights = Object.keys(eva.mapping.strict)
@@ -12,7 +12,7 @@ const plainWeights = Object.keys(eva.mapping.strict)
 /** UI Kitten compiles its mapping at launch, so it gets only the components that Kitna uses. */
 export const evaMapping = {
   ...eva.mapping,
-  components: { Button, Calendar, CalendarCell, Divider, Layout, Text },
+  components: { Layout, Text },
   strict: {
     ...eva.mapping.strict,
     ...Object.fromEntries(plainWeights),

@@ -9,7 +9,6 @@ interface IconButtonProps {
   label: string;
   onPress: () => void;
   color?: ColorName;
-  disabled?: boolean;
   /** A square that stands over the map. */
   floating?: boolean;
 }
@@ -25,7 +24,7 @@ export const IconButton = ({
   const square = { backgroundColor: colors.background, boxShadow: floatingShadow };
   return (
     <Touchable {...props} aria-label={label} style={[styles.button, floating && square]}>
-      <Icon name={icon} size={18} color={props.disabled ? 'disabled' : color} />
+      <Icon name={icon} size={18} color={color} />
     </Touchable>
   );
 };

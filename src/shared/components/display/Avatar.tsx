@@ -6,12 +6,11 @@ import { Text } from './Text';
 interface AvatarProps {
   name: string;
   photoUrl?: string;
-  size?: number;
 }
 
 /** The initial lies under the photo, so it shows until that loads, and offline. */
-export const Avatar = ({ name, photoUrl, size = 64 }: AvatarProps): ReactElement => (
-  <Halo size={size} accent="primary">
+export const Avatar = ({ name, photoUrl }: AvatarProps): ReactElement => (
+  <Halo size={64} accent="primary">
     <Text variant="title" color="primary" allowFontScaling={false} aria-hidden>
       {Array.from(name)[0]?.toUpperCase()}
     </Text>
