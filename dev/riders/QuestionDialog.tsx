@@ -17,7 +17,6 @@ export function QuestionDialog(): ReactNode {
             <Pressable
               key={detail ?? label}
               role="button"
-              aria-label={label}
               onPress={answer}
               style={({ pressed }) => [styles.choice, pressed && styles.pressed]}
             >

@@ -38,7 +38,7 @@ test('history with 2,000 rides reads one page, and the next only when scrolled t
   await page.getByRole('radio', { name: '4 stars' }).click();
   await expect(page.getByText('Thanks for rating')).toBeVisible();
   await button(page, 'Return trip').click();
-  await expect(button(page, /^Koramangala.* to 100 Feet Road/)).toBeVisible();
+  await expect(button(page, /^Koramangala.* → 100 Feet Road/)).toBeVisible();
   await expect(quoteRows(page).first()).toBeVisible();
 });
 

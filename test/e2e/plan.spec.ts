@@ -95,6 +95,6 @@ test('a rider outside every city can still compare fares from inside one', async
   await expect(whereTo(page)).toBeInViewport();
   await chooseDrop(page, 'airport');
 
-  await expect(page.getByRole('button', { name: /^Pune.* to Pune.*Airport/ })).toBeVisible();
+  await expect(page.getByRole('button', { name: /^Pune.* → Pune.*Airport/ })).toBeVisible();
   await expect(quoteRows(page).first()).toBeVisible();
 });

@@ -53,7 +53,7 @@ test('from opening the app to the commute’s fares is one tap', async ({ page, 
   await page.reload();
   await page.getByRole('button', { name: 'Home to Work' }).click();
 
-  await expect(page.getByRole('button', { name: /^Home to Work.*Change stops$/ })).toBeVisible();
+  await expect(page.getByRole('button', { name: /^Home → Work.*Change stops$/ })).toBeVisible();
   await expect(quoteRows(page).first()).toBeVisible();
 });
 

@@ -1,5 +1,5 @@
 import { toIso } from '@kitna/core';
-import { act, fireEvent, renderHook, screen } from '@testing-library/react-native';
+import { act, fireEvent, renderHook, screen, within } from '@testing-library/react-native';
 import { PassThrough } from 'node:stream';
 import { useOnline } from '../../../src/infrastructure/connectivity';
 import { compareFares, useComparison } from '../../../src/modules/quotes';
@@ -63,11 +63,11 @@ const fare = (rupees, fields = {}) => ({
 });
 
 const listed = () =>
-  screen.queryAllByTestId('quote').map(row => row.props.accessibilityLabel.split(' ')[0]);
+  screen.queryAllByTestId('quote').map(row => within(row).getAllByText(/\w/)[0]?.props.children);
 
 const press = name => act(async () => fireEvent.press(screen.getByRole('button', { name })));
 
-test('each fare shows as it arrives, as one sentence, with no guess at a missing ETA', async () => {
+test('each fare shows as it arrives, with no guess at a missing ETA', async () => {
   await compare();
   await asking('Neem', 'Koel', 'Slow');
   await answer('Neem', fare(180, { etaMin: 4, surge: true }));
@@ -75,12 +75,9 @@ test('each fare shows as it arrives, as one sentence, with no guess at a missing
 
   expect(screen.getByText('Asking 3 partners · 2 answered')).toBeOnTheScreen();
   const [first, second] = screen.getAllByTestId('quote');
-  expect(first).toHaveAccessibleName(
-    'Koel Mini, 150 rupees, the cheapest, pay with Cash or UPI, needs a linked account.',
-  );
-  expect(second).toHaveAccessibleName(
-    'Neem Mini, 180 rupees, surge pricing, 4 minutes away, pay with Cash or UPI.',
-  );
+  expect(first).toHaveAccessibleName(/^Koel.*Mini ?Cash · UPI ?₹150 ?Cheapest$/);
+  expect(first).toHaveProp('accessibilityHint', 'Needs a linked account');
+  expect(second).toHaveAccessibleName(/^Neem ?Mini · 4 min away ?Cash · UPI ?₹180.*Surge$/);
 });
 
 test('chunks that are buffered together cause one store update', async () => {
@@ -107,6 +104,16 @@ test('the order holds still while a finger is on the list', async () => {
 
   fireEvent(screen.getByTestId('quote'), 'touchEnd');
   expect(listed()).toEqual(['Koel', 'Neem']);
+});
+
+test('a touched skeleton row stays mounted until the touch ends', async () => {
+  await compare();
+  await asking('Neem');
+  fireEvent(screen.getByLabelText('Waiting for more fares'), 'touchStart');
+  await answer('Neem', fare(180));
+  fireEvent(screen.getByLabelText('Waiting for more fares'), 'touchEnd');
+
+  expect(listed()).toEqual(['Neem']);
 });
 
 test('swapping the stops asks again, and drops answers about the old trip', async () => {
@@ -139,6 +146,15 @@ test.each([
   expect(screen.getByText(/The connection dropped/)).toBeOnTheScreen();
   expect(screen.getByText('1 of 2 partners answered')).toBeOnTheScreen();
   expect(listed()).toEqual(['Neem']);
+});
+
+test('going offline after the last answer shows the offline banner', async () => {
+  await compare();
+  await asking('Neem');
+  await answer('Neem', fare(180));
+  await setOnline(false);
+
+  expect(screen.getByText(/Booking needs a connection/)).toBeOnTheScreen();
 });
 
 test('time in the background does not count as a quiet line', async () => {

@@ -1,28 +1,21 @@
-import {
-  formatTripTerms,
-  isPriced,
-  RIDE_TYPE_NAMES,
-  stopTitle,
-  withStopsSwapped,
-  type Trip,
-} from '@kitna/core';
+import { isPriced, RIDE_TYPE_NAMES, stopTitle, withStopsSwapped, type Trip } from '@kitna/core';
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
-import { serverNow } from '../../../infrastructure/clock';
 import { compareFares, isAsking, useComparison } from '../../../modules/quotes';
-import { Banner, Icon, IconButton, Screen, Text, Touchable } from '../../../shared/components';
-import { size, space } from '../../../shared/theme';
+import { Icon, IconButton, Screen, Text, Touchable } from '../../../shared/components';
+import { size } from '../../../shared/theme';
 import { BackButton } from '../../routes/HeaderButtons';
 import type { RootScreenProps } from '../../routes/params';
 import { Fares } from './Fares';
 import { NoFares } from './NoFares';
+import { TripTermsBanner } from './TripTermsBanner';
 
 const TripTitle = ({ trip, onPress }: { trip: Trip; onPress: () => void }): ReactElement => {
   const from = stopTitle(trip.pickup);
   const to = trip.drop && stopTitle(trip.drop);
   const when = trip.scheduledAt ? 'Scheduled' : 'Now';
   const terms = `${RIDE_TYPE_NAMES[trip.rideType]} · ${when}`;
-  const stops = to ? `${from} to ${to}` : `From ${from}`;
+  const stops = to ? `${from} → ${to}` : `From ${from}`;
   return (
     <Touchable
       aria-label={`${stops}, ${terms}. Change stops`}
@@ -30,11 +23,11 @@ const TripTitle = ({ trip, onPress }: { trip: Trip; onPress: () => void }): Reac
       style={styles.title}
     >
       <View style={styles.stops}>
-        <Text variant="button" numberOfLines={1} style={styles.stop}>
+        <Text variant="button" numberOfLines={1} style={styles.pickup}>
           {from}
         </Text>
         {to && <Icon name="arrow-right" size={11} color="secondary" />}
-        <Text variant="button" numberOfLines={1} style={styles.stop}>
+        <Text variant="button" numberOfLines={1} style={styles.drop}>
           {to}
         </Text>
       </View>
@@ -51,7 +44,12 @@ const ComparisonResults = (): ReactElement | null => {
   if (!comparison) return null;
   if (isAsking(comparison) || comparison.quotes.some(isPriced))
     return <Fares comparison={comparison} />;
-  return <NoFares comparison={comparison} />;
+  return (
+    <>
+      <TripTermsBanner trip={comparison.trip} />
+      <NoFares comparison={comparison} />
+    </>
+  );
 };
 
 export const CompareScreen = ({ navigation }: RootScreenProps<'Compare'>): ReactElement | null => {
@@ -60,8 +58,6 @@ export const CompareScreen = ({ navigation }: RootScreenProps<'Compare'>): React
   const swapStops = (): void => compareFares(withStopsSwapped(trip));
   const changeStops = (): void =>
     navigation.navigate('Search', { end: trip.drop ? 'drop' : 'pickup', trip });
-  const changeTerms = (): void =>
-    navigation.navigate(trip.rentalPackage ? 'RentalPackage' : 'Schedule', { trip });
   return (
     <Screen
       title={<TripTitle trip={trip} onPress={changeStops} />}
@@ -77,16 +73,6 @@ export const CompareScreen = ({ navigation }: RootScreenProps<'Compare'>): React
         )
       }
     >
-      {(trip.rentalPackage ?? trip.scheduledAt) && (
-        <View style={styles.terms}>
-          <Banner
-            accent="primary"
-            icon={trip.rentalPackage ? 'clock' : 'calendar-day'}
-            message={formatTripTerms(trip, serverNow())}
-            action={{ label: 'Change', onPress: changeTerms }}
-          />
-        </View>
-      )}
       <ComparisonResults />
     </Screen>
   );
@@ -95,6 +81,7 @@ export const CompareScreen = ({ navigation }: RootScreenProps<'Compare'>): React
 const styles = StyleSheet.create({
   title: { minHeight: size.touch, justifyContent: 'center' },
   stops: { flexDirection: 'row', alignItems: 'center', gap: 6 },
-  stop: { flexShrink: 1 },
-  terms: { paddingHorizontal: space.edge, paddingBottom: space.sm },
+  pickup: { flexShrink: 1 },
+  // The pickup truncates first, so that a short drop name stays complete.
+  drop: { maxWidth: '55%' },
 });

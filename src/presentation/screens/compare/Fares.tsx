@@ -6,15 +6,17 @@ import {
   type VehicleKind,
 } from '@kitna/core';
 import { memo, useCallback, useMemo, useState, type ReactElement } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { ScrollView, StyleSheet, View } from 'react-native';
 import { isAsking, useExpired, type Comparison } from '../../../modules/quotes';
 import { Banner, Button, EmptyState, SegmentedControl } from '../../../shared/components';
 import { space } from '../../../shared/theme';
+import { OfflineBanner } from '../../parts/OfflineBanner';
 import { useOpenQuote } from '../../routes/useOpenQuote';
 import { KindFilter } from './KindFilter';
 import { Progress } from './Progress';
 import { QuoteList } from './QuoteList';
 import { KIND_NAMES } from './quoteWords';
+import { TripTermsBanner } from './TripTermsBanner';
 
 const SORT_NAMES: Record<SortOrder, string> = {
   cheapest: 'Cheapest',
@@ -22,12 +24,12 @@ const SORT_NAMES: Record<SortOrder, string> = {
   bestValue: 'Best value',
 };
 
-const Caveat = ({ comparison }: { comparison: Comparison }): ReactElement | null => {
-  // Quotes are kept in the order they came, so the first is the first to expire.
-  const expired = useExpired(comparison.quotes.find(isPriced)?.expiresAt);
-  if (expired)
+const WarningBanner = ({ comparison }: { comparison: Comparison }): ReactElement => {
+  // `quotes` is in arrival order, so the first one has the earliest `expiresAt`.
+  const isExpired = useExpired(comparison.quotes.find(isPriced)?.expiresAt);
+  if (isExpired)
     return <Banner icon="clock" message="These fares have expired. Refresh for current ones." />;
-  if (!comparison.failure) return null;
+  if (!comparison.failure) return <OfflineBanner consequence="Booking needs a connection." />;
   return (
     <Banner
       icon="plug-circle-xmark"
@@ -59,12 +61,15 @@ export const Fares = ({ comparison }: { comparison: Comparison }): ReactElement 
 
   return (
     <>
-      <View style={styles.controls}>
-        <SortControl order={order} onChange={setOrder} />
-        <KindFilter kind={kind} onChange={setKind} />
-        <Caveat comparison={comparison} />
-        <Progress comparison={comparison} />
-      </View>
+      <ScrollView style={styles.header} alwaysBounceVertical={false}>
+        <TripTermsBanner trip={trip} />
+        <View style={styles.controls}>
+          <SortControl order={order} onChange={setOrder} />
+          <KindFilter kind={kind} onChange={setKind} />
+          <WarningBanner comparison={comparison} />
+          <Progress comparison={comparison} />
+        </View>
+      </ScrollView>
       {kind && !isLoading && ranking.priced.length === 0 ? (
         <EmptyState
           vehicle={kind}
@@ -82,5 +87,7 @@ export const Fares = ({ comparison }: { comparison: Comparison }): ReactElement 
 };
 
 const styles = StyleSheet.create({
+  // With large text the controls scroll, so that the list keeps part of the screen.
+  header: { flexGrow: 0, flexShrink: 0, maxHeight: '55%' },
   controls: { gap: space.xs, paddingHorizontal: space.edge },
 });

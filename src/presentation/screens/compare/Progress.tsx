@@ -52,7 +52,7 @@ const styles = StyleSheet.create({
     flexDirection: 'row',
     alignItems: 'center',
     minHeight: size.touch,
-    marginVertical: -space.xs,
+    marginTop: -space.xs,
   },
   words: { flex: 1 },
   refresh: { marginRight: -space.sm },

@@ -54,7 +54,9 @@ interface QuoteListProps {
 }
 
 export const QuoteList = ({ ranking, isLoading, onOpen }: QuoteListProps): ReactElement => {
-  const { shown, touchHandlers, scrollHandlers } = useHeldWhileTouched(ranking);
+  // `isLoading` is held too: a skeleton that unmounts during a touch never emits `onTouchEnd`.
+  const content = useMemo(() => ({ ...ranking, isLoading }), [ranking, isLoading]);
+  const { shown, touchHandlers, scrollHandlers } = useHeldWhileTouched(content);
   const activeLinks = usePartnerLinks().filter(link => link.status === 'linked');
   const rows = useMemo(() => [...shown.priced, ...shown.unavailable], [shown]);
   const skeletonRowCount = Math.max(1, VIEWPORT_ROW_COUNT - rows.length);
@@ -87,7 +89,9 @@ export const QuoteList = ({ ranking, isLoading, onOpen }: QuoteListProps): React
             removeClippedSubviews={false}
             initialNumToRender={VIEWPORT_ROW_COUNT}
             windowSize={3}
-            ListFooterComponent={isLoading ? <QuoteSkeletons rowCount={skeletonRowCount} /> : null}
+            ListFooterComponent={
+              shown.isLoading ? <QuoteSkeletons rowCount={skeletonRowCount} /> : null
+            }
             contentContainerStyle={styles.list}
           />
         </LowestFareContext>
@@ -98,6 +102,6 @@ export const QuoteList = ({ ranking, isLoading, onOpen }: QuoteListProps): React
 
 const styles = StyleSheet.create({
   fill: { flex: 1 },
-  list: { paddingHorizontal: space.md, paddingTop: space.xs, paddingBottom: space.edge },
+  list: { paddingHorizontal: space.md, paddingBottom: space.edge },
   skeletons: { paddingHorizontal: 11 },
 });

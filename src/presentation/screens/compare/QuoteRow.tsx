@@ -1,16 +1,16 @@
 import { formatFare, formatRupees, type PricedQuote } from '@kitna/core';
 import { createContext, memo, useContext, type ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
-import { useSafeAreaFrame } from 'react-native-safe-area-context';
 import { Badge, Icon, Text, Touchable, VehiclePicture } from '../../../shared/components';
 import { radius, space, useTheme } from '../../../shared/theme';
 import { useLargeText } from '../../../shared/useLargeText';
-import { classAndEta, formatQuoteLabel } from './quoteWords';
+import { useNarrowScreen } from '../../../shared/useNarrowScreen';
+import { classAndEta } from './quoteWords';
 
 export const QUOTE_ROW_HEIGHT = 82;
-const NARROW_SCREEN = 360;
+const MAX_NARROW_FARE_LENGTH = '₹999–999'.length;
 
-export const usePictureWidth = (): number => (useSafeAreaFrame().width < NARROW_SCREEN ? 44 : 60);
+export const useImageWidth = (): number => (useNarrowScreen() ? 44 : 60);
 
 /** The lowest `fareMin` listed. As a context, a change re-renders one label and not each row. */
 export const LowestFareContext = createContext<number | undefined>(undefined);
@@ -39,15 +39,19 @@ export const QuoteRow = memo(function QuoteRow({
   onOpen,
 }: QuoteRowProps): ReactElement {
   const { colors } = useTheme();
-  const imageWidth = usePictureWidth();
-  const isStacked = useLargeText();
+  const imageWidth = useImageWidth();
+  const isLargeText = useLargeText();
+  const isNarrowScreen = useNarrowScreen();
+  const fareText = formatFare(quote);
+  const isStacked = isLargeText || (isNarrowScreen && fareText.length > MAX_NARROW_FARE_LENGTH);
   const variantStyle = isCheapest
     ? [styles.cheapest, { borderColor: colors.primary, backgroundColor: colors.primaryTint }]
     : { borderBottomColor: colors.line };
   return (
     <Touchable
       testID="quote"
-      aria-label={formatQuoteLabel(quote, { isCheapest, isUnlinked })}
+      // No `aria-label`: the accessible name is the row's visible text, as WCAG 2.5.3 requires.
+      accessibilityHint={isUnlinked ? 'Needs a linked account' : undefined}
       onPress={() => onOpen(quote)}
       style={[styles.row, variantStyle]}
     >
@@ -66,7 +70,7 @@ export const QuoteRow = memo(function QuoteRow({
           </Text>
         </View>
         <View style={[styles.fare, { alignItems: isStacked ? 'flex-start' : 'flex-end' }]}>
-          <Text variant="fare">{formatFare(quote)}</Text>
+          <Text variant="fare">{fareText}</Text>
           {isCheapest && <Badge label="Cheapest" accent="yellow" />}
           {quote.surge ? (
             <Badge label="Surge" accent="warning" icon="bolt" />

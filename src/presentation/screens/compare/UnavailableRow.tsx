@@ -3,7 +3,7 @@ import { memo, type ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { Icon, Text } from '../../../shared/components';
 import { space, useTheme } from '../../../shared/theme';
-import { usePictureWidth } from './QuoteRow';
+import { useImageWidth } from './QuoteRow';
 import { UNAVAILABLE_WORDS } from './quoteWords';
 
 export const UnavailableRow = memo(function UnavailableRow({
@@ -14,7 +14,7 @@ export const UnavailableRow = memo(function UnavailableRow({
   const { colors } = useTheme();
   return (
     <View accessible testID="unavailable" style={[styles.row, { borderColor: colors.line }]}>
-      <View style={[styles.icon, { width: usePictureWidth() }]}>
+      <View style={[styles.icon, { width: useImageWidth() }]}>
         <Icon name="ban" color="secondary" />
       </View>
       <View style={styles.words}>

@@ -20,21 +20,3 @@ export const classAndEta = ({ vehicleClass, etaMin }: PricedQuote): string => {
   if (etaMin === undefined) return vehicleClass;
   return `${vehicleClass} · ${etaMin === 0 ? 'under a minute' : `${etaMin} min`} away`;
 };
-
-/** Returns the accessibility label of the row for `quote`, as one sentence. */
-export const formatQuoteLabel = (
-  quote: PricedQuote,
-  { isCheapest, isUnlinked }: { isCheapest: boolean; isUnlinked: boolean },
-): string => {
-  const { partnerName, vehicleClass, fareMin, fareMax, etaMin } = quote;
-  const parts = [
-    `${partnerName} ${vehicleClass}`,
-    fareMin === fareMax ? `${fareMin} rupees` : `${fareMin} to ${fareMax} rupees`,
-    isCheapest && 'the cheapest',
-    quote.surge && 'surge pricing',
-    etaMin !== undefined && `${etaMin} ${etaMin === 1 ? 'minute' : 'minutes'} away`,
-    `pay with ${quote.paymentMethods.join(' or ')}`,
-    isUnlinked && 'needs a linked account',
-  ];
-  return `${parts.filter(Boolean).join(', ')}.`;
-};

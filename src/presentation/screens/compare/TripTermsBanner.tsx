@@ -1,0 +1,34 @@
+import { formatTripTerms, type Trip } from '@kitna/core';
+import { useNavigation } from '@react-navigation/native';
+import { memo, type ReactElement } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { serverNow } from '../../../infrastructure/clock';
+import { Banner } from '../../../shared/components';
+import { space } from '../../../shared/theme';
+import type { RootNavigation } from '../../routes/params';
+
+/** Shows the rental package or the schedule of `trip`, if it has one, with a button to change it. */
+export const TripTermsBanner = memo(function TripTermsBanner({
+  trip,
+}: {
+  trip: Trip;
+}): ReactElement | null {
+  const navigation = useNavigation<RootNavigation>();
+  if (!trip.rentalPackage && !trip.scheduledAt) return null;
+  const changeTerms = (): void =>
+    navigation.navigate(trip.rentalPackage ? 'RentalPackage' : 'Schedule', { trip });
+  return (
+    <View style={styles.container}>
+      <Banner
+        accent="primary"
+        icon={trip.rentalPackage ? 'clock' : 'calendar-day'}
+        message={formatTripTerms(trip, serverNow())}
+        action={{ label: 'Change', onPress: changeTerms }}
+      />
+    </View>
+  );
+});
+
+const styles = StyleSheet.create({
+  container: { paddingHorizontal: space.edge, paddingBottom: space.sm },
+});
