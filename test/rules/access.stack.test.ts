@@ -45,6 +45,7 @@ it.each<[string, string[], string[], object]>([
   ['{user}/partnerLinks/koel', READ, NOTHING, { status: 'linked' }],
   ['{user}/partnerTokens/koel', NOTHING, NOTHING, { token: 'secret' }],
   ['{user}/bookings/ride1', NOTHING, NOTHING, { state: {} }],
+  ['{user}/locks/rideCreation', NOTHING, NOTHING, { rideId: 'ride1' }],
   ['{user}/rideShares/ride1', NOTHING, NOTHING, { token: 'secret' }],
   ['{user}/rides/ride1/notes/1', NOTHING, NOTHING, {}],
   ['shareLinks/rules-test', NOTHING, NOTHING, { rideId: 'ride1' }],

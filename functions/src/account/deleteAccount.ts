@@ -3,7 +3,7 @@ import type { Backend } from '../backend';
 import { callable } from '../platform/callable';
 import { db, userDoc } from '../platform/firestore';
 import { refusal } from '../platform/refusal';
-import { unsettledRideOf } from '../rides/unsettledRide';
+import { findUnsettledReason } from '../rides/unsettledRide';
 import { markLeaving } from './authUser';
 import { eraseRider } from './eraseRider';
 
@@ -13,7 +13,7 @@ import { eraseRider } from './eraseRider';
  */
 const closeAccount = (riderId: string): Promise<void> =>
   db().runTransaction(async transaction => {
-    const obstacle = await unsettledRideOf(riderId, transaction);
+    const obstacle = await findUnsettledReason(riderId, transaction);
     if (obstacle) throw refusal(obstacle);
     // Harmless if the transaction then fails: the mark counts only while the record is missing.
     await markLeaving(riderId);

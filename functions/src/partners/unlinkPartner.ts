@@ -2,7 +2,7 @@ import type { HttpsFunction } from 'firebase-functions/https';
 import { callable } from '../platform/callable';
 import { db } from '../platform/firestore';
 import { refusal } from '../platform/refusal';
-import { unsettledRideOf } from '../rides/unsettledRide';
+import { findUnsettledReason } from '../rides/unsettledRide';
 import { revokeLink } from './linkStore';
 
 /** Refused while the token is still needed to follow or cancel a ride. */
@@ -11,7 +11,7 @@ export const unlinkPartner: HttpsFunction = callable(
   {},
   ({ partnerId }, { riderId }) =>
     db().runTransaction(async transaction => {
-      const reason = await unsettledRideOf(riderId, transaction, partnerId);
+      const reason = await findUnsettledReason(riderId, transaction, partnerId);
       if (reason) throw refusal(reason);
       await revokeLink(transaction, riderId, partnerId);
       return {};

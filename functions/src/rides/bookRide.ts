@@ -6,7 +6,7 @@ import {
   type Replies,
   type User,
 } from '@kitna/core';
-import type { Transaction } from 'firebase-admin/firestore';
+import { GrpcStatus, type Transaction } from 'firebase-admin/firestore';
 import type { HttpsFunction } from 'firebase-functions/https';
 import { createHash } from 'node:crypto';
 import type { Backend } from '../backend';
@@ -14,11 +14,12 @@ import { TokenRefusal, secretsOf, type Adapters } from '../partners/adapter';
 import { requireLink } from '../partners/linkStore';
 import { callable } from '../platform/callable';
 import { db, requireUser, ridesOf } from '../platform/firestore';
+import { ignoreCode } from '../platform/ignoreCode';
 import { refusal } from '../platform/refusal';
 import { askPartner, type QuotedOffer } from '../quotes/askPartner';
 import { planSearch, withSearch, type SearchPlan } from '../quotes/search';
 import { FIRST_TURN, newRide, type RideRequest } from './newRide';
-import { bookingsOf, readUnfinishedRides } from './rideStore';
+import { createRide, getRideCreationLock, readUnfinishedRides } from './rideStore';
 import { queueLook } from './turns';
 
 /** Partners use it as their idempotency key, so two riders' equal keys must not meet. */
@@ -31,7 +32,7 @@ const requireFreeRider = async (
 ): Promise<User> => {
   const user = await requireUser(transaction, riderId);
   if (partner.needsLink) await requireLink(transaction, riderId, partner.id);
-  const rides = await readUnfinishedRides(transaction, riderId);
+  const rides = await readUnfinishedRides(riderId);
   const others = rides.filter(ride => ride.id !== rideId);
   const clash = clashWith(trip, others, Date.now());
   if (clash) throw refusal(clash.reason, { rideId: clash.rideId });
@@ -53,15 +54,25 @@ const freshOffer = async (
   return same;
 };
 
-const writeRide = (request: RideRequest, offer: QuotedOffer): Promise<void> =>
-  db().runTransaction(async transaction => {
-    const rideDoc = ridesOf(request.riderId).doc(request.rideId);
-    if ((await transaction.get(rideDoc)).exists) return;
-    const { name } = await requireFreeRider(transaction, request);
-    const { ride, booking } = newRide(request, offer, name);
-    transaction.create(rideDoc, ride);
-    transaction.create(bookingsOf(request.riderId).doc(request.rideId), booking);
-  });
+/** Does nothing if the ride exists. Starts over if a concurrent booking commits first. */
+const writeRide = async (request: RideRequest, offer: QuotedOffer): Promise<void> => {
+  // Read outside the transaction, where two bookings that had both read them would deadlock.
+  const [lock, ride] = await Promise.all([
+    getRideCreationLock(request.riderId).get(),
+    ridesOf(request.riderId).doc(request.rideId).get(),
+  ]);
+  if (ride.exists) return;
+
+  const isCommitted = await db()
+    .runTransaction(async transaction => {
+      const { name } = await requireFreeRider(transaction, request);
+      createRide(transaction, newRide(request, offer, name), lock);
+      return true;
+    })
+    .catch(ignoreCode(GrpcStatus.FAILED_PRECONDITION))
+    .catch(ignoreCode(GrpcStatus.ALREADY_EXISTS));
+  if (!isCommitted) await writeRide(request, offer);
+};
 
 const book = async (
   asked: CheckedRequestOf<'bookRide'>,

@@ -3,6 +3,8 @@ import {
   FieldValue,
   GrpcStatus,
   type DocumentData,
+  type DocumentReference,
+  type DocumentSnapshot,
   type Timestamp,
   type Transaction,
   type WriteBatch,
@@ -46,12 +48,30 @@ export const readRide = async ({ riderId, rideId }: RideKey): Promise<StoredRide
   };
 };
 
-export const readUnfinishedRides = async (
+/** `createRide` writes this document, so no ride is created while a transaction that read it is open. */
+export const getRideCreationLock = (riderId: string): DocumentReference =>
+  riderCollection(riderId, 'locks').doc('rideCreation');
+
+/**
+ * If another ride was created since `lock` was read, the commit fails with `FAILED_PRECONDITION` or
+ * `ALREADY_EXISTS`.
+ */
+export const createRide = (
   transaction: Transaction,
-  riderId: string,
-): Promise<Ride[]> => {
-  const unfinished = ridesOf(riderId).where('status', 'in', UNFINISHED_STATUSES);
-  return (await transaction.get(unfinished)).docs.map(doc => doc.data());
+  { ride, booking }: RideRecord,
+  lock: DocumentSnapshot,
+): void => {
+  transaction.create(ridesOf(ride.userId).doc(ride.id), ride);
+  transaction.create(bookingsOf(ride.userId).doc(ride.id), booking);
+  const lockData = { rideId: ride.id };
+  if (lock.exists) transaction.update(lock.ref, lockData, { lastUpdateTime: lock.updateTime });
+  else transaction.create(lock.ref, lockData);
+};
+
+/** Takes no transaction, because a query's range lock would block the updates of existing rides. */
+export const readUnfinishedRides = async (riderId: string): Promise<Ride[]> => {
+  const { docs } = await ridesOf(riderId).where('status', 'in', UNFINISHED_STATUSES).get();
+  return docs.map(doc => doc.data());
 };
 
 const changedFields = (before: DocumentData, after: DocumentData): DocumentData =>

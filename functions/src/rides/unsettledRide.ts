@@ -1,15 +1,21 @@
 import type { Transaction } from 'firebase-admin/firestore';
-import { bookingsOf, readUnfinishedRides } from './rideStore';
+import { bookingsOf, getRideCreationLock, readUnfinishedRides } from './rideStore';
 
-/** The refusal to give while a rider still has business with any partner, or with the one named. */
-export const unsettledRideOf = async (
+/**
+ * Returns a refusal reason if `riderId` has an unfinished ride or a pending cancellation with
+ * `partnerId`, or with any partner if that is omitted.
+ */
+export const findUnsettledReason = async (
   riderId: string,
   transaction: Transaction,
   partnerId?: string,
 ): Promise<'ride_unfinished' | 'cancellation_pending' | undefined> => {
-  const counts = (id: string): boolean => partnerId === undefined || id === partnerId;
-  const rides = await readUnfinishedRides(transaction, riderId);
-  if (rides.some(ride => counts(ride.partnerId))) return 'ride_unfinished';
-  const { docs } = await transaction.get(bookingsOf(riderId).where('cancellation.tries', '>=', 0));
-  return docs.some(doc => counts(doc.data().partner.id)) ? 'cancellation_pending' : undefined;
+  const matchesPartner = (id: string): boolean => partnerId === undefined || id === partnerId;
+  await transaction.get(getRideCreationLock(riderId));
+  const rides = await readUnfinishedRides(riderId);
+  if (rides.some(ride => matchesPartner(ride.partnerId))) return 'ride_unfinished';
+  // Must follow the rides query: one batch both ends a ride and stores its pending cancellation.
+  const { docs } = await bookingsOf(riderId).where('cancellation.tries', '>=', 0).get();
+  const isCancelling = docs.some(doc => matchesPartner(doc.data().partner.id));
+  return isCancelling ? 'cancellation_pending' : undefined;
 };

@@ -75,6 +75,18 @@ it(
   },
 );
 
+it('deletes the lock document that a booking has created', async () => {
+  const rider = await signUpRider();
+  await setScenario(rider.uid, { all: { ...QUICK, booking: 'refused' } });
+  await book(rider);
+  const failedRides = db.collection(`users/${rider.uid}/rides`).where('status', '==', 'failed');
+  await expect.poll(async () => (await failedRides.get()).size, { timeout: 40_000 }).toBe(1);
+  expect(await tracesOf(rider.uid)).toContain(`users/${rider.uid}/locks/rideCreation`);
+
+  await rider.call('deleteAccount');
+  await expectGone(rider);
+});
+
 it('lets neither a still-valid token nor a late consent bring anything back', async () => {
   const rider = await settledRider();
   await rider.call('deleteAccount');

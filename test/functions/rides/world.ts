@@ -8,7 +8,7 @@ import { adminEnvironment } from '../../../dev/stack/environment';
 import { createFunctions } from '../../../functions/src/createFunctions';
 import { db, ridePositionsOf, ridesOf, userDoc } from '../../../functions/src/platform/firestore';
 import type { RideTask } from '../../../functions/src/rides/scheduler';
-import { unsettledRideOf } from '../../../functions/src/rides/unsettledRide';
+import { findUnsettledReason } from '../../../functions/src/rides/unsettledRide';
 import { testStack } from '../../support/address';
 import { callDirectly } from '../support/callDirectly';
 import { COMMUTE, aCity, aPartner, anOffer } from '../support/samples';
@@ -105,7 +105,7 @@ export const startWorld = async () => {
     const ride = async (rideId: string) => (await ridesOf(riderId).doc(rideId).get()).data();
     const rides = async () => (await ridesOf(riderId).get()).docs.map(doc => doc.data());
     const position = async (id: string) => (await ridePositionsOf(riderId).doc(id).get()).data();
-    const unsettled = () => db().runTransaction(reader => unsettledRideOf(riderId, reader));
+    const unsettled = () => db().runTransaction(reader => findUnsettledReason(riderId, reader));
     return { riderId, call, request, book, bookUntil, push, ride, rides, position, unsettled };
   };
 
