@@ -1,7 +1,10 @@
 import * as z from 'zod';
 
-/** One line as a person meant it: no control characters, no padding, single spaces. */
-export const tidyLine = (text: string): string => text.replace(/[\s\p{Cc}]+/gu, ' ').trim();
+/**
+ * Trims `text`, and replaces each run of whitespace, control characters and unpaired surrogates with
+ * one space. An unpaired surrogate has no UTF-8 encoding, so Firestore would reject the write.
+ */
+export const tidyLine = (text: string): string => text.replace(/[\s\p{Cc}\p{Cs}]+/gu, ' ').trim();
 
 export const lineSchema = (maxLength: number, noun = 'some text'): z.ZodString =>
   z

@@ -1,4 +1,10 @@
-import { formatDayAndClock, isoTimeSchema, mobileSchema, savedPlaceSchema } from '@kitna/core';
+import {
+  formatDayAndClock,
+  isoTimeSchema,
+  mobileSchema,
+  savedPlaceSchema,
+  tidyLine,
+} from '@kitna/core';
 import fc from 'fast-check';
 import { describe, expect, test } from 'vitest';
 
@@ -40,6 +46,10 @@ test('labels are trimmed, 1 to 30 characters, in any script', () => {
   expect(label.parse('  नानी  का\nघर ')).toBe('नानी का घर');
   expect(complaint(label, '   ')).toEqual(['Enter a label.']);
   expect(complaint(label, 'x'.repeat(31))).toEqual(['Use at most 30 characters.']);
+});
+
+test('tidyLine removes unpaired surrogates and keeps surrogate pairs', () => {
+  expect(tidyLine('Gate\udc002 🛺\ud83d')).toBe('Gate 2 🛺');
 });
 
 test('times are stored in UTC and read in IST', () => {

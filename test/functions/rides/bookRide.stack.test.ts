@@ -112,6 +112,19 @@ describe('refusals', () => {
   });
 });
 
+describe('text with an unpaired surrogate', () => {
+  it("is stored without it in the rider's address", async () => {
+    const pickup = { ...INDIRANAGAR, address: 'Gate 2\ud83d' };
+    const rideId = await world.book({ trip: { ...COMMUTE, pickup } });
+    expect((await world.ride(rideId))?.trip.pickup.address).toBe('Gate 2');
+  });
+
+  it("is stored without it in the partner's driver name", async () => {
+    const rideId = await world.bookUntil({ status: 'assigned', driver: { name: 'Ravi\ud83d' } });
+    expect((await world.ride(rideId))?.driver?.name).toBe('Ravi');
+  });
+});
+
 describe('the booking key', () => {
   it('gives the same ride on a retry, even if the price has since doubled', async () => {
     const rideId = await world.book({ bookingKey: 'tap' });
