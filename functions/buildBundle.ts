@@ -37,18 +37,37 @@ const writeOnSuccess: Plugin = {
     }),
 };
 
+/** Most of the code. Each is imported lazily and gets its own file, which a cold start skips. */
+const LAZY_PACKAGES = ['undici', 'any-ascii'];
+
+/** esbuild's own `splitting` option does not support CommonJS output. */
+const splitLazyPackages: Plugin = {
+  name: 'split-lazy-packages',
+  setup: ({ onResolve }) => {
+    const filter = new RegExp(`^(${LAZY_PACKAGES.join('|')})$`);
+    onResolve({ filter }, ({ kind, path: packageName }) =>
+      kind === 'entry-point' ? undefined : { path: `./${packageName}.js`, external: true },
+    );
+  },
+};
+
 export const bundleOptions = ({ entry, outDir, preamble = '' }: Bundle): BuildOptions => ({
   absWorkingDir: path.dirname(__dirname),
-  entryPoints: [entry],
-  outfile: path.join(outDir, MANIFEST.main),
+  entryPoints: [
+    { in: entry, out: 'index' },
+    ...LAZY_PACKAGES.map(name => ({ in: name, out: name })),
+  ],
+  outdir: outDir,
   bundle: true,
   platform: 'node',
   format: 'cjs',
   target: 'node20',
+  // Compiles `import()` to `require()`: Node cannot detect the named exports of a bundled package.
+  supported: { 'dynamic-import': false },
   external: Object.keys(MANIFEST.dependencies),
   banner: { js: preamble },
   write: false,
-  plugins: [writeOnSuccess],
+  plugins: [splitLazyPackages, writeOnSuccess],
 });
 
 /** Fills `outDir` with all that Cloud Functions needs: the code, its manifest and the places. */

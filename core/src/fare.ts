@@ -6,14 +6,18 @@ export interface Fare {
 
 const MAX_SILENT_RISE_PERCENT = 10;
 
-const indianGrouping = new Intl.NumberFormat('en-IN', { maximumFractionDigits: 0 });
+let amountFormat: Intl.NumberFormat | undefined;
 
-export const formatRupees = (rupees: number): string => `₹${indianGrouping.format(rupees)}`;
+const formatAmount = (rupees: number): string => {
+  // Created on first use, because loading the locale would add to every function's cold start.
+  amountFormat ??= new Intl.NumberFormat('en-IN', { maximumFractionDigits: 0 });
+  return amountFormat.format(rupees);
+};
+
+export const formatRupees = (rupees: number): string => `₹${formatAmount(rupees)}`;
 
 export const formatFare = ({ fareMin, fareMax }: Fare): string =>
-  fareMin === fareMax
-    ? formatRupees(fareMin)
-    : `${formatRupees(fareMin)}–${indianGrouping.format(fareMax)}`;
+  fareMin === fareMax ? formatRupees(fareMin) : `${formatRupees(fareMin)}–${formatAmount(fareMax)}`;
 
 const ENDS = ['fareMin', 'fareMax'] as const;
 

@@ -39,19 +39,32 @@ export interface Term {
 
 type Offer = (id: number | undefined, quality: number) => void;
 
+/** Building the radix trees dominates a cold start, and sorted keys are inserted faster. */
+function indexByText(words: PlaceData['words']): SearchableMap<number> {
+  const entries = words.map(([text], id): [string, number] => [text, id]);
+  return SearchableMap.from(entries.sort(([a], [b]) => (a < b ? -1 : 1)));
+}
+
+/** Groups the ids first, so that the radix tree is traversed once for each distinct outline. */
+function indexByOutline(words: PlaceData['words']): SearchableMap<number[]> {
+  const idsByOutline = new Map<string, number[]>();
+  words.forEach(([, , outline], id) => {
+    if (outline) addTo(idsByOutline, outline, id);
+  });
+  return SearchableMap.from(idsByOutline);
+}
+
 /** The words of all place names, and the places that each is in. */
 export class Vocabulary {
-  private readonly ids = new SearchableMap<number>();
-  private readonly idsByOutline = new SearchableMap<number[]>();
+  private readonly ids: SearchableMap<number>;
+  private readonly idsByOutline: SearchableMap<number[]>;
   private readonly synonyms = new Map<string, string[]>();
   private readonly places: Place[][];
   private readonly weights: number[];
 
   constructor(private readonly data: PlaceData) {
-    data.words.forEach(([text, , outline], id) => {
-      this.ids.set(text, id);
-      if (outline) addTo(this.idsByOutline, outline, id);
-    });
+    this.ids = indexByText(data.words);
+    this.idsByOutline = indexByOutline(data.words);
     for (const group of data.synonyms) {
       for (const word of group) group.forEach(other => addTo(this.synonyms, word, other));
     }
