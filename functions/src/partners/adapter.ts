@@ -118,6 +118,14 @@ export interface AdapterNeeds {
 /** By the name that a partner's `adapter` field gives. */
 export type Adapters = Readonly<Record<string, PartnerAdapter>>;
 
+class UnknownAdapterError extends Error {}
+
+export const getAdapter = (partner: Partner, adapters: Adapters): PartnerAdapter => {
+  const adapter = adapters[partner.adapter];
+  if (adapter) return adapter;
+  throw new UnknownAdapterError(`Partner "${partner.id}" has unknown adapter "${partner.adapter}"`);
+};
+
 export const secretsOf = (adapters: Adapters): HttpsOptions['secrets'] =>
   Object.values(adapters).flatMap(adapter => adapter.secrets ?? []);
 

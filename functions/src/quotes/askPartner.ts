@@ -11,6 +11,7 @@ import {
 import {
   PartnerRefusal,
   TokenRefusal,
+  getAdapter,
   type AdapterData,
   type Adapters,
   type PartnerAdapter,
@@ -41,8 +42,6 @@ export interface PartnerAnswer {
   /** What the adapter threw. Its message may quote the rider's stops, so it is never logged. */
   error?: unknown;
 }
-
-class UnknownAdapter extends Error {}
 
 const quoteFor = (offer: Offer, partner: Partner, search: Search): PricedQuote => ({
   ...offer,
@@ -93,8 +92,7 @@ export const askPartner = async (
   { adapters, riderId }: Asker,
 ): Promise<PartnerAnswer> => {
   try {
-    const adapter = adapters[partner.adapter];
-    if (!adapter) throw new UnknownAdapter(partner.adapter);
+    const adapter = getAdapter(partner, adapters);
     const sent = await withDeadline(PARTNER_TIMEOUT_MS, signal =>
       fetchOffers(adapter, partnerCall({ partner, riderId, signal }), search),
     );

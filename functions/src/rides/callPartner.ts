@@ -3,6 +3,7 @@ import { FieldPath, FieldValue } from 'firebase-admin/firestore';
 import * as logger from 'firebase-functions/logger';
 import {
   TokenRefusal,
+  getAdapter,
   type AdapterData,
   type Adapters,
   type PartnerAdapter,
@@ -55,8 +56,7 @@ export const callPartner = async <Answer>(
   const { id: rideId, userId, partnerId } = record.ride;
   const askedAt = Date.now();
   try {
-    const adapter = adapters[record.booking.partner.adapter];
-    if (!adapter) throw new RangeError('Unknown adapter');
+    const adapter = getAdapter(record.booking.partner, adapters);
     const answer = await withDeadline(timeoutMs, signal => ask(adapter, rideCall(record, signal)));
     return { ok: true, answer, askedAt };
   } catch (error) {
