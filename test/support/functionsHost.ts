@@ -12,6 +12,9 @@ import type { Usage } from './singleProcess';
 
 const MEGABYTE = 2 ** 20;
 
+// tsx enables source maps, which slow down the stack trace that every Firestore call captures.
+process.setSourceMapsEnabled(false);
+
 const bundle = createRequire(__filename)(inStackFolder(testStack, 'functions'));
 const functions = express();
 
@@ -25,9 +28,10 @@ for (const [name, handler] of Object.entries<HttpFunction>(bundle)) {
 
 functions.get('/usage', (_request, response) => {
   gc?.();
-  const { rss, heapUsed } = process.memoryUsage();
+  const heapMb = process.memoryUsage().heapUsed / MEGABYTE;
+  const peakRssMb = process.resourceUsage().maxRSS / 1024;
   const sockets = process.getActiveResourcesInfo().filter(kind => kind === 'TCPSocketWrap').length;
-  response.json({ rssMb: rss / MEGABYTE, heapMb: heapUsed / MEGABYTE, sockets } satisfies Usage);
+  response.json({ peakRssMb, heapMb, sockets } satisfies Usage);
 });
 
 /** Runs each task once, at once. A task that fails is left to the sweep. */

@@ -7,7 +7,8 @@ import { testStack } from './address';
 
 /** Measured after a garbage collection. */
 export interface Usage {
-  rssMb: number;
+  /** The maximum resident set size since the process started. */
+  peakRssMb: number;
   heapMb: number;
   /** Open TCP connections in either direction, idle ones included. */
   sockets: number;

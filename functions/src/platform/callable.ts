@@ -9,8 +9,8 @@ import {
 import { onCall, type CallableOptions, type HttpsFunction } from 'firebase-functions/https';
 import { RateLimiterMemory } from 'rate-limiter-flexible';
 import * as z from 'zod';
-import { plainDataOnly } from './plainDataOnly';
 import { refusal } from './refusal';
+import { requirePlainData } from './requirePlainData';
 
 const MAX_REQUEST_CHARACTERS = 16_384;
 
@@ -70,7 +70,10 @@ export const callable = <Name extends CallableName>(
   handle: Handler<Name>,
 ): HttpsFunction => {
   const limiter = new RateLimiterMemory({ points: CALLS_PER_MINUTE[name], duration: 60 });
-  const checked = onCall({ ...FUNCTION_DEFAULTS, ...options }, async ({ auth, data }, response) => {
+  const checked = onCall({ ...FUNCTION_DEFAULTS, ...options }, async (request, response) => {
+    const { auth, data, acceptsStreaming, rawRequest } = request;
+    // Firebase sets no Content-Type on a stream, so iOS would buffer 512 bytes for MIME sniffing.
+    if (acceptsStreaming) rawRequest.res?.type('text/event-stream');
     if (!auth) throw refusal('signed_out');
     await limiter.consume(auth.uid).catch(() => {
       throw refusal('rate_limited');
@@ -82,5 +85,5 @@ export const callable = <Name extends CallableName>(
     });
     return withoutUndefined(reply);
   });
-  return plainDataOnly(checked);
+  return requirePlainData(checked);
 };

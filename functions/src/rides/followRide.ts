@@ -5,6 +5,7 @@ import type { Backend } from '../backend';
 import { secretsOf } from '../partners/adapter';
 import { FUNCTION_DEFAULTS } from '../platform/callable';
 import { refusal } from '../platform/refusal';
+import { requirePlainData } from '../platform/requirePlainData';
 import { BOOKING_LEASE_MS, MAX_BOOKING_ATTEMPTS, withBooking, type RideChange } from './booking';
 import { callPartner, type Reply } from './callPartner';
 import { placeBooking } from './placeBooking';
@@ -43,8 +44,8 @@ const lookAtRide = async (task: RideTask, backend: Backend): Promise<void> => {
 };
 
 /** One look at a ride: book it, ask after it or cancel it, and queue the next look. */
-export const followRide = (backend: Backend): TaskQueueFunction<unknown> =>
-  onTaskDispatched<unknown>(
+export const followRide = (backend: Backend): TaskQueueFunction<unknown> => {
+  const taskFunction = onTaskDispatched<unknown>(
     {
       ...FUNCTION_DEFAULTS,
       secrets: secretsOf(backend.adapters),
@@ -59,3 +60,5 @@ export const followRide = (backend: Backend): TaskQueueFunction<unknown> =>
       await lookAtRide(task, backend);
     },
   );
+  return requirePlainData(taskFunction);
+};

@@ -1,11 +1,8 @@
 import { randomUUID } from 'node:crypto';
-import { toIso, type Ride } from '@kitna/core';
+import type { Ride } from '@kitna/core';
 import { expect, vi } from 'vitest';
-import { BUYER_ID } from '../../../dev/ondc/config';
-import { signerOf } from '../../../dev/ondc/keys';
 import type { Seller } from '../../../dev/ondc/sellers';
 import { functionUrl } from '../../../dev/stack/address';
-import { authorizationFor, type Signer } from '../../../functions/src/partners/ondc/signing';
 import { TRIP } from '../../ondc/fixtures';
 import { testStack } from '../../support/address';
 import { db } from '../../support/admin';
@@ -47,35 +44,6 @@ export const ondcRider = async (behaviour: Behaviour = {}) => {
     await rideComesTo({ partnerRideId: expect.any(String) });
   };
   return { ...rider, behave, ride, rideComesTo, records, order, book, bookAndWait };
-};
-
-interface Tampering {
-  signer?: Signer;
-  signedAt?: number;
-  context?: object;
-}
-
-/** An `on_status` that a seller pushes, ready to be posted any number of times. */
-export const pushFrom = (
-  { subscriberId }: Seller,
-  transactionId: string,
-  content: object,
-  { signer = signerOf(subscriberId), signedAt = Date.now(), context }: Tampering = {},
-) => {
-  const body = JSON.stringify({
-    context: {
-      domain: 'ONDC:TRV10',
-      action: 'on_status',
-      bap_id: BUYER_ID,
-      bpp_id: subscriberId,
-      transaction_id: transactionId,
-      message_id: randomUUID(),
-      timestamp: toIso(Date.now()),
-      ...context,
-    },
-    ...content,
-  });
-  return { body, authorization: authorizationFor(Buffer.from(body), signer, signedAt) };
 };
 
 /** Gives the HTTP status and the acknowledgement, such as "401 NACK". */

@@ -15,14 +15,15 @@ import { NILGAI, plainSeller, SHIKRA } from '../../../dev/ondc/sellers';
 import { recordRequest, requestDoc } from '../../../functions/src/partners/ondc/store';
 import { CONFIG, DRIVER, orderCallback } from '../../ondc/fixtures';
 import { refusedFor } from '../support/callDirectly';
-import { deliver, ENDPOINT, ondcRider, pushFrom } from './ondcRider';
+import { createSignedCallback } from './callbacks';
+import { deliver, ENDPOINT, ondcRider } from './ondcRider';
 
 describe('callbacks about a ride', () => {
   let rider: Awaited<ReturnType<typeof ondcRider>>;
   let transactionId: string;
   const ended = orderCallback('RIDE_ENDED', DRIVER);
-  const push = (tampering: Parameters<typeof pushFrom>[3] = {}, content = ended) =>
-    pushFrom(SHIKRA, transactionId, content, tampering);
+  const push = (tampering: Parameters<typeof createSignedCallback>[3] = {}, content = ended) =>
+    createSignedCallback(SHIKRA, transactionId, content, tampering);
   const askedOfShikra = async () => {
     const key = {
       action: 'status',
@@ -63,19 +64,23 @@ describe('callbacks about a ride', () => {
     [
       'a signer who is no partner',
       '403',
-      () => pushFrom(plainSeller('stranger'), transactionId, ended),
+      () => createSignedCallback(plainSeller('stranger'), transactionId, ended),
     ],
     [
       "a partner who signs in the seller's name",
       '403',
       () => push({ signer: signerOf(NILGAI.subscriberId) }),
     ],
-    ['a partner whose ride it is not', '404', () => pushFrom(NILGAI, transactionId, ended)],
-    ['an unknown transaction', '404', () => pushFrom(SHIKRA, randomUUID(), ended)],
+    [
+      'a partner whose ride it is not',
+      '404',
+      () => createSignedCallback(NILGAI, transactionId, ended),
+    ],
+    ['an unknown transaction', '404', () => createSignedCallback(SHIKRA, randomUUID(), ended)],
     [
       'a transaction id that is a path',
       '400',
-      () => pushFrom(SHIKRA, `${transactionId}/a/b`, ended),
+      () => createSignedCallback(SHIKRA, `${transactionId}/a/b`, ended),
     ],
     ['a message for another buyer', '400', () => push({ context: { bap_id: 'other.example' } })],
     ['a message for another action', '400', () => push({ context: { action: 'on_select' } })],
@@ -92,7 +97,9 @@ describe('callbacks about a ride', () => {
 
   it('stores an answer once, and only from the seller that was asked', async () => {
     const { context, answers } = await askedOfShikra();
-    expect(await deliver(pushFrom(NILGAI, transactionId, ended, { context }))).toBe('404 NACK');
+    expect(await deliver(createSignedCallback(NILGAI, transactionId, ended, { context }))).toBe(
+      '404 NACK',
+    );
     expect(await answers()).toEqual([]);
     const answer = push({ context });
     expect([await deliver(answer), await deliver(answer)]).toEqual(['200 ACK', '200 ACK']);

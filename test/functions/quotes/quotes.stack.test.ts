@@ -3,6 +3,7 @@ import { httpsCallable } from 'firebase/functions';
 import { describe, expect, it, vi } from 'vitest';
 import { functionUrl } from '../../../dev/stack/address';
 import { testStack } from '../../support/address';
+import { createCallRequest } from '../../support/httpClient';
 import { db } from '../../support/admin';
 import { answerConsent, callsOf, setScenario } from '../../support/partners';
 import { signUpRider } from '../../support/rider';
@@ -52,6 +53,20 @@ describe('getQuotes', () => {
         expect.objectContaining({ partnerId: 'gulmohar', abortedAt: expect.any(Number) }),
       ),
     );
+  });
+
+  it('sets the Content-Type of a streamed response, so that iOS does not buffer it', async () => {
+    const rider = await signUpRider();
+    await setScenario(rider.uid, { all: { delayMs: 0 } });
+    const data = { ...COMMUTE, partnerId: 'neem' };
+    const { method, headers, body } = createCallRequest('getQuotes', data, rider.idToken);
+    const response = await fetch(functionUrl(testStack, 'getQuotes'), {
+      method,
+      headers: { ...headers, accept: 'text/event-stream' },
+      body,
+    });
+    expect(response.headers.get('content-type')).toMatch(/^text\/event-stream/);
+    expect(await response.text()).toContain('"asking"');
   });
 
   it('answers a plain call for one partner, and stores nothing', async () => {

@@ -1,0 +1,96 @@
+import { setTimeout as sleep } from 'node:timers/promises';
+import { MINUTE_MS, RIDE_STATUSES, SECOND_MS, isUnfinished, type Ride } from '@kitna/core';
+import type { BookingView } from '../../dev/partners/controlRoutes';
+import type { Figure } from '../bench/figure';
+import { getRefusalReason } from '../support/httpClient';
+import { mapConcurrently } from '../support/mapConcurrently';
+import { bookingsOf } from '../support/partners';
+import { signUpRider } from '../support/rider';
+import type { TestStack } from '../support/stack';
+import { checkNoFailures, checkNoLoggedErrors } from './checks';
+import { RideSimulation, readRides } from './rideSimulation';
+
+const RIDE_COUNT = 200;
+const SETUP_CONCURRENCY = 8;
+const RAMP_UP_MS = 30 * SECOND_MS;
+/** Within the ramp-up, so that the restart interrupts rides at every stage. */
+const RESTART_DELAY_MS = 20 * SECOND_MS;
+/** A booking that the restart interrupts resumes only after its lease expires and a sweep runs. */
+const TIMEOUT_MS = 4 * MINUTE_MS;
+
+interface Outcome {
+  seed: number;
+  rides: Pick<Ride, 'id' | 'partnerId' | 'status' | 'endReason'>[];
+  partnerBookings: Pick<BookingView, 'status' | 'requests'>[];
+}
+
+/** Keeps only the fields that are checked or that help to diagnose a failure. */
+const readOutcome = async ({ rider, seed }: RideSimulation): Promise<Outcome> => {
+  const [rides, partnerBookings] = await Promise.all([readRides(rider.uid), bookingsOf(rider.uid)]);
+  return {
+    seed,
+    rides: rides.map(({ id, partnerId, status, endReason }) => ({
+      id,
+      partnerId,
+      status,
+      endReason,
+    })),
+    partnerBookings: partnerBookings.map(({ status, requests }) => ({ status, requests })),
+  };
+};
+
+const isCompleted = ({ status }: Pick<Ride, 'status'>): boolean => status === 'completed';
+
+/** The stand-in deduplicates booking requests and a real partner may not, so `requests` counts. */
+const isBookedTwice = ({ rides, partnerBookings }: Outcome): boolean =>
+  rides.length > 1 ||
+  partnerBookings.length > 1 ||
+  partnerBookings.some(({ requests }) => requests > 1);
+
+const isStuck = ({ rides }: Outcome): boolean => rides.length === 0 || rides.some(isUnfinished);
+
+const hasOrphanedBooking = ({ partnerBookings }: Outcome): boolean =>
+  partnerBookings.some(isUnfinished);
+
+const hasCompletionMismatch = ({ rides, partnerBookings }: Outcome): boolean =>
+  rides.some(isCompleted) !== partnerBookings.some(isCompleted);
+
+const formatStatusCounts = (outcomes: Outcome[]): string =>
+  RIDE_STATUSES.flatMap(status => {
+    const count = outcomes.filter(({ rides }) => rides[0]?.status === status).length;
+    return count > 0 ? [`${count} ${status}`] : [];
+  }).join(', ');
+
+export const stressRides = async ({ singleProcess }: TestStack): Promise<Figure[]> => {
+  const simulations = await mapConcurrently(
+    Array(RIDE_COUNT).keys(),
+    SETUP_CONCURRENCY,
+    async seed => new RideSimulation(await signUpRider(), seed),
+  );
+  const startTime = Date.now();
+  const runs = simulations.map(async (simulation, index) => {
+    await sleep((index / RIDE_COUNT) * RAMP_UP_MS);
+    await simulation.run(startTime + TIMEOUT_MS);
+  });
+  await Promise.all([...runs, sleep(RESTART_DELAY_MS).then(singleProcess.restart)]);
+  const elapsedSeconds = Math.round((Date.now() - startTime) / SECOND_MS);
+
+  const outcomes = await mapConcurrently(simulations, SETUP_CONCURRENCY, readOutcome);
+  const responses = simulations.flatMap(simulation => simulation.responses);
+  return [
+    {
+      what: `${RIDE_COUNT} rides with lost replies, duplicate requests, races and a restart`,
+      figure: `${formatStatusCounts(outcomes)}, in ${elapsedSeconds} s`,
+      target: '',
+    },
+    checkNoFailures('Rides booked twice', outcomes.filter(isBookedTwice)),
+    checkNoFailures('Rides stuck', outcomes.filter(isStuck)),
+    checkNoFailures('Partner bookings orphaned', outcomes.filter(hasOrphanedBooking)),
+    checkNoFailures('Rides completed on one side only', outcomes.filter(hasCompletionMismatch)),
+    checkNoFailures(
+      `Internal errors, in ${responses.length} responses`,
+      responses.filter(response => response.status >= 400 && !getRefusalReason(response)),
+    ),
+    await checkNoLoggedErrors(),
+  ];
+};
