@@ -5,6 +5,7 @@ import type {
   Offer,
   Partner,
   Point,
+  RideStatus,
   RideType,
   RideUpdate,
   Trip,
@@ -41,6 +42,8 @@ export interface PartnerOffer extends Offer {
 export interface RideCall extends PartnerCall {
   /** Also the idempotency key of the partner's booking. */
   rideId: string;
+  /** The stored status when the call began, which includes the effect of pushed updates. */
+  rideStatus: RideStatus;
   trip: Trip;
   /** The adapter's server-only notes on this ride, starting as the booked offer's `ref`. */
   state: AdapterData;

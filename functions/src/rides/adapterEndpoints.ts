@@ -2,12 +2,12 @@ import { idSchema } from '@kitna/core';
 import type { HttpsFunction } from 'firebase-functions/https';
 import type { Backend } from '../backend';
 import type { AdapterHost } from '../partners/adapter';
-import { hearing } from './rideChanges';
+import { applyPartnerUpdate } from './rideChanges';
 import { changeRide, readRide } from './rideStore';
 
 const adapterHost = ({ scheduler }: Backend): AdapterHost => ({
   pushUpdate: async ({ riderId, rideId, partnerId }, update) => {
-    const news = hearing(update, Date.now());
+    const news = applyPartnerUpdate(update, Date.now());
     if (!idSchema.array().safeParse([riderId, rideId]).success) return;
     const stored = await readRide({ riderId, rideId });
     // A partner can know nothing of a ride that was never sent to it.

@@ -31,7 +31,7 @@ export const packState = (state: AdapterData): Booking['state'] =>
 const unpackState = (packed: Booking['state']): AdapterData =>
   Object.fromEntries(Object.entries(packed).map(([name, json]) => [name, JSON.parse(json)]));
 
-const rideCall = ({ ride, booking }: RideRecord, signal: AbortSignal): RideCall => {
+const createRideCall = ({ ride, booking }: RideRecord, signal: AbortSignal): RideCall => {
   const state = unpackState(booking.state);
   const saveState = async (fields: AdapterData): Promise<void> => {
     const packed = packState(fields);
@@ -44,7 +44,7 @@ const rideCall = ({ ride, booking }: RideRecord, signal: AbortSignal): RideCall 
     Object.assign(state, fields);
   };
   const call = partnerCall({ partner: booking.partner, riderId: ride.userId, signal });
-  return { ...call, rideId: ride.id, trip: ride.trip, state, saveState };
+  return { ...call, rideId: ride.id, rideStatus: ride.status, trip: ride.trip, state, saveState };
 };
 
 /** Every call to a partner about a ride: bounded in time, and answered even when it fails. */
@@ -57,7 +57,9 @@ export const callPartner = async <Answer>(
   const askedAt = Date.now();
   try {
     const adapter = getAdapter(record.booking.partner, adapters);
-    const answer = await withDeadline(timeoutMs, signal => ask(adapter, rideCall(record, signal)));
+    const answer = await withDeadline(timeoutMs, signal =>
+      ask(adapter, createRideCall(record, signal)),
+    );
     return { ok: true, answer, askedAt };
   } catch (error) {
     // Only the type: partners echo the rider's stops and number in their messages.

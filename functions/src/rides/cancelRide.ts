@@ -6,7 +6,7 @@ import { callable } from '../platform/callable';
 import { refusal } from '../platform/refusal';
 import { partnerMayHold, withBooking, type RideChange } from './booking';
 import { callPartner } from './callPartner';
-import { ending, hearing } from './rideChanges';
+import { ending, applyPartnerUpdate } from './rideChanges';
 import { changeRide, readRide, type StoredRide } from './rideStore';
 
 type CancelRequest = CheckedRequestOf<'cancelRide'>;
@@ -50,7 +50,7 @@ const cancelWithPartner = async (
   const reply = await callPartner(noted, backend, (adapter, call) => adapter.cancel(call, 'rider'));
   if (reply.ok) {
     const cancelFee = reportedFeeSchema.parse(reply.answer?.fee) ?? quotedFee;
-    const news = hearing({ status: 'cancelled', cancelFee }, Date.now());
+    const news = applyPartnerUpdate({ status: 'cancelled', cancelFee }, Date.now());
     return changeRide(noted, news, backend.scheduler);
   }
   if (!(reply.error instanceof PartnerRefusal)) throw refusal('partner_unavailable');

@@ -9,7 +9,7 @@ import { requirePlainData } from '../platform/requirePlainData';
 import { BOOKING_LEASE_MS, MAX_BOOKING_ATTEMPTS, withBooking, type RideChange } from './booking';
 import { callPartner, type Reply } from './callPartner';
 import { placeBooking } from './placeBooking';
-import { ending, hearing } from './rideChanges';
+import { ending, applyPartnerUpdate } from './rideChanges';
 import { changeRide, readRide, type StoredRide } from './rideStore';
 import type { RideTask } from './scheduler';
 import { sendCancellation } from './sendCancellation';
@@ -21,7 +21,7 @@ const afterFollowing =
   (reply: Reply<RideUpdate | null>): RideChange =>
   (record, now) => {
     if (!reply.ok) return record;
-    if (reply.answer !== null) return hearing(reply.answer, reply.askedAt)(record, now);
+    if (reply.answer !== null) return applyPartnerUpdate(reply.answer, reply.askedAt)(record, now);
     // A partner that has lost a booking that it confirmed counts as silent.
     if (record.booking.stage !== 'unknown' || !isUnfinished(record.ride)) return record;
     return record.booking.attempts < MAX_BOOKING_ATTEMPTS

@@ -95,17 +95,20 @@ const afterUpdate = (
   return withBooking(record, { cancellation: undefined });
 };
 
-/** Whatever an adapter returned or pushed, unchecked. Any news shows that the booking exists. */
-export const hearing =
-  (sent: unknown, askedAt: number): RideChange =>
+/** Validates and applies what an adapter returned or pushed. A valid update confirms the booking. */
+export const applyPartnerUpdate =
+  (rawUpdate: unknown, askedAt: number): RideChange =>
   (record, now) => {
-    const update = readRideUpdate(sent, now);
+    const update = readRideUpdate(rawUpdate, now);
     if (!update) return record;
-    const { fare, ...unpriced } = update;
+    // This cannot end the trip, so it must not refresh `heardAt` and postpone the silence timeouts.
+    if (update.status === 'no_driver' && record.ride.status === 'on_trip') return record;
+
+    const { fare, ...updateWithoutFare } = update;
     if (!fare || !riseNeedsConsent(record.booking.acceptedFare, fare))
       return afterUpdate(record, { update, askedAt }, now);
 
-    const bookedTooDear = record.booking.stage !== 'confirmed';
-    const judged = bookedTooDear ? ending(priceChanged(fare))(record, now) : record;
-    return afterUpdate(judged, { update: unpriced, askedAt }, now);
+    const isConfirmed = record.booking.stage === 'confirmed';
+    const nextRecord = isConfirmed ? record : ending(priceChanged(fare))(record, now);
+    return afterUpdate(nextRecord, { update: updateWithoutFare, askedAt }, now);
   };

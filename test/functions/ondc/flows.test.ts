@@ -3,7 +3,7 @@ import { describe, expect, it } from 'vitest';
 import { PartnerRefusal } from '../../../functions/src/partners/adapter';
 import { book } from '../../../functions/src/partners/ondc/booking';
 import { cancel, cancellationFee } from '../../../functions/src/partners/ondc/cancelling';
-import { follow } from '../../../functions/src/partners/ondc/following';
+import { followOrder } from '../../../functions/src/partners/ondc/following';
 import type { Request } from '../../../functions/src/partners/ondc/messages';
 import { errorFor } from '../../../functions/src/partners/ondc/protocol';
 import { readAnswer } from '../../../functions/src/partners/ondc/readers/callback';
@@ -14,7 +14,7 @@ import { anOffer } from '../support/samples';
 const CONFIRMED = { confirmSent: true, orderId: 'order-1' };
 
 /** A seller that answers each request with the next callback, or fails with the next error. */
-const scripted = (
+const stubSession = (
   known: Partial<RideNotes>,
   ...script: object[]
 ): Session & { sent: Request[] } => {
@@ -26,6 +26,7 @@ const scripted = (
   };
   const sent: Request[] = [];
   return {
+    rideStatus: 'searching',
     notes,
     sent,
     note: async fields => void Object.assign(notes, fields),
@@ -52,7 +53,7 @@ const pricedAt = (total: string) => orderCallback(undefined, {}, { quote: quoteO
 describe('booking', () => {
   it('echoes the ids of the latest callback, and keeps an ETA that came only with on_select', async () => {
     const items = [{ id: 'sedan-2', tags: tagGroup('INFO', { ETA_TO_NEAREST_DRIVER_MIN: '7' }) }];
-    const seller = scripted(
+    const seller = stubSession(
       {},
       orderCallback(undefined, { id: 'as-selected' }, { items }),
       orderCallback(
@@ -85,7 +86,7 @@ describe('booking', () => {
     [['221'], 221],
     [['216', '233'], 233],
   ])('stops before confirm when ₹200 becomes %j', async (totals, rupees) => {
-    const seller = scripted({}, ...totals.map(pricedAt));
+    const seller = stubSession({}, ...totals.map(pricedAt));
     expect(await bookWith(seller)).toEqual({
       outcome: 'price_changed',
       fare: { fareMin: rupees, fareMax: rupees },
@@ -103,21 +104,28 @@ describe('booking', () => {
       { fareMin: 180, fareMax: 240 },
     ],
   ])('books %j at a total of ₹220', async (accepted, fare) => {
-    const seller = scripted({}, pricedAt('220'), pricedAt('220'), orderCallback('RIDE_CONFIRMED'));
+    const seller = stubSession(
+      {},
+      pricedAt('220'),
+      pricedAt('220'),
+      orderCallback('RIDE_CONFIRMED'),
+    );
     expect(await bookWith(seller, accepted)).toMatchObject({ outcome: 'booked', update: { fare } });
   });
 
   it('ends with no driver on error 90203, as a callback or a NACK', async () => {
     for (const answer of [{ error: { code: '90203' } }, errorFor('90203')]) {
-      expect(await bookWith(scripted({}, pricedAt('200'), pricedAt('200'), answer))).toEqual({
+      expect(await bookWith(stubSession({}, pricedAt('200'), pricedAt('200'), answer))).toEqual({
         outcome: 'no_driver',
       });
     }
   });
 
   it('is refused when the quote has gone, but only in doubt when told to retry', async () => {
-    await expect(bookWith(scripted({}, errorFor('40003')))).rejects.toBeInstanceOf(PartnerRefusal);
-    await expect(bookWith(scripted({}, errorFor('31001')))).rejects.not.toBeInstanceOf(
+    await expect(bookWith(stubSession({}, errorFor('40003')))).rejects.toBeInstanceOf(
+      PartnerRefusal,
+    );
+    await expect(bookWith(stubSession({}, errorFor('31001')))).rejects.not.toBeInstanceOf(
       PartnerRefusal,
     );
   });
@@ -125,7 +133,7 @@ describe('booking', () => {
 
 describe('after an unanswered confirm', () => {
   it('never confirms again', async () => {
-    const seller = scripted({}, pricedAt('200'), pricedAt('200'));
+    const seller = stubSession({}, pricedAt('200'), pricedAt('200'));
     await expect(bookWith(seller)).rejects.toThrow('No answer');
     await expect(bookWith(seller)).rejects.toBeInstanceOf(PartnerRefusal);
     expect(seller.sent.map(({ action }) => action)).toEqual(['select', 'init', 'confirm']);
@@ -133,8 +141,8 @@ describe('after an unanswered confirm', () => {
 
   it('asks by ref_id and cancels with 000', async () => {
     const held = orderCallback('RIDE_CONFIRMED');
-    const seller = scripted({ confirmSent: true }, held, held, orderCallback('RIDE_CANCELLED'));
-    expect(await follow(seller)).toEqual({ status: 'failed' });
+    const seller = stubSession({ confirmSent: true }, held, held, orderCallback('RIDE_CANCELLED'));
+    expect(await followOrder(seller)).toEqual({ status: 'failed' });
     expect(seller.sent.map(({ message }) => message)).toEqual([
       { ref_id: 'txn' },
       { order_id: 'order-1', cancellation_reason_id: '000', descriptor: { code: 'SOFT_CANCEL' } },
@@ -147,14 +155,14 @@ describe('after an unanswered confirm', () => {
   });
 
   it('follows an order that already has a driver', async () => {
-    const seller = scripted({ confirmSent: true }, orderCallback('RIDE_ASSIGNED', DRIVER));
-    expect(await follow(seller)).toMatchObject({ status: 'assigned' });
+    const seller = stubSession({ confirmSent: true }, orderCallback('RIDE_ASSIGNED', DRIVER));
+    expect(await followOrder(seller)).toMatchObject({ status: 'assigned' });
     expect(seller.notes.orderId).toBe('order-1');
   });
 
   it('reports no booking only when the seller says so', async () => {
-    expect(await follow(scripted({ confirmSent: true }, errorFor('30018')))).toBeNull();
-    await expect(follow(scripted({ confirmSent: true }))).rejects.toThrow('No answer');
+    expect(await followOrder(stubSession({ confirmSent: true }, errorFor('30018')))).toBeNull();
+    await expect(followOrder(stubSession({ confirmSent: true }))).rejects.toThrow('No answer');
   });
 });
 
@@ -163,21 +171,27 @@ describe('following', () => {
 
   it('adds the position, and keeps the status when the seller cannot track', async () => {
     const tracked = { message: { tracking: { location: { gps: '12.95, 77.63' } } } };
-    expect(await follow(scripted(CONFIRMED, started, tracked))).toMatchObject({
+    expect(await followOrder(stubSession(CONFIRMED, started, tracked))).toMatchObject({
       status: 'on_trip',
       position: { lat: 12.95 },
     });
-    expect(await follow(scripted(CONFIRMED, started, errorFor('90202')))).toMatchObject({
+    expect(await followOrder(stubSession(CONFIRMED, started, errorFor('90202')))).toMatchObject({
       status: 'on_trip',
       position: undefined,
     });
   });
 
-  it('ends a trip whose cancelled order no longer names the driver', async () => {
-    const seller = scripted(CONFIRMED, started, {}, orderCallback('RIDE_CANCELLED'));
-    await follow(seller);
-    expect((await follow(seller))?.status).toBe('cancelled');
-  });
+  it.each([
+    ['searching', 'no_driver'],
+    ['assigned', 'cancelled'],
+    ['on_trip', 'cancelled'],
+  ] as const)(
+    'reads a cancelled order with no driver, for a ride that is %s, as %s',
+    async (rideStatus, expectedStatus) => {
+      const session = { ...stubSession(CONFIRMED, orderCallback('RIDE_CANCELLED')), rideStatus };
+      expect((await followOrder(session))?.status).toBe(expectedStatus);
+    },
+  );
 });
 
 describe('cancelling', () => {
@@ -185,13 +199,13 @@ describe('cancelling', () => {
     orderCallback(state, DRIVER, { quote: quoteOf('200', { CANCELLATION_CHARGES: '30' }) });
 
   it('asks the fee by a soft cancel alone', async () => {
-    const seller = scripted(CONFIRMED, charged('RIDE_ASSIGNED'));
+    const seller = stubSession(CONFIRMED, charged('RIDE_ASSIGNED'));
     expect(await cancellationFee(seller)).toBe(30);
     expect(seller.sent).toMatchObject([{ message: { descriptor: { code: 'SOFT_CANCEL' } } }]);
   });
 
   it("cancels the order when Kitna's own wait for a driver runs out", async () => {
-    const seller = scripted(
+    const seller = stubSession(
       CONFIRMED,
       orderCallback('RIDE_CONFIRMED'),
       orderCallback('RIDE_CANCELLED'),
@@ -204,7 +218,7 @@ describe('cancelling', () => {
   });
 
   it('goes ahead when only the soft cancel is refused', async () => {
-    const seller = scripted(CONFIRMED, errorFor('30000'), charged('RIDE_CANCELLED'));
+    const seller = stubSession(CONFIRMED, errorFor('30000'), charged('RIDE_CANCELLED'));
     expect(await cancel(seller, 'rider')).toEqual({ fee: 30 });
     expect(seller.sent[1]?.message).toMatchObject({ descriptor: { code: 'CONFIRM_CANCEL' } });
   });
@@ -212,11 +226,11 @@ describe('cancelling', () => {
   it('is safe to repeat, and sends nothing before a confirm', async () => {
     expect(
       await cancel(
-        scripted(CONFIRMED, errorFor('50001'), errorFor('50001'), charged('RIDE_CANCELLED')),
+        stubSession(CONFIRMED, errorFor('50001'), errorFor('50001'), charged('RIDE_CANCELLED')),
         'rider',
       ),
     ).toEqual({ fee: 30 });
-    const unconfirmed = scripted({});
+    const unconfirmed = stubSession({});
     expect([await cancel(unconfirmed, 'rider'), unconfirmed.sent]).toEqual([{}, []]);
   });
 
@@ -226,7 +240,7 @@ describe('cancelling', () => {
       [started, errorFor('50001'), started],
       [started, started, started],
     ]) {
-      await expect(cancel(scripted(CONFIRMED, ...script), 'rider')).rejects.toBeInstanceOf(
+      await expect(cancel(stubSession(CONFIRMED, ...script), 'rider')).rejects.toBeInstanceOf(
         PartnerRefusal,
       );
     }

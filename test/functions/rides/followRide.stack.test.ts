@@ -188,6 +188,14 @@ describe('a silent partner', () => {
     expect(world.adapter.cancel).not.toHaveBeenCalled();
   });
 
+  it('counts repeated no_driver updates during a trip as silence', async () => {
+    const rideId = await world.bookUntil({ status: 'on_trip' });
+    await world.says(rideId, { status: 'no_driver' });
+    await world.jump(15 * MINUTE_MS);
+    await world.call('closeRide', { rideId });
+    expect((await world.ride(rideId))?.endReason).toBe('closed_by_rider');
+  });
+
   it('lets the rider close a trip after 15 minutes, and the fare may still come', async () => {
     const rideId = await world.bookUntil({ status: 'on_trip' });
     world.held.clear();

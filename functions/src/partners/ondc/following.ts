@@ -15,8 +15,8 @@ const positionOf = ({ ask }: Session, orderId: string): Promise<RideUpdate['posi
     () => undefined,
   );
 
-export const follow = async (session: Session): Promise<RideUpdate | null> => {
-  const { notes } = session;
+export const followOrder = async (session: Session): Promise<RideUpdate | null> => {
+  const { notes, rideStatus } = session;
   const update = await findOrder(session);
   if (!update) return null;
   const { status = 'searching' } = update;
@@ -29,11 +29,12 @@ export const follow = async (session: Session): Promise<RideUpdate | null> => {
     await cancelOrder(session, orderId, 'abandoned');
     return { status: 'failed' };
   }
-  // A cancelled order that no longer names its driver looks like a search that found nobody.
-  if (status === 'no_driver' && notes.hadDriver) return { ...update, status: 'cancelled' };
+  // A cancelled order with no `agent` is parsed as `no_driver`, even if it had a driver before.
+  const hadDriver = rideStatus !== 'searching';
+  if (status === 'no_driver' && hadDriver) return { ...update, status: 'cancelled' };
   if (!isUnfinished({ status })) return update;
 
-  if (!notes.hadDriver) await session.note({ orderId, hadDriver: true });
+  if (!notes.orderId) await session.note({ orderId });
   return { ...update, position: await positionOf(session, orderId) };
 };
 

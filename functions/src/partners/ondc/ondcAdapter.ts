@@ -2,11 +2,11 @@ import type { PartnerAdapter } from '../adapter';
 import { book } from './booking';
 import { cancel, cancellationFee } from './cancelling';
 import { ondcEndpoint } from './endpoint';
-import { follow, rate } from './following';
+import { followOrder, rate } from './following';
 import { ADAPTER_NAME } from './protocol';
 import { createRegistry } from './registry';
 import { quote } from './search';
-import { sessionFor } from './session';
+import { createSession } from './session';
 import type { OndcConfig } from './settings';
 import { forgetRider } from './store';
 
@@ -18,11 +18,11 @@ export const ondcAdapter = (
   const network = { config, registry: createRegistry(config) };
   return {
     quote: (call, search) => quote(network, call, search),
-    book: async (call, order) => book(config, sessionFor(network, call), call.trip, order),
-    follow: async call => follow(sessionFor(network, call)),
-    cancellationFee: async call => cancellationFee(sessionFor(network, call)),
-    cancel: async (call, cause) => cancel(sessionFor(network, call), cause),
-    rate: async (call, rating) => rate(sessionFor(network, call), rating),
+    book: async (call, order) => book(config, createSession(network, call), call.trip, order),
+    follow: async call => followOrder(createSession(network, call)),
+    cancellationFee: async call => cancellationFee(createSession(network, call)),
+    cancel: async (call, cause) => cancel(createSession(network, call), cause),
+    rate: async (call, rating) => rate(createSession(network, call), rating),
     forgetRider,
     endpoints: host => ({ [ADAPTER_NAME]: ondcEndpoint(network, host, secrets) }),
     secrets,

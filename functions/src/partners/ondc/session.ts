@@ -1,3 +1,4 @@
+import type { RideStatus } from '@kitna/core';
 import type { RideCall } from '../adapter';
 import { postAndListen } from './inbox';
 import { envelopeFor, type Envelope, type Request } from './messages';
@@ -16,11 +17,11 @@ export interface RideNotes {
   confirmSent?: boolean;
   /** Set once the seller is known to hold the order. */
   orderId?: string;
-  hadDriver?: boolean;
 }
 
 /** Kitna's dealings with one seller about one ride. */
 export interface Session {
+  rideStatus: RideStatus;
   notes: Readonly<RideNotes>;
   note: (fields: Partial<RideNotes>) => Promise<void>;
   /** Lets this seller, and no other, push news of the ride. */
@@ -31,7 +32,7 @@ export interface Session {
   tell: (request: Request) => Promise<void>;
 }
 
-export const sessionFor = ({ config, registry }: Network, call: RideCall): Session => {
+export const createSession = ({ config, registry }: Network, call: RideCall): Session => {
   const { riderId, rideId, partner } = call;
   const sellerId = partner.externalId;
   if (!sellerId) throw new Error(`The partner ${partner.id} has no externalId`);
@@ -59,6 +60,7 @@ export const sessionFor = ({ config, registry }: Network, call: RideCall): Sessi
   };
 
   return {
+    rideStatus: call.rideStatus,
     notes,
     ask,
     note: async fields => {
