@@ -13,7 +13,7 @@ import { ending, applyPartnerUpdate } from './rideChanges';
 import { changeRide, readRide, type StoredRide } from './rideStore';
 import type { RideTask } from './scheduler';
 import { sendCancellation } from './sendCancellation';
-import { endingTurn, isTurnOf } from './turns';
+import { endingTurn, isTurnOf, queueLook } from './turns';
 
 const taskSchema = z.object({ riderId: idSchema, rideId: idSchema, turn: z.int() });
 
@@ -32,10 +32,15 @@ const afterFollowing =
 const askAfter = async (stored: StoredRide, backend: Backend): Promise<RideChange> =>
   afterFollowing(await callPartner(stored, backend, (adapter, call) => adapter.follow(call)));
 
-const lookAtRide = async (task: RideTask, backend: Backend): Promise<void> => {
+const runRideTask = async (task: RideTask, backend: Backend): Promise<void> => {
   const stored = await readRide(task);
   if (!stored || !isTurnOf(task, stored)) return;
-  const { stage, cancellation } = stored.booking;
+  const { stage, lease, cancellation } = stored.booking;
+  const remainingLeaseMs = lease ? lease.takenAt + BOOKING_LEASE_MS - Date.now() : 0;
+  // The task was dispatched early. Taking over a booking call in progress could book the ride twice.
+  if (stage === 'sending' && remainingLeaseMs > 0) {
+    return queueLook(backend.scheduler, task, remainingLeaseMs);
+  }
   if (stage === 'due' && isUnfinished(stored.ride)) return placeBooking(stored, task, backend);
   const outcome = cancellation
     ? await sendCancellation(stored, cancellation.cause, backend)
@@ -57,7 +62,7 @@ export const followRide = (backend: Backend): TaskQueueFunction<unknown> => {
     async ({ data }) => {
       const { data: task } = taskSchema.safeParse(data);
       if (!task) throw refusal('invalid_input');
-      await lookAtRide(task, backend);
+      await runRideTask(task, backend);
     },
   );
   return requirePlainData(taskFunction);

@@ -119,6 +119,17 @@ describe('the task queue', () => {
     expect(world.adapter.follow).toHaveBeenCalledTimes(4);
   });
 
+  it('may dispatch tasks early while a booking call is in progress: one booking', async () => {
+    world.adapter.book.mockImplementationOnce(never);
+    await world.book();
+    void world.pass();
+    await vi.waitUntil(() => world.adapter.book.mock.calls.length === 1, { timeout: 20_000 });
+
+    for (const queuedTask of world.queued) queuedTask.at = Date.now();
+    await world.pass();
+    expect(world.adapter.book).toHaveBeenCalledOnce();
+  });
+
   it('may be down when the ride is written: the sweep books it', async () => {
     world.enqueue.mockImplementationOnce(unanswered).mockImplementationOnce(unanswered);
     const rideId = await world.book();
