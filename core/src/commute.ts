@@ -5,7 +5,7 @@ import type { SavedPlace } from './place';
 import type { Stop, Trip } from './trip';
 import { stopsProblem } from './tripRules';
 
-export const NEAR_PLACE_METRES = 1000;
+const NEAR_PLACE_METRES = 1000;
 
 export const stopAtSavedPlace = ({ lat, lng, address, label }: SavedPlace): Stop => ({
   lat,

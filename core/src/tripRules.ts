@@ -4,8 +4,8 @@ import { RENTAL_PACKAGES, type Trip, type TripKind } from './trip';
 import type { RefusalReason } from './refusals';
 import { DAY_MS, HOUR_MS } from './time';
 
-export const MIN_TRIP_METRES = 200;
-export const MAX_CITY_TRIP_METRES = 80_000;
+const MIN_TRIP_METRES = 200;
+const MAX_CITY_TRIP_METRES = 80_000;
 export const MIN_SCHEDULE_AHEAD_MS = HOUR_MS;
 export const MAX_SCHEDULE_AHEAD_MS = 30 * DAY_MS;
 

@@ -30,12 +30,10 @@ export interface TestRider {
   close: () => Promise<void>;
 }
 
-export const uniqueEmail = (): string => `rider-${randomUUID()}@example.com`;
-
 /** A new rider, with a User record unless `ensureUser` is false. */
 export const signUpRider = async ({
   name = 'Asha Rao',
-  email = uniqueEmail(),
+  email = `rider-${randomUUID()}@example.com`,
   ensureUser = true,
 } = {}): Promise<TestRider> => {
   const { project, host, ports } = testStack;
