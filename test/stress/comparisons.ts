@@ -21,8 +21,10 @@ const SIGN_UP_CONCURRENCY = 8;
 const MAX_DURATION_MS = 9 * SECOND_MS;
 /** Allows for compiled code and resized hash tables. A leak of 10 KB a comparison exceeds it. */
 const HEAP_TOLERANCE_MB = 5;
-/** Longer than the keep-alive timeouts of both the client and the server. */
-const IDLE_WAIT_MS = 8 * SECOND_MS;
+/** undici returns a connection to its pool only after the response has been consumed. */
+const CONNECTION_RELEASE_MS = 500;
+/** Outlasts keep-alive connections, and the rate limiter's timers, which each retain a request. */
+const IDLE_WAIT_MS = MINUTE_MS;
 
 /** One for each faulty partner: a fifth of `PARTNER_COUNT`. */
 const FAULTS: Behaviour[] = [
@@ -64,6 +66,16 @@ const runComparison = async (rider: Rider): Promise<Comparison> => {
   return { rider, response: await sendRequest({ ...request, headers }) };
 };
 
+/**
+ * Opens the connections first, as a load balancer's pool would have. Node accepts one connection
+ * per event loop iteration, so new ones would wait in the backlog, before any function code runs.
+ */
+const runRound = async (riders: Rider[]): Promise<Comparison[]> => {
+  await Promise.all(riders.map(() => sendRequest({ path: 'getQuotes', method: 'OPTIONS' })));
+  await sleep(CONNECTION_RELEASE_MS);
+  return Promise.all(riders.map(runComparison));
+};
+
 const parseStreamedQuotes = ({ body }: HttpResponse): Quote[] =>
   [...body.matchAll(/^data: (.+)$/gm)].flatMap(([, json = '']) => {
     const { message } = JSON.parse(json) as { message?: QuotesChunk };
@@ -101,12 +113,12 @@ export const stressComparisons = async ({ singleProcess }: TestStack): Promise<F
     createRider(index, partnerIds),
   );
   // A warm-up round, so that the baseline includes compiled code.
-  await Promise.all(riders.map(runComparison));
+  await runRound(riders);
   const usageBefore = await measureIdleUsage(singleProcess);
 
   const comparisons: Comparison[] = [];
   for (let round = 0; round < ROUND_COUNT; round += 1) {
-    comparisons.push(...(await Promise.all(riders.map(runComparison))));
+    comparisons.push(...(await runRound(riders)));
   }
   const usageAfter = await measureIdleUsage(singleProcess);
 

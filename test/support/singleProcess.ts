@@ -31,6 +31,9 @@ const HOST: Program = {
     // The rest is what the Functions emulator sets for its own workers.
     TZ: 'UTC',
     FUNCTIONS_EMULATOR: 'true',
+    // Without these, every call makes a request to the Auth emulator. Production verifies locally.
+    FIREBASE_DEBUG_MODE: 'true',
+    FIREBASE_DEBUG_FEATURES: JSON.stringify({ skipTokenVerification: true }),
     FIREBASE_CONFIG: JSON.stringify({ projectId: testStack.project }),
   },
   readyLine: /Functions listening/,

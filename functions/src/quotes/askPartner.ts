@@ -1,5 +1,4 @@
 import {
-  PARTNER_TIMEOUT_MS,
   QUOTE_LIFETIME_MS,
   offerId,
   toIso,
@@ -93,7 +92,7 @@ export const askPartner = async (
 ): Promise<PartnerAnswer> => {
   try {
     const adapter = getAdapter(partner, adapters);
-    const sent = await withDeadline(PARTNER_TIMEOUT_MS, signal =>
+    const sent = await withDeadline(search.deadline - Date.now(), signal =>
       fetchOffers(adapter, partnerCall({ partner, riderId, signal }), search),
     );
     return answerFrom(sent, partner, search);

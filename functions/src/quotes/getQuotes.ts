@@ -1,5 +1,6 @@
-import { toIso, type Quote, type QuotesChunk, type QuotesOpening } from '@kitna/core';
+import { toIso, type Partner, type Quote, type QuotesChunk, type QuotesOpening } from '@kitna/core';
 import type { HttpsFunction } from 'firebase-functions/https';
+import { setImmediate } from 'node:timers/promises';
 import type { Backend } from '../backend';
 import { secretsOf, type Search } from '../partners/adapter';
 import { callable } from '../platform/callable';
@@ -19,23 +20,29 @@ const quotesOf = ({ partner, offers, unavailable }: TimedAnswer, search: Search)
   return [{ ...origin, id: partner.id, status: 'unavailable', reason: unavailable }];
 };
 
-/** Asks every partner at once, and sends each one's quotes as soon as it answers. */
-const compare = (
+/** Queries all partners concurrently, and sends each one's quotes as soon as it responds. */
+const streamQuotes = (
   plan: SearchPlan,
   asker: Asker,
-  send: (chunk: QuotesChunk) => void,
+  sendChunk: (chunk: QuotesChunk) => void,
 ): Promise<Quote[]> =>
   withSearch(plan, async search => {
-    send(openingOf(plan));
-    const startedAt = performance.now();
-    const answers = await Promise.all(
-      plan.partners.map(async partner => {
-        const answer = await askPartner(partner, search, asker);
-        const timed = { ...answer, partner, ms: performance.now() - startedAt };
-        send({ quotes: quotesOf(timed, search) });
-        return timed;
-      }),
-    );
+    const queryPartner = async (partner: Partner): Promise<TimedAnswer> => {
+      const startTime = performance.now();
+      const answer = await askPartner(partner, search, asker);
+      const timedAnswer = { ...answer, partner, ms: performance.now() - startTime };
+      sendChunk({ quotes: quotesOf(timedAnswer, search) });
+      return timedAnswer;
+    };
+
+    sendChunk(openingOf(plan));
+    const pendingAnswers: Promise<TimedAnswer>[] = [];
+    for (const partner of plan.partners) {
+      pendingAnswers.push(queryPartner(partner));
+      // Yields to the event loop, so that a burst of comparisons does not delay reading new requests.
+      await setImmediate();
+    }
+    const answers = await Promise.all(pendingAnswers);
     logOutcomes(search, answers);
     return answers.flatMap(answer => quotesOf(answer, search));
   });
@@ -45,6 +52,10 @@ export const getQuotes = ({ adapters }: Backend): HttpsFunction =>
     'getQuotes',
     { secrets: secretsOf(adapters), timeoutSeconds: 30 },
     async ({ partnerId, ...trip }, { riderId, sendChunk }) => ({
-      quotes: await compare(await planSearch(trip, partnerId), { adapters, riderId }, sendChunk),
+      quotes: await streamQuotes(
+        await planSearch(trip, partnerId),
+        { adapters, riderId },
+        sendChunk,
+      ),
     }),
   );

@@ -1,4 +1,4 @@
-import { checkTrip, partnersIn, type Partner, type Trip } from '@kitna/core';
+import { PARTNER_TIMEOUT_MS, checkTrip, partnersIn, type Partner, type Trip } from '@kitna/core';
 import { randomUUID } from 'node:crypto';
 import { setMaxListeners } from 'node:events';
 import { loadCatalog } from '../catalog/loadCatalog';
@@ -23,16 +23,18 @@ export const planSearch = async (trip: Trip, partnerId?: string): Promise<Search
   return { trip, tripKind, city, partners };
 };
 
-/** Gives `ask` the one search that its partners share, and aborts what is left of it afterwards. */
+/** Calls `queryPartners` with a new `Search`, whose signal is aborted when that call settles. */
 export const withSearch = async <Result>(
   { trip, tripKind, city }: SearchPlan,
-  ask: (search: Search) => Promise<Result>,
+  queryPartners: (search: Search) => Promise<Result>,
 ): Promise<Result> => {
+  const deadline = Date.now() + PARTNER_TIMEOUT_MS;
   const controller = new AbortController();
-  // Every partner may listen, and Node warns of a leak past ten.
-  setMaxListeners(Infinity, controller.signal);
+  const { signal } = controller;
+  // Each partner may add a listener, and Node warns of a leak above ten.
+  setMaxListeners(Infinity, signal);
   try {
-    return await ask({ id: randomUUID(), trip, tripKind, city, signal: controller.signal });
+    return await queryPartners({ id: randomUUID(), trip, tripKind, city, deadline, signal });
   } finally {
     controller.abort();
   }

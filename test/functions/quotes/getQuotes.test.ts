@@ -8,6 +8,9 @@ import { callDirectly, refusedFor } from '../support/callDirectly';
 import { COMMUTE, INDIRANAGAR, anOffer, northOf } from '../support/samples';
 import { after, never, openMarket, type Seller } from './market';
 
+// Fake timers do not control this module, so its real `setImmediate` would race with them.
+vi.mock('node:timers/promises', () => ({ setImmediate: async () => {} }));
+
 const prompt: Seller = { quote: async () => [anOffer()] };
 
 const quotesFrom = async (backend: Backend, changes: object = {}): Promise<Quote[]> =>
@@ -55,6 +58,17 @@ describe('the stream', () => {
     expect(chunks.slice(1)).toMatchObject([
       { quotes: [{ status: 'unavailable', reason: 'timeout' }] },
     ]);
+  });
+
+  it('counts the timeout from the start of the search, even if a partner call starts late', async () => {
+    const blockEventLoop: Seller['quote'] = async () => {
+      vi.advanceTimersByTime(1000);
+      return [];
+    };
+    const chunks = streamFrom(openMarket({ a: { quote: blockEventLoop }, b: { quote: never } }));
+    await vi.advanceTimersByTimeAsync(0);
+    await vi.advanceTimersByTimeAsync(7000);
+    expect(chunks.at(-1)).toMatchObject({ quotes: [{ partnerId: 'b', reason: 'timeout' }] });
   });
 
   it('calls it a timeout when the adapter fails in its own way on the abort', async () => {
