@@ -72,7 +72,7 @@ export const stressRides = async ({ singleProcess }: TestStack): Promise<Figure[
     await sleep((index / RIDE_COUNT) * RAMP_UP_MS);
     await simulation.run(startTime + TIMEOUT_MS);
   });
-  await Promise.all([...runs, sleep(RESTART_DELAY_MS).then(singleProcess.restart)]);
+  await Promise.all([...runs, sleep(RESTART_DELAY_MS).then(() => singleProcess.restart())]);
   const elapsedSeconds = Math.round((Date.now() - startTime) / SECOND_MS);
 
   const outcomes = await mapConcurrently(simulations, SETUP_CONCURRENCY, readOutcome);

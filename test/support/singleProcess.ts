@@ -1,6 +1,11 @@
 import { urlOf } from '../../dev/stack/address';
 import type { Child } from '../../dev/stack/child';
-import { adminEnvironment, backendEnvironment, SECRETS } from '../../dev/stack/environment';
+import {
+  adminEnvironment,
+  backendEnvironment,
+  SECRETS,
+  type Environment,
+} from '../../dev/stack/environment';
 import { typeScript, type Program } from '../../dev/stack/program';
 import type { Supervisor } from '../../dev/stack/supervisor';
 import { testStack } from './address';
@@ -15,8 +20,8 @@ export interface Usage {
 }
 
 export interface SingleProcess {
-  /** Kills the functions without warning if they are running, and starts them afresh. */
-  restart: () => Promise<void>;
+  /** Sends SIGKILL to the process if it is running, and starts a new one with `extraEnv` added. */
+  restart: (extraEnv?: Environment) => Promise<void>;
   usage: () => Promise<Usage>;
 }
 
@@ -31,9 +36,6 @@ const HOST: Program = {
     // The rest is what the Functions emulator sets for its own workers.
     TZ: 'UTC',
     FUNCTIONS_EMULATOR: 'true',
-    // Without these, every call makes a request to the Auth emulator. Production verifies locally.
-    FIREBASE_DEBUG_MODE: 'true',
-    FIREBASE_DEBUG_FEATURES: JSON.stringify({ skipTokenVerification: true }),
     FIREBASE_CONFIG: JSON.stringify({ projectId: testStack.project }),
   },
   readyLine: /Functions listening/,
@@ -43,12 +45,12 @@ const HOST: Program = {
  * The dev functions in one process, as one busy instance runs them in production. The Functions
  * emulator forks a process for each concurrent call, so it cannot be put under load.
  */
-export const singleProcessOf = (supervisor: Supervisor): SingleProcess => {
+export const createSingleProcess = (supervisor: Supervisor): SingleProcess => {
   let running: Child | undefined;
   return {
-    restart: async () => {
+    restart: async extraEnv => {
       await running?.stop('SIGKILL');
-      running = await supervisor.run(HOST);
+      running = await supervisor.run({ ...HOST, env: { ...HOST.env, ...extraEnv } });
     },
     usage: async () => {
       const response = await fetch(`${urlOf(testStack, 'functions')}/usage`);

@@ -3,7 +3,7 @@ import { startMetro } from '../../dev/stack/expo';
 import { allOrNone, prepareStack } from '../../dev/stack/launch';
 import type { Supervisor } from '../../dev/stack/supervisor';
 import { testStack } from './address';
-import { singleProcessOf, type SingleProcess } from './singleProcess';
+import { createSingleProcess, type SingleProcess } from './singleProcess';
 import { serveWebExport } from './webExport';
 
 export interface TestStackOptions {
@@ -22,7 +22,7 @@ export interface TestStack {
 
 export const startTestStack = async (options: TestStackOptions = {}): Promise<TestStack> => {
   const supervisor = await prepareStack(testStack);
-  const singleProcess = singleProcessOf(supervisor);
+  const singleProcess = createSingleProcess(supervisor);
   const hostFunctions = options.functions === 'single' ? singleProcess.restart : undefined;
   await allOrNone(supervisor, [
     options.web === 'export' && serveWebExport(supervisor),
