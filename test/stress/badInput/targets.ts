@@ -125,7 +125,7 @@ export const TARGETS: Target[] = [
     rating: 4,
   })),
   createCallTarget('createShareLink', ({ uid }) => storeRide(uid)),
-  createCallTarget('deleteAccount', () => ({ unknownField: 'value' })),
+  markSingleUse(createCallTarget('deleteAccount', () => ({ unknownField: 'value' }))),
   createCallTarget('followRide', async rider => ({
     ...(await bookRide(rider)),
     riderId: rider.uid,
