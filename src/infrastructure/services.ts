@@ -3,6 +3,7 @@ import type { Auth, AuthCredential } from 'firebase/auth';
 import type { Firestore } from 'firebase/firestore';
 import type { Functions } from 'firebase/functions';
 import type { ComponentType } from 'react';
+import type { CellRendererProps } from 'react-native';
 import type { MapViewProps } from './mapView';
 
 export type SignInProvider = 'google' | 'facebook';
@@ -30,6 +31,11 @@ export interface ConsentPageProps {
   onError: () => void;
 }
 
+/** A list cell. With `isAnimated`, it fades in when it mounts and slides when `index` changes. */
+export interface AnimatedCellProps extends CellRendererProps<unknown> {
+  isAnimated: boolean;
+}
+
 export interface FirebaseHandles {
   auth: Auth;
   firestore: Firestore;
@@ -39,6 +45,7 @@ export interface FirebaseHandles {
 /** What an entry point hands to `App`: Firebase, and the things that only a phone has. */
 export interface Services extends FirebaseHandles {
   MapView: ComponentType<MapViewProps>;
+  AnimatedCell: ComponentType<AnimatedCellProps>;
   ConsentPage: ComponentType<ConsentPageProps>;
   /** Null when the rider backs out. */
   providerCredential: (provider: SignInProvider) => Promise<AuthCredential | null>;

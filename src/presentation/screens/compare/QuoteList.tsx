@@ -1,7 +1,8 @@
 import type { PricedQuote, Quote, Ranking } from '@kitna/core';
 import { memo, useMemo, type ReactElement } from 'react';
 import { FlatList, StyleSheet, View, type CellRendererProps } from 'react-native';
-import Animated, { FadeIn, LayoutAnimationConfig, LinearTransition } from 'react-native-reanimated';
+import { LayoutAnimationConfig } from 'react-native-reanimated';
+import { services } from '../../../infrastructure/services';
 import { usePartnerLinks } from '../../../modules/partners';
 import { SkeletonRows } from '../../../shared/components';
 import { space } from '../../../shared/theme';
@@ -11,28 +12,10 @@ import { useHeldWhileTouched } from './useHeldWhileTouched';
 
 const VIEWPORT_ROW_COUNT = 8;
 
-// Reanimated skips both when the system's reduce-motion setting is on.
-const ENTERING_ANIMATION = FadeIn.duration(120);
-const LAYOUT_TRANSITION = LinearTransition.duration(200);
-
 /** Animates only the first viewport: one insertion would otherwise animate every row below it. */
-const QuoteCell = ({
-  index,
-  style,
-  onLayout,
-  children,
-}: CellRendererProps<Quote>): ReactElement => {
-  const isAnimated = index < VIEWPORT_ROW_COUNT;
-  return (
-    <Animated.View
-      entering={isAnimated ? ENTERING_ANIMATION : undefined}
-      layout={isAnimated ? LAYOUT_TRANSITION : undefined}
-      style={style}
-      onLayout={onLayout}
-    >
-      {children}
-    </Animated.View>
-  );
+const QuoteCell = (props: CellRendererProps<Quote>): ReactElement => {
+  const { AnimatedCell } = services();
+  return <AnimatedCell {...props} isAnimated={props.index < VIEWPORT_ROW_COUNT} />;
 };
 
 const QuoteSkeletons = memo(function QuoteSkeletons({

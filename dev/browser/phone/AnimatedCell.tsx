@@ -1,0 +1,38 @@
+import { useLayoutEffect, useRef, type ReactElement } from 'react';
+import { View } from 'react-native';
+import { useReducedMotion } from 'react-native-reanimated';
+import type { AnimatedCellProps } from '../../../src/infrastructure/services';
+
+/** Uses the Web Animations API, because Reanimated forces a style recalculation for each row. */
+export function AnimatedCell({
+  index,
+  isAnimated,
+  style,
+  onLayout,
+  children,
+}: AnimatedCellProps): ReactElement {
+  const elementRef = useRef<View & HTMLElement>(null);
+  const previousIndexRef = useRef<number>(undefined);
+  const isMotionReduced = useReducedMotion();
+
+  useLayoutEffect(() => {
+    const previousIndex = previousIndexRef.current;
+    previousIndexRef.current = index;
+    if (!isAnimated || isMotionReduced) return;
+    if (previousIndex === undefined) {
+      elementRef.current?.animate({ opacity: [0.4, 1] }, 120);
+    } else {
+      const startTransform = `translateY(${(previousIndex - index) * 100}%)`;
+      elementRef.current?.animate(
+        { transform: [startTransform, 'none'] },
+        { duration: 200, easing: 'ease-out' },
+      );
+    }
+  }, [index, isAnimated, isMotionReduced]);
+
+  return (
+    <View ref={elementRef} style={style} onLayout={onLayout}>
+      {children}
+    </View>
+  );
+}
