@@ -1,11 +1,11 @@
 import { riseNeedsConsent, type Fare } from '@kitna/core';
-import { describe, expect, it } from 'vitest';
+import { describe, expect, it, onTestFinished, vi } from 'vitest';
 import { PartnerRefusal } from '../../../functions/src/partners/adapter';
 import { book } from '../../../functions/src/partners/ondc/booking';
 import { cancel, cancellationFee } from '../../../functions/src/partners/ondc/cancelling';
 import { followOrder } from '../../../functions/src/partners/ondc/following';
 import type { Request } from '../../../functions/src/partners/ondc/messages';
-import { errorFor } from '../../../functions/src/partners/ondc/protocol';
+import { createSellerError } from '../../../functions/src/partners/ondc/protocol';
 import { readAnswer } from '../../../functions/src/partners/ondc/readers/callback';
 import type { RideNotes, Session } from '../../../functions/src/partners/ondc/session';
 import { CONFIG, DRAFT, DRIVER, orderCallback, quoteOf, tagGroup, TRIP } from '../../ondc/fixtures';
@@ -108,13 +108,22 @@ describe('booking', () => {
       {},
       pricedAt('220'),
       pricedAt('220'),
-      orderCallback('RIDE_CONFIRMED'),
+      orderCallback('RIDE_CONFIRMED', {}, { quote: quoteOf('220') }),
     );
     expect(await bookWith(seller, accepted)).toMatchObject({ outcome: 'booked', update: { fare } });
   });
 
+  it('returns the price from on_confirm', async () => {
+    const confirmation = orderCallback('RIDE_CONFIRMED', {}, { quote: quoteOf('300') });
+    const session = stubSession({}, pricedAt('200'), pricedAt('200'), confirmation);
+
+    expect(await bookWith(session)).toMatchObject({
+      update: { fare: { fareMin: 300, fareMax: 300 } },
+    });
+  });
+
   it('ends with no driver on error 90203, as a callback or a NACK', async () => {
-    for (const answer of [{ error: { code: '90203' } }, errorFor('90203')]) {
+    for (const answer of [{ error: { code: '90203' } }, createSellerError('90203')]) {
       expect(await bookWith(stubSession({}, pricedAt('200'), pricedAt('200'), answer))).toEqual({
         outcome: 'no_driver',
       });
@@ -122,10 +131,10 @@ describe('booking', () => {
   });
 
   it('is refused when the quote has gone, but only in doubt when told to retry', async () => {
-    await expect(bookWith(stubSession({}, errorFor('40003')))).rejects.toBeInstanceOf(
+    await expect(bookWith(stubSession({}, createSellerError('40003')))).rejects.toBeInstanceOf(
       PartnerRefusal,
     );
-    await expect(bookWith(stubSession({}, errorFor('31001')))).rejects.not.toBeInstanceOf(
+    await expect(bookWith(stubSession({}, createSellerError('31001')))).rejects.not.toBeInstanceOf(
       PartnerRefusal,
     );
   });
@@ -160,8 +169,22 @@ describe('after an unanswered confirm', () => {
     expect(seller.notes.orderId).toBe('order-1');
   });
 
+  it('falls back to the order id from on_init when the seller rejects ref_id', async () => {
+    const notes = { confirmSent: true, ids: { ...DRAFT.ids, orderId: 'order-1' } };
+    const session = stubSession(
+      notes,
+      createSellerError('30000'),
+      orderCallback('RIDE_ASSIGNED', DRIVER),
+    );
+
+    expect(await followOrder(session)).toMatchObject({ status: 'assigned' });
+    expect(session.sent[1]?.message).toEqual({ order_id: 'order-1' });
+  });
+
   it('reports no booking only when the seller says so', async () => {
-    expect(await followOrder(stubSession({ confirmSent: true }, errorFor('30018')))).toBeNull();
+    expect(
+      await followOrder(stubSession({ confirmSent: true }, createSellerError('30018'))),
+    ).toBeNull();
     await expect(followOrder(stubSession({ confirmSent: true }))).rejects.toThrow('No answer');
   });
 });
@@ -175,7 +198,9 @@ describe('following', () => {
       status: 'on_trip',
       position: { lat: 12.95 },
     });
-    expect(await followOrder(stubSession(CONFIRMED, started, errorFor('90202')))).toMatchObject({
+    expect(
+      await followOrder(stubSession(CONFIRMED, started, createSellerError('90202'))),
+    ).toMatchObject({
       status: 'on_trip',
       position: undefined,
     });
@@ -218,15 +243,46 @@ describe('cancelling', () => {
   });
 
   it('goes ahead when only the soft cancel is refused', async () => {
-    const seller = stubSession(CONFIRMED, errorFor('30000'), charged('RIDE_CANCELLED'));
+    const seller = stubSession(CONFIRMED, createSellerError('30000'), charged('RIDE_CANCELLED'));
     expect(await cancel(seller, 'rider')).toEqual({ fee: 30 });
     expect(seller.sent[1]?.message).toMatchObject({ descriptor: { code: 'CONFIRM_CANCEL' } });
   });
 
+  it('sends CONFIRM_CANCEL when SOFT_CANCEL gets no callback within 5 s', async () => {
+    vi.useFakeTimers();
+    onTestFinished(() => void vi.useRealTimers());
+    const session = stubSession(CONFIRMED, charged('RIDE_CANCELLED'));
+    vi.spyOn(session, 'ask').mockReturnValueOnce(new Promise(() => {}));
+
+    const result = cancel(session, 'rider');
+    await vi.advanceTimersByTimeAsync(5000);
+
+    expect(await result).toEqual({ fee: 30 });
+  });
+
+  it.each(['30016', '30022', '31001'])(
+    'does not treat the transient error %s as a refusal',
+    async code => {
+      const session = stubSession(
+        CONFIRMED,
+        createSellerError(code),
+        createSellerError(code),
+        charged('RIDE_ASSIGNED'),
+      );
+
+      await expect(cancel(session, 'rider')).rejects.not.toBeInstanceOf(PartnerRefusal);
+    },
+  );
+
   it('is safe to repeat, and sends nothing before a confirm', async () => {
     expect(
       await cancel(
-        stubSession(CONFIRMED, errorFor('50001'), errorFor('50001'), charged('RIDE_CANCELLED')),
+        stubSession(
+          CONFIRMED,
+          createSellerError('50001'),
+          createSellerError('50001'),
+          charged('RIDE_CANCELLED'),
+        ),
         'rider',
       ),
     ).toEqual({ fee: 30 });
@@ -237,7 +293,7 @@ describe('cancelling', () => {
   it('is refused while the ride goes on', async () => {
     const started = charged('RIDE_STARTED');
     for (const script of [
-      [started, errorFor('50001'), started],
+      [started, createSellerError('50001'), started],
       [started, started, started],
     ]) {
       await expect(cancel(stubSession(CONFIRMED, ...script), 'rider')).rejects.toBeInstanceOf(

@@ -57,9 +57,9 @@ const placeOrder = async (
 
   await session.acceptPushes();
   await session.note({ confirmSent: true });
-  const { update } = await askForOrder(session, confirmRequest(settings, draft));
+  const { order, update } = await askForOrder(session, confirmRequest(settings, draft));
   await session.note({ orderId: orderIdOf(session.notes, update) });
-  return { outcome: 'booked', update: { ...learnt, ...update, fare } };
+  return { outcome: 'booked', update: { ...learnt, ...update, fare: bindingFare(order, fare) } };
 };
 
 /** Select, init and confirm. A transaction is confirmed at most once, whatever came of it. */

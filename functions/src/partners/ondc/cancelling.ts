@@ -1,7 +1,11 @@
+import { SECOND_MS } from '@kitna/core';
+import { withDeadline } from '../../platform/deadline';
 import { PartnerRefusal, type CancelCause, type RideUpdate } from '../adapter';
 import { findOrder, orderIdOf } from './findOrder';
 import { cancelRequest } from './messages';
 import type { Session } from './session';
+
+const SOFT_CANCEL_TIMEOUT_MS = 5 * SECOND_MS;
 
 const isOff = (update?: RideUpdate): boolean =>
   update?.status === 'cancelled' || update?.status === 'no_driver';
@@ -19,16 +23,17 @@ export const cancellationFee = async (session: Session): Promise<number | null> 
   return errorCode ? null : (order?.cancelFee ?? null);
 };
 
-/** The protocol has a soft cancel before every real one. */
+/** Sends SOFT_CANCEL and then CONFIRM_CANCEL, as the protocol requires. */
 export const cancelOrder = async (
   { ask }: Session,
   orderId: string,
   cause: CancelCause,
 ): Promise<{ fee?: number }> => {
-  await ask(cancelRequest(orderId, 'SOFT_CANCEL', cause)).catch((error: unknown) => {
-    // A seller that will not name its fee may still cancel.
-    if (!(error instanceof PartnerRefusal)) throw error;
-  });
+  const softCancel = cancelRequest(orderId, 'SOFT_CANCEL', cause);
+  // A seller that rejects or ignores SOFT_CANCEL may still accept CONFIRM_CANCEL.
+  await withDeadline(SOFT_CANCEL_TIMEOUT_MS, signal => ask(softCancel, signal)).catch(
+    () => undefined,
+  );
   const { order, update } = await ask(cancelRequest(orderId, 'CONFIRM_CANCEL', cause));
   if (!isOff(update)) throw new PartnerRefusal('The seller has not cancelled the order');
   return { fee: order?.cancelFee };

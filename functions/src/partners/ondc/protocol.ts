@@ -45,8 +45,10 @@ export class SellerRefusal extends PartnerRefusal {
   }
 }
 
-/** "Retry" is the one error that does not say whether the request took effect. */
-export const errorFor = (code: string): Error =>
-  code === ERROR_CODES.retry
+/** Retry, invalid signature and stale request. None of them is a decision about the order. */
+const TRANSIENT_ERROR_CODES = ['31001', '30016', '30022'];
+
+export const createSellerError = (code: string): Error =>
+  TRANSIENT_ERROR_CODES.includes(code)
     ? new Error(`Failed with ONDC error ${code}`)
     : new SellerRefusal(code);

@@ -9,6 +9,7 @@ import { readPublicKey } from './signing';
 import { signedPost } from './transport';
 
 const CACHE_MS = 5 * MINUTE_MS;
+const OUTAGE_CACHE_MS = MINUTE_MS;
 const LOOKUP_TIMEOUT_MS = 5 * SECOND_MS;
 
 export interface Registry {
@@ -57,19 +58,25 @@ export const createRegistry = (config: OndcConfig): Registry => {
   const cache = new LRUCache<string, Entry[]>({
     max: 1000,
     ttl: CACHE_MS,
-    fetchMethod: sellerId => lookUp(config, sellerId),
+    fetchMethod: async (sellerId, staleEntries, { options }) => {
+      try {
+        return await lookUp(config, sellerId);
+      } catch (error) {
+        if (!staleEntries) throw error;
+        // Caching the stale entries keeps each request from waiting for the lookup's timeout.
+        options.ttl = OUTAGE_CACHE_MS;
+        return staleEntries;
+      }
+    },
   });
-  const entriesOf = async (sellerId: string): Promise<Entry[]> => {
-    // Rides outlast an outage of the registry. With nothing to fall back on, its error is kept.
-    const allowStaleOnFetchRejection = cache.peek(sellerId, { allowStale: true }) !== undefined;
-    return (await cache.forceFetch(sellerId, { allowStaleOnFetchRejection })).filter(isInForce);
-  };
+  const getEntries = async (sellerId: string): Promise<Entry[]> =>
+    (await cache.forceFetch(sellerId)).filter(isInForce);
 
   return {
     keyOf: async (sellerId, keyId) =>
-      (await entriesOf(sellerId)).find(entry => entry.ukId === keyId)?.signing_public_key,
+      (await getEntries(sellerId)).find(entry => entry.ukId === keyId)?.signing_public_key,
     urlOf: async sellerId => {
-      const [entry] = await entriesOf(sellerId);
+      const [entry] = await getEntries(sellerId);
       if (!entry) throw new Error(`The ONDC registry does not list ${sellerId}`);
       return entry.subscriber_url;
     },

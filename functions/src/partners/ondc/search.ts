@@ -8,7 +8,7 @@ import { cityCodeAt } from './cityCode';
 import { postAndListen, type Inbox } from './inbox';
 import { envelopeFor, searchRequest } from './messages';
 import type { Network } from './network';
-import { errorFor, type Transaction } from './protocol';
+import { createSellerError, type Transaction } from './protocol';
 import type { CatalogOffer } from './readers/catalog';
 import type { RideNotes } from './session';
 import type { SellerAnswer } from './store';
@@ -59,7 +59,7 @@ const offersFrom = async (
   const catalogs = await withDeadline(NEXT_CATALOG_MS, soon =>
     inbox(answer => isSellers(answer) && wanted(answer).length > 0, soon),
   ).catch(() => {
-    if (first.errorCode) throw errorFor(first.errorCode);
+    if (first.errorCode) throw createSellerError(first.errorCode);
     if (!first.offers) throw new Error('The seller answered with no catalog');
     return [];
   });

@@ -3,7 +3,7 @@ import type { RideCall } from '../adapter';
 import { postAndListen } from './inbox';
 import { envelopeFor, type Envelope, type Request } from './messages';
 import type { Network } from './network';
-import { errorFor, type OrderIds, type Transaction, type Vehicle } from './protocol';
+import { createSellerError, type OrderIds, type Transaction, type Vehicle } from './protocol';
 import type { Answer } from './readers/callback';
 import { claimRide } from './store';
 import { send } from './transport';
@@ -52,7 +52,7 @@ export const createSession = ({ config, registry }: Network, call: RideCall): Se
       const until = AbortSignal.any([signal, done.signal]);
       const inbox = await postAndListen(config, { riderId, until, ...(await addressed(request)) });
       const [answer] = await inbox(() => true, signal);
-      if (answer.errorCode && !answer.update) throw errorFor(answer.errorCode);
+      if (answer.errorCode && !answer.update) throw createSellerError(answer.errorCode);
       return answer;
     } finally {
       done.abort();

@@ -1,7 +1,7 @@
 import type { Agent } from 'undici';
 import * as z from 'zod';
 import type { Envelope } from './messages';
-import { errorFor } from './protocol';
+import { createSellerError } from './protocol';
 import { code, maybe, parseJson, text } from './readers/fields';
 import type { OndcConfig } from './settings';
 import { authorizationFor, readSigningKey } from './signing';
@@ -47,5 +47,5 @@ export const send = async (
   const receipt = receiptSchema.safeParse(json).data;
   if (!receipt || status >= 500)
     throw new Error(`ONDC ${envelope.context.action} was not acknowledged (HTTP ${status})`);
-  if (receipt.message.ack.status !== 'ACK') throw errorFor(receipt.error?.code ?? 'NACK');
+  if (receipt.message.ack.status !== 'ACK') throw createSellerError(receipt.error?.code ?? 'NACK');
 };
