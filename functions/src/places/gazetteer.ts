@@ -37,7 +37,9 @@ export class Gazetteer {
   search(text: string, near?: Point): FoundPlace[] {
     const results: FoundPlace[] = [];
     for (const place of this.rank(queryWords(text), near)) {
-      const { name, lat, lng, kind, approx } = place;
+      const { name, lat, lng, kind } = place;
+      // The centre of an area is not an address, however accurate its coordinates are.
+      const approx = place.approx || isArea(place);
       const found = { name, address: this.surroundings.addressOf(place), lat, lng, kind, approx };
       if (!results.some(earlier => looksTheSame(earlier, found))) results.push(found);
       if (results.length === MAX_RESULTS) break;

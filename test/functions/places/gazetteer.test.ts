@@ -29,6 +29,10 @@ describe('searching the shipped places', () => {
     });
   });
 
+  it('marks a city as approximate, so that its pin is checked before booking', () => {
+    expect(gazetteer.search('Mumbai', PUNE)[0]).toMatchObject({ kind: 'city', approx: true });
+  });
+
   it.each([
     ['a prefix', 'kor', BENGALURU, 'Koramangala'],
     ['a typo', 'koramangela', BENGALURU, 'Koramangala'],
