@@ -11,7 +11,7 @@ export * from './ranking';
 export * from './refusals';
 export * from './ride';
 export * from './rideDeadlines';
-export { awaitsNewDriver } from './rideNews';
+export { awaitsNewDriver, isSameDriver } from './rideNews';
 export * from './rideSpan';
 export * from './rideTransition';
 export * from './rideUpdate';

@@ -89,12 +89,6 @@ export const isScheduled = (ride: Ride, now: number): boolean =>
   ride.trip.scheduledAt !== undefined &&
   Date.parse(ride.trip.scheduledAt) - now > ACTIVE_BEFORE_SCHEDULE_MS;
 
-/** On a trip whose partner has gone quiet, the rider may end it themselves. */
-export const isClosable = ({ status, silentSince }: Ride, now: number): boolean =>
-  status === 'on_trip' &&
-  silentSince !== undefined &&
-  now - Date.parse(silentSince) >= SILENCE_LIMIT_MS;
-
 export const startOf = (ride: Ride): number => Date.parse(ride.trip.scheduledAt ?? ride.createdAt);
 
 /** When two rides meet, the one under way stays active and the other comes next. */

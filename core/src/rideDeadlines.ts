@@ -2,7 +2,6 @@ import {
   ACTIVE_BEFORE_SCHEDULE_MS,
   DRIVER_SEARCH_MS,
   SILENCE_LIMIT_MS,
-  isClosable,
   isScheduled,
   isUnfinished,
   startOf,
@@ -15,7 +14,7 @@ import type { Trip } from './trip';
 export const LIVE_LOOK_MS = 5 * SECOND_MS;
 /** A missed answer or two is not worth alarming the rider. */
 export const SILENCE_NOTICE_MS = 30 * SECOND_MS;
-const SILENT_TRIP_GRACE_MS = 12 * HOUR_MS;
+const TRIP_OVERRUN_LIMIT_MS = 12 * HOUR_MS;
 const SILENT_TRIP_LOOK_MS = MINUTE_MS;
 const SLOWEST_SCHEDULED_LOOK_MS = 30 * MINUTE_MS;
 const WATCH_AFTER_END_MS = HOUR_MS;
@@ -33,8 +32,15 @@ const activeFrom = (ride: Ride): number => startOf(ride) - ACTIVE_BEFORE_SCHEDUL
 /** When an unfinished ride fails if its partner says nothing more. */
 export const silenceDeadlineOf = (ride: Ride, heardAt: number): number =>
   ride.status === 'on_trip'
-    ? Math.max(heardAt + SILENCE_LIMIT_MS, knownSpanOf(ride).until + SILENT_TRIP_GRACE_MS)
+    ? Math.max(heardAt + SILENCE_LIMIT_MS, knownSpanOf(ride).until + TRIP_OVERRUN_LIMIT_MS)
     : Math.max(heardAt, activeFrom(ride)) + SILENCE_LIMIT_MS;
+
+/** Returns true if the rider may end the trip: its partner is unresponsive, or never ended it. */
+export const isClosable = (ride: Ride, now: number): boolean => {
+  if (ride.status !== 'on_trip') return false;
+  if (ride.silentSince && now - Date.parse(ride.silentSince) >= SILENCE_LIMIT_MS) return true;
+  return now >= knownSpanOf(ride).until + TRIP_OVERRUN_LIMIT_MS;
+};
 
 /** The longer nothing has happened, the longer until the next look. */
 const quietDelay = (quietMs: number): number => Math.max(LIVE_LOOK_MS, 2 * quietMs);

@@ -1,7 +1,7 @@
 import { UNFINISHED_STATUSES, isCancellable, type Driver, type Ride } from './ride';
 import { driverDeadlineFor } from './rideDeadlines';
 import { toIso } from './time';
-import type { Recency, RideUpdate } from './rideUpdate';
+import { FALLBACK_DRIVER_NAME, type Recency, type RideUpdate } from './rideUpdate';
 
 export interface News {
   update: RideUpdate;
@@ -10,20 +10,36 @@ export interface News {
 
 const compact = (text: string): string => text.replace(/[\s.-]/g, '').toLowerCase();
 
-const isSameDriver = (a: Driver, b: Driver): boolean =>
+export const isSameDriver = (a: Driver, b: Driver): boolean =>
   a.plate && b.plate ? compact(a.plate) === compact(b.plate) : compact(a.name) === compact(b.name);
 
-const withDriver = (ride: Ride, { update: { driver, otp, etaMin }, recency }: News): Ride => {
+const mergeDriver = (storedDriver: Driver | undefined, reportedDriver: Driver): Driver => {
+  if (!storedDriver) return reportedDriver;
+  const name =
+    reportedDriver.name === FALLBACK_DRIVER_NAME ? storedDriver.name : reportedDriver.name;
+  return { ...storedDriver, ...reportedDriver, name };
+};
+
+const applyDriverUpdate = (
+  ride: Ride,
+  { update: { driver, otp, etaMin }, recency }: News,
+): Ride => {
   if (recency === 'older') {
-    // Old news fills gaps, unless it may be about a driver who has since gone.
+    // An older update only fills missing fields, unless it may describe a previous driver.
     if (ride.driverChanged) return ride;
-    return { ...ride, driver: ride.driver ?? driver, otp: ride.otp ?? otp };
+    const pickupEtaMin = isCancellable(ride) ? etaMin : undefined;
+    return {
+      ...ride,
+      driver: ride.driver ?? driver,
+      otp: ride.otp ?? otp,
+      etaMin: ride.etaMin ?? pickupEtaMin,
+    };
   }
   if (driver && ride.driver && !isSameDriver(driver, ride.driver))
     return { ...ride, driver, otp, etaMin, driverChanged: true };
   return {
     ...ride,
-    driver: driver ? { ...ride.driver, ...driver } : ride.driver,
+    driver: driver ? mergeDriver(ride.driver, driver) : ride.driver,
     otp: otp ?? ride.otp,
     etaMin: etaMin ?? ride.etaMin,
   };
@@ -52,18 +68,19 @@ const advancedTo = (status: Ride['status'], ride: Ride, now: number): Ride => {
 export const awaitsNewDriver = (ride: Ride): boolean =>
   ride.status !== 'searching' && ride.driverDeadline !== undefined;
 
-/** The part of `rideAfter` for news that does not end an unfinished ride. */
-export const progressed = (ride: Ride, news: News, now: number): Ride => {
+/** The part of `rideAfter` for an update that does not end an unfinished ride. */
+export const applyProgress = (ride: Ride, news: News, now: number): Ride => {
   const { update, recency } = news;
   const status = update.status ?? (update.driver && 'assigned');
 
   if (status && status !== 'searching') {
     const ofFormerDriver = recency === 'older' && ride.driverDeadline && status !== 'on_trip';
-    return ofFormerDriver ? ride : withDriver(advancedTo(status, ride, now), news);
+    return ofFormerDriver ? ride : applyDriverUpdate(advancedTo(status, ride, now), news);
   }
-  // An OTP can come before a driver does.
-  if (ride.status === 'searching') return { ...ride, otp: update.otp ?? ride.otp };
+  // `otp` and `etaMin` can arrive before a driver is assigned, and may not be repeated.
+  if (ride.status === 'searching')
+    return { ...ride, otp: update.otp ?? ride.otp, etaMin: update.etaMin ?? ride.etaMin };
   if (awaitsNewDriver(ride)) return ride;
-  if (!status) return withDriver(ride, news);
+  if (!status) return applyDriverUpdate(ride, news);
   return recency === 'newer' && isCancellable(ride) ? withoutDriver(ride, now) : ride;
 };

@@ -7,7 +7,7 @@ import {
   type UNRIDDEN_STATUSES,
 } from './ride';
 import { SILENCE_NOTICE_MS, silenceDeadlineOf } from './rideDeadlines';
-import { awaitsNewDriver, progressed, type News } from './rideNews';
+import { awaitsNewDriver, applyProgress, type News } from './rideNews';
 import type { RideUpdate } from './rideUpdate';
 import { toIso } from './time';
 
@@ -45,7 +45,7 @@ const noDriverFor = (ride: Ride): Ending =>
     ? { status: 'no_driver' }
     : { status: 'cancelled', cancelledBy: 'partner', endReason: 'driver_dropped' };
 
-const afterStatus = (ride: Ride, news: NewsEvent, now: number): Ride => {
+const applyStatus = (ride: Ride, news: NewsEvent, now: number): Ride => {
   const { status, driver } = news.update;
   switch (status) {
     case 'completed':
@@ -56,12 +56,14 @@ const afterStatus = (ride: Ride, news: NewsEvent, now: number): Ride => {
       if (news.riderIsCancelling) return ended(ride, { status, cancelledBy: 'rider' }, now);
       if (awaitsNewDriver(ride)) return ended(ride, noDriverFor(ride), now);
       return ended(ride, { status, cancelledBy: 'partner' }, now);
-    case 'no_driver': {
-      const disproved = ride.status === 'on_trip' || news.recency === 'older';
-      return disproved ? ride : ended(ride, noDriverFor(ride), now);
-    }
+    case 'no_driver':
+      if (ride.status === 'on_trip' || news.recency === 'older') return ride;
+      // Some partners report any cancellation before a driver is assigned as `no_driver`.
+      if (news.riderIsCancelling)
+        return ended(ride, { status: 'cancelled', cancelledBy: 'rider' }, now);
+      return ended(ride, noDriverFor(ride), now);
     default:
-      return progressed(ride, news, now);
+      return applyProgress(ride, news, now);
   }
 };
 
@@ -79,7 +81,7 @@ const afterNews = (before: Ride, news: NewsEvent, now: number): Ride => {
   const { update, recency } = news;
   // The binding fare is named once, in a reply that a push may have overtaken.
   const priced = isCancellable(before) ? { ...before, ...update.fare } : before;
-  const ride = isUnfinished(before) ? afterStatus(priced, news, now) : before;
+  const ride = isUnfinished(before) ? applyStatus(priced, news, now) : before;
   const facts = withoutUndefined({
     partnerRideId: update.partnerRideId,
     ...(isUnfinished(before) && { route: update.route }),

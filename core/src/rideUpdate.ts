@@ -47,6 +47,8 @@ export const reportedFareSchema = ifValid(
     .refine(({ fareMin, fareMax }) => fareMin <= fareMax),
 );
 
+export const FALLBACK_DRIVER_NAME = 'Your driver';
+
 const driverSchema = z
   .object({
     name: ifValid(lineSchema(80)),
@@ -57,7 +59,7 @@ const driverSchema = z
   })
   .refine(({ name, plate }) => name ?? plate)
   // The rider finds the car by its plate, so a bad name must not take that with it.
-  .transform(({ name = 'Your driver', ...rest }) => ({ name, ...rest }));
+  .transform(({ name = FALLBACK_DRIVER_NAME, ...rest }) => ({ name, ...rest }));
 
 const positionSchema = pointSchema
   .extend({ heading: ifValid(wholeNumber(0, 360)) })

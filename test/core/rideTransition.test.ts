@@ -3,6 +3,7 @@ import {
   UNFINISHED_STATUSES,
   UNRIDDEN_STATUSES,
   isUnfinished,
+  readRideUpdate,
   recencyOf,
   rideAfter,
   toIso,
@@ -167,5 +168,40 @@ describe('news', () => {
   it('does not replace a final fare with an older one', () => {
     const completed = hear(assigned, { status: 'completed', fareFinal: 166 });
     expect(hear(completed, { status: 'completed', fareFinal: 142 }, 'older').fareFinal).toBe(166);
+  });
+});
+
+describe('partial updates', () => {
+  it('keep an ETA that arrived before the driver', () => {
+    const searchingRide = hear(SEARCHING, { status: 'searching', etaMin: 7 });
+
+    expect(hear(searchingRide, { status: 'assigned', ...RAVI }).etaMin).toBe(7);
+  });
+
+  it('fill a missing ETA from an older update', () => {
+    const assignedRide = hear(SEARCHING, { status: 'assigned', ...RAVI });
+
+    expect(hear(assignedRide, { status: 'assigned', etaMin: 7 }, 'older').etaMin).toBe(7);
+  });
+
+  it('keep the driver’s name when an update has only the plate', () => {
+    const assignedRide = hear(SEARCHING, { status: 'assigned', ...RAVI });
+    const update = readRideUpdate({ driver: { plate: RAVI.driver.plate } }, NOW) ?? {};
+
+    expect(hear(assignedRide, update).driver).toEqual(RAVI.driver);
+  });
+});
+
+it('records no_driver as the rider’s cancellation while their request is pending', () => {
+  const event: RideEvent = {
+    kind: 'news',
+    update: { status: 'no_driver' },
+    recency: 'newer',
+    riderIsCancelling: true,
+  };
+
+  expect(rideAfter(SEARCHING, event, NOW)).toMatchObject({
+    status: 'cancelled',
+    cancelledBy: 'rider',
   });
 });

@@ -38,11 +38,12 @@ const ORDER: Order = {
   acceptsFare: () => true,
 };
 
-const callWith = (behaviour: Behaviour, fields: Partial<RideCall> = {}): RideCall => {
+const createRideCall = (behaviour: Behaviour, fields: Partial<RideCall> = {}): RideCall => {
   const riderId = randomUUID();
   setScenario(riderId, { all: { delayMs: 0, ...behaviour } });
   return {
     partner: aPartner('koel', { needsLink: true }),
+    rideStatus: 'searching',
     riderId,
     rideId: randomUUID(),
     trip: COMMUTE,
@@ -60,7 +61,7 @@ const quote = (call: RideCall): Promise<PartnerOffer[]> =>
 const isUnknownOutcome = (error: unknown): boolean => !(error instanceof PartnerRefusal);
 
 it('logs when a partner wrote its answer', async () => {
-  const call = callWith({});
+  const call = createRideCall({});
   const askedAt = preciseNow();
   expect(await quote(call)).toHaveLength(2);
   const [logged] = callsOf(call.riderId);
@@ -70,7 +71,7 @@ it('logs when a partner wrote its answer', async () => {
 
 it('logs a call that was aborted', async () => {
   const controller = new AbortController();
-  const call = callWith({ delayMs: 60_000 }, { signal: controller.signal });
+  const call = createRideCall({ delayMs: 60_000 }, { signal: controller.signal });
   const answer = quote(call);
   await expect.poll(() => callsOf(call.riderId), { timeout: 10_000 }).toHaveLength(1);
   controller.abort();
@@ -79,27 +80,27 @@ it('logs a call that was aborted', async () => {
 });
 
 it('tells a refusal from a breakdown and from rubbish', async () => {
-  await expect(quote(callWith({ fail: 'refuse' }))).rejects.toThrow(PartnerRefusal);
-  await expect(quote(callWith({ fail: true }))).rejects.toSatisfy(isUnknownOutcome);
-  await expect(quote(callWith({ fail: 'rubbish' }))).rejects.toSatisfy(isUnknownOutcome);
+  await expect(quote(createRideCall({ fail: 'refuse' }))).rejects.toThrow(PartnerRefusal);
+  await expect(quote(createRideCall({ fail: true }))).rejects.toSatisfy(isUnknownOutcome);
+  await expect(quote(createRideCall({ fail: 'rubbish' }))).rejects.toSatisfy(isUnknownOutcome);
 });
 
 it('holds a booking whose reply was lost, and none that was refused', async () => {
-  const lost = callWith({ booking: 'lost_reply' });
+  const lost = createRideCall({ booking: 'lost_reply' });
   await expect(adapter.book(lost, ORDER)).rejects.toSatisfy(isUnknownOutcome);
   expect(await adapter.follow(lost)).toMatchObject({ status: 'searching' });
 
-  const refused = callWith({ booking: 'refused' });
+  const refused = createRideCall({ booking: 'refused' });
   await expect(adapter.book(refused, ORDER)).rejects.toThrow(PartnerRefusal);
   expect(await adapter.follow(refused)).toBeNull();
 });
 
 it('refuses a token on request, and a booking that lacks one', async () => {
-  await expect(quote(callWith({ refuseToken: true }))).rejects.toThrow(TokenRefusal);
-  const late = callWith({ refuseToken: 'booking' });
+  await expect(quote(createRideCall({ refuseToken: true }))).rejects.toThrow(TokenRefusal);
+  const late = createRideCall({ refuseToken: 'booking' });
   expect(await quote(late)).toHaveLength(2);
   await expect(adapter.book(late, ORDER)).rejects.toThrow(TokenRefusal);
-  const unlinked = callWith({}, { token: async () => undefined });
+  const unlinked = createRideCall({}, { token: async () => undefined });
   await expect(adapter.book(unlinked, ORDER)).rejects.toThrow(TokenRefusal);
 });
 
@@ -108,7 +109,7 @@ it.each([
   [{ cancelFee: 45 }, 45, { fee: 45 }],
   [{ cancelFee: null }, null, {}],
 ])('cancels, safely twice, under %j', async (behaviour, fee, result) => {
-  const call = callWith(behaviour);
+  const call = createRideCall(behaviour);
   await adapter.book(call, ORDER);
   expect(await adapter.cancellationFee(call)).toBe(fee);
   expect(await adapter.cancel(call, 'rider')).toEqual(result);
@@ -117,14 +118,14 @@ it.each([
 });
 
 it.each([{ failCancel: true }, { silent: true }])('keeps the booking under %j', async behaviour => {
-  const call = callWith(behaviour);
+  const call = createRideCall(behaviour);
   await adapter.book(call, ORDER);
   await expect(adapter.cancel(call, 'rider')).rejects.toSatisfy(isUnknownOutcome);
   expect(bookingsOf(call.riderId)).toMatchObject([{ status: 'searching' }]);
 });
 
 it('links through a consent page, with a code that works once', async () => {
-  const call = callWith({});
+  const call = createRideCall({});
   const state = '"><script>&';
   const url =
     adapter.link?.consentUrl(call.partner, { state, callbackUrl: `${origin}/back` }) ?? '';

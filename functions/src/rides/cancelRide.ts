@@ -71,7 +71,8 @@ const cancel = async (
 ): Promise<Replies['cancelRide']> => {
   if (!stored || !isCancellable(stored.ride)) return verdictOn(stored);
   if (stored.booking.stage !== 'confirmed') {
-    if (request.feeOnly) return { outcome: 'fee_due', fee: 0 };
+    if (request.feeOnly)
+      return { outcome: 'fee_due', fee: partnerMayHold(stored.booking) ? null : 0 };
     // If the partner confirmed at this very moment, its fee applies after all.
     const changed = await changeRide(stored, cancellingIfUnconfirmed, backend.scheduler);
     return cancel(changed, request, backend);

@@ -7,16 +7,16 @@ import type { RideChange } from './booking';
 import { ending } from './rideChanges';
 import { changeRide, readRide } from './rideStore';
 
-const closingIfSilent: RideChange = (record, now) =>
+const closeIfAllowed: RideChange = (record, now) =>
   isClosable(record.ride, now)
     ? ending({ status: 'failed', endReason: 'closed_by_rider' })(record, now)
     : record;
 
-/** Frees a rider from a trip whose partner has gone silent, without calling it completed. */
+/** Ends a trip for which `isClosable` is true, with the status `failed` and never `completed`. */
 export const closeRide = ({ scheduler }: Backend): HttpsFunction =>
   callable('closeRide', {}, async ({ rideId }, { riderId }) => {
     const stored = await readRide({ riderId, rideId });
-    const closed = stored && (await changeRide(stored, closingIfSilent, scheduler));
+    const closed = stored && (await changeRide(stored, closeIfAllowed, scheduler));
     if (!closed) throw refusal('ride_not_found');
     if (isUnfinished(closed.ride)) throw refusal('ride_not_closable');
     return {};

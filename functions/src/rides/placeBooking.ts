@@ -18,9 +18,11 @@ import { endingTurn } from './turns';
 
 class RideEnded extends Error {}
 
-const takingLease =
+const acquireLease =
   (id: string): RideChange =>
   (record, now) => {
+    // A pushed update can confirm the booking between the task's read and this write.
+    if (record.booking.stage !== 'due') return record;
     if (!isUnfinished(timePassing(record, now).ride)) return record;
     const attempts = record.booking.attempts + 1;
     return withBooking(record, { stage: 'sending', attempts, lease: { id, takenAt: now } });
@@ -90,7 +92,7 @@ export const placeBooking = async (
   { adapters, scheduler }: Backend,
 ): Promise<void> => {
   const leaseId = randomUUID();
-  const leased = await changeRide(stored, endingTurn(task, takingLease(leaseId)), scheduler);
+  const leased = await changeRide(stored, endingTurn(task, acquireLease(leaseId)), scheduler);
   if (leased?.booking.lease?.id !== leaseId) return;
 
   const { driverDeadline } = leased.ride;

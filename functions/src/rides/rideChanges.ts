@@ -4,6 +4,7 @@ import {
   awaitsNewDriver,
   headingBetween,
   isCancellable,
+  isSameDriver,
   isUnfinished,
   metresBetween,
   readRideUpdate,
@@ -62,19 +63,21 @@ export const timePassing: RideChange = (record, now) => {
   return afterOwnEvent(record, { kind: 'time', heardAt }, now);
 };
 
-const positionAfter = (
-  { ride, booking: { position: last } }: RideRecord,
-  seen: RideUpdate['position'],
+const getNextPosition = (
+  ride: Ride,
+  lastPosition: RidePosition | undefined,
+  reportedPosition: RideUpdate['position'],
   now: number,
 ): RidePosition | undefined => {
   if (awaitsNewDriver(ride)) return undefined;
-  if (!seen || !isUnfinished(ride) || ride.status === 'searching') return last;
-  if (last && metresBetween(last, seen) === 0) return last;
-  const heading = seen.heading ?? (last ? headingBetween(last, seen) : 0);
-  return { rideId: ride.id, lat: seen.lat, lng: seen.lng, heading, at: toIso(now) };
+  if (!reportedPosition || !isUnfinished(ride) || ride.status === 'searching') return lastPosition;
+  if (lastPosition && metresBetween(lastPosition, reportedPosition) === 0) return lastPosition;
+  const derivedHeading = lastPosition ? headingBetween(lastPosition, reportedPosition) : 0;
+  const { lat, lng, heading = derivedHeading } = reportedPosition;
+  return { rideId: ride.id, lat, lng, heading, at: toIso(now) };
 };
 
-const afterUpdate = (
+const applyUpdate = (
   { ride: before, booking }: RideRecord,
   { update, askedAt }: { update: RideUpdate; askedAt: number },
   now: number,
@@ -85,9 +88,11 @@ const afterUpdate = (
   const heard = withBooking({ ride, booking }, { stage: 'confirmed', heardAt: now });
   if (recency === 'older') return heard;
 
+  const isNewDriver = before.driver && ride.driver && !isSameDriver(before.driver, ride.driver);
+  const lastPosition = isNewDriver ? undefined : booking.position;
   const record = withBooking(heard, {
     reportedAt: update.reportedAt ?? booking.reportedAt,
-    position: positionAfter(heard, update.position, now),
+    position: getNextPosition(ride, lastPosition, update.position, now),
   });
   const { status } = update;
   if (!status) return record;
@@ -106,9 +111,9 @@ export const applyPartnerUpdate =
 
     const { fare, ...updateWithoutFare } = update;
     if (!fare || !riseNeedsConsent(record.booking.acceptedFare, fare))
-      return afterUpdate(record, { update, askedAt }, now);
+      return applyUpdate(record, { update, askedAt }, now);
 
     const isConfirmed = record.booking.stage === 'confirmed';
     const nextRecord = isConfirmed ? record : ending(priceChanged(fare))(record, now);
-    return afterUpdate(nextRecord, { update: updateWithoutFare, askedAt }, now);
+    return applyUpdate(nextRecord, { update: updateWithoutFare, askedAt }, now);
   };

@@ -26,7 +26,7 @@ export const sendCancellation = async (
   backend: Backend,
 ): Promise<RideChange> => {
   const reply = await callPartner(record, backend, (adapter, call) => adapter.cancel(call, cause));
-  if (!isAnswered(reply) && !stillPending(record.booking, reply)) {
+  if (!reply.ok && !stillPending(record.booking, reply)) {
     const { id: rideId, partnerId, partnerRideId } = record.ride;
     logger.error('Gave up cancelling a booking', { rideId, partnerId, partnerRideId });
   }

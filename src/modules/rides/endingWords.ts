@@ -26,7 +26,7 @@ const wordsAbout = (partner: string): Record<Cause, [title: string, message: str
     `No news from ${partner}`,
     'They stopped answering, so we have ended this ride in Kitna.',
   ],
-  closed_by_rider: ['Ride closed', `You closed this ride after ${partner} stopped answering.`],
+  closed_by_rider: ['Ride closed', `You closed this ride because ${partner} had not ended it.`],
 });
 
 /** Why a ride ended without being completed. */

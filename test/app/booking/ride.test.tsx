@@ -1,4 +1,4 @@
-import { DAY_MS, MINUTE_MS, toIso, type Ride } from '@kitna/core';
+import { DAY_MS, HOUR_MS, MINUTE_MS, toIso, type Ride } from '@kitna/core';
 import { act, fireEvent, screen } from '@testing-library/react-native';
 import { enableNetwork } from 'firebase/firestore';
 import { RideScreen } from '../../../src/presentation/screens/ride/RideScreen';
@@ -118,6 +118,16 @@ test('a silent partner leaves the trip on screen, to be closed after 15 minutes'
   expect(backend.callable('closeRide')).not.toHaveBeenCalled();
   await press('Close ride');
   expect(backend.callable('closeRide')).toHaveBeenCalledWith({ rideId: 'ride1' });
+});
+
+test('a trip that its partner never ends can be closed 12 hours past its span', async () => {
+  await openRide({ status: 'on_trip', startedAt: toIso(NINE_IST) });
+  await skip(13 * HOUR_MS - MINUTE_MS);
+  await wait(5000);
+  expect(screen.queryByRole('button', { name: 'Close ride' })).toBeNull();
+
+  await wait(MINUTE_MS);
+  expect(button('Close ride')).toBeOnTheScreen();
 });
 
 test('a link that expires during a ride can be renewed from it', async () => {

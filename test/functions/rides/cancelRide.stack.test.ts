@@ -1,6 +1,7 @@
 import { startWorld, type World } from './world';
 import { HOUR_MS, MAX_CANCEL_TRIES, MINUTE_MS } from '@kitna/core';
 import { beforeEach, describe, expect, it } from 'vitest';
+import { PartnerRefusal } from '../../../functions/src/partners/adapter';
 import { bookingsOf } from '../../../functions/src/rides/rideStore';
 import { refusedFor } from '../support/callDirectly';
 import { logEntries } from '../support/logEntries';
@@ -29,6 +30,13 @@ describe('before the partner has confirmed', () => {
     expect(await world.ride(rideId)).toMatchObject({ ...BY_RIDER, cancelFee: 0 });
     expect(world.adapter.book).not.toHaveBeenCalled();
     expect(await world.unsettled()).toBeUndefined();
+  });
+
+  it('reports an unknown fee once the booking has been sent', async () => {
+    world.adapter.book.mockImplementation(unanswered);
+    await world.pass();
+
+    expect(await cancel({ feeOnly: true })).toEqual({ outcome: 'fee_due', fee: null });
   });
 
   it('ends the ride at once, and cancels what the partner then books', async () => {
@@ -143,6 +151,13 @@ describe("Kitna's own cancellation", () => {
     await world.pass();
     expect(world.held.get(rideId)?.status).toBe('cancelled');
     expect(await world.unsettled()).toBeUndefined();
+  });
+
+  it('logs an error when the partner refuses it', async () => {
+    world.adapter.cancel.mockRejectedValue(new PartnerRefusal());
+    await world.pass(5000);
+
+    expect(logEntries).toContainEqual(expect.objectContaining({ severity: 'ERROR', rideId }));
   });
 
   it('is handed to operations in the end, so that the rider is free', async () => {

@@ -16,6 +16,14 @@ const HERE = { lat: 12.97, lng: 77.64 };
 const ARRIVING = { status: 'arriving', ...RAVI, etaMin: 3, position: HERE } as const;
 
 describe('following', () => {
+  it('deletes the previous driver’s position when the driver is replaced', async () => {
+    const rideId = await world.bookUntil(ARRIVING);
+    expect(await world.position(rideId)).toMatchObject(HERE);
+
+    await world.says(rideId, { status: 'arriving', ...MEENA });
+    expect(await world.position(rideId)).toBeUndefined();
+  });
+
   it('costs two reads and one write a look, and one more write for each thing that changed', async () => {
     const rideId = await world.bookUntil(ARRIVING);
     const reads = vi.spyOn(Firestore.prototype, 'getAll');

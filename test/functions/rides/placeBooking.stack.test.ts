@@ -2,6 +2,8 @@ import { startWorld, type World } from './world';
 import { MINUTE_MS } from '@kitna/core';
 import { beforeEach, describe, expect, it, vi } from 'vitest';
 import { PartnerRefusal } from '../../../functions/src/partners/adapter';
+import { placeBooking } from '../../../functions/src/rides/placeBooking';
+import { bookingsOf, readRide } from '../../../functions/src/rides/rideStore';
 import { anOffer } from '../support/samples';
 import { RAVI, unanswered } from './scriptedPartner';
 
@@ -20,6 +22,21 @@ describe('a booking call with no answer', () => {
     await world.says(rideId, { status: 'assigned', ...RAVI });
     expect(await world.ride(rideId)).toMatchObject({ status: 'assigned', ...RAVI });
     expect(world.adapter.book).toHaveBeenCalledOnce();
+  });
+
+  it('is not sent again when a pushed update confirms it after the retry has read it', async () => {
+    const rideId = await world.book();
+    const [{ task }] = world.queued;
+    await bookingsOf(world.riderId).doc(rideId).update({ attempts: 1 });
+    const staleRecord = await readRide(task);
+    await world.push(rideId, { status: 'assigned', ...RAVI });
+
+    await placeBooking(staleRecord, task, {
+      adapters: { scripted: world.adapter },
+      scheduler: world,
+    });
+
+    expect(world.adapter.book).not.toHaveBeenCalled();
   });
 
   it('is sent again only once the partner says that it holds nothing', async () => {

@@ -31,15 +31,15 @@ const Staleness = ({ ride, position, now }: RideNoticesProps): ReactElement | nu
       />
     );
   }
-  if (!ride.silentSince) return null;
+  const canClose = isClosable(ride, now);
+  if (!ride.silentSince && !canClose) return null;
+  const message = ride.silentSince
+    ? `No news since ${formatClock(ride.silentSince)}. We’re still asking.`
+    : `${ride.partnerName} has still not ended this ride.`;
   const close = { label: 'Close ride', onPress: () => setClosing(true) };
   return (
     <>
-      <Banner
-        icon="satellite-dish"
-        message={`No news since ${formatClock(ride.silentSince)}. We’re still asking.`}
-        action={isClosable(ride, now) ? close : undefined}
-      />
+      <Banner icon="satellite-dish" message={message} action={canClose ? close : undefined} />
       {closing && <ClosePopup ride={ride} onKeep={() => setClosing(false)} />}
     </>
   );
