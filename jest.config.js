@@ -10,19 +10,28 @@ const UNCOMPILED = [
   'p-timeout',
 ];
 
+/** Packages that need no Flow or Babel plugin in Jest. esbuild compiles them many times faster. */
+const ESBUILD_PACKAGES = [
+  '@?firebase',
+  '@react-navigation',
+  '@ui-kitten',
+  'react-native-(gesture-handler|reanimated|screens|svg|worklets)',
+];
+
 const SCRIPTS = '\\.[jt]sx?$';
 
-const projectFor = platform => {
+const createProject = (platform, testDirectory) => {
   const { transform } = require(`jest-expo/${platform}/jest-preset`);
   return {
     displayName: platform,
     preset: `jest-expo/${platform}`,
-    roots: ['<rootDir>/test/app'],
+    roots: [`<rootDir>/${testDirectory}`],
     testMatch: ['**/*.test.ts?(x)'],
     resolver: 'react-native-worklets/jest/resolver',
     moduleNameMapper: { '^@gorhom/bottom-sheet$': '@gorhom/bottom-sheet/src' },
     transform: {
-      'node_modules/@?firebase/.+\\.m?js$': '<rootDir>/test/app/support/toCommonJs.js',
+      [`node_modules/(${ESBUILD_PACKAGES.join('|')})/.+\\.(m?js|tsx?)$`]:
+        '<rootDir>/test/app/support/esbuildTransformer.js',
       '\\.mjs$': transform[SCRIPTS],
     },
     transformIgnorePatterns: [
@@ -34,4 +43,8 @@ const projectFor = platform => {
   };
 };
 
-module.exports = { projects: ['ios', 'android'].map(projectFor), testTimeout: 60_000 };
+module.exports = {
+  // Every test of platform-specific code is in test/app/device, which runs on both presets.
+  projects: [createProject('ios', 'test/app'), createProject('android', 'test/app/device')],
+  testTimeout: 60_000,
+};

@@ -17,6 +17,8 @@ export default defineConfig({
     ...PHONE_SCREEN,
     baseURL: urlOf(testStack, 'web'),
     launchOptions: chromiumOptions(),
+    // Animations in a software-rendered browser take CPU time from the concurrent tests.
+    contextOptions: { reducedMotion: 'reduce' },
     actionTimeout: 30_000,
     screenshot: 'only-on-failure',
   },

@@ -8,61 +8,87 @@ import { chromiumOptions } from './support/chromium';
 import { startTestStack } from './support/stack';
 import { formatTally, tallyOf, totalOf, type Tally } from './support/tally';
 
-const reportFile = (runner: string): string => inStackFolder(testStack, 'logs', `${runner}.json`);
+/** `npm test -- FILTER…` runs only the files whose paths contain one of the filters. */
+const PATH_FILTERS = process.argv.slice(2);
 
-/** `npm test -- WORD…` runs only the files whose paths hold one of the words. */
-const FILTERS = process.argv.slice(2);
+const getReportPath = (runnerName: string): string =>
+  inStackFolder(testStack, 'logs', `${runnerName}.json`);
 
-const runner = (name: string, ...args: string[]): Program => ({
-  name,
-  command: packageCommand(name, ...args, ...FILTERS),
-});
-
-const PLAYWRIGHT: Program = {
-  ...runner('playwright', 'test', '--forbid-only', '--pass-with-no-tests', '--reporter=list,json'),
-  env: { PLAYWRIGHT_JSON_OUTPUT_FILE: reportFile('playwright') },
+const createPlaywrightRunner = (project: 'slow' | 'quick'): Program => {
+  const name = `playwright-${project}`;
+  const args = [
+    `--project=${project}`,
+    '--forbid-only',
+    '--pass-with-no-tests',
+    '--reporter=list,json',
+    `--output=${inStackFolder(testStack, name)}`,
+  ];
+  return {
+    name,
+    command: packageCommand('playwright', 'test', ...PATH_FILTERS, ...args),
+    env: { PLAYWRIGHT_JSON_OUTPUT_FILE: getReportPath(name) },
+  };
 };
-const VITEST = runner(
-  'vitest',
-  'run',
-  '--passWithNoTests',
-  // More than the cores, because tests on the stack mostly wait.
-  '--maxWorkers=4',
-  '--reporter=default',
-  '--reporter=json',
-  `--outputFile=${reportFile('vitest')}`,
-);
-const JEST = runner(
-  'jest',
-  '--ci',
-  '--passWithNoTests',
-  '--maxWorkers=2',
-  '--json',
-  `--outputFile=${reportFile('jest')}`,
-);
 
-const elapsed = (): string => `${Math.round(process.uptime())} s`;
+const VITEST_RUNNER: Program = {
+  name: 'vitest',
+  command: packageCommand(
+    'vitest',
+    'run',
+    '--passWithNoTests',
+    // More workers than cores, because the tests on the emulators are I/O-bound.
+    '--maxWorkers=4',
+    '--reporter=default',
+    '--reporter=json',
+    `--outputFile=${getReportPath('vitest')}`,
+    ...PATH_FILTERS,
+  ),
+};
 
-/** Prints the runner's output in one piece when it ends, since runners work side by side. */
-const run = async (supervisor: Supervisor, program: Program): Promise<Tally> => {
-  const [{ status }] = await Promise.allSettled([supervisor.run(program)]);
-  const report = await readFile(reportFile(program.name), 'utf8').catch(() => 'null');
+const JEST_RUNNER: Program = {
+  name: 'jest',
+  command: packageCommand(
+    'jest',
+    '--ci',
+    '--passWithNoTests',
+    '--maxWorkers=2',
+    '--json',
+    `--outputFile=${getReportPath('jest')}`,
+    ...PATH_FILTERS,
+  ),
+};
+
+const formatElapsedTime = (): string => `${Math.round(process.uptime())} s`;
+
+/** Prints the runner's log only when it exits, so that concurrent runners do not interleave. */
+const runTests = async (supervisor: Supervisor, runner: Program): Promise<Tally> => {
+  const [{ status }] = await Promise.allSettled([supervisor.run(runner)]);
+  const report = await readFile(getReportPath(runner.name), 'utf8').catch(() => 'null');
   const tally = tallyOf(JSON.parse(report), status === 'fulfilled');
-  console.log(await readFile(logFileOf(testStack, program.name), 'utf8').catch(() => ''));
-  console.log(`${program.name} ${tally.failed > 0 ? 'FAILED' : 'finished'} at ${elapsed()}.`);
+  console.log(await readFile(logFileOf(testStack, runner.name), 'utf8').catch(() => ''));
+  console.log(
+    `${runner.name} ${tally.failed > 0 ? 'FAILED' : 'finished'} at ${formatElapsedTime()}.`,
+  );
   return tally;
 };
 
 const main = async (): Promise<void> => {
-  // Throws now, not after the stack's start, if there is no browser.
+  // Throws before the stack starts if Chromium is missing.
   chromiumOptions();
   console.log('Starting the test stack and exporting the browser entry…');
   const { supervisor } = await startTestStack({ web: 'export' });
   void supervisor.crashed.then(console.error);
-  console.log(`Ready at ${elapsed()}. Running Playwright, and beside it Vitest and then Jest…`);
+  console.log(`Ready at ${formatElapsedTime()}. Running Playwright, Vitest and Jest…`);
 
-  const browserTests = run(supervisor, PLAYWRIGHT);
-  const tallies = [await run(supervisor, VITEST), await run(supervisor, JEST), await browserTests];
+  // The slow tests are idle until their deadlines. The other runners are sequential, because CPU
+  // contention would make partners exceed the real 8 s quote timeout.
+  const slowTests = runTests(supervisor, createPlaywrightRunner('slow'));
+  const tallies = [
+    await runTests(supervisor, createPlaywrightRunner('quick')),
+    await runTests(supervisor, VITEST_RUNNER),
+    await runTests(supervisor, JEST_RUNNER),
+    await slowTests,
+  ];
   await supervisor.stop();
 
   const total = totalOf(tallies);

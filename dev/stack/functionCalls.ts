@@ -1,5 +1,5 @@
 import { SECOND_MS, type CallableName } from '@kitna/core';
-import { functionUrl, type StackAddress } from './address';
+import { functionUrl, urlOf, type StackAddress } from './address';
 import { logFileOf } from './folders';
 import type { Supervisor } from './supervisor';
 
@@ -10,7 +10,6 @@ const SWEEP_EVERY_MS = 15 * SECOND_MS;
 const WARMED: (CallableName | 'ondc')[] = [
   'ensureUser',
   'nearbyVehicles',
-  'placeSearch',
   'getQuotes',
   // A process for each seller, since they call back at the same time.
   'ondc',
@@ -28,6 +27,25 @@ export const warmFunctions = async (address: StackAddress): Promise<void> => {
   if (!replies.some(reply => reply.ok)) {
     throw new Error(`The functions did not load. See ${logFileOf(address, 'emulators')}`);
   }
+};
+
+/** Calls `placeSearch` twice concurrently, so that two of its processes load the place index. */
+export const warmPlaceSearch = async (address: StackAddress): Promise<void> => {
+  const jsonHeaders = { 'content-type': 'application/json' };
+  const signUpUrl = `${urlOf(address, 'auth')}/identitytoolkit.googleapis.com/v1/accounts:signUp?key=local`;
+  const signUpResponse = await fetch(signUpUrl, {
+    method: 'POST',
+    headers: jsonHeaders,
+    body: '{}',
+  });
+  const { idToken } = (await signUpResponse.json()) as { idToken: string };
+  const sendSearch = (): Promise<Response> =>
+    fetch(functionUrl(address, 'placeSearch'), {
+      method: 'POST',
+      headers: { ...jsonHeaders, authorization: `Bearer ${idToken}` },
+      body: JSON.stringify({ data: { text: 'airport' } }),
+    });
+  await Promise.all([sendSearch(), sendSearch()]);
 };
 
 /** The emulator never fires a schedule, but runs the function on a POST to this name. */

@@ -15,6 +15,7 @@ const nextTripAsked = async page =>
   ).postDataJSON().data;
 
 test('Check 3: fare comparison', async ({ page, rider }) => {
+  await page.emulateMedia({ reducedMotion: 'no-preference' });
   const gulmohar = quoting(180, 200, { vehicleClass: 'Sedan', vehicleKind: 'sedan', etaMin: 1 });
   const neem = { ...quoting(150, 170), delayMs: 500 };
   await setScenario(rider.uid, { all: NO_VEHICLES, partners: { gulmohar, neem } });

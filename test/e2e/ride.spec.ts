@@ -28,8 +28,6 @@ const shown = (page: Page, text: string | undefined) =>
   page.getByText(String(text), { exact: true });
 
 test('Check 9: no driver', { tag: '@slow' }, async ({ page, rider }) => {
-  // Three minutes of animation would take a core from the tests that run beside this one.
-  await page.emulateMedia({ reducedMotion: 'reduce' });
   await bookCommute(page, rider, { driver: 'never' });
 
   await expect(heading(page, 'No driver found')).toBeVisible({ timeout: 200_000 });

@@ -10,18 +10,26 @@ import type { Supervisor } from '../../dev/stack/supervisor';
 /** Builds the browser entry in production mode, and serves it on the stack's web port. */
 export const serveWebExport = async (supervisor: Supervisor): Promise<void> => {
   const { address } = supervisor;
-  const site = inStackFolder(address, 'web');
+  const outputDirectory = inStackFolder(address, 'web');
   // Metro's cache lives in TMPDIR and keeps inlined settings, so each set of ports has its own.
-  const cache = inStackFolder(address, 'cache');
-  await mkdir(cache, { recursive: true });
+  const cacheDirectory = inStackFolder(address, 'cache');
+  await mkdir(cacheDirectory, { recursive: true });
   await supervisor.run(MAP_LABELS);
   await supervisor.run({
     name: 'web-export',
-    command: packageCommand('expo', 'export', '--platform=web', `--output-dir=${site}`),
+    command: packageCommand(
+      'expo',
+      'export',
+      '--platform=web',
+      '--no-minify',
+      `--output-dir=${outputDirectory}`,
+    ),
     cwd: inProject('dev/browser'),
-    env: { ...appEnvironment(address), TMPDIR: cache },
+    env: { ...appEnvironment(address), TMPDIR: cacheDirectory },
   });
-  const server = express().use(express.static(site)).listen(address.ports.web, address.host);
+  const server = express()
+    .use(express.static(outputDirectory))
+    .listen(address.ports.web, address.host);
   supervisor.onStop(() => server.close().closeAllConnections());
   await once(server, 'listening');
 };
