@@ -46,5 +46,6 @@ const createProject = (platform, testDirectory) => {
 module.exports = {
   // Every test of platform-specific code is in test/app/device, which runs on both presets.
   projects: [createProject('ios', 'test/app'), createProject('android', 'test/app/device')],
-  testTimeout: 60_000,
+  // The first render in a run also transforms React Native's lazily loaded modules.
+  testTimeout: 180_000,
 };

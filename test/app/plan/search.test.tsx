@@ -1,5 +1,6 @@
 import { screen } from '@testing-library/react-native';
 import { fonts } from '../../../src/shared/theme';
+import { aQuote } from '../booking/support';
 import { backend, INDIRANAGAR, renderApp, setOnline, testServices } from '../support';
 import {
   comparedTrip,
@@ -166,4 +167,23 @@ test('a pin never takes the name of where it was before', async () => {
 
   await press('Confirm drop');
   expect(comparedTrip()).toMatchObject({ drop: { ...PIN, name: 'Near Indiranagar' } });
+});
+
+test('a pin adjusted on Confirm is compared after going back', async () => {
+  const opening = {
+    asking: [{ id: 'neem', name: 'Neem Cabs' }],
+    serverTime: new Date().toISOString(),
+  };
+  backend.callable('getQuotes').mockResolvedValue([opening, { quotes: [aQuote(200)] }]);
+  await renderApp();
+  await press('Work');
+  await pass(1000);
+  await press(/^Neem Cabs/);
+  await press(/Adjust drop pin$/);
+  await dragMapTo(PIN);
+  await press('Confirm drop');
+
+  await press('Back');
+
+  expect(comparedTrip()).toMatchObject({ drop: PIN });
 });

@@ -24,7 +24,7 @@ UIManager.measureInWindow = jest.fn();
 UIManager.hasViewManagerConfig = name => name === 'AIRGoogleMap';
 
 // The first render of a file loads most of React Native.
-configure({ asyncUtilTimeout: 10_000 });
+configure({ asyncUtilTimeout: 30_000 });
 
 beforeEach(async () => {
   resetBackend();

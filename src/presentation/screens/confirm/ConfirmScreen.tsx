@@ -9,7 +9,6 @@ import {
   withFreshQuote,
   withStop,
 } from '../../../modules/booking';
-import { compareFares } from '../../../modules/quotes';
 import type { StopEnd } from '../../../modules/trip';
 import { Button, MapSheetLayout } from '../../../shared/components';
 import { BookingProblem } from '../../parts/BookingProblem';
@@ -25,6 +24,7 @@ import { AdjustableStops } from './AdjustableStops';
 import { OfferHeader } from './OfferHeader';
 import { PaymentPicker, usePaymentChoice } from './PaymentPicker';
 import { PriceRisePopup } from './PriceRisePopup';
+import { useCompareOnBack } from './useCompareOnBack';
 
 export const ConfirmScreen = ({ route: { params } }: RootScreenProps<'Confirm'>): ReactElement => {
   const { draft, setDraft, stale } = useDraft(params.trip, params.quote);
@@ -40,6 +40,7 @@ export const ConfirmScreen = ({ route: { params } }: RootScreenProps<'Confirm'>)
     setAskingRise(true);
   });
   useOpenBookedRide(booking);
+  useCompareOnBack(trip === params.trip ? undefined : trip);
 
   const bookAt = (fare: Fare): void =>
     withMobile(phone => booking.book({ trip, quote: { ...quote, ...fare }, paymentMethod, phone }));
@@ -60,8 +61,6 @@ export const ConfirmScreen = ({ route: { params } }: RootScreenProps<'Confirm'>)
         onCancel={() => setPinning(undefined)}
         onConfirm={stop => {
           setDraft(before => withStop(before, pinning, stop));
-          // Compare is still mounted below, and its other quotes must use the adjusted stop too.
-          compareFares({ ...trip, [pinning]: stop });
           booking.clearFailure();
           setPinning(undefined);
         }}

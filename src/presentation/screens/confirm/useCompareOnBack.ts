@@ -1,0 +1,19 @@
+import type { Trip } from '@kitna/core';
+import { useNavigation } from '@react-navigation/native';
+import { useEffect } from 'react';
+import { compareFares } from '../../../modules/quotes';
+
+/** A back button dispatches GO_BACK, and the swipe gesture POP. */
+const BACK_ACTION_TYPES = ['GO_BACK', 'POP'];
+
+/** Compares `adjustedTrip` when the rider goes back, so that other quotes use its stops too. */
+export const useCompareOnBack = (adjustedTrip: Trip | undefined): void => {
+  const navigation = useNavigation();
+  useEffect(
+    () =>
+      navigation.addListener('beforeRemove', ({ data: { action } }) => {
+        if (adjustedTrip && BACK_ACTION_TYPES.includes(action.type)) compareFares(adjustedTrip);
+      }),
+    [navigation, adjustedTrip],
+  );
+};
