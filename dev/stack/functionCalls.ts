@@ -49,7 +49,7 @@ export const warmPlaceSearch = async (address: StackAddress): Promise<void> => {
 };
 
 /** The emulator never fires a schedule, but runs the function on a POST to this name. */
-export const runSweep = async (address: StackAddress): Promise<void> => {
+const runSweep = async (address: StackAddress): Promise<void> => {
   const response = await fetch(functionUrl(address, 'sweepRides-0'), { method: 'POST' });
   const answer = await response.text();
   if (!response.ok) throw new Error(`The sweep answered ${response.status}: ${answer}`);

@@ -98,7 +98,7 @@ test('Delhi airport to Gurugram, with a partner that requires a linked account',
   await captureScreen('airport-consent');
   await consentFrame.getByRole('button', { name: 'Allow' }).click();
   await captureScreen('airport-confirm', 'Pay Koel with');
-  await pressButton(page, /Adjust drop pin$/);
+  await pressButton(page, 'Check drop pin');
   await captureScreen('airport-pin', 'Check your');
   await pressButton(page, 'Confirm drop');
   await book(page, rider);

@@ -1,11 +1,10 @@
 import { MINUTE_MS, toIso } from '@kitna/core';
 import AsyncStorage from '@react-native-async-storage/async-storage';
-
-type Clock = typeof import('../../../src/infrastructure/clock');
+import type * as Clock from '../../../src/infrastructure/clock';
 
 jest.useFakeTimers();
 
-const startApp = async (): Promise<Clock> => {
+const startApp = async (): Promise<typeof Clock> => {
   jest.resetModules();
   jest.doMock('@react-native-async-storage/async-storage', () => AsyncStorage);
   const clock = jest.requireActual('../../../src/infrastructure/clock');

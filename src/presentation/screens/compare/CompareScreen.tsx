@@ -83,5 +83,5 @@ const styles = StyleSheet.create({
   stops: { flexDirection: 'row', alignItems: 'center', gap: 6 },
   pickup: { flexShrink: 1 },
   // The pickup truncates first, so that a short drop name stays complete.
-  drop: { maxWidth: '55%' },
+  drop: { flexShrink: 0, maxWidth: '55%' },
 });

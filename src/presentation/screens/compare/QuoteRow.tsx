@@ -8,7 +8,6 @@ import { useNarrowScreen } from '../../../shared/useNarrowScreen';
 import { classAndEta } from './quoteWords';
 
 export const QUOTE_ROW_HEIGHT = 82;
-const MAX_NARROW_FARE_LENGTH = '₹999–999'.length;
 
 export const useImageWidth = (): number => (useNarrowScreen() ? 44 : 60);
 
@@ -40,10 +39,8 @@ export const QuoteRow = memo(function QuoteRow({
 }: QuoteRowProps): ReactElement {
   const { colors } = useTheme();
   const imageWidth = useImageWidth();
-  const isLargeText = useLargeText();
-  const isNarrowScreen = useNarrowScreen();
-  const fareText = formatFare(quote);
-  const isStacked = isLargeText || (isNarrowScreen && fareText.length > MAX_NARROW_FARE_LENGTH);
+  const isStacked = useLargeText();
+  const fareVariant = useNarrowScreen() ? 'strong' : 'fare';
   const variantStyle = isCheapest
     ? [styles.cheapest, { borderColor: colors.primary, backgroundColor: colors.primaryTint }]
     : { borderBottomColor: colors.line };
@@ -70,7 +67,7 @@ export const QuoteRow = memo(function QuoteRow({
           </Text>
         </View>
         <View style={[styles.fare, { alignItems: isStacked ? 'flex-start' : 'flex-end' }]}>
-          <Text variant="fare">{fareText}</Text>
+          <Text variant={fareVariant}>{formatFare(quote)}</Text>
           {isCheapest && <Badge label="Cheapest" accent="yellow" />}
           {quote.surge ? (
             <Badge label="Surge" accent="warning" icon="bolt" />
