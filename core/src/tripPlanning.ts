@@ -55,6 +55,8 @@ export const formatTripTerms = (
 ): string => {
   if (rentalPackage) return formatPackage(rentalPackage);
   if (!scheduledAt) return 'Now';
-  const back = returnAt ? `Return ${formatDayAndClock(returnAt, now)}` : 'One way';
-  return `${formatDayAndClock(scheduledAt, now)} · ${back}`;
+  const departure = formatDayAndClock(scheduledAt, now);
+  return returnAt
+    ? `${departure}\nReturn ${formatDayAndClock(returnAt, now)}`
+    : `${departure} · One way`;
 };

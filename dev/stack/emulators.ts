@@ -77,8 +77,6 @@ export const startEmulators = async (supervisor: Supervisor, only: Emulator[]): 
       ...metadataGuards(address),
       TMPDIR: home,
       XDG_CONFIG_HOME: home,
-      // The JVM's optimising compiler costs more CPU time than it saves in a short run.
-      JAVA_TOOL_OPTIONS: '-XX:TieredStopAtLevel=1 -XX:+UseSerialGC',
       NO_UPDATE_NOTIFIER: '1',
       FUNCTIONS_EMULATOR_PARALLEL: String(MAX_PARALLEL_CALLS),
       // Lists the functions through a file, where the default opens a port on every interface.

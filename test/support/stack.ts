@@ -10,6 +10,8 @@ export interface TestStackOptions {
   functions?: 'emulator' | 'single';
   /** The browser entry, as a production export or under Metro. */
   web?: 'export' | 'metro';
+  /** `false` shortens the export. */
+  minify?: boolean;
   watch?: boolean;
 }
 
@@ -25,7 +27,7 @@ export const startTestStack = async (options: TestStackOptions = {}): Promise<Te
   const singleProcess = createSingleProcess(supervisor);
   const hostFunctions = options.functions === 'single' ? singleProcess.restart : undefined;
   await allOrNone(supervisor, [
-    options.web === 'export' && serveWebExport(supervisor),
+    options.web === 'export' && serveWebExport(supervisor, options),
     options.web === 'metro' && startMetro(supervisor, 'browser'),
     startBackend(supervisor, { watch: options.watch, hostFunctions }),
   ]);

@@ -8,7 +8,10 @@ import { packageCommand } from '../../dev/stack/program';
 import type { Supervisor } from '../../dev/stack/supervisor';
 
 /** Builds the browser entry in production mode, and serves it on the stack's web port. */
-export const serveWebExport = async (supervisor: Supervisor): Promise<void> => {
+export const serveWebExport = async (
+  supervisor: Supervisor,
+  { minify = true }: { minify?: boolean },
+): Promise<void> => {
   const { address } = supervisor;
   const outputDirectory = inStackFolder(address, 'web');
   // Metro's cache lives in TMPDIR and keeps inlined settings, so each set of ports has its own.
@@ -21,7 +24,7 @@ export const serveWebExport = async (supervisor: Supervisor): Promise<void> => {
       'expo',
       'export',
       '--platform=web',
-      '--no-minify',
+      ...(minify ? [] : ['--no-minify']),
       `--output-dir=${outputDirectory}`,
     ),
     cwd: inProject('dev/browser'),
