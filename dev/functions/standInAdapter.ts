@@ -7,7 +7,7 @@ import {
 } from '../../functions/src/partners/adapter';
 import { STATUS, type Action, type BodyOf } from '../partners/protocol';
 
-const createSellerError = (status: number): Error => {
+const createPartnerError = (status: number): Error => {
   if (status === STATUS.tokenRefused) return new TokenRefusal('The partner refused the token');
   if (status === STATUS.refused) return new PartnerRefusal('The partner said no');
   return new Error(`The partner answered ${status}`);
@@ -31,7 +31,7 @@ export const standInAdapter = (origin: string): PartnerAdapter => {
     });
     if (statusCode === 200) return (await body.json()) as Answer;
     await body.dump();
-    throw createSellerError(statusCode);
+    throw createPartnerError(statusCode);
   };
 
   return {

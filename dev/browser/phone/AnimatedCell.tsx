@@ -1,7 +1,10 @@
 import { useLayoutEffect, useRef, type ReactElement } from 'react';
-import { View } from 'react-native';
+import { View, type ViewStyle } from 'react-native';
 import { useReducedMotion } from 'react-native-reanimated';
 import type { AnimatedCellProps } from '../../../src/infrastructure/services';
+
+/** Keeps a row on its own compositor layer, so that each animation does not repaint the list. */
+const LAYER_STYLE = { willChange: 'transform, opacity', contain: 'layout' } as ViewStyle;
 
 /** Uses the Web Animations API, because Reanimated forces a style recalculation for each row. */
 export function AnimatedCell({
@@ -31,7 +34,7 @@ export function AnimatedCell({
   }, [index, isAnimated, isMotionReduced]);
 
   return (
-    <View ref={elementRef} style={style} onLayout={onLayout}>
+    <View ref={elementRef} style={[style, isAnimated && LAYER_STYLE]} onLayout={onLayout}>
       {children}
     </View>
   );

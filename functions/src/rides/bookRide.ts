@@ -30,11 +30,13 @@ const requireFreeRider = async (
   transaction: Transaction,
   { riderId, rideId, partner, trip }: RideRequest,
 ): Promise<User> => {
-  const user = await requireUser(transaction, riderId);
+  const [user, rides] = await Promise.all([
+    requireUser(transaction, riderId),
+    readUnfinishedRides(riderId),
+  ]);
   if (partner.needsLink) await requireLink(transaction, riderId, partner.id);
-  const rides = await readUnfinishedRides(riderId);
-  const others = rides.filter(ride => ride.id !== rideId);
-  const clash = clashWith(trip, others, Date.now());
+  const otherRides = rides.filter(ride => ride.id !== rideId);
+  const clash = clashWith(trip, otherRides, Date.now());
   if (clash) throw refusal(clash.reason, { rideId: clash.rideId });
   return user;
 };
