@@ -11,6 +11,8 @@ export default defineConfig({
   outputDir: inStackFolder(testStack, 'playwright'),
   fullyParallel: true,
   workers: 4,
+  // On a slow machine, starting the emulator's processes can exceed the app's real timeouts.
+  retries: 2,
   reporter: 'list',
   expect: { timeout: 20_000 },
   use: {

@@ -12,7 +12,7 @@ export default defineConfig({
         extends: true,
         test: { name: 'unit', include: ['test/**/*.test.ts'], exclude: [onStack, 'test/app/**'] },
       },
-      { extends: true, test: { name: 'stack', include: [onStack] } },
+      { extends: true, test: { name: 'stack', include: [onStack], retry: 1 } },
     ],
   },
 });

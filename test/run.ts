@@ -51,9 +51,7 @@ const JEST_RUNNER: Program = {
     'jest',
     '--ci',
     '--passWithNoTests',
-    // One process transforms each module once. --forceExit ends timers that libraries leave behind.
-    '--runInBand',
-    '--forceExit',
+    '--maxWorkers=2',
     '--json',
     `--outputFile=${getReportPath('jest')}`,
     ...PATH_FILTERS,
@@ -84,12 +82,15 @@ const main = async (): Promise<void> => {
   void supervisor.crashed.then(console.error);
   console.log(`Ready at ${formatElapsedTime()}. Running Playwright, Vitest and Jest…`);
 
+  // The slow tests are idle until their deadlines. The other runners are sequential, because CPU
+  // contention makes quotes exceed the real 8 s timeout.
   const slowTests = runTests(supervisor, createPlaywrightRunner('slow'));
-  const jestTests = runTests(supervisor, JEST_RUNNER);
-  // Sequential, because together they overload the emulators and quotes exceed the 8 s timeout.
-  const quickTally = await runTests(supervisor, createPlaywrightRunner('quick'));
-  const vitestTally = await runTests(supervisor, VITEST_RUNNER);
-  const tallies = [quickTally, vitestTally, await slowTests, await jestTests];
+  const tallies = [
+    await runTests(supervisor, createPlaywrightRunner('quick')),
+    await runTests(supervisor, VITEST_RUNNER),
+    await runTests(supervisor, JEST_RUNNER),
+    await slowTests,
+  ];
   await supervisor.stop();
 
   const total = totalOf(tallies);

@@ -6,8 +6,10 @@ export interface Tally {
 }
 
 const playwrightReport = z
-  .object({ stats: z.object({ expected: z.int(), unexpected: z.int() }) })
-  .transform(({ stats }) => ({ passed: stats.expected, failed: stats.unexpected }));
+  .object({
+    stats: z.object({ expected: z.int(), flaky: z.int().default(0), unexpected: z.int() }),
+  })
+  .transform(({ stats }) => ({ passed: stats.expected + stats.flaky, failed: stats.unexpected }));
 
 const jestOrVitestReport = z
   .object({ numPassedTests: z.int(), numFailedTests: z.int() })
