@@ -75,8 +75,6 @@ const runTests = async (supervisor: Supervisor, runner: Program): Promise<Tally>
 const main = async (): Promise<void> => {
   // Throws before the stack starts if Chromium is missing.
   chromiumOptions();
-  // The Firestore emulator's optimising compiler costs more CPU time than it saves in one run.
-  process.env.JAVA_TOOL_OPTIONS ??= '-XX:TieredStopAtLevel=1 -XX:+UseSerialGC';
   console.log('Starting the test stack and exporting the browser entry…');
   const { supervisor } = await startTestStack({ web: 'export', minify: false });
   void supervisor.crashed.then(console.error);

@@ -1,3 +1,6 @@
 const { createMetroConfig } = require('../metroConfig');
 
-module.exports = createMetroConfig(module.path);
+const config = createMetroConfig(module.path);
+config.transformerPath = require.resolve('./transformWorker');
+
+module.exports = config;

@@ -4,7 +4,7 @@ import { seedCatalog } from '../seed/seedCatalog';
 import type { StackAddress } from './address';
 import { copyRulesOnEdits, startEmulators } from './emulators';
 import { adminEnvironment, backendEnvironment, SECRETS } from './environment';
-import { sweepOnTimer, warmFunctions, warmPlaceSearch } from './functionCalls';
+import { checkFunctionsLoaded, sweepOnTimer } from './functionCalls';
 import { buildDevFunctions, rebuildOnEdits } from './functionsBundle';
 import { typeScript } from './program';
 import type { Supervisor } from './supervisor';
@@ -51,10 +51,6 @@ export const startBackend = async (
   options: BackendOptions,
 ): Promise<void> => {
   await Promise.all([startPartners(supervisor), startFirebase(supervisor, options)]);
-  await Promise.all([
-    seed(supervisor.address),
-    warmFunctions(supervisor.address),
-    warmPlaceSearch(supervisor.address),
-  ]);
+  await Promise.all([seed(supervisor.address), checkFunctionsLoaded(supervisor.address)]);
   sweepOnTimer(supervisor);
 };

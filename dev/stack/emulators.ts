@@ -13,6 +13,9 @@ const RULES = 'firestore.rules';
 /** Each concurrent call costs a 135 MB process, and too few would starve partners' callbacks. */
 const MAX_PARALLEL_CALLS = 40;
 
+/** In the Firestore emulator, Java's optimising compiler costs more CPU time than it saves. */
+const DEFAULT_JAVA_OPTIONS = '-XX:TieredStopAtLevel=1 -XX:+UseSerialGC';
+
 const firebaseConfig = ({ host, ports }: StackAddress): object => ({
   firestore: { rules: RULES },
   functions: { source: 'functions' },
@@ -78,6 +81,7 @@ export const startEmulators = async (supervisor: Supervisor, only: Emulator[]): 
       TMPDIR: home,
       XDG_CONFIG_HOME: home,
       NO_UPDATE_NOTIFIER: '1',
+      JAVA_TOOL_OPTIONS: process.env.JAVA_TOOL_OPTIONS ?? DEFAULT_JAVA_OPTIONS,
       FUNCTIONS_EMULATOR_PARALLEL: String(MAX_PARALLEL_CALLS),
       // Lists the functions through a file, where the default opens a port on every interface.
       FIREBASE_FUNCTIONS_DISCOVERY_OUTPUT_PATH: 'true',

@@ -23,7 +23,6 @@ const warmBrowserBundle = async (address: StackAddress): Promise<void> => {
 /** Serves one of the Expo entries under dev/, reloading on edits. */
 export const startMetro = async (supervisor: Supervisor, entry: Entry): Promise<void> => {
   const { address } = supervisor;
-  if (entry === 'browser') await supervisor.run(MAP_LABELS);
   await supervisor.run({
     name: 'metro',
     command: packageCommand(
@@ -41,5 +40,6 @@ export const startMetro = async (supervisor: Supervisor, entry: Entry): Promise<
     },
     readyLine: /Waiting on/,
   });
-  if (entry === 'browser') await warmBrowserBundle(address);
+  if (entry === 'browser')
+    await Promise.all([warmBrowserBundle(address), supervisor.run(MAP_LABELS)]);
 };

@@ -7,8 +7,7 @@ import type { Supervisor } from './supervisor';
 const SWEEP_EVERY_MS = 15 * SECOND_MS;
 
 /** The functions on the way to the first booking. The others start on their first call. */
-const WARMED: (CallableName | 'ondc')[] = [
-  'ensureUser',
+const WARMED_FUNCTIONS: (CallableName | 'ondc')[] = [
   'nearbyVehicles',
   'getQuotes',
   // A process for each seller, since they call back at the same time.
@@ -18,34 +17,47 @@ const WARMED: (CallableName | 'ondc')[] = [
   'bookRide',
 ];
 
-/** Starts each function's process with a preflight request, which runs none of our code. */
-export const warmFunctions = async (address: StackAddress): Promise<void> => {
-  const replies = await Promise.all(
-    WARMED.map(name => fetch(functionUrl(address, name), { method: 'OPTIONS' })),
-  );
-  // The CLI reports itself ready even when the bundle threw as it loaded.
-  if (!replies.some(reply => reply.ok)) {
+/** Starts a process for the function with a preflight request, which runs none of our code. */
+const sendPreflight = (address: StackAddress, functionName: string): Promise<Response> =>
+  fetch(functionUrl(address, functionName), { method: 'OPTIONS' });
+
+/** The CLI reports itself ready even when the bundle threw as it loaded. */
+export const checkFunctionsLoaded = async (address: StackAddress): Promise<void> => {
+  const response = await sendPreflight(address, 'ensureUser');
+  if (!response.ok) {
     throw new Error(`The functions did not load. See ${logFileOf(address, 'emulators')}`);
   }
 };
 
-/** Calls `placeSearch` twice concurrently, so that two of its processes load the place index. */
-export const warmPlaceSearch = async (address: StackAddress): Promise<void> => {
-  const jsonHeaders = { 'content-type': 'application/json' };
-  const signUpUrl = `${urlOf(address, 'auth')}/identitytoolkit.googleapis.com/v1/accounts:signUp?key=local`;
-  const signUpResponse = await fetch(signUpUrl, {
+const postJson = async (url: string, body: object, headers = {}): Promise<unknown> => {
+  const response = await fetch(url, {
     method: 'POST',
-    headers: jsonHeaders,
-    body: '{}',
+    headers: { 'content-type': 'application/json', ...headers },
+    body: JSON.stringify(body),
   });
-  const { idToken } = (await signUpResponse.json()) as { idToken: string };
-  const sendSearch = (): Promise<Response> =>
-    fetch(functionUrl(address, 'placeSearch'), {
-      method: 'POST',
-      headers: { ...jsonHeaders, authorization: `Bearer ${idToken}` },
-      body: JSON.stringify({ data: { text: 'airport' } }),
-    });
+  if (!response.ok) throw new Error(`POST ${url} returned status ${response.status}.`);
+  return response.json();
+};
+
+/** Calls `placeSearch` twice concurrently, so that two of its processes load the place index. */
+const warmPlaceSearch = async (address: StackAddress): Promise<void> => {
+  const signUpUrl = `${urlOf(address, 'auth')}/identitytoolkit.googleapis.com/v1/accounts:signUp?key=local`;
+  const { idToken } = (await postJson(signUpUrl, {})) as { idToken: string };
+  const sendSearch = (): Promise<unknown> =>
+    postJson(
+      functionUrl(address, 'placeSearch'),
+      { data: { text: 'airport' } },
+      { authorization: `Bearer ${idToken}` },
+    );
   await Promise.all([sendSearch(), sendSearch()]);
+};
+
+/** Spares the first calls the emulator's cold start. */
+export const warmFunctions = async (address: StackAddress): Promise<void> => {
+  await Promise.all([
+    warmPlaceSearch(address),
+    ...WARMED_FUNCTIONS.map(functionName => sendPreflight(address, functionName)),
+  ]);
 };
 
 /** The emulator never fires a schedule, but runs the function on a POST to this name. */

@@ -1,5 +1,6 @@
 import { startBackend } from '../../dev/stack/backend';
 import { startMetro } from '../../dev/stack/expo';
+import { warmFunctions } from '../../dev/stack/functionCalls';
 import { allOrNone, prepareStack } from '../../dev/stack/launch';
 import type { Supervisor } from '../../dev/stack/supervisor';
 import { testStack } from './address';
@@ -29,7 +30,9 @@ export const startTestStack = async (options: TestStackOptions = {}): Promise<Te
   await allOrNone(supervisor, [
     options.web === 'export' && serveWebExport(supervisor, options),
     options.web === 'metro' && startMetro(supervisor, 'browser'),
-    startBackend(supervisor, { watch: options.watch, hostFunctions }),
+    startBackend(supervisor, { watch: options.watch, hostFunctions }).then(() =>
+      warmFunctions(testStack),
+    ),
   ]);
   return { supervisor, singleProcess, stop: () => supervisor.stop() };
 };
