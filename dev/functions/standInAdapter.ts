@@ -1,4 +1,4 @@
-import { request } from 'undici';
+import { Pool } from 'undici';
 import {
   PartnerRefusal,
   TokenRefusal,
@@ -6,6 +6,7 @@ import {
   type PartnerCall,
 } from '../../functions/src/partners/adapter';
 import { STATUS, type Action, type BodyOf } from '../partners/protocol';
+import { postJson } from './postJson';
 
 const createPartnerError = (status: number): Error => {
   if (status === STATUS.tokenRefused) return new TokenRefusal('The partner refused the token');
@@ -13,32 +14,28 @@ const createPartnerError = (status: number): Error => {
   return new Error(`The partner answered ${status}`);
 };
 
-const tokenFor = async (call: PartnerCall): Promise<string | undefined> =>
-  call.partner.needsLink ? call.token() : undefined;
-
 /** Reaches the invented partners of dev/partners at `origin`. */
 export const standInAdapter = (origin: string): PartnerAdapter => {
+  // A pool for each partner, as real partners have separate origins.
+  const poolsByPartnerId: Record<string, Pool> = {};
+
   const ask = async <Name extends Action, Answer>(
     { partner, riderId, signal }: PartnerCall,
     action: Name,
     fields: Omit<BodyOf<Name>, 'riderId'>,
   ): Promise<Answer> => {
-    const { statusCode, body } = await request(`${origin}/partners/${partner.id}/${action}`, {
-      method: 'POST',
-      headers: { 'content-type': 'application/json' },
-      body: JSON.stringify({ ...fields, riderId }),
-      signal,
-    });
-    if (statusCode === 200) return (await body.json()) as Answer;
-    await body.dump();
-    throw createPartnerError(statusCode);
+    const pool = (poolsByPartnerId[partner.id] ??= new Pool(origin));
+    const path = `/partners/${partner.id}/${action}`;
+    const { status, text } = await postJson(pool, { path, body: { ...fields, riderId }, signal });
+    if (status !== 200) throw createPartnerError(status);
+    return JSON.parse(text) as Answer;
   };
 
   return {
-    quote: async (call, { trip }) => ask(call, 'quote', { trip, token: await tokenFor(call) }),
+    quote: async (call, { trip }) => ask(call, 'quote', { trip, token: await call.token() }),
     book: async (call, { offer, paymentMethod, rider }) => {
       const order = { rideId: call.rideId, trip: call.trip, offer, paymentMethod, rider };
-      const token = await tokenFor(call);
+      const token = await call.token();
       return { outcome: 'booked', update: await ask(call, 'book', { ...order, token }) };
     },
     follow: call => ask(call, 'follow', { rideId: call.rideId }),

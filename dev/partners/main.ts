@@ -1,6 +1,6 @@
 import { createServer } from 'node:http';
 import { playBookings } from './bookings';
-import { createPartnersApp } from './server';
+import { handleRequest } from './server';
 
 const PLAY_EVERY_MS = 250;
 /** Two hundred riders comparing at once open thousands of connections in the same instant. */
@@ -11,7 +11,7 @@ const KEEP_ALIVE_TIMEOUT_MS = 15_000;
 
 const [host, port] = process.argv.slice(2);
 
-const server = createServer({ keepAliveTimeout: KEEP_ALIVE_TIMEOUT_MS }, createPartnersApp());
+const server = createServer({ keepAliveTimeout: KEEP_ALIVE_TIMEOUT_MS }, handleRequest);
 server.listen({ host, port: Number(port), backlog: BACKLOG }, () =>
   console.log(`Partners listening on ${host}:${port}`),
 );

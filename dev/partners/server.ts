@@ -1,10 +1,11 @@
 import cors from 'cors';
-import express, { type ErrorRequestHandler, type Express } from 'express';
+import express, { type ErrorRequestHandler } from 'express';
+import type { RequestListener } from 'node:http';
 import * as z from 'zod';
 import { ondcNetwork } from '../ondc/network';
 import { consentRoutes } from './consentRoutes';
 import { controlRoutes } from './controlRoutes';
-import { partnerRoutes } from './partnerRoutes';
+import { handlePartnerRequest, PARTNER_PATH_PREFIX } from './partnerRoutes';
 
 const LOOPBACK_ORIGIN = /^http:\/\/(localhost|127\.0\.0\.1):\d+$/;
 
@@ -13,11 +14,15 @@ const explainBadInput: ErrorRequestHandler = (error, _request, response, next) =
   else next(error);
 };
 
-export const createPartnersApp = (): Express =>
-  express()
-    .disable('etag')
-    .use(partnerRoutes)
-    .use(consentRoutes)
-    .use('/ondc', ondcNetwork)
-    .use(cors({ origin: LOOPBACK_ORIGIN }), controlRoutes)
-    .use(explainBadInput);
+const app = express()
+  .disable('etag')
+  .use(consentRoutes)
+  .use('/ondc', ondcNetwork)
+  .use(cors({ origin: LOOPBACK_ORIGIN }), controlRoutes)
+  .use(explainBadInput);
+
+/** Partner calls bypass Express, so that one process can stand in for every partner under load. */
+export const handleRequest: RequestListener = (request, response) => {
+  if (request.url?.startsWith(PARTNER_PATH_PREFIX)) handlePartnerRequest(request, response);
+  else app(request, response);
+};

@@ -1,12 +1,13 @@
 import { randomUUID } from 'node:crypto';
 import { once } from 'node:events';
+import { createServer } from 'node:http';
 import type { AddressInfo } from 'node:net';
 import { afterAll, beforeAll, expect, it } from 'vitest';
 import { standInAdapter } from '../../dev/functions/standInAdapter';
 import { bookingsOf } from '../../dev/partners/bookings';
 import { callsOf, preciseNow } from '../../dev/partners/callLog';
 import { setScenario, type Behaviour } from '../../dev/partners/scenarios';
-import { createPartnersApp } from '../../dev/partners/server';
+import { handleRequest } from '../../dev/partners/server';
 import { LOOPBACK } from '../../dev/stack/address';
 import {
   PartnerRefusal,
@@ -19,7 +20,7 @@ import {
 import { aCity, anOffer, aPartner, COMMUTE } from '../functions/support/samples';
 import { answerConsent } from '../support/partners';
 
-const server = createPartnersApp().listen(0, LOOPBACK);
+const server = createServer(handleRequest).listen(0, LOOPBACK);
 const listening = once(server, 'listening');
 let origin: string;
 let adapter: PartnerAdapter;

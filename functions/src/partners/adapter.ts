@@ -30,8 +30,6 @@ export interface Search {
   trip: Trip;
   tripKind: TripKind;
   city: City;
-  /** When every partner that has not responded times out, in epoch milliseconds. */
-  deadline: number;
   /** Aborts once every partner has answered or timed out. */
   signal: AbortSignal;
 }

@@ -20,7 +20,7 @@ import {
 } from '../partners/adapter';
 import { expireLink } from '../partners/linkStore';
 import { partnerCall } from '../partners/partnerCall';
-import { DeadlinePassed, withDeadline } from '../platform/deadline';
+import { DeadlinePassed, runUntilAborted } from '../platform/deadline';
 import { usableOffers } from './usableOffers';
 
 export interface Asker {
@@ -42,25 +42,30 @@ export interface PartnerAnswer {
   error?: unknown;
 }
 
-const quoteFor = (offer: Offer, partner: Partner, search: Search): PricedQuote => ({
-  ...offer,
-  id: offerId(partner.id, offer),
-  requestId: search.id,
-  partnerId: partner.id,
-  partnerName: partner.name,
-  status: 'ok',
-  etaMin: search.trip.scheduledAt ? undefined : offer.etaMin,
-  paymentMethods: partner.paymentMethods,
-  needsLink: partner.needsLink,
-  expiresAt: toIso(Date.now() + QUOTE_LIFETIME_MS),
-});
-
-const answerFrom = (sent: PartnerOffer[], partner: Partner, search: Search): PartnerAnswer => {
+const createAnswer = (sent: PartnerOffer[], partner: Partner, search: Search): PartnerAnswer => {
   if (!Array.isArray(sent)) return { offers: [], unavailable: 'invalid' };
   if (sent.length === 0) return { offers: [], unavailable: 'no_vehicles' };
-  const offers = usableOffers(sent, partner.id).map(({ ref = {}, ...offer }) => ({
-    quote: quoteFor(offer, partner, search),
-    ref,
+
+  const expiresAt = toIso(Date.now() + QUOTE_LIFETIME_MS);
+  const createQuote = (offer: Offer): PricedQuote => ({
+    id: offerId(partner.id, offer),
+    requestId: search.id,
+    partnerId: partner.id,
+    partnerName: partner.name,
+    status: 'ok',
+    vehicleClass: offer.vehicleClass,
+    vehicleKind: offer.vehicleKind,
+    fareMin: offer.fareMin,
+    fareMax: offer.fareMax,
+    surge: offer.surge,
+    etaMin: search.trip.scheduledAt ? undefined : offer.etaMin,
+    paymentMethods: partner.paymentMethods,
+    needsLink: partner.needsLink,
+    expiresAt,
+  });
+  const offers = usableOffers(sent, partner.id).map(offer => ({
+    quote: createQuote(offer),
+    ref: offer.ref ?? {},
   }));
   return offers.length > 0 ? { offers } : { offers, unavailable: 'invalid' };
 };
@@ -92,10 +97,9 @@ export const askPartner = async (
 ): Promise<PartnerAnswer> => {
   try {
     const adapter = getAdapter(partner, adapters);
-    const sent = await withDeadline(search.deadline - Date.now(), signal =>
-      fetchOffers(adapter, partnerCall({ partner, riderId, signal }), search),
-    );
-    return answerFrom(sent, partner, search);
+    const call = partnerCall({ partner, riderId, signal: search.signal });
+    const sent = await runUntilAborted(search.signal, () => fetchOffers(adapter, call, search));
+    return createAnswer(sent, partner, search);
   } catch (error) {
     return { offers: [], unavailable: reasonFor(error), error };
   }

@@ -20,6 +20,24 @@ const quotesOf = ({ partner, offers, unavailable }: TimedAnswer, search: Search)
   return [{ ...origin, id: partner.id, status: 'unavailable', reason: unavailable }];
 };
 
+/**
+ * Starts one batch of calls in each event loop turn, and doubles its size each time. In a burst of
+ * comparisons the small batches let new requests be read, and the large ones keep responses from
+ * delaying the last calls.
+ */
+const queryInBatches = async (
+  partners: Partner[],
+  queryPartner: (partner: Partner) => Promise<TimedAnswer>,
+): Promise<TimedAnswer[]> => {
+  const remainingPartners = [...partners];
+  const pendingAnswers: Promise<TimedAnswer>[] = [];
+  for (let batchSize = 1; remainingPartners.length > 0; batchSize *= 2) {
+    await setImmediate();
+    pendingAnswers.push(...remainingPartners.splice(0, batchSize).map(queryPartner));
+  }
+  return Promise.all(pendingAnswers);
+};
+
 /** Queries all partners concurrently, and sends each one's quotes as soon as it responds. */
 const streamQuotes = (
   plan: SearchPlan,
@@ -29,20 +47,20 @@ const streamQuotes = (
   withSearch(plan, async search => {
     const queryPartner = async (partner: Partner): Promise<TimedAnswer> => {
       const startTime = performance.now();
-      const answer = await askPartner(partner, search, asker);
-      const timedAnswer = { ...answer, partner, ms: performance.now() - startTime };
+      const { offers, unavailable, error } = await askPartner(partner, search, asker);
+      const timedAnswer = {
+        offers,
+        unavailable,
+        error,
+        partner,
+        ms: performance.now() - startTime,
+      };
       sendChunk({ quotes: quotesOf(timedAnswer, search) });
       return timedAnswer;
     };
 
     sendChunk(openingOf(plan));
-    const pendingAnswers: Promise<TimedAnswer>[] = [];
-    for (const partner of plan.partners) {
-      pendingAnswers.push(queryPartner(partner));
-      // Yields to the event loop, so that a burst of comparisons does not delay reading new requests.
-      await setImmediate();
-    }
-    const answers = await Promise.all(pendingAnswers);
+    const answers = await queryInBatches(plan.partners, queryPartner);
     logOutcomes(search, answers);
     return answers.flatMap(answer => quotesOf(answer, search));
   });

@@ -27,7 +27,7 @@ const outcomeOf = ({ partner, ms, offers, unavailable, error }: TimedAnswer): Ou
   ms: Math.round(ms),
   offers: offers.length,
   errorType: error instanceof Error ? error.constructor.name : undefined,
-  errorCode: systemErrorSchema.safeParse(error).data?.code,
+  errorCode: error ? systemErrorSchema.safeParse(error).data?.code : undefined,
 });
 
 /** One entry for a comparison, which names neither the rider nor any place. */

@@ -3,6 +3,7 @@ import { randomUUID } from 'node:crypto';
 import { setMaxListeners } from 'node:events';
 import { loadCatalog } from '../catalog/loadCatalog';
 import type { Search } from '../partners/adapter';
+import { abortAfter } from '../platform/deadline';
 import { refusal } from '../platform/refusal';
 
 export interface SearchPlan extends Pick<Search, 'trip' | 'tripKind' | 'city'> {
@@ -23,19 +24,20 @@ export const planSearch = async (trip: Trip, partnerId?: string): Promise<Search
   return { trip, tripKind, city, partners };
 };
 
-/** Calls `queryPartners` with a new `Search`, whose signal is aborted when that call settles. */
+/** Calls `queryPartners` with a new `Search`, which aborts on timeout or when that call settles. */
 export const withSearch = async <Result>(
   { trip, tripKind, city }: SearchPlan,
   queryPartners: (search: Search) => Promise<Result>,
 ): Promise<Result> => {
-  const deadline = Date.now() + PARTNER_TIMEOUT_MS;
   const controller = new AbortController();
   const { signal } = controller;
-  // Each partner may add a listener, and Node warns of a leak above ten.
+  const timer = abortAfter(controller, PARTNER_TIMEOUT_MS);
+  // Each partner call adds a listener, and Node warns of a leak above ten.
   setMaxListeners(Infinity, signal);
   try {
-    return await queryPartners({ id: randomUUID(), trip, tripKind, city, deadline, signal });
+    return await queryPartners({ id: randomUUID(), trip, tripKind, city, signal });
   } finally {
+    clearTimeout(timer);
     controller.abort();
   }
 };

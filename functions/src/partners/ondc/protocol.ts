@@ -46,7 +46,7 @@ export class SellerRefusal extends PartnerRefusal {
 }
 
 /** Retry, invalid signature and stale request. None of them is a decision about the order. */
-const TRANSIENT_ERROR_CODES = ['31001', '30016', '30022'];
+const TRANSIENT_ERROR_CODES = [ERROR_CODES.retry, '30016', '30022'];
 
 export const createSellerError = (code: string): Error =>
   TRANSIENT_ERROR_CODES.includes(code)
