@@ -1,6 +1,13 @@
 import { toIso } from '@kitna/core';
 import type { DocumentReference, Transaction } from 'firebase-admin/firestore';
-import { db, partnerLinksOf, riderCollection, userDoc } from '../platform/firestore';
+import {
+  db,
+  partnerLinksOf,
+  readDocument,
+  riderCollection,
+  userDoc,
+  type DocumentReader,
+} from '../platform/firestore';
 import { refusal } from '../platform/refusal';
 
 interface PartnerToken {
@@ -14,11 +21,11 @@ export const readToken = async (riderId: string, partnerId: string): Promise<str
   (await tokenDoc(riderId, partnerId).get()).data()?.token;
 
 export const requireLink = async (
-  transaction: Transaction,
+  reader: DocumentReader,
   riderId: string,
   partnerId: string,
 ): Promise<void> => {
-  const link = (await transaction.get(partnerLinksOf(riderId).doc(partnerId))).data();
+  const link = await readDocument(reader, partnerLinksOf(riderId).doc(partnerId));
   if (link?.status === 'expired') throw refusal('link_expired');
   if (link?.status !== 'linked') throw refusal('link_required');
 };

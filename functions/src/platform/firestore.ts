@@ -34,9 +34,20 @@ export const ridePositionsOf = (riderId: string): Collection<RidePosition> =>
 export const partnerLinksOf = (riderId: string): Collection<PartnerLink> =>
   riderCollection(riderId, 'partnerLinks');
 
+/** A transaction, or the database for a read that takes no lock. */
+export type DocumentReader = Transaction | Firestore;
+
+export const readDocument = async <Data extends DocumentData>(
+  reader: DocumentReader,
+  reference: DocumentReference<Data, Data>,
+): Promise<Data | undefined> => {
+  const [snapshot] = await reader.getAll(reference);
+  return snapshot?.data() as Data | undefined;
+};
+
 /** Read in the transaction that writes for a rider, so that no write outlives their account. */
-export const requireUser = async (transaction: Transaction, riderId: string): Promise<User> => {
-  const user = (await transaction.get(userDoc(riderId))).data();
+export const requireUser = async (reader: DocumentReader, riderId: string): Promise<User> => {
+  const user = await readDocument(reader, userDoc(riderId));
   if (!user) throw refusal('account_missing');
   return user;
 };

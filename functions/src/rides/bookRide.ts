@@ -6,14 +6,14 @@ import {
   type Replies,
   type User,
 } from '@kitna/core';
-import { GrpcStatus, type Transaction } from 'firebase-admin/firestore';
+import { GrpcStatus, type DocumentSnapshot } from 'firebase-admin/firestore';
 import type { HttpsFunction } from 'firebase-functions/https';
 import { createHash } from 'node:crypto';
 import type { Backend } from '../backend';
 import { TokenRefusal, secretsOf, type Adapters } from '../partners/adapter';
 import { requireLink } from '../partners/linkStore';
 import { callable } from '../platform/callable';
-import { db, requireUser, ridesOf } from '../platform/firestore';
+import { db, requireUser, ridesOf, type DocumentReader } from '../platform/firestore';
 import { ignoreCode } from '../platform/ignoreCode';
 import { refusal } from '../platform/refusal';
 import { askPartner, type QuotedOffer } from '../quotes/askPartner';
@@ -26,19 +26,19 @@ import { queueLook } from './turns';
 const rideIdFor = (riderId: string, bookingKey: string): string =>
   createHash('sha256').update(`${riderId}/${bookingKey}`).digest('hex').slice(0, 32);
 
-const requireFreeRider = async (
-  transaction: Transaction,
-  { riderId, rideId, partner, trip }: RideRequest,
+const requireEligibleRider = async (
+  reader: DocumentReader,
+  { riderId, partner }: RideRequest,
 ): Promise<User> => {
-  const [user, rides] = await Promise.all([
-    requireUser(transaction, riderId),
-    readUnfinishedRides(riderId),
-  ]);
-  if (partner.needsLink) await requireLink(transaction, riderId, partner.id);
-  const otherRides = rides.filter(ride => ride.id !== rideId);
+  const user = await requireUser(reader, riderId);
+  if (partner.needsLink) await requireLink(reader, riderId, partner.id);
+  return user;
+};
+
+const requireNoClash = async ({ riderId, rideId, trip }: RideRequest): Promise<void> => {
+  const otherRides = (await readUnfinishedRides(riderId)).filter(ride => ride.id !== rideId);
   const clash = clashWith(trip, otherRides, Date.now());
   if (clash) throw refusal(clash.reason, { rideId: clash.rideId });
-  return user;
 };
 
 const freshOffer = async (
@@ -56,53 +56,55 @@ const freshOffer = async (
   return same;
 };
 
-/** Does nothing if the ride exists. Starts over if a concurrent booking commits first. */
-const writeRide = async (request: RideRequest, offer: QuotedOffer): Promise<void> => {
-  // Read outside the transaction, where two bookings that had both read them would deadlock.
-  const [lock, ride] = await Promise.all([
-    getRideCreationLock(request.riderId).get(),
-    ridesOf(request.riderId).doc(request.rideId).get(),
-  ]);
-  if (ride.exists) return;
-
+/** Returns false, with nothing written, if another ride was created since `lock` was read. */
+const commitRide = async (
+  request: RideRequest,
+  offer: QuotedOffer,
+  lock: DocumentSnapshot,
+): Promise<boolean> => {
   const isCommitted = await db()
     .runTransaction(async transaction => {
-      const { name } = await requireFreeRider(transaction, request);
+      const { name } = await requireEligibleRider(transaction, request);
       createRide(transaction, newRide(request, offer, name), lock);
       return true;
     })
     .catch(ignoreCode(GrpcStatus.FAILED_PRECONDITION))
     .catch(ignoreCode(GrpcStatus.ALREADY_EXISTS));
-  if (!isCommitted) await writeRide(request, offer);
+  return isCommitted ?? false;
 };
 
-const book = async (
-  asked: CheckedRequestOf<'bookRide'>,
+const handleBooking = async (
+  input: CheckedRequestOf<'bookRide'>,
   riderId: string,
-  { adapters, scheduler }: Backend,
+  backend: Backend,
 ): Promise<Replies['bookRide']> => {
-  const rideId = rideIdFor(riderId, asked.bookingKey);
+  const rideId = rideIdFor(riderId, input.bookingKey);
+  // `lock` is read before the rider's rides, so that `commitRide` detects any ride created later.
+  const [existingRide, lock] = await Promise.all([
+    ridesOf(riderId).doc(rideId).get(),
+    getRideCreationLock(riderId).get(),
+  ]);
   // First, since a retry must give the same ride whatever has changed meanwhile.
-  if ((await ridesOf(riderId).doc(rideId).get()).exists) return { outcome: 'booked', rideId };
+  if (existingRide.exists) return { outcome: 'booked', rideId };
 
-  const plan = await planSearch(asked.trip, asked.quote.partnerId);
+  const plan = await planSearch(input.trip, input.quote.partnerId);
   const [partner] = plan.partners;
-  if (!partner?.paymentMethods.includes(asked.paymentMethod)) throw refusal('payment_unsupported');
-  const request = { ...asked, riderId, rideId, partner, tripKind: plan.tripKind };
-  // Checked again when the ride is written; this spares the rider a wait for a price first.
-  await db().runTransaction(reader => requireFreeRider(reader, request), { readOnly: true });
+  if (!partner?.paymentMethods.includes(input.paymentMethod)) throw refusal('payment_unsupported');
+  const request = { ...input, riderId, rideId, partner, tripKind: plan.tripKind };
+  await Promise.all([requireEligibleRider(db(), request), requireNoClash(request)]);
 
-  const offer = await freshOffer(request, plan, adapters);
-  if (riseNeedsConsent(asked.quote, offer.quote))
+  const offer = await freshOffer(request, plan, backend.adapters);
+  if (riseNeedsConsent(input.quote, offer.quote))
     return { outcome: 'price_changed', quote: offer.quote };
 
-  await writeRide(request, offer);
-  await queueLook(scheduler, { riderId, rideId, turn: FIRST_TURN }, 0);
+  // A retry follows only another booking's commit, so the rider's rate limit bounds the recursion.
+  if (!(await commitRide(request, offer, lock))) return handleBooking(input, riderId, backend);
+  await queueLook(backend.scheduler, { riderId, rideId, turn: FIRST_TURN }, 0);
   return { outcome: 'booked', rideId };
 };
 
 /** Answers at `searching`; the `followRide` task then books with the partner. */
 export const bookRide = (backend: Backend): HttpsFunction =>
-  callable('bookRide', { secrets: secretsOf(backend.adapters) }, (asked, { riderId }) =>
-    book(asked, riderId, backend),
+  callable('bookRide', { secrets: secretsOf(backend.adapters) }, (input, { riderId }) =>
+    handleBooking(input, riderId, backend),
   );
