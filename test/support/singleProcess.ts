@@ -1,11 +1,6 @@
 import { urlOf } from '../../dev/stack/address';
 import type { Child } from '../../dev/stack/child';
-import {
-  adminEnvironment,
-  backendEnvironment,
-  SECRETS,
-  type Environment,
-} from '../../dev/stack/environment';
+import { adminEnvironment, backendEnvironment, SECRETS } from '../../dev/stack/environment';
 import { typeScript, type Program } from '../../dev/stack/program';
 import type { Supervisor } from '../../dev/stack/supervisor';
 import { testStack } from './address';
@@ -20,8 +15,8 @@ export interface Usage {
 }
 
 export interface SingleProcess {
-  /** Sends SIGKILL to the process if it is running, and starts a new one with `extraEnv` added. */
-  restart: (extraEnv?: Environment) => Promise<void>;
+  /** Sends SIGKILL to the process if it is running, and starts a new one. */
+  restart: () => Promise<void>;
   usage: () => Promise<Usage>;
 }
 
@@ -37,6 +32,9 @@ const HOST: Program = {
     TZ: 'UTC',
     FUNCTIONS_EMULATOR: 'true',
     FIREBASE_CONFIG: JSON.stringify({ projectId: testStack.project }),
+    // Otherwise each ID token costs a request to the Auth emulator, which production does not make.
+    FIREBASE_DEBUG_MODE: 'true',
+    FIREBASE_DEBUG_FEATURES: JSON.stringify({ skipTokenVerification: true }),
   },
   readyLine: /Functions listening/,
 };
@@ -48,9 +46,9 @@ const HOST: Program = {
 export const createSingleProcess = (supervisor: Supervisor): SingleProcess => {
   let running: Child | undefined;
   return {
-    restart: async extraEnv => {
+    restart: async () => {
       await running?.stop('SIGKILL');
-      running = await supervisor.run({ ...HOST, env: { ...HOST.env, ...extraEnv } });
+      running = await supervisor.run(HOST);
     },
     usage: async () => {
       const response = await fetch(`${urlOf(testStack, 'functions')}/usage`);

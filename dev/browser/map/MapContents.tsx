@@ -3,6 +3,7 @@ import { useEffect, type ReactNode } from 'react';
 import { mapColors, ROUTE_WIDTH } from '../../../src/infrastructure/device/map/mapLook';
 import type { MapViewProps } from '../../../src/infrastructure/mapView';
 import { PreviewMarker } from './PreviewMarker';
+import { runAfterPaint } from './runAfterPaint';
 import { showLabels } from './showLabels';
 import { StreetLayer } from './StreetLayer';
 import { useCamera } from './useCamera';
@@ -12,8 +13,12 @@ export function MapContents({ map, ...props }: MapViewProps & { map: LeafletMap 
   useCamera(map, props);
 
   useEffect(() => {
-    const streets = new StreetLayer(mapColors(dark)).addTo(map);
-    return () => void streets.remove();
+    const streets = new StreetLayer(mapColors(dark));
+    const cancelDrawing = runAfterPaint(() => streets.addTo(map));
+    return () => {
+      cancelDrawing();
+      streets.remove();
+    };
   }, [map, dark]);
 
   // As text, so that the names are laid out again only when a stop has really moved.

@@ -8,6 +8,7 @@ import {
   STREET_ZOOM,
 } from '../../../src/infrastructure/device/map/mapLook';
 import type { MapViewProps } from '../../../src/infrastructure/mapView';
+import { runAfterPaint } from './runAfterPaint';
 
 const RIDER_INPUT = ['pointerdown', 'wheel', 'keydown'];
 
@@ -62,7 +63,8 @@ export function useCamera(map: LeafletMap, props: MapViewProps): void {
   });
 
   const signature = focusSignature(props);
-  useEffect(() => refocus(true), [signature]);
+  useEffect(() => refocus(false), []);
+  useEffect(() => runAfterPaint(() => refocus(true)), [signature]);
 
   useEffect(() => {
     const listening = new AbortController();

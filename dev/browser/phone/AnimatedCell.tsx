@@ -6,6 +6,14 @@ import type { AnimatedCellProps } from '../../../src/infrastructure/services';
 /** Keeps a row on its own compositor layer, so that each animation does not repaint the list. */
 const LAYER_STYLE = { willChange: 'transform, opacity', contain: 'layout' } as ViewStyle;
 
+const fadeIn = (element: HTMLElement): Animation => element.animate({ opacity: [0.4, 1] }, 120);
+
+const slideFrom = (element: HTMLElement, rowOffset: number): Animation =>
+  element.animate(
+    { transform: [`translateY(${rowOffset * 100}%)`, 'none'] },
+    { duration: 200, easing: 'ease-out' },
+  );
+
 /** Uses the Web Animations API, because Reanimated forces a style recalculation for each row. */
 export function AnimatedCell({
   index,
@@ -21,16 +29,12 @@ export function AnimatedCell({
   useLayoutEffect(() => {
     const previousIndex = previousIndexRef.current;
     previousIndexRef.current = index;
-    if (!isAnimated || isMotionReduced) return;
-    if (previousIndex === undefined) {
-      elementRef.current?.animate({ opacity: [0.4, 1] }, 120);
-    } else {
-      const startTransform = `translateY(${(previousIndex - index) * 100}%)`;
-      elementRef.current?.animate(
-        { transform: [startTransform, 'none'] },
-        { duration: 200, easing: 'ease-out' },
-      );
-    }
+    const element = elementRef.current;
+    if (!element || !isAnimated || isMotionReduced) return;
+    const animation =
+      previousIndex === undefined ? fadeIn(element) : slideFrom(element, previousIndex - index);
+    // Overlapping animations of one element run on the main thread, and not on the compositor.
+    return () => animation.cancel();
   }, [index, isAnimated, isMotionReduced]);
 
   return (

@@ -80,10 +80,10 @@ const handleBooking = async (
 ): Promise<Replies['bookRide']> => {
   const rideId = rideIdFor(riderId, input.bookingKey);
   // `lock` is read before the rider's rides, so that `commitRide` detects any ride created later.
-  const [existingRide, lock] = await Promise.all([
-    ridesOf(riderId).doc(rideId).get(),
-    getRideCreationLock(riderId).get(),
-  ]);
+  const [existingRide, lock] = (await db().getAll(
+    ridesOf(riderId).doc(rideId),
+    getRideCreationLock(riderId),
+  )) as [DocumentSnapshot, DocumentSnapshot];
   // First, since a retry must give the same ride whatever has changed meanwhile.
   if (existingRide.exists) return { outcome: 'booked', rideId };
 

@@ -11,6 +11,10 @@ export const useFollowedRides = createRiderCopy<{ rides: Ride[] }>('followedRide
 /** Not copied to the phone, so that a restart opens the active ride again. */
 const usePutAside = createRiderStore<{ rideId?: string }>({});
 
+/** Whether the ride is unfinished and has had a driver assigned. */
+export const isAssigned = (ride: Ride): boolean =>
+  isUnfinished(ride) && ride.status !== 'searching';
+
 export const keepRides = (news: Ride[]): void =>
   void useFollowedRides.setState(({ rides }) => {
     const byId = new Map(rides.map(ride => [ride.id, ride]));

@@ -1,5 +1,6 @@
 export * from './endingWords';
 export {
+  isAssigned,
   leaveRide,
   useActiveRide,
   useFollowedRides,

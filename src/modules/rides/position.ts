@@ -1,11 +1,9 @@
-import { activeRideOf, type RidePosition } from '@kitna/core';
+import type { Ride, RidePosition } from '@kitna/core';
 import { doc } from 'firebase/firestore';
-import { useEffect } from 'react';
-import { serverNow } from '../../infrastructure/clock';
 import { watchDocument } from '../../infrastructure/listeners';
 import { createRiderCopy } from '../../infrastructure/riderStores';
 import { riderCollection } from '../auth';
-import { useFollowedRides } from './followedRides';
+import { isAssigned, useFollowedRides } from './followedRides';
 import { useInterruptions } from './interruptions';
 
 const usePositionsCopy = createRiderCopy<{ positions: RidePosition[] }>('ridePositions', {
@@ -38,17 +36,28 @@ const watchPosition = (rideId: string): (() => void) => {
 };
 
 /** Returns the vehicle's last known position, also offline and after a restart. */
-export const useRidePosition = (rideId: string): RidePosition | undefined => {
-  useEffect(() => watchPosition(rideId), [rideId]);
-  return usePositionsCopy(({ positions }) =>
-    positions.find(position => position.rideId === rideId),
-  );
-};
+export const useRidePosition = (rideId: string): RidePosition | undefined =>
+  usePositionsCopy(({ positions }) => positions.find(position => position.rideId === rideId));
 
-/** Keeps the stored position current while the ride's screen is closed, for an offline SOS. */
-export const useActiveRidePositionListener = (isSignedIn: boolean): void => {
-  const rideId = useFollowedRides(({ rides }) => activeRideOf(rides, serverNow())?.id);
-  useEffect(() => {
-    if (isSignedIn && rideId) return watchPosition(rideId);
-  }, [isSignedIn, rideId]);
+/** Listens to each assigned ride's position, also while its screen is closed, for an offline SOS. */
+export const watchRidePositions = (): (() => void) => {
+  const unsubscribeByRideId = new Map<string, () => void>();
+  const updateListeners = (rides: Ride[]): void => {
+    const rideIds = rides.filter(isAssigned).map(ride => ride.id);
+    for (const [rideId, unsubscribe] of unsubscribeByRideId) {
+      if (rideIds.includes(rideId)) continue;
+      unsubscribe();
+      unsubscribeByRideId.delete(rideId);
+    }
+    for (const rideId of rideIds) {
+      if (!unsubscribeByRideId.has(rideId)) unsubscribeByRideId.set(rideId, watchPosition(rideId));
+    }
+  };
+
+  updateListeners(useFollowedRides.getState().rides);
+  const unsubscribeFromRides = useFollowedRides.subscribe(({ rides }) => updateListeners(rides));
+  return () => {
+    unsubscribeFromRides();
+    updateListeners([]);
+  };
 };

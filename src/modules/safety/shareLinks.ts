@@ -1,8 +1,8 @@
-import { SECOND_MS, isUnfinished } from '@kitna/core';
+import { SECOND_MS } from '@kitna/core';
 import { call } from '../../infrastructure/callables';
 import { useOnline } from '../../infrastructure/connectivity';
 import { createRiderCopy } from '../../infrastructure/riderStores';
-import { useFollowedRides } from '../rides';
+import { isAssigned, useFollowedRides } from '../rides';
 
 const LINK_TIMEOUT_MS = 8 * SECOND_MS;
 const RETRY_MS = 10 * SECOND_MS;
@@ -42,7 +42,7 @@ export const obtainShareLink = async (rideId: string): Promise<string | undefine
 
 const obtainMissingLinks = (): void => {
   for (const ride of useFollowedRides.getState().rides)
-    if (isUnfinished(ride) && ride.status !== 'searching') void obtainShareLink(ride.id);
+    if (isAssigned(ride)) void obtainShareLink(ride.id);
 };
 
 /** Has each ride's link on the phone from the moment it has a driver, so that SOS works offline. */

@@ -5,11 +5,7 @@ import { watchHistory } from '../../modules/history';
 import { watchPartnerLinks } from '../../modules/partners';
 import { watchSavedPlaces } from '../../modules/places';
 import { stopComparing } from '../../modules/quotes';
-import {
-  useActiveRidePositionListener,
-  watchLastRide,
-  watchUnfinishedRides,
-} from '../../modules/rides';
+import { watchLastRide, watchRidePositions, watchUnfinishedRides } from '../../modules/rides';
 import { watchContacts, watchShareLinks } from '../../modules/safety';
 
 /** Each starts a listener and returns the way to stop it. */
@@ -18,6 +14,7 @@ const WATCHERS: (() => () => void)[] = [
   watchCatalog,
   watchSavedPlaces,
   watchUnfinishedRides,
+  watchRidePositions,
   watchLastRide,
   watchPartnerLinks,
   watchContacts,
@@ -28,7 +25,6 @@ const WATCHERS: (() => () => void)[] = [
 /** Everything that listens for as long as a rider is signed in, and no longer. */
 export const useRiderWatchers = (): void => {
   const riderId = useRiderId();
-  useActiveRidePositionListener(riderId !== undefined);
   useEffect(() => {
     if (!riderId) return;
     const stops = [...WATCHERS.map(watch => watch()), stopComparing];

@@ -1,6 +1,7 @@
 import { SECOND_MS, isCancellable, isScheduled, type Ride } from '@kitna/core';
 import { useState, type ReactElement } from 'react';
 import { useServerNow } from '../../../infrastructure/clock';
+import type { MapViewProps } from '../../../infrastructure/mapView';
 import { useRidePosition } from '../../../modules/rides';
 import { IconButton, MapSheetLayout } from '../../../shared/components';
 import { ThemedMap } from '../../parts/ThemedMap';
@@ -9,7 +10,7 @@ import { CancelPopup } from './CancelPopup';
 import { LivePanel } from './live/LivePanel';
 import { useLiveMap } from './live/useLiveMap';
 import { RideNotices } from './RideNotices';
-import { SearchingMap } from './waiting/SearchingMap';
+import { SearchRings } from './waiting/SearchRings';
 import { WaitingPanel } from './waiting/WaitingPanel';
 
 interface UnfinishedRideProps {
@@ -17,7 +18,15 @@ interface UnfinishedRideProps {
   onMinimise: () => void;
 }
 
-/** Scheduled, searching or live. They share one sheet, so a question stays open across a change. */
+const getPickupView = ({
+  trip: { pickup },
+}: Ride): Pick<MapViewProps, 'still' | 'focus' | 'markers'> => ({
+  still: true,
+  focus: [pickup],
+  markers: [{ id: 'pickup', kind: 'pickup', lat: pickup.lat, lng: pickup.lng }],
+});
+
+/** Scheduled, searching or live. The map, the sheet and an open popup persist across a status change. */
 export const UnfinishedRide = ({ ride, onMinimise }: UnfinishedRideProps): ReactElement => {
   const now = useServerNow(5 * SECOND_MS);
   const position = useRidePosition(ride.id);
@@ -26,17 +35,18 @@ export const UnfinishedRide = ({ ride, onMinimise }: UnfinishedRideProps): React
   const { view, followAgain } = useLiveMap(ride, scheduled ? undefined : position);
 
   const live = ride.status !== 'searching';
+  const isSearching = !live && !scheduled;
   const cancel = (): void => setCancelling(true);
   return (
     <>
       <MapSheetLayout
-        map={padding =>
-          live || scheduled ? (
-            <ThemedMap {...view} padding={padding} />
-          ) : (
-            <SearchingMap pickup={ride.trip.pickup} padding={padding} />
-          )
-        }
+        map={padding => (
+          <>
+            <ThemedMap {...(isSearching ? getPickupView(ride) : view)} padding={padding} />
+            {isSearching && <SearchRings padding={padding} />}
+          </>
+        )}
+        isFixed={isSearching}
         topLeft={<IconButton floating icon="chevron-down" label="Minimise" onPress={onMinimise} />}
         topRight={live && <SosButton ride={ride} />}
         aboveSheet={

@@ -1,7 +1,7 @@
 import BottomSheet, { BottomSheetScrollView } from '@gorhom/bottom-sheet';
 import { Layout } from '@ui-kitten/components';
 import { useMemo, useState, type ReactElement, type ReactNode } from 'react';
-import { StyleSheet, View, type ViewProps } from 'react-native';
+import { ScrollView, StyleSheet, View, type ViewProps } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { floatingShadow, radius, size, space } from '../../theme';
 
@@ -19,6 +19,8 @@ interface MapSheetLayoutProps {
   aboveSheet?: ReactNode;
   /** Stays in view under the sheet, however far that is scrolled or lowered. */
   footer?: ReactNode;
+  /** Fixed content cannot be dragged, and shows in the first frame, before the sheet is measured. */
+  isFixed?: boolean;
   children: ReactNode;
 }
 
@@ -29,7 +31,7 @@ const Handle = (): ReactElement => (
 );
 
 const Surface = ({ style }: Pick<ViewProps, 'style'>): ReactElement => (
-  <Layout style={[style, styles.surface]} />
+  <Layout style={[style, styles.roundedTop, styles.surface]} />
 );
 
 /** A full-bleed map under floating buttons and a sheet that is as tall as its content. */
@@ -39,6 +41,7 @@ export const MapSheetLayout = ({
   topRight,
   aboveSheet,
   footer,
+  isFixed,
   children,
 }: MapSheetLayoutProps): ReactElement => {
   const insets = useSafeAreaInsets();
@@ -64,13 +67,22 @@ export const MapSheetLayout = ({
     () => [collapsedHeight, expandedHeight],
     [collapsedHeight, expandedHeight],
   );
-  const sheetHeight = collapsed ? collapsedHeight : expandedHeight;
+  const sheetHeight = collapsed && !isFixed ? collapsedHeight : expandedHeight;
 
   // Under MIN_MAP_HEIGHT the camera also uses the area between the top buttons.
   const isMapShort = availableHeight - sheetHeight < MIN_MAP_HEIGHT;
   const mapPadding = { top: isMapShort ? insets.top : topBarHeight, bottom: sheetHeight };
   // On a short map `aboveSheet` would overlap `topRight`, so it moves into the same row.
   const sharesTopRow = isMapShort && Boolean(topRight);
+
+  const content = (
+    <View
+      style={[styles.content, { paddingBottom: bottomInset + space.md }]}
+      onLayout={event => setContentHeight(event.nativeEvent.layout.height || contentHeight)}
+    >
+      {children}
+    </View>
+  );
 
   return (
     <Layout style={styles.fill}>
@@ -101,17 +113,16 @@ export const MapSheetLayout = ({
             accessibilityRole="none"
             accessibilityLabel={null}
           >
-            <BottomSheetScrollView>
-              <View
-                style={[styles.content, { paddingBottom: bottomInset + space.md }]}
-                onLayout={event =>
-                  setContentHeight(event.nativeEvent.layout.height || contentHeight)
-                }
-              >
-                {children}
-              </View>
-            </BottomSheetScrollView>
+            <BottomSheetScrollView>{!isFixed && content}</BottomSheetScrollView>
           </BottomSheet>
+        )}
+        {/* Covers the empty sheet, which is then already in position when `isFixed` ends. */}
+        {isFixed && (
+          <View style={[styles.fixedArea, { top: topBarHeight }]}>
+            <Layout style={[styles.roundedTop, styles.fixedPanel]}>
+              <ScrollView alwaysBounceVertical={false}>{content}</ScrollView>
+            </Layout>
+          </View>
         )}
       </View>
       {footer ? (
@@ -126,11 +137,17 @@ const styles = StyleSheet.create({
   container: { flex: 1, overflow: 'hidden' },
   left: { position: 'absolute', left: space.lg },
   right: { position: 'absolute', right: space.lg, flexDirection: 'row', gap: space.sm },
-  surface: {
-    borderTopLeftRadius: radius.sheet,
-    borderTopRightRadius: radius.sheet,
-    boxShadow: floatingShadow,
+  roundedTop: { borderTopLeftRadius: radius.sheet, borderTopRightRadius: radius.sheet },
+  surface: { boxShadow: floatingShadow },
+  fixedArea: {
+    position: 'absolute',
+    left: 0,
+    right: 0,
+    bottom: 0,
+    justifyContent: 'flex-end',
+    pointerEvents: 'box-none',
   },
+  fixedPanel: { flexShrink: 1, paddingTop: HANDLE_HEIGHT },
   handle: { height: HANDLE_HEIGHT, alignItems: 'center', justifyContent: 'center' },
   grip: { width: 40, height: 4, borderRadius: radius.round },
   content: { gap: space.md, paddingHorizontal: space.edge, paddingTop: space.xs },
