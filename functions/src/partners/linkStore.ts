@@ -47,11 +47,7 @@ export const saveLink = (riderId: string, partnerId: string, token: string): Pro
   });
 
 /** A link made after the refused call began has a newer token, and stays. */
-export const expireLink = (
-  riderId: string,
-  partnerId: string,
-  askedAt = Date.now(),
-): Promise<void> =>
+export const expireLink = (riderId: string, partnerId: string, askedAt: number): Promise<void> =>
   db().runTransaction(async transaction => {
     const linkDoc = partnerLinksOf(riderId).doc(partnerId);
     const link = (await transaction.get(linkDoc)).data();

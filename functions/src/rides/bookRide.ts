@@ -76,7 +76,7 @@ const commitRide = async (
 const handleBooking = async (
   input: CheckedRequestOf<'bookRide'>,
   riderId: string,
-  backend: Backend,
+  adapters: Adapters,
 ): Promise<Replies['bookRide']> => {
   const rideId = rideIdFor(riderId, input.bookingKey);
   // `lock` is read before the rider's rides, so that `commitRide` detects any ride created later.
@@ -93,18 +93,22 @@ const handleBooking = async (
   const request = { ...input, riderId, rideId, partner, tripKind: plan.tripKind };
   await Promise.all([requireEligibleRider(db(), request), requireNoClash(request)]);
 
-  const offer = await freshOffer(request, plan, backend.adapters);
+  const offer = await freshOffer(request, plan, adapters);
   if (riseNeedsConsent(input.quote, offer.quote))
     return { outcome: 'price_changed', quote: offer.quote };
 
   // A retry follows only another booking's commit, so the rider's rate limit bounds the recursion.
-  if (!(await commitRide(request, offer, lock))) return handleBooking(input, riderId, backend);
-  await queueLook(backend.scheduler, { riderId, rideId, turn: FIRST_TURN }, 0);
+  if (!(await commitRide(request, offer, lock))) return handleBooking(input, riderId, adapters);
   return { outcome: 'booked', rideId };
 };
 
 /** Answers at `searching`; the `followRide` task then books with the partner. */
 export const bookRide = (backend: Backend): HttpsFunction =>
-  callable('bookRide', { secrets: secretsOf(backend.adapters) }, (input, { riderId }) =>
-    handleBooking(input, riderId, backend),
-  );
+  callable('bookRide', { secrets: secretsOf(backend.adapters) }, async (input, { riderId }) => {
+    const reply = await handleBooking(input, riderId, backend.adapters);
+    // Also for an existing ride, whose first request may have failed between the commit and here.
+    if (reply.outcome === 'booked') {
+      await queueLook(backend.scheduler, { riderId, rideId: reply.rideId, turn: FIRST_TURN }, 0);
+    }
+    return reply;
+  });

@@ -1,6 +1,6 @@
 import type { PricedQuote, RequestOf } from '@kitna/core';
 import { randomUUID } from 'expo-crypto';
-import { startTransition, useRef, useState } from 'react';
+import { useRef, useState } from 'react';
 import { call } from '../../infrastructure/callables';
 import { reasonOf, type FailureReason } from '../../infrastructure/failures';
 import { useUnfinishedRides } from '../rides';
@@ -54,11 +54,8 @@ export const useBooking = (quoteId: string, onPriceRise: (quote: PricedQuote) =>
     book: order => {
       if (sending.current) return;
       sending.current = true;
-      // As a transition, this renders after the request has been sent and not before.
-      startTransition(() => {
-        setEarlierIds(earlierIds ?? rides.map(ride => ride.id));
-        setOutcome({ busy: true });
-      });
+      setEarlierIds(earlierIds ?? rides.map(ride => ride.id));
+      setOutcome({ busy: true });
       void send(order).then(setOutcome);
     },
   };

@@ -1,5 +1,6 @@
 import { MORNING, quoteAt, startWorld, type World } from './world';
 import { HOUR_MS, MINUTE_MS, formatDayAndClock, isScheduled, toIso } from '@kitna/core';
+import { randomUUID } from 'node:crypto';
 import { beforeEach, describe, expect, it } from 'vitest';
 import { userDoc } from '../../../functions/src/platform/firestore';
 import { refusedFor } from '../support/callDirectly';
@@ -199,4 +200,23 @@ describe('a scheduled ride', () => {
     expect((await world.ride(rideId))?.status).toBe('failed');
     expect(world.adapter.cancel).toHaveBeenCalledWith(expect.anything(), 'abandoned');
   });
+});
+
+it('queues the first task again on a retry, in case the first request did not', async () => {
+  const bookingKey = randomUUID();
+  const rideId = await world.book({ bookingKey });
+  world.queued.length = 0;
+
+  await world.book({ bookingKey });
+  await world.pass();
+  expect([...world.held.keys()]).toEqual([rideId]);
+});
+
+it('refuses a booking if another ride is created during its price check', async () => {
+  world.adapter.quote.mockImplementationOnce(async () => {
+    await world.book();
+    return world.offers;
+  });
+  await expect(world.request()).rejects.toMatchObject(refusedFor('ride_active'));
+  expect(await world.rides()).toHaveLength(1);
 });
