@@ -91,6 +91,8 @@ export const GoogleMap = (props: MapViewProps): ReactElement => {
         },
       ]}
       aria-hidden={props.still}
+      // Otherwise a change of `still` flattens this view, and Android recreates the reparented map.
+      collapsable={false}
       onLayout={({ nativeEvent: { layout } }) => layout.height > 0 && setSize(layout)}
     >
       {size && <SizedMap size={size} {...props} />}

@@ -1,6 +1,6 @@
 import BottomSheet, { BottomSheetScrollView } from '@gorhom/bottom-sheet';
 import { Layout } from '@ui-kitten/components';
-import { useMemo, useState, type ReactElement, type ReactNode } from 'react';
+import { useEffect, useMemo, useRef, useState, type ReactElement, type ReactNode } from 'react';
 import { ScrollView, StyleSheet, View, type ViewProps } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { floatingShadow, radius, size, space } from '../../theme';
@@ -50,6 +50,11 @@ export const MapSheetLayout = ({
   const [collapsed, setCollapsed] = useState(false);
   const [hidden, setHidden] = useState(false);
 
+  const sheetRef = useRef<BottomSheet>(null);
+  useEffect(() => {
+    if (isFixed && collapsed) sheetRef.current?.expand();
+  }, [isFixed, collapsed]);
+
   // An inactive screen reports height 0, at which the snap points coincide and the sheet collapses.
   const updateContainerHeight = (height: number): void => {
     setHidden(height === 0);
@@ -67,7 +72,7 @@ export const MapSheetLayout = ({
     () => [collapsedHeight, expandedHeight],
     [collapsedHeight, expandedHeight],
   );
-  const sheetHeight = collapsed && !isFixed ? collapsedHeight : expandedHeight;
+  const sheetHeight = collapsed ? collapsedHeight : expandedHeight;
 
   // Under MIN_MAP_HEIGHT the camera also uses the area between the top buttons.
   const isMapShort = availableHeight - sheetHeight < MIN_MAP_HEIGHT;
@@ -101,6 +106,7 @@ export const MapSheetLayout = ({
         )}
         {!hidden && (
           <BottomSheet
+            ref={sheetRef}
             index={1}
             snapPoints={snapPoints}
             enableDynamicSizing={false}
