@@ -98,6 +98,7 @@ test('a new driver replaces one who drops out, and a failed cancel keeps the rid
   const second = await advanceRide(rider.uid);
   await expect(shown(page, second.driver?.plate)).toBeVisible();
   await expect(shown(page, second.otp)).toBeVisible();
+  await expect(page.getByText('You have a new driver')).toBeVisible();
 
   await button(page, 'Cancel ride').click();
   await button(page, 'Cancel and pay ₹30').click();

@@ -32,10 +32,10 @@ const openConfirm = async ({ trip = COMMUTE as Trip, prepare = storeMobile } = {
   return { wentTo };
 };
 
-const moveDropTo = async ({ lat, lng }: { lat: number; lng: number }) => {
+const movePin = async (stopName: string, { lat, lng }: { lat: number; lng: number }) => {
   await act(async () => screen.getByTestId('map').props.onDragEnd({ lat, lng }));
   await wait(1000);
-  await press('Confirm drop');
+  await press(`Confirm ${stopName}`);
 };
 
 beforeEach(() => syncClock(toIso(Date.now())));
@@ -168,16 +168,44 @@ test('an approximate stop is pinned first, and a moved pin meets the rules and a
   await openConfirm({ trip: { ...COMMUTE, drop: { ...KORAMANGALA, approx: true } } });
   expect(screen.queryByRole('button', { name: 'Book' })).toBeNull();
   await press('Check drop pin');
-  await moveDropTo(northOf(INDIRANAGAR, 100));
+  await movePin('drop', northOf(INDIRANAGAR, 100));
   expect(screen.getByText('Pickup and drop are too close.')).toBeOnTheScreen();
   expect(button('Book')).toBeDisabled();
 
   const drop = northOf(KORAMANGALA, 900);
   partnerAsks(180);
   await press('Move pin');
-  await moveDropTo(drop);
+  await movePin('drop', drop);
   await press('Book');
   expect(bookRide().mock.calls).toMatchObject([
     [{ trip: { drop: { lat: drop.lat } }, quote: { fareMax: 180 } }],
   ]);
+});
+
+test('an approximate pickup is booked at its moved pin', async () => {
+  const movedPickup = northOf(INDIRANAGAR, 300);
+  await openConfirm({ trip: { ...COMMUTE, pickup: { ...INDIRANAGAR, approx: true } } });
+  await press('Check pickup pin');
+  await movePin('pickup', movedPickup);
+  await press('Book');
+  expect(bookRide().mock.calls).toMatchObject([[{ trip: { pickup: { lat: movedPickup.lat } } }]]);
+});
+
+test('the map has a marker at each stop', async () => {
+  await openConfirm();
+  expect(screen.getByTestId('map').props.markers).toMatchObject([
+    { kind: 'pickup', lat: INDIRANAGAR.lat, lng: INDIRANAGAR.lng },
+    { kind: 'drop', lat: KORAMANGALA.lat, lng: KORAMANGALA.lng },
+  ]);
+});
+
+test('dismissing the price prompt does not accept the higher fare', async () => {
+  const { wentTo } = await openConfirm();
+  partnerAsks(240);
+  await press('Book');
+  await act(async () => fireEvent(screen.getByText('The fare has gone up'), 'accessibilityEscape'));
+
+  await press('Book');
+  expect(screen.getByText('The fare has gone up')).toBeOnTheScreen();
+  expect(wentTo('Ride')).toBe(false);
 });

@@ -1,41 +1,11 @@
 import { DAY_MS, HOUR_MS, MINUTE_MS, toIso, type Ride } from '@kitna/core';
 import { act, fireEvent, screen } from '@testing-library/react-native';
-import { enableNetwork } from 'firebase/firestore';
-import { RideScreen } from '../../../src/presentation/screens/ride/RideScreen';
 import { COMMUTE } from '../../functions/support/samples';
-import {
-  backend,
-  refusal,
-  renderApp,
-  renderScreen,
-  RIDER_ID,
-  setAppState,
-  setOnline,
-} from '../support';
-import { button, press, skip, storeMobile, storeRide, wait } from './support';
+import { backend, refusal, renderApp, RIDER_ID, setAppState } from '../support';
+import { expectShown, NINE_IST, openRide } from './rideScreen';
+import { button, press, skip, storeRide, wait } from './support';
 
 jest.useFakeTimers();
-
-const NINE_IST = Date.parse('2027-01-08T03:30:00Z');
-
-const openRide = async (fields: Partial<Ride>) => {
-  await storeRide(fields);
-  return renderScreen(RideScreen, { params: { rideId: 'ride1' }, prepare: storeMobile });
-};
-
-const storePosition = (lat: number) =>
-  backend.put(`users/${RIDER_ID}/ridePositions/ride1`, {
-    rideId: 'ride1',
-    lat,
-    lng: 77.64,
-    heading: 0,
-    at: toIso(Date.now()),
-  });
-
-const vehicle = () =>
-  screen.getByTestId('map').props.markers.find(({ kind }: { kind: string }) => kind === 'car');
-
-const expectShown = (text: string | RegExp) => expect(screen.getByText(text)).toBeOnTheScreen();
 
 beforeEach(() => jest.setSystemTime(NINE_IST));
 
@@ -140,19 +110,6 @@ test('a link that expires during a ride can be renewed from it', async () => {
   expect(navigated.mock.calls).toMatchObject([[{ payload: { name: 'LinkPartner' } }]]);
 });
 
-test('a map that the rider has moved stays put until they follow the ride again', async () => {
-  const map = () => screen.getByTestId('map').props;
-  await openRide({ status: 'on_trip' });
-  await storePosition(12.96);
-  await act(async () => map().onDragStart());
-  await storePosition(12.95);
-  expect(vehicle().lat).toBe(12.95);
-  expect(map().focus[0].lat).toBe(12.96);
-
-  await press('Follow the ride');
-  expect(map().focus[0].lat).toBe(12.95);
-});
-
 test('tomorrow’s ride stays scheduled when its driver drops out tonight', async () => {
   await openRide({
     status: 'assigned',
@@ -165,65 +122,6 @@ test('tomorrow’s ride stays scheduled when its driver drops out tonight', asyn
   expectShown(/Tomorrow, 09:00/);
   expectShown(/Your driver dropped out/);
   expect(screen.queryByText(/keep looking/)).toBeNull();
-});
-
-test('offline keeps the last position with its time, and coming back reconnects at once', async () => {
-  await openRide({ status: 'on_trip' });
-  await skip(3 * MINUTE_MS);
-  await storePosition(12.95);
-  await skip(2 * MINUTE_MS);
-  await setOnline(false);
-  expectShown('Offline – last update at 09:03');
-  expect(vehicle()).toMatchObject({ lat: 12.95, glideMs: 5000 });
-
-  jest.mocked(enableNetwork).mockClear();
-  await setOnline(true);
-  expect(enableNetwork).toHaveBeenCalled();
-  expect(screen.queryByText(/^Offline/)).toBeNull();
-});
-
-test('a stored ride is labelled offline when no snapshot arrives within 5 s of launch', async () => {
-  await storeRide({ status: 'arriving', etaMin: 4 });
-  await renderApp();
-  screen.unmount();
-  const firestore = jest.requireMock('firebase/firestore');
-  const onSnapshotSpy = jest.spyOn(firestore, 'onSnapshot').mockReturnValue(() => {});
-
-  await renderApp();
-  await wait(5000);
-  onSnapshotSpy.mockRestore();
-
-  expectShown(/^Offline – last update at/);
-});
-
-test('a position received while the ride is minimised is available offline', async () => {
-  await storeRide({ status: 'on_trip' });
-  await renderApp();
-  await press('Minimise');
-  await wait(2000);
-  await storePosition(12.95);
-
-  await backend.setReachable(false);
-  await press(/^Live ride/);
-
-  expect(vehicle()).toMatchObject({ lat: 12.95 });
-});
-
-test('listeners that end in an error are attached again', async () => {
-  const firestore = jest.requireMock('firebase/firestore');
-  await storePosition(12.95);
-  const failing = jest.spyOn(firestore, 'onSnapshot').mockImplementation((...args) => {
-    setTimeout(args[3] as () => void);
-    return () => {};
-  });
-  await openRide({ status: 'on_trip' });
-  await wait(100);
-  failing.mockRestore();
-  expectShown('No connection');
-
-  await wait(5000);
-  expect(vehicle()).toMatchObject({ lat: 12.95 });
-  expect(screen.queryByText(/^Offline/)).toBeNull();
 });
 
 test('Summary waits for the final fare, and follows a change to it', async () => {

@@ -4,7 +4,15 @@ import { PassThrough } from 'node:stream';
 import { useOnline } from '../../../src/infrastructure/connectivity';
 import { compareFares, useComparison } from '../../../src/modules/quotes';
 import { CompareScreen } from '../../../src/presentation/screens/compare/CompareScreen';
-import { backend, INDIRANAGAR, refusal, renderScreen, setAppState, setOnline } from '../support';
+import {
+  backend,
+  INDIRANAGAR,
+  refusal,
+  renderScreen,
+  RIDER_ID,
+  setAppState,
+  setOnline,
+} from '../support';
 
 const pickup = { ...INDIRANAGAR, address: 'Indiranagar' };
 const drop = { lat: 12.9352, lng: 77.6245, address: 'Koramangala' };
@@ -78,6 +86,19 @@ test('each fare shows as it arrives, with no guess at a missing ETA', async () =
   expect(first).toHaveAccessibleName(/^Koel.*Mini ?Cash · UPI ?₹150 ?Cheapest$/);
   expect(first).toHaveProp('accessibilityHint', 'Needs a linked account');
   expect(second).toHaveAccessibleName(/^Neem ?Mini · 4 min away ?Cash · UPI ?₹180.*Surge$/);
+});
+
+test.each([
+  ['linked', 'Confirm'],
+  ['expired', 'LinkPartner'],
+])('a quote whose partner link is %s opens %s', async (status, expectedRoute) => {
+  const { navigated } = await compare();
+  await backend.put(`users/${RIDER_ID}/partnerLinks/Koel`, { partnerId: 'Koel', status });
+  await asking('Koel');
+  await answer('Koel', fare(150, { needsLink: true }));
+
+  await press(/^Koel/);
+  expect(navigated.mock.calls).toMatchObject([[{ payload: { name: expectedRoute } }]]);
 });
 
 test('chunks that are buffered together cause one store update', async () => {

@@ -79,6 +79,14 @@ describe('the stream', () => {
     expect(chunks[1]).toMatchObject({ quotes: [{ reason: 'timeout' }] });
   });
 
+  it('calls all of 250 partners before any has responded', async () => {
+    const quote = vi.fn(never);
+    const sellers = Array.from({ length: 250 }, (_, index) => [`partner${index}`, { quote }]);
+    streamFrom(openMarket(Object.fromEntries(sellers)));
+    await vi.advanceTimersByTimeAsync(0);
+    expect(quote).toHaveBeenCalledTimes(250);
+  });
+
   it('shares one search between partners, and aborts it once all have answered', async () => {
     const searches = new Set<Search>();
     const quote: Seller['quote'] = async (_call, search) => searches.add(search) && [];
