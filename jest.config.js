@@ -15,13 +15,17 @@ const ESBUILD_PACKAGES = [
   '@?firebase',
   '@react-navigation',
   '@ui-kitten',
+  'expo/virtual',
+  'react-native/Libraries/Renderer/implementations',
   'react-native-(gesture-handler|reanimated|screens|svg|worklets)',
 ];
 
 const SCRIPTS = '\\.[jt]sx?$';
 
 const createProject = (platform, testDirectory) => {
-  const { transform } = require(`jest-expo/${platform}/jest-preset`);
+  const [, { caller }] = require(`jest-expo/${platform}/jest-preset`).transform[SCRIPTS];
+  // As in the phone's bundles. Without an engine, Babel also compiles everything down to ES5.
+  const babelTransform = ['babel-jest', { caller: { ...caller, engine: 'hermes' } }];
   return {
     displayName: platform,
     preset: `jest-expo/${platform}`,
@@ -32,7 +36,8 @@ const createProject = (platform, testDirectory) => {
     transform: {
       [`node_modules/(${ESBUILD_PACKAGES.join('|')})/.+\\.(m?js|tsx?)$`]:
         '<rootDir>/test/app/support/esbuildTransformer.js',
-      '\\.mjs$': transform[SCRIPTS],
+      [SCRIPTS]: babelTransform,
+      '\\.mjs$': babelTransform,
     },
     transformIgnorePatterns: [
       `/node_modules/(?!${UNCOMPILED.join('|')})`,

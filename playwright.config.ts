@@ -27,6 +27,6 @@ export default defineConfig({
   // Slow tests mostly wait for real deadlines, so they start first and the others run beside them.
   projects: [
     { name: 'slow', grep: SLOW, timeout: 330_000 },
-    { name: 'quick', grepInvert: SLOW, timeout: 120_000, workers: 2 },
+    { name: 'quick', grepInvert: SLOW, timeout: 120_000, workers: 3 },
   ],
 });

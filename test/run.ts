@@ -78,15 +78,15 @@ const main = async (): Promise<void> => {
   console.log('Starting the test stack and exporting the browser entry…');
   const { supervisor } = await startTestStack({ web: 'export', minify: false });
   void supervisor.crashed.then(console.error);
-  console.log(`Ready at ${formatElapsedTime()}. Running Playwright, Vitest and Jest…`);
+  console.log(`Ready at ${formatElapsedTime()}. Running Jest, Playwright and Vitest…`);
 
   // The slow tests are idle until their deadlines. The other runners are sequential, because CPU
-  // contention makes quotes exceed the real 8 s timeout.
+  // contention makes quotes exceed the real 8 s timeout. Jest is first since it uses no emulator.
   const slowTests = runTests(supervisor, createPlaywrightRunner('slow'));
   const tallies = [
+    await runTests(supervisor, JEST_RUNNER),
     await runTests(supervisor, createPlaywrightRunner('quick')),
     await runTests(supervisor, VITEST_RUNNER),
-    await runTests(supervisor, JEST_RUNNER),
     await slowTests,
   ];
   await supervisor.stop();

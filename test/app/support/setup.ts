@@ -23,6 +23,9 @@ jest.mock('firebase/functions', () => jest.requireActual('./firebase/functions')
 UIManager.measureInWindow = jest.fn();
 UIManager.hasViewManagerConfig = name => name === 'AIRGoogleMap';
 
+// React captures a stack trace for each element, and Jest's default limit is 100 frames.
+Error.stackTraceLimit = 10;
+
 // The first render of a file loads most of React Native.
 configure({ asyncUtilTimeout: 30_000 });
 
