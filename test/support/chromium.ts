@@ -1,8 +1,7 @@
 import type { BrowserContextOptions, LaunchOptions } from '@playwright/test';
 import which from 'which';
 
-/** The headless shell is first because it starts no browser UI, and so uses less CPU time. */
-const NAMES = ['chromium-headless-shell', 'chromium', 'chromium-browser', 'google-chrome'];
+const NAMES = ['chromium', 'chromium-browser', 'google-chrome'];
 
 export const PHONE_SCREEN = {
   viewport: { width: 390, height: 844 },
