@@ -1,7 +1,9 @@
+import { QUOTE_LIFETIME_MS } from '@kitna/core';
+import type { Page } from '@playwright/test';
 import { arriveHome, checkPins, directPartners } from '../e2e/support/booking';
 import { comparisonEnds, quoting } from '../e2e/support/compare';
 import { UNREACHABLE } from '../e2e/support/fixtures';
-import { chooseDrop } from '../e2e/support/plan';
+import { chooseDrop, chooseRideType } from '../e2e/support/plan';
 import { setScenario } from '../support/partners';
 import { openCheapestQuote, pressButton, selectRadio } from './support/actions';
 import { test } from './support/fixtures';
@@ -11,7 +13,42 @@ test.beforeEach(async ({ page, rider }) => {
   await arriveHome(page, rider);
 });
 
+/** Replaces the body of each `getQuotes` response with the result of `editBody`. */
+const editQuotesResponse = (page: Page, editBody: (body: string) => string) =>
+  page.route('**/getQuotes', async route => {
+    const response = await route.fetch();
+    await route.fulfill({ response, body: editBody(await response.text()) });
+  });
+
 test.describe('Compare', () => {
+  test('autos', async ({ page, rider, captureScreen }) => {
+    await setScenario(rider.uid, { all: { delayMs: 0 } });
+    await chooseRideType(page, 'Auto');
+    await chooseDrop(page);
+    await comparisonEnds(page);
+    await captureScreen('compare-auto');
+  });
+
+  test('expired quotes', async ({ page, captureScreen }) => {
+    await chooseDrop(page);
+    await comparisonEnds(page);
+    await page.clock.setSystemTime(Date.now() + QUOTE_LIFETIME_MS);
+    await captureScreen('compare-expired', 'These fares have expired');
+  });
+
+  test('a stream that ends early', async ({ page, captureScreen }) => {
+    await editQuotesResponse(page, body => `${body.split('\n\n', 5).join('\n\n')}\n\n`);
+    await chooseDrop(page);
+    await captureScreen('compare-connection-dropped', 'The connection dropped');
+  });
+
+  test('no partner for the ride type', async ({ page, captureScreen }) => {
+    const opening = { asking: [], serverTime: new Date().toISOString() };
+    await editQuotesResponse(page, () => `data: ${JSON.stringify({ message: opening })}\n\n`);
+    await chooseDrop(page);
+    await captureScreen('compare-no-partners', 'Nobody serves this yet');
+  });
+
   test('partners that time out', async ({ page, rider, captureScreen }) => {
     const surgeOffer = { surge: true, vehicleClass: 'Prime Executive Extra Legroom' };
     await setScenario(rider.uid, {

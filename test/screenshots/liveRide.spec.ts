@@ -2,7 +2,7 @@ import { HOUR_MS, MINUTE_MS, toIso } from '@kitna/core';
 import { UNREACHABLE } from '../e2e/support/fixtures';
 import { storeRide } from '../functions/support/storeRide';
 import { db } from '../support/admin';
-import { dropDriver } from '../support/partners';
+import { advanceRide, dropDriver } from '../support/partners';
 import { bookAssignedRide, openStoredRide, pressButton } from './support/actions';
 import { test } from './support/fixtures';
 import { LONG_NAMES } from './support/longNames';
@@ -51,6 +51,15 @@ test('a driver who drops out', async ({ page, rider, captureScreen }) => {
   await bookAssignedRide(page, rider);
   await dropDriver(rider.uid);
   await captureScreen('ride-driver-dropped', 'Finding another driver');
+  await advanceRide(rider.uid);
+  await captureScreen('ride-new-driver', 'You have a new driver');
+});
+
+test('a link that expires', async ({ page, rider, captureScreen }) => {
+  await openStoredRide(page, rider, { status: 'arriving' });
+  const link = { partnerId: 'neem', status: 'expired' };
+  await db.doc(`users/${rider.uid}/partnerLinks/neem`).set(link);
+  await captureScreen('ride-link-expired', 'Link again');
 });
 
 test('offline', async ({ page, context, rider, captureScreen, allowConsoleError }) => {

@@ -32,6 +32,7 @@ test.describe('Home', () => {
     await signIn(page, rider, '&gps=silent');
     await answerPermissions(page, 'Allow');
     await captureScreen('home-locating', 'Finding your location');
+    await captureScreen('home-gps-timeout', 'We couldn’t find you');
   });
 
   test('an unsupported city', async ({ page, rider, captureScreen }) => {
