@@ -9,9 +9,10 @@ import {
   type Trip,
 } from '@kitna/core';
 
+/** A no-break space keeps each number on the same line as its unit. */
 const formatMinutes = (total: number): string => {
   const [hours, minutes] = [Math.floor(total / 60), total % 60];
-  return [hours && `${hours} h`, minutes && `${minutes} min`].filter(Boolean).join(' ');
+  return [hours && `${hours}\u00a0h`, minutes && `${minutes}\u00a0min`].filter(Boolean).join(' ');
 };
 
 /** Where an unfinished ride stands. An ETA that may be stale is left out. */

@@ -17,7 +17,7 @@ import { OfflineBanner } from '../../parts/OfflineBanner';
 import { ThemedMap } from '../../parts/ThemedMap';
 import { MenuButton } from '../../routes/HeaderButtons';
 import type { RootNavigation } from '../../routes/params';
-import { useReturnToRide } from '../../routes/useReturnToRide';
+import { ReturnToRide } from '../../routes/ReturnToRide';
 import { useWatched } from '../../routes/useWatched';
 import { homeMarkers } from './homeMarkers';
 import { LocationBanner } from './LocationBanner';
@@ -35,7 +35,6 @@ export const HomeScreen = (): ReactElement => {
   const [recentres, setRecentres] = useState(0);
 
   useFreshPickup(watched);
-  useReturnToRide();
 
   const recentre = (): void => {
     setRecentres(recentres + 1);
@@ -43,43 +42,46 @@ export const HomeScreen = (): ReactElement => {
   };
 
   return (
-    <MapSheetLayout
-      map={padding => (
-        <ThemedMap
-          focus={area ? [area] : ALL_INDIA}
-          focusKey={recentres}
-          padding={padding}
-          markers={homeMarkers(pickup, vehicles)}
-        />
-      )}
-      topLeft={<MenuButton floating />}
-      aboveSheet={
-        <IconButton
-          floating
-          icon="location-crosshairs"
-          label="Go to my location"
-          onPress={recentre}
-        />
-      }
-    >
-      <ActiveRideBanner />
-      <OfflineBanner consequence="Fares and booking are off." />
-      <LocationBanner />
-      {pickup && unserved ? (
-        <Notice
-          vehicle="auto"
-          haloSize={88}
-          title="Not yet in your city"
-          message={`No partner serves this pickup yet: ${stopLine(pickup)}.`}
-        >
-          <Button
-            label="Choose another pickup"
-            onPress={() => navigation.navigate('Search', { end: 'pickup', trip: { rideType } })}
+    <>
+      <ReturnToRide />
+      <MapSheetLayout
+        map={padding => (
+          <ThemedMap
+            focus={area ? [area] : ALL_INDIA}
+            focusKey={recentres}
+            padding={padding}
+            markers={homeMarkers(pickup, vehicles)}
           />
-        </Notice>
-      ) : (
-        <Planner rideType={rideType} city={city} />
-      )}
-    </MapSheetLayout>
+        )}
+        topLeft={<MenuButton floating />}
+        aboveSheet={
+          <IconButton
+            floating
+            icon="location-crosshairs"
+            label="Go to my location"
+            onPress={recentre}
+          />
+        }
+      >
+        <ActiveRideBanner />
+        <OfflineBanner consequence="Fares and booking are off." />
+        <LocationBanner />
+        {pickup && unserved ? (
+          <Notice
+            vehicle="auto"
+            haloSize={88}
+            title="Not yet in your city"
+            message={`No partner serves this pickup yet: ${stopLine(pickup)}.`}
+          >
+            <Button
+              label="Choose another pickup"
+              onPress={() => navigation.navigate('Search', { end: 'pickup', trip: { rideType } })}
+            />
+          </Notice>
+        ) : (
+          <Planner rideType={rideType} city={city} />
+        )}
+      </MapSheetLayout>
+    </>
   );
 };

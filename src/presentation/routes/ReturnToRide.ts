@@ -3,8 +3,11 @@ import { useCallback } from 'react';
 import { useRideToShow } from '../../modules/rides';
 import type { RootNavigation } from './params';
 
-/** For Home: opens the active ride after a restart, and any ending that the rider has missed. */
-export const useReturnToRide = (): void => {
+/**
+ * Opens the active ride after a restart, and any ending that the rider has missed. As a hook, it
+ * would re-render all of Home before a new ride's screen.
+ */
+export const ReturnToRide = (): null => {
   const navigation = useNavigation<RootNavigation>();
   const rideId = useRideToShow();
   useFocusEffect(
@@ -12,4 +15,5 @@ export const useReturnToRide = (): void => {
       if (rideId) navigation.navigate('Ride', { rideId });
     }, [navigation, rideId]),
   );
+  return null;
 };
