@@ -1,6 +1,7 @@
 import type { Dispatcher } from 'undici';
 
 interface JsonRequest {
+  origin: string;
   path: string;
   body: object;
   signal: AbortSignal;
@@ -16,13 +17,13 @@ const JSON_HEADERS = { 'content-type': 'application/json' };
 /** Uses `dispatch`, because the response streams of `request` are costly at 5,000 concurrent calls. */
 export const postJson = (
   dispatcher: Dispatcher,
-  { path, body, signal }: JsonRequest,
+  { origin, path, body, signal }: JsonRequest,
 ): Promise<TextResponse> =>
   new Promise((resolve, reject) => {
     const chunks: Buffer[] = [];
     let status = 0;
     dispatcher.dispatch(
-      { method: 'POST', path, headers: JSON_HEADERS, body: JSON.stringify(body) },
+      { method: 'POST', origin, path, headers: JSON_HEADERS, body: JSON.stringify(body) },
       {
         onRequestStart: controller => {
           if (signal.aborted) controller.abort(signal.reason);

@@ -1,4 +1,4 @@
-import { Pool } from 'undici';
+import { Agent } from 'undici';
 import {
   PartnerRefusal,
   TokenRefusal,
@@ -16,17 +16,18 @@ const createPartnerError = (status: number): Error => {
 
 /** Reaches the invented partners of dev/partners at `origin`. */
 export const standInAdapter = (origin: string): PartnerAdapter => {
-  // A pool for each partner, as real partners have separate origins.
-  const poolsByPartnerId: Record<string, Pool> = {};
+  // Separate connections for each partner, as real partners have separate origins.
+  const agentsByPartnerId: Record<string, Agent> = {};
 
   const ask = async <Name extends Action, Answer>(
     { partner, riderId, signal }: PartnerCall,
     action: Name,
     fields: Omit<BodyOf<Name>, 'riderId'>,
   ): Promise<Answer> => {
-    const pool = (poolsByPartnerId[partner.id] ??= new Pool(origin));
+    const agent = (agentsByPartnerId[partner.id] ??= new Agent());
     const path = `/partners/${partner.id}/${action}`;
-    const { status, text } = await postJson(pool, { path, body: { ...fields, riderId }, signal });
+    const body = { ...fields, riderId };
+    const { status, text } = await postJson(agent, { origin, path, body, signal });
     if (status !== 200) throw createPartnerError(status);
     return JSON.parse(text) as Answer;
   };
