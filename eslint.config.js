@@ -18,6 +18,7 @@ const forbiddenImports = {
 module.exports = defineConfig([
   globalIgnores(['**/dist', '**/.expo', '.local']),
   expo,
+  { files: ['**/*.mts'] },
   {
     files: ['**/*.{ts,tsx}'],
     rules: {
