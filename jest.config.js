@@ -10,20 +10,36 @@ const UNCOMPILED = [
   'p-timeout',
 ];
 
-/** Packages that need no Flow or Babel plugin in Jest. esbuild compiles them many times faster. */
-const ESBUILD_PACKAGES = [
-  '@?firebase',
-  '@react-navigation',
-  '@ui-kitten',
-  'expo/virtual',
-  'react-native/Libraries/Renderer/implementations',
-  'react-native-(gesture-handler|reanimated|screens|svg|worklets)',
+/** Code that needs Babel's worklets plugin. SWC compiles all other code, many times faster. */
+const WORKLET_DIRECTORIES = [
+  'node_modules/@gorhom/bottom-sheet',
+  'node_modules/react-native-drawer-layout',
+  'src/presentation/screens/ride/waiting',
 ];
 
-const SCRIPTS = '\\.[jt]sx?$';
+const FLOW_PARSER = { syntax: 'flow', jsx: true, all: true, enums: true, components: true };
+const TYPESCRIPT_PARSER = { syntax: 'typescript' };
+
+/** Each test file loads every module again, so a library's imports load on first use. */
+const LIBRARY_OPTIONS = {
+  module: { lazy: { patterns: ['.'] }, strictMode: false },
+  sourceMaps: true,
+  inlineSourcesContent: false,
+  inputSourceMap: false,
+};
+
+const createSwcTransform = (platform, parser, options) => {
+  // As in babel-preset-expo: class fields are assignments, and `process.env.EXPO_OS` is inlined.
+  const transform = {
+    react: { runtime: 'automatic' },
+    useDefineForClassFields: false,
+    optimizer: { simplify: false, globals: { envs: { EXPO_OS: JSON.stringify(platform) } } },
+  };
+  return ['@swc/jest', { ...options, jsc: { parser, transform } }];
+};
 
 const createProject = (platform, testDirectory) => {
-  const [, { caller }] = require(`jest-expo/${platform}/jest-preset`).transform[SCRIPTS];
+  const [, { caller }] = require(`jest-expo/${platform}/jest-preset`).transform['\\.[jt]sx?$'];
   // As in the phone's bundles. Without an engine, Babel also compiles everything down to ES5.
   const babelTransform = ['babel-jest', { caller: { ...caller, engine: 'hermes' } }];
   return {
@@ -34,10 +50,10 @@ const createProject = (platform, testDirectory) => {
     resolver: 'react-native-worklets/jest/resolver',
     moduleNameMapper: { '^@gorhom/bottom-sheet$': '@gorhom/bottom-sheet/src' },
     transform: {
-      [`node_modules/(${ESBUILD_PACKAGES.join('|')})/.+\\.(m?js|tsx?)$`]:
-        '<rootDir>/test/app/support/esbuildTransformer.js',
-      [SCRIPTS]: babelTransform,
-      '\\.mjs$': babelTransform,
+      [`(${WORKLET_DIRECTORIES.join('|')})/.+\\.[jt]sx?$`]: babelTransform,
+      '\\.m?jsx?$': createSwcTransform(platform, FLOW_PARSER, LIBRARY_OPTIONS),
+      'node_modules/.+\\.tsx?$': createSwcTransform(platform, TYPESCRIPT_PARSER, LIBRARY_OPTIONS),
+      '\\.tsx?$': createSwcTransform(platform, TYPESCRIPT_PARSER),
     },
     transformIgnorePatterns: [
       `/node_modules/(?!${UNCOMPILED.join('|')})`,

@@ -3,6 +3,7 @@ import { MINUTE_MS, toIso } from '@kitna/core';
 import { act, screen } from '@testing-library/react-native';
 import { enableNetwork } from 'firebase/firestore';
 import { backend, renderApp, RIDER_ID, setOnline } from '../support';
+import { onSnapshot } from '../support/firebase/firestore';
 import { expectShown, NINE_IST, openRide } from './rideScreen';
 import { press, skip, storeRide, wait } from './support';
 
@@ -40,6 +41,13 @@ test.each(['on_trip', 'completed'] as const)('%s shows the partner’s route', a
   });
 });
 
+const ignoreListener = () => () => {};
+
+const failListener = (_reference, _options, _onNext, onError?: () => void) => {
+  setTimeout(onError);
+  return () => {};
+};
+
 test('the map stays mounted when a driver is assigned', async () => {
   await openRide({ status: 'searching', driver: undefined });
   const searchingMap = screen.getByTestId('map');
@@ -60,14 +68,7 @@ test('the position listener detaches when the ride ends', async () => {
 
 test('the ride is labelled offline while only its position listener is failing', async () => {
   await openRide({ status: 'searching', driver: undefined });
-  const onSnapshotSpy = jest
-    .spyOn(jest.requireMock('firebase/firestore'), 'onSnapshot')
-    .mockImplementation((_reference, _options, _onNext, onError) => {
-      setTimeout(onError as () => void);
-      return () => {};
-    });
-  await storeRide({ status: 'assigned' });
-  onSnapshotSpy.mockRestore();
+  await onSnapshot.withImplementation(failListener, () => storeRide({ status: 'assigned' }));
 
   await wait(100);
   expectShown(/^Offline – last update at/);
@@ -107,12 +108,11 @@ test('a stored ride is labelled offline when no snapshot arrives within 5 s of l
   await storeRide({ status: 'arriving', etaMin: 4 });
   await renderApp();
   screen.unmount();
-  const firestore = jest.requireMock('firebase/firestore');
-  const onSnapshotSpy = jest.spyOn(firestore, 'onSnapshot').mockReturnValue(() => {});
 
-  await renderApp();
-  await wait(5000);
-  onSnapshotSpy.mockRestore();
+  await onSnapshot.withImplementation(ignoreListener, async () => {
+    await renderApp();
+    await wait(5000);
+  });
 
   expectShown(/^Offline – last update at/);
 });
@@ -131,15 +131,11 @@ test('a position received while the ride is minimised is available offline', asy
 });
 
 test('listeners that end in an error are attached again', async () => {
-  const firestore = jest.requireMock('firebase/firestore');
   await storePosition(12.95);
-  const failing = jest.spyOn(firestore, 'onSnapshot').mockImplementation((...args) => {
-    setTimeout(args[3] as () => void);
-    return () => {};
+  await onSnapshot.withImplementation(failListener, async () => {
+    await openRide({ status: 'on_trip' });
+    await wait(100);
   });
-  await openRide({ status: 'on_trip' });
-  await wait(100);
-  failing.mockRestore();
   expectShown('No connection');
 
   await wait(5000);

@@ -5,6 +5,7 @@ import { deviceServices } from '../../../src/infrastructure/device/deviceService
 
 jest.mock('expo-location');
 jest.mock('expo-sms');
+jest.mock('react-native/Libraries/Utilities/Appearance');
 
 const { dial, location, share, sms } = deviceServices;
 const gps = jest.mocked(Location);
@@ -81,7 +82,7 @@ describe('the dialler', () => {
 });
 
 test('the phone is handed the rider’s theme, and its own back', () => {
-  const setScheme = jest.spyOn(Appearance, 'setColorScheme');
+  const setScheme = jest.mocked(Appearance.setColorScheme);
   deviceServices.setAppearance('dark');
   deviceServices.setAppearance('system');
   expect(setScheme.mock.calls.flat()).toEqual(['dark', 'unspecified']);

@@ -24,6 +24,7 @@ UIManager.measureInWindow = jest.fn();
 UIManager.hasViewManagerConfig = name => name === 'AIRGoogleMap';
 
 // React captures a stack trace for each element, and Jest's default limit is 100 frames.
+// jest-expo needs more than 5, because it locates a package's mocks from a stack trace.
 Error.stackTraceLimit = 10;
 
 // The first render of a file loads most of React Native.

@@ -89,7 +89,7 @@ const read = (source: Reference): object => {
     : { metadata, ...docs[0] };
 };
 
-export const onSnapshot = (
+const addListener = (
   source: Reference,
   _options: unknown,
   listener: (snapshot: object) => void,
@@ -112,6 +112,8 @@ export const onSnapshot = (
     stops.forEach(stop => stop());
   };
 };
+
+export const onSnapshot = jest.fn(addListener);
 
 const write = async ({ path }: Reference, fields?: Fields): Promise<void> =>
   documents.setState({ [path]: fields });
