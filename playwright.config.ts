@@ -6,6 +6,9 @@ import { chromiumOptions, PHONE_SCREEN } from './test/support/chromium';
 
 const SLOW = /@slow/;
 
+/** A test's page closes before V8's optimising compilers recover their own CPU time. */
+const V8_FLAGS = '--js-flags=--no-turbofan --no-maglev --single-threaded-gc';
+
 export default defineConfig({
   testDir: 'test/e2e',
   outputDir: inStackFolder(testStack, 'playwright'),
@@ -18,7 +21,7 @@ export default defineConfig({
   use: {
     ...PHONE_SCREEN,
     baseURL: urlOf(testStack, 'web'),
-    launchOptions: chromiumOptions(),
+    launchOptions: chromiumOptions([V8_FLAGS]),
     // Animations in a software-rendered browser take CPU time from the concurrent tests.
     contextOptions: { reducedMotion: 'reduce' },
     actionTimeout: 30_000,
