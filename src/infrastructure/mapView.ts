@@ -1,5 +1,11 @@
 import type { Point } from '@kitna/core';
 
+/** The focus of a map when the rider's location is unknown. */
+export const INDIA_BOUNDS: Point[] = [
+  { lat: 8, lng: 68 },
+  { lat: 35, lng: 97 },
+];
+
 export type MarkerKind = 'pickup' | 'drop' | 'car' | 'auto';
 
 export interface MapMarker extends Point {

@@ -1,13 +1,13 @@
 import { latLngBounds, Map as LeafletMap } from 'leaflet';
 import { useCallback, useState, type ReactNode } from 'react';
-import { mapColors, NO_PADDING, WHOLE_INDIA } from '../../../src/infrastructure/device/map/mapLook';
-import type { MapViewProps } from '../../../src/infrastructure/mapView';
+import { mapColors, NO_PADDING } from '../../../src/infrastructure/device/map/mapLook';
+import { INDIA_BOUNDS, type MapViewProps } from '../../../src/infrastructure/mapView';
 import './map.css';
 import { MapContents } from './MapContents';
 
 const createMap = (container: HTMLElement): LeafletMap =>
   new LeafletMap(container, {
-    center: latLngBounds(WHOLE_INDIA).getCenter(),
+    center: latLngBounds(INDIA_BOUNDS).getCenter(),
     zoom: 4,
     minZoom: 3,
     maxZoom: 18,

@@ -2,11 +2,11 @@ import { stopDetail, stopTitle, type Point, type Stop } from '@kitna/core';
 import { useNavigation } from '@react-navigation/native';
 import { useEffect, useState, type ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
+import { INDIA_BOUNDS } from '../../infrastructure/mapView';
 import { usePinnedStop, type PinnedStop } from '../../modules/places';
 import { Button, IconButton, ListRow, Screen, Text, useBackButton } from '../../shared/components';
 import { floatingShadow, radius, space, useTheme } from '../../shared/theme';
 import { CentrePin } from './CentrePin';
-import { ALL_INDIA } from './india';
 import { ThemedMap } from './ThemedMap';
 
 interface PinPickerProps {
@@ -82,7 +82,7 @@ export const PinPicker = ({
     >
       <View style={StyleSheet.absoluteFill}>
         <ThemedMap
-          focus={start ? [start] : ALL_INDIA}
+          focus={start ? [start] : INDIA_BOUNDS}
           focusKey={resets}
           onDragStart={() => setDragging(true)}
           onDragEnd={settle}

@@ -1,7 +1,7 @@
 import type { Point } from '@kitna/core';
 import type { Camera, LatLng } from 'react-native-maps';
-import type { MapViewProps } from '../../mapView';
-import { FIT_MARGIN, NO_PADDING, STREET_ZOOM, WHOLE_INDIA } from './mapLook';
+import { INDIA_BOUNDS, type MapViewProps } from '../../mapView';
+import { FIT_MARGIN, NO_PADDING, STREET_ZOOM } from './mapLook';
 
 export interface Size {
   width: number;
@@ -35,7 +35,7 @@ export const cameraFor = (
   { focus, padding = NO_PADDING }: Pick<MapViewProps, 'focus' | 'padding'>,
   { width, height }: Size,
 ): Camera => {
-  const points = focus.length > 0 ? focus : WHOLE_INDIA;
+  const points = focus.length > 0 ? focus : INDIA_BOUNDS;
   const across = fitAxis(
     points.map(({ lng }) => lng),
     width,

@@ -2,12 +2,6 @@ import type { MarkerKind } from '../../mapView';
 
 export const STREET_ZOOM = 15;
 
-/** What a map with nothing in focus shows. */
-export const WHOLE_INDIA = [
-  { lat: 8, lng: 68 },
-  { lat: 35, lng: 97 },
-];
-
 /** Room around fitted points, so that their markers show whole. */
 export const FIT_MARGIN = 36;
 

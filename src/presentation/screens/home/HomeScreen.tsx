@@ -1,6 +1,7 @@
 import { stopLine } from '@kitna/core';
 import { useNavigation } from '@react-navigation/native';
 import { useState, type ReactElement } from 'react';
+import { INDIA_BOUNDS } from '../../../infrastructure/mapView';
 import { useCoverage } from '../../../modules/catalog';
 import {
   useFreshPickup,
@@ -12,7 +13,6 @@ import {
 } from '../../../modules/trip';
 import { Button, IconButton, MapSheetLayout, Notice } from '../../../shared/components';
 import { ActiveRideBanner } from '../../parts/ActiveRideBanner';
-import { ALL_INDIA } from '../../parts/india';
 import { OfflineBanner } from '../../parts/OfflineBanner';
 import { ThemedMap } from '../../parts/ThemedMap';
 import { MenuButton } from '../../routes/HeaderButtons';
@@ -47,7 +47,7 @@ export const HomeScreen = (): ReactElement => {
       <MapSheetLayout
         map={padding => (
           <ThemedMap
-            focus={area ? [area] : ALL_INDIA}
+            focus={area ? [area] : INDIA_BOUNDS}
             focusKey={recentres}
             padding={padding}
             markers={homeMarkers(pickup, vehicles)}

@@ -2,7 +2,7 @@ import { SECOND_MS, isCancellable, isScheduled, type Ride } from '@kitna/core';
 import { useState, type ReactElement } from 'react';
 import { useServerNow } from '../../../infrastructure/clock';
 import type { MapViewProps } from '../../../infrastructure/mapView';
-import { useRidePosition } from '../../../modules/rides';
+import { isAssigned, useRidePosition } from '../../../modules/rides';
 import { IconButton, MapSheetLayout } from '../../../shared/components';
 import { ThemedMap } from '../../parts/ThemedMap';
 import { SosButton } from '../safety/SosButton';
@@ -34,8 +34,8 @@ export const UnfinishedRide = ({ ride, onMinimise }: UnfinishedRideProps): React
   const scheduled = isScheduled(ride, now);
   const { view, followAgain } = useLiveMap(ride, scheduled ? undefined : position);
 
-  const live = ride.status !== 'searching';
-  const isSearching = !live && !scheduled;
+  const isLive = isAssigned(ride);
+  const isSearching = !isLive && !scheduled;
   const cancel = (): void => setCancelling(true);
   return (
     <>
@@ -48,7 +48,7 @@ export const UnfinishedRide = ({ ride, onMinimise }: UnfinishedRideProps): React
         )}
         isFixed={isSearching}
         topLeft={<IconButton floating icon="chevron-down" label="Minimise" onPress={onMinimise} />}
-        topRight={live && <SosButton ride={ride} />}
+        topRight={isLive && <SosButton ride={ride} />}
         aboveSheet={
           followAgain && (
             <IconButton
@@ -61,7 +61,7 @@ export const UnfinishedRide = ({ ride, onMinimise }: UnfinishedRideProps): React
         }
       >
         <RideNotices ride={ride} position={position} now={now} />
-        {live ? (
+        {isLive ? (
           <LivePanel
             ride={ride}
             position={position}
