@@ -1,5 +1,5 @@
 import type { PricedQuote, Quote, Ranking } from '@kitna/core';
-import { memo, useMemo, type ReactElement } from 'react';
+import { memo, useDeferredValue, useMemo, type ReactElement } from 'react';
 import { FlatList, StyleSheet, View, type CellRendererProps } from 'react-native';
 import { LayoutAnimationConfig } from 'react-native-reanimated';
 import { services } from '../../../infrastructure/services';
@@ -43,6 +43,8 @@ export const QuoteList = ({ ranking, isLoading, onOpen }: QuoteListProps): React
   const activeLinks = usePartnerLinks().filter(link => link.status === 'linked');
   const rows = useMemo(() => [...shown.priced, ...shown.unavailable], [shown]);
   const skeletonRowCount = Math.max(1, VIEWPORT_ROW_COUNT - rows.length);
+  // Deferred, so that a new cheapest row is drawn before every other row's difference is updated.
+  const lowestFare = useDeferredValue(shown.cheapest?.fareMin);
 
   const renderRow = ({ item: quote }: { item: Quote }): ReactElement =>
     quote.status === 'ok' ? (
@@ -62,7 +64,7 @@ export const QuoteList = ({ ranking, isLoading, onOpen }: QuoteListProps): React
     <View style={styles.fill} {...touchHandlers}>
       {/* A sort change remounts the list, and its rows must not fade in again. */}
       <LayoutAnimationConfig skipEntering>
-        <LowestFareContext value={shown.cheapest?.fareMin}>
+        <LowestFareContext value={lowestFare}>
           <FlatList
             {...scrollHandlers}
             data={rows}

@@ -16,7 +16,7 @@ export const LowestFareContext = createContext<number | undefined>(undefined);
 
 const FareDifference = ({ fareMin }: { fareMin: number }): ReactElement | null => {
   const lowestFare = useContext(LowestFareContext) ?? fareMin;
-  if (fareMin === lowestFare) return null;
+  if (fareMin <= lowestFare) return null;
   return (
     <Text variant="caption" color="secondary">
       {`${formatRupees(fareMin - lowestFare)} more`}
