@@ -39,6 +39,7 @@ export const CALLS_PER_MINUTE: Record<CallableName, number> = {
 
 export interface Caller {
   riderId: string;
+  isStreaming: boolean;
   /** Streams part of the answer without waiting for the line. A plain caller gets none. */
   sendChunk: (chunk: object) => void;
 }
@@ -80,6 +81,7 @@ export const callable = <Name extends CallableName>(
     });
     const reply = await handle(readRequest(name, data), {
       riderId: auth.uid,
+      isStreaming: acceptsStreaming,
       // A write fails only when the rider has gone, and then there is nobody to tell.
       sendChunk: chunk => void response?.sendChunk(chunk).catch(() => false),
     });

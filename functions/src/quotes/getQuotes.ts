@@ -69,11 +69,10 @@ export const getQuotes = ({ adapters }: Backend): HttpsFunction =>
   callable(
     'getQuotes',
     { secrets: secretsOf(adapters), timeoutSeconds: 30 },
-    async ({ partnerId, ...trip }, { riderId, sendChunk }) => ({
-      quotes: await streamQuotes(
-        await planSearch(trip, partnerId),
-        { adapters, riderId },
-        sendChunk,
-      ),
-    }),
+    async ({ partnerId, ...trip }, { riderId, isStreaming, sendChunk }) => {
+      const plan = await planSearch(trip, partnerId);
+      const quotes = await streamQuotes(plan, { adapters, riderId }, sendChunk);
+      // A streaming caller already has every quote, and repeating them would double the response.
+      return { quotes: isStreaming ? [] : quotes };
+    },
   );
