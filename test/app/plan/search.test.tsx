@@ -174,7 +174,10 @@ test('a pin adjusted on Confirm is compared after going back', async () => {
     asking: [{ id: 'neem', name: 'Neem Cabs' }],
     serverTime: new Date().toISOString(),
   };
-  backend.callable('getQuotes').mockResolvedValue([opening, { quotes: [aQuote(200)] }]);
+  const reply = { quotes: [aQuote(200)] };
+  backend
+    .callable('getQuotes')
+    .mockImplementation(async ({ partnerId }) => (partnerId ? reply : [opening, reply]));
   await renderApp();
   await press('Work');
   await pass(1000);
@@ -186,4 +189,5 @@ test('a pin adjusted on Confirm is compared after going back', async () => {
   await press('Back');
 
   expect(comparedTrip()).toMatchObject({ drop: PIN });
+  expect(comparedTrip()).not.toHaveProperty('partnerId');
 });
