@@ -18,7 +18,7 @@ const BABEL_PATH_PATTERN = new RegExp(`node_modules/(${BABEL_PACKAGES.join('|')}
 const LOADERS = { '.js': 'jsx', '.cjs': 'js', '.mjs': 'js', '.ts': 'ts', '.tsx': 'tsx' };
 
 /** Compiles one file to CommonJS. Every import stays external, so Metro still resolves it. */
-const compileFile = async (contents, loader, { dev, minify }) => {
+const compileFile = async (contents, loader, { dev }) => {
   const { outputFiles, metafile } = await build({
     stdin: { contents, loader },
     bundle: true,
@@ -27,7 +27,8 @@ const compileFile = async (contents, loader, { dev, minify }) => {
     jsx: 'automatic',
     define: { __DEV__: `${dev}`, 'process.env.NODE_ENV': dev ? '"development"' : '"production"' },
     supported: { 'dynamic-import': false },
-    minify,
+    // Also under `--no-minify`: it costs esbuild almost nothing, and each page load parses less.
+    minify: !dev,
     metafile: true,
     write: false,
     logLevel: 'silent',
