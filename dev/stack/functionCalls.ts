@@ -6,7 +6,7 @@ import type { Supervisor } from './supervisor';
 /** More often than in production, because every reload loses the waiting scheduler's timers. */
 const SWEEP_EVERY_MS = 15 * SECOND_MS;
 
-/** The functions on the way to the first booking. The others start on their first call. */
+/** The functions that a first ride waits for. The others start on their first call. */
 const WARMED_FUNCTIONS: (CallableName | 'ondc')[] = [
   'nearbyVehicles',
   'getQuotes',
@@ -15,6 +15,8 @@ const WARMED_FUNCTIONS: (CallableName | 'ondc')[] = [
   'ondc',
   'ondc',
   'bookRide',
+  // SOS sends its message without the link if this is slow.
+  'createShareLink',
 ];
 
 /** Starts a process for the function with a preflight request, which runs none of our code. */
@@ -29,7 +31,7 @@ export const checkFunctionsLoaded = async (address: StackAddress): Promise<void>
   }
 };
 
-const postJson = async (url: string, body: object, headers = {}): Promise<unknown> => {
+const fetchJson = async (url: string, body: object, headers = {}): Promise<unknown> => {
   const response = await fetch(url, {
     method: 'POST',
     headers: { 'content-type': 'application/json', ...headers },
@@ -42,9 +44,9 @@ const postJson = async (url: string, body: object, headers = {}): Promise<unknow
 /** Calls `placeSearch` twice concurrently, so that two of its processes load the place index. */
 const warmPlaceSearch = async (address: StackAddress): Promise<void> => {
   const signUpUrl = `${urlOf(address, 'auth')}/identitytoolkit.googleapis.com/v1/accounts:signUp?key=local`;
-  const { idToken } = (await postJson(signUpUrl, {})) as { idToken: string };
+  const { idToken } = (await fetchJson(signUpUrl, {})) as { idToken: string };
   const sendSearch = (): Promise<unknown> =>
-    postJson(
+    fetchJson(
       functionUrl(address, 'placeSearch'),
       { data: { text: 'airport' } },
       { authorization: `Bearer ${idToken}` },
