@@ -46,6 +46,16 @@ test('a price named late is offered, and accepting it books at that price', asyn
   expect(JSON.stringify(navigated.mock.calls)).toContain('ride2');
 });
 
+test('accepting a late fare with a lower fareMax keeps the fareMax that was quoted', async () => {
+  const bookRide = backend.callable('bookRide');
+  const offeredFare = { fareMin: 168, fareMax: 168 };
+  await openRide({ status: 'failed', endReason: 'price_changed', fareMax: 200, offeredFare });
+
+  await press('Accept and book');
+
+  expect(bookRide.mock.calls).toMatchObject([[{ quote: { fareMin: 168, fareMax: 200 } }]]);
+});
+
 test('an unknown fee is not called free, before cancelling or after', async () => {
   const cancelRide = backend.callable('cancelRide');
   cancelRide

@@ -82,6 +82,15 @@ describe('booking', () => {
     expect(await bookWith(seller, accepted)).toMatchObject({ outcome: 'booked', update: { fare } });
   });
 
+  it('books at the quoted range when on_select narrows it', async () => {
+    const fare = { fareMin: 150, fareMax: 200 };
+    const items = [{ id: 'sedan', price: { minimum_value: '170', maximum_value: '180' } }];
+    const narrowedOrder = orderCallback(undefined, {}, { items, quote: quoteOf('175') });
+    const session = stubSession({}, narrowedOrder, narrowedOrder, orderCallback('RIDE_CONFIRMED'));
+
+    expect(await bookWith(session, fare)).toMatchObject({ outcome: 'booked', update: { fare } });
+  });
+
   it('returns the price from on_confirm', async () => {
     const confirmation = orderCallback('RIDE_CONFIRMED', {}, { quote: quoteOf('300') });
     const session = stubSession({}, pricedAt('200'), pricedAt('200'), confirmation);

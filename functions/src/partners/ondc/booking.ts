@@ -31,7 +31,7 @@ const bindingFare = ({ total, range }: OrderAnswer['order'], quoted: Fare): Fare
     fare.fareMin < fare.fareMax &&
     fare.fareMin <= total &&
     total <= fare.fareMax;
-  return [range, quoted].find(spansTotal) ?? { fareMin: total, fareMax: total };
+  return [quoted, range].find(spansTotal) ?? { fareMin: total, fareMax: total };
 };
 
 const placeOrder = async (

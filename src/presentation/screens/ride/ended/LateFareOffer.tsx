@@ -20,7 +20,10 @@ export const LateFareOffer = ({ ride, fare }: { ride: Ride; fare: Fare }): React
   const booking = useBooking(ride.quoteId, setOffered);
   useOpenBookedRide(booking);
 
-  const quote = { partnerId, vehicleClass, vehicleKind, ...offered };
+  // The rider has accepted both ranges, and the server checks the first one again when it re-quotes.
+  const fareMin = Math.max(ride.fareMin, offered.fareMin);
+  const fareMax = Math.max(ride.fareMax, offered.fareMax);
+  const quote = { partnerId, vehicleClass, vehicleKind, fareMin, fareMax };
   const accept = (): void =>
     withMobile(phone => booking.book({ trip, quote, paymentMethod, phone }));
   return (
@@ -30,7 +33,6 @@ export const LateFareOffer = ({ ride, fare }: { ride: Ride; fare: Fare }): React
         reason={booking.failure}
         trip={trip}
         partner={ride}
-
         onLeave={booking.clearFailure}
       />
       <Button label="Accept and book" busy={booking.busy} disabled={!online} onPress={accept} />
