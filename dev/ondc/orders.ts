@@ -103,9 +103,9 @@ export const orderOf = (
 const reportBy = ({ habits }: Seller, booking: Booking): RideUpdate => {
   const report = reportOn(booking);
   const { status, rideId, offer, driversDropped, since } = booking;
-  if (status === 'searching' && driversDropped === 0) {
+  if (status === 'searching') {
     if (habits.has('assignsBeforeDriver')) report.status = 'assigned';
-    if (habits.has('sendsOtpBeforeDriver'))
+    if (habits.has('sendsOtpBeforeDriver') && driversDropped === 0)
       report.otp = driverFor(rideId, offer.vehicleKind, 0).otp;
   }
   if (

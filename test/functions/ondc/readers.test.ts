@@ -96,7 +96,7 @@ describe('an order', () => {
   });
 
   it('is not assigned until it names a driver', () => {
-    expect(updateIn('RIDE_ASSIGNED')).toEqual({ partnerRideId: 'order-1' });
+    expect(updateIn('RIDE_ASSIGNED')).toEqual({ partnerRideId: 'order-1', status: 'searching' });
     expect(updateIn('RIDE_ASSIGNED', DRIVER)?.driver).toEqual({
       name: 'Imran K',
       phoneMasked: '08040001234',

@@ -111,8 +111,8 @@ const foundNobody = (order: RawOrder, hasDriver: boolean): boolean => {
 const statusOf = (order: RawOrder, fulfillment: Fulfillment): RideStatus | undefined => {
   const status = STATUSES[fulfillment.state ?? ''];
   const hasDriver = driverOf(fulfillment) !== undefined;
-  // Until a driver is named, the search and its deadline go on.
-  if (status === 'assigned' && !hasDriver) return undefined;
+  // Some sellers report this while they search, for the first driver or for a replacement.
+  if (status === 'assigned' && !hasDriver) return 'searching';
   return status === 'cancelled' && foundNobody(order, hasDriver) ? 'no_driver' : status;
 };
 
