@@ -178,6 +178,17 @@ test('going offline after the last answer shows the offline banner', async () =>
   expect(screen.getByText(/Booking needs a connection/)).toBeOnTheScreen();
 });
 
+test('pressing Refresh while offline keeps the quotes', async () => {
+  await compare();
+  await asking('Neem', 'Koel');
+  await answer('Neem', fare(180));
+  await setOnline(false);
+
+  await press('Refresh');
+
+  expect(listed()).toEqual(['Neem']);
+});
+
 test('time in the background does not count as a quiet line', async () => {
   await compare();
   await asking('Neem', 'Koel');

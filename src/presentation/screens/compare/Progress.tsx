@@ -1,6 +1,7 @@
 import { Layout } from '@ui-kitten/components';
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
+import { useOnline } from '../../../infrastructure/connectivity';
 import { compareFares, isAsking, type Comparison } from '../../../modules/quotes';
 import { Button, Text } from '../../../shared/components';
 import { radius, size, space, useTheme } from '../../../shared/theme';
@@ -17,6 +18,7 @@ const progressWords = (comparison: Comparison): string => {
 
 export const Progress = ({ comparison }: { comparison: Comparison }): ReactElement => {
   const { colors } = useTheme();
+  const isOnline = useOnline();
   const asking = isAsking(comparison);
   const percent = (100 * comparison.settled) / (comparison.asked ?? 1);
   return (
@@ -39,6 +41,8 @@ export const Progress = ({ comparison }: { comparison: Comparison }): ReactEleme
           compact
           icon="rotate-right"
           label="Refresh"
+          // Offline, a refresh would only discard the quotes that have arrived.
+          disabled={!isOnline}
           onPress={() => compareFares(comparison.trip)}
           style={styles.refresh}
         />
