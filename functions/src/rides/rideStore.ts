@@ -81,7 +81,13 @@ const changedFields = (before: DocumentData, after: DocumentData): DocumentData 
       .map(field => [field, after[field] ?? FieldValue.delete()]),
   );
 
-const writesFor = (before: StoredRide, after: RideRecord, now: number): WriteBatch | undefined => {
+/** Sets `updatedAt` if the ride has changed. A scheduled ride's poll interval is derived from it. */
+const setUpdatedAt = (before: RideRecord, after: RideRecord, now: number): RideRecord =>
+  Object.keys(changedFields(before.ride, after.ride)).length > 0
+    ? { ...after, ride: { ...after.ride, updatedAt: toIso(now) } }
+    : after;
+
+const writesFor = (before: StoredRide, after: RideRecord): WriteBatch | undefined => {
   const { id, userId } = before.ride;
   const ride = changedFields(before.ride, after.ride);
   const booking = changedFields(before.booking, after.booking);
@@ -94,7 +100,7 @@ const writesFor = (before: StoredRide, after: RideRecord, now: number): WriteBat
   batch.update(bookingsOf(userId).doc(id), versioned as DocumentData, {
     lastUpdateTime: before.version,
   });
-  if (rideChanged) batch.update(ridesOf(userId).doc(id), { ...ride, updatedAt: toIso(now) });
+  if (rideChanged) batch.update(ridesOf(userId).doc(id), ride);
   if (!('position' in booking)) return batch;
   const { position } = after.booking;
   const positionDoc = ridePositionsOf(userId).doc(id);
@@ -112,8 +118,9 @@ export const changeRide = async (
 ): Promise<StoredRide | undefined> => {
   const key = { riderId: stored.ride.userId, rideId: stored.ride.id };
   const now = Date.now();
-  const changed = planningNextLook(timePassing(change(stored, now), now), now);
-  const batch = writesFor(stored, changed, now);
+  const updated = timePassing(change(stored, now), now);
+  const changed = planningNextLook(setUpdatedAt(stored, updated, now), now);
+  const batch = writesFor(stored, changed);
   if (!batch) return stored;
 
   const written = await batch

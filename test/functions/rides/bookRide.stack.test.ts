@@ -182,6 +182,16 @@ describe('a scheduled ride', () => {
     expect(await world.ride(rideId)).toMatchObject({ endReason: 'driver_dropped' });
   });
 
+  it('is polled 5 s after a change that follows a long quiet interval', async () => {
+    const rideId = await world.bookUntil({ status: 'assigned', ...RAVI }, halfPastMidnight);
+    world.held.set(rideId, { status: 'searching' });
+    await world.jump(2 * HOUR_MS);
+
+    await world.says(rideId, { status: 'assigned', ...RAVI });
+
+    expect(await world.ride(rideId)).toMatchObject(RAVI);
+  });
+
   it('bears silence until it has been active for 15 minutes', async () => {
     const rideId = await world.bookUntil({ status: 'assigned', ...RAVI }, halfPastMidnight);
     world.adapter.follow.mockImplementation(unanswered);
