@@ -18,7 +18,8 @@ export const findLinkablePartner = async (
   adapters: Adapters,
 ): Promise<LinkablePartner | undefined> => {
   const partner = (await loadCatalog()).partners.find(({ id }) => id === partnerId);
-  if (!partner?.active || !partner.needsLink) return undefined;
+  // Also when not `active`, because a booked ride needs a valid token to be followed or cancelled.
+  if (!partner?.needsLink) return undefined;
   const linking = adapters[partner.adapter]?.link;
   return linking && { partner, linking };
 };

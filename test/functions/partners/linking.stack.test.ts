@@ -3,15 +3,21 @@ import { MINUTE_MS } from '@kitna/core';
 import express, { type RequestHandler } from 'express';
 import { once } from 'node:events';
 import type { AddressInfo } from 'node:net';
-import { beforeEach, describe, expect, it } from 'vitest';
+import { beforeAll, beforeEach, describe, expect, it } from 'vitest';
 import { TokenRefusal } from '../../../functions/src/partners/adapter';
 import { readToken } from '../../../functions/src/partners/linkStore';
-import { partnerLinksOf, userDoc } from '../../../functions/src/platform/firestore';
+import { db, partnerLinksOf, userDoc } from '../../../functions/src/platform/firestore';
 import { unanswered } from '../rides/scriptedPartner';
 import { refusedFor } from '../support/callDirectly';
+import { aPartner } from '../support/samples';
 
 const KOEL = { partnerId: 'koel' };
 const WITH_KOEL = { quote: quoteAt(200, 'koel') };
+
+beforeAll(async () => {
+  const fields = { adapter: 'scripted', needsLink: true, active: false };
+  await db().doc('partners/retired').set(aPartner('retired', fields));
+});
 
 let world: World;
 let callbackUrl: string;
@@ -65,6 +71,10 @@ describe('a link state', () => {
   it('is not given for a partner that takes no link', async () => {
     const linking = world.call('linkPartner', { partnerId: 'neem' });
     await expect(linking).rejects.toMatchObject(refusedFor('partner_not_found'));
+  });
+
+  it('is given for an inactive partner, whose booked rides may need a new token', async () => {
+    expect(await world.call('linkPartner', { partnerId: 'retired' })).toHaveProperty('url');
   });
 
   it('links nothing when the partner gives no token', async () => {
