@@ -22,19 +22,14 @@ const cancellingIfUnconfirmed: RideChange = (record, now) => {
 const notingRequest: RideChange = (record, now) => withBooking(record, { riderCancelledAt: now });
 const droppingRequest: RideChange = record => withBooking(record, { riderCancelledAt: undefined });
 
-const askFee = async (
-  stored: StoredRide,
-  { feeOnly, acceptsUnknownFee }: CancelRequest,
-  backend: Backend,
-): Promise<number | null> => {
+const askFee = async (stored: StoredRide, backend: Backend): Promise<number | null> => {
   const reply = await callPartner(stored, backend, (adapter, call) =>
     adapter.cancellationFee(call),
   );
   if (reply.ok) return reportedFeeSchema.parse(reply.answer) ?? null;
   if (reply.error instanceof TokenRefusal) throw refusal('link_expired');
   // A partner that cannot name its fee may still be able to cancel.
-  if (feeOnly || acceptsUnknownFee) return null;
-  throw refusal('partner_unavailable');
+  return null;
 };
 
 /** The ride ends only if the partner agrees; otherwise a driver is still on the way. */
@@ -78,7 +73,7 @@ const cancel = async (
     return cancel(changed, request, backend);
   }
 
-  const fee = await askFee(stored, request, backend);
+  const fee = await askFee(stored, backend);
   const accepted = fee === null ? request.acceptsUnknownFee : fee <= (request.acceptedFee ?? 0);
   if (request.feeOnly || !accepted) return { outcome: 'fee_due', fee };
   return verdictOn(await cancelWithPartner(stored, fee, backend));
