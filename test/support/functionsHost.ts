@@ -1,6 +1,7 @@
 // The process behind singleProcess.ts: every function of the dev bundle, and their task queue.
 import { createServer } from 'node:http';
 import { createRequire } from 'node:module';
+import { setImmediate } from 'node:timers/promises';
 import { http, type HttpFunction } from '@google-cloud/functions-framework';
 import { getTestServer } from '@google-cloud/functions-framework/testing';
 import express, { type RequestHandler } from 'express';
@@ -26,7 +27,10 @@ for (const [name, handler] of Object.entries<HttpFunction>(bundle)) {
   functions.use([pathname, `${pathname}-0`], frameworkApp);
 }
 
-functions.get('/usage', (_request, response) => {
+functions.get('/usage', async (_request, response) => {
+  // `node:domain` releases a request only in the destroy hooks that follow the first collection.
+  gc?.();
+  await setImmediate();
   gc?.();
   const heapMb = process.memoryUsage().heapUsed / MEGABYTE;
   const peakRssMb = process.resourceUsage().maxRSS / 1024;
