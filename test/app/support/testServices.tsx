@@ -13,7 +13,11 @@ export type TestServices = jest.MockedObjectDeep<Services>;
  */
 export const testServices = (): TestServices =>
   jest.mocked<Services>({
-    ...({ auth: {}, firestore: {}, functions: {} } as FirebaseHandles),
+    ...({
+      auth: { authStateReady: jest.fn() },
+      firestore: {},
+      functions: {},
+    } as unknown as FirebaseHandles),
     MapView: props => <View testID="map" {...props} />,
     AnimatedCell,
     ConsentPage: props => <View testID="consent-page" {...props} />,
