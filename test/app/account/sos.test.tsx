@@ -46,6 +46,13 @@ describe('SOS', () => {
     expect(sms.compose).not.toHaveBeenCalled();
   });
 
+  test('shows the vehicle’s position as well as the phone’s', async () => {
+    await ride();
+    await raiseSos();
+    expectShown('Your position at 09:00');
+    expectShown('Vehicle last seen at 09:00');
+  });
+
   test('offline after a restart it dials 112, and texts the cached link only once back in front', async () => {
     await ride({ status: 'assigned' });
     await setOnline(false);

@@ -1,7 +1,7 @@
 import { formatClock } from '@kitna/core';
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
-import { EMERGENCY_NUMBER, namesOf, type Sos } from '../../../modules/safety';
+import { EMERGENCY_NUMBER, namesOf, type Sighting, type Sos } from '../../../modules/safety';
 import {
   Banner,
   Button,
@@ -21,11 +21,18 @@ const FAILURES = {
   text: 'The message didn’t open. Try again, or pass on the details below.',
 };
 
+const PositionRow = ({ label, position }: { label: string; position: Sighting }): ReactElement => (
+  <ListRow
+    icon="location-crosshairs"
+    title={`${position.lat.toFixed(5)}, ${position.lng.toFixed(5)}`}
+    subtitle={`${label} at ${formatClock(position.at)}`}
+  />
+);
+
 /** What an emergency operator asks for. */
 const Particulars = ({ facts }: Pick<Sos, 'facts'>): ReactElement => {
   const { ride, phoneSeen, vehicleSeen } = facts;
   const { pickup, drop } = ride.trip;
-  const seen = phoneSeen ?? vehicleSeen;
   return (
     <View style={styles.particulars}>
       <SectionLabel>Tell the operator</SectionLabel>
@@ -34,13 +41,8 @@ const Particulars = ({ facts }: Pick<Sos, 'facts'>): ReactElement => {
         pickup={<StopLine end="pickup" text={pickup.address} />}
         drop={drop && <StopLine end="drop" text={drop.address} />}
       />
-      {seen && (
-        <ListRow
-          icon="location-crosshairs"
-          title={`${seen.lat.toFixed(5)}, ${seen.lng.toFixed(5)}`}
-          subtitle={`${phoneSeen ? 'Your position' : 'Vehicle last seen'} at ${formatClock(seen.at)}`}
-        />
-      )}
+      {phoneSeen && <PositionRow label="Your position" position={phoneSeen} />}
+      {vehicleSeen && <PositionRow label="Vehicle last seen" position={vehicleSeen} />}
     </View>
   );
 };
