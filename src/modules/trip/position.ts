@@ -4,7 +4,7 @@ import { services, type Fix } from '../../infrastructure/services';
 import { describePoint } from '../places';
 import { rememberArea } from './habits';
 
-const GPS_PATIENCE_MS = 4 * SECOND_MS;
+const GPS_TIMEOUT_MS = 4 * SECOND_MS;
 /** A fix that has been out of sight for longer may be from the other end of a ride. */
 const FIX_LIFETIME_MS = 2 * MINUTE_MS;
 const GPS_JITTER_METRES = 20;
@@ -13,7 +13,7 @@ interface Position {
   fix?: { stop: Stop; named: boolean; at: number };
   /** The phone has failed, or is taking too long, to say where it is. */
   gaveUp: boolean;
-  /** The one read whose answer counts. A sign-out wipes it too. */
+  /** The latest read. A sign-out or `forgetPosition` clears it. */
   read?: symbol;
 }
 
@@ -21,10 +21,15 @@ export const usePosition = createRiderStore<Position>({ gaveUp: false });
 
 const isCurrent = (read: symbol): boolean => usePosition.getState().read === read;
 
+const isAwaitingFix = (): boolean => {
+  const { read, fix } = usePosition.getState();
+  return read !== undefined && !fix;
+};
+
 /** Booked rides store this name and are offered again, so it must not mean "current position". */
 const UNNAMED_STOP_NAME = 'Pinned location';
 
-const applyFix = async ({ approx = false, ...point }: Fix, read: symbol): Promise<void> => {
+const applyFix = async ({ approx = false, ...point }: Fix): Promise<void> => {
   const at = Date.now();
   const storeStop = (stop: Stop, named: boolean): void =>
     usePosition.setState({ fix: { stop: { ...stop, approx }, named, at } });
@@ -36,10 +41,11 @@ const applyFix = async ({ approx = false, ...point }: Fix, read: symbol): Promis
   // The rider can compare fares from here before the address arrives, or if it never does.
   storeStop(bareStop(point, UNNAMED_STOP_NAME), false);
   const stop = await describePoint(point);
-  if (stop && isCurrent(read)) storeStop(stop, true);
+  const latestStop = usePosition.getState().fix?.stop;
+  if (stop && latestStop?.lat === point.lat && latestStop.lng === point.lng) storeStop(stop, true);
 };
 
-/** Reads the GPS. A read that is given up on still counts if it answers later. */
+/** Reads the GPS. A late result still applies, unless a newer read has started and there is a fix. */
 export const locate = async (): Promise<void> => {
   const read = Symbol();
   usePosition.setState(({ fix }) => ({
@@ -50,10 +56,10 @@ export const locate = async (): Promise<void> => {
   const giveUp = (): void => {
     if (isCurrent(read)) usePosition.setState({ gaveUp: true });
   };
-  const patience = setTimeout(giveUp, GPS_PATIENCE_MS);
+  const timer = setTimeout(giveUp, GPS_TIMEOUT_MS);
   const point = await services().location.position().catch(giveUp);
-  clearTimeout(patience);
-  if (point && isCurrent(read)) await applyFix(point, read);
+  clearTimeout(timer);
+  if (point && (isCurrent(read) || isAwaitingFix())) await applyFix(point);
 };
 
 /** A fix ages from when the rider last had it in front of them. */

@@ -43,9 +43,10 @@ export const useStopsDraft = (initial: Stops): StopsDraft => {
     locating: draft.followsHome && home.locating,
     set: setStop,
     swap: swapStops,
-    returnToGps: () => {
-      setDraft({ ...draft, followsHome: true });
-      return returnHomeToGps();
+    returnToGps: async () => {
+      const isGranted = await returnHomeToGps();
+      if (isGranted) setDraft(current => ({ ...current, followsHome: true }));
+      return isGranted;
     },
   };
 };

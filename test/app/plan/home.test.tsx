@@ -67,6 +67,19 @@ describe('the pickup', () => {
     expect(screen.getByText(HERE)).toBeOnTheScreen();
   });
 
+  test('takes the fix of an earlier read while a retry is pending', async () => {
+    const services = testServices();
+    const sendFirstFix = holdNext(services.location.position);
+    holdNext(services.location.position);
+    await renderApp({ services });
+    await pass(5000);
+    await press('Try again');
+
+    await sendFirstFix(INDIRANAGAR);
+
+    expect(screen.getByText(HERE)).toBeOnTheScreen();
+  });
+
   test('once chosen is not overwritten by a late fix, but does not last all day', async () => {
     const sendFix = await startWithSlowGps();
     await choosePickup('Koramangala');

@@ -1,7 +1,10 @@
 import { screen } from '@testing-library/react-native';
+import { askForLocation } from '../../../src/modules/permissions';
+import { SearchScreen } from '../../../src/presentation/screens/search/SearchScreen';
 import { fonts } from '../../../src/shared/theme';
+import { COMMUTE } from '../../functions/support/samples';
 import { aQuote } from '../booking/support';
-import { backend, INDIRANAGAR, renderApp, setOnline, testServices } from '../support';
+import { backend, INDIRANAGAR, renderApp, renderScreen, setOnline, testServices } from '../support';
 import {
   comparedTrip,
   dragMapTo,
@@ -129,6 +132,18 @@ test('a rental with no drop can be compared again from the current location', as
   await press('Compare fares');
 
   expect(comparedTrip()).toMatchObject({ rideType: 'rental', pickup: INDIRANAGAR });
+});
+
+test('refusing location keeps the pickup of the trip being edited', async () => {
+  const services = testServices();
+  services.location.requestPermission.mockResolvedValue('denied');
+  const params = { end: 'pickup', trip: COMMUTE };
+  await renderScreen(SearchScreen, { services, params, prepare: askForLocation });
+
+  await press(/Use current location/);
+  await press('Compare fares');
+
+  expect(comparedTrip()).toMatchObject({ pickup: COMMUTE.pickup });
 });
 
 test('with location off, a chip on Home asks only for the pickup', async () => {
