@@ -13,7 +13,7 @@ export const deleteAccount = async (): Promise<string> => {
     await call('deleteAccount', {}, MINUTE_MS);
   } catch (error) {
     if (stillSignedIn()) throw error;
-    return 'Your account is closed, but we couldn’t confirm that everything is gone. Sign in once more to finish deleting it.';
+    return 'Your account is closed, but we couldn’t confirm that everything is gone. Sign in once more to finish. If Kitna opens, delete the account again.';
   }
   if (stillSignedIn()) await signOut();
   return 'Your account has been deleted.';
