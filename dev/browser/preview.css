@@ -6,6 +6,13 @@
   font-family: system-ui, sans-serif;
 }
 
+/* react-native-web's spinner ignores this preference, and redraws the page in every frame. */
+@media (prefers-reduced-motion: reduce) {
+  .preview * {
+    animation: none !important;
+  }
+}
+
 .phone,
 .phone-app {
   position: relative;
