@@ -7,6 +7,7 @@ import {
   button,
   heading,
   MOBILE,
+  startRide,
   storedRides,
 } from './support/booking';
 import { quoteRows } from './support/compare';
@@ -103,7 +104,7 @@ test('a rider edits their profile, then deletes their account once their ride is
     await button(page, 'Delete account').click();
     await button(page, 'Delete everything').click();
   };
-  await bookCommute(page, rider);
+  await startRide(page, rider);
   await button(page, 'Minimise').click();
   await openFromMenu(page, 'Settings');
   await expect(page.getByText(/^\d+\.\d+\.\d+$/)).toBeVisible();

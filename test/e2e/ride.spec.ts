@@ -14,6 +14,7 @@ import {
   directPartners,
   heading,
   stageBar,
+  startRide,
   storedRides,
 } from './support/booking';
 import { comparisonEnds, quoteRows } from './support/compare';
@@ -88,7 +89,7 @@ test('a new driver replaces one who drops out, and a failed cancel keeps the rid
   allowConsoleError,
 }) => {
   allowConsoleError(/cancelRide/);
-  await bookCommute(page, rider, { cancelFee: 30, failCancel: true });
+  await startRide(page, rider, { cancelFee: 30, failCancel: true });
   const first = await advanceTo(page, rider, 'Assigned');
 
   await dropDriver(rider.uid);
@@ -121,7 +122,7 @@ test('a ride outlasts a lost connection and a restart with no backend', async ({
 }) => {
   allowConsoleError(UNREACHABLE);
   const offlineLabel = page.getByText(/^Offline – last update at \d\d:\d\d$/);
-  await bookCommute(page, rider);
+  await startRide(page, rider);
   const { driver, otp } = await advanceTo(page, rider, 'Assigned');
   await expect(markers(page, 'car')).toHaveCount(1);
 

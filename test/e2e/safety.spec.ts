@@ -1,7 +1,7 @@
 import type { Page } from '@playwright/test';
 import type { OutboxEntry } from '../../dev/browser/phone/outbox';
 import { db } from '../support/admin';
-import { advanceTo, bookCommute, button, storedRides } from './support/booking';
+import { advanceTo, button, startRide, storedRides } from './support/booking';
 import { expect, test, UNREACHABLE } from './support/fixtures';
 import { rideRows, storePastRides } from './support/history';
 import { openFromMenu } from './support/signIn';
@@ -19,7 +19,7 @@ const callAndHangUp = async (page: Page) => {
 };
 
 test('Check 10: SOS with no contacts', async ({ page, rider }) => {
-  await bookCommute(page, rider);
+  await startRide(page, rider);
   await advanceTo(page, rider, 'On trip');
   await callAndHangUp(page);
   await expect(page.getByText('Add trusted contacts')).toBeVisible();
@@ -51,7 +51,7 @@ test('a cold start with no backend opens the live ride, SOS, history, contacts a
   await db.doc(`users/${rider.uid}/places/gym`).set(gym);
   await db.doc(`users/${rider.uid}/contacts/1`).set({ name: 'Amma', phone: '9123456789' });
   await storePastRides(rider.uid, 3);
-  await bookCommute(page, rider);
+  await startRide(page, rider);
   await advanceTo(page, rider, 'Arriving');
   await page.waitForFunction(`JSON.stringify(localStorage).includes('tripPage')`);
   const { driver, otp } = (await storedRides(rider)).at(-1);

@@ -1,5 +1,7 @@
 import { isUnfinished, type Ride } from '@kitna/core';
 import { expect as baseExpect, type Locator, type Page } from '@playwright/test';
+import { createBookingRequest } from '../../functions/support/bookingRequest';
+import { anOffer } from '../../functions/support/samples';
 import { db } from '../../support/admin';
 import type { BrowserRider } from '../../support/browserRider';
 import { advanceRide, bookingsOf, setScenario, type Behaviour } from '../../support/partners';
@@ -72,6 +74,20 @@ export const bookCommute = async (
   await chooseDrop(page);
   await confirmQuote(page);
   await book(page, rider);
+};
+
+/** Like `bookCommute`, but calls `bookRide` directly, for tests of the screens after Confirm. */
+export const startRide = async (
+  page: Page,
+  rider: BrowserRider,
+  behaviour?: Behaviour,
+): Promise<void> => {
+  await directPartners(rider, behaviour);
+  await arriveHome(page, rider);
+  const quote = { ...anOffer(), partnerId: 'neem' };
+  await rider.call('bookRide', { ...createBookingRequest('neem'), quote });
+  await button(page, 'Minimise').waitFor();
+  await expect.poll(() => bookingsOf(rider.uid)).toHaveLength(1);
 };
 
 /** From Searching back to Compare. */

@@ -1,4 +1,5 @@
 import { test as base, expect } from '@playwright/test';
+import { db } from '../../support/admin';
 import { createBrowserRider, type BrowserRider } from '../../support/browserRider';
 
 export { expect, type BrowserRider };
@@ -19,6 +20,8 @@ export const test = base.extend<Fixtures>({
     const rider = await createBrowserRider();
     await provide(rider);
     await rider.close();
+    // Otherwise the server polls this rider's rides for the rest of the run.
+    await db.recursiveDelete(db.collection(`users/${rider.uid}/bookings`));
   },
 
   allowConsoleError: [
