@@ -1,16 +1,17 @@
 import { execFile } from 'node:child_process';
 import { randomBytes } from 'node:crypto';
-import { initializeApp } from 'firebase-admin/app';
+import { deleteApp, getApp, initializeApp } from 'firebase-admin/app';
 import { getFirestore } from 'firebase-admin/firestore';
-import { describe, expect, it } from 'vitest';
+import { describe, expect, it, vi } from 'vitest';
 import { adminEnvironment } from '../../../dev/stack/environment';
 import { applyChanges, readCatalog, type Plan } from '../../../functions/src/ops/catalogStore';
 import { switchBus } from '../../../functions/src/ops/cities';
 import { listCities } from '../../../functions/src/ops/listings';
 import { enablePartner, switchPartner } from '../../../functions/src/ops/partners';
 import { testStack } from '../../support/address';
-import '../../support/admin';
 import { saved, scratch } from '../places/scratch';
+
+Object.assign(process.env, adminEnvironment(testStack));
 
 // A project of its own, since the other tests share the seeded cities.
 const projectId = `demo-ops-${randomBytes(4).toString('hex')}`;
@@ -19,7 +20,6 @@ const stored = async (path: string): Promise<unknown> => (await db.doc(path).get
 
 const env = {
   ...process.env,
-  ...adminEnvironment(testStack),
   GOOGLE_CLOUD_PROJECT: '',
   npm_config_update_notifier: 'false',
 };
@@ -39,23 +39,30 @@ const npmRunOps = (line: string): Promise<Outcome> =>
     );
   });
 
-const ops = async (line: string): Promise<string> => {
-  const { out, ...rest } = await npmRunOps(`-- ${line} --project ${projectId}`);
-  expect(rest).toEqual({ failed: false, err: '' });
-  expect(out.split('\n')[0]).toBe(`Project: ${projectId}`);
-  return out;
+/** Runs a command that succeeds in this process, which is many times faster than `npmRunOps`. */
+const runOps = async (line: string): Promise<string> => {
+  // `program` retains its parsed options, and initialises the default app.
+  vi.resetModules();
+  vi.stubEnv('INIT_CWD', scratch);
+  const { program } = await import('../../../functions/src/ops/program');
+  const outputLines: string[] = [];
+  vi.spyOn(console, 'log').mockImplementation(text => outputLines.push(`${text}\n`));
+  await program.parseAsync([...line.split(' '), '--project', projectId], { from: 'user' });
+  await deleteApp(getApp());
+  expect(outputLines[0]).toBe(`Project: ${projectId}\n`);
+  return outputLines.join('');
 };
 
 describe('a new project, step by step', () => {
   it('is left empty by a dry run, even one that npm takes for its own flag', async () => {
-    expect(await ops('cities load --dry-run')).toContain('Dry run: 98 changes not made.');
+    expect(await runOps('cities load --dry-run')).toContain('Dry run: 98 changes not made.');
     const { out } = await npmRunOps(`--dry-run -- cities load -p ${projectId.toUpperCase()}`);
     expect(out).toContain('Dry run: 98 changes not made.');
     expect(await db.listCollections()).toEqual([]);
   });
 
   it('gets the shipped cities', async () => {
-    expect(await ops('cities load')).toContain('Made 98 changes.');
+    expect(await runOps('cities load')).toContain('Made 98 changes.');
     expect(await stored('cities/bengaluru')).toMatchObject({
       radiusKm: 32,
       stdCode: '080',
@@ -65,18 +72,16 @@ describe('a new project, step by step', () => {
   });
 
   it('gets a partner, which starts switched off', async () => {
-    await ops(
+    await runOps(
       'partners add Metro Cabs --adapter ONDC --external-id seller.example --ride-types Taxi, Auto --payments cash upi',
     );
     expect(await stored('partners/metro-cabs')).toMatchObject({ active: false });
   });
 
   it('has it switched on and enabled by city', async () => {
-    await Promise.all([
-      ops('partners on METRO CABS'),
-      ops('partners enable metro-cabs --in Bangalore, new delhi'),
-    ]);
-    expect(await ops('partners list')).toContain(
+    await runOps('partners on METRO CABS');
+    await runOps('partners enable metro-cabs --in Bangalore, new delhi');
+    expect(await runOps('partners list')).toContain(
       'Metro Cabs (metro-cabs): cab, auto; takes Cash, UPI; through ondc as seller.example\n' +
         '  switched on; enabled in Bengaluru, Delhi NCR\n',
     );
@@ -91,9 +96,9 @@ describe('a new project, step by step', () => {
   });
 
   it('keeps its flags when cities are loaded again', async () => {
-    await ops('bus on bangalore');
+    await runOps('bus on bangalore');
     saved('ID;Name;Latitude;Longitude;Radius (km)\r\nBengaluru;Bengaluru;12,97;77,59;40\r\n');
-    expect(await ops('cities load table.csv')).toContain('Made 1 change.');
+    expect(await runOps('cities load table.csv')).toContain('Made 1 change.');
     expect(listCities(await readCatalog(db))).toContain(
       'Bengaluru (bengaluru): 40 km; Bus on; asks Metro Cabs\n',
     );

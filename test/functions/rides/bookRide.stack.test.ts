@@ -20,6 +20,29 @@ const rentalFor = (hours: number) => ({
   trip: { pickup: INDIRANAGAR, rideType: 'rental', rentalPackage: { hours, km: hours * 10 } },
 });
 
+it(
+  'makes one ride and one booking of ten calls at once over two quotes',
+  { retry: 0 },
+  async () => {
+    const quotes = [quoteAt(200), { ...quoteAt(250), vehicleClass: 'Mini AC' }];
+    world.adapter.quote.mockResolvedValue(quotes);
+
+    const outcomes = await Promise.all(
+      Array.from({ length: 10 }, (_, index) =>
+        world
+          .book({ quote: quotes[index % 2], bookingKey: `tap-${index % 4}` })
+          .catch(error => error.details?.reason),
+      ),
+    );
+    await world.pass();
+
+    const rides = await world.rides();
+    expect(rides).toHaveLength(1);
+    expect(new Set(outcomes)).toEqual(new Set([rides[0]?.id, 'ride_active']));
+    expect(world.adapter.book).toHaveBeenCalledOnce();
+  },
+);
+
 describe('the price', () => {
   it('books ₹220 on an accepted ₹200, at the fresh price', async () => {
     priceBecomes(220);
