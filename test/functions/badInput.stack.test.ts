@@ -29,3 +29,8 @@ it('followRide refuses data with an unknown @type', async () => {
   const response = await sendRequest(createCallRequest('followRide', { '@type': 'unknown' }));
   expect(getRefusalReason(response)).toBe('invalid_input');
 });
+
+it('a callable refuses a token that has no uid', async () => {
+  const response = await sendRequest(createCallRequest('ensureUser', {}, 'a.b.c'));
+  expect(getRefusalReason(response)).toBe('signed_out');
+});

@@ -75,7 +75,7 @@ export const callable = <Name extends CallableName>(
     const { auth, data, acceptsStreaming, rawRequest } = request;
     // Firebase sets no Content-Type on a stream, so iOS would buffer 512 bytes for MIME sniffing.
     if (acceptsStreaming) rawRequest.res?.type('text/event-stream');
-    if (!auth) throw refusal('signed_out');
+    if (!auth?.uid) throw refusal('signed_out');
     await limiter.consume(auth.uid).catch(() => {
       throw refusal('rate_limited');
     });
