@@ -19,6 +19,11 @@ const bookWith = (seller: Session, accepted: Fare = { fareMin: 200, fareMax: 200
 
 const pricedAt = (total: string) => orderCallback(undefined, {}, { quote: quoteOf(total) });
 
+const createRangeCallback = (minimum: string, total: string, maximum: string) => {
+  const items = [{ id: 'sedan', price: { minimum_value: minimum, maximum_value: maximum } }];
+  return orderCallback(undefined, {}, { items, quote: quoteOf(total) });
+};
+
 describe('booking', () => {
   it('echoes the ids of the latest callback, and keeps an ETA that came only with on_select', async () => {
     const items = [{ id: 'sedan-2', tags: tagGroup('INFO', { ETA_TO_NEAREST_DRIVER_MIN: '7' }) }];
@@ -84,11 +89,19 @@ describe('booking', () => {
 
   it('books at the quoted range when on_select narrows it', async () => {
     const fare = { fareMin: 150, fareMax: 200 };
-    const items = [{ id: 'sedan', price: { minimum_value: '170', maximum_value: '180' } }];
-    const narrowedOrder = orderCallback(undefined, {}, { items, quote: quoteOf('175') });
+    const narrowedOrder = createRangeCallback('170', '175', '180');
     const session = stubSession({}, narrowedOrder, narrowedOrder, orderCallback('RIDE_CONFIRMED'));
 
     expect(await bookWith(session, fare)).toMatchObject({ outcome: 'booked', update: { fare } });
+  });
+
+  it('stops before confirm when on_select raises only the maximum of the range', async () => {
+    const session = stubSession({}, createRangeCallback('150', '175', '300'));
+
+    expect(await bookWith(session, { fareMin: 150, fareMax: 200 })).toEqual({
+      outcome: 'price_changed',
+      fare: { fareMin: 150, fareMax: 300 },
+    });
   });
 
   it('returns the price from on_confirm', async () => {

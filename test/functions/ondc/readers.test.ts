@@ -192,6 +192,11 @@ it('reads error 90203 with no message as no driver, and other errors as no news'
   expect(readAnswer({ error: { code: '40003' }, message: { order: {} } }).update).toBeUndefined();
 });
 
+it('reads error 90203 as no driver when the echoed order is still searching', () => {
+  const callback = { ...orderCallback('RIDE_ASSIGNED'), error: { code: 90203 } };
+  expect(readAnswer(callback).update?.status).toBe('no_driver');
+});
+
 it('reads a position, and nothing from a tracking page', () => {
   const track = (tracking: object) => readAnswer({ message: { tracking } }).update;
   expect(track({ location: { gps: '12.95,77.630001' } })).toEqual({

@@ -31,7 +31,8 @@ const bindingFare = ({ total, range }: OrderAnswer['order'], quoted: Fare): Fare
     fare.fareMin < fare.fareMax &&
     fare.fareMin <= total &&
     total <= fare.fareMax;
-  return [quoted, range].find(spansTotal) ?? { fareMin: total, fareMax: total };
+  const candidates = range && range.fareMax > quoted.fareMax ? [range, quoted] : [quoted, range];
+  return candidates.find(spansTotal) ?? { fareMin: total, fareMax: total };
 };
 
 const placeOrder = async (

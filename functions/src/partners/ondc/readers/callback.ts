@@ -44,10 +44,11 @@ const contentSchema = maybe(
 );
 
 const newsIn = ({ message, error }: z.infer<typeof contentSchema> = {}): RideUpdate | undefined => {
-  if (message?.order?.update.status) return message.order.update;
+  const update = message?.order?.update;
+  if (update?.status && update.status !== 'searching') return update;
   if (message?.tracking) return { position: message.tracking.location.gps };
   if (error) return error.code === ERROR_CODES.noDriver ? { status: 'no_driver' } : undefined;
-  return message?.order?.update;
+  return update;
 };
 
 export const readAnswer = (callback: unknown): Answer => {
