@@ -1,12 +1,13 @@
 import type { PricedQuote, Quote, Ranking } from '@kitna/core';
-import { memo, useDeferredValue, useMemo, type ReactElement } from 'react';
+import { memo, useMemo, type ReactElement } from 'react';
 import { FlatList, StyleSheet, View, type CellRendererProps } from 'react-native';
 import { LayoutAnimationConfig } from 'react-native-reanimated';
 import { services } from '../../../infrastructure/services';
 import { usePartnerLinks } from '../../../modules/partners';
 import { SkeletonRows } from '../../../shared/components';
 import { space } from '../../../shared/theme';
-import { LowestFareContext, QUOTE_ROW_HEIGHT, QuoteRow } from './QuoteRow';
+import { LowestFareProvider } from './FareDifference';
+import { QUOTE_ROW_HEIGHT, QuoteRow } from './QuoteRow';
 import { UnavailableRow } from './UnavailableRow';
 import { useHeldWhileTouched } from './useHeldWhileTouched';
 
@@ -43,8 +44,6 @@ export const QuoteList = ({ ranking, isLoading, onOpen }: QuoteListProps): React
   const activeLinks = usePartnerLinks().filter(link => link.status === 'linked');
   const rows = useMemo(() => [...shown.priced, ...shown.unavailable], [shown]);
   const skeletonRowCount = Math.max(1, VIEWPORT_ROW_COUNT - rows.length);
-  // Deferred, so that a new cheapest row is drawn before every other row's difference is updated.
-  const lowestFare = useDeferredValue(shown.cheapest?.fareMin);
 
   const renderRow = ({ item: quote }: { item: Quote }): ReactElement =>
     quote.status === 'ok' ? (
@@ -64,7 +63,7 @@ export const QuoteList = ({ ranking, isLoading, onOpen }: QuoteListProps): React
     <View style={styles.fill} {...touchHandlers}>
       {/* A sort change remounts the list, and its rows must not fade in again. */}
       <LayoutAnimationConfig skipEntering>
-        <LowestFareContext value={lowestFare}>
+        <LowestFareProvider lowestFare={shown.cheapest?.fareMin}>
           <FlatList
             {...scrollHandlers}
             data={rows}
@@ -79,7 +78,7 @@ export const QuoteList = ({ ranking, isLoading, onOpen }: QuoteListProps): React
             }
             contentContainerStyle={styles.list}
           />
-        </LowestFareContext>
+        </LowestFareProvider>
       </LayoutAnimationConfig>
     </View>
   );

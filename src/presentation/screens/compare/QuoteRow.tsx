@@ -1,28 +1,16 @@
-import { formatFare, formatRupees, type PricedQuote } from '@kitna/core';
-import { createContext, memo, useContext, type ReactElement } from 'react';
+import { formatFare, type PricedQuote } from '@kitna/core';
+import { memo, type ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { Badge, Icon, Text, Touchable, VehiclePicture } from '../../../shared/components';
 import { radius, space, useTheme } from '../../../shared/theme';
 import { useLargeText } from '../../../shared/useLargeText';
 import { useNarrowScreen } from '../../../shared/useNarrowScreen';
+import { FareDifference } from './FareDifference';
 import { classAndEta } from './quoteWords';
 
 export const QUOTE_ROW_HEIGHT = 82;
 
 export const useImageWidth = (): number => (useNarrowScreen() ? 44 : 60);
-
-/** The lowest `fareMin` listed. As a context, a change re-renders one label and not each row. */
-export const LowestFareContext = createContext<number | undefined>(undefined);
-
-const FareDifference = ({ fareMin }: { fareMin: number }): ReactElement | null => {
-  const lowestFare = useContext(LowestFareContext) ?? fareMin;
-  if (fareMin <= lowestFare) return null;
-  return (
-    <Text variant="caption" color="secondary">
-      {`${formatRupees(fareMin - lowestFare)} more`}
-    </Text>
-  );
-};
 
 interface QuoteRowProps {
   quote: PricedQuote;
