@@ -13,7 +13,7 @@ import { services } from './services';
 const CALL_TIMEOUT_MS = 30 * SECOND_MS;
 
 /** The SDK waits for this outside its `timeout`, and on a failure sends the call with no token. */
-const waitForIdToken = async (): Promise<void> => {
+export const waitForIdToken = async (): Promise<void> => {
   const { auth } = services();
   await auth.authStateReady();
   await auth.currentUser?.getIdToken();
@@ -26,7 +26,10 @@ export const call = async <Name extends CallableName>(
   timeout = CALL_TIMEOUT_MS,
 ): Promise<Replies[Name]> => {
   requireOnline();
+  const deadline = Date.now() + timeout;
   await pTimeout(waitForIdToken(), { milliseconds: timeout });
-  const send = httpsCallable<object, Replies[Name]>(services().functions, name, { timeout });
+  // The SDK replaces a `timeout` of 0 with its default of 70 s.
+  const options = { timeout: Math.max(1, deadline - Date.now()) };
+  const send = httpsCallable<object, Replies[Name]>(services().functions, name, options);
   return (await send(withoutUndefined(request))).data;
 };

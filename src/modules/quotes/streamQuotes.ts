@@ -6,6 +6,7 @@ import {
   type Trip,
 } from '@kitna/core';
 import { httpsCallable } from 'firebase/functions';
+import { waitForIdToken } from '../../infrastructure/callables';
 import { syncClock } from '../../infrastructure/clock';
 import { useOnline } from '../../infrastructure/connectivity';
 import { requireOnline } from '../../infrastructure/failures';
@@ -19,6 +20,7 @@ type OnChunk = (chunk: QuotesChunk) => void;
 
 const readAnswers = async (trip: Trip, signal: AbortSignal, onChunk: OnChunk): Promise<void> => {
   const getQuotes = httpsCallable<Trip, unknown, QuotesChunk>(services().functions, 'getQuotes');
+  await waitForIdToken();
   const askedAt = Date.now();
   const { stream, data } = await getQuotes.stream(withoutUndefined(trip), { signal });
   // `data` repeats the stream's error, and never settles when the reply is not a stream at all.
@@ -42,7 +44,7 @@ export const streamQuotes = async (
 ): Promise<void> => {
   requireOnline();
   const hangUp = (): void => line.abort();
-  // The SDK does not look at the signal while it waits for a fresh sign-in token.
+  // `waitForIdToken` ignores the signal.
   const hungUp = new Promise<never>((_, reject) => line.signal.addEventListener('abort', reject));
   let quiet: ReturnType<typeof setTimeout> | undefined;
   // iOS runs a suspended app's overdue timers before it hands over the answers that are waiting.
