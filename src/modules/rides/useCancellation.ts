@@ -36,7 +36,8 @@ export const useCancellation = (rideId: string): Cancellation => {
       call('cancelRide', { rideId, ...consentTo(fee) }, CANCEL_TIMEOUT_MS).then(
         reply => {
           if (reply.outcome === 'cancelled') return;
-          setProgress({ busy: false, fee: reply.fee, feeChanged: fee !== undefined });
+          const feeChanged = fee !== undefined && reply.fee !== null;
+          setProgress({ busy: false, fee: reply.fee, feeChanged });
         },
         (error: unknown) => setProgress({ busy: false, fee, failure: reasonOf(error) }),
       );

@@ -20,7 +20,7 @@ export const LateFareOffer = ({ ride, fare }: { ride: Ride; fare: Fare }): React
   const booking = useBooking(ride.quoteId, setOffered);
   useOpenBookedRide(booking);
 
-  // The rider has accepted both ranges, and the server checks the first one again when it re-quotes.
+  // The server checks the accepted fare against both ranges, so it takes the higher of each end.
   const fareMin = Math.max(ride.fareMin, offered.fareMin);
   const fareMax = Math.max(ride.fareMax, offered.fareMax);
   const quote = { partnerId, vehicleClass, vehicleKind, fareMin, fareMax };
@@ -28,7 +28,7 @@ export const LateFareOffer = ({ ride, fare }: { ride: Ride; fare: Fare }): React
     withMobile(phone => booking.book({ trip, quote, paymentMethod, phone }));
   return (
     <>
-      <FareRise from={ride} to={offered} />
+      <FareRise from={ride} to={quote} />
       <BookingProblem
         reason={booking.failure}
         trip={trip}
