@@ -68,7 +68,10 @@ export interface Replies {
   deleteAccount: Nothing;
 }
 
-/** The first chunk of a streamed `getQuotes`; one `{quotes}` for each partner follows. */
+/**
+ * The first chunk of a streamed `getQuotes`. One `{quotes}` for each partner follows, and the final
+ * result's `quotes` is empty.
+ */
 export interface QuotesOpening {
   asking: { id: string; name: string }[];
   serverTime: IsoTime;

@@ -134,7 +134,7 @@ test('a deletion cut short after the session has ended is not called done', asyn
   await backend.put(USER, undefined);
   fail(new Error('The line dropped'));
   await pass(1000);
-  expectShown(/Sign in once more to finish/);
+  expectShown(/Sign in once more to finish\. If Kitna opens, delete the account again/);
 });
 
 test('signing out stops every listener, and a link that arrives afterwards is not kept', async () => {

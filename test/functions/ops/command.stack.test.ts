@@ -39,7 +39,7 @@ const npmRunOps = (line: string): Promise<Outcome> =>
     );
   });
 
-/** Runs a command that succeeds in this process, which is many times faster than `npmRunOps`. */
+/** Runs `line` in-process and expects success. It is many times faster than `npmRunOps`. */
 const runOps = async (line: string): Promise<string> => {
   // `program` retains its parsed options, and initialises the default app.
   vi.resetModules();

@@ -100,5 +100,3 @@ describe.concurrent('through the functions and the stand-in partners', { timeout
     await rider.call('cancelRide', { rideId });
   });
 });
-
-// Apart from the others, since the emulator starts a process for each of these calls.
