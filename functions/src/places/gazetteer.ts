@@ -66,7 +66,7 @@ export class Gazetteer {
 }
 
 export function loadGazetteer(folder: string): Gazetteer {
-  const json = readFileSync(path.join(folder, PLACE_DATA_FILE), 'utf8');
+  const json = readFileSync(path.join(folder, PLACE_DATA_FILE), 'latin1');
   return new Gazetteer(JSON.parse(json) as PlaceData);
 }
 

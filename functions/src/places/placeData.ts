@@ -3,7 +3,7 @@ import { distance } from 'geokdbush';
 import type { CityRow } from './cityFile';
 import type { PlaceRow } from './placeFile';
 
-/** Written beside the functions' bundle by the build, and read by the first search. */
+/** ASCII JSON, written beside the functions' bundle by the build, and read by the first search. */
 export const PLACE_DATA_FILE = 'place-data.json';
 
 /** Marks a station or airport code, which no query word can reach by prefix, sound or typo. */
@@ -17,6 +17,8 @@ export interface Place extends Omit<PlaceRow, 'aliases' | 'source'> {
 export interface PlaceData {
   places: Place[];
   words: [text: string, sound: string, outline: string][];
+  /** Indexes into `words`, ordered by text. */
+  sortedWordIds: number[];
   synonyms: string[][];
   cities: CityRow[];
   townsByPinPrefix: Record<string, string>;

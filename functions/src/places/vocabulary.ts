@@ -40,9 +40,10 @@ export interface Term {
 type Offer = (id: number | undefined, quality: number) => void;
 
 /** Building the radix trees dominates a cold start, and sorted keys are inserted faster. */
-function indexByText(words: PlaceData['words']): SearchableMap<number> {
-  const entries = words.map(([text], id): [string, number] => [text, id]);
-  return SearchableMap.from(entries.sort(([a], [b]) => (a < b ? -1 : 1)));
+function indexByText({ words, sortedWordIds }: PlaceData): SearchableMap<number> {
+  const idsByText = new SearchableMap<number>();
+  for (const id of sortedWordIds) idsByText.set(words[id]?.[0] ?? '', id);
+  return idsByText;
 }
 
 /** Groups the ids first, so that the radix tree is traversed once for each distinct outline. */
@@ -59,20 +60,20 @@ export class Vocabulary {
   private readonly ids: SearchableMap<number>;
   private readonly idsByOutline: SearchableMap<number[]>;
   private readonly synonyms = new Map<string, string[]>();
-  private readonly places: Place[][];
+  private readonly places: (Place[] | undefined)[];
   private readonly weights: number[];
 
   constructor(private readonly data: PlaceData) {
-    this.ids = indexByText(data.words);
+    this.ids = indexByText(data);
     this.idsByOutline = indexByOutline(data.words);
     for (const group of data.synonyms) {
       for (const word of group) group.forEach(other => addTo(this.synonyms, word, other));
     }
-    this.places = data.words.map(() => []);
+    this.places = data.words.map(() => undefined);
     for (const place of data.places) {
-      for (const label of place.labels) label.forEach(id => this.list(place, id));
+      for (const label of place.labels) for (const id of label) this.indexPlace(place, id);
     }
-    this.weights = this.places.map(places => this.rarity(places.length));
+    this.weights = this.places.map(places => this.rarity(places?.length ?? 0));
   }
 
   placesWith(id: number): Place[] {
@@ -109,9 +110,11 @@ export class Vocabulary {
     return { words, kinds, namedKinds, placeCount, weight: this.rarity(placeCount) };
   }
 
-  private list(place: Place, id: number): void {
-    const places = this.placesWith(id);
-    if (places.at(-1) !== place) places.push(place);
+  private indexPlace(place: Place, wordId: number): void {
+    const places = this.places[wordId];
+    // Most words have one place, and a `push` on an empty array would allocate 17 slots.
+    if (!places) this.places[wordId] = [place];
+    else if (places.at(-1) !== place) places.push(place);
   }
 
   private rarity(placeCount: number): number {
