@@ -55,12 +55,16 @@ export const confirmQuote = async (page: Page, partnerName = 'Neem Cabs'): Promi
   await checkPins(page);
 };
 
+const waitForBooking = async (page: Page, rider: BrowserRider, bookingCount: number) => {
+  await button(page, 'Minimise').waitFor();
+  await expect.poll(() => bookingsOf(rider.uid)).toHaveLength(bookingCount);
+};
+
 /** From Confirm to the ride's screen, once the partner holds the booking. */
 export const book = async (page: Page, rider: BrowserRider): Promise<void> => {
   const before = (await bookingsOf(rider.uid)).length;
   await button(page, 'Book').click();
-  await button(page, 'Minimise').waitFor();
-  await expect.poll(() => bookingsOf(rider.uid)).toHaveLength(before + 1);
+  await waitForBooking(page, rider, before + 1);
 };
 
 /** From a fresh install to Searching, for a cab to Koramangala. */
@@ -86,8 +90,7 @@ export const startRide = async (
   await arriveHome(page, rider);
   const quote = { ...anOffer(), partnerId: 'neem' };
   await rider.call('bookRide', { ...createBookingRequest('neem'), quote });
-  await button(page, 'Minimise').waitFor();
-  await expect.poll(() => bookingsOf(rider.uid)).toHaveLength(1);
+  await waitForBooking(page, rider, 1);
 };
 
 /** From Searching back to Compare. */
