@@ -4,13 +4,14 @@ const onStack = 'test/**/*.stack.test.ts';
 
 export default defineConfig({
   test: {
-    // Each file gets a new worker, and a thread starts faster than a process.
     pool: 'threads',
+    // A worker loads the Firebase SDKs once for all its files. The setup file isolates the files.
+    isolate: false,
+    // This logger captures `console` as it loads, so it must reload after each file's spies.
+    server: { deps: { inline: [/firebase-functions.*\/logger\//] } },
     // The Functions emulator starts a process for each concurrent call.
     maxConcurrency: 2,
-    // Nearly every file imports zod, which is a hundred modules unless it is bundled.
-    deps: { optimizer: { ssr: { enabled: true, include: ['zod'] } } },
-    setupFiles: ['test/seed.ts'],
+    setupFiles: ['test/vitestSetup.ts'],
     testTimeout: 60_000,
     hookTimeout: 60_000,
     projects: [
