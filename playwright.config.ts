@@ -6,6 +6,9 @@ import { chromiumOptions, PHONE_SCREEN } from './test/support/chromium';
 
 const SLOW = /@slow/;
 
+/** These mostly wait for the server's polls, so they run one at a time beside CPU-bound tests. */
+const RIDE_SPECS = /(ondc|ride)\.spec/;
+
 /** A test's page closes before V8's optimising compilers recover their own CPU time. */
 const V8_FLAGS = '--js-flags=--no-turbofan --no-maglev --single-threaded-gc';
 
@@ -13,7 +16,8 @@ export default defineConfig({
   testDir: 'test/e2e',
   outputDir: inStackFolder(testStack, 'playwright'),
   fullyParallel: true,
-  workers: 4,
+  workers: 5,
+  timeout: 120_000,
   // On a slow machine, starting the emulator's processes can exceed the app's real timeouts.
   retries: 2,
   reporter: 'list',
@@ -30,6 +34,7 @@ export default defineConfig({
   // Slow tests mostly wait for real deadlines, so they start first and the others run beside them.
   projects: [
     { name: 'slow', grep: SLOW, timeout: 330_000 },
-    { name: 'quick', grepInvert: SLOW, timeout: 120_000, workers: 3 },
+    { name: 'quick-rides', grepInvert: SLOW, testMatch: RIDE_SPECS, workers: 1 },
+    { name: 'quick-screens', grepInvert: SLOW, testIgnore: RIDE_SPECS, workers: 2 },
   ],
 });

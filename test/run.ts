@@ -1,12 +1,13 @@
 import { readFile } from 'node:fs/promises';
 import { inStackFolder, logFileOf } from '../dev/stack/folders';
-import { exitWithMessage } from '../dev/stack/launch';
+import { allOrNone, exitWithMessage } from '../dev/stack/launch';
 import { packageCommand, type Program } from '../dev/stack/program';
 import type { Supervisor } from '../dev/stack/supervisor';
 import { testStack } from './support/address';
 import { chromiumOptions } from './support/chromium';
 import { startTestStack } from './support/stack';
 import { formatTally, tallyOf, totalOf, type Tally } from './support/tally';
+import { warmComparisons } from './support/warmComparisons';
 
 /** `npm test -- FILTER…` runs only the files whose paths contain one of the filters. */
 const PATH_FILTERS = process.argv.slice(2);
@@ -17,7 +18,7 @@ const getReportPath = (runnerName: string): string =>
 const createPlaywrightRunner = (project: 'slow' | 'quick'): Program => {
   const name = `playwright-${project}`;
   const args = [
-    `--project=${project}`,
+    `--project=${project}*`,
     '--forbid-only',
     '--pass-with-no-tests',
     '--reporter=list,json',
@@ -30,19 +31,18 @@ const createPlaywrightRunner = (project: 'slow' | 'quick'): Program => {
   };
 };
 
-const VITEST_RUNNER: Program = {
-  name: 'vitest',
-  command: packageCommand(
-    'vitest',
-    'run',
+const createVitestRunner = (project: 'unit' | 'stack', workerCount: number): Program => {
+  const name = `vitest-${project}`;
+  const args = [
+    `--project=${project}`,
     '--passWithNoTests',
-    // More workers than cores, because the tests on the emulators are I/O-bound.
-    '--maxWorkers=4',
+    `--maxWorkers=${workerCount}`,
+    '--no-color',
     '--reporter=default',
     '--reporter=json',
-    `--outputFile=${getReportPath('vitest')}`,
-    ...PATH_FILTERS,
-  ),
+    `--outputFile=${getReportPath(name)}`,
+  ];
+  return { name, command: packageCommand('vitest', 'run', ...args, ...PATH_FILTERS) };
 };
 
 const JEST_RUNNER: Program = {
@@ -51,12 +51,22 @@ const JEST_RUNNER: Program = {
     'jest',
     '--ci',
     '--passWithNoTests',
-    '--maxWorkers=2',
+    // A second worker would transform React Native a second time.
+    '--runInBand',
     '--json',
     `--outputFile=${getReportPath('jest')}`,
     ...PATH_FILTERS,
   ),
 };
+
+/** The queues run concurrently. More load would make quotes exceed the real 8 s timeout. */
+const RUNNER_QUEUES = [
+  // These tests are idle until their deadlines.
+  [createPlaywrightRunner('slow')],
+  [JEST_RUNNER],
+  // Unit tests are first, so that they do not share the emulators with the slow tests' set-up.
+  [createVitestRunner('unit', 1), createVitestRunner('stack', 3), createPlaywrightRunner('quick')],
+];
 
 const formatElapsedTime = (): string => `${Math.round(process.uptime())} s`;
 
@@ -72,23 +82,24 @@ const runTests = async (supervisor: Supervisor, runner: Program): Promise<Tally>
   return tally;
 };
 
+const runSequentially = async (supervisor: Supervisor, runners: Program[]): Promise<Tally> => {
+  const tallies: Tally[] = [];
+  for (const runner of runners) tallies.push(await runTests(supervisor, runner));
+  return totalOf(tallies);
+};
+
 const main = async (): Promise<void> => {
   // Throws before the stack starts if Chromium is missing.
   chromiumOptions();
   console.log('Starting the test stack and exporting the browser entry…');
   const { supervisor } = await startTestStack({ web: 'export', minify: false });
   void supervisor.crashed.then(console.error);
+  await allOrNone(supervisor, [warmComparisons()]);
   console.log(`Ready at ${formatElapsedTime()}. Running Jest, Playwright and Vitest…`);
 
-  // The slow tests are idle until their deadlines. The other runners are sequential, because CPU
-  // contention makes quotes exceed the real 8 s timeout. Jest is first since it uses no emulator.
-  const slowTests = runTests(supervisor, createPlaywrightRunner('slow'));
-  const tallies = [
-    await runTests(supervisor, JEST_RUNNER),
-    await runTests(supervisor, createPlaywrightRunner('quick')),
-    await runTests(supervisor, VITEST_RUNNER),
-    await slowTests,
-  ];
+  const tallies = await Promise.all(
+    RUNNER_QUEUES.map(runners => runSequentially(supervisor, runners)),
+  );
   await supervisor.stop();
 
   const total = totalOf(tallies);

@@ -17,10 +17,10 @@ describe('the release check', () => {
   });
 
   it('names tooling, unused fonts and an oversize bundle', () => {
-    const sources = ['dev/riders/list.ts', 'test/run.ts', 'node_modules/icons/Ionicons.ttf'];
+    const sources = ['dev/riders/list.ts', 'test/seed.ts', 'node_modules/icons/Ionicons.ttf'];
     expect(faultsOf(bundleWith(sources, MAX_BYTECODE_BYTES + 1))).toEqual([
       'It holds dev/riders/list.ts',
-      'It holds test/run.ts',
+      'It holds test/seed.ts',
       'It ships the unused font Ionicons.ttf',
       'It is over 6.00 MB',
     ]);

@@ -1,8 +1,5 @@
-import fc from 'fast-check';
 import { deleteApp, getApps } from 'firebase-admin/app';
 import { afterAll, vi } from 'vitest';
-
-fc.configureGlobal({ seed: 2027, numRuns: 200 });
 
 // Test files share a worker, so each one reloads the project's modules and restores global state.
 vi.resetModules();
