@@ -11,7 +11,7 @@ import {
 import { ridesOf } from '../platform/firestore';
 import { BOOKING_TIMEOUT_MS, withBooking, type Booking, type RideChange } from './booking';
 import { callPartner, type Reply } from './callPartner';
-import { ending, applyPartnerUpdate, priceChanged, timePassing } from './rideChanges';
+import { ending, applyBookingReply, priceChanged, timePassing } from './rideChanges';
 import { changeRide, type StoredRide } from './rideStore';
 import type { RideTask } from './scheduler';
 import { endingTurn } from './turns';
@@ -53,7 +53,7 @@ const outcomeOf = (reply: Reply<BookingResult | undefined>): RideChange => {
   }
   switch (reply.answer?.outcome) {
     case 'booked':
-      return applyPartnerUpdate(reply.answer.update, reply.askedAt);
+      return applyBookingReply(reply.answer.update, reply.askedAt);
     case 'no_driver':
       return declined({ status: 'no_driver' });
     case 'price_changed': {

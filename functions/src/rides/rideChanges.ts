@@ -100,6 +100,20 @@ const applyUpdate = (
   return withBooking(record, { cancellation: undefined });
 };
 
+/** A fare that needs the rider's consent is never stored. With `canEndRide`, it ends the ride. */
+const applyPricedUpdate = (
+  record: RideRecord,
+  { update, askedAt, canEndRide }: { update: RideUpdate; askedAt: number; canEndRide: boolean },
+  now: number,
+): RideRecord => {
+  const { fare, ...updateWithoutFare } = update;
+  if (!fare || !riseNeedsConsent(record.booking.acceptedFare, fare))
+    return applyUpdate(record, { update, askedAt }, now);
+
+  const nextRecord = canEndRide ? ending(priceChanged(fare))(record, now) : record;
+  return applyUpdate(nextRecord, { update: updateWithoutFare, askedAt }, now);
+};
+
 /** Validates and applies what an adapter returned or pushed. A valid update confirms the booking. */
 export const applyPartnerUpdate =
   (rawUpdate: unknown, askedAt: number): RideChange =>
@@ -109,11 +123,19 @@ export const applyPartnerUpdate =
     // This cannot end the trip, so it must not refresh `heardAt` and postpone the silence timeouts.
     if (update.status === 'no_driver' && record.ride.status === 'on_trip') return record;
 
-    const { fare, ...updateWithoutFare } = update;
-    if (!fare || !riseNeedsConsent(record.booking.acceptedFare, fare))
-      return applyUpdate(record, { update, askedAt }, now);
+    const canEndRide = record.booking.stage !== 'confirmed';
+    return applyPricedUpdate(record, { update, askedAt, canEndRide }, now);
+  };
 
-    const isConfirmed = record.booking.stage === 'confirmed';
-    const nextRecord = isConfirmed ? record : ending(priceChanged(fare))(record, now);
-    return applyUpdate(nextRecord, { update: updateWithoutFare, askedAt }, now);
+/** Like `applyPartnerUpdate`, for the reply to `book`, which can arrive after a pushed update. */
+export const applyBookingReply =
+  (rawUpdate: unknown, askedAt: number): RideChange =>
+  (record, now) => {
+    const reply = readRideUpdate(rawUpdate, now);
+    if (!reply) return record;
+
+    // With a timestamp later than a pushed assignment's, `searching` would be read as a drop-out.
+    const update = reply.status === 'searching' ? { ...reply, reportedAt: undefined } : reply;
+    const canEndRide = isCancellable(record.ride);
+    return applyPricedUpdate(record, { update, askedAt, canEndRide }, now);
   };

@@ -95,6 +95,19 @@ describe('the price', () => {
     expect(world.held.get(rideId)?.status).toBe('cancelled');
   });
 
+  it.each([
+    ['assigned', 'failed'],
+    ['on_trip', 'on_trip'],
+  ])('a rise in a reply that follows a pushed %s leaves the ride %s', async (status, expected) => {
+    world.adapter.book.mockImplementation(async call => {
+      await world.push(call.rideId, { status, ...RAVI });
+      return world.behaves.book(call);
+    });
+    const fare = { fareMin: 300, fareMax: 300 };
+    const rideId = await world.bookUntil({ status: 'assigned', ...RAVI, fare });
+    expect(await world.ride(rideId)).toMatchObject({ status: expected, fareMin: 200 });
+  });
+
   it('shows a binding price that is within the limit', async () => {
     const fare = { fareMin: 210, fareMax: 210 };
     const rideId = await world.bookUntil({ status: 'assigned', fare });

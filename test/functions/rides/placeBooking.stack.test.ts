@@ -1,5 +1,5 @@
 import { startWorld, type World } from './world';
-import { MINUTE_MS } from '@kitna/core';
+import { MINUTE_MS, toIso } from '@kitna/core';
 import { beforeEach, describe, expect, it, vi } from 'vitest';
 import { PartnerRefusal } from '../../../functions/src/partners/adapter';
 import { placeBooking } from '../../../functions/src/rides/placeBooking';
@@ -94,6 +94,35 @@ describe('a booking call with no answer', () => {
     const rideId = await world.bookUntil({ status: 'assigned' });
     await world.pass(5000);
     expect((await world.ride(rideId))?.status).toBe('assigned');
+  });
+});
+
+describe('a `searching` reply timestamped after the pushed assignment', () => {
+  const pushAssignment = (rideId: string) =>
+    world.push(rideId, { status: 'assigned', ...RAVI, reportedAt: toIso(Date.now() - 500) });
+  const createReply = () =>
+    ({
+      outcome: 'booked',
+      update: { status: 'searching', reportedAt: toIso(Date.now()) },
+    }) as const;
+
+  it('keeps the driver when the push arrives first', async () => {
+    world.adapter.book.mockImplementation(async ({ rideId }) => {
+      vi.setSystemTime(Date.now() + 1000);
+      await pushAssignment(rideId);
+      return createReply();
+    });
+    const rideId = await world.book();
+    await world.pass();
+    expect(await world.ride(rideId)).toMatchObject({ status: 'assigned', ...RAVI });
+  });
+
+  it('accepts the driver when the reply arrives first', async () => {
+    world.adapter.book.mockResolvedValue(createReply());
+    const rideId = await world.book();
+    await world.pass();
+    await pushAssignment(rideId);
+    expect(await world.ride(rideId)).toMatchObject({ status: 'assigned', ...RAVI });
   });
 });
 
