@@ -22,6 +22,19 @@ const updateIn = (...parts: Parameters<typeof orderCallback>) =>
 const ROUTE = encode([TRIP.pickup, TRIP.drop]);
 
 describe('a catalog', () => {
+  it.each<[string, Listing]>([
+    ['dearer cabs', { price: { value: '300' } }],
+    ['unpriced cabs', { price: {} }],
+    ['cheaper autos', { price: { value: '50' }, vehicle: { category: 'AUTO_RICKSHAW' } }],
+  ])('keeps the cheapest cab when it is listed after 60 %s', (_name, listing) => {
+    const offers = offersIn(...Array(60).fill(listing), { price: { value: '120' } });
+    expect(offers[0]).toMatchObject({ rideType: 'cab', fareMin: 120 });
+  });
+
+  it('keeps at most 50 offers of one ride type', () => {
+    expect(offersIn(...Array(60).fill({}))).toHaveLength(50);
+  });
+
   it.each([
     [{ value: '150', minimum_value: '140.49', maximum_value: '170.50' }, 140, 171],
     [{ value: '88.5' }, 89, 89],

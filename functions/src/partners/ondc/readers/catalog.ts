@@ -1,10 +1,10 @@
-import type { Offer, RideType, VehicleKind } from '@kitna/core';
+import { MAX_RUPEES, type Offer, type RideType, type VehicleKind } from '@kitna/core';
 import * as z from 'zod';
 import type { OrderIds, Vehicle } from '../protocol';
 import { code, fare, id, listOf, maybe, text } from './fields';
 
 /** Every seller's answer to a search shares one Firestore document. */
-const MAX_OFFERS = 50;
+const MAX_OFFERS_PER_RIDE_TYPE = 50;
 
 export interface CatalogOffer extends Offer {
   rideType: RideType;
@@ -72,11 +72,21 @@ const offerOf = (provider: Provider, item: Provider['items'][number]): CatalogOf
   };
 };
 
+/** An unreadable price is parsed as 0, and must not displace a valid offer. */
+const getSortFare = ({ fareMin }: CatalogOffer): number => (fareMin > 0 ? fareMin : MAX_RUPEES);
+
+const selectCheapestOffers = (offers: CatalogOffer[]): CatalogOffer[] =>
+  Object.values(CATEGORY_DEFAULTS).flatMap(({ rideType }) =>
+    offers
+      .filter(offer => offer.rideType === rideType)
+      .sort((a, b) => getSortFare(a) - getSortFare(b))
+      .slice(0, MAX_OFFERS_PER_RIDE_TYPE),
+  );
+
 /** The cabs and autos in an `on_search`. */
 export const catalogSchema = z
   .object({ providers: listOf(providerSchema) })
   .transform(({ providers }) =>
-    providers
-      .flatMap(provider => provider.items.flatMap(item => offerOf(provider, item) ?? []))
-      .slice(0, MAX_OFFERS),
-  );
+    providers.flatMap(provider => provider.items.flatMap(item => offerOf(provider, item) ?? [])),
+  )
+  .transform(selectCheapestOffers);
