@@ -1,6 +1,7 @@
 import { openSettings } from 'expo-linking';
 import {
   Accuracy,
+  enableNetworkProviderAsync,
   getCurrentPositionAsync,
   getForegroundPermissionsAsync,
   getLastKnownPositionAsync,
@@ -20,6 +21,7 @@ const permissionOf = ({ status, canAskAgain }: LocationPermissionResponse): Loca
 export const location: LocationService = {
   permission: async () => permissionOf(await getForegroundPermissionsAsync()),
   requestPermission: async () => permissionOf(await requestForegroundPermissionsAsync()),
+  enableGps: enableNetworkProviderAsync,
   position: async () => {
     const { coords } =
       (await getLastKnownPositionAsync(RECENT_FIX)) ??

@@ -13,11 +13,24 @@ const useQuestion = create(
   }),
 );
 
-const usePermission = create<{ permission?: LocationPermission }>(() => ({}));
+interface PermissionState {
+  permission?: LocationPermission;
+  /** The system prompt was declined since the app started. */
+  wasDeclined?: boolean;
+}
+
+const usePermission = create<PermissionState>(() => ({}));
 
 /** Undefined until the phone has been asked. */
 export const useLocationPermission = (): LocationPermission | undefined =>
   usePermission(state => state.permission);
+
+/** Android reports an expired one-time grant as `denied`, although the rider never declined. */
+export const useShouldPromptForLocation = (): boolean =>
+  usePermission(
+    ({ permission, wasDeclined }) =>
+      permission === 'undetermined' || (permission === 'denied' && !wasDeclined),
+  );
 
 export const useLocationQuestionAnswered = (): boolean => useQuestion(state => state.answered);
 
@@ -36,7 +49,9 @@ export const askForLocation = async (): Promise<boolean> => {
   if (usePermission.getState().permission === 'blocked') await openLocationSettings();
   else await record(services().location.requestPermission());
   closeLocationQuestion();
-  return usePermission.getState().permission === 'granted';
+  const isGranted = usePermission.getState().permission === 'granted';
+  usePermission.setState({ wasDeclined: !isGranted });
+  return isGranted;
 };
 
 /** Checks now and on each return to the app, since the rider can change it in settings. */

@@ -3,6 +3,7 @@ import { useEffect } from 'react';
 import { serverNow } from '../../infrastructure/clock';
 import { useOnline } from '../../infrastructure/connectivity';
 import { createRiderStore } from '../../infrastructure/riderStores';
+import { services } from '../../infrastructure/services';
 import { askForLocation, useLocationPermission } from '../permissions';
 import { useSavedPlaces } from '../places';
 import { useLastRide } from '../rides';
@@ -40,6 +41,10 @@ export const useReturnToGps = (): (() => Promise<boolean>) => {
   const granted = useLocationPermission() === 'granted';
   return async () => {
     if (!granted && !(await askForLocation())) return false;
+    // If the rider declines, the read below either uses the GPS alone or reports its own failure.
+    await services()
+      .location.enableGps()
+      .catch(() => undefined);
     forgetChoice();
     void locate();
     return true;

@@ -80,6 +80,30 @@ describe('the pickup', () => {
     expect(screen.getByText(HERE)).toBeOnTheScreen();
   });
 
+  test('is read after Try again has prompted to turn GPS on', async () => {
+    const services = testServices();
+    const { location } = services;
+    location.position.mockRejectedValue(new Error('Location services are disabled'));
+    location.enableGps.mockImplementation(async () => {
+      location.position.mockResolvedValue(INDIRANAGAR);
+    });
+    await renderApp({ services });
+
+    await press('Try again');
+
+    expect(screen.getByText(HERE)).toBeOnTheScreen();
+  });
+
+  test('is read after the banner has renewed an expired one-time permission', async () => {
+    const services = testServices();
+    services.location.permission.mockResolvedValue('denied');
+    await renderApp({ services });
+
+    await press('Turn on');
+
+    expect(screen.getByText(HERE)).toBeOnTheScreen();
+  });
+
   test('once chosen is not overwritten by a late fix, but does not last all day', async () => {
     const sendFix = await startWithSlowGps();
     await choosePickup('Koramangala');

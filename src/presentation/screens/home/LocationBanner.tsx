@@ -3,6 +3,7 @@ import {
   askForLocation,
   openLocationSettings,
   useLocationPermission,
+  useShouldPromptForLocation,
 } from '../../../modules/permissions';
 import { usePickup, useReturnToGps } from '../../../modules/trip';
 import { Banner } from '../../../shared/components';
@@ -10,6 +11,7 @@ import { Banner } from '../../../shared/components';
 /** Says why the pickup has not filled itself in. */
 export const LocationBanner = (): ReactElement | null => {
   const permission = useLocationPermission();
+  const shouldPrompt = useShouldPromptForLocation();
   const { stop, locating } = usePickup();
   const returnToGps = useReturnToGps();
 
@@ -19,9 +21,8 @@ export const LocationBanner = (): ReactElement | null => {
         icon="location-crosshairs"
         message="Location is off for Kitna."
         action={{
-          label: permission === 'undetermined' ? 'Turn on' : 'Open settings',
-          onPress: () =>
-            void (permission === 'undetermined' ? askForLocation() : openLocationSettings()),
+          label: shouldPrompt ? 'Turn on' : 'Open settings',
+          onPress: () => void (shouldPrompt ? askForLocation() : openLocationSettings()),
         }}
       />
     );
