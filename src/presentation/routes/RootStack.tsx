@@ -1,5 +1,7 @@
 import { createStackNavigator } from '@react-navigation/stack';
 import type { ReactElement } from 'react';
+import { Platform } from 'react-native';
+import { useReducedMotion } from 'react-native-reanimated';
 import { useRiderId } from '../../modules/auth';
 import { useLocationQuestionAnswered } from '../../modules/permissions';
 import { leaveRide } from '../../modules/rides';
@@ -29,9 +31,16 @@ const Stack = createStackNavigator<RootParams>();
 export const RootStack = (): ReactElement => {
   const riderId = useRiderId();
   const locationAnswered = useLocationQuestionAnswered();
+  const isMotionReduced = useReducedMotion();
   return (
     <Stack.Navigator
-      screenOptions={{ headerShown: false, cardStyle: { flex: 1 } }}
+      screenOptions={{
+        headerShown: false,
+        cardStyle: { flex: 1 },
+        animation: isMotionReduced ? 'none' : undefined,
+        // By default, `animation: 'none'` also disables the iOS back swipe.
+        gestureEnabled: Platform.OS === 'ios',
+      }}
       screenLayout={({ navigation, children }) => (
         <Contained wayBack={navigation.canGoBack() && <BackButton />}>{children}</Contained>
       )}

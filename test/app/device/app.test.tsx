@@ -1,6 +1,16 @@
-import { screen, userEvent } from '@testing-library/react-native';
+import { act, screen, userEvent } from '@testing-library/react-native';
+import { Platform } from 'react-native';
+import { useReducedMotion } from 'react-native-reanimated';
 import { OfflineBanner } from '../../../src/presentation/parts/OfflineBanner';
 import { backend, renderApp, renderScreen, RIDER_ID, setOnline } from '../support';
+
+jest.mock('react-native-reanimated', () => ({
+  __esModule: true,
+  ...jest.requireActual('react-native-reanimated'),
+  useReducedMotion: jest.fn(),
+}));
+
+afterEach(() => jest.mocked(useReducedMotion).mockReset());
 
 const GOOGLE = { name: 'Continue with Google' };
 
@@ -26,4 +36,16 @@ test('a screen learns from the phone that the network has gone', async () => {
 
   await setOnline(false);
   expect(screen.getByText(/offline/i)).toBeOnTheScreen();
+});
+
+test('reduced motion disables screen transitions, but not the iOS back swipe', async () => {
+  jest.mocked(useReducedMotion).mockReturnValue(true);
+  await renderApp({ guest: true });
+  await act(() => new Promise(requestAnimationFrame));
+
+  const [navigator] = screen.UNSAFE_root.findAll(node => node.props.screenOptions);
+  expect(navigator.props.screenOptions).toMatchObject({
+    animation: 'none',
+    gestureEnabled: Platform.OS === 'ios',
+  });
 });
