@@ -4,9 +4,13 @@ import { setImmediate } from 'node:timers/promises';
 import type { Backend } from '../backend';
 import { secretsOf, type Search } from '../partners/adapter';
 import { callable } from '../platform/callable';
-import { askPartner, type Asker } from './askPartner';
+import { askPartner, type Asker, type PartnerAnswer } from './askPartner';
 import { logOutcomes, type TimedAnswer } from './outcomeLog';
 import { planSearch, withSearch, type SearchPlan } from './search';
+
+interface QuotedAnswer extends TimedAnswer {
+  quotes: Quote[];
+}
 
 const openingOf = ({ partners, tripKind }: SearchPlan): QuotesOpening => ({
   asking: partners.map(({ id, name }) => ({ id, name })),
@@ -14,7 +18,11 @@ const openingOf = ({ partners, tripKind }: SearchPlan): QuotesOpening => ({
   tripKind,
 });
 
-const quotesOf = ({ partner, offers, unavailable }: TimedAnswer, search: Search): Quote[] => {
+const toQuotes = (
+  { offers, unavailable }: PartnerAnswer,
+  partner: Partner,
+  search: Search,
+): Quote[] => {
   if (!unavailable) return offers.map(({ quote }) => quote);
   const origin = { requestId: search.id, partnerId: partner.id, partnerName: partner.name };
   return [{ ...origin, id: partner.id, status: 'unavailable', reason: unavailable }];
@@ -27,10 +35,10 @@ const quotesOf = ({ partner, offers, unavailable }: TimedAnswer, search: Search)
  */
 const queryInBatches = async (
   partners: Partner[],
-  queryPartner: (partner: Partner) => Promise<TimedAnswer>,
-): Promise<TimedAnswer[]> => {
+  queryPartner: (partner: Partner) => Promise<QuotedAnswer>,
+): Promise<QuotedAnswer[]> => {
   const remainingPartners = [...partners];
-  const pendingAnswers: Promise<TimedAnswer>[] = [];
+  const pendingAnswers: Promise<QuotedAnswer>[] = [];
   for (let batchSize = 1; remainingPartners.length > 0; batchSize *= 2) {
     await setImmediate();
     pendingAnswers.push(...remainingPartners.splice(0, batchSize).map(queryPartner));
@@ -43,26 +51,21 @@ const streamQuotes = (
   plan: SearchPlan,
   asker: Asker,
   sendChunk: (chunk: QuotesChunk) => void,
-): Promise<Quote[]> =>
+): Promise<QuotedAnswer[]> =>
   withSearch(plan, async search => {
-    const queryPartner = async (partner: Partner): Promise<TimedAnswer> => {
+    const queryPartner = async (partner: Partner): Promise<QuotedAnswer> => {
       const startTime = performance.now();
-      const { offers, unavailable, error } = await askPartner(partner, search, asker);
-      const timedAnswer = {
-        offers,
-        unavailable,
-        error,
-        partner,
-        ms: performance.now() - startTime,
-      };
-      sendChunk({ quotes: quotesOf(timedAnswer, search) });
-      return timedAnswer;
+      const answer = await askPartner(partner, search, asker);
+      const ms = performance.now() - startTime;
+      const quotes = toQuotes(answer, partner, search);
+      sendChunk({ quotes });
+      return { partner, ms, quotes, ...answer };
     };
 
     sendChunk(openingOf(plan));
     const answers = await queryInBatches(plan.partners, queryPartner);
     logOutcomes(search, answers);
-    return answers.flatMap(answer => quotesOf(answer, search));
+    return answers;
   });
 
 export const getQuotes = ({ adapters }: Backend): HttpsFunction =>
@@ -71,8 +74,8 @@ export const getQuotes = ({ adapters }: Backend): HttpsFunction =>
     { secrets: secretsOf(adapters), timeoutSeconds: 30 },
     async ({ partnerId, ...trip }, { riderId, isStreaming, sendChunk }) => {
       const plan = await planSearch(trip, partnerId);
-      const quotes = await streamQuotes(plan, { adapters, riderId }, sendChunk);
+      const answers = await streamQuotes(plan, { adapters, riderId }, sendChunk);
       // A streaming caller already has every quote, and repeating them would double the response.
-      return { quotes: isStreaming ? [] : quotes };
+      return { quotes: isStreaming ? [] : answers.flatMap(answer => answer.quotes) };
     },
   );
