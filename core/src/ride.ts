@@ -13,6 +13,14 @@ export const DRIVER_SEARCH_MS = 180 * SECOND_MS;
 export const SILENCE_LIMIT_MS = 15 * MINUTE_MS;
 export const ACTIVE_BEFORE_SCHEDULE_MS = 30 * MINUTE_MS;
 
+/** The stages of the progress bar, on Live ride and on the shared trip page. */
+export const RIDE_STAGES: readonly { status: RideStatus; label: string }[] = [
+  { status: 'assigned', label: 'Assigned' },
+  { status: 'arriving', label: 'Arriving' },
+  { status: 'on_trip', label: 'On trip' },
+  { status: 'completed', label: 'Completed' },
+];
+
 export interface Driver {
   name: string;
   phoneMasked?: string;

@@ -15,7 +15,7 @@ export const LIVE_LOOK_MS = 5 * SECOND_MS;
 /** A missed answer or two is not worth alarming the rider. */
 export const SILENCE_NOTICE_MS = 30 * SECOND_MS;
 const TRIP_OVERRUN_LIMIT_MS = 12 * HOUR_MS;
-const SILENT_TRIP_LOOK_MS = MINUTE_MS;
+const CLOSABLE_TRIP_POLL_MS = MINUTE_MS;
 const SLOWEST_SCHEDULED_LOOK_MS = 30 * MINUTE_MS;
 const WATCH_AFTER_END_MS = HOUR_MS;
 const WAIT_FOR_FARE_MS = DAY_MS;
@@ -57,7 +57,7 @@ const lookAfterEnd = (ride: Ride, now: number): number | undefined => {
 /** When to ask the partner about a booked ride again; undefined once it needs no more looks. */
 export const nextLookAt = (ride: Ride, now: number): number | undefined => {
   if (!isUnfinished(ride)) return lookAfterEnd(ride, now);
-  if (isClosable(ride, now)) return now + SILENT_TRIP_LOOK_MS;
+  if (isClosable(ride, now)) return now + CLOSABLE_TRIP_POLL_MS;
   if (!isScheduled(ride, now)) return now + LIVE_LOOK_MS;
   const delay = Math.min(SLOWEST_SCHEDULED_LOOK_MS, quietDelay(now - Date.parse(ride.updatedAt)));
   return Math.min(activeFrom(ride), now + delay);

@@ -1,4 +1,4 @@
-import type { Point } from '@kitna/core';
+import type { Point, Route } from '@kitna/core';
 
 /** The focus of a map when the rider's location is unknown. */
 export const INDIA_BOUNDS: Point[] = [
@@ -17,12 +17,6 @@ export interface MapMarker extends Point {
   glideMs?: number;
 }
 
-export interface MapRoute {
-  points: Point[];
-  /** For a straight line in place of the partner's route. */
-  dashed: boolean;
-}
-
 /** The map fills its parent. */
 export interface MapViewProps {
   /**
@@ -35,7 +29,7 @@ export interface MapViewProps {
   /** What covers the map's edges. Centring and fitting use the rest. */
   padding?: { top: number; bottom: number };
   markers?: MapMarker[];
-  route?: MapRoute;
+  route?: Route;
   dark: boolean;
   routeColor: string;
   /** A picture that takes no gestures. */

@@ -1,4 +1,5 @@
 import {
+  RIDE_STAGES,
   formatClock,
   formatDayAndClock,
   isUnfinished,
@@ -19,18 +20,11 @@ const LIVE_REFRESH_SECONDS = 10;
 /** An ended ride still refreshes, so that a page left open expires with its link. */
 const ENDED_REFRESH_SECONDS = 120;
 
-const STAGES: [RideStatus, string][] = [
-  ['assigned', 'Assigned'],
-  ['arriving', 'Arriving'],
-  ['on_trip', 'On trip'],
-  ['completed', 'Completed'],
-];
-
 const stageBar = (current: RideStatus): Markup | undefined => {
-  const reached = STAGES.findIndex(([status]) => status === current);
+  const reached = RIDE_STAGES.findIndex(({ status }) => status === current);
   if (reached < 0) return undefined;
-  const stages = STAGES.map(
-    ([, label], index) =>
+  const stages = RIDE_STAGES.map(
+    ({ label }, index) =>
       html`<li
         class="${index <= reached ? 'reached' : ''}"
         aria-current="${String(index === reached)}"

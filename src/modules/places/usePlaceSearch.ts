@@ -1,5 +1,4 @@
 import { MIN_SEARCH_LENGTH, SECOND_MS, tidyLine, type FoundPlace, type Point } from '@kitna/core';
-import pTimeout from 'p-timeout';
 import { useEffect, useEffectEvent, useState } from 'react';
 import { call } from '../../infrastructure/callables';
 import { useOnline } from '../../infrastructure/connectivity';
@@ -25,9 +24,11 @@ export const isSearchable = (typed: string): boolean =>
   Array.from(tidyLine(typed)).length >= MIN_SEARCH_LENGTH;
 
 const findPlaces = (text: string, near?: Point): Promise<PlaceAnswer> =>
-  pTimeout(call('placeSearch', { text, near: near && { lat: near.lat, lng: near.lng } }), {
-    milliseconds: SEARCH_TIMEOUT_MS,
-  }).then(
+  call(
+    'placeSearch',
+    { text, near: near && { lat: near.lat, lng: near.lng } },
+    SEARCH_TIMEOUT_MS,
+  ).then(
     ({ places }) => ({ text, places }),
     (error: unknown) => ({ text, places: [], failure: reasonOf(error) }),
   );

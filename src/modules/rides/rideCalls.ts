@@ -4,7 +4,7 @@ export const rateRide = async (rideId: string, rating: number): Promise<void> =>
   await call('rateRide', { rideId, rating });
 };
 
-/** Ends a trip whose partner has gone silent. */
+/** Ends a trip that is long overdue, or whose partner has stopped responding. */
 export const closeRide = async (rideId: string): Promise<void> => {
   await call('closeRide', { rideId });
 };

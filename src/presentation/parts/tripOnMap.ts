@@ -1,10 +1,10 @@
-import { routeOf, type Point, type Ride } from '@kitna/core';
-import type { MapMarker, MapRoute } from '../../infrastructure/mapView';
+import { routeOf, type Point, type Ride, type Route } from '@kitna/core';
+import type { MapMarker } from '../../infrastructure/mapView';
 
 interface TripOnMap {
   focus: Point[];
   markers: MapMarker[];
-  route?: MapRoute;
+  route?: Route;
 }
 
 /** The map props that show a trip whole. A rental may have only its pickup. */

@@ -1,8 +1,7 @@
-import { metresBetween, type Point } from '@kitna/core';
+import { metresBetween, type Point, type Route } from '@kitna/core';
 import type { ReactElement } from 'react';
 import { PixelRatio, Platform } from 'react-native';
 import { Polyline } from 'react-native-maps';
-import type { MapRoute } from '../../mapView';
 import { toLatLng } from './camera';
 import { ROUTE_WIDTH } from './mapLook';
 
@@ -25,7 +24,7 @@ const dashPattern = (points: Point[]): number[] => {
 };
 
 interface RouteLineProps {
-  route: MapRoute | undefined;
+  route: Route | undefined;
   /** Fixed, because neither platform takes a pattern off a line that has had one. */
   dashed: boolean;
   color: string;

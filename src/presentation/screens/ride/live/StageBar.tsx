@@ -1,31 +1,24 @@
-import type { RideStatus } from '@kitna/core';
+import { RIDE_STAGES, type RideStatus } from '@kitna/core';
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { Text } from '../../../../shared/components';
 import { space, useTheme } from '../../../../shared/theme';
 
-const STAGES: { status: RideStatus; label: string }[] = [
-  { status: 'assigned', label: 'Assigned' },
-  { status: 'arriving', label: 'Arriving' },
-  { status: 'on_trip', label: 'On trip' },
-  { status: 'completed', label: 'Completed' },
-];
-
 export const StageBar = ({ status }: { status: RideStatus }): ReactElement => {
   const { colors } = useTheme();
-  const reached = STAGES.findIndex(stage => stage.status === status);
+  const reached = RIDE_STAGES.findIndex(stage => stage.status === status);
   return (
     <View
       accessible
       role="progressbar"
       aria-label="Ride progress"
       aria-valuemin={0}
-      aria-valuemax={STAGES.length}
+      aria-valuemax={RIDE_STAGES.length}
       aria-valuenow={reached + 1}
-      aria-valuetext={STAGES[reached]?.label}
+      aria-valuetext={RIDE_STAGES[reached]?.label}
       style={styles.bar}
     >
-      {STAGES.map(({ label }, index) => (
+      {RIDE_STAGES.map(({ label }, index) => (
         <View key={label} style={styles.stage}>
           <View
             style={[
