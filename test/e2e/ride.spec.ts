@@ -160,20 +160,24 @@ test('a ride outlasts a lost connection and a restart with no backend', async ({
 });
 
 test('a rental with no drop goes through to Summary', async ({ page, rider }) => {
-  const strayMarkers = page.locator('[data-marker=drop], [data-lat="0"]');
+  const expectNoDropMarker = async () => {
+    // The count is also 0 before the map has rendered.
+    await page.locator('[data-marker=pickup]').filter({ visible: true }).waitFor();
+    await expect(page.locator('[data-marker=drop], [data-lat="0"]')).toHaveCount(0);
+  };
   await directPartners(rider);
   await arriveHome(page, rider);
   await chooseRideType(page, 'Rental');
   await button(page, 'Compare rentals').click();
   await confirmQuote(page);
-  await expect(strayMarkers).toHaveCount(0);
+  await expectNoDropMarker();
   await book(page, rider);
 
   await advanceTo(page, rider, 'On trip');
   await expect(markers(page, 'car')).toHaveCount(1);
-  await expect(strayMarkers).toHaveCount(0);
+  await expectNoDropMarker();
 
   const { fareFinal } = await advanceTo(page, rider, 'Completed');
   await expect(shown(page, `₹${fareFinal}`)).toBeVisible();
-  await expect(strayMarkers).toHaveCount(0);
+  await expectNoDropMarker();
 });

@@ -8,6 +8,11 @@ import { test } from './support/fixtures';
 import { LONG_NAMES } from './support/longNames';
 import { seedContact } from './support/seedCommuter';
 
+const storePosition = (riderId: string, rideId = 'ride1') =>
+  db
+    .doc(`users/${riderId}/ridePositions/${rideId}`)
+    .set({ rideId, lat: 12.96, lng: 77.635, heading: 200, at: toIso(Date.now()) });
+
 test('long names and fares', async ({ page, rider, captureScreen }) => {
   await openStoredRide(page, rider, { ...LONG_NAMES, status: 'arriving' });
   await captureScreen('ride-long-names', 'OTP');
@@ -35,6 +40,7 @@ test('SOS', async ({ page, rider, captureScreen }) => {
   await pressButton(page, 'End call');
   await captureScreen('sos-no-contacts', 'Add trusted contacts');
   await seedContact(rider.uid);
+  await storePosition(rider.uid);
   await captureScreen('sos-with-contacts', 'Text my contacts');
 });
 
@@ -73,8 +79,7 @@ test('the shared trip page', async ({ page, rider, captureScreen, allowConsoleEr
   allowConsoleError(/status of 4\d\d .*tripPage/);
   await rider.call('ensureUser');
   const { rideId } = await storeRide(rider.uid);
-  const position = { rideId, lat: 12.96, lng: 77.635, heading: 200, at: toIso(Date.now()) };
-  await db.doc(`users/${rider.uid}/ridePositions/${rideId}`).set(position);
+  await storePosition(rider.uid, rideId);
   const { url } = await rider.call('createShareLink', { rideId });
   await page.goto(url);
   await captureScreen('trip-page-live', 'On the trip');

@@ -74,6 +74,19 @@ test('an unknown fee is not called free, before cancelling or after', async () =
   expectShown('Neem Cabs has not said whether there is a fee');
 });
 
+test('a fee that becomes unknown is not announced as changed', async () => {
+  backend
+    .callable('cancelRide')
+    .mockResolvedValueOnce({ outcome: 'fee_due', fee: 30 })
+    .mockResolvedValue({ outcome: 'fee_due', fee: null });
+  await openRide({ status: 'arriving' });
+  await press('Cancel ride');
+  await press('Cancel and pay ₹30');
+
+  expectShown(/They may charge one/);
+  expectShown('Cancel this ride?');
+});
+
 test('a trip that starts while the rider is deciding can no longer be cancelled', async () => {
   backend.callable('cancelRide').mockResolvedValue({ outcome: 'fee_due', fee: 0 });
   await openRide({ status: 'arriving' });
@@ -173,8 +186,17 @@ test('the app opens on the active ride, and returns to it once when it ends in t
 });
 
 test('news of a cancelled ride leaves the next one on screen', async () => {
-  await storeRide({ id: 'earlier', status: 'cancelled' });
-  await openRide({ status: 'arriving', etaMin: 3 });
-  await storeRide({ id: 'earlier', status: 'cancelled', cancelFee: 30 });
+  await storeRide({ id: 'earlier', status: 'assigned' });
+  await renderApp();
+  await storeRide({ id: 'earlier', status: 'cancelled', cancelledBy: 'rider' });
+  await press('Done');
+  await wait(2000);
+  await storeRide({ status: 'arriving', etaMin: 3 });
+  await wait(2000);
+
+  await storeRide({ id: 'earlier', status: 'cancelled', cancelledBy: 'rider', cancelFee: 30 });
+  await wait(2000);
+
   expectShown('Arriving in 3 min');
+  expect(screen.queryByText(/₹30/)).toBeNull();
 });

@@ -2,7 +2,7 @@ import { encode } from '@googlemaps/polyline-codec';
 import { MINUTE_MS, toIso } from '@kitna/core';
 import { act, screen } from '@testing-library/react-native';
 import { enableNetwork } from 'firebase/firestore';
-import { backend, renderApp, RIDER_ID, setOnline } from '../support';
+import { backend, renderApp, RIDER_ID, setAppState, setOnline } from '../support';
 import { onSnapshot } from '../support/firebase/firestore';
 import { expectShown, NINE_IST, openRide } from './rideScreen';
 import { press, skip, storeRide, wait } from './support';
@@ -102,6 +102,17 @@ test('offline keeps the last position with its time, and coming back reconnects 
   await setOnline(true);
   expect(enableNetwork).toHaveBeenCalled();
   expect(screen.queryByText(/^Offline/)).toBeNull();
+});
+
+test('a return to the foreground reconnects an interrupted listener at once', async () => {
+  await openRide({ status: 'on_trip' });
+  await setAppState('background');
+  await backend.setReachable(false);
+  jest.mocked(enableNetwork).mockClear();
+
+  await setAppState('active');
+
+  expect(enableNetwork).toHaveBeenCalledTimes(1);
 });
 
 test('a stored ride is labelled offline when no snapshot arrives within 5 s of launch', async () => {
