@@ -62,7 +62,7 @@ export const createExpoConfig = ({ name, appId, schemes, assets, needs }: Build)
   const config: ExpoConfig = {
     name,
     slug: 'kitna',
-    version: '1.0.0',
+    version: '1.1.0',
     platforms: ['ios', 'android'],
     orientation: 'portrait',
     userInterfaceStyle: 'automatic',
