@@ -51,10 +51,14 @@ export type Quote = PricedQuote | UnavailableQuote;
 
 export const isPriced = (quote: Quote): quote is PricedQuote => quote.status === 'ok';
 
-export const offerId = (
-  partnerId: string,
-  { vehicleKind, vehicleClass }: Pick<Offer, 'vehicleKind' | 'vehicleClass'>,
-): string => `${partnerId}:${vehicleKind}:${vehicleClass.toLowerCase()}`;
+type OfferClass = Pick<Offer, 'vehicleKind' | 'vehicleClass'>;
+
+/** Identifies an offer among those of one partner. */
+export const getClassKey = ({ vehicleKind, vehicleClass }: OfferClass): string =>
+  `${vehicleKind}:${vehicleClass.toLowerCase()}`;
+
+export const offerId = (partnerId: string, offer: OfferClass): string =>
+  `${partnerId}:${getClassKey(offer)}`;
 
 export interface NearbyVehicle extends Point {
   /** Stable between refreshes, so that its marker moves instead of blinking. */

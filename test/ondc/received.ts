@@ -29,7 +29,7 @@ export const readingOf = (folder: string, file: string): Reading | undefined => 
   try {
     const { offers = [], ...answer } = readAnswer(json);
     if (action !== 'on_search') return { file, action, ...answer };
-    return { file, quotes: usableOffers(offers, 'seller'), ...answer };
+    return { file, quotes: usableOffers(offers), ...answer };
   } catch (error) {
     return { file, problem: String(error) };
   }

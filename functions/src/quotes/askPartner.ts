@@ -63,7 +63,7 @@ const createAnswer = (sent: PartnerOffer[], partner: Partner, search: Search): P
     needsLink: partner.needsLink,
     expiresAt,
   });
-  const offers = usableOffers(sent, partner.id).map(offer => ({
+  const offers = usableOffers(sent).map(offer => ({
     quote: createQuote(offer),
     ref: offer.ref ?? {},
   }));

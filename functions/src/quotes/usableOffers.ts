@@ -1,4 +1,4 @@
-import { offerId, offerSchema } from '@kitna/core';
+import { getClassKey, offerSchema, type Offer } from '@kitna/core';
 import * as z from 'zod';
 import type { PartnerOffer } from '../partners/adapter';
 
@@ -15,22 +15,26 @@ const sentOfferSchema = z.looseObject({
   surge: z.boolean().optional().catch(undefined),
 });
 
-const cheapestFirst = (a: PartnerOffer, b: PartnerOffer): number =>
+const cheapestFirst = (a: Offer, b: Offer): number =>
   a.fareMin - b.fareMin ||
   a.fareMax - b.fareMax ||
   (a.etaMin ?? MAX_ETA_MINUTES) - (b.etaMin ?? MAX_ETA_MINUTES);
 
-/** A partner's valid offers in whole rupees, cheapest first, one for each kind and class. */
-export const usableOffers = (sent: readonly PartnerOffer[], partnerId: string): PartnerOffer[] => {
-  const valid = sent.flatMap(offer => {
-    const { data } = offerSchema.safeParse(sentOfferSchema.safeParse(offer).data);
-    return data ? [{ ...data, ref: offer.ref }] : [];
-  });
-
-  const distinct = new Map<string, PartnerOffer>();
-  for (const offer of valid.sort(cheapestFirst)) {
-    const id = offerId(partnerId, offer);
-    if (!distinct.has(id)) distinct.set(id, offer);
+/** Returns the cheapest offer of each kind and class, cheapest first, up to the limit. */
+export const selectCheapestOffers = <Candidate extends Offer>(offers: Candidate[]): Candidate[] => {
+  const offersByClass = new Map<string, Candidate>();
+  for (const offer of [...offers].sort(cheapestFirst)) {
+    const classKey = getClassKey(offer);
+    if (!offersByClass.has(classKey)) offersByClass.set(classKey, offer);
   }
-  return [...distinct.values()].slice(0, MAX_OFFERS_PER_PARTNER);
+  return [...offersByClass.values()].slice(0, MAX_OFFERS_PER_PARTNER);
 };
+
+/** A partner's valid offers in whole rupees, cheapest first, one for each kind and class. */
+export const usableOffers = (sent: readonly PartnerOffer[]): PartnerOffer[] =>
+  selectCheapestOffers(
+    sent.flatMap(offer => {
+      const { data } = offerSchema.safeParse(sentOfferSchema.safeParse(offer).data);
+      return data ? [{ ...data, ref: offer.ref }] : [];
+    }),
+  );

@@ -5,7 +5,7 @@ import type { PartnerOffer } from '../../../functions/src/partners/adapter';
 import { MAX_OFFERS_PER_PARTNER, usableOffers } from '../../../functions/src/quotes/usableOffers';
 import { anOffer } from '../support/samples';
 
-const usable = (...sent: unknown[]): PartnerOffer[] => usableOffers(sent as PartnerOffer[], 'neem');
+const usable = (...sent: unknown[]): PartnerOffer[] => usableOffers(sent as PartnerOffer[]);
 
 it('rounds fares to the rupee and the ETA to the minute', () => {
   expect(usable(anOffer({ fareMin: 149.5, fareMax: 170.49, etaMin: 3.6 }))).toEqual([anOffer()]);

@@ -1,10 +1,8 @@
-import { MAX_RUPEES, type Offer, type RideType, type VehicleKind } from '@kitna/core';
+import { offerSchema, type Offer, type RideType, type VehicleKind } from '@kitna/core';
 import * as z from 'zod';
+import { MAX_OFFERS_PER_PARTNER, selectCheapestOffers } from '../../../quotes/usableOffers';
 import type { OrderIds, Vehicle } from '../protocol';
 import { code, fare, id, listOf, maybe, text } from './fields';
-
-/** Every seller's answer to a search shares one Firestore document. */
-const MAX_OFFERS_PER_RIDE_TYPE = 50;
 
 export interface CatalogOffer extends Offer {
   rideType: RideType;
@@ -72,16 +70,15 @@ const offerOf = (provider: Provider, item: Provider['items'][number]): CatalogOf
   };
 };
 
-/** An unreadable price is parsed as 0, and must not displace a valid offer. */
-const getSortFare = ({ fareMin }: CatalogOffer): number => (fareMin > 0 ? fareMin : MAX_RUPEES);
-
-const selectCheapestOffers = (offers: CatalogOffer[]): CatalogOffer[] =>
-  Object.values(CATEGORY_DEFAULTS).flatMap(({ rideType }) =>
-    offers
-      .filter(offer => offer.rideType === rideType)
-      .sort((a, b) => getSortFare(a) - getSortFare(b))
-      .slice(0, MAX_OFFERS_PER_RIDE_TYPE),
+/** Every seller's answer to a search shares one Firestore document, so its size is limited. */
+const limitOffers = (offers: CatalogOffer[]): CatalogOffer[] => {
+  if (offers.length <= MAX_OFFERS_PER_PARTNER) return offers;
+  return Object.values(CATEGORY_DEFAULTS).flatMap(({ rideType }) =>
+    selectCheapestOffers(
+      offers.filter(offer => offer.rideType === rideType && offerSchema.safeParse(offer).success),
+    ),
   );
+};
 
 /** The cabs and autos in an `on_search`. */
 export const catalogSchema = z
@@ -89,4 +86,4 @@ export const catalogSchema = z
   .transform(({ providers }) =>
     providers.flatMap(provider => provider.items.flatMap(item => offerOf(provider, item) ?? [])),
   )
-  .transform(selectCheapestOffers);
+  .transform(limitOffers);
