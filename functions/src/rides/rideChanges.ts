@@ -100,7 +100,7 @@ const applyUpdate = (
   return withBooking(record, { cancellation: undefined });
 };
 
-/** A fare that needs the rider's consent is never stored. With `canEndRide`, it ends the ride. */
+/** Never stores a fare that needs consent. With `canEndRide`, such a fare ends an unstarted ride. */
 const applyPricedUpdate = (
   record: RideRecord,
   { update, askedAt, canEndRide }: { update: RideUpdate; askedAt: number; canEndRide: boolean },
@@ -110,7 +110,10 @@ const applyPricedUpdate = (
   if (!fare || !riseNeedsConsent(record.booking.acceptedFare, fare))
     return applyUpdate(record, { update, askedAt }, now);
 
-  const nextRecord = canEndRide ? ending(priceChanged(fare))(record, now) : record;
+  const hasStarted = [record.ride.status, update.status].some(
+    status => status === 'on_trip' || status === 'completed',
+  );
+  const nextRecord = canEndRide && !hasStarted ? ending(priceChanged(fare))(record, now) : record;
   return applyUpdate(nextRecord, { update: updateWithoutFare, askedAt }, now);
 };
 
@@ -136,6 +139,5 @@ export const applyBookingReply =
 
     // With a timestamp later than a pushed assignment's, `searching` would be read as a drop-out.
     const update = reply.status === 'searching' ? { ...reply, reportedAt: undefined } : reply;
-    const canEndRide = isCancellable(record.ride);
-    return applyPricedUpdate(record, { update, askedAt, canEndRide }, now);
+    return applyPricedUpdate(record, { update, askedAt, canEndRide: true }, now);
   };

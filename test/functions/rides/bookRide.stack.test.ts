@@ -96,17 +96,21 @@ describe('the price', () => {
   });
 
   it.each([
-    ['assigned', 'failed'],
-    ['on_trip', 'on_trip'],
-  ])('a rise in a reply that follows a pushed %s leaves the ride %s', async (status, expected) => {
-    world.adapter.book.mockImplementation(async call => {
-      await world.push(call.rideId, { status, ...RAVI });
-      return world.behaves.book(call);
-    });
-    const fare = { fareMin: 300, fareMax: 300 };
-    const rideId = await world.bookUntil({ status: 'assigned', ...RAVI, fare });
-    expect(await world.ride(rideId)).toMatchObject({ status: expected, fareMin: 200 });
-  });
+    ['assigned', 'assigned', 'failed'],
+    ['on_trip', 'assigned', 'on_trip'],
+    ['assigned', 'on_trip', 'on_trip'],
+  ] as const)(
+    'after a pushed %s, a reply of %s with a rise gives %s',
+    async (pushedStatus, replyStatus, expected) => {
+      world.adapter.book.mockImplementation(async call => {
+        await world.push(call.rideId, { status: pushedStatus, ...RAVI });
+        return world.behaves.book(call);
+      });
+      const fare = { fareMin: 300, fareMax: 300 };
+      const rideId = await world.bookUntil({ status: replyStatus, ...RAVI, fare });
+      expect(await world.ride(rideId)).toMatchObject({ status: expected, fareMin: 200 });
+    },
+  );
 
   it('shows a binding price that is within the limit', async () => {
     const fare = { fareMin: 210, fareMax: 210 };
