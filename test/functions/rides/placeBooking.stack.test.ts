@@ -1,6 +1,6 @@
 import { startWorld, type World } from './world';
 import { MINUTE_MS, toIso } from '@kitna/core';
-import { beforeEach, describe, expect, it, vi } from 'vitest';
+import { beforeEach, describe, expect, it, onTestFinished, vi } from 'vitest';
 import { PartnerRefusal } from '../../../functions/src/partners/adapter';
 import { placeBooking } from '../../../functions/src/rides/placeBooking';
 import { bookingsOf, readRide } from '../../../functions/src/rides/rideStore';
@@ -12,7 +12,8 @@ beforeEach(async () => {
   world = await startWorld();
 });
 
-const never = (): Promise<never> => new Promise(() => {});
+const blockUntilTestEnds = (): Promise<never> =>
+  new Promise((_, reject) => onTestFinished(() => reject(new Error('The test has finished.'))));
 
 describe('a booking call with no answer', () => {
   it('is followed if it went through', async () => {
@@ -64,7 +65,9 @@ describe('a booking call with no answer', () => {
   });
 
   it('is cut off at the 180 s deadline even if the adapter takes no notice', async () => {
-    world.adapter.book.mockImplementation(call => world.behaves.book(call).then(never));
+    world.adapter.book.mockImplementation(call =>
+      world.behaves.book(call).then(blockUntilTestEnds),
+    );
     const rideId = await world.book();
     await world.jump(179_950);
     expect(world.adapter.book.mock.calls[0]?.[0].signal.aborted).toBe(true);
@@ -74,9 +77,11 @@ describe('a booking call with no answer', () => {
   });
 
   it('is taken up when the lease of a task that died runs out', async () => {
-    world.adapter.book.mockImplementation(call => world.behaves.book(call).then(never));
+    world.adapter.book.mockImplementation(call =>
+      world.behaves.book(call).then(blockUntilTestEnds),
+    );
     const rideId = await world.book();
-    void world.pass();
+    world.startDueTasks();
     await vi.waitUntil(() => world.held.has(rideId), { timeout: 20_000 });
     world.held.set(rideId, { status: 'assigned', ...RAVI });
 
@@ -166,9 +171,9 @@ describe('the task queue', () => {
   });
 
   it('may dispatch tasks early while a booking call is in progress: one booking', async () => {
-    world.adapter.book.mockImplementationOnce(never);
+    world.adapter.book.mockImplementationOnce(blockUntilTestEnds);
     await world.book();
-    void world.pass();
+    world.startDueTasks();
     await vi.waitUntil(() => world.adapter.book.mock.calls.length === 1, { timeout: 20_000 });
 
     for (const queuedTask of world.queued) queuedTask.at = Date.now();

@@ -39,7 +39,12 @@ beforeAll(async () => {
 /** A clock that moves only when told to, and a task queue that runs by it. */
 const manualTime = (run: (task: RideTask) => Promise<unknown>) => {
   vi.useFakeTimers({ toFake: ['Date'], now: MORNING });
-  onTestFinished(() => void vi.useRealTimers());
+  const backgroundRuns: Promise<void>[] = [];
+  onTestFinished(async () => {
+    // A run that outlived its test would set the clock of a later test, or of the next file.
+    await Promise.all(backgroundRuns);
+    vi.useRealTimers();
+  });
   const advanceTo = (at: number) => vi.setSystemTime(Math.max(at, Date.now()));
 
   const queued: { task: RideTask; at: number }[] = [];
@@ -62,7 +67,9 @@ const manualTime = (run: (task: RideTask) => Promise<unknown>) => {
     advanceTo(Date.now() + ms);
     return pass();
   };
-  return { queued, enqueue, pass, jump };
+  /** Starts the due tasks without waiting for them. They must settle once the test has finished. */
+  const startDueTasks = () => void backgroundRuns.push(pass());
+  return { queued, enqueue, pass, jump, startDueTasks };
 };
 
 /** The real functions on the real Firestore emulator, with one rider and a scripted partner. */
