@@ -59,6 +59,8 @@ const createProject = (platform, testDirectory) => {
       `/node_modules/(?!${UNCOMPILED.join('|')})`,
       '/node_modules/(react-native-(reanimated|worklets)/plugin|@react-native/babel-preset)/',
     ],
+    // Reading a global through Jest's sandbox is slow, and React reads these for every element.
+    sandboxInjectedGlobals: ['Array', 'Error', 'Math', 'Number', 'Object', 'Reflect', 'String'],
     setupFiles: ['react-native-gesture-handler/jestSetup'],
     setupFilesAfterEnv: ['<rootDir>/test/app/support/setup.ts'],
   };

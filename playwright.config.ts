@@ -7,7 +7,7 @@ import { chromiumOptions, PHONE_SCREEN } from './test/support/chromium';
 const SLOW = /@slow/;
 
 /** These mostly wait for the server's polls, so they run one at a time beside CPU-bound tests. */
-const RIDE_SPECS = /(ondc|ride)\.spec/;
+const RIDE_SPEC_PATTERN = /(ondc|ride)\.spec/;
 
 /** A test's page closes before V8's optimising compilers recover their own CPU time. */
 const V8_FLAGS = '--js-flags=--no-turbofan --no-maglev --single-threaded-gc';
@@ -34,7 +34,7 @@ export default defineConfig({
   // Slow tests mostly wait for real deadlines, so they start first and the others run beside them.
   projects: [
     { name: 'slow', grep: SLOW, timeout: 330_000 },
-    { name: 'quick-rides', grepInvert: SLOW, testMatch: RIDE_SPECS, workers: 1 },
-    { name: 'quick-screens', grepInvert: SLOW, testIgnore: RIDE_SPECS, workers: 2 },
+    { name: 'quick-rides', grepInvert: SLOW, testMatch: RIDE_SPEC_PATTERN, workers: 1 },
+    { name: 'quick-screens', grepInvert: SLOW, testIgnore: RIDE_SPEC_PATTERN, workers: 2 },
   ],
 });

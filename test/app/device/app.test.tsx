@@ -10,8 +10,6 @@ jest.mock('react-native-reanimated', () => ({
   useReducedMotion: jest.fn(),
 }));
 
-afterEach(() => jest.mocked(useReducedMotion).mockReset());
-
 const GOOGLE = { name: 'Continue with Google' };
 
 test('the app signs a guest in through the services it is handed', async () => {
@@ -38,14 +36,23 @@ test('a screen learns from the phone that the network has gone', async () => {
   expect(screen.getByText(/offline/i)).toBeOnTheScreen();
 });
 
-test('reduced motion disables screen transitions, but not the iOS back swipe', async () => {
-  jest.mocked(useReducedMotion).mockReturnValue(true);
-  await renderApp({ guest: true });
-  await act(() => new Promise(requestAnimationFrame));
+describe('with reduced motion', () => {
+  const getScreenOptions = () =>
+    screen.UNSAFE_root.findAll(node => node.props.screenOptions)[0].props.screenOptions;
 
-  const [navigator] = screen.UNSAFE_root.findAll(node => node.props.screenOptions);
-  expect(navigator.props.screenOptions).toMatchObject({
-    animation: 'none',
-    gestureEnabled: Platform.OS === 'ios',
+  beforeEach(async () => {
+    jest.mocked(useReducedMotion).mockReturnValue(true);
+    await renderApp({ guest: true });
+    await act(() => new Promise(requestAnimationFrame));
+  });
+
+  afterEach(() => jest.mocked(useReducedMotion).mockReset());
+
+  test('screen transitions are disabled', () => {
+    expect(getScreenOptions().animation).toBe('none');
+  });
+
+  test('only iOS has the back swipe', () => {
+    expect(getScreenOptions().gestureEnabled).toBe(Platform.select({ ios: true, android: false }));
   });
 });

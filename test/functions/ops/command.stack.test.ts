@@ -47,8 +47,9 @@ const runOps = async (line: string): Promise<string> => {
   const { program } = await import('../../../functions/src/ops/program');
   const outputLines: string[] = [];
   vi.spyOn(console, 'log').mockImplementation(text => outputLines.push(`${text}\n`));
-  await program.parseAsync([...line.split(' '), '--project', projectId], { from: 'user' });
-  await deleteApp(getApp());
+  await program
+    .parseAsync([...line.split(' '), '--project', projectId], { from: 'user' })
+    .finally(() => deleteApp(getApp()));
   expect(outputLines[0]).toBe(`Project: ${projectId}\n`);
   return outputLines.join('');
 };
@@ -88,10 +89,9 @@ describe('a new project, step by step', () => {
   });
 
   it('changes no city when one of the list is unknown', async () => {
-    expect(await npmRunOps(`-- -p ${projectId} bus on Pune Atlantis`)).toMatchObject({
-      failed: true,
-      err: 'error: No city is called "Atlantis". See "cities list".\n',
-    });
+    await expect(runOps('bus on Pune Atlantis')).rejects.toThrow(
+      'No city is called "Atlantis". See "cities list".',
+    );
     expect(await stored('cities/pune')).toMatchObject({ busEnabled: false });
   });
 

@@ -2,9 +2,8 @@ import type { ExportedConfig } from 'expo/config-plugins';
 import { execFileSync } from 'node:child_process';
 import { existsSync } from 'node:fs';
 import { join } from 'node:path';
-import { Platform } from 'react-native';
-import appConfig from '../../../app.config';
-import { SAMPLE_SETTINGS } from './sampleSettings';
+import appConfig from '../../app.config';
+import { SAMPLE_SETTINGS } from './device/sampleSettings';
 
 /** The Info.plist and manifest as Expo's plugins would make them, worked out in memory. */
 const nativeConfig = (project: string, settings: object = {}): ExportedConfig =>
@@ -29,9 +28,14 @@ const nativeConfig = (project: string, settings: object = {}): ExportedConfig =>
 
 type Element = { $: Record<string, string> };
 
-if (Platform.OS === 'ios') {
+let modResults;
+beforeAll(() => {
+  modResults = nativeConfig('.')._internal?.modResults;
+});
+
+describe('iOS', () => {
   test('Info.plist has the redirects, the Maps key and one permission text', () => {
-    const plist = nativeConfig('.')._internal?.modResults.ios.infoPlist;
+    const plist = modResults.ios.infoPlist;
 
     expect(plist.CFBundleURLTypes[0].CFBundleURLSchemes).toEqual(
       expect.arrayContaining(['com.example.kitna', 'fb4242']),
@@ -58,9 +62,11 @@ if (Platform.OS === 'ios') {
     expect(ios?.bundleIdentifier).toBe('com.kitna.dev');
     expect(existsSync(join('dev/phone', icon))).toBe(true);
   });
-} else {
+});
+
+describe('Android', () => {
   test('the manifest has the redirects, the Maps key, no backup and no spare permission', () => {
-    const { manifest } = nativeConfig('.')._internal?.modResults.android.manifest ?? {};
+    const { manifest } = modResults.android.manifest;
     const [application] = manifest.application;
     const permissions = (manifest['uses-permission'] as Element[])
       .filter(({ $ }) => $['tools:node'] !== 'remove')
@@ -83,7 +89,7 @@ if (Platform.OS === 'ios') {
   });
 
   test('the manifest disables predictive back, so BackHandler receives back presses', () => {
-    const { manifest } = nativeConfig('.')._internal?.modResults.android.manifest ?? {};
+    const { manifest } = modResults.android.manifest;
 
     expect(manifest.application[0].$['android:enableOnBackInvokedCallback']).toBe('false');
   });
@@ -93,4 +99,4 @@ if (Platform.OS === 'ios') {
       'Set GOOGLE_MAPS_ANDROID_API_KEY in .env.',
     );
   });
-}
+});
