@@ -19,8 +19,8 @@ export interface Fix extends Point {
 export interface LocationService {
   permission: () => Promise<LocationPermission>;
   requestPermission: () => Promise<LocationPermission>;
-  /** On Android, prompts to turn location services on if they are off. Rejects if declined. */
-  enableGps: () => Promise<void>;
+  /** On Android, prompts to turn location services on if they are off. False if declined. */
+  enableGps: () => Promise<boolean>;
   /** May reject, or never settle. */
   position: () => Promise<Fix>;
   openSettings: () => Promise<void>;

@@ -30,7 +30,7 @@ export const location: LocationService = {
     remembered() === 'undetermined'
       ? askAndRemember('Let Kitna use your location?', 'This preview uses a made-up position.')
       : remembered(),
-  enableGps: async () => {},
+  enableGps: async () => true,
   position: async () => {
     if (remembered() !== 'granted') throw new Error('Location is not allowed.');
     return gpsIsSilent() ? new Promise<never>(() => {}) : riderPosition();

@@ -21,7 +21,11 @@ const permissionOf = ({ status, canAskAgain }: LocationPermissionResponse): Loca
 export const location: LocationService = {
   permission: async () => permissionOf(await getForegroundPermissionsAsync()),
   requestPermission: async () => permissionOf(await requestForegroundPermissionsAsync()),
-  enableGps: enableNetworkProviderAsync,
+  enableGps: () =>
+    enableNetworkProviderAsync().then(
+      () => true,
+      () => false,
+    ),
   position: async () => {
     const { coords } =
       (await getLastKnownPositionAsync(RECENT_FIX)) ??

@@ -41,10 +41,9 @@ export const useReturnToGps = (): (() => Promise<boolean>) => {
   const granted = useLocationPermission() === 'granted';
   return async () => {
     if (!granted && !(await askForLocation())) return false;
-    // If the rider declines, the read below either uses the GPS alone or reports its own failure.
-    await services()
-      .location.enableGps()
-      .catch(() => undefined);
+    const isGpsEnabled = await services().location.enableGps();
+    // Android also prompts when only its network provider is off, and there can then be a fix.
+    if (!isGpsEnabled && !usePosition.getState().fix) return false;
     forgetChoice();
     void locate();
     return true;

@@ -56,6 +56,11 @@ describe('location', () => {
     expect(await location.position()).toMatchObject({ approx: true });
   });
 
+  test('a declined prompt to turn GPS on is not an error', async () => {
+    gps.enableNetworkProviderAsync.mockRejectedValue(new Error('Settings are unsatisfied'));
+    expect(await location.enableGps()).toBe(false);
+  });
+
   test('settings are the phone’s own', async () => {
     await location.openSettings();
     expect(Linking.openSettings).toHaveBeenCalled();

@@ -86,12 +86,25 @@ describe('the pickup', () => {
     location.position.mockRejectedValue(new Error('Location services are disabled'));
     location.enableGps.mockImplementation(async () => {
       location.position.mockResolvedValue(INDIRANAGAR);
+      return true;
     });
     await renderApp({ services });
 
     await press('Try again');
 
     expect(screen.getByText(HERE)).toBeOnTheScreen();
+  });
+
+  test('once chosen is kept when the rider declines to turn GPS on', async () => {
+    const services = testServices();
+    services.location.position.mockRejectedValue(new Error('Location services are disabled'));
+    services.location.enableGps.mockResolvedValue(false);
+    await renderApp({ services });
+    await choosePickup('Koramangala');
+
+    await press('Go to my location');
+
+    expect(screen.getByText('Koramangala, Bengaluru')).toBeOnTheScreen();
   });
 
   test('is read after the banner has renewed an expired one-time permission', async () => {

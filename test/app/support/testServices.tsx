@@ -27,7 +27,7 @@ export const testServices = (): TestServices =>
     location: {
       permission: jest.fn().mockResolvedValue('granted'),
       requestPermission: jest.fn().mockResolvedValue('granted'),
-      enableGps: jest.fn(async () => {}),
+      enableGps: jest.fn(async () => true),
       position: jest.fn().mockResolvedValue(INDIRANAGAR),
       openSettings: jest.fn(async () => {}),
     },
