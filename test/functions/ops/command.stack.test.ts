@@ -39,7 +39,7 @@ const npmRunOps = (line: string): Promise<Outcome> =>
     );
   });
 
-/** Runs `line` in-process and expects success. It is many times faster than `npmRunOps`. */
+/** Runs `line` in-process, and rejects if it fails. It is many times faster than `npmRunOps`. */
 const runOps = async (line: string): Promise<string> => {
   // `program` retains its parsed options, and initialises the default app.
   vi.resetModules();
@@ -89,7 +89,8 @@ describe('a new project, step by step', () => {
   });
 
   it('changes no city when one of the list is unknown', async () => {
-    await expect(runOps('bus on Pune Atlantis')).rejects.toThrow(
+    await expect(runOps('bus on Pune Atlantis')).rejects.toHaveProperty(
+      'message',
       'No city is called "Atlantis". See "cities list".',
     );
     expect(await stored('cities/pune')).toMatchObject({ busEnabled: false });
