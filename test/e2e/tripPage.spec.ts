@@ -1,6 +1,5 @@
 import axe from 'axe-core';
-import { storeRide } from '../functions/support/storeRide';
-import { db } from '../support/admin';
+import { storePosition, storeRide } from '../functions/support/storeRide';
 import { expect, test } from './support/fixtures';
 
 test('The shared trip page shows a driver’s name as text, and follows the ride by itself', async ({
@@ -10,8 +9,7 @@ test('The shared trip page shows a driver’s name as text, and follows the ride
   await rider.call('ensureUser');
   const driver = { name: '<script>alert(1)</script>', plate: 'KA 01 AB 1234' };
   const ride = await storeRide(rider.uid, { status: 'arriving', driver });
-  const position = { ...ride, lat: 12.96, lng: 77.63, heading: 20, at: new Date().toISOString() };
-  await db.doc(`users/${rider.uid}/ridePositions/${ride.rideId}`).set(position);
+  await storePosition(rider.uid, ride.rideId);
   const { url } = await rider.call('createShareLink', ride);
 
   const requested = new Set<string>();

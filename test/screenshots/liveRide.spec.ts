@@ -1,17 +1,12 @@
 import { HOUR_MS, MINUTE_MS, toIso } from '@kitna/core';
 import { UNREACHABLE } from '../e2e/support/fixtures';
-import { storeRide } from '../functions/support/storeRide';
+import { storePosition, storeRide } from '../functions/support/storeRide';
 import { db } from '../support/admin';
 import { advanceRide, dropDriver } from '../support/partners';
 import { bookAssignedRide, openStoredRide, pressButton } from './support/actions';
 import { test } from './support/fixtures';
 import { LONG_NAMES } from './support/longNames';
 import { seedContact } from './support/seedCommuter';
-
-const storePosition = (riderId: string, rideId = 'ride1') =>
-  db
-    .doc(`users/${riderId}/ridePositions/${rideId}`)
-    .set({ rideId, lat: 12.96, lng: 77.635, heading: 200, at: toIso(Date.now()) });
 
 test('long names and fares', async ({ page, rider, captureScreen }) => {
   await openStoredRide(page, rider, { ...LONG_NAMES, status: 'arriving' });
