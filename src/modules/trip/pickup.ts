@@ -36,7 +36,7 @@ export const choosePickup = (stop: Stop): void => {
 
 const forgetChoice = (): void => useChoice.setState({ choice: undefined });
 
-/** Gives the way back from a chosen pickup to the phone's position, false if not allowed. */
+/** The callback resets the pickup to the GPS position. False if location is denied or stays off. */
 export const useReturnToGps = (): (() => Promise<boolean>) => {
   const granted = useLocationPermission() === 'granted';
   return async () => {
