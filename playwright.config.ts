@@ -18,8 +18,6 @@ export default defineConfig({
   fullyParallel: true,
   workers: 5,
   timeout: 120_000,
-  // On a slow machine, starting the emulator's processes can exceed the app's real timeouts.
-  retries: 2,
   reporter: 'list',
   expect: { timeout: 20_000 },
   use: {

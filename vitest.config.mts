@@ -19,8 +19,7 @@ export default defineConfig({
         extends: true,
         test: { name: 'unit', include: ['test/**/*.test.ts'], exclude: [onStack, 'test/app/**'] },
       },
-      // A test of a race condition sets `retry: 0`, since a retry would hide its failure.
-      { extends: true, test: { name: 'stack', include: [onStack], retry: 1 } },
+      { extends: true, test: { name: 'stack', include: [onStack] } },
     ],
   },
 });

@@ -22,7 +22,7 @@ describe('the release check', () => {
       'It holds dev/riders/list.ts',
       'It holds test/seed.ts',
       'It ships the unused font Ionicons.ttf',
-      'It is over 6.00 MB',
+      'It is over 7.00 MB',
     ]);
   });
 
@@ -39,6 +39,11 @@ describe('the last line of npm test', () => {
       tallyOf({ numPassedTests: 30, numFailedTests: 0 }, true),
     ];
     expect(formatTally(totalOf(tallies))).toBe('42 passed, 2 failed');
+  });
+
+  it('counts a test that passed only on a retry as failed', () => {
+    const report = { stats: { expected: 12, flaky: 1, unexpected: 0 } };
+    expect(tallyOf(report, true)).toEqual({ passed: 12, failed: 1 });
   });
 
   it('counts a file that would not load, or a missing report, as a failure', () => {

@@ -9,7 +9,7 @@ const playwrightReport = z
   .object({
     stats: z.object({ expected: z.int(), flaky: z.int().default(0), unexpected: z.int() }),
   })
-  .transform(({ stats }) => ({ passed: stats.expected + stats.flaky, failed: stats.unexpected }));
+  .transform(({ stats }) => ({ passed: stats.expected, failed: stats.unexpected + stats.flaky }));
 
 const jestOrVitestReport = z
   .object({ numPassedTests: z.int(), numFailedTests: z.int() })

@@ -47,7 +47,7 @@ describe('a link state', () => {
     expect((await partnerLinksOf(other.riderId).get()).empty).toBe(true);
   });
 
-  it('works for one of three callbacks at once', { retry: 0 }, async () => {
+  it('works for one of three callbacks at once', async () => {
     const query = `state=${await newState()}&code=one`;
     const statuses = await Promise.all([query, query, query].map(callBack));
     expect(statuses.sort()).toEqual([200, 400, 400]);
