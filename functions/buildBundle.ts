@@ -2,7 +2,7 @@ import { copyFile, mkdir, writeFile } from 'node:fs/promises';
 import path from 'node:path';
 import { build, type BuildOptions, type Metafile, type Plugin } from 'esbuild';
 import { dependencies } from './package.json';
-import { buildPlaceData, extraPlaceFiles } from './src/places/buildPlaceData';
+import { buildPlaceData, extraPlaceFiles } from './tools/places/buildPlaceData';
 
 export interface Bundle {
   entry: string;

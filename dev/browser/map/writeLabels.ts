@@ -1,7 +1,7 @@
 /** Cuts the place files into small squares, so that the map fetches only the names it may show. */
 import { mkdirSync, statSync, writeFileSync } from 'node:fs';
 import path from 'node:path';
-import { readPlaceFile, type PlaceRow } from '../../../functions/src/places/placeFile';
+import { readPlaceFile, type PlaceRow } from '../../../functions/tools/places/placeFile';
 import {
   CITY_IMPORTANCE,
   LABELS_FOLDER,

@@ -2,7 +2,7 @@ import path from 'node:path';
 import { RIDE_TYPES, tidyLine } from '@kitna/core';
 import { Command, Option } from 'commander';
 import { readCityFile } from '../places/cityFile';
-import { readPlaceFile } from '../places/placeFile';
+import { readPlaceFile } from '../../tools/places/placeFile';
 import type { Plan, StoredCatalog } from './catalogStore';
 import { SHIPPED_CITY_FILE, loadCities, onOrOff, switchBus } from './cities';
 import { listCities, listPartners } from './listings';

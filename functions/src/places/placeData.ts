@@ -1,7 +1,6 @@
 import type { Point } from '@kitna/core';
 import { distance } from 'geokdbush';
 import type { CityRow } from './cityFile';
-import type { PlaceRow } from './placeFile';
 
 /** ASCII JSON, written beside the functions' bundle by the build, and read by the first search. */
 export const PLACE_DATA_FILE = 'place-data.json';
@@ -9,7 +8,13 @@ export const PLACE_DATA_FILE = 'place-data.json';
 /** Marks a station or airport code, which no query word can reach by prefix, sound or typo. */
 export const CODE_MARK = '###';
 
-export interface Place extends Omit<PlaceRow, 'aliases' | 'source'> {
+export interface Place extends Point {
+  name: string;
+  kind: string;
+  state: string;
+  pincode: string;
+  importance: number;
+  approx: boolean;
   /** The name and each alias, as positions in `PlaceData.words`. */
   labels: number[][];
 }

@@ -1,9 +1,9 @@
 import path from 'node:path';
 import { describe, expect, it } from 'vitest';
-import { buildPlaceData, extraPlaceFiles } from '../../../functions/src/places/buildPlaceData';
-import { compilePlaces } from '../../../functions/src/places/compilePlaces';
+import { buildPlaceData, extraPlaceFiles } from '../../../functions/tools/places/buildPlaceData';
+import { compilePlaces } from '../../../functions/tools/places/compilePlaces';
 import { loadGazetteer } from '../../../functions/src/places/gazetteer';
-import { readPlaceFile } from '../../../functions/src/places/placeFile';
+import { readPlaceFile } from '../../../functions/tools/places/placeFile';
 import { saved, scratch } from './scratch';
 
 describe('KITNA_EXTRA_PLACES', () => {

@@ -1,6 +1,6 @@
 import fc from 'fast-check';
 import { beforeAll, describe, expect, it } from 'vitest';
-import { buildPlaceData } from '../../../functions/src/places/buildPlaceData';
+import { buildPlaceData } from '../../../functions/tools/places/buildPlaceData';
 import { loadGazetteer, type Gazetteer } from '../../../functions/src/places/gazetteer';
 import { readTrials, topThreeShare, TRIAL_FILES } from '../../bench/placesTrials';
 import { scratch } from './scratch';

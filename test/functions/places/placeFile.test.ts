@@ -1,7 +1,7 @@
 import fc from 'fast-check';
 import { describe, expect, it } from 'vitest';
 import { TableError } from '../../../functions/src/places/csvTable';
-import { readPlaceFile } from '../../../functions/src/places/placeFile';
+import { readPlaceFile } from '../../../functions/tools/places/placeFile';
 import { saved } from './scratch';
 
 const HEADER = 'name,aliases,kind,lat,lng,state,pincode,importance,source,approx';

@@ -1,12 +1,12 @@
 import { mkdir, writeFile } from 'node:fs/promises';
 import path from 'node:path';
 import * as z from 'zod';
-import { readCityFile } from './cityFile';
+import { readCityFile } from '../../src/places/cityFile';
 import { compilePlaces } from './compilePlaces';
-import { readTable } from './csvTable';
-import { PLACE_DATA_FILE, type PlaceData } from './placeData';
+import { readTable } from '../../src/places/csvTable';
+import { PLACE_DATA_FILE, type PlaceData } from '../../src/places/placeData';
 import { readPlaceFile } from './placeFile';
-import { listCell } from './tableCells';
+import { listCell } from '../../src/places/tableCells';
 
 const postalTownRow = z.object({ town: z.string(), pinPrefixes: listCell });
 

@@ -1,8 +1,8 @@
 import { mergeDuplicates } from './mergeDuplicates';
-import { CODE_MARK, type Place, type PlaceData } from './placeData';
+import { CODE_MARK, type Place, type PlaceData } from '../../src/places/placeData';
 import type { PlaceRow } from './placeFile';
-import { KIND_NAMES, SYNONYMS } from './wordLists';
-import { outlineOf, soundOf, wordsOf } from './words';
+import { KIND_NAMES, SYNONYMS } from '../../src/places/wordLists';
+import { outlineOf, soundOf, wordsOf } from '../../src/places/words';
 
 const CODED_KINDS = new Set(['airport', 'rail_station']);
 

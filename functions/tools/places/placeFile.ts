@@ -1,5 +1,5 @@
 import * as z from 'zod';
-import { readTable } from './csvTable';
+import { readTable } from '../../src/places/csvTable';
 import {
   checkInIndia,
   codeCell,
@@ -8,7 +8,7 @@ import {
   numberCell,
   POINT_HEADINGS,
   pointCells,
-} from './tableCells';
+} from '../../src/places/tableCells';
 
 const NOT_AN_IMPORTANCE = 'is not from 1 to 100';
 

@@ -1,4 +1,4 @@
-import { addTo, kmBetween } from './placeData';
+import { addTo, kmBetween } from '../../src/places/placeData';
 import type { PlaceRow } from './placeFile';
 
 const EXACT_POINTS_KM = 0.3;
