@@ -17,6 +17,20 @@ export const citySchema = z.object({
 });
 export type City = z.infer<typeof citySchema>;
 
+export const partnerSupportSchema = z.object({
+  /** Digits with an optional leading plus, as a `tel:` URL takes them. */
+  phone: z
+    .string()
+    .regex(/^\+?\d{3,15}$/)
+    .optional(),
+  email: z.email().max(254).optional(),
+  url: z
+    .url({ protocol: /^https$/ })
+    .max(2000)
+    .optional(),
+});
+export type PartnerSupport = z.infer<typeof partnerSupportSchema>;
+
 /** Riders can read a partner, so it holds no secret or private address. */
 export const partnerSchema = z.object({
   id: idSchema,
@@ -29,6 +43,9 @@ export const partnerSchema = z.object({
   adapter: idSchema,
   /** What the adapter's protocol calls this partner. */
   externalId: lineSchema(200).optional(),
+  /** It takes cab, auto and rental trips that have a `scheduledAt`. */
+  takesScheduledRides: z.boolean().optional(),
+  support: partnerSupportSchema.optional(),
 });
 export type Partner = z.infer<typeof partnerSchema>;
 

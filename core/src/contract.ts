@@ -1,8 +1,9 @@
 import * as z from 'zod';
 import { mobileSchema } from './account';
+import { MAX_RUPEES } from './fare';
 import { pointSchema } from './geo';
 import { MAX_SEARCH_LENGTH, MIN_SEARCH_LENGTH, type FoundPlace } from './place';
-import { MAX_RUPEES, offerSchema, type NearbyVehicle, type PricedQuote, type Quote } from './quote';
+import { offerSchema, type NearbyVehicle, type PricedQuote, type Quote } from './quote';
 import { idSchema, lineSchema } from './text';
 import type { IsoTime } from './time';
 import { tripSchema, type TripKind } from './trip';

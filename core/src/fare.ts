@@ -4,6 +4,7 @@ export interface Fare {
   fareMax: number;
 }
 
+export const MAX_RUPEES = 1_000_000;
 const MAX_SILENT_RISE_PERCENT = 10;
 
 let amountFormat: Intl.NumberFormat | undefined;

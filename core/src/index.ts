@@ -5,6 +5,7 @@ export * from './fare';
 export * from './geo';
 export * from './ist';
 export * from './json';
+export * from './offerFacts';
 export * from './place';
 export * from './quote';
 export * from './ranking';

@@ -1,5 +1,8 @@
 import * as z from 'zod';
+import type { RideType } from './catalog';
+import { MAX_RUPEES } from './fare';
 import type { Point } from './geo';
+import type { OfferFacts } from './offerFacts';
 import { lineSchema } from './text';
 import { SECOND_MS, type IsoTime } from './time';
 
@@ -9,7 +12,6 @@ export const QUOTE_LIFETIME_MS = 120 * SECOND_MS;
 export const VEHICLE_KINDS = ['auto', 'mini', 'sedan', 'suv', 'bus'] as const;
 export type VehicleKind = (typeof VEHICLE_KINDS)[number];
 
-export const MAX_RUPEES = 1_000_000;
 const fareEndSchema = z.int().min(1).max(MAX_RUPEES);
 
 export const offerSchema = z
@@ -23,7 +25,7 @@ export const offerSchema = z
     surge: z.boolean().default(false),
   })
   .refine(({ fareMin, fareMax }) => fareMin <= fareMax, 'fareMin is above fareMax');
-export type Offer = z.infer<typeof offerSchema>;
+export type Offer = z.infer<typeof offerSchema> & OfferFacts;
 
 interface QuoteOrigin {
   /** The same for the same offer from one search to the next. */
@@ -35,8 +37,12 @@ interface QuoteOrigin {
 
 export interface PricedQuote extends QuoteOrigin, Offer {
   status: 'ok';
+  /** The `rideType` that the trip must have to book this quote. */
+  rideType: RideType;
   paymentMethods: string[];
   needsLink: boolean;
+  /** The partner's adapter can pass a note on to the driver. */
+  acceptsNote?: boolean;
   expiresAt: IsoTime;
 }
 

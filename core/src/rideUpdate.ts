@@ -2,7 +2,7 @@ import * as z from 'zod';
 import type { Fare } from './fare';
 import { pointSchema, type Point } from './geo';
 import { withoutUndefined } from './json';
-import { MAX_RUPEES } from './quote';
+import { MAX_RUPEES } from './fare';
 import { RIDE_STATUSES, type Driver, type RideStatus } from './ride';
 import { lineSchema } from './text';
 import { MINUTE_MS, isoTimeSchema, type IsoTime } from './time';

@@ -28,6 +28,11 @@ export interface PartnerCall {
 export interface Search {
   id: string;
   trip: Trip;
+  /**
+   * `trip.rideType`, then any other that the comparison covers: `['cab', 'auto']`. One `quote` call
+   * answers for all, and Kitna assigns each offer to a ride type by its `vehicleKind`.
+   */
+  rideTypes: RideType[];
   tripKind: TripKind;
   city: City;
   /** Aborts once every partner has answered or timed out. */

@@ -53,6 +53,7 @@ const createAnswer = (sent: PartnerOffer[], partner: Partner, search: Search): P
     partnerId: partner.id,
     partnerName: partner.name,
     status: 'ok',
+    rideType: search.trip.rideType,
     vehicleClass: offer.vehicleClass,
     vehicleKind: offer.vehicleKind,
     fareMin: offer.fareMin,

@@ -35,7 +35,14 @@ export const withSearch = async <Result>(
   // Each partner call adds a listener, and Node warns of a leak above ten.
   setMaxListeners(Infinity, signal);
   try {
-    return await queryPartners({ id: randomUUID(), trip, tripKind, city, signal });
+    return await queryPartners({
+      id: randomUUID(),
+      trip,
+      rideTypes: [trip.rideType],
+      tripKind,
+      city,
+      signal,
+    });
   } finally {
     clearTimeout(timer);
     controller.abort();
