@@ -4,7 +4,8 @@ import { MAX_RUPEES } from './fare';
 import { pointSchema } from './geo';
 import { MAX_SEARCH_LENGTH, MIN_SEARCH_LENGTH, type FoundPlace } from './place';
 import { offerSchema, type NearbyVehicle, type PricedQuote, type Quote } from './quote';
-import { idSchema, lineSchema } from './text';
+import { MAX_NOTE_LENGTH } from './ride';
+import { idSchema, lineSchema, tidyLine } from './text';
 import type { IsoTime } from './time';
 import { tripSchema, type TripKind } from './trip';
 
@@ -13,6 +14,12 @@ export const REGION = 'asia-south1';
 const nothing = z.object({});
 const ofRide = z.object({ rideId: idSchema });
 const ofPartner = z.object({ partnerId: idSchema });
+
+/** A note for the driver. A blank one parses as the empty string, which means no note. */
+export const noteSchema = z
+  .string()
+  .overwrite(tidyLine)
+  .max(MAX_NOTE_LENGTH, `Use at most ${MAX_NOTE_LENGTH} characters.`);
 
 /** What each callable takes. */
 export const requestSchemas = {
@@ -34,6 +41,7 @@ export const requestSchemas = {
     quote: offerSchema.safeExtend({ partnerId: idSchema }),
     paymentMethod: lineSchema(40),
     phone: mobileSchema,
+    note: noteSchema.optional(),
     /** The same key twice gives the same ride. */
     bookingKey: idSchema,
   }),

@@ -1,5 +1,6 @@
 import type { Fare } from './fare';
 import type { Point } from './geo';
+import type { FareLine, OfferFacts } from './offerFacts';
 import type { VehicleKind } from './quote';
 import { MINUTE_MS, SECOND_MS, type IsoTime } from './time';
 import type { Trip, TripKind } from './trip';
@@ -21,6 +22,12 @@ export const RIDE_STAGES: readonly { status: RideStatus; label: string }[] = [
   { status: 'completed', label: 'Completed' },
 ];
 
+export const MAX_NOTE_LENGTH = 120;
+
+/** What a partner gives to follow the vehicle: positions, a page of its own, or nothing. */
+export const TRACKING_MODES = ['position', 'page', 'none'] as const;
+export type TrackingMode = (typeof TRACKING_MODES)[number];
+
 export interface Driver {
   name: string;
   phoneMasked?: string;
@@ -39,7 +46,7 @@ export type EndReason =
   | 'closed_by_rider';
 
 /** `users/{uid}/rides/{id}`. Its fare range is the one that was booked. */
-export interface Ride extends Fare {
+export interface Ride extends Fare, OfferFacts {
   id: string;
   userId: string;
   quoteId: string;
@@ -52,8 +59,15 @@ export interface Ride extends Fare {
   vehicleClass: string;
   vehicleKind: VehicleKind;
   paymentMethod: string;
+  /** The rider's note for the driver. Absent if the partner's adapter cannot pass it on. */
+  note?: string;
   driver?: Driver;
   otp?: string;
+  /** The code that the rider gives the driver to end a rental. */
+  endOtp?: string;
+  tracking?: TrackingMode;
+  /** The partner's own tracking page. Always https. */
+  trackingUrl?: string;
   /** To the pickup, and to the drop once on the trip. */
   etaMin?: number;
   /** The partner's encoded polyline from pickup to drop. */
@@ -65,6 +79,11 @@ export interface Ride extends Fare {
   /** When the partner was last heard from, set only while it is silent. */
   silentSince?: IsoTime;
   fareFinal?: number;
+  /** The lines of `fareFinal`. */
+  fareBreakup?: FareLine[];
+  isPaid?: boolean;
+  /** Always https. */
+  invoiceUrl?: string;
   /** Absent when unknown, which is not ₹0. */
   cancelFee?: number;
   cancelledBy?: 'rider' | 'partner';
@@ -74,6 +93,8 @@ export interface Ride extends Fare {
   rating?: number;
   createdAt: IsoTime;
   updatedAt: IsoTime;
+  /** When Kitna learned that the partner holds the booking. */
+  confirmedAt?: IsoTime;
   startedAt?: IsoTime;
   endedAt?: IsoTime;
 }

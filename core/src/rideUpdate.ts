@@ -3,9 +3,16 @@ import type { Fare } from './fare';
 import { pointSchema, type Point } from './geo';
 import { withoutUndefined } from './json';
 import { MAX_RUPEES } from './fare';
-import { RIDE_STATUSES, type Driver, type RideStatus } from './ride';
+import { fareBreakupSchema, type FareLine } from './offerFacts';
+import {
+  RIDE_STATUSES,
+  TRACKING_MODES,
+  type Driver,
+  type RideStatus,
+  type TrackingMode,
+} from './ride';
 import { lineSchema } from './text';
-import { MINUTE_MS, isoTimeSchema, type IsoTime } from './time';
+import { MAX_ETA_MINUTES, MINUTE_MS, isoTimeSchema, type IsoTime } from './time';
 
 /** What a partner says of a ride. A field left out is unchanged. */
 export interface RideUpdate {
@@ -16,17 +23,28 @@ export interface RideUpdate {
   partnerRideId?: string;
   driver?: Driver;
   otp?: string;
+  endOtp?: string;
   etaMin?: number;
   position?: Point & { heading?: number };
+  tracking?: TrackingMode;
+  /** Dropped unless it is https. */
+  trackingUrl?: string;
   /** An encoded polyline. */
   route?: string;
   /** The binding estimate, where it differs from the offer. */
   fare?: Fare;
   fareFinal?: number;
+  /** The lines of `fareFinal`. Like it, they are stored only for a completed ride. */
+  fareBreakup?: FareLine[];
+  isPaid?: boolean;
+  /** Dropped unless it is https. */
+  invoiceUrl?: string;
   cancelFee?: number;
+  /** With the status `cancelled`: the party that the partner names. */
+  cancelledBy?: 'rider' | 'partner';
 }
 
-const MAX_ETA_MINUTES = 7 * 24 * 60;
+const MAX_URL_LENGTH = 2000;
 const MAX_ROUTE_CHARACTERS = 100_000;
 /** News dated further ahead would make everything that follows it look old. */
 const MAX_CLOCK_LEAD_MS = 5 * MINUTE_MS;
@@ -66,14 +84,19 @@ const positionSchema = pointSchema
   // A tracker with no fix reports 0,0.
   .refine(({ lat, lng }) => lat !== 0 || lng !== 0);
 
+const httpsUrlSchema = z.url({ protocol: /^https$/, normalize: true }).max(MAX_URL_LENGTH);
+
 const updateSchema = z.object({
   status: ifValid(z.enum(RIDE_STATUSES)),
   reportedAt: ifValid(isoTimeSchema),
   partnerRideId: ifValid(lineSchema(200)),
   driver: ifValid(driverSchema),
   otp: ifValid(lineSchema(12)),
+  endOtp: ifValid(lineSchema(12)),
   etaMin: ifValid(wholeNumber(0, MAX_ETA_MINUTES)),
   position: ifValid(positionSchema),
+  tracking: ifValid(z.enum(TRACKING_MODES)),
+  trackingUrl: ifValid(httpsUrlSchema),
   route: ifValid(
     z
       .string()
@@ -82,7 +105,11 @@ const updateSchema = z.object({
   ),
   fare: reportedFareSchema,
   fareFinal: ifValid(priceSchema),
+  fareBreakup: ifValid(fareBreakupSchema),
+  isPaid: ifValid(z.boolean()),
+  invoiceUrl: ifValid(httpsUrlSchema),
   cancelFee: reportedFeeSchema,
+  cancelledBy: ifValid(z.enum(['rider', 'partner'])),
 });
 
 /** The valid fields of what an adapter returned; undefined if it is not an update at all. */

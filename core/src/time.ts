@@ -5,6 +5,9 @@ export const MINUTE_MS = 60 * SECOND_MS;
 export const HOUR_MS = 60 * MINUTE_MS;
 export const DAY_MS = 24 * HOUR_MS;
 
+/** The largest `etaMin` that is accepted from a partner. An outstation trip can take days. */
+export const MAX_ETA_MINUTES = 7 * 24 * 60;
+
 /** UTC, as `toISOString` writes it, so that instants sort as text. */
 export type IsoTime = string;
 

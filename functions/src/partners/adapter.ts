@@ -8,6 +8,7 @@ import type {
   RideStatus,
   RideType,
   RideUpdate,
+  TrackingMode,
   Trip,
   TripKind,
 } from '@kitna/core';
@@ -49,10 +50,19 @@ export interface RideCall extends PartnerCall {
   rideId: string;
   /** The stored status when the call began, which includes the effect of pushed updates. */
   rideStatus: RideStatus;
+  /** Epoch ms of the last update that had a status, polled or pushed. Absent before the first. */
+  statusHeardAt?: number;
+  /** True if `follow` must ask the partner for the status, and not rely on its pushes. */
+  needsStatus: boolean;
+  /** The `tracking` of the latest update that had one. */
+  tracking?: TrackingMode;
   trip: Trip;
   /** The adapter's server-only notes on this ride, starting as the booked offer's `ref`. */
   state: AdapterData;
-  /** Stores these top-level fields of `state`. Record each step before sending it. */
+  /**
+   * Stores these top-level fields of `state`. Record each step before sending it. During `book` it
+   * rejects, after storing, if the ride is no longer to be booked.
+   */
   saveState: (fields: AdapterData) => Promise<void>;
 }
 
@@ -60,6 +70,8 @@ export interface Order {
   offer: Offer;
   paymentMethod: string;
   rider: { name: string; phone: string };
+  /** The rider's note for the driver. Only an adapter with `acceptsNote` gets one. */
+  note?: string;
   /** To be asked before confirming, by an adapter whose partner names its price late. */
   acceptsFare: (fare: Fare) => boolean;
 }
@@ -74,19 +86,38 @@ export type BookingResult =
 /** `abandoned`: Kitna gave up on the booking for a technical reason. */
 export type CancelCause = 'rider' | 'no_driver' | 'abandoned';
 
+export interface CancelRequest {
+  cause: CancelCause;
+  /** The highest fee, in rupees, that the rider has accepted. An unstated fee does not exceed it. */
+  maxFee: number;
+}
+
+export type CancelResult =
+  /** The partner holds no live booking. `fee` is absent if the partner did not state one. */
+  | { outcome: 'cancelled'; fee?: number }
+  /** The booking is unchanged. */
+  | { outcome: 'fee_above_limit'; fee: number };
+
 export interface AccountLinking {
   /** The partner's page, which ends at `callbackUrl` with `state`, and `code` or `error`. */
   consentUrl: (partner: Partner, link: { state: string; callbackUrl: string }) => string;
   exchangeCode: (call: PartnerCall, code: string) => Promise<string>;
+  /** Called when the rider unlinks, after Kitna has deleted its copy of `token`. */
+  revokeToken?: (call: PartnerCall, token: string) => Promise<void>;
+}
+
+export interface PushTarget {
+  riderId: string;
+  rideId: string;
+  partnerId: string;
 }
 
 /** What Kitna offers an adapter whose partners call back. */
 export interface AdapterHost {
   /** Applies news at once. It is ignored unless the ride exists and is that partner's. */
-  pushUpdate: (
-    ride: { riderId: string; rideId: string; partnerId: string },
-    update: RideUpdate,
-  ) => Promise<void>;
+  pushUpdate: (ride: PushTarget, update: RideUpdate) => Promise<void>;
+  /** Like `pushUpdate` with only a position, but it usually costs one write and no read. */
+  pushPosition: (ride: PushTarget, position: NonNullable<RideUpdate['position']>) => Promise<void>;
 }
 
 /**
@@ -97,12 +128,20 @@ export interface AdapterHost {
 export interface PartnerAdapter {
   quote: (call: PartnerCall, search: Search) => Promise<PartnerOffer[]>;
   book: (call: RideCall, order: Order) => Promise<BookingResult>;
-  /** Null when the partner holds no booking for this ride. */
+  /**
+   * Never changes the booking. Resolves to null when the partner holds no booking for this ride,
+   * and to `{}` when a partner that pushes its updates has nothing new.
+   */
   follow: (call: RideCall) => Promise<RideUpdate | null>;
   /** In rupees; null when the partner will not say. */
   cancellationFee: (call: RideCall) => Promise<number | null>;
-  /** Safe to repeat, and to call when the partner holds no booking. */
-  cancel: (call: RideCall, cause: CancelCause) => Promise<{ fee?: number }>;
+  /**
+   * Must not cancel if the partner states a fee above `maxFee`. Safe to repeat, and to call when
+   * the partner holds no booking or `book` was interrupted.
+   */
+  cancel: (call: RideCall, request: CancelRequest) => Promise<CancelResult>;
+  /** True if `book` passes `Order.note` on to the driver. */
+  acceptsNote?: boolean;
   nearby?: (call: PartnerCall, point: Point) => Promise<Omit<NearbyVehicle, 'partnerId'>[]>;
   link?: AccountLinking;
   rate?: (call: RideCall, rating: number) => Promise<void>;

@@ -5,14 +5,15 @@ import type { AdapterHost } from '../partners/adapter';
 import { applyPartnerUpdate } from './rideChanges';
 import { changeRide, readRide } from './rideStore';
 
-const adapterHost = ({ scheduler }: Backend): AdapterHost => ({
+const adapterHost = (backend: Backend): AdapterHost => ({
+  pushPosition: (ride, position) => adapterHost(backend).pushUpdate(ride, { position }),
   pushUpdate: async ({ riderId, rideId, partnerId }, update) => {
     const news = applyPartnerUpdate(update, Date.now());
     if (!idSchema.array().safeParse([riderId, rideId]).success) return;
     const stored = await readRide({ riderId, rideId });
     // A partner can know nothing of a ride that was never sent to it.
     if (stored?.ride.partnerId !== partnerId || stored.booking.attempts === 0) return;
-    await changeRide(stored, news, scheduler);
+    await changeRide(stored, news, backend.scheduler);
   },
 });
 

@@ -90,7 +90,8 @@ const handleBooking = async (
   const plan = await planSearch(input.trip, input.quote.partnerId);
   const [partner] = plan.partners;
   if (!partner?.paymentMethods.includes(input.paymentMethod)) throw refusal('payment_unsupported');
-  const request = { ...input, riderId, rideId, partner, tripKind: plan.tripKind };
+  const note = (adapters[partner.adapter]?.acceptsNote && input.note) || undefined;
+  const request = { ...input, note, riderId, rideId, partner, tripKind: plan.tripKind };
   await Promise.all([requireEligibleRider(db(), request), requireNoClash(request)]);
 
   const offer = await freshOffer(request, plan, adapters);

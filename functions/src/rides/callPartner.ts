@@ -44,7 +44,16 @@ const createRideCall = ({ ride, booking }: RideRecord, signal: AbortSignal): Rid
     Object.assign(state, fields);
   };
   const call = partnerCall({ partner: booking.partner, riderId: ride.userId, signal });
-  return { ...call, rideId: ride.id, rideStatus: ride.status, trip: ride.trip, state, saveState };
+  return {
+    ...call,
+    rideId: ride.id,
+    rideStatus: ride.status,
+    needsStatus: true,
+    tracking: ride.tracking,
+    trip: ride.trip,
+    state,
+    saveState,
+  };
 };
 
 /** Every call to a partner about a ride: bounded in time, and answered even when it fails. */

@@ -42,7 +42,10 @@ const cancelWithPartner = async (
   const noted = await changeRide(stored, notingRequest, backend.scheduler);
   if (!noted || !isCancellable(noted.ride)) return noted;
 
-  const reply = await callPartner(noted, backend, (adapter, call) => adapter.cancel(call, 'rider'));
+  const reply = await callPartner(noted, backend, (adapter, call) =>
+    adapter.cancel(call, { cause: 'rider', maxFee: quotedFee ?? 0 }),
+  );
+  if (reply.ok && reply.answer?.outcome === 'fee_above_limit') throw refusal('partner_unavailable');
   if (reply.ok) {
     const cancelFee = reportedFeeSchema.parse(reply.answer?.fee) ?? quotedFee;
     const news = applyPartnerUpdate({ status: 'cancelled', cancelFee }, Date.now());

@@ -1,5 +1,6 @@
 import {
   driverDeadlineFor,
+  offerFactsSchema,
   offerSchema,
   toIso,
   withoutUndefined,
@@ -26,7 +27,7 @@ export const newRide = (
   { quote, ref }: QuotedOffer,
   riderName: string,
 ): RideRecord => {
-  const { partner, trip, paymentMethod } = request;
+  const { partner, trip, paymentMethod, note } = request;
   const now = Date.now();
   const ride: Ride = {
     id: request.rideId,
@@ -41,7 +42,9 @@ export const newRide = (
     vehicleKind: quote.vehicleKind,
     fareMin: quote.fareMin,
     fareMax: quote.fareMax,
+    ...offerFactsSchema.parse(quote),
     paymentMethod,
+    note,
     driverDeadline: driverDeadlineFor(trip, now),
     createdAt: toIso(now),
     updatedAt: toIso(now),
@@ -49,7 +52,7 @@ export const newRide = (
   const rider = { name: riderName, phone: request.phone };
   const booking: Booking = {
     partner,
-    order: { offer: offerSchema.parse(quote), paymentMethod, rider },
+    order: { offer: offerSchema.parse(quote), paymentMethod, rider, note },
     acceptedFare: { fareMin: request.quote.fareMin, fareMax: request.quote.fareMax },
     state: packState(ref),
     stage: 'due',

@@ -25,7 +25,9 @@ export const sendCancellation = async (
   cause: CancelCause,
   backend: Backend,
 ): Promise<RideChange> => {
-  const reply = await callPartner(record, backend, (adapter, call) => adapter.cancel(call, cause));
+  const reply = await callPartner(record, backend, (adapter, call) =>
+    adapter.cancel(call, { cause, maxFee: 0 }),
+  );
   if (!reply.ok && !stillPending(record.booking, reply)) {
     const { id: rideId, partnerId, partnerRideId } = record.ride;
     logger.error('Gave up cancelling a booking', { rideId, partnerId, partnerRideId });

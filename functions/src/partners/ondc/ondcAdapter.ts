@@ -21,7 +21,10 @@ export const ondcAdapter = (
     book: async (call, order) => book(config, createSession(network, call), call.trip, order),
     follow: async call => followOrder(createSession(network, call)),
     cancellationFee: async call => cancellationFee(createSession(network, call)),
-    cancel: async (call, cause) => cancel(createSession(network, call), cause),
+    cancel: async (call, { cause }) => ({
+      outcome: 'cancelled',
+      ...(await cancel(createSession(network, call), cause)),
+    }),
     rate: async (call, rating) => rate(createSession(network, call), rating),
     forgetRider,
     endpoints: host => ({ [ADAPTER_NAME]: ondcEndpoint(network, host, secrets) }),
