@@ -10,6 +10,8 @@ import {
   pointCells,
 } from '../../src/places/tableCells';
 
+export const PIN_CODE_PATTERN = /^[1-9]\d{5}$/;
+
 const NOT_AN_IMPORTANCE = 'is not from 1 to 100';
 
 const placeRow = z
@@ -28,7 +30,7 @@ const placeRow = z
       .default('landmark'),
     ...pointCells,
     state: z.string().default(''),
-    pincode: codeCell.regex(/^[1-9]\d{5}$/, 'is not a six-digit PIN code').default(''),
+    pincode: codeCell.regex(PIN_CODE_PATTERN, 'is not a six-digit PIN code').default(''),
     importance: numberCell
       .pipe(z.number().min(1, NOT_AN_IMPORTANCE).max(100, NOT_AN_IMPORTANCE))
       .default(50),
@@ -38,6 +40,8 @@ const placeRow = z
   .superRefine(checkInIndia);
 
 export type PlaceRow = z.output<typeof placeRow>;
+
+export const PLACE_COLUMNS = Object.keys(placeRow.shape);
 
 export function readPlaceFile(path: string): PlaceRow[] {
   return readTable(path, {

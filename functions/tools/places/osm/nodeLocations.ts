@@ -1,0 +1,45 @@
+import type { Point } from '@kitna/core';
+
+/**
+ * The points of a fixed set of nodes, at 16 bytes a node. A `Map` would take several times that,
+ * and holds at most 2^24 entries.
+ */
+export class NodeLocations {
+  private readonly ids: Float64Array;
+  /** NaN until set. Single precision resolves under a metre in India. */
+  private readonly latitudes: Float32Array;
+  private readonly longitudes: Float32Array;
+
+  constructor(nodeIds: number[]) {
+    this.ids = new Float64Array(nodeIds).sort();
+    this.latitudes = new Float32Array(nodeIds.length).fill(NaN);
+    this.longitudes = new Float32Array(nodeIds.length).fill(NaN);
+  }
+
+  /** Ignores a node that was not given to the constructor. */
+  setPoint(nodeId: number, { lat, lng }: Point): void {
+    const index = this.findIndex(nodeId);
+    if (index === -1) return;
+    this.latitudes[index] = lat;
+    this.longitudes[index] = lng;
+  }
+
+  /** Omits the nodes that are missing from the extract. */
+  getPoints(nodeIds: number[]): Point[] {
+    return nodeIds
+      .map(nodeId => this.findIndex(nodeId))
+      .map(index => ({ lat: this.latitudes[index] ?? NaN, lng: this.longitudes[index] ?? NaN }))
+      .filter(({ lat }) => !Number.isNaN(lat));
+  }
+
+  private findIndex(nodeId: number): number {
+    let low = 0;
+    let high = this.ids.length;
+    while (low < high) {
+      const middle = (low + high) >>> 1;
+      if ((this.ids[middle] ?? Infinity) < nodeId) low = middle + 1;
+      else high = middle;
+    }
+    return this.ids[low] === nodeId ? low : -1;
+  }
+}
