@@ -8,6 +8,7 @@ import { SHIPPED_CITY_FILE, loadCities, onOrOff, switchBus } from './cities';
 import { listCities, listPartners } from './listings';
 import { newPartner, type TypedPartner } from './newPartner';
 import { addPartner, enablePartner, switchPartner } from './partners';
+import { runPlaceImport } from './placeImport';
 import { changeProject, counted, openProject } from './project';
 
 const PARTNER = 'its name or id';
@@ -19,6 +20,7 @@ Examples:
   npm run ops -- --project my-kitna partners enable Metro Cabs --in Bangalore, New Delhi
   npm run ops -- --project my-kitna bus on Pune
   npm run ops -- places check malls.csv
+  npm run ops -- places import india-latest.osm.pbf --out india.csv
 
 It signs in with Google's application default credentials. See docs/partners.md.`;
 
@@ -109,4 +111,12 @@ for (const on of [true, false]) {
     .action((typed: string[]) => change(switchBus(typed, on)));
 }
 
-addCheck(program.command('places').alias('place').description('check a place file'), readPlaceFile);
+const places = program.command('places').alias('place').description('import or check places');
+places
+  .command('import')
+  .description('turn an OpenStreetMap extract into a place file; needs no project')
+  .argument('<file>', 'an .osm.pbf file', typedPath)
+  .requiredOption('-o, --out <file>', 'the CSV file to write', typedPath)
+  .option('--cities <file>', 'the service areas to keep (default: the shipped cities)', typedPath)
+  .action(runPlaceImport);
+addCheck(places, readPlaceFile);

@@ -21,6 +21,10 @@ async function checkOutputPath(outputPath: string): Promise<void> {
   });
 }
 
+function toRecord(row: PlaceRow): Record<string, string | number> {
+  return { ...row, aliases: row.aliases.join('|'), approx: Number(row.approx) };
+}
+
 /** Writes the places of an extract as a place file. On any failure `outputPath` is unchanged. */
 export async function importPlaces({
   inputPath,
@@ -30,13 +34,8 @@ export async function importPlaces({
   await checkOutputPath(outputPath);
   const rows = await readOsmPlaces(inputPath, readOptions);
   if (rows.length === 0) throw new ExtractError(inputPath, 'has no places in the service areas');
-  const csv = stringify(rows, {
-    header: true,
-    columns: PLACE_COLUMNS,
-    // Without the byte order mark, Excel misreads the local names.
-    bom: true,
-    cast: { boolean: flag => (flag ? '1' : '0'), object: aliases => aliases.join('|') },
-  });
+  // Without the byte order mark, Excel misreads the local names.
+  const csv = stringify(rows.map(toRecord), { header: true, columns: PLACE_COLUMNS, bom: true });
   await writeFileAtomic(outputPath, csv);
   return rows;
 }
