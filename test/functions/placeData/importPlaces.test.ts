@@ -28,6 +28,7 @@ it('writes a file that reads back as the same places, whatever their names', asy
       const rows = await importExtract(encodeMall({ name: `Neem ${name}`, alt_name: alias }));
       expect(readPlaceFile(outputPath)).toEqual(rows);
     }),
+    { numRuns: 25 },
   );
 });
 

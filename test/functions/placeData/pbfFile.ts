@@ -11,12 +11,28 @@ export type Element =
   | { type: 'way'; id: number; tags: Tags; refs: number[] }
   | { type: 'relation'; id: number; tags: Tags; refs: number[] };
 
-export const createNode = (id: number, lat: number, lng: number, tags: Tags = {}): Element => ({ type: 'node', id, lat, lng, tags });
+export const createNode = (id: number, lat: number, lng: number, tags: Tags = {}): Element => ({
+  type: 'node',
+  id,
+  lat,
+  lng,
+  tags,
+});
 
-export const createWay = (id: number, refs: number[], tags: Tags = {}): Element => ({ type: 'way', id, refs, tags });
+export const createWay = (id: number, refs: number[], tags: Tags = {}): Element => ({
+  type: 'way',
+  id,
+  refs,
+  tags,
+});
 
 /** `refs` are the ids of the member ways. */
-export const createRelation = (id: number, refs: number[], tags: Tags): Element => ({ type: 'relation', id, refs, tags });
+export const createRelation = (id: number, refs: number[], tags: Tags): Element => ({
+  type: 'relation',
+  id,
+  refs,
+  tags,
+});
 
 // Field numbers are those of OpenStreetMap's fileformat.proto and osmformat.proto.
 const GROUP_FIELDS = { node: 1, way: 3, relation: 4 };

@@ -1,11 +1,22 @@
 import { describe, expect, it } from 'vitest';
 import { readOsmPlaces } from '../../../functions/tools/places/osm/readOsmPlaces';
-import { createNode, createRelation, createWay, encodeExtract, saveExtract, type Element } from './pbfFile';
+import {
+  createNode,
+  createRelation,
+  createWay,
+  encodeExtract,
+  saveExtract,
+  type Element,
+} from './pbfFile';
 
 const cities = [{ center: { lat: 13, lng: 77.6 }, radiusKm: 30 }];
 const MALL = { shop: 'mall', name: 'Neem Mall' };
 const ROAD = { highway: 'primary', name: 'Neem Road' };
-const CORNERS = [createNode(1, 13, 77.6), createNode(2, 13.001, 77.6), createNode(3, 13.001, 77.601)];
+const CORNERS = [
+  createNode(1, 13, 77.6),
+  createNode(2, 13.001, 77.6),
+  createNode(3, 13.001, 77.601),
+];
 
 const readPlaces = (...elements: Element[]) =>
   readOsmPlaces(saveExtract(encodeExtract(elements)), { cities });
@@ -53,17 +64,23 @@ describe('names', () => {
     expect(rows).toMatchObject([{ name: 'Neem Nivas' }]);
   });
 
-  it.each(['Neem', 'Neem Metro', 'Neem Metro Station'])('gives station "%s" one suffix', async name => {
-    const rows = await readNode({ railway: 'station', station: 'subway', name });
-    expect(rows).toMatchObject([{ name: 'Neem Metro Station' }]);
-  });
+  it.each(['Neem', 'Neem Metro', 'Neem Metro Station'])(
+    'gives station "%s" one suffix',
+    async name => {
+      const rows = await readNode({ railway: 'station', station: 'subway', name });
+      expect(rows).toMatchObject([{ name: 'Neem Metro Station' }]);
+    },
+  );
 
   it('removes a formula prefix', async () => {
     const rows = await readNode({ shop: 'mall', name: '=Neem()', alt_name: '@ -Plaza' });
     expect(rows).toMatchObject([{ name: 'Neem()', aliases: ['Plaza'] }]);
   });
 
-  it.each([['560 034', '560034'], ['56003', '']])('reads postcode "%s" as "%s"', async (postcode, pincode) => {
+  it.each([
+    ['560 034', '560034'],
+    ['56003', ''],
+  ])('reads postcode "%s" as "%s"', async (postcode, pincode) => {
     expect(await readNode({ ...MALL, 'addr:postcode': postcode })).toMatchObject([{ pincode }]);
   });
 });
@@ -75,12 +92,21 @@ describe('points', () => {
   });
 
   it('marks a large ground as approximate', async () => {
-    const rows = await readPlaces(...CORNERS, createNode(4, 13.01, 77.61), createWay(1, [1, 2, 4, 1], MALL));
+    const rows = await readPlaces(
+      ...CORNERS,
+      createNode(4, 13.01, 77.61),
+      createWay(1, [1, 2, 4, 1], MALL),
+    );
     expect(rows).toMatchObject([{ approx: true }]);
   });
 
   it('locates a multipolygon by its member ways', async () => {
-    const rows = await readPlaces(...CORNERS, createWay(1, [1, 2]), createWay(2, [2, 3, 1]), createRelation(1, [1, 2, 99], MALL));
+    const rows = await readPlaces(
+      ...CORNERS,
+      createWay(1, [1, 2]),
+      createWay(2, [2, 3, 1]),
+      createRelation(1, [1, 2, 99], MALL),
+    );
     expect(rows).toMatchObject([{ lat: 13.0005, lng: 77.6005 }]);
   });
 
@@ -99,7 +125,11 @@ describe('points', () => {
 
   it('reads node ids over 32 bits', async () => {
     const id = 13_000_000_001;
-    const rows = await readPlaces(createNode(id, 13.1, 77.6), createNode(id + 1, 13, 77.6), createWay(1, [id], MALL));
+    const rows = await readPlaces(
+      createNode(id, 13.1, 77.6),
+      createNode(id + 1, 13, 77.6),
+      createWay(1, [id], MALL),
+    );
     expect(rows).toMatchObject([{ lat: 13.1 }]);
   });
 
@@ -110,12 +140,20 @@ describe('points', () => {
 
 describe('duplicates', () => {
   it('gives one row for a node and the outline around it', async () => {
-    const rows = await readPlaces(...CORNERS, createNode(4, 13, 77.6, MALL), createWay(1, [1, 2, 3, 1], MALL));
+    const rows = await readPlaces(
+      ...CORNERS,
+      createNode(4, 13, 77.6, MALL),
+      createWay(1, [1, 2, 3, 1], MALL),
+    );
     expect(rows).toHaveLength(1);
   });
 
   it('gives one row for the ways of a short road', async () => {
-    const rows = await readPlaces(...CORNERS, createWay(1, [1, 2], ROAD), createWay(2, [2, 3], ROAD));
+    const rows = await readPlaces(
+      ...CORNERS,
+      createWay(1, [1, 2], ROAD),
+      createWay(2, [2, 3], ROAD),
+    );
     expect(rows).toHaveLength(1);
   });
 
