@@ -49,6 +49,19 @@ export const partnerSchema = z.object({
 });
 export type Partner = z.infer<typeof partnerSchema>;
 
+/** Skips each document that `schema` rejects, so that one bad edit does not empty the catalog. */
+export const parseCatalogDocuments = <Item>(
+  schema: z.ZodType<Item>,
+  documents: readonly { id: string }[],
+  onMalformed?: (id: string, error: z.ZodError) => void,
+): Item[] =>
+  documents.flatMap(document => {
+    const result = schema.safeParse(document);
+    if (result.success) return [result.data];
+    onMalformed?.(document.id, result.error);
+    return [];
+  });
+
 /** The cities whose circles hold the point, the one it lies deepest in first. */
 export const citiesAround = <Area extends Pick<City, 'id' | 'center' | 'radiusKm'>>(
   point: Point,

@@ -1,10 +1,12 @@
 import * as z from 'zod';
 import { mobileSchema } from './account';
+import { RIDE_TYPES, type RideType } from './catalog';
 import { MAX_RUPEES } from './fare';
 import { pointSchema } from './geo';
 import { MAX_SEARCH_LENGTH, MIN_SEARCH_LENGTH, type FoundPlace } from './place';
 import { offerSchema, type NearbyVehicle, type PricedQuote, type Quote } from './quote';
 import { MAX_NOTE_LENGTH } from './ride';
+import { getExtraRideTypes } from './rideTypes';
 import { idSchema, lineSchema, tidyLine } from './text';
 import type { IsoTime } from './time';
 import { tripSchema, type TripKind } from './trip';
@@ -24,7 +26,16 @@ export const noteSchema = z
 /** What each callable takes. */
 export const requestSchemas = {
   ensureUser: nothing,
-  getQuotes: tripSchema.extend({ partnerId: idSchema.optional() }),
+  getQuotes: tripSchema
+    .extend({
+      partnerId: idSchema.optional(),
+      extraRideTypes: z.array(z.enum(RIDE_TYPES)).max(1).optional(),
+    })
+    .refine(
+      ({ rideType, extraRideTypes = [] }) =>
+        extraRideTypes.every(extra => getExtraRideTypes(rideType).includes(extra)),
+      "extraRideTypes may only be ['auto'] for a cab trip or ['cab'] for an auto trip",
+    ),
   placeSearch: z.union([
     z.object({
       text: lineSchema(MAX_SEARCH_LENGTH).min(MIN_SEARCH_LENGTH),
@@ -64,7 +75,8 @@ export interface Replies {
   ensureUser: { serverTime: IsoTime };
   getQuotes: { quotes: Quote[] };
   placeSearch: { places: FoundPlace[] };
-  nearbyVehicles: { vehicles: NearbyVehicle[] };
+  /** `retryAfterMs` is set where no partner has nearby vehicles. */
+  nearbyVehicles: { vehicles: NearbyVehicle[]; retryAfterMs?: number };
   linkPartner: { url: string };
   unlinkPartner: Nothing;
   bookRide:
@@ -82,7 +94,7 @@ export interface Replies {
  * result's `quotes` is empty.
  */
 export interface QuotesOpening {
-  asking: { id: string; name: string }[];
+  asking: { id: string; name: string; rideTypes: RideType[] }[];
   serverTime: IsoTime;
   tripKind: TripKind;
 }

@@ -15,6 +15,7 @@ export * from './rideDeadlines';
 export { awaitsNewDriver, isSameDriver } from './rideNews';
 export * from './rideSpan';
 export * from './rideTransition';
+export * from './rideTypes';
 export * from './rideUpdate';
 export * from './route';
 export * from './text';

@@ -33,12 +33,12 @@ interface QuoteOrigin {
   requestId: string;
   partnerId: string;
   partnerName: string;
+  /** The list that the quote belongs to, and the `rideType` that a trip needs to book it. */
+  rideType: RideType;
 }
 
 export interface PricedQuote extends QuoteOrigin, Offer {
   status: 'ok';
-  /** The `rideType` that the trip must have to book this quote. */
-  rideType: RideType;
   paymentMethods: string[];
   needsLink: boolean;
   /** The partner's adapter can pass a note on to the driver. */

@@ -33,7 +33,8 @@ export const standInAdapter = (origin: string): PartnerAdapter => {
   };
 
   return {
-    quote: async (call, { trip }) => ask(call, 'quote', { trip, token: await call.token() }),
+    quote: async (call, { trip, rideTypes }) =>
+      ask(call, 'quote', { trip, rideTypes, token: await call.token() }),
     book: async (call, { offer, paymentMethod, rider }) => {
       const order = { rideId: call.rideId, trip: call.trip, offer, paymentMethod, rider };
       const token = await call.token();

@@ -17,10 +17,10 @@ type Handlers = {
 };
 
 const handlers: Handlers = {
-  quote: ({ partnerId, trip, token }, behaviour) =>
+  quote: ({ partnerId, trip, rideTypes, token }, behaviour) =>
     token && behaviour.refuseToken === true
       ? 'tokenRefused'
-      : { json: offersFor(partnerId, trip, behaviour) },
+      : { json: offersFor(partnerId, trip, behaviour, rideTypes) },
 
   nearby: ({ partnerId, point }) => ({ json: vehiclesNear(partnerId, point) }),
 

@@ -8,6 +8,7 @@ import {
   type Trip,
 } from '@kitna/core';
 import { wholeBetween } from './chance';
+import { LATE_CANCEL_FEE } from './pricing';
 import { behaviourOf } from './scenarios';
 
 export interface BookingRequest {
@@ -40,8 +41,6 @@ const STAGES: Partial<Record<RideStatus, { lastsMs: number; next: RideStatus }>>
   arriving: { lastsMs: 25 * SECOND_MS, next: 'on_trip' },
   on_trip: { lastsMs: 65 * SECOND_MS, next: 'completed' },
 };
-
-const LATE_CANCEL_FEE = 30;
 
 const bookings = new Map<string, Booking>();
 

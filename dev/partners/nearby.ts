@@ -4,7 +4,7 @@ import { profileOf } from './roster';
 import { pointAway } from './streets';
 import { classesOf } from './tariffs';
 
-const VEHICLES_PER_PARTNER = 3;
+const VEHICLES_PER_PARTNER = 12;
 const AREA_METRES = 2000;
 const LAP_METRES = 150;
 const LAP_MS = 4 * MINUTE_MS;

@@ -1,4 +1,4 @@
-import { offerSchema, pointSchema, tripSchema } from '@kitna/core';
+import { RIDE_TYPES, offerSchema, pointSchema, tripSchema } from '@kitna/core';
 import * as z from 'zod';
 
 const fromRider = z.object({ riderId: z.string(), token: z.string().optional() });
@@ -6,7 +6,7 @@ const aboutRide = fromRider.extend({ rideId: z.string() });
 
 /** The body of `POST /partners/{partnerId}/{action}`. */
 export const actionSchemas = {
-  quote: fromRider.extend({ trip: tripSchema }),
+  quote: fromRider.extend({ trip: tripSchema, rideTypes: z.array(z.enum(RIDE_TYPES)).optional() }),
   nearby: fromRider.extend({ point: pointSchema }),
   token: fromRider.extend({ code: z.string() }),
   book: aboutRide.extend({

@@ -3,9 +3,9 @@ import { toIso } from '@kitna/core';
 import type { RideUpdate } from '../../functions/src/partners/adapter';
 import { stageProgress, waitsForItsTime, type Booking } from './bookings';
 import { chance, wholeBetween } from './chance';
+import { getKmPerHour, roadKmOf } from './pricing';
 import { driverFor } from './drivers';
 import { pointAway, positionOn, streetsBetween, type Path } from './streets';
-import { roadKmOf } from './tariffs';
 
 const APPROACH_METRES = 1200;
 const RENTAL_OUTING_METRES = 4000;
@@ -21,10 +21,8 @@ const approachPath = ({ trip, rideId, driversDropped }: Booking): Path => {
 const tripPath = ({ trip: { pickup, drop }, rideId }: Booking): Path =>
   streetsBetween(pickup, drop ?? pointAway(pickup, RENTAL_OUTING_METRES, chance(rideId) * 360));
 
-const tripMinutes = ({ trip }: Booking): number => {
-  const kmPerHour = trip.rideType === 'outstation' ? 50 : 20;
-  return (trip.rentalPackage?.hours ?? roadKmOf(trip) / kmPerHour) * 60;
-};
+const tripMinutes = ({ trip }: Booking): number =>
+  (trip.rentalPackage?.hours ?? roadKmOf(trip) / getKmPerHour(trip)) * 60;
 
 const underWay = (path: Path, minutes: number, share: number): RideUpdate => ({
   position: positionOn(path, share),

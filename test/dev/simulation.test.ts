@@ -159,5 +159,5 @@ it('keeps the ids of nearby vehicles while they drift', () => {
   const after = vehiclesNear('neem', pickup);
   expect(after.map(({ id }) => id)).toEqual(before.map(({ id }) => id));
   const drifts = after.map((vehicle, index) => metresBetween(before[index] ?? vehicle, vehicle));
-  expect(drifts.filter(metres => metres > 20 && metres < 100)).toHaveLength(3);
+  expect(drifts.filter(metres => metres > 20 && metres < 100)).toHaveLength(12);
 });

@@ -1,4 +1,4 @@
-import { citySchema, partnerSchema, type Partner } from '@kitna/core';
+import { citySchema, parseCatalogDocuments, partnerSchema, type Partner } from '@kitna/core';
 import type { DocumentData, Firestore } from 'firebase-admin/firestore';
 import * as z from 'zod';
 
@@ -30,12 +30,13 @@ export type Plan = (catalog: StoredCatalog) => PlannedChange[];
 
 export const readCatalog = async (db: Firestore): Promise<StoredCatalog> => {
   const malformed = new Map<string, string>();
-  const read = async <Item>(path: string, schema: z.ZodType<Item>): Promise<Item[]> =>
-    (await db.collection(path).get()).docs.flatMap(doc => {
-      const { data, error } = schema.safeParse({ ...doc.data(), id: doc.id });
-      if (error) malformed.set(doc.ref.path, error.issues.map(issue => issue.path[0]).join(', '));
-      return data ? [data] : [];
-    });
+  const read = async <Item>(path: string, schema: z.ZodType<Item>): Promise<Item[]> => {
+    const { docs } = await db.collection(path).get();
+    const documents = docs.map(doc => ({ ...doc.data(), id: doc.id }));
+    return parseCatalogDocuments(schema, documents, (id, { issues }) =>
+      malformed.set(`${path}/${id}`, issues.map(issue => issue.path[0]).join(', ')),
+    );
+  };
   const [cities, partners] = await Promise.all([
     read('cities', storedCitySchema),
     read('partners', partnerSchema),

@@ -1,12 +1,15 @@
 import {
   QUOTE_LIFETIME_MS,
+  SECOND_MS,
+  fitsRideType,
   offerId,
   toIso,
-  type Offer,
   type Partner,
   type PricedQuote,
+  type RideType,
   type UnavailableReason,
 } from '@kitna/core';
+import pTimeout, { TimeoutError } from 'p-timeout';
 import {
   PartnerRefusal,
   TokenRefusal,
@@ -20,8 +23,11 @@ import {
 } from '../partners/adapter';
 import { expireLink } from '../partners/linkStore';
 import { partnerCall } from '../partners/partnerCall';
-import { DeadlinePassed, runUntilAborted } from '../platform/deadline';
-import { usableOffers } from './usableOffers';
+import { getServedRideTypes } from './search';
+import { MAX_OFFERS_PER_PARTNER, usableOffers } from './usableOffers';
+
+/** Leaves the partner most of its own timeout when Firestore does not answer. */
+const TOKEN_READ_TIMEOUT_MS = 3 * SECOND_MS;
 
 export interface Asker {
   adapters: Adapters;
@@ -42,52 +48,73 @@ export interface PartnerAnswer {
   error?: unknown;
 }
 
-const createAnswer = (sent: PartnerOffer[], partner: Partner, search: Search): PartnerAnswer => {
-  if (!Array.isArray(sent)) return { offers: [], unavailable: 'invalid' };
-  if (sent.length === 0) return { offers: [], unavailable: 'no_vehicles' };
+interface QuoteSource {
+  partner: Partner;
+  adapter: PartnerAdapter;
+  search: Search;
+}
 
-  const expiresAt = toIso(Date.now() + QUOTE_LIFETIME_MS);
-  const createQuote = (offer: Offer): PricedQuote => ({
+const createQuotedOffer = (
+  { ref = {}, ...offer }: PartnerOffer,
+  rideType: RideType,
+  { partner, adapter, search }: QuoteSource,
+): QuotedOffer => ({
+  ref,
+  quote: {
+    ...offer,
     id: offerId(partner.id, offer),
     requestId: search.id,
     partnerId: partner.id,
     partnerName: partner.name,
     status: 'ok',
-    rideType: search.trip.rideType,
-    vehicleClass: offer.vehicleClass,
-    vehicleKind: offer.vehicleKind,
-    fareMin: offer.fareMin,
-    fareMax: offer.fareMax,
-    surge: offer.surge,
+    rideType,
     etaMin: search.trip.scheduledAt ? undefined : offer.etaMin,
     paymentMethods: partner.paymentMethods,
     needsLink: partner.needsLink,
-    expiresAt,
-  });
-  const offers = usableOffers(sent).map(offer => ({
-    quote: createQuote(offer),
-    ref: offer.ref ?? {},
-  }));
-  return offers.length > 0 ? { offers } : { offers, unavailable: 'invalid' };
+    acceptsNote: adapter.acceptsNote,
+    expiresAt: toIso(Date.now() + QUOTE_LIFETIME_MS),
+  },
+});
+
+const createAnswer = (sentOffers: PartnerOffer[], source: QuoteSource): PartnerAnswer => {
+  if (!Array.isArray(sentOffers)) return { offers: [], unavailable: 'invalid' };
+  const validOffers = usableOffers(sentOffers);
+  if (sentOffers.length > 0 && validOffers.length === 0)
+    return { offers: [], unavailable: 'invalid' };
+
+  const offers = getServedRideTypes(source.partner, source.search).flatMap(rideType =>
+    validOffers
+      .filter(offer => fitsRideType(offer.vehicleKind, rideType))
+      .slice(0, MAX_OFFERS_PER_PARTNER)
+      .map(offer => createQuotedOffer(offer, rideType, source)),
+  );
+  return offers.length > 0 ? { offers } : { offers, unavailable: 'no_vehicles' };
 };
 
-const reasonFor = (error: unknown): UnavailableReason => {
-  if (error instanceof DeadlinePassed) return 'timeout';
+const getUnavailableReason = (error: unknown): UnavailableReason => {
+  if (error instanceof TimeoutError) return 'timeout';
   return error instanceof PartnerRefusal ? 'refused' : 'error';
 };
 
-/** After a refused token it asks without one: the rider needs a fare to tap in order to relink. */
-const fetchOffers = (
+/**
+ * Asks without the rider's token if it cannot be read in time, or if the partner refuses it: the
+ * rider needs a fare to tap in order to relink.
+ */
+const fetchOffers = async (
   adapter: PartnerAdapter,
   call: PartnerCall,
   search: Search,
 ): Promise<PartnerOffer[]> => {
-  const askedAt = Date.now();
-  return adapter.quote(call, search).catch(async (error: unknown) => {
+  const startTime = Date.now();
+  const readToken: PartnerCall['token'] = () =>
+    pTimeout(call.token(), { milliseconds: TOKEN_READ_TIMEOUT_MS, message: false });
+  try {
+    return await adapter.quote({ ...call, token: readToken }, search);
+  } catch (error) {
     if (!(error instanceof TokenRefusal) || call.signal.aborted) throw error;
-    await expireLink(call.riderId, call.partner.id, askedAt);
+    await expireLink(call.riderId, call.partner.id, startTime);
     return adapter.quote({ ...call, token: async () => undefined }, search);
-  });
+  }
 };
 
 /** One partner's checked offers, or why it has none, within the timeout whatever it does. */
@@ -96,12 +123,14 @@ export const askPartner = async (
   search: Search,
   { adapters, riderId }: Asker,
 ): Promise<PartnerAnswer> => {
+  const { signal } = search;
   try {
     const adapter = getAdapter(partner, adapters);
-    const call = partnerCall({ partner, riderId, signal: search.signal });
-    const sent = await runUntilAborted(search.signal, () => fetchOffers(adapter, call, search));
-    return createAnswer(sent, partner, search);
+    const pendingOffers = fetchOffers(adapter, partnerCall({ partner, riderId, signal }), search);
+    // `signal` carries the search's timeout, which must hold even if the adapter ignores it.
+    const sentOffers = await pTimeout(pendingOffers, { milliseconds: Infinity, signal });
+    return createAnswer(sentOffers, { partner, adapter, search });
   } catch (error) {
-    return { offers: [], unavailable: reasonFor(error), error };
+    return { offers: [], unavailable: getUnavailableReason(error), error };
   }
 };

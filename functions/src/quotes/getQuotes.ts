@@ -6,27 +6,36 @@ import { secretsOf, type Search } from '../partners/adapter';
 import { callable } from '../platform/callable';
 import { askPartner, type Asker, type PartnerAnswer } from './askPartner';
 import { logOutcomes, type TimedAnswer } from './outcomeLog';
-import { planSearch, withSearch, type SearchPlan } from './search';
+import { getServedRideTypes, planSearch, withSearch, type SearchPlan } from './search';
 
 interface QuotedAnswer extends TimedAnswer {
   quotes: Quote[];
 }
 
-const openingOf = ({ partners, tripKind }: SearchPlan): QuotesOpening => ({
-  asking: partners.map(({ id, name }) => ({ id, name })),
+const createOpening = (plan: SearchPlan): QuotesOpening => ({
+  asking: plan.partners.map(partner => ({
+    id: partner.id,
+    name: partner.name,
+    rideTypes: getServedRideTypes(partner, plan),
+  })),
   serverTime: toIso(Date.now()),
-  tripKind,
+  tripKind: plan.tripKind,
 });
 
+/** For each ride type that `partner` was asked for, its priced quotes or one unavailable entry. */
 const toQuotes = (
-  { offers, unavailable }: PartnerAnswer,
+  { offers, unavailable: reason = 'no_vehicles' }: PartnerAnswer,
   partner: Partner,
   search: Search,
-): Quote[] => {
-  if (!unavailable) return offers.map(({ quote }) => quote);
-  const origin = { requestId: search.id, partnerId: partner.id, partnerName: partner.name };
-  return [{ ...origin, id: partner.id, status: 'unavailable', reason: unavailable }];
-};
+): Quote[] =>
+  getServedRideTypes(partner, search).flatMap((rideType): Quote[] => {
+    const quotes = offers.map(({ quote }) => quote).filter(quote => quote.rideType === rideType);
+    if (quotes.length > 0) return quotes;
+    const origin = { requestId: search.id, partnerId: partner.id, partnerName: partner.name };
+    return [
+      { ...origin, id: `${partner.id}:${rideType}`, rideType, status: 'unavailable', reason },
+    ];
+  });
 
 /**
  * Starts one batch of calls in each event loop turn, and doubles its size each time. In a burst of
@@ -62,7 +71,7 @@ const streamQuotes = (
       return { partner, ms, quotes, ...answer };
     };
 
-    sendChunk(openingOf(plan));
+    sendChunk(createOpening(plan));
     const answers = await queryInBatches(plan.partners, queryPartner);
     logOutcomes(search, answers);
     return answers;
@@ -72,8 +81,8 @@ export const getQuotes = ({ adapters }: Backend): HttpsFunction =>
   callable(
     'getQuotes',
     { secrets: secretsOf(adapters), timeoutSeconds: 30 },
-    async ({ partnerId, ...trip }, { riderId, isStreaming, sendChunk }) => {
-      const plan = await planSearch(trip, partnerId);
+    async ({ partnerId, extraRideTypes, ...trip }, { riderId, isStreaming, sendChunk }) => {
+      const plan = await planSearch(trip, partnerId, extraRideTypes);
       const answers = await streamQuotes(plan, { adapters, riderId }, sendChunk);
       // A streaming caller already has every quote, and repeating them would double the response.
       return { quotes: isStreaming ? [] : answers.flatMap(answer => answer.quotes) };

@@ -1,9 +1,16 @@
-import { getClassKey, offerSchema, type Offer } from '@kitna/core';
+import {
+  MAX_ETA_MINUTES,
+  getClassKey,
+  offerFactsSchema,
+  offerSchema,
+  omitIfInvalid,
+  type Offer,
+} from '@kitna/core';
 import * as z from 'zod';
 import type { PartnerOffer } from '../partners/adapter';
 
+/** For each ride type. */
 export const MAX_OFFERS_PER_PARTNER = 50;
-const MAX_ETA_MINUTES = 24 * 60;
 
 const rupees = z.number().transform(Math.round);
 
@@ -11,8 +18,8 @@ const rupees = z.number().transform(Math.round);
 const sentOfferSchema = z.looseObject({
   fareMin: rupees,
   fareMax: rupees,
-  etaMin: z.number().min(0).max(MAX_ETA_MINUTES).transform(Math.round).optional().catch(undefined),
-  surge: z.boolean().optional().catch(undefined),
+  etaMin: omitIfInvalid(z.number().min(0).max(MAX_ETA_MINUTES).transform(Math.round)),
+  surge: omitIfInvalid(z.boolean()),
 });
 
 const cheapestFirst = (a: Offer, b: Offer): number =>
@@ -20,21 +27,28 @@ const cheapestFirst = (a: Offer, b: Offer): number =>
   a.fareMax - b.fareMax ||
   (a.etaMin ?? MAX_ETA_MINUTES) - (b.etaMin ?? MAX_ETA_MINUTES);
 
-/** Returns the cheapest offer of each kind and class, cheapest first, up to the limit. */
-export const selectCheapestOffers = <Candidate extends Offer>(offers: Candidate[]): Candidate[] => {
+/** Returns the cheapest offer of each kind and class, cheapest first. */
+const removeDuplicateClasses = <Candidate extends Offer>(offers: Candidate[]): Candidate[] => {
   const offersByClass = new Map<string, Candidate>();
   for (const offer of [...offers].sort(cheapestFirst)) {
     const classKey = getClassKey(offer);
     if (!offersByClass.has(classKey)) offersByClass.set(classKey, offer);
   }
-  return [...offersByClass.values()].slice(0, MAX_OFFERS_PER_PARTNER);
+  return [...offersByClass.values()];
+};
+
+export const selectCheapestOffers = <Candidate extends Offer>(offers: Candidate[]): Candidate[] =>
+  removeDuplicateClasses(offers).slice(0, MAX_OFFERS_PER_PARTNER);
+
+const parseOffer = (sentOffer: PartnerOffer): PartnerOffer | undefined => {
+  const { data: offer } = offerSchema.safeParse(sentOfferSchema.safeParse(sentOffer).data);
+  if (!offer) return undefined;
+  const facts = offerFactsSchema.parse(sentOffer);
+  // A range contradicts the claim of a fixed fare.
+  if (facts.isFixedFare && offer.fareMin < offer.fareMax) delete facts.isFixedFare;
+  return { ...offer, ...facts, ref: sentOffer.ref };
 };
 
 /** A partner's valid offers in whole rupees, cheapest first, one for each kind and class. */
-export const usableOffers = (sent: readonly PartnerOffer[]): PartnerOffer[] =>
-  selectCheapestOffers(
-    sent.flatMap(offer => {
-      const { data } = offerSchema.safeParse(sentOfferSchema.safeParse(offer).data);
-      return data ? [{ ...data, ref: offer.ref }] : [];
-    }),
-  );
+export const usableOffers = (sentOffers: readonly PartnerOffer[]): PartnerOffer[] =>
+  removeDuplicateClasses(sentOffers.flatMap(sentOffer => parseOffer(sentOffer) ?? []));

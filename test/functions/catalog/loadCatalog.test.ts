@@ -48,8 +48,10 @@ it('logs and skips a malformed document', async () => {
   ]);
 });
 
-it('does not remember a failed read', async () => {
+it('serves the last catalog, and logs the failure, when a refresh fails', async () => {
+  const lastCatalog = await loadCatalog();
+  await ageCaches(MINUTE_MS);
   read.mockRejectedValueOnce(new Error('Unavailable'));
-  await expect(loadCatalog()).rejects.toThrow('Unavailable');
-  expect(await loadCatalog()).toEqual(stored);
+  expect(await loadCatalog()).toBe(lastCatalog);
+  expect(logEntries).toMatchObject([{ severity: 'ERROR' }]);
 });

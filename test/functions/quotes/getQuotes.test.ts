@@ -106,6 +106,7 @@ describe('quotes', () => {
         partnerId: 'neem',
         partnerName: 'neem cabs',
         status: 'ok',
+        rideType: 'cab',
         paymentMethods: ['Cash'],
         needsLink: false,
         expiresAt: '2027-01-07T04:02:00.000Z',
@@ -182,7 +183,8 @@ describe('trip rules', () => {
     ],
     ['a bus where the flag is on', { rideType: 'bus' }],
   ])('pass %s', async (_what, changes) => {
-    const backend = openMarket({ neem: prompt }, { busEnabled: true });
+    const quote = async () => [anOffer(), anOffer({ vehicleKind: 'bus' })];
+    const backend = openMarket({ neem: { quote } }, { busEnabled: true });
     expect(await quotesFrom(backend, changes)).toMatchObject([{ status: 'ok' }]);
   });
 });
@@ -219,7 +221,7 @@ it('logs each partner’s outcome and time, and no location even when an error q
           errorType: 'Error',
           errorCode: 'ECONNRESET',
         },
-        { partnerId: 'late', outcome: 'timeout', ms: 8000, offers: 0, errorType: 'DeadlinePassed' },
+        { partnerId: 'late', outcome: 'timeout', ms: 8000, offers: 0, errorType: 'TimeoutError' },
       ],
     },
   ]);

@@ -1,5 +1,5 @@
 import type { NearbyVehicle, Point, Replies } from '@kitna/core';
-import { afterEach, expect, it, vi } from 'vitest';
+import { afterEach, describe, expect, it, vi } from 'vitest';
 import { nearbyVehicles } from '../../../functions/src/quotes/nearbyVehicles';
 import { ageCaches } from '../support/ageCaches';
 import { callDirectly } from '../support/callDirectly';
@@ -96,4 +96,73 @@ it('asks nobody outside every city', async () => {
   const nearby = reporting(vehicleAt(0));
   expect(await lookerAt({ neem: { nearby } })({ lat: 0, lng: 0 })).toEqual([]);
   expect(nearby).not.toHaveBeenCalled();
+});
+
+describe('the partner call budget', () => {
+  const createSellers = (count: number, seller: Seller) =>
+    Object.fromEntries(Array.from({ length: count }, (_, index) => [`partner${index}`, seller]));
+
+  const refreshRepeatedly = async (look: () => Promise<unknown>, count: number) => {
+    for (let index = 0; index < count; index += 1) {
+      await look();
+      await ageCaches(15_000);
+    }
+  };
+
+  it.each([25, 2500])('is 20 for five refreshes, with %i partners', async partnerCount => {
+    const nearby = reporting(vehicleAt(300));
+    await refreshRepeatedly(lookerAt(createSellers(partnerCount, { nearby })), 5);
+    expect(nearby).toHaveBeenCalledTimes(20);
+  });
+
+  it('goes to the same partners on each refresh, so that markers stay', async () => {
+    const look = lookerAt(createSellers(250, { nearby: reporting(vehicleAt(300)) }));
+    const firstVehicles = await look();
+    await ageCaches(15_000);
+    expect(await look()).toEqual(firstVehicles);
+  });
+
+  it('includes the only auto partner among 250 cab partners', async () => {
+    const nearby = reporting(vehicleAt(300, { vehicleKind: 'auto' }));
+    const look = lookerAt({
+      ...createSellers(250, { nearby: reporting(vehicleAt(300)) }),
+      tulsi: { nearby, rideTypes: ['auto'] },
+    });
+    expect(await look()).toContainEqual(expect.objectContaining({ partnerId: 'tulsi' }));
+  });
+
+  it('is not spent on partners whose adapter has no nearby vehicles', async () => {
+    const look = lookerAt({ ...createSellers(250, {}), neem: { nearby: reporting(vehicleAt(1)) } });
+    expect(await look()).toMatchObject([{ partnerId: 'neem' }]);
+  });
+
+  it('moves on from partners that have no vehicle', async () => {
+    const neem = { nearby: reporting(vehicleAt(1)) };
+    const look = lookerAt({ ...createSellers(11, { nearby: reporting() }), neem });
+    await refreshRepeatedly(look, 2);
+    expect(await look()).toMatchObject([{ partnerId: 'neem' }]);
+  });
+
+  it('falls to none within a minute where no partner has a vehicle', async () => {
+    const nearby = reporting();
+    const look = lookerAt(createSellers(250, { nearby }));
+    await refreshRepeatedly(look, 4);
+    nearby.mockClear();
+    await refreshRepeatedly(look, 4);
+    expect(nearby).not.toHaveBeenCalled();
+  });
+
+  it('covers a partner again five minutes after it had no vehicle', async () => {
+    const nearby = reporting();
+    const look = lookerAt({ neem: { nearby } });
+    await look();
+    await ageCaches(301_000);
+    await look();
+    expect(nearby).toHaveBeenCalledTimes(2);
+  });
+});
+
+it('tells the app to wait where there is no partner to ask', async () => {
+  const reply = await callDirectly(nearbyVehicles(openMarket({ shikra: {} })), INDIRANAGAR);
+  expect(reply).toEqual({ vehicles: [], retryAfterMs: 300_000 });
 });
