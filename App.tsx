@@ -5,7 +5,7 @@ import { SafeAreaProvider } from 'react-native-safe-area-context';
 import { watchConnectivity } from './src/infrastructure/connectivity';
 import { provideServices, type Services } from './src/infrastructure/services';
 import { useSession, watchSession } from './src/modules/auth';
-import { Contained } from './src/presentation/routes/Contained';
+import { ScreenErrorBoundary } from './src/presentation/routes/ScreenErrorBoundary';
 import { Navigation } from './src/presentation/routes/Navigation';
 import { ThemeProvider, useInter } from './src/shared/theme';
 
@@ -25,7 +25,7 @@ export const App = ({ services }: { services: Services }): ReactElement => {
     <GestureHandlerRootView>
       <SafeAreaProvider>
         <ThemeProvider>
-          <Contained>{fontsReady && sessionKnown && <Navigation />}</Contained>
+          <ScreenErrorBoundary>{fontsReady && sessionKnown && <Navigation />}</ScreenErrorBoundary>
         </ThemeProvider>
       </SafeAreaProvider>
     </GestureHandlerRootView>

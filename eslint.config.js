@@ -3,6 +3,8 @@ const { defineConfig, globalIgnores } = require('eslint/config');
 
 const source = ['*.{ts,tsx}', '{src,core,functions}/**/*.{ts,tsx}'];
 
+const featureCode = ['./src/infrastructure', './src/modules', './src/shared/navigation'];
+
 /** Each layer, and what it may not import. */
 const forbiddenImports = {
   './core': ['./src', './functions'],
@@ -11,7 +13,10 @@ const forbiddenImports = {
   './src/config': ['./src/infrastructure', './src/modules', './src/presentation', './src/shared'],
   './src/infrastructure': ['./src/modules', './src/presentation', './src/shared'],
   './src/modules': ['./src/presentation', './src/shared'],
-  './src/shared': ['./src/config', './src/infrastructure', './src/modules', './src/presentation'],
+  './src/presentation/screens': ['./src/presentation/providers', './src/presentation/routes'],
+  './src/shared': ['./src/config', './src/presentation'],
+  './src/shared/components/ui': featureCode,
+  './src/shared/theme': featureCode,
   './': ['./dev', './test'],
 };
 

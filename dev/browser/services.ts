@@ -3,7 +3,6 @@ import type { Services } from '../../src/infrastructure/services';
 import { connectToEmulators } from '../riders/localStack';
 import { testRiderCredential } from '../riders/testRiders';
 import { PreviewMap } from './map/PreviewMap';
-import { AnimatedCell } from './phone/AnimatedCell';
 import { ConsentFrame } from './phone/ConsentFrame';
 import { dial } from './phone/dialler';
 import { location } from './phone/location';
@@ -13,7 +12,6 @@ import { extraRider } from './query';
 export const browserServices: Services = {
   ...connectToEmulators(browserLocalPersistence),
   MapView: PreviewMap,
-  AnimatedCell,
   ConsentPage: ConsentFrame,
   providerCredential: testRiderCredential(extraRider()),
   location,

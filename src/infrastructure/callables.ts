@@ -8,19 +8,19 @@ import {
 import { httpsCallable } from 'firebase/functions';
 import pTimeout from 'p-timeout';
 import { requireOnline } from './failures';
-import { services } from './services';
+import { getServices } from './services';
 
 const CALL_TIMEOUT_MS = 30 * SECOND_MS;
 
 /** The SDK waits for this outside its `timeout`, and on a failure sends the call with no token. */
 export const waitForIdToken = async (): Promise<void> => {
-  const { auth } = services();
+  const { auth } = getServices();
   await auth.authStateReady();
   await auth.currentUser?.getIdToken();
 };
 
-/** What it throws is read with `reasonOf` or `errorWords`. */
-export const call = async <Name extends CallableName>(
+/** What it throws is read with `getFailureReason` or `getErrorMessage`. */
+export const callFunction = async <Name extends CallableName>(
   name: Name,
   request: RequestOf<Name> & object,
   timeout = CALL_TIMEOUT_MS,
@@ -30,6 +30,6 @@ export const call = async <Name extends CallableName>(
   await pTimeout(waitForIdToken(), { milliseconds: timeout });
   // The SDK replaces a `timeout` of 0 with its default of 70 s.
   const options = { timeout: Math.max(1, deadline - Date.now()) };
-  const send = httpsCallable<object, Replies[Name]>(services().functions, name, options);
+  const send = httpsCallable<object, Replies[Name]>(getServices().functions, name, options);
   return (await send(withoutUndefined(request))).data;
 };

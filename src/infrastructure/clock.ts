@@ -16,7 +16,7 @@ const correction = createStore(
 let synced = false;
 
 /** The server's time, which deadlines are set in. A phone's own clock may be minutes off. */
-export const serverNow = (): number => Date.now() + correction.getState().offsetMs;
+export const getServerTime = (): number => Date.now() + correction.getState().offsetMs;
 
 /** Since the app started. */
 export const isClockSynced = (): boolean => synced;
@@ -33,10 +33,10 @@ export const syncClock = (serverTime: IsoTime, askedAt = Date.now()): void => {
 };
 
 /** Reads the clock afresh on each tick, so time spent in the background is never lost. */
-export const useServerNow = (everyMs = 1000): number => {
-  const [now, setNow] = useState(serverNow);
+export const useServerTime = (everyMs = 1000): number => {
+  const [now, setNow] = useState(getServerTime);
   useEffect(() => {
-    const timer = setInterval(() => setNow(serverNow()), everyMs);
+    const timer = setInterval(() => setNow(getServerTime()), everyMs);
     return () => clearInterval(timer);
   }, [everyMs]);
   return now;

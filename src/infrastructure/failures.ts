@@ -11,17 +11,18 @@ export const requireOnline = (): void => {
   if (!isOnline()) throw new OfflineError();
 };
 
-export const reasonOf = (error: unknown): FailureReason => {
+export const getFailureReason = (error: unknown): FailureReason => {
   if (error instanceof OfflineError) return 'offline';
   const reason = (error as { details?: { reason?: string } } | undefined)?.details?.reason;
   return reason && reason in REFUSALS ? (reason as RefusalReason) : 'unreachable';
 };
 
-export const failureWords = (reason: FailureReason): string => {
+export const getFailureMessage = (reason: FailureReason): string => {
   if (reason === 'offline') return 'You’re offline. Connect and try again.';
   if (reason === 'unreachable')
     return 'We couldn’t reach Kitna. Check your connection and try again.';
   return refusalWords(reason);
 };
 
-export const errorWords = (error: unknown): string => failureWords(reasonOf(error));
+export const getErrorMessage = (error: unknown): string =>
+  getFailureMessage(getFailureReason(error));

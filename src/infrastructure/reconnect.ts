@@ -1,10 +1,10 @@
 import { disableNetwork, enableNetwork } from 'firebase/firestore';
 import { useOnline } from './connectivity';
 import { onReturnToForeground } from './foreground';
-import { services } from './services';
+import { getServices } from './services';
 
 const redial = (): void => {
-  const { firestore } = services();
+  const { firestore } = getServices();
   // Queued together, so that no read falls between them and fails as offline.
   void Promise.all([disableNetwork(firestore), enableNetwork(firestore)]);
 };

@@ -3,7 +3,6 @@ import type { Auth, AuthCredential } from 'firebase/auth';
 import type { Firestore } from 'firebase/firestore';
 import type { Functions } from 'firebase/functions';
 import type { ComponentType } from 'react';
-import type { CellRendererProps } from 'react-native';
 import type { MapViewProps } from './mapView';
 
 export type SignInProvider = 'google' | 'facebook';
@@ -33,11 +32,6 @@ export interface ConsentPageProps {
   onError: () => void;
 }
 
-/** A list cell. With `isAnimated`, it fades in when it mounts and slides when `index` changes. */
-export interface AnimatedCellProps extends CellRendererProps<unknown> {
-  isAnimated: boolean;
-}
-
 export interface FirebaseHandles {
   auth: Auth;
   firestore: Firestore;
@@ -47,7 +41,6 @@ export interface FirebaseHandles {
 /** What an entry point hands to `App`: Firebase, and the things that only a phone has. */
 export interface Services extends FirebaseHandles {
   MapView: ComponentType<MapViewProps>;
-  AnimatedCell: ComponentType<AnimatedCellProps>;
   ConsentPage: ComponentType<ConsentPageProps>;
   /** Null when the rider backs out. */
   providerCredential: (provider: SignInProvider) => Promise<AuthCredential | null>;
@@ -64,11 +57,11 @@ export interface Services extends FirebaseHandles {
 
 let provided: Services | undefined;
 
-export const provideServices = (handedIn: Services): void => {
-  provided = handedIn;
+export const provideServices = (services: Services): void => {
+  provided = services;
 };
 
-export const services = (): Services => {
-  if (!provided) throw new Error('Services are used before App has been given them.');
+export const getServices = (): Services => {
+  if (!provided) throw new Error('getServices() was called before provideServices().');
   return provided;
 };

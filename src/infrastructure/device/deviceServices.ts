@@ -2,7 +2,6 @@ import { openURL } from 'expo-linking';
 import { isAvailableAsync, sendSMSAsync } from 'expo-sms';
 import { Appearance, Share } from 'react-native';
 import type { FirebaseHandles, Services } from '../services';
-import { AnimatedCell } from './AnimatedCell';
 import { ConsentWebView } from './ConsentWebView';
 import { location } from './location';
 import { GoogleMap } from './map/GoogleMap';
@@ -12,7 +11,6 @@ const NOT_PART_OF_A_NUMBER = /[^\d+,]/g;
 
 export const deviceServices: Omit<Services, keyof FirebaseHandles | 'providerCredential'> = {
   MapView: GoogleMap,
-  AnimatedCell,
   ConsentPage: ConsentWebView,
   location,
   // No canOpenURL first: it can say no on phones that dial perfectly well.

@@ -7,7 +7,7 @@ import {
 } from 'firebase/firestore';
 import { create } from 'zustand';
 import { handStoresTo, storedRiderId } from '../../infrastructure/riderStores';
-import { services, type SignInProvider } from '../../infrastructure/services';
+import { getServices, type SignInProvider } from '../../infrastructure/services';
 
 interface Session {
   /** Null for a guest; undefined until the phone's storage has been read. */
@@ -25,7 +25,7 @@ export const useRiderId = (): string | undefined =>
 export const riderDocument = (): DocumentReference => {
   const { riderId } = useSession.getState();
   if (!riderId) throw new Error('Nobody is signed in.');
-  return doc(services().firestore, 'users', riderId);
+  return doc(getServices().firestore, 'users', riderId);
 };
 
 export const riderCollection = (
@@ -55,7 +55,7 @@ export const watchSession = (): (() => void) => {
     riderId => (riderId ? switchRider(riderId) : undefined),
     console.warn,
   );
-  return onAuthStateChanged(services().auth, user => {
+  return onAuthStateChanged(getServices().auth, user => {
     switches = switches.then(() => switchRider(user?.uid ?? null));
   });
 };

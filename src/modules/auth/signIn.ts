@@ -1,8 +1,8 @@
 import { signInWithCredential, signOut as endFirebaseSession } from 'firebase/auth';
-import { call } from '../../infrastructure/callables';
+import { callFunction } from '../../infrastructure/callables';
 import { syncClock } from '../../infrastructure/clock';
-import { failureWords, reasonOf, requireOnline } from '../../infrastructure/failures';
-import { services, type SignInProvider } from '../../infrastructure/services';
+import { getFailureMessage, getFailureReason, requireOnline } from '../../infrastructure/failures';
+import { getServices, type SignInProvider } from '../../infrastructure/services';
 import { sessionSettled, useSession } from './session';
 
 export const PROVIDER_NAMES: Record<SignInProvider, string> = {
@@ -13,21 +13,21 @@ export const PROVIDER_NAMES: Record<SignInProvider, string> = {
 /** Creates the User record if there is none, and learns the server's time. */
 export const ensureUser = async (): Promise<void> => {
   const askedAt = Date.now();
-  const { serverTime } = await call('ensureUser', {});
+  const { serverTime } = await callFunction('ensureUser', {});
   syncClock(serverTime, askedAt);
 };
 
-export const signOut = (): Promise<void> => endFirebaseSession(services().auth);
+export const signOut = (): Promise<void> => endFirebaseSession(getServices().auth);
 
 const signInFailureWords = (error: unknown, provider: SignInProvider): string => {
   if ((error as { code?: string }).code === 'auth/account-exists-with-different-credential') {
     const other = PROVIDER_NAMES[provider === 'google' ? 'facebook' : 'google'];
     return `This email is already used with ${other}. Tap Continue with ${other}.`;
   }
-  const reason = reasonOf(error);
+  const reason = getFailureReason(error);
   return reason === 'unreachable'
     ? `We couldn’t sign you in with ${PROVIDER_NAMES[provider]}. Try again.`
-    : failureWords(reason);
+    : getFailureMessage(reason);
 };
 
 /** Gives the words to show when the rider is not signed in after all. */
@@ -35,9 +35,9 @@ export const signIn = async (provider: SignInProvider): Promise<string | undefin
   useSession.setState({ signingInWith: provider });
   try {
     requireOnline();
-    const credential = await services().providerCredential(provider);
+    const credential = await getServices().providerCredential(provider);
     if (!credential) return 'Sign-in was cancelled.';
-    await signInWithCredential(services().auth, credential);
+    await signInWithCredential(getServices().auth, credential);
     await ensureUser();
     return undefined;
   } catch (error) {

@@ -1,8 +1,8 @@
 import type { PricedQuote, RequestOf } from '@kitna/core';
 import { randomUUID } from 'expo-crypto';
 import { useRef, useState } from 'react';
-import { call } from '../../infrastructure/callables';
-import { reasonOf, type FailureReason } from '../../infrastructure/failures';
+import { callFunction } from '../../infrastructure/callables';
+import { getFailureReason, type FailureReason } from '../../infrastructure/failures';
 import { useUnfinishedRides } from '../rides';
 
 export type Order = Omit<RequestOf<'bookRide'>, 'bookingKey'>;
@@ -36,12 +36,12 @@ export const useBooking = (quoteId: string, onPriceRise: (quote: PricedQuote) =>
 
   const send = async (order: Order): Promise<Outcome> => {
     try {
-      const reply = await call('bookRide', { ...order, bookingKey });
+      const reply = await callFunction('bookRide', { ...order, bookingKey });
       if (reply.outcome === 'booked') return { busy: true, rideId: reply.rideId };
       onPriceRise(reply.quote);
       return {};
     } catch (error) {
-      return { failure: reasonOf(error) };
+      return { failure: getFailureReason(error) };
     } finally {
       sending.current = false;
     }

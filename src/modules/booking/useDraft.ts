@@ -1,8 +1,8 @@
 import type { PricedQuote, Trip } from '@kitna/core';
 import { useEffect, useState, type Dispatch, type SetStateAction } from 'react';
-import { call } from '../../infrastructure/callables';
+import { callFunction } from '../../infrastructure/callables';
 import { useOnline } from '../../infrastructure/connectivity';
-import { reasonOf } from '../../infrastructure/failures';
+import { getFailureReason } from '../../infrastructure/failures';
 import { useInForeground } from '../../infrastructure/foreground';
 import { useExpired } from '../quotes';
 import { draftOf, withAnswer, type Draft } from './draft';
@@ -26,9 +26,10 @@ export const useDraft = (chosenTrip: Trip, chosenQuote: PricedQuote): FreshDraft
   useEffect(() => {
     if (!due) return;
     let wanted = true;
-    call('getQuotes', { ...trip, partnerId: quote.partnerId }).then(
+    callFunction('getQuotes', { ...trip, partnerId: quote.partnerId }).then(
       ({ quotes }) => wanted && setDraft(before => withAnswer(before, quotes)),
-      (error: unknown) => wanted && setDraft(before => ({ ...before, problem: reasonOf(error) })),
+      (error: unknown) =>
+        wanted && setDraft(before => ({ ...before, problem: getFailureReason(error) })),
     );
     return () => {
       wanted = false;

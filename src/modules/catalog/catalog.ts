@@ -3,7 +3,7 @@ import { collection } from 'firebase/firestore';
 import { useEffect } from 'react';
 import { watchQuery } from '../../infrastructure/listeners';
 import { createRiderCopy } from '../../infrastructure/riderStores';
-import { services } from '../../infrastructure/services';
+import { getServices } from '../../infrastructure/services';
 
 const SCHEMAS = { cities: citySchema, partners: partnerSchema };
 
@@ -26,7 +26,7 @@ export const refreshList = (name: ListName, maxAgeMs: number): (() => void) => {
   const age = Math.abs(Date.now() - (useCatalog.getState().readAt[name] ?? 0));
   if (age < maxAgeMs) return () => undefined;
   // A listener waits for the network, where a single read would fail.
-  const stop = watchQuery(collection(services().firestore, name), {
+  const stop = watchQuery(collection(getServices().firestore, name), {
     onValue: documents => {
       stop();
       useCatalog.setState(({ readAt }) => ({

@@ -2,7 +2,7 @@ import { cityAt, citySchema, type City, type Point } from '@kitna/core';
 import { doc } from 'firebase/firestore';
 import { useEffect, useMemo } from 'react';
 import { watchDocument } from '../../infrastructure/listeners';
-import { services } from '../../infrastructure/services';
+import { getServices } from '../../infrastructure/services';
 import { RECENT_MS, refreshList, useCatalog } from './catalog';
 
 interface Coverage {
@@ -12,7 +12,7 @@ interface Coverage {
 }
 
 const watchCity = (id: string): (() => void) =>
-  watchDocument(doc(services().firestore, 'cities', id), {
+  watchDocument(doc(getServices().firestore, 'cities', id), {
     onValue: document => {
       const fresh = citySchema.safeParse({ ...document, id }).data;
       useCatalog.setState(({ cities }) => ({

@@ -1,5 +1,5 @@
 import type { PartnerLink } from '@kitna/core';
-import { call } from '../../infrastructure/callables';
+import { callFunction } from '../../infrastructure/callables';
 import { watchQuery } from '../../infrastructure/listeners';
 import { createRiderCopy } from '../../infrastructure/riderStores';
 import { riderCollection } from '../auth';
@@ -20,5 +20,5 @@ export const watchPartnerLinks = (): (() => void) =>
   });
 
 export const unlinkPartner = async (partnerId: string): Promise<void> => {
-  await call('unlinkPartner', { partnerId });
+  await callFunction('unlinkPartner', { partnerId });
 };

@@ -1,6 +1,6 @@
 import { useEffect, useState } from 'react';
-import { call } from '../../infrastructure/callables';
-import { reasonOf, type FailureReason } from '../../infrastructure/failures';
+import { callFunction } from '../../infrastructure/callables';
+import { getFailureReason, type FailureReason } from '../../infrastructure/failures';
 import { usePartnerLinks } from './links';
 
 interface ConsentAddress {
@@ -12,8 +12,8 @@ interface ConsentAddress {
 export const useConsentAddress = (partnerId: string): ConsentAddress => {
   const [address, setAddress] = useState<ConsentAddress>({});
   useEffect(() => {
-    call('linkPartner', { partnerId }).then(setAddress, (error: unknown) =>
-      setAddress({ failure: reasonOf(error) }),
+    callFunction('linkPartner', { partnerId }).then(setAddress, (error: unknown) =>
+      setAddress({ failure: getFailureReason(error) }),
     );
   }, [partnerId]);
   return address;

@@ -2,7 +2,7 @@ import AsyncStorage from '@react-native-async-storage/async-storage';
 import { create } from 'zustand';
 import { createJSONStorage, persist } from 'zustand/middleware';
 import { onReturnToForeground } from '../../infrastructure/foreground';
-import { services, type LocationPermission } from '../../infrastructure/services';
+import { getServices, type LocationPermission } from '../../infrastructure/services';
 
 /** Belongs to the phone, as the permission does, so it outlasts a sign-out. */
 const useQuestion = create(
@@ -42,12 +42,12 @@ const record = async (reading: Promise<LocationPermission>): Promise<void> => {
   if (permission !== 'undetermined') closeLocationQuestion();
 };
 
-export const openLocationSettings = (): Promise<void> => services().location.openSettings();
+export const openLocationSettings = (): Promise<void> => getServices().location.openSettings();
 
 /** Shows the phone's own question, or its settings once it will not ask again. True if allowed. */
 export const askForLocation = async (): Promise<boolean> => {
   if (usePermission.getState().permission === 'blocked') await openLocationSettings();
-  else await record(services().location.requestPermission());
+  else await record(getServices().location.requestPermission());
   closeLocationQuestion();
   const isGranted = usePermission.getState().permission === 'granted';
   usePermission.setState({ wasDeclined: !isGranted });
@@ -56,7 +56,7 @@ export const askForLocation = async (): Promise<boolean> => {
 
 /** Checks now and on each return to the app, since the rider can change it in settings. */
 export const watchLocationPermission = (): (() => void) => {
-  const check = (): void => void record(services().location.permission());
+  const check = (): void => void record(getServices().location.permission());
   check();
   return onReturnToForeground(check);
 };

@@ -2,7 +2,7 @@ import { zodResolver } from '@hookform/resolvers/zod';
 import { savedPlaceSchema, type SavedPlace, type Stop } from '@kitna/core';
 import { useState } from 'react';
 import { useForm, type UseFormReturn } from 'react-hook-form';
-import { errorWords } from '../../infrastructure/failures';
+import { getErrorMessage } from '../../infrastructure/failures';
 import {
   newPlaceId,
   savePlace,
@@ -54,7 +54,7 @@ export const usePlaceForm = (edited?: SavedPlace, startKind: PlaceKind = 'custom
     const meant =
       fields.kind === 'custom' && unsaved.find(kind => kind === fields.label.toLowerCase());
     await savePlace({ ...fields, kind: meant || fields.kind }, { edited, spareId }).catch(
-      (error: unknown) => form.setError('root', { message: errorWords(error) }),
+      (error: unknown) => form.setError('root', { message: getErrorMessage(error) }),
     );
   });
 

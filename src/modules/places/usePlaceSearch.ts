@@ -1,8 +1,8 @@
 import { MIN_SEARCH_LENGTH, SECOND_MS, tidyLine, type FoundPlace, type Point } from '@kitna/core';
 import { useEffect, useEffectEvent, useState } from 'react';
-import { call } from '../../infrastructure/callables';
+import { callFunction } from '../../infrastructure/callables';
 import { useOnline } from '../../infrastructure/connectivity';
-import { reasonOf, type FailureReason } from '../../infrastructure/failures';
+import { getFailureReason, type FailureReason } from '../../infrastructure/failures';
 
 const TYPING_PAUSE_MS = 200;
 const SEARCH_TIMEOUT_MS = 12 * SECOND_MS;
@@ -24,13 +24,13 @@ export const isSearchable = (typed: string): boolean =>
   Array.from(tidyLine(typed)).length >= MIN_SEARCH_LENGTH;
 
 const findPlaces = (text: string, near?: Point): Promise<PlaceAnswer> =>
-  call(
+  callFunction(
     'placeSearch',
     { text, near: near && { lat: near.lat, lng: near.lng } },
     SEARCH_TIMEOUT_MS,
   ).then(
     ({ places }) => ({ text, places }),
-    (error: unknown) => ({ text, places: [], failure: reasonOf(error) }),
+    (error: unknown) => ({ text, places: [], failure: getFailureReason(error) }),
   );
 
 export const usePlaceSearch = (typed: string, near?: Point): PlaceSearch => {

@@ -1,5 +1,5 @@
 import { MINUTE_MS } from '@kitna/core';
-import { call } from '../../infrastructure/callables';
+import { callFunction } from '../../infrastructure/callables';
 import { signOut, useSession } from '../auth';
 
 /**
@@ -10,7 +10,7 @@ export const deleteAccount = async (): Promise<string> => {
   const { riderId } = useSession.getState();
   const stillSignedIn = (): boolean => useSession.getState().riderId === riderId;
   try {
-    await call('deleteAccount', {}, MINUTE_MS);
+    await callFunction('deleteAccount', {}, MINUTE_MS);
   } catch (error) {
     if (stillSignedIn()) throw error;
     return 'Your account is closed, but we couldn’t confirm that everything is gone. Sign in once more to finish. If Kitna opens, delete the account again.';

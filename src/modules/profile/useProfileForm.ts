@@ -3,7 +3,7 @@ import { mobileSchema, nameSchema, type User } from '@kitna/core';
 import { deleteField } from 'firebase/firestore';
 import { useForm, type UseFormReturn } from 'react-hook-form';
 import * as z from 'zod';
-import { errorWords } from '../../infrastructure/failures';
+import { getErrorMessage } from '../../infrastructure/failures';
 import { writeNow } from '../../infrastructure/writes';
 import { riderDocument, useUser } from '../auth';
 
@@ -37,6 +37,6 @@ export const useProfileForm = (): ProfileForm => {
     defaultValues: { name: user?.name ?? '', phone: user?.phone ?? '' },
   });
   const showFailure = (error: unknown): void =>
-    form.setError('root', { message: errorWords(error) });
+    form.setError('root', { message: getErrorMessage(error) });
   return { form, save: form.handleSubmit(fields => saveProfile(fields).catch(showFailure)) };
 };

@@ -1,7 +1,7 @@
 import { readyToCompare, stopsProblem, type Quote, type QuotesChunk, type Trip } from '@kitna/core';
 import { useShallow } from 'zustand/react/shallow';
-import { serverNow } from '../../infrastructure/clock';
-import { reasonOf, type FailureReason } from '../../infrastructure/failures';
+import { getServerTime } from '../../infrastructure/clock';
+import { getFailureReason, type FailureReason } from '../../infrastructure/failures';
 import { createRiderStore } from '../../infrastructure/riderStores';
 import { streamQuotes } from './streamQuotes';
 
@@ -47,7 +47,7 @@ export const stopComparing = (): void => {
 /** Sends the request immediately, so call it before navigating. Aborts the previous comparison. */
 export const compareFares = (requestedTrip: Trip): void => {
   stopComparing();
-  const trip = readyToCompare(requestedTrip, serverNow());
+  const trip = readyToCompare(requestedTrip, getServerTime());
   let comparison: Comparison = { trip, settled: 0, quotes: [], failure: stopsProblem(trip) };
   useComparisonStore.setState({ comparison });
   if (comparison.failure) return;
@@ -63,7 +63,7 @@ export const compareFares = (requestedTrip: Trip): void => {
     setTimeout(publishComparison, 0);
   };
   const handleError = (error: unknown): void => {
-    if (isAsking(comparison)) comparison = { ...comparison, failure: reasonOf(error) };
+    if (isAsking(comparison)) comparison = { ...comparison, failure: getFailureReason(error) };
     publishComparison();
   };
   streamQuotes(trip, controller, handleChunk).catch(handleError);

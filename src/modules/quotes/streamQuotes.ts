@@ -11,7 +11,7 @@ import { syncClock } from '../../infrastructure/clock';
 import { useOnline } from '../../infrastructure/connectivity';
 import { requireOnline } from '../../infrastructure/failures';
 import { isInForeground, onReturnToForeground } from '../../infrastructure/foreground';
-import { services } from '../../infrastructure/services';
+import { getServices } from '../../infrastructure/services';
 
 /** The server is never quiet for longer than a partner may take, so past that the line is dead. */
 const QUIET_LIMIT_MS = PARTNER_TIMEOUT_MS + 4 * SECOND_MS;
@@ -19,7 +19,7 @@ const QUIET_LIMIT_MS = PARTNER_TIMEOUT_MS + 4 * SECOND_MS;
 type OnChunk = (chunk: QuotesChunk) => void;
 
 const readAnswers = async (trip: Trip, signal: AbortSignal, onChunk: OnChunk): Promise<void> => {
-  const getQuotes = httpsCallable<Trip, unknown, QuotesChunk>(services().functions, 'getQuotes');
+  const getQuotes = httpsCallable<Trip, unknown, QuotesChunk>(getServices().functions, 'getQuotes');
   await waitForIdToken();
   const askedAt = Date.now();
   const { stream, data } = await getQuotes.stream(withoutUndefined(trip), { signal });

@@ -1,6 +1,6 @@
 import type { IsoTime } from '@kitna/core';
 import { useCallback, useSyncExternalStore } from 'react';
-import { serverNow } from '../../infrastructure/clock';
+import { getServerTime } from '../../infrastructure/clock';
 
 const everySecond = (tick: () => void): (() => void) => {
   const timer = setInterval(tick, 1000);
@@ -11,5 +11,8 @@ const everySecond = (tick: () => void): (() => void) => {
 export const useExpired = (expiresAt: IsoTime | undefined): boolean =>
   useSyncExternalStore(
     everySecond,
-    useCallback(() => expiresAt !== undefined && Date.parse(expiresAt) <= serverNow(), [expiresAt]),
+    useCallback(
+      () => expiresAt !== undefined && Date.parse(expiresAt) <= getServerTime(),
+      [expiresAt],
+    ),
   );

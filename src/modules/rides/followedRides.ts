@@ -1,6 +1,6 @@
 import { SECOND_MS, activeRideOf, isUnfinished, startOf, type Ride } from '@kitna/core';
 import { useShallow } from 'zustand/react/shallow';
-import { serverNow, useServerNow } from '../../infrastructure/clock';
+import { getServerTime, useServerTime } from '../../infrastructure/clock';
 import { createRiderCopy, createRiderStore } from '../../infrastructure/riderStores';
 
 const SCHEDULE_TICK_MS = 15 * SECOND_MS;
@@ -32,7 +32,7 @@ export const useUnfinishedRides = (): Ride[] =>
   useFollowedRides(useShallow(({ rides }) => rides.filter(isUnfinished)));
 
 export const useActiveRide = (): Ride | undefined =>
-  activeRideOf(useUnfinishedRides(), useServerNow(SCHEDULE_TICK_MS));
+  activeRideOf(useUnfinishedRides(), useServerTime(SCHEDULE_TICK_MS));
 
 /** The active ride unless the rider has put it aside, or else an ending that they have not seen. */
 export const useRideToShow = (): string | undefined => {
@@ -45,6 +45,6 @@ export const useRideToShow = (): string | undefined => {
 /** The rider has closed this ride's screen, so it opens by itself again only with an ending. */
 export const leaveRide = (rideId: string): void => {
   const { rides } = useFollowedRides.getState();
-  if (activeRideOf(rides, serverNow())?.id === rideId) usePutAside.setState({ rideId });
+  if (activeRideOf(rides, getServerTime())?.id === rideId) usePutAside.setState({ rideId });
   if (rides.some(ride => ride.id === rideId && !isUnfinished(ride))) forgetRide(rideId);
 };

@@ -1,7 +1,7 @@
 import { MINUTE_MS, type RequestOf } from '@kitna/core';
 import { useCallback, useEffect, useState } from 'react';
-import { call } from '../../infrastructure/callables';
-import { reasonOf, type FailureReason } from '../../infrastructure/failures';
+import { callFunction } from '../../infrastructure/callables';
+import { getFailureReason, type FailureReason } from '../../infrastructure/failures';
 
 /** The server may wait on the partner twice: for the fee, and then to cancel. */
 const CANCEL_TIMEOUT_MS = MINUTE_MS;
@@ -33,13 +33,13 @@ export const useCancellation = (rideId: string): Cancellation => {
 
   const send = useCallback(
     (fee: Progress['fee']): void => {
-      call('cancelRide', { rideId, ...consentTo(fee) }, CANCEL_TIMEOUT_MS).then(
+      callFunction('cancelRide', { rideId, ...consentTo(fee) }, CANCEL_TIMEOUT_MS).then(
         reply => {
           if (reply.outcome === 'cancelled') return;
           const feeChanged = fee !== undefined && reply.fee !== null;
           setProgress({ busy: false, fee: reply.fee, feeChanged });
         },
-        (error: unknown) => setProgress({ busy: false, fee, failure: reasonOf(error) }),
+        (error: unknown) => setProgress({ busy: false, fee, failure: getFailureReason(error) }),
       );
     },
     [rideId],

@@ -1,5 +1,5 @@
 import { SECOND_MS } from '@kitna/core';
-import { call } from '../../infrastructure/callables';
+import { callFunction } from '../../infrastructure/callables';
 import { useOnline } from '../../infrastructure/connectivity';
 import { createRiderCopy } from '../../infrastructure/riderStores';
 import { isAssigned, useFollowedRides } from '../rides';
@@ -26,7 +26,7 @@ const keepLink = (rideId: string, url: string): void => {
 };
 
 const requestLink = (rideId: string): Promise<void> => {
-  const request = call('createShareLink', { rideId }, LINK_TIMEOUT_MS)
+  const request = callFunction('createShareLink', { rideId }, LINK_TIMEOUT_MS)
     .then(({ url }) => keepLink(rideId, url))
     .catch(() => undefined)
     .finally(() => requests.delete(rideId));

@@ -1,7 +1,7 @@
 import { zodResolver } from '@hookform/resolvers/zod';
 import { contactSchema, type TrustedContact } from '@kitna/core';
 import { useForm, type UseFormReturn } from 'react-hook-form';
-import { errorWords } from '../../infrastructure/failures';
+import { getErrorMessage } from '../../infrastructure/failures';
 import { saveContact } from './contacts';
 import type { ContactFields, ContactProblem } from './contactSlots';
 
@@ -13,7 +13,7 @@ interface ContactForm {
 
 const asProblem = (error: unknown): ContactProblem => ({
   field: 'root',
-  message: errorWords(error),
+  message: getErrorMessage(error),
 });
 
 export const useContactForm = (edited?: TrustedContact): ContactForm => {

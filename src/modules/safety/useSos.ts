@@ -1,6 +1,6 @@
 import type { Ride, TrustedContact } from '@kitna/core';
 import { useEffect, useEffectEvent, useRef, useState } from 'react';
-import { services } from '../../infrastructure/services';
+import { getServices } from '../../infrastructure/services';
 import { afterCall } from './afterCall';
 import { useContacts } from './contacts';
 import { shareText, textContacts } from './sendText';
@@ -48,7 +48,7 @@ export const useSos = (ride: Ride): Sos => {
   const call = (): void => {
     startAfresh();
     stopWaiting.current = afterCall(() => setReturned(true));
-    services()
+    getServices()
       .dial(EMERGENCY_NUMBER)
       .catch(() => setFailed('call'));
     setRaised(true);

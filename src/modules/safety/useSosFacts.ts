@@ -1,8 +1,8 @@
 import { SECOND_MS, toIso, type Ride } from '@kitna/core';
 import { useEffect, useState } from 'react';
-import { serverNow } from '../../infrastructure/clock';
+import { getServerTime } from '../../infrastructure/clock';
 import { useInForeground } from '../../infrastructure/foreground';
-import { services } from '../../infrastructure/services';
+import { getServices } from '../../infrastructure/services';
 import { useUser } from '../auth';
 import { useRide, useRidePosition } from '../rides';
 import { useShareLink } from './shareLinks';
@@ -12,11 +12,11 @@ const LOCATE_EVERY_MS = 15 * SECOND_MS;
 
 /** It never asks for permission, because the question could cover the dialler. */
 const locatePhone = async (onSeen: (seen: Sighting) => void): Promise<void> => {
-  const { location } = services();
+  const { location } = getServices();
   if ((await location.permission()) !== 'granted') return;
   const { approx, ...point } = await location.position();
   // A rough fix would send help to the wrong street.
-  if (!approx) onSeen({ ...point, at: toIso(serverNow()) });
+  if (!approx) onSeen({ ...point, at: toIso(getServerTime()) });
 };
 
 /** Offline, or with the partner silent, only the phone still knows where the rider is. */

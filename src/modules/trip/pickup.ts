@@ -1,9 +1,9 @@
 import { HOUR_MS, type Point, type Stop } from '@kitna/core';
 import { useEffect } from 'react';
-import { serverNow } from '../../infrastructure/clock';
+import { getServerTime } from '../../infrastructure/clock';
 import { useOnline } from '../../infrastructure/connectivity';
 import { createRiderStore } from '../../infrastructure/riderStores';
-import { services } from '../../infrastructure/services';
+import { getServices } from '../../infrastructure/services';
 import { askForLocation, useLocationPermission } from '../permissions';
 import { useSavedPlaces } from '../places';
 import { useLastRide } from '../rides';
@@ -30,7 +30,7 @@ export const usePickup = (): Pickup => {
 };
 
 export const choosePickup = (stop: Stop): void => {
-  useChoice.setState({ choice: { stop, at: serverNow() } });
+  useChoice.setState({ choice: { stop, at: getServerTime() } });
   rememberArea(stop);
 };
 
@@ -41,7 +41,7 @@ export const useReturnToGps = (): (() => Promise<boolean>) => {
   const granted = useLocationPermission() === 'granted';
   return async () => {
     if (!granted && !(await askForLocation())) return false;
-    const isGpsEnabled = await services().location.enableGps();
+    const isGpsEnabled = await getServices().location.enableGps();
     // Android also prompts when only its network provider is off, and there can then be a fix.
     if (!isGpsEnabled && !usePosition.getState().fix) return false;
     forgetChoice();
@@ -78,6 +78,6 @@ export const useFreshPickup = (watched: boolean): void => {
     const { choice } = useChoice.getState();
     if (!watched || !choice) return;
     const ridden = lastRideEnd !== undefined && Date.parse(lastRideEnd) > choice.at;
-    if (ridden || serverNow() - choice.at > CHOICE_LIFETIME_MS) forgetChoice();
+    if (ridden || getServerTime() - choice.at > CHOICE_LIFETIME_MS) forgetChoice();
   }, [watched, lastRideEnd]);
 };

@@ -1,6 +1,6 @@
 import { MINUTE_MS, SECOND_MS, bareStop, metresBetween, type Stop } from '@kitna/core';
 import { createRiderStore } from '../../infrastructure/riderStores';
-import { services, type Fix } from '../../infrastructure/services';
+import { getServices, type Fix } from '../../infrastructure/services';
 import { describePoint } from '../places';
 import { rememberArea } from './habits';
 
@@ -57,7 +57,7 @@ export const locate = async (): Promise<void> => {
     if (isCurrent(read)) usePosition.setState({ gaveUp: true });
   };
   const timer = setTimeout(giveUp, GPS_TIMEOUT_MS);
-  const point = await services().location.position().catch(giveUp);
+  const point = await getServices().location.position().catch(giveUp);
   clearTimeout(timer);
   if (point && (isCurrent(read) || isAwaitingFix())) await applyFix(point);
 };

@@ -1,6 +1,6 @@
 import { SECOND_MS, type NearbyVehicle, type Point, type RideType } from '@kitna/core';
 import { useEffect, useState } from 'react';
-import { call } from '../../infrastructure/callables';
+import { callFunction } from '../../infrastructure/callables';
 import { useOnline } from '../../infrastructure/connectivity';
 
 const NEARBY_REFRESH_MS = 15 * SECOND_MS;
@@ -24,7 +24,9 @@ export const useNearbyVehicles = (
     if (!watched || !online || lat === undefined || lng === undefined) return;
     let current = true;
     const refresh = async (): Promise<void> => {
-      const reply = await call('nearbyVehicles', { lat, lng }, NEARBY_REFRESH_MS).catch(() => null);
+      const reply = await callFunction('nearbyVehicles', { lat, lng }, NEARBY_REFRESH_MS).catch(
+        () => null,
+      );
       if (current) setVehicles(reply?.vehicles ?? []);
     };
     void refresh();

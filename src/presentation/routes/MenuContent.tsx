@@ -3,10 +3,10 @@ import type { ReactElement } from 'react';
 import { ScrollView, StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { useUser } from '../../modules/auth';
-import { Avatar, Icon, Text, Touchable } from '../../shared/components';
+import { Avatar, Icon, Text, Touchable } from '../../shared/components/ui';
 import { space, useTheme } from '../../shared/theme';
-import { SignOutButton } from '../screens/welcome/SignOutButton';
-import type { MenuParams } from './params';
+import { SignOutButton } from '../../shared/components/account/SignOutButton';
+import type { MenuParams } from '../../shared/navigation/params';
 
 const ENTRIES: { name: keyof MenuParams; label: string; icon: string }[] = [
   { name: 'Home', label: 'Book a ride', icon: 'map' },

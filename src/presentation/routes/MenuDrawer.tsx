@@ -7,7 +7,8 @@ import { HomeScreen } from '../screens/home/HomeScreen';
 import { SavedPlacesScreen } from '../screens/savedPlaces/SavedPlacesScreen';
 import { SettingsScreen } from '../screens/settings/SettingsScreen';
 import { MenuContent } from './MenuContent';
-import type { MenuParams } from './params';
+import { SHOULD_DETACH_INACTIVE_SCREENS } from './navigatorOptions';
+import type { MenuParams } from '../../shared/navigation/params';
 
 const Drawer = createDrawerNavigator<MenuParams>();
 
@@ -15,6 +16,7 @@ export const MenuDrawer = (): ReactElement => {
   const { colors } = useTheme();
   return (
     <Drawer.Navigator
+      detachInactiveScreens={SHOULD_DETACH_INACTIVE_SCREENS}
       drawerContent={props => <MenuContent {...props} />}
       screenOptions={{
         headerShown: false,

@@ -1,18 +1,19 @@
 import { DefaultTheme, NavigationContainer } from '@react-navigation/native';
 import { hide as hideSplash } from 'expo-splash-screen';
 import { useEffect, useMemo, type ReactElement } from 'react';
-import { services } from '../../infrastructure/services';
+import { getServices } from '../../infrastructure/services';
 import { watchLocationPermission } from '../../modules/permissions';
-import { PopupHost, ToastHost } from '../../shared/components';
+import { PopupHost, ToastHost } from '../../shared/components/ui';
 import { useTheme, useThemeChoice } from '../../shared/theme';
 import { useRiderWatchers } from '../providers/useRiderWatchers';
+import { navigationRef } from './navigationRef';
 import { RootStack } from './RootStack';
 
 export const Navigation = (): ReactElement => {
   useRiderWatchers();
   useEffect(() => watchLocationPermission(), []);
   const { choice } = useThemeChoice();
-  useEffect(() => services().setAppearance(choice), [choice]);
+  useEffect(() => getServices().setAppearance(choice), [choice]);
   const { dark, colors } = useTheme();
   const theme = useMemo(
     () => ({
@@ -28,7 +29,12 @@ export const Navigation = (): ReactElement => {
     [dark, colors],
   );
   return (
-    <NavigationContainer theme={theme} onReady={hideSplash} documentTitle={{ enabled: false }}>
+    <NavigationContainer
+      ref={navigationRef}
+      theme={theme}
+      onReady={hideSplash}
+      documentTitle={{ enabled: false }}
+    >
       <PopupHost>
         <RootStack />
       </PopupHost>

@@ -1,6 +1,5 @@
 import { createStackNavigator } from '@react-navigation/stack';
 import type { ReactElement } from 'react';
-import { Platform } from 'react-native';
 import { useReducedMotion } from 'react-native-reanimated';
 import { useRiderId } from '../../modules/auth';
 import { useLocationQuestionAnswered } from '../../modules/permissions';
@@ -21,10 +20,11 @@ import { CreditsScreen } from '../screens/settings/CreditsScreen';
 import { ProfileScreen } from '../screens/settings/ProfileScreen';
 import { DataUseScreen } from '../screens/welcome/DataUseScreen';
 import { WelcomeScreen } from '../screens/welcome/WelcomeScreen';
-import { Contained } from './Contained';
-import { BackButton } from './HeaderButtons';
+import { ScreenErrorBoundary } from './ScreenErrorBoundary';
+import { BackButton } from '../../shared/navigation/HeaderButtons';
 import { MenuDrawer } from './MenuDrawer';
-import type { RootParams } from './params';
+import { REDUCED_MOTION_ANIMATION, SHOULD_DETACH_INACTIVE_SCREENS } from './navigatorOptions';
+import type { RootParams } from '../../shared/navigation/params';
 
 const Stack = createStackNavigator<RootParams>();
 
@@ -34,15 +34,16 @@ export const RootStack = (): ReactElement => {
   const isMotionReduced = useReducedMotion();
   return (
     <Stack.Navigator
+      detachInactiveScreens={SHOULD_DETACH_INACTIVE_SCREENS}
       screenOptions={{
         headerShown: false,
         cardStyle: { flex: 1 },
-        animation: isMotionReduced ? 'none' : undefined,
-        // By default, `animation: 'none'` also disables the iOS back swipe.
-        gestureEnabled: Platform.OS === 'ios',
+        animation: isMotionReduced ? REDUCED_MOTION_ANIMATION : undefined,
       }}
       screenLayout={({ navigation, children }) => (
-        <Contained wayBack={navigation.canGoBack() && <BackButton />}>{children}</Contained>
+        <ScreenErrorBoundary backButton={navigation.canGoBack() && <BackButton />}>
+          {children}
+        </ScreenErrorBoundary>
       )}
     >
       {riderId ? (

@@ -1,5 +1,5 @@
-import { call } from '../../../src/infrastructure/callables';
-import { reasonOf } from '../../../src/infrastructure/failures';
+import { callFunction } from '../../../src/infrastructure/callables';
+import { getFailureReason } from '../../../src/infrastructure/failures';
 import { provideServices } from '../../../src/infrastructure/services';
 import { streamQuotes } from '../../../src/modules/quotes/streamQuotes';
 import { COMMUTE } from '../../functions/support/samples';
@@ -16,7 +16,7 @@ const mockTokenRefresh = (getIdToken: () => Promise<string>) => {
   provideServices(services);
 };
 
-const callEnsureUser = () => call('ensureUser', {}, TIMEOUT_MS).catch(reasonOf);
+const callEnsureUser = () => callFunction('ensureUser', {}, TIMEOUT_MS).catch(getFailureReason);
 
 test('a call times out while its ID token refresh is pending', async () => {
   mockTokenRefresh(() => new Promise(() => {}));

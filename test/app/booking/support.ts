@@ -1,6 +1,6 @@
 import { QUOTE_LIFETIME_MS, toIso, type PricedQuote, type Ride } from '@kitna/core';
 import { act, fireEvent, screen } from '@testing-library/react-native';
-import { serverNow } from '../../../src/infrastructure/clock';
+import { getServerTime } from '../../../src/infrastructure/clock';
 import { anOffer, aRide } from '../../functions/support/samples';
 import { backend, RIDER_ID } from '../support';
 
@@ -15,7 +15,7 @@ export const aQuote = (fare: number, fields: Partial<PricedQuote> = {}): PricedQ
   status: 'ok',
   paymentMethods: ['Cash', 'UPI'],
   needsLink: false,
-  expiresAt: toIso(serverNow() + QUOTE_LIFETIME_MS),
+  expiresAt: toIso(getServerTime() + QUOTE_LIFETIME_MS),
   ...fields,
 });
 

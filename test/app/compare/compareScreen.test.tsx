@@ -18,7 +18,7 @@ const pickup = { ...INDIRANAGAR, address: 'Indiranagar' };
 const drop = { lat: 12.9352, lng: 77.6245, address: 'Koramangala' };
 const mysuru = { lat: 12.2958, lng: 76.6394, address: 'Mysuru' };
 // The phone's clock is ten minutes ahead of the server's in every test.
-const serverNow = () => Date.now() - 600_000;
+const getServerTime = () => Date.now() - 600_000;
 
 let lines: PassThrough[];
 
@@ -49,9 +49,10 @@ const runAndFlush = action =>
 
 const asking = (...names) =>
   runAndFlush(() =>
-    lines
-      .at(-1)
-      .write({ asking: names.map(name => ({ id: name, name })), serverTime: toIso(serverNow()) }),
+    lines.at(-1).write({
+      asking: names.map(name => ({ id: name, name })),
+      serverTime: toIso(getServerTime()),
+    }),
   );
 
 const answer = (name, fields, line = lines.at(-1)) =>
@@ -66,7 +67,7 @@ const fare = (rupees, fields = {}) => ({
   fareMin: rupees,
   fareMax: rupees,
   paymentMethods: ['Cash', 'UPI'],
-  expiresAt: toIso(serverNow() + 120_000),
+  expiresAt: toIso(getServerTime() + 120_000),
   ...fields,
 });
 

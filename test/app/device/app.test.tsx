@@ -1,7 +1,7 @@
 import { act, screen, userEvent } from '@testing-library/react-native';
 import { Platform } from 'react-native';
 import { useReducedMotion } from 'react-native-reanimated';
-import { OfflineBanner } from '../../../src/presentation/parts/OfflineBanner';
+import { OfflineBanner } from '../../../src/shared/components/connection/OfflineBanner';
 import { backend, renderApp, renderScreen, RIDER_ID, setOnline } from '../support';
 
 jest.mock('react-native-reanimated', () => ({

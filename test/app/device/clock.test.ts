@@ -16,24 +16,24 @@ test.each([-7, 7])('a start with no network knows of a clock %i minutes off', as
   const serverTime = Date.now() + minutes * MINUTE_MS;
   (await startApp()).syncClock(toIso(serverTime));
 
-  const { serverNow, isClockSynced } = await startApp();
-  expect(serverNow()).toBe(serverTime);
+  const { getServerTime, isClockSynced } = await startApp();
+  expect(getServerTime()).toBe(serverTime);
   expect(isClockSynced()).toBe(false);
 });
 
 test('a reply that waited while the app was suspended does not turn the clock back', async () => {
-  const { serverNow, syncClock } = await startApp();
+  const { getServerTime, syncClock } = await startApp();
   const askedAt = Date.now();
   jest.setSystemTime(askedAt + 10 * MINUTE_MS);
 
   syncClock(toIso(askedAt + 100), askedAt);
-  expect(serverNow()).toBe(Date.now());
+  expect(getServerTime()).toBe(Date.now());
 });
 
 test('a clock that the rider has put right is followed to within the round trip', async () => {
-  const { serverNow, syncClock } = await startApp();
+  const { getServerTime, syncClock } = await startApp();
   syncClock(toIso(Date.now() + 7 * MINUTE_MS));
 
   syncClock(toIso(Date.now() - 100), Date.now() - 200);
-  expect(serverNow() - Date.now()).toBe(100);
+  expect(getServerTime() - Date.now()).toBe(100);
 });

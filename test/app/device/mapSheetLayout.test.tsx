@@ -1,6 +1,6 @@
 import { fireEvent, render, screen } from '@testing-library/react-native';
 import { StyleSheet } from 'react-native';
-import { MapSheetLayout, Text } from '../../../src/shared/components';
+import { MapSheetLayout, Text } from '../../../src/shared/components/ui';
 import { space, ThemeProvider } from '../../../src/shared/theme';
 
 const SCREEN_HEIGHT = 568;

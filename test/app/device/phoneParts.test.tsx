@@ -1,7 +1,13 @@
 import { fireEvent, render, screen } from '@testing-library/react-native';
 import type { PropsWithChildren } from 'react';
 import { AccessibilityInfo, DeviceEventEmitter, Keyboard, Platform } from 'react-native';
-import { FieldError, Popup, PopupHost, Text, useBackButton } from '../../../src/shared/components';
+import {
+  FieldError,
+  Popup,
+  PopupHost,
+  Text,
+  useBackButton,
+} from '../../../src/shared/components/ui';
 import { ThemeProvider } from '../../../src/shared/theme';
 
 const wrapper = ({ children }: PropsWithChildren) => (

@@ -8,7 +8,7 @@ import { watchConnectivity } from '../../../src/infrastructure/connectivity';
 import { provideServices } from '../../../src/infrastructure/services';
 import { useSession } from '../../../src/modules/auth';
 import { useRiderWatchers } from '../../../src/presentation/providers/useRiderWatchers';
-import { PopupHost, ToastHost } from '../../../src/shared/components';
+import { PopupHost, ToastHost } from '../../../src/shared/components/ui';
 import { ThemeProvider } from '../../../src/shared/theme';
 import { App } from '../../../App';
 import { backend, RIDER_ID, signedIn } from './backend';

@@ -1,6 +1,5 @@
 import type { AuthCredential } from 'firebase/auth';
 import { View } from 'react-native';
-import { AnimatedCell } from '../../../src/infrastructure/device/AnimatedCell';
 import type { FirebaseHandles, Services } from '../../../src/infrastructure/services';
 
 export const INDIRANAGAR = { lat: 12.9719, lng: 77.6412 };
@@ -19,7 +18,6 @@ export const testServices = (): TestServices =>
       functions: {},
     } as unknown as FirebaseHandles),
     MapView: props => <View testID="map" {...props} />,
-    AnimatedCell,
     ConsentPage: props => <View testID="consent-page" {...props} />,
     providerCredential: jest.fn(
       async provider => ({ providerId: `${provider}.com` }) as AuthCredential,

@@ -2,10 +2,10 @@ import { isPriced, RIDE_TYPE_NAMES, stopTitle, withStopsSwapped, type Trip } fro
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { compareFares, isAsking, useComparison } from '../../../modules/quotes';
-import { Icon, IconButton, Screen, Text, Touchable } from '../../../shared/components';
+import { Icon, IconButton, Screen, Text, Touchable } from '../../../shared/components/ui';
 import { size } from '../../../shared/theme';
-import { BackButton } from '../../routes/HeaderButtons';
-import type { RootScreenProps } from '../../routes/params';
+import { BackButton } from '../../../shared/navigation/HeaderButtons';
+import type { RootScreenProps } from '../../../shared/navigation/params';
 import { Fares } from './Fares';
 import { NoFares } from './NoFares';
 import { TripTermsBanner } from './TripTermsBanner';

@@ -6,7 +6,7 @@ import {
   type PropsWithChildren,
   type ReactElement,
 } from 'react';
-import { Text } from '../../../shared/components';
+import { Text } from '../../../shared/components/ui';
 
 /** The lowest `fareMin` listed. As a context, a change re-renders one label and not each row. */
 const LowestFareContext = createContext<number | undefined>(undefined);

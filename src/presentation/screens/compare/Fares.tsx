@@ -8,10 +8,10 @@ import {
 import { memo, useCallback, useMemo, useState, type ReactElement } from 'react';
 import { ScrollView, StyleSheet, View } from 'react-native';
 import { isAsking, useExpired, type Comparison } from '../../../modules/quotes';
-import { Banner, Button, EmptyState, SegmentedControl } from '../../../shared/components';
+import { Banner, Button, EmptyState, SegmentedControl } from '../../../shared/components/ui';
 import { space } from '../../../shared/theme';
-import { OfflineBanner } from '../../parts/OfflineBanner';
-import { useOpenQuote } from '../../routes/useOpenQuote';
+import { OfflineBanner } from '../../../shared/components/connection/OfflineBanner';
+import { useOpenQuote } from '../../../shared/navigation/useOpenQuote';
 import { KindFilter } from './KindFilter';
 import { Progress } from './Progress';
 import { QuoteList } from './QuoteList';

@@ -2,7 +2,7 @@ import { isPriced, VEHICLE_KINDS, type RideType, type VehicleKind } from '@kitna
 import { memo, type ReactElement } from 'react';
 import { View } from 'react-native';
 import { useComparison, type Comparison } from '../../../modules/quotes';
-import { Chip, ChipRow } from '../../../shared/components';
+import { Chip, ChipRow } from '../../../shared/components/ui';
 import { KIND_NAMES } from './quoteWords';
 
 const CARS: VehicleKind[] = ['mini', 'sedan', 'suv'];

@@ -1,10 +1,10 @@
 import { RIDE_TYPE_NAMES, type Trip } from '@kitna/core';
 import { useNavigation } from '@react-navigation/native';
 import type { ReactElement } from 'react';
-import { failureWords, type FailureReason } from '../../../infrastructure/failures';
+import { getFailureMessage, type FailureReason } from '../../../infrastructure/failures';
 import { compareFares, type Comparison } from '../../../modules/quotes';
-import { Button, EmptyState, type NoticeProps } from '../../../shared/components';
-import type { RootNavigation } from '../../routes/params';
+import { Button, EmptyState, type NoticeProps } from '../../../shared/components/ui';
+import type { RootNavigation } from '../../../shared/navigation/params';
 
 const WAYS_ON = {
   retry: 'Try again',
@@ -17,7 +17,7 @@ const WAYS_ON = {
 type Explanation = NoticeProps & { wayOn: keyof typeof WAYS_ON };
 
 const explainFailure = (failure: FailureReason): Explanation => {
-  const words = failureWords(failure);
+  const words = getFailureMessage(failure);
   switch (failure) {
     case 'too_close':
       return {

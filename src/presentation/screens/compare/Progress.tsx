@@ -3,7 +3,7 @@ import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { useOnline } from '../../../infrastructure/connectivity';
 import { compareFares, isAsking, type Comparison } from '../../../modules/quotes';
-import { Button, Text } from '../../../shared/components';
+import { Button, Text } from '../../../shared/components/ui';
 import { radius, size, space, useTheme } from '../../../shared/theme';
 
 const progressWords = (comparison: Comparison): string => {

@@ -1,10 +1,9 @@
 import type { PricedQuote, Quote, Ranking } from '@kitna/core';
 import { memo, useMemo, type ReactElement } from 'react';
 import { FlatList, StyleSheet, View, type CellRendererProps } from 'react-native';
-import { LayoutAnimationConfig } from 'react-native-reanimated';
-import { services } from '../../../infrastructure/services';
+import Animated, { FadeIn, LayoutAnimationConfig, LinearTransition } from 'react-native-reanimated';
 import { usePartnerLinks } from '../../../modules/partners';
-import { SkeletonRows } from '../../../shared/components';
+import { SkeletonRows } from '../../../shared/components/ui';
 import { space } from '../../../shared/theme';
 import { LowestFareProvider } from './FareDifference';
 import { QUOTE_ROW_HEIGHT, QuoteRow } from './QuoteRow';
@@ -13,10 +12,28 @@ import { useHeldWhileTouched } from './useHeldWhileTouched';
 
 const VIEWPORT_ROW_COUNT = 8;
 
+// Reanimated runs both on the UI thread, and skips them when reduce motion is enabled.
+const ENTERING_ANIMATION = FadeIn.duration(120);
+const LAYOUT_TRANSITION = LinearTransition.duration(200);
+
 /** Animates only the first viewport: one insertion would otherwise animate every row below it. */
-const QuoteCell = (props: CellRendererProps<Quote>): ReactElement => {
-  const { AnimatedCell } = services();
-  return <AnimatedCell {...props} isAnimated={props.index < VIEWPORT_ROW_COUNT} />;
+const QuoteCell = ({
+  index,
+  style,
+  onLayout,
+  children,
+}: CellRendererProps<Quote>): ReactElement => {
+  const isAnimated = index < VIEWPORT_ROW_COUNT;
+  return (
+    <Animated.View
+      entering={isAnimated ? ENTERING_ANIMATION : undefined}
+      layout={isAnimated ? LAYOUT_TRANSITION : undefined}
+      style={style}
+      onLayout={onLayout}
+    >
+      {children}
+    </Animated.View>
+  );
 };
 
 const QuoteSkeletons = memo(function QuoteSkeletons({

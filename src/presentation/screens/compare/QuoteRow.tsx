@@ -1,10 +1,10 @@
 import { formatFare, type PricedQuote } from '@kitna/core';
 import { memo, type ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
-import { Badge, Icon, Text, Touchable, VehiclePicture } from '../../../shared/components';
+import { Badge, Icon, Text, Touchable, VehiclePicture } from '../../../shared/components/ui';
 import { radius, space, useTheme } from '../../../shared/theme';
-import { useLargeText } from '../../../shared/useLargeText';
-import { useNarrowScreen } from '../../../shared/useNarrowScreen';
+import { useLargeText } from '../../../shared/hooks/useLargeText';
+import { useNarrowScreen } from '../../../shared/hooks/useNarrowScreen';
 import { FareDifference } from './FareDifference';
 import { classAndEta } from './quoteWords';
 

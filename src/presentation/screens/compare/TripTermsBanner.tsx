@@ -2,10 +2,10 @@ import { formatTripTerms, type Trip } from '@kitna/core';
 import { useNavigation } from '@react-navigation/native';
 import { memo, type ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
-import { serverNow } from '../../../infrastructure/clock';
-import { Banner } from '../../../shared/components';
+import { getServerTime } from '../../../infrastructure/clock';
+import { Banner } from '../../../shared/components/ui';
 import { space } from '../../../shared/theme';
-import type { RootNavigation } from '../../routes/params';
+import type { RootNavigation } from '../../../shared/navigation/params';
 
 /** Shows the rental package or the schedule of `trip`, if it has one, with a button to change it. */
 export const TripTermsBanner = memo(function TripTermsBanner({
@@ -22,7 +22,7 @@ export const TripTermsBanner = memo(function TripTermsBanner({
       <Banner
         accent="primary"
         icon={trip.rentalPackage ? 'clock' : 'calendar-day'}
-        message={formatTripTerms(trip, serverNow())}
+        message={formatTripTerms(trip, getServerTime())}
         action={{ label: 'Change', onPress: changeTerms }}
       />
     </View>

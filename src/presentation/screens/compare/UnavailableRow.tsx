@@ -1,7 +1,7 @@
 import type { UnavailableQuote } from '@kitna/core';
 import { memo, type ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
-import { Icon, Text } from '../../../shared/components';
+import { Icon, Text } from '../../../shared/components/ui';
 import { space, useTheme } from '../../../shared/theme';
 import { useImageWidth } from './QuoteRow';
 import { UNAVAILABLE_WORDS } from './quoteWords';

@@ -1,7 +1,7 @@
 import { stopTitle, type Trip } from '@kitna/core';
 import type { ReactElement, ReactNode } from 'react';
 import type { StopEnd } from '../../../modules/trip';
-import { Badge, StopLine, StopsCard, Text } from '../../../shared/components';
+import { Badge, StopLine, StopsCard, Text } from '../../../shared/components/ui';
 
 interface AdjustableStopsProps {
   trip: Trip;

@@ -10,16 +10,16 @@ import {
   withStop,
 } from '../../../modules/booking';
 import type { StopEnd } from '../../../modules/trip';
-import { Button, MapSheetLayout } from '../../../shared/components';
-import { BookingProblem } from '../../parts/BookingProblem';
-import { PinPicker } from '../../parts/PinPicker';
-import { ThemedMap } from '../../parts/ThemedMap';
-import { tripOnMap } from '../../parts/tripOnMap';
-import { TripTerms } from '../../parts/TripTerms';
-import { useMobileNumber } from '../../parts/useMobileNumber';
-import { BackButton } from '../../routes/HeaderButtons';
-import type { RootScreenProps } from '../../routes/params';
-import { useOpenBookedRide } from '../../routes/useOpenBookedRide';
+import { Button, MapSheetLayout } from '../../../shared/components/ui';
+import { BookingProblem } from '../../../shared/components/booking/BookingProblem';
+import { PinPicker } from '../../../shared/components/places/PinPicker';
+import { ThemedMap } from '../../../shared/components/map/ThemedMap';
+import { getTripMapProps } from '../../../shared/components/map/getTripMapProps';
+import { TripTerms } from '../../../shared/components/trip/TripTerms';
+import { useMobileNumber } from '../../../shared/components/booking/useMobileNumber';
+import { BackButton } from '../../../shared/navigation/HeaderButtons';
+import type { RootScreenProps } from '../../../shared/navigation/params';
+import { useOpenBookedRide } from '../../../shared/navigation/useOpenBookedRide';
 import { AdjustableStops } from './AdjustableStops';
 import { OfferHeader } from './OfferHeader';
 import { PaymentPicker, usePaymentChoice } from './PaymentPicker';
@@ -90,7 +90,7 @@ export const ConfirmScreen = ({ route: { params } }: RootScreenProps<'Confirm'>)
   return (
     <>
       <MapSheetLayout
-        map={padding => <ThemedMap {...tripOnMap({ trip })} padding={padding} />}
+        map={padding => <ThemedMap {...getTripMapProps({ trip })} padding={padding} />}
         topLeft={<BackButton floating />}
         footer={footer}
       >

@@ -3,11 +3,11 @@ import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { useOnline } from '../../../infrastructure/connectivity';
 import type { Draft } from '../../../modules/booking';
-import { Badge, Text, VehiclePicture } from '../../../shared/components';
+import { Badge, Text, VehiclePicture } from '../../../shared/components/ui';
 import { space } from '../../../shared/theme';
-import { useLargeText } from '../../../shared/useLargeText';
-import { useShortScreen } from '../../../shared/useShortScreen';
-import { Countdown } from '../../parts/Countdown';
+import { useLargeText } from '../../../shared/hooks/useLargeText';
+import { useShortScreen } from '../../../shared/hooks/useShortScreen';
+import { Countdown } from '../../../shared/components/ride/Countdown';
 import { classAndEta } from '../compare/quoteWords';
 
 const REFRESHING = 'Refreshing…';

@@ -2,7 +2,7 @@ import type { PricedQuote } from '@kitna/core';
 import { useState, type ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { useLastPaymentMethod } from '../../../modules/rides';
-import { ListRow, SectionLabel, Text } from '../../../shared/components';
+import { ListRow, SectionLabel, Text } from '../../../shared/components/ui';
 import { radius, space, useTheme } from '../../../shared/theme';
 
 /** The rider's choice, else the last one with this partner, while the partner still takes it. */

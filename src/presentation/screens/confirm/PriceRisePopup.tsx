@@ -1,9 +1,9 @@
 import { riseNeedsConsent, risePercent } from '@kitna/core';
 import { useEffect, type ReactElement } from 'react';
 import type { Draft } from '../../../modules/booking';
-import { Button, Popup } from '../../../shared/components';
-import { FareRise } from '../../parts/FareRise';
-import { useOpenCompare } from '../../routes/useOpenCompare';
+import { Button, Popup } from '../../../shared/components/ui';
+import { FareRise } from '../../../shared/components/booking/FareRise';
+import { useOpenCompare } from '../../../shared/navigation/useOpenCompare';
 
 interface PriceRisePopupProps {
   draft: Draft;

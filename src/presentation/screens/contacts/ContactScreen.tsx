@@ -1,9 +1,9 @@
 import { useState, type ReactElement } from 'react';
 import { deleteContact, useContactForm } from '../../../modules/safety';
-import { IconButton } from '../../../shared/components';
-import { PersonForm } from '../../parts/PersonForm';
-import { RemovalPopup } from '../../parts/RemovalPopup';
-import type { RootScreenProps } from '../../routes/params';
+import { IconButton } from '../../../shared/components/ui';
+import { PersonForm } from '../../../shared/components/account/PersonForm';
+import { RemovalPopup } from '../../../shared/components/account/RemovalPopup';
+import type { RootScreenProps } from '../../../shared/navigation/params';
 
 export const ContactScreen = ({ route }: RootScreenProps<'Contact'>): ReactElement => {
   const { contact } = route.params;

@@ -17,11 +17,11 @@ import {
   ListRow,
   Screen,
   Text,
-} from '../../../shared/components';
-import { NotLoaded } from '../../parts/NotLoaded';
-import { OfflineBanner } from '../../parts/OfflineBanner';
-import { MenuButton } from '../../routes/HeaderButtons';
-import type { RootNavigation } from '../../routes/params';
+} from '../../../shared/components/ui';
+import { NotLoaded } from '../../../shared/components/connection/NotLoaded';
+import { OfflineBanner } from '../../../shared/components/connection/OfflineBanner';
+import { MenuButton } from '../../../shared/navigation/HeaderButtons';
+import type { RootNavigation } from '../../../shared/navigation/params';
 
 const PURPOSE = `SOS and Share trip open a text to up to ${CONTACT_IDS.length} people you trust, with your ride’s live link and number plate.`;
 

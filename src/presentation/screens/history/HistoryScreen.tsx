@@ -7,12 +7,12 @@ import {
   useHistoryInterrupted,
   type HistoryFilter,
 } from '../../../modules/history';
-import { Button, Chip, ChipRow, EmptyState, Screen } from '../../../shared/components';
+import { Button, Chip, ChipRow, EmptyState, Screen } from '../../../shared/components/ui';
 import { space } from '../../../shared/theme';
-import { NotLoaded } from '../../parts/NotLoaded';
-import { OfflineBanner } from '../../parts/OfflineBanner';
-import { MenuButton } from '../../routes/HeaderButtons';
-import type { RootNavigation } from '../../routes/params';
+import { NotLoaded } from '../../../shared/components/connection/NotLoaded';
+import { OfflineBanner } from '../../../shared/components/connection/OfflineBanner';
+import { MenuButton } from '../../../shared/navigation/HeaderButtons';
+import type { RootNavigation } from '../../../shared/navigation/params';
 import { RideList } from './RideList';
 
 const LABELS = { upcoming: 'Upcoming', completed: 'Completed', cancelled: 'Cancelled' };

@@ -1,21 +1,21 @@
 import { MINUTE_MS, formatDayAndClock, type Ride, type Trip } from '@kitna/core';
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
-import { useServerNow } from '../../../infrastructure/clock';
+import { useServerTime } from '../../../infrastructure/clock';
 import { useOnline } from '../../../infrastructure/connectivity';
 import { listedTimeOf, returnTripOf, useListedRide } from '../../../modules/history';
 import { chargeWords, endingWords } from '../../../modules/rides';
-import { Button, Notice, Screen, Text } from '../../../shared/components';
+import { Button, Notice, Screen, Text } from '../../../shared/components/ui';
 import { space } from '../../../shared/theme';
-import { FinalFare } from '../../parts/FinalFare';
-import { OfflineBanner } from '../../parts/OfflineBanner';
-import { RideRating } from '../../parts/RideRating';
-import { RideRouteMap } from '../../parts/RideRouteMap';
-import { RideStops } from '../../parts/RideStops';
-import { TripTerms } from '../../parts/TripTerms';
-import { BackButton } from '../../routes/HeaderButtons';
-import type { RootScreenProps } from '../../routes/params';
-import { useOpenCompare } from '../../routes/useOpenCompare';
+import { FinalFare } from '../../../shared/components/ride/FinalFare';
+import { OfflineBanner } from '../../../shared/components/connection/OfflineBanner';
+import { RideRating } from '../../../shared/components/ride/RideRating';
+import { RideRouteMap } from '../../../shared/components/ride/RideRouteMap';
+import { RideStops } from '../../../shared/components/ride/RideStops';
+import { TripTerms } from '../../../shared/components/trip/TripTerms';
+import { BackButton } from '../../../shared/navigation/HeaderButtons';
+import type { RootScreenProps } from '../../../shared/navigation/params';
+import { useOpenCompare } from '../../../shared/navigation/useOpenCompare';
 import { DriverCard } from '../ride/live/DriverCard';
 import { RideNotLoaded } from '../ride/RideNotLoaded';
 import { RideFacts } from './RideFacts';
@@ -35,16 +35,16 @@ const WhyItEnded = ({ ride }: { ride: Ride }): ReactElement => {
 
 const RideAgain = ({ trip }: { trip: Trip }): ReactElement => {
   const openCompare = useOpenCompare();
-  const wayBack = returnTripOf(trip);
+  const returnTrip = returnTripOf(trip);
   const shared = { disabled: !useOnline(), style: styles.action };
   return (
     <View style={styles.actions}>
-      {wayBack && (
+      {returnTrip && (
         <Button
           {...shared}
           variant="outline"
           label="Return trip"
-          onPress={() => openCompare(wayBack)}
+          onPress={() => openCompare(returnTrip)}
         />
       )}
       <Button {...shared} label="Book again" onPress={() => openCompare(trip)} />
@@ -57,7 +57,7 @@ export const RideDetailScreen = ({
   route,
 }: RootScreenProps<'RideDetail'>): ReactElement => {
   const { ride, failure } = useListedRide(route.params.rideId);
-  const now = useServerNow(MINUTE_MS);
+  const now = useServerTime(MINUTE_MS);
   if (!ride) return <RideNotLoaded failure={failure} onBack={navigation.goBack} />;
 
   const when = formatDayAndClock(listedTimeOf(ride), now);

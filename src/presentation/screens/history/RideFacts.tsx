@@ -1,7 +1,7 @@
 import { RIDE_TYPE_NAMES, formatFare, type Ride } from '@kitna/core';
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
-import { Text } from '../../../shared/components';
+import { Text } from '../../../shared/components/ui';
 import { space } from '../../../shared/theme';
 
 const Fact = ({ name, value }: { name: string; value?: string }): ReactElement | null =>

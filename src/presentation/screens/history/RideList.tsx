@@ -2,10 +2,10 @@ import { MINUTE_MS, type Ride } from '@kitna/core';
 import { Layout } from '@ui-kitten/components';
 import { useMemo, type ReactElement } from 'react';
 import { SectionList, StyleSheet, View } from 'react-native';
-import { useServerNow } from '../../../infrastructure/clock';
+import { useServerTime } from '../../../infrastructure/clock';
 import { useOnline } from '../../../infrastructure/connectivity';
 import { dayBands, useHistoryInterrupted } from '../../../modules/history';
-import { SkeletonRows, Text } from '../../../shared/components';
+import { SkeletonRows, Text } from '../../../shared/components/ui';
 import { space } from '../../../shared/theme';
 import { RideRow, RowDivider } from './RideRow';
 
@@ -39,7 +39,7 @@ interface RideListProps {
 }
 
 export const RideList = ({ rides, loadMore }: RideListProps): ReactElement => {
-  const now = useServerNow(MINUTE_MS);
+  const now = useServerTime(MINUTE_MS);
   const bands = useMemo(() => dayBands(rides, now), [rides, now]);
   return (
     <SectionList

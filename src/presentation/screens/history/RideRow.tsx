@@ -4,11 +4,11 @@ import { Layout } from '@ui-kitten/components';
 import { memo, type ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { rowWords } from '../../../modules/history';
-import { Badge, Icon, Text, Touchable, VehiclePicture } from '../../../shared/components';
+import { Badge, Icon, Text, Touchable, VehiclePicture } from '../../../shared/components/ui';
 import { space } from '../../../shared/theme';
-import { useLargeText } from '../../../shared/useLargeText';
-import { useNarrowScreen } from '../../../shared/useNarrowScreen';
-import type { RootNavigation } from '../../routes/params';
+import { useLargeText } from '../../../shared/hooks/useLargeText';
+import { useNarrowScreen } from '../../../shared/hooks/useNarrowScreen';
+import type { RootNavigation } from '../../../shared/navigation/params';
 
 const PICTURE_WIDTH = 52;
 

@@ -11,21 +11,21 @@ import {
   useRiderArea,
   useRideType,
 } from '../../../modules/trip';
-import { Button, IconButton, MapSheetLayout, Notice } from '../../../shared/components';
-import { ActiveRideBanner } from '../../parts/ActiveRideBanner';
-import { OfflineBanner } from '../../parts/OfflineBanner';
-import { ThemedMap } from '../../parts/ThemedMap';
-import { MenuButton } from '../../routes/HeaderButtons';
-import type { RootNavigation } from '../../routes/params';
-import { ReturnToRide } from '../../routes/ReturnToRide';
-import { useWatched } from '../../routes/useWatched';
+import { Button, IconButton, MapSheetLayout, Notice } from '../../../shared/components/ui';
+import { ActiveRideBanner } from '../../../shared/components/ride/ActiveRideBanner';
+import { OfflineBanner } from '../../../shared/components/connection/OfflineBanner';
+import { ThemedMap } from '../../../shared/components/map/ThemedMap';
+import { MenuButton } from '../../../shared/navigation/HeaderButtons';
+import type { RootNavigation } from '../../../shared/navigation/params';
+import { ReturnToRide } from './ReturnToRide';
+import { useIsScreenVisible } from '../../../shared/navigation/useIsScreenVisible';
 import { homeMarkers } from './homeMarkers';
 import { LocationBanner } from './LocationBanner';
 import { Planner } from './Planner';
 
 export const HomeScreen = (): ReactElement => {
   const navigation = useNavigation<RootNavigation>();
-  const watched = useWatched();
+  const watched = useIsScreenVisible();
   const pickup = usePickup().stop;
   const area = useRiderArea();
   const { city, unserved } = useCoverage(pickup);

@@ -1,8 +1,8 @@
 import { RIDE_TYPE_NAMES, stopTitle, type LikelyTrip } from '@kitna/core';
 import type { ReactElement } from 'react';
 import { useLikelyTrip } from '../../../modules/trip';
-import { Icon, ListRow } from '../../../shared/components';
-import { useOpenCompare } from '../../routes/useOpenCompare';
+import { Icon, ListRow } from '../../../shared/components/ui';
+import { useOpenCompare } from '../../../shared/navigation/useOpenCompare';
 
 const LOOKS: Record<LikelyTrip['reason'], { icon: string; offer: string }> = {
   commute: { icon: 'route', offer: 'Compare your commute' },

@@ -6,7 +6,7 @@ import {
   useShouldPromptForLocation,
 } from '../../../modules/permissions';
 import { usePickup, useReturnToGps } from '../../../modules/trip';
-import { Banner } from '../../../shared/components';
+import { Banner } from '../../../shared/components/ui';
 
 /** Says why the pickup has not filled itself in. */
 export const LocationBanner = (): ReactElement | null => {

@@ -4,12 +4,12 @@ import type { ReactElement } from 'react';
 import { View } from 'react-native';
 import { PLACE_KIND_NAMES, unsavedKinds, useSavedPlaces } from '../../../modules/places';
 import { usePickup, type StopEnd } from '../../../modules/trip';
-import { Button, Chip, ChipRow, StopLine, StopsCard, Text } from '../../../shared/components';
-import { SAVED_ICONS } from '../../parts/placeIcons';
-import { SavedPlaceChips } from '../../parts/SavedPlaceChips';
-import { END_WORDS, StopButton } from '../../parts/StopButton';
-import type { RootNavigation } from '../../routes/params';
-import { useOpenCompare } from '../../routes/useOpenCompare';
+import { Button, Chip, ChipRow, StopLine, StopsCard, Text } from '../../../shared/components/ui';
+import { SAVED_ICONS } from '../../../shared/components/places/placeIcons';
+import { SavedPlaceChips } from '../../../shared/components/places/SavedPlaceChips';
+import { STOP_END_TEXT, StopButton } from '../../../shared/components/trip/StopButton';
+import type { RootNavigation } from '../../../shared/navigation/params';
+import { useOpenCompare } from '../../../shared/navigation/useOpenCompare';
 import { LikelyTripRow } from './LikelyTripRow';
 import { RideTypeTabs } from './RideTypeTabs';
 
@@ -65,7 +65,7 @@ export const Planner = ({ rideType, city }: { rideType: RideType; city?: City })
               )
             }
           >
-            <Text variant="heading">{END_WORDS.drop.prompt}</Text>
+            <Text variant="heading">{STOP_END_TEXT.drop.prompt}</Text>
           </StopLine>
         }
       />

@@ -2,7 +2,7 @@ import { RIDE_TYPES, RIDE_TYPE_NAMES, type City, type RideType } from '@kitna/co
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { chooseRideType, isOffered } from '../../../modules/trip';
-import { Icon, Text, Touchable, VehiclePicture } from '../../../shared/components';
+import { Icon, Text, Touchable, VehiclePicture } from '../../../shared/components/ui';
 import { radius, space, useTheme, type ColorName } from '../../../shared/theme';
 
 const PICTURE_WIDTH = 42;

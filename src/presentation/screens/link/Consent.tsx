@@ -1,10 +1,10 @@
 import { Layout } from '@ui-kitten/components';
 import { useState, type ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
-import { failureWords } from '../../../infrastructure/failures';
-import { services } from '../../../infrastructure/services';
+import { getFailureMessage } from '../../../infrastructure/failures';
+import { getServices } from '../../../infrastructure/services';
 import { useConsentAddress } from '../../../modules/partners';
-import { Button, EmptyState, SkeletonRows } from '../../../shared/components';
+import { Button, EmptyState, SkeletonRows } from '../../../shared/components/ui';
 import { space } from '../../../shared/theme';
 
 interface ConsentProps {
@@ -17,7 +17,7 @@ interface ConsentProps {
 export const Consent = ({ partnerId, partnerName, onRetry }: ConsentProps): ReactElement => {
   const { url, failure } = useConsentAddress(partnerId);
   const [page, setPage] = useState<'loading' | 'shown' | 'broken'>('loading');
-  const { ConsentPage } = services();
+  const { ConsentPage } = getServices();
 
   if (failure || page === 'broken') {
     return (
@@ -25,7 +25,9 @@ export const Consent = ({ partnerId, partnerName, onRetry }: ConsentProps): Reac
         icon="link-slash"
         accent="warning"
         title={`We couldn’t open ${partnerName}`}
-        message={failure ? failureWords(failure) : 'Their page did not load. Nothing was linked.'}
+        message={
+          failure ? getFailureMessage(failure) : 'Their page did not load. Nothing was linked.'
+        }
       >
         <Button label="Try again" onPress={onRetry} />
       </EmptyState>

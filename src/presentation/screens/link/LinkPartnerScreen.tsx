@@ -1,9 +1,9 @@
 import { useEffect, useState, type ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { useLinkAttempt } from '../../../modules/partners';
-import { Banner, IconButton, Screen, showToast } from '../../../shared/components';
+import { Banner, IconButton, Screen, showToast } from '../../../shared/components/ui';
 import { space } from '../../../shared/theme';
-import type { RootScreenProps } from '../../routes/params';
+import type { RootScreenProps } from '../../../shared/navigation/params';
 import { Consent } from './Consent';
 
 export const LinkPartnerScreen = ({

@@ -2,7 +2,7 @@ import { useState, type ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { useSafeAreaFrame } from 'react-native-safe-area-context';
 import { askForLocation, closeLocationQuestion } from '../../../modules/permissions';
-import { Button, ListRow, Notice, Screen } from '../../../shared/components';
+import { Button, ListRow, Notice, Screen } from '../../../shared/components/ui';
 import { space } from '../../../shared/theme';
 
 const HALO_SHARE_OF_HEIGHT = 1 / 7;

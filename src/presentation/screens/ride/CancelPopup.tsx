@@ -1,10 +1,10 @@
 import { formatRupees, isCancellable, type Ride } from '@kitna/core';
 import { useNavigation } from '@react-navigation/native';
 import type { ReactElement } from 'react';
-import { failureWords } from '../../../infrastructure/failures';
+import { getFailureMessage } from '../../../infrastructure/failures';
 import { useCancellation, type Cancellation } from '../../../modules/rides';
-import { Banner, Button, Popup } from '../../../shared/components';
-import type { RootNavigation } from '../../routes/params';
+import { Banner, Button, Popup } from '../../../shared/components/ui';
+import type { RootNavigation } from '../../../shared/navigation/params';
 
 const feeWords = ({ fee, feeChanged, busy }: Cancellation, partner: string): string | undefined => {
   if (fee === undefined) return busy ? `Asking ${partner} whether there is a fee…` : undefined;
@@ -51,7 +51,7 @@ export const CancelPopup = ({
         <Banner
           icon="circle-exclamation"
           accent="danger"
-          message={`We couldn’t cancel it. ${failureWords(failure)}`}
+          message={`We couldn’t cancel it. ${getFailureMessage(failure)}`}
         />
       )}
       {retriable && (

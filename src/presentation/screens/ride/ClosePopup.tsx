@@ -1,14 +1,14 @@
 import type { Ride } from '@kitna/core';
 import { useState, type ReactElement } from 'react';
-import { errorWords } from '../../../infrastructure/failures';
+import { getErrorMessage } from '../../../infrastructure/failures';
 import { closeRide } from '../../../modules/rides';
-import { Banner, Button, Popup } from '../../../shared/components';
+import { Banner, Button, Popup } from '../../../shared/components/ui';
 
 export const ClosePopup = ({ ride, onKeep }: { ride: Ride; onKeep: () => void }): ReactElement => {
   const [{ busy, failure }, setProgress] = useState<{ busy?: boolean; failure?: string }>({});
   const close = (): void => {
     setProgress({ busy: true });
-    closeRide(ride.id).catch((error: unknown) => setProgress({ failure: errorWords(error) }));
+    closeRide(ride.id).catch((error: unknown) => setProgress({ failure: getErrorMessage(error) }));
   };
   return (
     <Popup

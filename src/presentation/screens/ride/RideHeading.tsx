@@ -2,10 +2,10 @@ import { isScheduled, type Ride } from '@kitna/core';
 import type { ReactElement } from 'react';
 import { ActivityIndicator, StyleSheet, View } from 'react-native';
 import { rideHeadline, useOutOfTouch } from '../../../modules/rides';
-import { Text } from '../../../shared/components';
+import { Text } from '../../../shared/components/ui';
 import { radius, space, useTheme } from '../../../shared/theme';
-import { useLargeText } from '../../../shared/useLargeText';
-import { Countdown } from '../../parts/Countdown';
+import { useLargeText } from '../../../shared/hooks/useLargeText';
+import { Countdown } from '../../../shared/components/ride/Countdown';
 
 const Otp = ({ code }: { code: string }): ReactElement => {
   const { colors } = useTheme();

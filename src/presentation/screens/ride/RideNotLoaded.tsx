@@ -1,14 +1,14 @@
 import type { ReactElement } from 'react';
-import { failureWords } from '../../../infrastructure/failures';
+import { getFailureMessage } from '../../../infrastructure/failures';
 import type { WatchedRide } from '../../../modules/rides';
-import { Button, EmptyState, Screen, SkeletonRows } from '../../../shared/components';
-import { BackButton } from '../../routes/HeaderButtons';
+import { Button, EmptyState, Screen, SkeletonRows } from '../../../shared/components/ui';
+import { BackButton } from '../../../shared/navigation/HeaderButtons';
 
 const NOTICES = {
   ride_not_found: {
     icon: 'magnifying-glass',
     title: 'Nothing here',
-    message: failureWords('ride_not_found'),
+    message: getFailureMessage('ride_not_found'),
   },
   unreachable: {
     icon: 'plug-circle-xmark',

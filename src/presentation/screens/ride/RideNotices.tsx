@@ -9,8 +9,8 @@ import { useNavigation } from '@react-navigation/native';
 import { useState, type ReactElement } from 'react';
 import { usePartnerLinks } from '../../../modules/partners';
 import { useOutOfTouch } from '../../../modules/rides';
-import { Banner } from '../../../shared/components';
-import type { RootNavigation } from '../../routes/params';
+import { Banner } from '../../../shared/components/ui';
+import type { RootNavigation } from '../../../shared/navigation/params';
 import { ClosePopup } from './ClosePopup';
 
 interface RideNoticesProps {

@@ -1,7 +1,7 @@
 import { isUnfinished } from '@kitna/core';
 import type { ReactElement } from 'react';
 import { useRide } from '../../../modules/rides';
-import type { RootScreenProps } from '../../routes/params';
+import type { RootScreenProps } from '../../../shared/navigation/params';
 import { Ending } from './ended/Ending';
 import { Summary } from './ended/Summary';
 import { RideNotLoaded } from './RideNotLoaded';

@@ -1,11 +1,11 @@
 import { SECOND_MS, isCancellable, isScheduled, type Ride } from '@kitna/core';
 import { useState, type ReactElement } from 'react';
-import { useServerNow } from '../../../infrastructure/clock';
+import { useServerTime } from '../../../infrastructure/clock';
 import type { MapViewProps } from '../../../infrastructure/mapView';
 import { isAssigned, useRidePosition } from '../../../modules/rides';
-import { IconButton, MapSheetLayout } from '../../../shared/components';
-import { ThemedMap } from '../../parts/ThemedMap';
-import { SosButton } from '../safety/SosButton';
+import { IconButton, MapSheetLayout } from '../../../shared/components/ui';
+import { ThemedMap } from '../../../shared/components/map/ThemedMap';
+import { SosButton } from '../../../shared/components/safety/SosButton';
 import { CancelPopup } from './CancelPopup';
 import { LivePanel } from './live/LivePanel';
 import { useLiveMap } from './live/useLiveMap';
@@ -28,7 +28,7 @@ const getPickupView = ({
 
 /** Scheduled, searching or live. The map, the sheet and an open popup persist across a status change. */
 export const UnfinishedRide = ({ ride, onMinimise }: UnfinishedRideProps): ReactElement => {
-  const now = useServerNow(5 * SECOND_MS);
+  const now = useServerTime(5 * SECOND_MS);
   const position = useRidePosition(ride.id);
   const [cancelling, setCancelling] = useState(false);
   const scheduled = isScheduled(ride, now);

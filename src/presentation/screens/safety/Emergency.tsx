@@ -11,9 +11,9 @@ import {
   SectionLabel,
   StopLine,
   StopsCard,
-} from '../../../shared/components';
+} from '../../../shared/components/ui';
 import { space } from '../../../shared/theme';
-import { OfflineBanner } from '../../parts/OfflineBanner';
+import { OfflineBanner } from '../../../shared/components/connection/OfflineBanner';
 import { DriverCard } from '../ride/live/DriverCard';
 
 const FAILURES = {

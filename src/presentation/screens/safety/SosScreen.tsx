@@ -1,7 +1,7 @@
 import type { ReactElement } from 'react';
 import { EMERGENCY_NUMBER, useSos } from '../../../modules/safety';
-import { Button, Popup, Text } from '../../../shared/components';
-import type { RootScreenProps } from '../../routes/params';
+import { Button, Popup, Text } from '../../../shared/components/ui';
+import type { RootScreenProps } from '../../../shared/navigation/params';
 import { Emergency } from './Emergency';
 
 /** A route of its own over the ride, question included, so that the ride's ending cannot close it. */

@@ -1,8 +1,8 @@
 import type { SavedPlace } from '@kitna/core';
 import { useState, type ReactElement } from 'react';
 import { deletePlace } from '../../../modules/places';
-import { IconButton } from '../../../shared/components';
-import { RemovalPopup } from '../../parts/RemovalPopup';
+import { IconButton } from '../../../shared/components/ui';
+import { RemovalPopup } from '../../../shared/components/account/RemovalPopup';
 
 interface DeletePlaceButtonProps {
   place: SavedPlace;

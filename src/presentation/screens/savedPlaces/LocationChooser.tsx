@@ -1,12 +1,18 @@
 import type { Point, Stop } from '@kitna/core';
 import { useState, type ReactElement } from 'react';
 import { useRiderArea } from '../../../modules/trip';
-import { IconButton, Screen, StopLine, StopsCard, useBackButton } from '../../../shared/components';
-import { PinPicker } from '../../parts/PinPicker';
-import { PlaceInput } from '../../parts/placeSearch/PlaceInput';
-import { PlaceResults } from '../../parts/placeSearch/PlaceResults';
-import { SearchLayout } from '../../parts/placeSearch/SearchLayout';
-import { RecentPicks } from '../../parts/placeSearch/KnownPlaces';
+import {
+  IconButton,
+  Screen,
+  StopLine,
+  StopsCard,
+  useBackButton,
+} from '../../../shared/components/ui';
+import { PinPicker } from '../../../shared/components/places/PinPicker';
+import { PlaceInput } from '../../../shared/components/placeSearch/PlaceInput';
+import { PlaceResults } from '../../../shared/components/placeSearch/PlaceResults';
+import { SearchLayout } from '../../../shared/components/placeSearch/SearchLayout';
+import { RecentPicks } from '../../../shared/components/placeSearch/KnownPlaces';
 
 interface LocationChooserProps {
   current?: Stop;

@@ -1,9 +1,9 @@
 import type { Stop } from '@kitna/core';
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
-import { FieldError, Icon, SectionLabel, StopLine, StopsCard } from '../../../shared/components';
+import { FieldError, Icon, SectionLabel, StopLine, StopsCard } from '../../../shared/components/ui';
 import { radius } from '../../../shared/theme';
-import { ThemedMap } from '../../parts/ThemedMap';
+import { ThemedMap } from '../../../shared/components/map/ThemedMap';
 
 interface LocationFieldProps {
   location?: Stop;

@@ -8,11 +8,11 @@ import {
   FormField,
   Screen,
   SegmentedControl,
-} from '../../../shared/components';
-import { DiscardGuard } from '../../parts/DiscardGuard';
-import { OfflineBanner } from '../../parts/OfflineBanner';
-import { BackButton } from '../../routes/HeaderButtons';
-import type { RootScreenProps } from '../../routes/params';
+} from '../../../shared/components/ui';
+import { DiscardGuard } from '../../../shared/navigation/DiscardGuard';
+import { OfflineBanner } from '../../../shared/components/connection/OfflineBanner';
+import { BackButton } from '../../../shared/navigation/HeaderButtons';
+import type { RootScreenProps } from '../../../shared/navigation/params';
 import { DeletePlaceButton } from './DeletePlaceButton';
 import { LocationChooser } from './LocationChooser';
 import { LocationField } from './LocationField';

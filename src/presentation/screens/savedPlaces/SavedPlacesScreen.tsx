@@ -8,12 +8,19 @@ import {
   useSavedPlaces,
   useSavedPlacesInterrupted,
 } from '../../../modules/places';
-import { Button, InlineEmptyState, Halo, Icon, ListRow, Screen } from '../../../shared/components';
-import { NotLoaded } from '../../parts/NotLoaded';
-import { OfflineBanner } from '../../parts/OfflineBanner';
-import { SAVED_ICONS } from '../../parts/placeIcons';
-import { MenuButton } from '../../routes/HeaderButtons';
-import type { RootNavigation, RootParams } from '../../routes/params';
+import {
+  Button,
+  InlineEmptyState,
+  Halo,
+  Icon,
+  ListRow,
+  Screen,
+} from '../../../shared/components/ui';
+import { NotLoaded } from '../../../shared/components/connection/NotLoaded';
+import { OfflineBanner } from '../../../shared/components/connection/OfflineBanner';
+import { SAVED_ICONS } from '../../../shared/components/places/placeIcons';
+import { MenuButton } from '../../../shared/navigation/HeaderButtons';
+import type { RootNavigation, RootParams } from '../../../shared/navigation/params';
 
 interface PlacesProps {
   places: SavedPlace[];

@@ -2,16 +2,19 @@ import type { Stop } from '@kitna/core';
 import { useState, type ReactElement } from 'react';
 import { rememberPick } from '../../../modules/places';
 import { useFreshPickup, useRiderArea, useStopsDraft, type Stops } from '../../../modules/trip';
-import { Button, Halo, ListRow, Screen } from '../../../shared/components';
-import { PinPicker } from '../../parts/PinPicker';
-import { MatchingSavedPlaces, RecentPicks } from '../../parts/placeSearch/KnownPlaces';
-import { PlaceResults } from '../../parts/placeSearch/PlaceResults';
-import { SearchLayout } from '../../parts/placeSearch/SearchLayout';
-import { SavedPlaceChips } from '../../parts/SavedPlaceChips';
-import { BackButton } from '../../routes/HeaderButtons';
-import type { RootScreenProps } from '../../routes/params';
-import { useOpenCompare } from '../../routes/useOpenCompare';
-import { useWatched } from '../../routes/useWatched';
+import { Button, Halo, ListRow, Screen } from '../../../shared/components/ui';
+import { PinPicker } from '../../../shared/components/places/PinPicker';
+import {
+  MatchingSavedPlaces,
+  RecentPicks,
+} from '../../../shared/components/placeSearch/KnownPlaces';
+import { PlaceResults } from '../../../shared/components/placeSearch/PlaceResults';
+import { SearchLayout } from '../../../shared/components/placeSearch/SearchLayout';
+import { SavedPlaceChips } from '../../../shared/components/places/SavedPlaceChips';
+import { BackButton } from '../../../shared/navigation/HeaderButtons';
+import type { RootScreenProps } from '../../../shared/navigation/params';
+import { useOpenCompare } from '../../../shared/navigation/useOpenCompare';
+import { useIsScreenVisible } from '../../../shared/navigation/useIsScreenVisible';
 import { StopFields } from './StopFields';
 
 export const SearchScreen = ({ navigation, route }: RootScreenProps<'Search'>): ReactElement => {
@@ -24,7 +27,7 @@ export const SearchScreen = ({ navigation, route }: RootScreenProps<'Search'>): 
   const [typed, setTyped] = useState({ pickup: '', drop: '' });
   const [pinning, setPinning] = useState(false);
 
-  useFreshPickup(useWatched());
+  useFreshPickup(useIsScreenVisible());
 
   // A rental has `rentalPackage` once it is being compared.
   const isDropOptional = trip.rentalPackage !== undefined;

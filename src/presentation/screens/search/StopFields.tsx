@@ -1,9 +1,9 @@
 import { stopLine } from '@kitna/core';
 import type { ReactElement } from 'react';
 import type { StopEnd, Stops } from '../../../modules/trip';
-import { IconButton, StopLine, StopsCard } from '../../../shared/components';
-import { PlaceInput } from '../../parts/placeSearch/PlaceInput';
-import { END_WORDS, StopButton } from '../../parts/StopButton';
+import { IconButton, StopLine, StopsCard } from '../../../shared/components/ui';
+import { PlaceInput } from '../../../shared/components/placeSearch/PlaceInput';
+import { STOP_END_TEXT, StopButton } from '../../../shared/components/trip/StopButton';
 
 interface StopFieldsProps {
   stops: Stops;
@@ -26,8 +26,8 @@ const Field = ({
   return end === editing ? (
     <StopLine end={end}>
       <PlaceInput
-        aria-label={END_WORDS[end].label}
-        placeholder={stop ? stopLine(stop) : END_WORDS[end].prompt}
+        aria-label={STOP_END_TEXT[end].label}
+        placeholder={stop ? stopLine(stop) : STOP_END_TEXT[end].prompt}
         value={props.typed}
         onChangeText={props.onType}
       />

@@ -1,7 +1,7 @@
 import type { ReactElement } from 'react';
 import { View } from 'react-native';
-import { Screen, Text } from '../../../shared/components';
-import { BackButton } from '../../routes/HeaderButtons';
+import { Screen, Text } from '../../../shared/components/ui';
+import { BackButton } from '../../../shared/navigation/HeaderButtons';
 
 /** The notice in functions/data/ATTRIBUTION.md, which riders must be shown. */
 const PLACE_DATA = {

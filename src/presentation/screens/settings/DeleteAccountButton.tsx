@@ -1,8 +1,8 @@
 import { useState, type ReactElement } from 'react';
 import { useOnline } from '../../../infrastructure/connectivity';
 import { deleteAccount } from '../../../modules/profile';
-import { Button, showToast } from '../../../shared/components';
-import { RemovalPopup } from '../../parts/RemovalPopup';
+import { Button, showToast } from '../../../shared/components/ui';
+import { RemovalPopup } from '../../../shared/components/account/RemovalPopup';
 import { OpenRideButton } from './OpenRideButton';
 
 export const DeleteAccountButton = (): ReactElement => {

@@ -4,9 +4,9 @@ import { useState, type ReactElement } from 'react';
 import { useOnline } from '../../../infrastructure/connectivity';
 import { usePartners } from '../../../modules/catalog';
 import { unlinkPartner, usePartnerLinks } from '../../../modules/partners';
-import { Button, Halo, ListRow, Text } from '../../../shared/components';
-import { RemovalPopup } from '../../parts/RemovalPopup';
-import type { RootNavigation } from '../../routes/params';
+import { Button, Halo, ListRow, Text } from '../../../shared/components/ui';
+import { RemovalPopup } from '../../../shared/components/account/RemovalPopup';
+import type { RootNavigation } from '../../../shared/navigation/params';
 import { OpenRideButton } from './OpenRideButton';
 
 const LOOKS = {

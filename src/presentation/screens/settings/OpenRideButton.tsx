@@ -1,8 +1,8 @@
 import { useNavigation } from '@react-navigation/native';
 import type { ReactElement } from 'react';
 import { useUnfinishedRides } from '../../../modules/rides';
-import { Button } from '../../../shared/components';
-import type { RootNavigation } from '../../routes/params';
+import { Button } from '../../../shared/components/ui';
+import type { RootNavigation } from '../../../shared/navigation/params';
 
 interface OpenRideButtonProps {
   /** Without it, any partner's ride. */

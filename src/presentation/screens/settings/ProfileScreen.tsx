@@ -2,9 +2,9 @@ import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { useUser } from '../../../modules/auth';
 import { useProfileForm } from '../../../modules/profile';
-import { Avatar, Text } from '../../../shared/components';
+import { Avatar, Text } from '../../../shared/components/ui';
 import { space } from '../../../shared/theme';
-import { PersonForm } from '../../parts/PersonForm';
+import { PersonForm } from '../../../shared/components/account/PersonForm';
 
 export const ProfileScreen = (): ReactElement => {
   const user = useUser();

@@ -12,12 +12,12 @@ import {
   SectionLabel,
   SegmentedControl,
   Text,
-} from '../../../shared/components';
+} from '../../../shared/components/ui';
 import { chooseTheme, space, useThemeChoice } from '../../../shared/theme';
-import { OfflineBanner } from '../../parts/OfflineBanner';
-import { MenuButton } from '../../routes/HeaderButtons';
-import type { RootNavigation } from '../../routes/params';
-import { SignOutButton } from '../welcome/SignOutButton';
+import { OfflineBanner } from '../../../shared/components/connection/OfflineBanner';
+import { MenuButton } from '../../../shared/navigation/HeaderButtons';
+import type { RootNavigation } from '../../../shared/navigation/params';
+import { SignOutButton } from '../../../shared/components/account/SignOutButton';
 import { DeleteAccountButton } from './DeleteAccountButton';
 import { LinkedPartners } from './LinkedPartners';
 

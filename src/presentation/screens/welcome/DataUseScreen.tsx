@@ -1,8 +1,8 @@
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
-import { Halo, Screen, Text } from '../../../shared/components';
+import { Halo, Screen, Text } from '../../../shared/components/ui';
 import { space } from '../../../shared/theme';
-import { BackButton } from '../../routes/HeaderButtons';
+import { BackButton } from '../../../shared/navigation/HeaderButtons';
 
 const USES = [
   {

@@ -1,9 +1,9 @@
 import type { ReactElement } from 'react';
 import { Image, StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
-import { Text, VehiclePicture } from '../../../shared/components';
+import { Text, VehiclePicture } from '../../../shared/components/ui';
 import { brand, fonts, radius, space } from '../../../shared/theme';
-import { useShortScreen } from '../../../shared/useShortScreen';
+import { useShortScreen } from '../../../shared/hooks/useShortScreen';
 
 const TOWER_HEIGHTS = ['46%', '80%', '60%', '100%', '53%', '85%', '64%', '94%'] as const;
 const ROAD_HEIGHT = 44;

@@ -6,9 +6,9 @@ import { ScrollView, StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import type { SignInProvider } from '../../../infrastructure/services';
 import { PROVIDER_NAMES, signIn, useSession } from '../../../modules/auth';
-import { Button, showToast, Text, Touchable } from '../../../shared/components';
+import { Button, showToast, Text, Touchable } from '../../../shared/components/ui';
 import { radius, size, space } from '../../../shared/theme';
-import type { RootScreenProps } from '../../routes/params';
+import type { RootScreenProps } from '../../../shared/navigation/params';
 import { WelcomeHero } from './WelcomeHero';
 
 const ProviderButton = ({ provider }: { provider: SignInProvider }): ReactElement => {

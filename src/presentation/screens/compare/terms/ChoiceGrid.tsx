@@ -1,6 +1,6 @@
 import type { ReactElement, ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
-import { Text, Touchable, type TouchableProps } from '../../../../shared/components';
+import { Text, Touchable, type TouchableProps } from '../../../../shared/components/ui';
 import { radius, size, space, useTheme } from '../../../../shared/theme';
 
 export const ChoiceGrid = ({

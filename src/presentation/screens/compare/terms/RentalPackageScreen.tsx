@@ -1,10 +1,10 @@
 import { RENTAL_PACKAGES, type Trip } from '@kitna/core';
 import type { ReactElement } from 'react';
 import { useController, useForm } from 'react-hook-form';
-import { Button, Screen, Text } from '../../../../shared/components';
-import { BackButton } from '../../../routes/HeaderButtons';
-import type { RootScreenProps } from '../../../routes/params';
-import { useOpenCompare } from '../../../routes/useOpenCompare';
+import { Button, Screen, Text } from '../../../../shared/components/ui';
+import { BackButton } from '../../../../shared/navigation/HeaderButtons';
+import type { RootScreenProps } from '../../../../shared/navigation/params';
+import { useOpenCompare } from '../../../../shared/navigation/useOpenCompare';
 import { Choice, ChoiceGrid } from './ChoiceGrid';
 
 export const RentalPackageScreen = ({ route }: RootScreenProps<'RentalPackage'>): ReactElement => {

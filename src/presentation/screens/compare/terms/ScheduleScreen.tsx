@@ -10,11 +10,11 @@ import {
   toIso,
 } from '@kitna/core';
 import { useState, type ReactElement } from 'react';
-import { useServerNow } from '../../../../infrastructure/clock';
-import { Button, FieldError, Screen, SegmentedControl } from '../../../../shared/components';
-import { BackButton } from '../../../routes/HeaderButtons';
-import type { RootScreenProps } from '../../../routes/params';
-import { useOpenCompare } from '../../../routes/useOpenCompare';
+import { useServerTime } from '../../../../infrastructure/clock';
+import { Button, FieldError, Screen, SegmentedControl } from '../../../../shared/components/ui';
+import { BackButton } from '../../../../shared/navigation/HeaderButtons';
+import type { RootScreenProps } from '../../../../shared/navigation/params';
+import { useOpenCompare } from '../../../../shared/navigation/useOpenCompare';
 import { Choice, ChoiceGrid } from './ChoiceGrid';
 import { SlotPicker } from './SlotPicker';
 
@@ -24,7 +24,7 @@ const LEG_NAMES = { scheduledAt: 'Leave', returnAt: 'Return' };
 type Leg = keyof typeof LEG_NAMES;
 
 export const ScheduleScreen = ({ route }: RootScreenProps<'Schedule'>): ReactElement => {
-  const now = useServerNow(MINUTE_MS);
+  const now = useServerTime(MINUTE_MS);
   const openCompare = useOpenCompare();
   const [trip, setTrip] = useState(route.params.trip);
   const [editing, setEditing] = useState<Leg>('scheduledAt');

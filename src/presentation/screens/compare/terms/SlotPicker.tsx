@@ -1,7 +1,7 @@
 import { DAY_MS, formatClock, HOUR_MS, inIst, SCHEDULE_STEP_MS } from '@kitna/core';
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
-import { SectionLabel, SegmentedControl, Text } from '../../../../shared/components';
+import { SectionLabel, SegmentedControl, Text } from '../../../../shared/components/ui';
 import { space } from '../../../../shared/theme';
 import { Choice, ChoiceGrid } from './ChoiceGrid';
 

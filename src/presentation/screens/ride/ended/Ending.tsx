@@ -3,12 +3,12 @@ import { useNavigation } from '@react-navigation/native';
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { chargeWords, endedByRider, endingWords } from '../../../../modules/rides';
-import { Button, IconButton, Notice, Screen, Text } from '../../../../shared/components';
+import { Button, IconButton, Notice, Screen, Text } from '../../../../shared/components/ui';
 import { space } from '../../../../shared/theme';
-import { RideStops } from '../../../parts/RideStops';
-import { TripTerms } from '../../../parts/TripTerms';
-import type { RootNavigation } from '../../../routes/params';
-import { useOpenCompare } from '../../../routes/useOpenCompare';
+import { RideStops } from '../../../../shared/components/ride/RideStops';
+import { TripTerms } from '../../../../shared/components/trip/TripTerms';
+import type { RootNavigation } from '../../../../shared/navigation/params';
+import { useOpenCompare } from '../../../../shared/navigation/useOpenCompare';
 import { LateFareOffer } from './LateFareOffer';
 
 const iconOf = ({ status, endReason }: Ride): string => {

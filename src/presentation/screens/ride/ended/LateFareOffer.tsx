@@ -2,11 +2,11 @@ import type { Fare, Ride } from '@kitna/core';
 import { useState, type ReactElement } from 'react';
 import { useOnline } from '../../../../infrastructure/connectivity';
 import { useBooking } from '../../../../modules/booking';
-import { Button } from '../../../../shared/components';
-import { BookingProblem } from '../../../parts/BookingProblem';
-import { FareRise } from '../../../parts/FareRise';
-import { useMobileNumber } from '../../../parts/useMobileNumber';
-import { useOpenBookedRide } from '../../../routes/useOpenBookedRide';
+import { Button } from '../../../../shared/components/ui';
+import { BookingProblem } from '../../../../shared/components/booking/BookingProblem';
+import { FareRise } from '../../../../shared/components/booking/FareRise';
+import { useMobileNumber } from '../../../../shared/components/booking/useMobileNumber';
+import { useOpenBookedRide } from '../../../../shared/navigation/useOpenBookedRide';
 
 /**
  * Books the same offer at the price that its partner named late. It skips Confirm, whose refresh

@@ -1,14 +1,14 @@
 import type { Ride } from '@kitna/core';
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
-import { Button, Halo, Screen } from '../../../../shared/components';
+import { Button, Halo, Screen } from '../../../../shared/components/ui';
 import { space } from '../../../../shared/theme';
-import { useShortScreen } from '../../../../shared/useShortScreen';
-import { FinalFare } from '../../../parts/FinalFare';
-import { OfflineBanner } from '../../../parts/OfflineBanner';
-import { RideRating } from '../../../parts/RideRating';
-import { RideRouteMap } from '../../../parts/RideRouteMap';
-import { RideStops } from '../../../parts/RideStops';
+import { useShortScreen } from '../../../../shared/hooks/useShortScreen';
+import { FinalFare } from '../../../../shared/components/ride/FinalFare';
+import { OfflineBanner } from '../../../../shared/components/connection/OfflineBanner';
+import { RideRating } from '../../../../shared/components/ride/RideRating';
+import { RideRouteMap } from '../../../../shared/components/ride/RideRouteMap';
+import { RideStops } from '../../../../shared/components/ride/RideStops';
 
 export const Summary = ({ ride, onDone }: { ride: Ride; onDone: () => void }): ReactElement => {
   const shortScreen = useShortScreen();

@@ -1,18 +1,18 @@
 import { formatFare, stopTitle, type Ride, type RidePosition } from '@kitna/core';
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
-import { services } from '../../../../infrastructure/services';
+import { getServices } from '../../../../infrastructure/services';
 import { destinationWords } from '../../../../modules/rides';
-import { Button, Text, showToast } from '../../../../shared/components';
+import { Button, Text, showToast } from '../../../../shared/components/ui';
 import { space } from '../../../../shared/theme';
-import { TripTerms } from '../../../parts/TripTerms';
-import { ShareTripButton } from '../../safety/ShareTripButton';
+import { TripTerms } from '../../../../shared/components/trip/TripTerms';
+import { ShareTripButton } from '../../../../shared/components/safety/ShareTripButton';
 import { RideHeading } from '../RideHeading';
 import { DriverCard } from './DriverCard';
 import { StageBar } from './StageBar';
 
 const callDriver = (number: string): void =>
-  void services()
+  void getServices()
     .dial(number)
     .catch(() => showToast(`We couldn’t start the call. Dial ${number}.`));
 

@@ -1,7 +1,7 @@
 import { RIDE_STAGES, type RideStatus } from '@kitna/core';
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
-import { Text } from '../../../../shared/components';
+import { Text } from '../../../../shared/components/ui';
 import { space, useTheme } from '../../../../shared/theme';
 
 export const StageBar = ({ status }: { status: RideStatus }): ReactElement => {

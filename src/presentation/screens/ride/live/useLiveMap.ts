@@ -8,7 +8,7 @@ import {
 import { useMemo, useState } from 'react';
 import { useReducedMotion } from 'react-native-reanimated';
 import type { MapMarker, MapViewProps } from '../../../../infrastructure/mapView';
-import { tripOnMap } from '../../../parts/tripOnMap';
+import { getTripMapProps } from '../../../../shared/components/map/getTripMapProps';
 
 interface LiveMap {
   view: Pick<MapViewProps, 'focus' | 'focusKey' | 'markers' | 'route' | 'onDragStart'>;
@@ -21,7 +21,7 @@ export const useLiveMap = (ride: Ride, position?: RidePosition): LiveMap => {
   const [{ held, focusKey }, setCamera] = useState<{ held?: Point[]; focusKey: number }>({
     focusKey: 0,
   });
-  const whole = useMemo(() => tripOnMap(ride), [ride]);
+  const whole = useMemo(() => getTripMapProps(ride), [ride]);
   const glideMs = useReducedMotion() ? undefined : LIVE_LOOK_MS;
   const kind = ride.vehicleKind === 'auto' ? 'auto' : 'car';
   const vehicle: MapMarker[] =

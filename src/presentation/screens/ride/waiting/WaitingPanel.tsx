@@ -1,8 +1,8 @@
 import { formatFare, isScheduled, type Ride } from '@kitna/core';
 import type { ReactElement } from 'react';
-import { Button, Text } from '../../../../shared/components';
-import { RideStops } from '../../../parts/RideStops';
-import { TripTerms } from '../../../parts/TripTerms';
+import { Button, Text } from '../../../../shared/components/ui';
+import { RideStops } from '../../../../shared/components/ride/RideStops';
+import { TripTerms } from '../../../../shared/components/trip/TripTerms';
 import { RideHeading } from '../RideHeading';
 
 interface WaitingPanelProps {

@@ -1,0 +1,75 @@
+import { clashWith, type PricedQuote, type Trip } from '@kitna/core';
+import { useNavigation } from '@react-navigation/native';
+import type { ReactElement } from 'react';
+import { getServerTime } from '../../../infrastructure/clock';
+import { useOnline } from '../../../infrastructure/connectivity';
+import { getFailureMessage, type FailureReason } from '../../../infrastructure/failures';
+import { useUnfinishedRides } from '../../../modules/rides';
+import { Banner } from '../ui';
+import type { RootNavigation } from '../../navigation/params';
+import { useOpenCompare } from '../../navigation/useOpenCompare';
+import { OfflineBanner } from '../connection/OfflineBanner';
+
+type RecoveryAction = 'Try again' | 'Move pin' | 'Link account' | 'View ride' | 'Compare again';
+
+/** Any other reason concerns the trip or the offer, so its action is 'Compare again'. */
+const RECOVERY_ACTIONS: Partial<Record<FailureReason, RecoveryAction>> = {
+  unreachable: 'Try again',
+  rate_limited: 'Try again',
+  partner_unavailable: 'Try again',
+  link_required: 'Link account',
+  link_expired: 'Link account',
+  ride_active: 'View ride',
+  ride_overlaps: 'View ride',
+};
+
+const PIN_PROBLEMS: FailureReason[] = ['too_close', 'too_far', 'city_unsupported'];
+
+interface BookingProblemProps {
+  reason?: FailureReason;
+  trip: Trip;
+  partner: Pick<PricedQuote, 'partnerId' | 'partnerName'>;
+  /** Omit it when the rider can retry with the button that failed. */
+  onRetry?: () => void;
+  /** Called after an action has navigated to another screen. */
+  onLeave: () => void;
+  /** Given when a pin has been moved. */
+  onMovePin?: () => void;
+}
+
+/** Shows why an offer cannot be booked, with a recovery action. Renders nothing without `reason`. */
+export const BookingProblem = (props: BookingProblemProps): ReactElement | null => {
+  const { reason, trip, partner, onRetry, onLeave, onMovePin } = props;
+  const navigation = useNavigation<RootNavigation>();
+  const openCompare = useOpenCompare();
+  const rides = useUnfinishedRides();
+  if (!useOnline()) return <OfflineBanner consequence="Booking needs a connection." />;
+  if (!reason || reason === 'offline') return null;
+
+  const actions: Record<RecoveryAction, (() => void) | undefined> = {
+    'Try again': onRetry,
+    'Move pin': onMovePin,
+    'Compare again': () => openCompare(trip),
+    'Link account': () => {
+      const { partnerId, partnerName } = partner;
+      navigation.navigate('LinkPartner', { partnerId, partnerName });
+      onLeave();
+    },
+    'View ride': () => {
+      const clash = clashWith(trip, rides, getServerTime());
+      if (clash) navigation.push('Ride', { rideId: clash.rideId });
+      onLeave();
+    },
+  };
+  const isPinProblem = onMovePin && PIN_PROBLEMS.includes(reason);
+  const label = isPinProblem ? 'Move pin' : (RECOVERY_ACTIONS[reason] ?? 'Compare again');
+  const onPress = actions[label];
+  return (
+    <Banner
+      icon="circle-exclamation"
+      accent="danger"
+      message={getFailureMessage(reason)}
+      action={onPress && { label, onPress }}
+    />
+  );
+};

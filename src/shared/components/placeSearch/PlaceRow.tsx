@@ -1,0 +1,56 @@
+import {
+  formatDistance,
+  metresBetween,
+  splitByMatch,
+  stopDetail,
+  stopTitle,
+  type Point,
+  type Stop,
+} from '@kitna/core';
+import type { ReactElement } from 'react';
+import { StyleSheet } from 'react-native';
+import { ListRow, Text } from '../ui';
+import { fonts } from '../../theme';
+import { useLargeText } from '../../hooks/useLargeText';
+
+export interface PlaceListProps {
+  typed: string;
+  /** Where distances are measured from. */
+  from?: Point;
+  onChoose: (stop: Stop) => void;
+}
+
+interface PlaceRowProps extends PlaceListProps {
+  stop: Stop;
+  icon: string;
+}
+
+export const PlaceRow = ({ stop, icon, typed, from, onChoose }: PlaceRowProps): ReactElement => {
+  const largeText = useLargeText();
+  const title = stopTitle(stop);
+  const detail = stopDetail(stop);
+  const distance = from && formatDistance(metresBetween(from, stop));
+  return (
+    <ListRow
+      divided
+      icon={largeText ? undefined : icon}
+      aria-label={[title, detail, distance].filter(Boolean).join(', ')}
+      title={splitByMatch(title, typed).map(({ text, matched }, index) => (
+        <Text key={index} variant="label" style={matched && styles.matched}>
+          {text}
+        </Text>
+      ))}
+      subtitle={detail}
+      trailing={
+        distance ? (
+          <Text variant="small" color="secondary" maxFontSizeMultiplier={1.3}>
+            {distance}
+          </Text>
+        ) : null
+      }
+      onPress={() => onChoose(stop)}
+    />
+  );
+};
+
+const styles = StyleSheet.create({ matched: { fontFamily: fonts.bold } });

@@ -1,0 +1,37 @@
+import { formatRupees, type Ride } from '@kitna/core';
+import type { ReactElement } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { estimateWords } from '../../../modules/rides';
+import { Badge, Text } from '../ui';
+import { space } from '../../theme';
+
+/** A completed ride's fare beside its estimate, which never takes the fare's place. */
+export const FinalFare = ({ ride }: { ride: Ride }): ReactElement => (
+  <View aria-live="polite" style={styles.fare}>
+    <Text color="secondary" role="heading" centred>
+      Ride completed · {ride.paymentMethod}
+    </Text>
+    {ride.fareFinal === undefined ? (
+      <>
+        <Text variant="title" centred>
+          Final fare on its way
+        </Text>
+        <Text variant="small" color="secondary" centred>
+          {`${ride.partnerName} has not sent it yet.\n${estimateWords(ride)}.`}
+        </Text>
+      </>
+    ) : (
+      <>
+        <Text variant="hero" maxFontSizeMultiplier={1.3}>
+          {formatRupees(ride.fareFinal)}
+        </Text>
+        <Badge
+          label={estimateWords(ride)}
+          accent={ride.fareFinal > ride.fareMax ? 'warning' : 'primary'}
+        />
+      </>
+    )}
+  </View>
+);
+
+const styles = StyleSheet.create({ fare: { alignItems: 'center', gap: space.xs } });

@@ -1,0 +1,85 @@
+import type { Ride, RidePosition } from '@kitna/core';
+import { useNavigation } from '@react-navigation/native';
+import { useState, type ReactElement } from 'react';
+import {
+  namesOf,
+  obtainShareLink,
+  shareText,
+  textContacts,
+  tripText,
+  useContacts,
+  useShareLink,
+} from '../../../modules/safety';
+import { Button, Popup, Text, showToast, type ButtonProps } from '../ui';
+
+const WITH_LINK = 'Anyone with the link can follow this ride until an hour after it ends.';
+const WITHOUT_LINK =
+  'We couldn’t reach Kitna for a live link. You can still pass on the vehicle and where it was last seen.';
+
+interface ShareTripButtonProps extends Pick<ButtonProps, 'style'> {
+  ride: Ride;
+  position?: RidePosition;
+}
+
+export const ShareTripButton = ({ ride, position, style }: ShareTripButtonProps): ReactElement => {
+  const navigation = useNavigation();
+  const contacts = useContacts() ?? [];
+  const link = useShareLink(ride.id);
+  const [step, setStep] = useState<'linking' | 'choosing'>();
+  const text = tripText({ ride, link, vehicleSeen: position });
+
+  const close = (): void => setStep(undefined);
+  const handOver = (opening: Promise<void>): void => {
+    close();
+    opening.catch(() => showToast('Sharing didn’t open. Try again.'));
+  };
+  const begin = async (): Promise<void> => {
+    setStep('linking');
+    const obtained = await obtainShareLink(ride.id);
+    // The rider may have gone on to SOS meanwhile, and nothing may cover that.
+    if (!navigation.isFocused()) return close();
+    if (!obtained || contacts.length > 0) return setStep('choosing');
+    handOver(shareText(tripText({ ride, link: obtained })));
+  };
+
+  return (
+    <>
+      <Button
+        compact
+        variant="outline"
+        icon="share-nodes"
+        label="Share trip"
+        busy={step === 'linking'}
+        onPress={() => void begin()}
+        style={style}
+      />
+      {step === 'choosing' && (
+        <Popup
+          icon="share-nodes"
+          accent={link ? 'primary' : 'warning'}
+          title="Share this trip"
+          message={link ? WITH_LINK : WITHOUT_LINK}
+          onDismiss={close}
+        >
+          {contacts.length > 0 && (
+            <>
+              <Button
+                label="Text my contacts"
+                onPress={() => handOver(textContacts(contacts, text))}
+              />
+              <Text variant="small" color="secondary" centred>
+                {namesOf(contacts)}
+              </Text>
+            </>
+          )}
+          <Button
+            variant="outline"
+            label="Choose an app"
+            onPress={() => handOver(shareText(text))}
+          />
+          <Button variant="ghost" label="Not now" onPress={close} />
+        </Popup>
+      )}
+    </>
+  );
+};

@@ -1,0 +1,87 @@
+import { useState, type ReactElement } from 'react';
+import { useController, type Control, type FieldPath, type FieldValues } from 'react-hook-form';
+import { StyleSheet, TextInput, View, type TextInputProps } from 'react-native';
+import { fonts, radius, size, space, useTheme } from '../../../theme';
+import { Text } from '../display/Text';
+import { useAnnouncement } from '../feedback/useAnnouncement';
+
+interface FormFieldProps<Values extends FieldValues> extends TextInputProps {
+  control: Control<Values>;
+  name: FieldPath<Values>;
+  label: string;
+  hint?: string;
+}
+
+export const SectionLabel = ({ children }: { children: string }): ReactElement => (
+  <Text variant="smallStrong" color="secondary">
+    {children}
+  </Text>
+);
+
+export const FieldError = ({ children }: { children?: string }): ReactElement | null => {
+  useAnnouncement(children);
+  return children ? (
+    <Text variant="small" color="danger" role="alert">
+      {children}
+    </Text>
+  ) : null;
+};
+
+/** A labelled text input of a react-hook-form, with its error beneath it. */
+export const FormField = <Values extends FieldValues>({
+  control,
+  name,
+  label,
+  hint,
+  ...input
+}: FormFieldProps<Values>): ReactElement => {
+  const { colors, dark } = useTheme();
+  const [focused, setFocused] = useState(false);
+  const {
+    field: { ref, value, onChange, onBlur },
+    fieldState: { error },
+  } = useController({ control, name });
+  const borderColor = colors[error ? 'danger' : focused ? 'primary' : 'line'];
+  return (
+    <View style={styles.field}>
+      <SectionLabel>{label}</SectionLabel>
+      <TextInput
+        {...input}
+        ref={ref}
+        aria-label={label}
+        value={value ?? ''}
+        onChangeText={onChange}
+        onFocus={() => setFocused(true)}
+        onBlur={() => {
+          setFocused(false);
+          onBlur();
+        }}
+        maxFontSizeMultiplier={2}
+        keyboardAppearance={dark ? 'dark' : 'light'}
+        placeholderTextColor={colors.secondary}
+        cursorColor={colors.primary}
+        style={[styles.input, { borderColor, color: colors.text, backgroundColor: colors.raised }]}
+      />
+      <FieldError>{error?.message}</FieldError>
+      {hint && !error ? (
+        <Text variant="caption" color="secondary">
+          {hint}
+        </Text>
+      ) : null}
+    </View>
+  );
+};
+
+const styles = StyleSheet.create({
+  field: { gap: 6 },
+  input: {
+    minHeight: size.button,
+    paddingHorizontal: space.lg,
+    borderWidth: 1,
+    borderRadius: radius.control,
+    fontFamily: fonts.regular,
+    fontSize: 16,
+    outlineStyle: 'solid',
+    outlineWidth: 0,
+  },
+});

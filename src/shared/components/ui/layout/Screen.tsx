@@ -1,0 +1,84 @@
+import { Layout } from '@ui-kitten/components';
+import type { ReactElement, ReactNode } from 'react';
+import { KeyboardAvoidingView, ScrollView, StyleSheet, View } from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { size, space } from '../../../theme';
+import { Text } from '../display/Text';
+
+/** The header does not scroll, so a larger title would take the content's height. */
+const MAX_TITLE_FONT_SCALE = 1.5;
+
+interface ScreenProps {
+  /** Words are centred; anything else fills the space between the two buttons. */
+  title?: ReactNode;
+  leading?: ReactNode;
+  trailing?: ReactNode;
+  /** Pads and scrolls the content. Leave it off around a list, which scrolls itself. */
+  scrolls?: boolean;
+  /** Stays within the thumb's reach, above the keyboard. */
+  footer?: ReactNode;
+  children: ReactNode;
+}
+
+export const Screen = ({
+  title,
+  leading,
+  trailing,
+  scrolls,
+  footer,
+  children,
+}: ScreenProps): ReactElement => {
+  const insets = useSafeAreaInsets();
+  return (
+    <Layout style={[styles.fill, { paddingTop: insets.top, paddingBottom: insets.bottom }]}>
+      <KeyboardAvoidingView behavior="padding" style={styles.fill}>
+        {title || leading ? (
+          <View style={styles.header}>
+            <View style={styles.side}>{leading}</View>
+            <View style={styles.fill}>
+              {typeof title === 'string' ? (
+                <Text
+                  variant="heading"
+                  role="heading"
+                  centred
+                  numberOfLines={2}
+                  maxFontSizeMultiplier={MAX_TITLE_FONT_SCALE}
+                >
+                  {title}
+                </Text>
+              ) : (
+                title
+              )}
+            </View>
+            <View style={styles.side}>{trailing}</View>
+          </View>
+        ) : null}
+        {scrolls ? (
+          <ScrollView
+            keyboardShouldPersistTaps="handled"
+            contentContainerStyle={styles.content}
+            tabIndex={0}
+          >
+            {children}
+          </ScrollView>
+        ) : (
+          <View style={styles.fill}>{children}</View>
+        )}
+        {footer ? <View style={styles.footer}>{footer}</View> : null}
+      </KeyboardAvoidingView>
+    </Layout>
+  );
+};
+
+const styles = StyleSheet.create({
+  fill: { flex: 1 },
+  header: { flexDirection: 'row', alignItems: 'center', minHeight: 56, padding: space.xs },
+  side: { minWidth: size.touch },
+  content: {
+    flexGrow: 1,
+    gap: space.lg,
+    padding: space.edge,
+    paddingTop: space.sm,
+  },
+  footer: { gap: space.sm, paddingHorizontal: space.edge, paddingVertical: space.md },
+});
