@@ -38,6 +38,8 @@ test('with reduced motion, only iOS has the back swipe', () => {
 });
 
 test('the stack and the drawer detach covered screens on iOS only', () => {
-  const containers = getMapAncestors().filter(node => /^RNSScreen\w*Container$/.test(`${node.type}`));
+  const containers = getMapAncestors().filter(node =>
+    /^RNSScreen\w*Container$/.test(`${node.type}`),
+  );
   expect(containers.length).toBe(Platform.select({ ios: 2, android: 0 }));
 });
