@@ -81,8 +81,14 @@ export interface Replies {
   unlinkPartner: Nothing;
   bookRide:
     { outcome: 'booked'; rideId: string } | { outcome: 'price_changed'; quote: PricedQuote };
-  /** A `fee` of null means that the partner would not say. */
-  cancelRide: { outcome: 'cancelled' } | { outcome: 'fee_due'; fee: number | null };
+  /**
+   * A `fee` of null means that the partner would not say. After `cancelling`, the result arrives
+   * on the ride.
+   */
+  cancelRide:
+    | { outcome: 'cancelled' }
+    | { outcome: 'cancelling' }
+    | { outcome: 'fee_due'; fee: number | null };
   closeRide: Nothing;
   rateRide: Nothing;
   createShareLink: { url: string };

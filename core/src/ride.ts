@@ -43,7 +43,19 @@ export type EndReason =
   | 'link_expired'
   | 'driver_dropped'
   | 'partner_silent'
-  | 'closed_by_rider';
+  | 'not_sent'
+  | 'closed_by_rider'
+  | 'closed_while_cancelling';
+
+export type CancelFailure = 'unanswered' | 'refused' | 'link_expired' | 'trip_started';
+
+/** A cancellation that the partner has not agreed to, so a driver may still come. */
+export type RideCancellation =
+  /** Kitna is sending it, with retries. */
+  | { state: 'pending'; requestedAt: IsoTime }
+  /** The partner's `fee` is above the accepted one, so nothing was cancelled. */
+  | { state: 'fee_due'; fee: number }
+  | { state: 'failed'; reason: CancelFailure };
 
 /** `users/{uid}/rides/{id}`. Its fare range is the one that was booked. */
 export interface Ride extends Fare, OfferFacts {
@@ -74,8 +86,16 @@ export interface Ride extends Fare, OfferFacts {
   route?: string;
   /** Set while a driver is being looked for, the first or a replacement. */
   driverDeadline?: IsoTime;
-  /** A driver has dropped out; with a `driverDeadline`, no other has come yet. */
+  /** The driver search ran out, and cancelling costs this fee. The rider pays it or waits. */
+  noDriverFee?: number;
+  /** A driver has dropped out or been replaced at some point. */
   driverChanged?: boolean;
+  /** The driver has dropped out, and the partner is looking for another. */
+  isReplacingDriver?: boolean;
+  /** The booking call got no answer, and Kitna is asking the partner whether it took effect. */
+  isOutcomeUnknown?: boolean;
+  /** Can outlast the ride, when the ride ended without the partner's agreement. */
+  cancellation?: RideCancellation;
   /** When the partner was last heard from, set only while it is silent. */
   silentSince?: IsoTime;
   fareFinal?: number;
@@ -88,7 +108,7 @@ export interface Ride extends Fare, OfferFacts {
   cancelFee?: number;
   cancelledBy?: 'rider' | 'partner';
   endReason?: EndReason;
-  /** The partner's binding price, when `endReason` is `price_changed`. */
+  /** A higher price that the rider has not accepted: on an unfinished or `price_changed` ride. */
   offeredFare?: Fare;
   rating?: number;
   createdAt: IsoTime;
@@ -97,6 +117,8 @@ export interface Ride extends Fare, OfferFacts {
   confirmedAt?: IsoTime;
   startedAt?: IsoTime;
   endedAt?: IsoTime;
+  /** An ended ride keeps SOS, the plate and sharing until this time. `closeRide` removes it. */
+  safetyUntil?: IsoTime;
 }
 
 /** `users/{uid}/ridePositions/{rideId}` */

@@ -7,7 +7,8 @@ import {
   startOf,
   type Ride,
 } from './ride';
-import { knownSpanOf } from './rideSpan';
+import { isClosable } from './rideSelectors';
+import { getRideSpan } from './rideSpan';
 import { DAY_MS, HOUR_MS, MINUTE_MS, SECOND_MS, toIso, type IsoTime } from './time';
 import type { Trip } from './trip';
 
@@ -32,15 +33,8 @@ const activeFrom = (ride: Ride): number => startOf(ride) - ACTIVE_BEFORE_SCHEDUL
 /** When an unfinished ride fails if its partner says nothing more. */
 export const silenceDeadlineOf = (ride: Ride, heardAt: number): number =>
   ride.status === 'on_trip'
-    ? Math.max(heardAt + SILENCE_LIMIT_MS, knownSpanOf(ride).until + TRIP_OVERRUN_LIMIT_MS)
+    ? Math.max(heardAt + SILENCE_LIMIT_MS, getRideSpan(ride).until + TRIP_OVERRUN_LIMIT_MS)
     : Math.max(heardAt, activeFrom(ride)) + SILENCE_LIMIT_MS;
-
-/** Returns true if the rider may end the trip: its partner is unresponsive, or never ended it. */
-export const isClosable = (ride: Ride, now: number): boolean => {
-  if (ride.status !== 'on_trip') return false;
-  if (ride.silentSince && now - Date.parse(ride.silentSince) >= SILENCE_LIMIT_MS) return true;
-  return now >= knownSpanOf(ride).until + TRIP_OVERRUN_LIMIT_MS;
-};
 
 /** The longer nothing has happened, the longer until the next look. */
 const quietDelay = (quietMs: number): number => Math.max(LIVE_LOOK_MS, 2 * quietMs);

@@ -1,5 +1,6 @@
 import { UNFINISHED_STATUSES, isCancellable, type Driver, type Ride } from './ride';
 import { driverDeadlineFor } from './rideDeadlines';
+import { awaitsNewDriver } from './rideSelectors';
 import { toIso } from './time';
 import { FALLBACK_DRIVER_NAME, type Recency, type RideUpdate } from './rideUpdate';
 
@@ -64,9 +65,6 @@ const advancedTo = (status: Ride['status'], ride: Ride, now: number): Ride => {
   const boarding = status === 'on_trip' && { startedAt: toIso(now), etaMin: undefined };
   return { ...found, ...boarding, status };
 };
-
-export const awaitsNewDriver = (ride: Ride): boolean =>
-  ride.status !== 'searching' && ride.driverDeadline !== undefined;
 
 /** The part of `rideAfter` for an update that does not end an unfinished ride. */
 export const applyProgress = (ride: Ride, news: News, now: number): Ride => {

@@ -7,7 +7,8 @@ import {
   type UNRIDDEN_STATUSES,
 } from './ride';
 import { SILENCE_NOTICE_MS, silenceDeadlineOf } from './rideDeadlines';
-import { awaitsNewDriver, applyProgress, type News } from './rideNews';
+import { applyProgress, type News } from './rideNews';
+import { awaitsNewDriver } from './rideSelectors';
 import type { RideUpdate } from './rideUpdate';
 import { toIso } from './time';
 

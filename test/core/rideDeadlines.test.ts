@@ -4,7 +4,7 @@ import {
   MAX_CANCEL_TRIES,
   MINUTE_MS,
   cancelRetryDelay,
-  clashWith,
+  findRideConflict,
   driverDeadlineFor,
   nextLookAt,
   silenceDeadlineOf,
@@ -88,7 +88,11 @@ describe('clashes', () => {
       Array.from({ length }, (_, i) => from + i);
     fc.assert(
       fc.property(span, span, (a, b) => {
-        const clash = clashWith(away(a[0], a[0] + a[1]), [rideOn(away(b[0], b[0] + b[1]))], NOW);
+        const clash = findRideConflict(
+          away(a[0], a[0] + a[1]),
+          [rideOn(away(b[0], b[0] + b[1]))],
+          NOW,
+        );
         expect(clash !== undefined).toBe(hoursOf(a).some(hour => hoursOf(b).includes(hour)));
       }),
     );
@@ -96,12 +100,14 @@ describe('clashes', () => {
 
   it("let a rider in a cab book tomorrow's trip but no second cab, however long the ride", () => {
     const live = rideOn(COMMUTE, { status: 'on_trip', startedAt: inHours(-3) });
-    expect(clashWith(away(24), [live], NOW)).toBeUndefined();
-    expect(clashWith(COMMUTE, [live], NOW)?.reason).toBe('ride_active');
+    expect(findRideConflict(away(24), [live], NOW)).toBeUndefined();
+    expect(findRideConflict(COMMUTE, [live], NOW)?.reason).toBe('ride_active');
   });
 
   it('count an hour for a cab, and nothing for an ended ride', () => {
-    expect(clashWith(COMMUTE, [rideOn(away(0.75))], NOW)?.reason).toBe('ride_overlaps');
-    expect(clashWith(COMMUTE, [rideOn(away(0.75), { status: 'cancelled' })], NOW)).toBeUndefined();
+    expect(findRideConflict(COMMUTE, [rideOn(away(0.75))], NOW)?.reason).toBe('ride_overlaps');
+    expect(
+      findRideConflict(COMMUTE, [rideOn(away(0.75), { status: 'cancelled' })], NOW),
+    ).toBeUndefined();
   });
 });

@@ -95,6 +95,8 @@ export interface CancelRequest {
 export type CancelResult =
   /** The partner holds no live booking. `fee` is absent if the partner did not state one. */
   | { outcome: 'cancelled'; fee?: number }
+  /** `book` has not reached the step that creates a booking, and `saveState` will now stop it. */
+  | { outcome: 'not_booked' }
   /** The booking is unchanged. */
   | { outcome: 'fee_above_limit'; fee: number };
 

@@ -1,5 +1,5 @@
 import {
-  clashWith,
+  findRideConflict,
   offerId,
   riseNeedsConsent,
   type CheckedRequestOf,
@@ -37,7 +37,7 @@ const requireEligibleRider = async (
 
 const requireNoClash = async ({ riderId, rideId, trip }: RideRequest): Promise<void> => {
   const otherRides = (await readUnfinishedRides(riderId)).filter(ride => ride.id !== rideId);
-  const clash = clashWith(trip, otherRides, Date.now());
+  const clash = findRideConflict(trip, otherRides, Date.now());
   if (clash) throw refusal(clash.reason, { rideId: clash.rideId });
 };
 

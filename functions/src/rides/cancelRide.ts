@@ -47,7 +47,9 @@ const cancelWithPartner = async (
   );
   if (reply.ok && reply.answer?.outcome === 'fee_above_limit') throw refusal('partner_unavailable');
   if (reply.ok) {
-    const cancelFee = reportedFeeSchema.parse(reply.answer?.fee) ?? quotedFee;
+    const cancelFee =
+      reportedFeeSchema.parse(reply.answer?.outcome === 'not_booked' ? 0 : reply.answer?.fee) ??
+      quotedFee;
     const news = applyPartnerUpdate({ status: 'cancelled', cancelFee }, Date.now());
     return changeRide(noted, news, backend.scheduler);
   }

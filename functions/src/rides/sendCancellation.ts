@@ -33,7 +33,10 @@ export const sendCancellation = async (
     logger.error('Gave up cancelling a booking', { rideId, partnerId, partnerRideId });
   }
 
-  const cancelFee = reply.ok ? reportedFeeSchema.parse(reply.answer?.fee) : undefined;
+  const cancelFee =
+    reply.ok && reply.answer?.outcome !== 'not_booked'
+      ? reportedFeeSchema.parse(reply.answer?.fee)
+      : undefined;
   return ({ ride, booking }, now) => ({
     // As old news, since a repeated cancellation may cost nothing where the first had a fee.
     ride: rideAfter(ride, { kind: 'news', update: { cancelFee }, recency: 'older' }, now),

@@ -35,7 +35,7 @@ export const useCancellation = (rideId: string): Cancellation => {
     (fee: Progress['fee']): void => {
       callFunction('cancelRide', { rideId, ...consentTo(fee) }, CANCEL_TIMEOUT_MS).then(
         reply => {
-          if (reply.outcome === 'cancelled') return;
+          if (reply.outcome !== 'fee_due') return;
           const feeChanged = fee !== undefined && reply.fee !== null;
           setProgress({ busy: false, fee: reply.fee, feeChanged });
         },

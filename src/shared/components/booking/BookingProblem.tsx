@@ -1,4 +1,4 @@
-import { clashWith, type PricedQuote, type Trip } from '@kitna/core';
+import { findRideConflict, type PricedQuote, type Trip } from '@kitna/core';
 import { useNavigation } from '@react-navigation/native';
 import type { ReactElement } from 'react';
 import { getServerTime } from '../../../infrastructure/clock';
@@ -56,7 +56,7 @@ export const BookingProblem = (props: BookingProblemProps): ReactElement | null 
       onLeave();
     },
     'View ride': () => {
-      const clash = clashWith(trip, rides, getServerTime());
+      const clash = findRideConflict(trip, rides, getServerTime());
       if (clash) navigation.push('Ride', { rideId: clash.rideId });
       onLeave();
     },
