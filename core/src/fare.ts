@@ -17,10 +17,20 @@ const formatAmount = (rupees: number): string => {
 
 export const formatRupees = (rupees: number): string => `₹${formatAmount(rupees)}`;
 
+/** A rate keeps its paise: "₹12" or "₹12.50". */
+export const formatRate = (rupees: number): string =>
+  Number.isInteger(rupees)
+    ? formatRupees(rupees)
+    : `${formatRupees(Math.floor(rupees))}${rupees.toFixed(2).slice(-3)}`;
+
 export const formatFare = ({ fareMin, fareMax }: Fare): string =>
   fareMin === fareMax ? formatRupees(fareMin) : `${formatRupees(fareMin)}–${formatAmount(fareMax)}`;
 
 const ENDS = ['fareMin', 'fareMax'] as const;
+
+/** How much more `fare` is than `baseline` at both ends of the range; 0 if either end is not more. */
+export const getFareDifference = (fare: Fare, baseline: Fare): number =>
+  Math.max(0, Math.min(...ENDS.map(end => fare[end] - baseline[end])));
 
 /** Compared in integers, because 200 × 1.1 is a hair over 220 in floating point. */
 export const riseNeedsConsent = (accepted: Fare, fresh: Fare): boolean =>

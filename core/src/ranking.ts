@@ -1,19 +1,26 @@
-import {
-  isPriced,
-  type PricedQuote,
-  type Quote,
-  type UnavailableQuote,
-  type VehicleKind,
-} from './quote';
+import type { RideType } from './catalog';
+import { isPriced, type PricedQuote, type Quote, type UnavailableQuote } from './quote';
+import { getApplicableFilters, matchesFilters, type QuoteFilters } from './quoteFilters';
 
 export const SORT_ORDERS = ['cheapest', 'fastest', 'bestValue'] as const;
 export type SortOrder = (typeof SORT_ORDERS)[number];
 
+export interface RankingOptions {
+  /** Ranks only the quotes of this ride type. */
+  rideType?: RideType;
+  filters?: QuoteFilters;
+  /** Partners whose quotes are listed below the others and count in no minimum. */
+  setAsidePartnerIds?: readonly string[];
+}
+
 export interface Ranking {
   priced: PricedQuote[];
+  setAside: PricedQuote[];
   unavailable: UnavailableQuote[];
-  /** The one quote that wears the badge, whatever the sort. */
+  /** The one quote in `priced` that has the badge, whatever the sort. */
   cheapest: PricedQuote | undefined;
+  /** The cheapest quote that the filters hide, if it costs less than every quote in `priced`. */
+  cheaperHidden: PricedQuote | undefined;
 }
 
 type Comparer = (a: PricedQuote, b: PricedQuote) => number;
@@ -58,17 +65,56 @@ const comparerFor = (order: SortOrder, quotes: readonly PricedQuote[]): Comparer
   return (a, b) => scoreOf(a) - scoreOf(b) || breakTie(a, b);
 };
 
-/** The list that Compare shows: all quotes, or those of one kind of vehicle. */
+const findCheapest = (quotes: readonly PricedQuote[]): PricedQuote | undefined =>
+  quotes.reduce<PricedQuote | undefined>(
+    (cheapest, quote) => (!cheapest || byFare(quote, cheapest) < 0 ? quote : cheapest),
+    undefined,
+  );
+
+const sortQuotes = (quotes: PricedQuote[], order: SortOrder): PricedQuote[] =>
+  quotes.sort(comparerFor(order, quotes));
+
+interface QuoteGroups extends Pick<Ranking, 'priced' | 'setAside' | 'unavailable'> {
+  hidden: PricedQuote[];
+}
+
+const groupQuotes = (
+  quotes: readonly Quote[],
+  { rideType, filters = {}, setAsidePartnerIds = [] }: RankingOptions,
+): QuoteGroups => {
+  const applicableFilters = rideType ? getApplicableFilters(filters, rideType) : filters;
+  const groups: QuoteGroups = { priced: [], setAside: [], unavailable: [], hidden: [] };
+  for (const quote of quotes) {
+    if (rideType && quote.rideType !== rideType) continue;
+    const isSetAside = setAsidePartnerIds.includes(quote.partnerId);
+    if (!isPriced(quote)) groups.unavailable.push(quote);
+    else if (matchesFilters(quote, applicableFilters))
+      groups[isSetAside ? 'setAside' : 'priced'].push(quote);
+    else if (!isSetAside) groups.hidden.push(quote);
+  }
+  return groups;
+};
+
+/** The quote that has the badge in the ranking with these `options`, found without sorting. */
+export const findCheapestQuote = (
+  quotes: readonly Quote[],
+  options: RankingOptions,
+): PricedQuote | undefined => findCheapest(groupQuotes(quotes, options).priced);
+
+/** The list that Compare shows. */
 export const rankQuotes = (
   quotes: readonly Quote[],
   order: SortOrder,
-  kind?: VehicleKind,
+  options: RankingOptions = {},
 ): Ranking => {
-  const shown = quotes.filter(isPriced).filter(quote => !kind || quote.vehicleKind === kind);
-  const [cheapest] = shown.sort(byFare);
+  const { priced, setAside, unavailable, hidden } = groupQuotes(quotes, options);
+  const cheapest = findCheapest(priced);
+  const lowestFare = cheapest?.fareMin ?? Infinity;
   return {
-    priced: shown.sort(comparerFor(order, shown)),
-    unavailable: quotes.filter(quote => quote.status === 'unavailable').sort(byPartner),
+    priced: sortQuotes(priced, order),
+    setAside: sortQuotes(setAside, order),
+    unavailable: unavailable.sort(byPartner),
     cheapest,
+    cheaperHidden: findCheapest(hidden.filter(quote => quote.fareMin < lowestFare)),
   };
 };
