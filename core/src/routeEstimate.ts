@@ -16,9 +16,6 @@ export const estimateRoute = (offers: readonly RouteEstimate[]): RouteEstimate =
   durationMin: getMedian(offers.map(offer => offer.durationMin)),
 });
 
-/** "5.8 km" under 10 km, and "19 km" from there. */
-export const formatDistance = (km: number): string => `${Number(km.toFixed(km < 10 ? 1 : 0))} km`;
-
 /** "55 min", "2 h" or "2 h 5 min". */
 export const formatDuration = (durationMin: number): string => {
   const hours = Math.floor(Math.round(durationMin) / 60);

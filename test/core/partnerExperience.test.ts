@@ -17,7 +17,9 @@ test.each([
   [false, 4, { status: 'failed' }],
   [false, 4, { status: 'searching', endedAt: undefined }],
 ])('a recent failure is %s for a ride %d minutes ago with %o', (expected, minutesAgo, fields) => {
-  expect(getRecentPartnerFailures([createRide(minutesAgo, fields)], NOW).has('neem')).toBe(expected);
+  expect(getRecentPartnerFailures([createRide(minutesAgo, fields)], NOW).has('neem')).toBe(
+    expected,
+  );
 });
 
 test('a partner’s latest failure is the one reported', () => {

@@ -55,7 +55,11 @@ describe('sorting', () => {
 
   test('the badge follows the filter, and unavailable partners stand apart', () => {
     const suv = priced('b', 300, { vehicleKind: 'suv' });
-    expect(rankQuotes([unavailable('x'), priced('a', 100), suv], 'fastest', { filters: { vehicleKind: 'suv' } })).toMatchObject({
+    expect(
+      rankQuotes([unavailable('x'), priced('a', 100), suv], 'fastest', {
+        filters: { vehicleKind: 'suv' },
+      }),
+    ).toMatchObject({
       priced: [suv],
       unavailable: [unavailable('x')],
       cheapest: suv,
@@ -98,7 +102,9 @@ describe('for any quotes', () => {
   test('set-aside partners change nothing about the other quotes', () => {
     fc.assert(
       fc.property(quoteLists, sorts, rankingOptions, (quotes, sort, options) => {
-        const others = quotes.filter(quote => !options.setAsidePartnerIds.includes(quote.partnerId));
+        const others = quotes.filter(
+          quote => !options.setAsidePartnerIds.includes(quote.partnerId),
+        );
         expect({ ...rankQuotes(quotes, sort, options), setAside: [] }).toEqual(
           rankQuotes(others, sort, { ...options, setAsidePartnerIds: [] }),
         );
@@ -122,7 +128,9 @@ describe('for any quotes', () => {
       fc.property(quoteLists, sorts, rankingOptions, (quotes, sort, options) => {
         const { cheapest, cheaperHidden } = rankQuotes(quotes, sort, options);
         const unfiltered = findCheapestQuote(quotes, { ...options, filters: {} });
-        expect(cheaperHidden).toBe(unfiltered?.fareMin === cheapest?.fareMin ? undefined : unfiltered);
+        expect(cheaperHidden).toBe(
+          unfiltered?.fareMin === cheapest?.fareMin ? undefined : unfiltered,
+        );
       }),
     );
   });

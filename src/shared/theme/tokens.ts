@@ -54,6 +54,21 @@ export const darkColors: Colors = {
   scrim: 'rgba(0, 0, 0, 0.7)',
 };
 
+/** The grounds of partners' marks, in both themes. White has a contrast of at least 4.5 on each. */
+export const partnerColors = [
+  '#2B6A9E',
+  '#6B3FA0',
+  '#A3305F',
+  '#B04E0C',
+  '#17757D',
+  '#4A5A1E',
+  '#3B4FB0',
+  '#7A5A00',
+  '#8C2F2F',
+  '#46566B',
+  '#8A3A8C',
+];
+
 export const space = { xs: 4, sm: 8, md: 12, lg: 16, edge: 20, xl: 24, xxl: 32 } as const;
 export const radius = { badge: 6, control: 12, popup: 16, sheet: 20, round: 999 } as const;
 export const size = { touch: 48, button: 52 } as const;

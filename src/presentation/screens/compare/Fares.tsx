@@ -54,7 +54,10 @@ export const Fares = ({ comparison }: { comparison: Comparison }): ReactElement 
   const { trip, quotes } = comparison;
   const [order, setOrder] = useState<SortOrder>('cheapest');
   const [kind, setKind] = useState<VehicleKind>();
-  const ranking = useMemo(() => rankQuotes(quotes, order, kind), [quotes, order, kind]);
+  const ranking = useMemo(
+    () => rankQuotes(quotes, order, { filters: { vehicleKind: kind } }),
+    [quotes, order, kind],
+  );
   const isLoading = isAsking(comparison);
   const openQuote = useOpenQuote();
   const open = useCallback((quote: PricedQuote) => openQuote(trip, quote), [openQuote, trip]);
