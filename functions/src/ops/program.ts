@@ -7,7 +7,8 @@ import type { Plan, StoredCatalog } from './catalogStore';
 import { SHIPPED_CITY_FILE, loadCities, onOrOff, switchBus } from './cities';
 import { listCities, listPartners } from './listings';
 import { newPartner, type TypedPartner } from './newPartner';
-import { addPartner, enablePartner, switchPartner } from './partners';
+import { addPartner, enablePartner, setPartner, switchPartner, type AddOptions } from './partners';
+import { addSettingsOptions, type PartnerSettings } from './partnerSettings';
 import { runPlaceImport } from './placeImport';
 import { changeProject, counted, openProject } from './project';
 
@@ -68,12 +69,12 @@ addCheck(cities, readCityFile);
 const partners = program
   .command('partners')
   .alias('partner')
-  .description('list and add partners, switch them on and off, enable them by city');
+  .description('list, add and change partners, switch them on and off, enable them by city');
 partners
   .command('list')
   .description('show each partner and its cities')
   .action(() => show(listPartners));
-partners
+const addCommand = partners
   .command('add')
   .description('add a partner, switched off and in no city')
   .argument('<name...>', 'the name that riders see')
@@ -83,10 +84,16 @@ partners
   .option('--external-id <id>', 'what the protocol calls this partner, in its exact spelling')
   .option('--needs-link', 'riders must link their account before booking')
   .option('--id <id>', 'its id in Kitna (default: made from the name)')
-  .option('--replace', 'change the partner with this id, keeping its switch and cities')
-  .action((name: string[], options: Omit<TypedPartner, 'name'> & { replace?: boolean }) =>
+  .option('--replace', 'change the partner with this id, keeping its switch, cities and settings')
+  .action((name: string[], options: Omit<TypedPartner, 'name'> & AddOptions) =>
     change(addPartner(newPartner({ ...options, name }), options)),
   );
+addSettingsOptions(addCommand);
+addSettingsOptions(partners.command('set'))
+  .description("change a partner's support contacts, or whether it takes scheduled rides")
+  .usage('<partner...> [options]')
+  .argument('<partner...>', PARTNER)
+  .action((partner: string[], settings: PartnerSettings) => change(setPartner(partner, settings)));
 
 const bus = program.command('bus').description('switch Bus on or off by city');
 for (const on of [true, false]) {

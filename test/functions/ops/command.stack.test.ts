@@ -88,6 +88,24 @@ describe('a new project, step by step', () => {
     );
   });
 
+  it('sets the support contacts and scheduled rides of an existing partner', async () => {
+    await runOps(
+      'partners set Metro Cabs --support-phone 080 4000 1234 --support-url metro.example/help --scheduled-rides',
+    );
+    expect(await stored('partners/metro-cabs')).toMatchObject({
+      active: true,
+      takesScheduledRides: true,
+      support: { phone: '08040001234', url: 'https://metro.example/help' },
+    });
+  });
+
+  it('removes one support contact and keeps the other settings', async () => {
+    await runOps('partners set Metro Cabs --no-support-phone');
+    expect(await runOps('partners list')).toContain(
+      'takes scheduled rides; through ondc as seller.example; support at https://metro.example/help\n',
+    );
+  });
+
   it('changes no city when one of the list is unknown', async () => {
     await expect(runOps('bus on Pune Atlantis')).rejects.toHaveProperty(
       'message',
