@@ -101,6 +101,10 @@ service cloud.firestore {
         allow read: if isOwner();
       }
 
+      match /complaints/{complaintId} {
+        allow read: if isOwner();
+      }
+
       match /partnerLinks/{partnerId} {
         allow read: if isOwner();
       }

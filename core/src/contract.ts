@@ -2,6 +2,7 @@ import * as z from 'zod';
 import { mobileSchema } from './account';
 import { RIDE_TYPES, type RideType } from './catalog';
 import { MAX_RUPEES } from './fare';
+import { COMPLAINT_DECISIONS, complaintFormSchema } from './complaint';
 import { pointSchema } from './geo';
 import { MAX_SEARCH_LENGTH, MIN_SEARCH_LENGTH, type FoundPlace } from './place';
 import { offerSchema, type NearbyVehicle, type PricedQuote, type Quote } from './quote';
@@ -65,6 +66,13 @@ export const requestSchemas = {
   closeRide: ofRide,
   rateRide: ofRide.extend({ rating: z.int().min(1).max(5) }),
   createShareLink: ofRide,
+  getHelpOptions: ofPartner,
+  raiseComplaint: complaintFormSchema.extend({
+    rideId: idSchema,
+    /** The same key twice gives the same complaint. */
+    complaintKey: idSchema,
+  }),
+  decideComplaint: z.object({ complaintId: idSchema, decision: z.enum(COMPLAINT_DECISIONS) }),
   deleteAccount: nothing,
 };
 
@@ -92,6 +100,9 @@ export interface Replies {
   closeRide: Nothing;
   rateRide: Nothing;
   createShareLink: { url: string };
+  getHelpOptions: { takesComplaints: boolean };
+  raiseComplaint: { complaintId: string };
+  decideComplaint: Nothing;
   deleteAccount: Nothing;
 }
 

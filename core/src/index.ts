@@ -1,5 +1,6 @@
 export * from './account';
 export * from './catalog';
+export * from './complaint';
 export * from './contract';
 export * from './fare';
 export * from './geo';

@@ -45,6 +45,13 @@ export const REFUSALS = {
     'failed-precondition',
     'We are still cancelling a ride with its partner. Try again in a few minutes.',
   ],
+
+  ride_not_booked: ['failed-precondition', 'This ride never reached the partner.'],
+  complaint_too_late: ['failed-precondition', 'Complaints can be made for 30 days after a ride.'],
+  complaint_unsupported: ['failed-precondition', 'This partner takes no complaints through Kitna.'],
+  complaint_limit: ['resource-exhausted', 'No more complaints can be made about this ride.'],
+  complaint_not_found: ['not-found', 'We could not find that complaint.'],
+  decision_not_allowed: ['failed-precondition', 'This complaint has changed. Take another look.'],
 } as const satisfies Record<string, readonly [RefusalCode, string]>;
 
 export type RefusalReason = keyof typeof REFUSALS;

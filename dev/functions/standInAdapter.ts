@@ -5,7 +5,8 @@ import {
   type PartnerAdapter,
   type PartnerCall,
 } from '../../functions/src/partners/adapter';
-import { STATUS, type Action, type BodyOf } from '../partners/protocol';
+import { COMPLAINT_WEBHOOK, STATUS, type Action, type BodyOf } from '../partners/protocol';
+import { createComplaintWebhook, type FetchReply } from './complaintWebhook';
 import { postJson } from './postJson';
 
 const createPartnerError = (status: number): Error => {
@@ -20,7 +21,11 @@ export const standInAdapter = (origin: string): PartnerAdapter => {
   const agentsByPartnerId: Record<string, Agent> = {};
 
   const ask = async <Name extends Action, Answer>(
-    { partner, riderId, signal }: PartnerCall,
+    {
+      partner,
+      riderId,
+      signal,
+    }: Pick<PartnerCall, 'riderId' | 'signal'> & { partner: { id: string } },
     action: Name,
     fields: Omit<BodyOf<Name>, 'riderId'>,
   ): Promise<Answer> => {
@@ -31,6 +36,9 @@ export const standInAdapter = (origin: string): PartnerAdapter => {
     if (status !== 200) throw createPartnerError(status);
     return JSON.parse(text) as Answer;
   };
+
+  const fetchReply: FetchReply = ({ partnerId, riderId, complaintId }, signal) =>
+    ask({ partner: { id: partnerId }, riderId, signal }, 'complaintReply', { complaintId });
 
   return {
     quote: async (call, { trip, rideTypes }) =>
@@ -45,6 +53,15 @@ export const standInAdapter = (origin: string): PartnerAdapter => {
     cancel: call => ask(call, 'cancel', { rideId: call.rideId }),
     rate: (call, rating) => ask(call, 'rate', { rideId: call.rideId, rating }),
     nearby: (call, point) => ask(call, 'nearby', { point }),
+    complaints: {
+      send: (call, action) => {
+        const { id: complaintId, rideId, category, description } = call.complaint;
+        return ask(call, 'complaint', { complaintId, rideId, category, description, action });
+      },
+      fetchReply: ({ partner, riderId, complaint, signal }) =>
+        fetchReply({ partnerId: partner.id, riderId, complaintId: complaint.id }, signal),
+    },
+    endpoints: host => ({ [COMPLAINT_WEBHOOK]: createComplaintWebhook(host, fetchReply) }),
     link: {
       consentUrl: ({ id }, link) => `${origin}/consent/${id}?${new URLSearchParams(link)}`,
       exchangeCode: (call, code) => ask(call, 'token', { code }),

@@ -1,4 +1,5 @@
 import { book, cancelBooking, feeOf, findBooking } from './bookings';
+import { findComplaint, receiveComplaintAction } from './complaints';
 import { redeemCode } from './consent';
 import { vehiclesNear } from './nearby';
 import type { Action, BodyOf, STATUS } from './protocol';
@@ -61,9 +62,25 @@ const handlers: Handlers = {
     booking.rating = rating;
     return { json: null };
   },
+
+  // The booking is not required, because a restart of this server forgets all bookings.
+  complaint: ({ action, ...request }) =>
+    receiveComplaintAction(request, action) ? { json: null } : 'refused',
+
+  complaintReply: ({ complaintId, partnerId }) => {
+    const complaint = findComplaint(complaintId, partnerId);
+    return complaint ? { json: complaint.replies.at(-1) ?? null } : 'refused';
+  },
 };
 
-const ABOUT_A_BOOKED_RIDE: Action[] = ['follow', 'fee', 'cancel', 'rate'];
+const ABOUT_A_BOOKED_RIDE: Action[] = [
+  'follow',
+  'fee',
+  'cancel',
+  'rate',
+  'complaint',
+  'complaintReply',
+];
 
 export const perform = <Name extends Action>(
   action: Name,

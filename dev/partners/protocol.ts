@@ -1,4 +1,4 @@
-import { RIDE_TYPES, offerSchema, pointSchema, tripSchema } from '@kitna/core';
+import { complaintFormSchema, RIDE_TYPES, offerSchema, pointSchema, tripSchema } from '@kitna/core';
 import * as z from 'zod';
 
 const fromRider = z.object({ riderId: z.string(), token: z.string().optional() });
@@ -19,9 +19,18 @@ export const actionSchemas = {
   fee: aboutRide,
   cancel: aboutRide,
   rate: aboutRide.extend({ rating: z.number() }),
+  complaint: aboutRide.extend({
+    ...complaintFormSchema.shape,
+    complaintId: z.string(),
+    action: z.enum(['open', 'escalate', 'close']),
+  }),
+  complaintReply: fromRider.extend({ complaintId: z.string() }),
 };
 
 export type Action = keyof typeof actionSchemas;
 export type BodyOf<Name extends Action> = z.infer<(typeof actionSchemas)[Name]>;
 
 export const STATUS = { tokenRefused: 401, refused: 403, broken: 500 } as const;
+
+/** The function that a partner notifies when it has replied to a complaint. */
+export const COMPLAINT_WEBHOOK = 'standInComplaintWebhook';

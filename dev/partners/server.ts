@@ -3,6 +3,7 @@ import express, { type ErrorRequestHandler } from 'express';
 import type { RequestListener } from 'node:http';
 import * as z from 'zod';
 import { ondcNetwork } from '../ondc/network';
+import { complaintRoutes } from './complaintRoutes';
 import { consentRoutes } from './consentRoutes';
 import { controlRoutes } from './controlRoutes';
 import { handlePartnerRequest, PARTNER_PATH_PREFIX } from './partnerRoutes';
@@ -18,7 +19,7 @@ const app = express()
   .disable('etag')
   .use(consentRoutes)
   .use('/ondc', ondcNetwork)
-  .use(cors({ origin: LOOPBACK_ORIGIN }), controlRoutes)
+  .use(cors({ origin: LOOPBACK_ORIGIN }), controlRoutes, complaintRoutes)
   .use(explainBadInput);
 
 /** Partner calls bypass Express, so that one process can stand in for every partner under load. */

@@ -1,4 +1,4 @@
-import { partnerSchema, type City, type Partner } from '@kitna/core';
+import { partnerSchema, type City, type Partner, type PartnerSupport } from '@kitna/core';
 import type { Firestore } from 'firebase-admin/firestore';
 import { applyChanges, type Change } from '../../functions/src/ops/catalogStore';
 import { SHIPPED_CITY_FILE, newCity } from '../../functions/src/ops/cities';
@@ -21,7 +21,15 @@ const partnerIdsIn = (cityId: string): string[] =>
     ({ id }) => id,
   );
 
-export const seedPartners = (): Partner[] => PARTNERS.map(partner => partnerSchema.parse(partner));
+/** The phone number is invalid, so that a real phone reaches nobody. */
+const createSupport = (partnerId: string): PartnerSupport => ({
+  phone: '+910000000000',
+  email: `help@${partnerId}.example`,
+  url: `https://${partnerId}.example/help`,
+});
+
+export const seedPartners = (): Partner[] =>
+  PARTNERS.map(partner => partnerSchema.parse({ ...partner, support: createSupport(partner.id) }));
 
 export const seedCities = (): City[] =>
   readCityFile(SHIPPED_CITY_FILE).map(row => ({

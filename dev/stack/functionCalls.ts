@@ -6,6 +6,8 @@ import type { Supervisor } from './supervisor';
 /** More often than in production, because every reload loses the waiting scheduler's timers. */
 const SWEEP_EVERY_MS = 15 * SECOND_MS;
 
+const SWEEP_FUNCTIONS = ['sweepRides', 'sweepComplaints'];
+
 /** The functions that a first ride waits for. The others start on their first call. */
 const WARMED_FUNCTIONS: (CallableName | 'ondc')[] = [
   'nearbyVehicles',
@@ -63,14 +65,17 @@ export const warmFunctions = async (address: StackAddress): Promise<void> => {
 };
 
 /** The emulator never fires a schedule, but runs the function on a POST to this name. */
-const runSweep = async (address: StackAddress): Promise<void> => {
-  const response = await fetch(functionUrl(address, 'sweepRides-0'), { method: 'POST' });
+const runSweep = async (address: StackAddress, functionName: string): Promise<void> => {
+  const response = await fetch(functionUrl(address, `${functionName}-0`), { method: 'POST' });
   const answer = await response.text();
   if (!response.ok) throw new Error(`The sweep answered ${response.status}: ${answer}`);
 };
 
 export const sweepOnTimer = (supervisor: Supervisor): void => {
   // A sweep that meets a reload fails; its cause is in the log, and the next one makes it good.
-  const timer = setInterval(() => runSweep(supervisor.address).catch(() => {}), SWEEP_EVERY_MS);
+  const timer = setInterval(
+    () => Promise.allSettled(SWEEP_FUNCTIONS.map(name => runSweep(supervisor.address, name))),
+    SWEEP_EVERY_MS,
+  );
   supervisor.onStop(() => clearInterval(timer));
 };

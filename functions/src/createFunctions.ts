@@ -1,6 +1,10 @@
 import { deleteAccount } from './account/deleteAccount';
 import { ensureUser } from './account/ensureUser';
 import type { Backend } from './backend';
+import { decideComplaint } from './complaints/decideComplaint';
+import { getHelpOptions } from './complaints/getHelpOptions';
+import { raiseComplaint } from './complaints/raiseComplaint';
+import { sweepComplaints } from './complaints/sweepComplaints';
 import { linkCallback } from './partners/linkCallback';
 import { linkPartner } from './partners/linkPartner';
 import { unlinkPartner } from './partners/unlinkPartner';
@@ -34,6 +38,10 @@ export const createFunctions = (backend: Backend): Record<string, unknown> => ({
   rateRide: rateRide(backend),
   createShareLink,
   tripPage,
+  getHelpOptions: getHelpOptions(backend),
+  raiseComplaint: raiseComplaint(backend),
+  decideComplaint: decideComplaint(backend),
+  sweepComplaints: sweepComplaints(backend),
   deleteAccount: deleteAccount(backend),
   ...adapterEndpoints(backend),
 });

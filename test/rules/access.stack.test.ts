@@ -43,6 +43,8 @@ it.each<[string, string[], string[], object]>([
   ['{user}/rides/ride1', READ, NOTHING, { status: 'completed' }],
   ['{user}/ridePositions/ride1', READ, NOTHING, { lat: 12, lng: 77 }],
   ['{user}/partnerLinks/koel', READ, NOTHING, { status: 'linked' }],
+  ['{user}/complaints/complaint1', READ, NOTHING, { status: 'resolved' }],
+  ['{user}/complaintSyncs/complaint1', NOTHING, NOTHING, { pendingAction: 'open' }],
   ['{user}/partnerTokens/koel', NOTHING, NOTHING, { token: 'secret' }],
   ['{user}/bookings/ride1', NOTHING, NOTHING, { state: {} }],
   ['{user}/locks/rideCreation', NOTHING, NOTHING, { rideId: 'ride1' }],
@@ -65,7 +67,14 @@ it.each<[string, string[], string[], object]>([
 
 it('lets nobody query across riders', async () => {
   const { owner } = await newActors();
-  for (const name of ['places', 'contacts', 'rides', 'ridePositions', 'partnerLinks']) {
+  for (const name of [
+    'places',
+    'contacts',
+    'rides',
+    'ridePositions',
+    'partnerLinks',
+    'complaints',
+  ]) {
     expect(await isAllowed(getDocs(collectionGroup(owner, name))), name).toBe(false);
   }
 });

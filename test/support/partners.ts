@@ -6,7 +6,11 @@ import { testStack } from './address';
 
 export type { Behaviour, Scenario } from '../../dev/partners/scenarios';
 
-const control = async <Answer>(method: string, path: string, body?: object): Promise<Answer> => {
+export const control = async <Answer>(
+  method: string,
+  path: string,
+  body?: object,
+): Promise<Answer> => {
   const url = urlOf(testStack, 'partners') + path;
   const response = await fetch(url, { method, body: body && JSON.stringify(body) });
   if (!response.ok) throw new Error(`${method} ${path}: ${await response.text()}`);

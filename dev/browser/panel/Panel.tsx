@@ -2,6 +2,7 @@ import { onAuthStateChanged } from 'firebase/auth';
 import { useEffect, useState, type ReactNode } from 'react';
 import { browserServices } from '../services';
 import { CityPicker } from './CityPicker';
+import { ComplaintControls } from './ComplaintControls';
 import { OutboxLog } from './OutboxLog';
 import './panel.css';
 import { PartnerControls } from './PartnerControls';
@@ -23,6 +24,7 @@ export function Panel(): ReactNode {
         <>
           <CityPicker />
           <PartnerControls uid={uid} />
+          <ComplaintControls uid={uid} />
         </>
       )}
       <OutboxLog />

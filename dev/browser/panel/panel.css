@@ -80,6 +80,12 @@
   font-weight: 600;
 }
 
+.panel .actions {
+  display: grid;
+  grid-auto-flow: column;
+  gap: 8px;
+}
+
 .segments {
   display: flex;
   padding: 4px;

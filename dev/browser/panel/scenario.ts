@@ -30,7 +30,7 @@ useChoicesByRider.subscribe(all => localStorage.setItem(STORAGE_KEY, JSON.string
 
 export const useChoices = (uid: string): Choices => useChoicesByRider(all => all[uid] ?? USUAL);
 
-const callPartners = async (method: string, path: string, body = {}): Promise<void> => {
+export const callPartners = async (method: string, path: string, body = {}): Promise<void> => {
   const response = await fetch(`http://${localStack.host}:${localStack.partnersPort}${path}`, {
     method,
     headers: { 'Content-Type': 'application/json' },

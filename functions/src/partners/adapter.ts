@@ -13,6 +13,7 @@ import type {
   TripKind,
 } from '@kitna/core';
 import type { HttpsFunction, HttpsOptions } from 'firebase-functions/https';
+import type { ComplaintAdapter, ComplaintHost } from './complaintAdapter';
 
 /** Anything that survives JSON. */
 export type AdapterData = Record<string, unknown>;
@@ -115,7 +116,7 @@ export interface PushTarget {
 }
 
 /** What Kitna offers an adapter whose partners call back. */
-export interface AdapterHost {
+export interface AdapterHost extends ComplaintHost {
   /** Applies news at once. It is ignored unless the ride exists and is that partner's. */
   pushUpdate: (ride: PushTarget, update: RideUpdate) => Promise<void>;
   /** Like `pushUpdate` with only a position, but it usually costs one write and no read. */
@@ -147,6 +148,7 @@ export interface PartnerAdapter {
   nearby?: (call: PartnerCall, point: Point) => Promise<Omit<NearbyVehicle, 'partnerId'>[]>;
   link?: AccountLinking;
   rate?: (call: RideCall, rating: number) => Promise<void>;
+  complaints?: ComplaintAdapter;
   /** Removes whatever the adapter itself stored about a rider. */
   forgetRider?: (riderId: string) => Promise<void>;
   /** HTTP functions to deploy, by name. */

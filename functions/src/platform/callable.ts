@@ -34,6 +34,9 @@ export const CALLS_PER_MINUTE: Record<CallableName, number> = {
   closeRide: 10,
   rateRide: 20,
   createShareLink: 20,
+  getHelpOptions: 30,
+  raiseComplaint: 20,
+  decideComplaint: 20,
   deleteAccount: 5,
 };
 

@@ -1,11 +1,13 @@
 import { idSchema } from '@kitna/core';
 import type { HttpsFunction } from 'firebase-functions/https';
 import type { Backend } from '../backend';
+import { complaintHost } from '../complaints/complaintHost';
 import type { AdapterHost } from '../partners/adapter';
 import { applyPartnerUpdate } from './rideChanges';
 import { changeRide, readRide } from './rideStore';
 
 const adapterHost = (backend: Backend): AdapterHost => ({
+  ...complaintHost,
   pushPosition: (ride, position) => adapterHost(backend).pushUpdate(ride, { position }),
   pushUpdate: async ({ riderId, rideId, partnerId }, update) => {
     const news = applyPartnerUpdate(update, Date.now());

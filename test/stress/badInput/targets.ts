@@ -11,6 +11,7 @@ import { createBookingRequest } from '../../functions/support/bookingRequest';
 import { COMMUTE, INDIRANAGAR } from '../../functions/support/samples';
 import { storeRide } from '../../functions/support/storeRide';
 import { CONFIG, DRIVER, orderCallback, stopsWith, tagGroup } from '../../ondc/fixtures';
+import { createComplaintRequest } from '../../support/complaints';
 import { createCallRequest, type HttpRequest } from '../../support/httpClient';
 import { answerConsent } from '../../support/partners';
 import type { TestRider } from '../../support/rider';
@@ -34,7 +35,7 @@ const LINKABLE_PARTNER = { partnerId: 'koel' };
 const FEE_OPTIONS = { acceptedFee: 30, acceptsUnknownFee: true, feeOnly: true };
 
 const createCallTarget = (
-  path: CallableName | 'followRide' | 'sweepRides-0',
+  path: CallableName | 'followRide' | 'sweepRides-0' | 'sweepComplaints-0',
   prepareData: Target['prepareData'],
 ): Target => ({
   path,
@@ -84,6 +85,9 @@ const bookRide = async (rider: TestRider, partnerId = 'neem'): Promise<{ rideId:
   return { rideId: reply.rideId };
 };
 
+const prepareComplaintRequest = async ({ uid }: TestRider): Promise<object> =>
+  createComplaintRequest((await storeRide(uid)).rideId);
+
 const prepareShareUrl = async (rider: TestRider): Promise<string> => {
   const { url } = await rider.call('createShareLink', await storeRide(rider.uid));
   return url;
@@ -125,6 +129,13 @@ export const TARGETS: Target[] = [
     rating: 4,
   })),
   createCallTarget('createShareLink', ({ uid }) => storeRide(uid)),
+  createCallTarget('getHelpOptions', () => ({ partnerId: 'neem' })),
+  markSingleUse(createCallTarget('raiseComplaint', prepareComplaintRequest)),
+  createCallTarget('decideComplaint', async rider => ({
+    ...(await rider.call('raiseComplaint', await prepareComplaintRequest(rider))),
+    decision: 'close',
+  })),
+  createCallTarget('sweepComplaints-0', () => ({})),
   markSingleUse(createCallTarget('deleteAccount', () => ({ unknownField: 'value' }))),
   createCallTarget('followRide', async rider => ({
     ...(await bookRide(rider)),

@@ -1,0 +1,112 @@
+import * as z from 'zod';
+import type { Ride } from './ride';
+import { tidyLine } from './text';
+import { DAY_MS, type IsoTime } from './time';
+
+export const COMPLAINT_CATEGORIES = [
+  'overcharged',
+  'lost_item',
+  'extra_demanded',
+  'detour',
+  'unsafe',
+  'other',
+] as const;
+export type ComplaintCategory = (typeof COMPLAINT_CATEGORIES)[number];
+
+/** Shown to the rider, and sent to the partner as the complaint's subject. */
+export const COMPLAINT_TITLES: Record<ComplaintCategory, string> = {
+  overcharged: 'I was charged too much',
+  lost_item: 'I left something behind',
+  extra_demanded: 'The driver asked for extra',
+  detour: 'The driver took a long way',
+  unsafe: 'I felt unsafe',
+  other: 'I had another problem',
+};
+
+export const MAX_COMPLAINT_LENGTH = 1000;
+export const COMPLAINT_WINDOW_MS = 30 * DAY_MS;
+
+/** Tidies each line of `text`, and keeps at most one empty line between paragraphs. */
+export const tidyParagraphs = (text: string): string =>
+  text
+    .split(/\r\n?|\n/)
+    .map(tidyLine)
+    .join('\n')
+    .replace(/\n{3,}/g, '\n\n')
+    .trim();
+
+export const complaintFormSchema = z.object({
+  category: z.enum(COMPLAINT_CATEGORIES),
+  description: z
+    .string()
+    .overwrite(tidyParagraphs)
+    .min(1, 'Describe what happened.')
+    .max(MAX_COMPLAINT_LENGTH, 'Use at most 1,000 characters.'),
+});
+
+/** `close` ends a complaint without accepting an answer. */
+export const COMPLAINT_DECISIONS = ['accept', 'escalate', 'close'] as const;
+export type ComplaintDecision = (typeof COMPLAINT_DECISIONS)[number];
+
+/** An escalated complaint passes through `sending`, `sent` and `answered` a second time. */
+export const OPEN_COMPLAINT_STATUSES = ['sending', 'sent', 'answered'] as const;
+export type ComplaintStatus = (typeof OPEN_COMPLAINT_STATUSES)[number] | 'resolved' | 'closed';
+
+export interface ComplaintEntry {
+  /** `answer` and `question` come from the partner, and the decisions from the rider. */
+  type: 'sent' | 'answer' | 'question' | ComplaintDecision | 'expired';
+  at: IsoTime;
+  /** The partner's own text. */
+  message?: string;
+  /** The refund that an answer offers, in rupees. Null if the partner states no amount. */
+  refund?: number | null;
+}
+
+/** `users/{uid}/complaints/{id}` */
+export interface Complaint extends z.infer<typeof complaintFormSchema> {
+  id: string;
+  userId: string;
+  rideId: string;
+  partnerId: string;
+  partnerName: string;
+  status: ComplaintStatus;
+  /** Oldest first. */
+  timeline: ComplaintEntry[];
+  /** Set while the status is `sent`. */
+  answerDueAt?: IsoTime;
+  createdAt: IsoTime;
+  updatedAt: IsoTime;
+}
+
+export const hasReachedPartner = (ride: Ride): boolean =>
+  ride.status === 'completed' || (ride.partnerRideId ?? ride.driver) !== undefined;
+
+export const isInComplaintWindow = ({ endedAt }: Ride, now: number): boolean =>
+  endedAt === undefined || now - Date.parse(endedAt) <= COMPLAINT_WINDOW_MS;
+
+export const isComplaintOpen = ({ status }: Complaint): boolean =>
+  OPEN_COMPLAINT_STATUSES.some(openStatus => openStatus === status);
+
+export const hasTimelineEntry = ({ timeline }: Complaint, type: ComplaintEntry['type']): boolean =>
+  timeline.some(entry => entry.type === type);
+
+export const isAnswerOverdue = ({ answerDueAt }: Complaint, now: number): boolean =>
+  answerDueAt !== undefined && now >= Date.parse(answerDueAt);
+
+export const isDecisionAllowed = (
+  complaint: Complaint,
+  decision: ComplaintDecision,
+  now: number,
+): boolean => {
+  const isAnswered = complaint.status === 'answered';
+  switch (decision) {
+    case 'accept':
+      return isAnswered;
+    case 'escalate':
+      return (
+        !hasTimelineEntry(complaint, 'escalate') && (isAnswered || isAnswerOverdue(complaint, now))
+      );
+    case 'close':
+      return isAnswered || complaint.status === 'sent';
+  }
+};

@@ -1,0 +1,97 @@
+import {
+  hasReachedPartner,
+  isInComplaintWindow,
+  toIso,
+  type CheckedRequestOf,
+  type Complaint,
+  type Ride,
+} from '@kitna/core';
+import type { HttpsFunction } from 'firebase-functions/https';
+import { createHash } from 'node:crypto';
+import type { Backend } from '../backend';
+import { secretsOf, type Adapters } from '../partners/adapter';
+import { callable } from '../platform/callable';
+import { db, readDocument, requireUser, ridesOf } from '../platform/firestore';
+import { refusal } from '../platform/refusal';
+import { getComplaintCollection, readComplaint, writeComplaintState } from './complaintStore';
+import { findRecipient } from './findRecipient';
+import { readBookingDetails } from './readBooking';
+import { MIN_SYNC_DELAY_MS, type ComplaintState } from './reduceComplaint';
+import { FIRST_ATTEMPT_TIMEOUT_MS, syncComplaint } from './syncComplaint';
+
+export const MAX_COMPLAINTS_PER_RIDE = 12;
+
+/** Includes `riderId`, because partners use the id as an idempotency key across riders. */
+const getComplaintId = (riderId: string, complaintKey: string): string =>
+  createHash('sha256').update(`${riderId}/complaints/${complaintKey}`).digest('hex').slice(0, 32);
+
+const requireEligibleRide = async (
+  riderId: string,
+  rideId: string,
+  adapters: Adapters,
+): Promise<Ride> => {
+  const ride = (await ridesOf(riderId).doc(rideId).get()).data();
+  if (!ride) throw refusal('ride_not_found');
+  if (!hasReachedPartner(ride)) throw refusal('ride_not_booked');
+  if (!isInComplaintWindow(ride, Date.now())) throw refusal('complaint_too_late');
+  if (!(await findRecipient(ride.partnerId, adapters))) throw refusal('complaint_unsupported');
+
+  const rideComplaints = getComplaintCollection(riderId).where('rideId', '==', rideId);
+  const { count } = (await rideComplaints.count().get()).data();
+  if (count >= MAX_COMPLAINTS_PER_RIDE) throw refusal('complaint_limit');
+  return ride;
+};
+
+const createComplaint = (
+  id: string,
+  ride: Ride,
+  { category, description }: CheckedRequestOf<'raiseComplaint'>,
+): Complaint => {
+  const createdAt = toIso(Date.now());
+  return {
+    id,
+    userId: ride.userId,
+    rideId: ride.id,
+    partnerId: ride.partnerId,
+    partnerName: ride.partnerName,
+    category,
+    description,
+    status: 'sending',
+    timeline: [],
+    createdAt,
+    updatedAt: createdAt,
+  };
+};
+
+/** Undefined, with nothing written, if a concurrent request has stored the same complaint. */
+const storeComplaint = async (complaint: Complaint): Promise<ComplaintState | undefined> => {
+  const { id, userId, rideId } = complaint;
+  const booking = await readBookingDetails(userId, rideId);
+  return db().runTransaction(async transaction => {
+    const { name, phone = booking.phone } = await requireUser(transaction, userId);
+    if (await readDocument(transaction, getComplaintCollection(userId).doc(id))) return undefined;
+    const state: ComplaintState = {
+      complaint,
+      sync: {
+        rider: { name, phone },
+        rideStateJson: JSON.stringify(booking.rideState),
+        pendingAction: 'open',
+        nextSyncAt: Date.now() + MIN_SYNC_DELAY_MS,
+      },
+    };
+    writeComplaintState(transaction, state);
+    return state;
+  });
+};
+
+export const raiseComplaint = ({ adapters }: Backend): HttpsFunction =>
+  callable('raiseComplaint', { secrets: secretsOf(adapters) }, async (request, { riderId }) => {
+    const complaintId = getComplaintId(riderId, request.complaintKey);
+    // First, because a retry must give the same complaint even after the 30 days have ended.
+    if (await readComplaint({ riderId, complaintId })) return { complaintId };
+
+    const ride = await requireEligibleRide(riderId, request.rideId, adapters);
+    const state = await storeComplaint(createComplaint(complaintId, ride, request));
+    if (state) await syncComplaint(state, adapters, FIRST_ATTEMPT_TIMEOUT_MS);
+    return { complaintId };
+  });

@@ -1,0 +1,8 @@
+import { onRequest, type HttpsFunction, type HttpsOptions } from 'firebase-functions/https';
+import { FUNCTION_DEFAULTS } from '../platform/callable';
+
+/** A public HTTP function for an adapter's `endpoints`. `handleRequest` must verify the caller. */
+export const createCallbackFunction = (
+  secrets: HttpsOptions['secrets'],
+  handleRequest: (...parameters: Parameters<HttpsFunction>) => Promise<void>,
+): HttpsFunction => onRequest({ ...FUNCTION_DEFAULTS, invoker: 'public', secrets }, handleRequest);
