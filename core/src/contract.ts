@@ -82,7 +82,8 @@ type Nothing = Record<string, never>;
 export interface Replies {
   ensureUser: { serverTime: IsoTime };
   getQuotes: { quotes: Quote[] };
-  placeSearch: { places: FoundPlace[] };
+  /** `hint` tells the rider what to paste instead of a link or code that holds no location. */
+  placeSearch: { places: FoundPlace[]; hint?: string };
   /** `retryAfterMs` is set where no partner has nearby vehicles. */
   nearbyVehicles: { vehicles: NearbyVehicle[]; retryAfterMs?: number };
   linkPartner: { url: string };

@@ -4,7 +4,7 @@ import { lineSchema } from './text';
 import { stopSchema, type Stop } from './trip';
 
 export const MIN_SEARCH_LENGTH = 3;
-export const MAX_SEARCH_LENGTH = 120;
+export const MAX_SEARCH_LENGTH = 500;
 
 export interface FoundPlace extends Point {
   /** "Koramangala" */

@@ -1,46 +1,64 @@
-import { readFileSync } from 'node:fs';
-import path from 'node:path';
-import type { FoundPlace, Point } from '@kitna/core';
-import { NameMatcher, UNMATCHED_WORD_FACTOR } from './nameMatcher';
-import { addTo, isArea, kmBetween, PLACE_DATA_FILE, type Place, type PlaceData } from './placeData';
-import { isWithin, Qualifiers, type Reading } from './qualifiers';
-import { nearnessPoints, Ranking } from './ranking';
+import type { FoundPlace, Point, Replies } from '@kitna/core';
+import type { CityRow } from './cityFile';
+import { IndexFiles } from './index/indexFiles';
+import { PlaceTable } from './index/placeTable';
+import { Vocabulary } from './index/vocabulary';
+import type { PastedPoint } from './pasted/coordinates';
+import { decodePlusCode } from './pasted/gridCodes';
+import { HINTS, parsePastedText } from './pasted/pastedText';
+import { isArea, kmBetween } from './placeData';
+import { AddressSearch } from './search/addressSearch';
+import { NameMatcher } from './search/nameMatcher';
+import { ALL_INDIA, getRegionAround } from './search/regions';
+import type { SearchContext } from './search/searchContext';
+import { searchText } from './search/searchText';
+import { TermExpander } from './search/terms';
 import { Surroundings } from './surroundings';
-import { Vocabulary } from './vocabulary';
-import { FILLER_WORDS } from './wordLists';
+import { parseAddress } from './text/address';
 import { soundOf, wordsOf } from './words';
 
 const MAX_RESULTS = 8;
-
-/** A longer query is a postal address, whose last words say the most. */
-const MAX_QUERY_WORDS = 10;
-/** When the building in an address is unknown, its locality or city is the next best thing. */
-const AREA_ONLY_FIT = 0.55;
-const CITY_ONLY_FIT = 0.35;
 const SAME_AREA_KM = 4;
 const SAME_SPOT_KM = 0.5;
 
-/** Finds places by what a rider types, and names the point under a pin. */
+/** Finds places by what a rider types or pastes, and names the point under a pin. */
 export class Gazetteer {
+  private readonly places: PlaceTable;
   private readonly vocabulary: Vocabulary;
-  private readonly qualifiers: Qualifiers;
+  private readonly expander: TermExpander;
   private readonly surroundings: Surroundings;
-  private readonly placesByKind = new Map<string, Place[]>();
+  private readonly cities: CityRow[];
 
-  constructor(data: PlaceData) {
-    this.vocabulary = new Vocabulary(data);
-    this.qualifiers = new Qualifiers(data);
-    this.surroundings = new Surroundings(data);
-    for (const place of data.places) addTo(this.placesByKind, place.kind, place);
+  constructor(files: IndexFiles) {
+    this.places = new PlaceTable(files);
+    this.vocabulary = new Vocabulary(files);
+    this.expander = new TermExpander(this.vocabulary);
+    this.surroundings = new Surroundings(this.places, files.metadata);
+    this.cities = files.metadata.cities;
   }
 
+  /** Answers any text: a name, an address, coordinates, a map link, a plus code or a DIGIPIN. */
+  resolveText(text: string, near?: Point): Replies['placeSearch'] {
+    const pasted = parsePastedText(text);
+    const pastedPoint = pasted.shortPlusCode
+      ? this.locatePlusCode(pasted.shortPlusCode, pasted.searchText, near)
+      : pasted.pastedPoint;
+    if (pastedPoint) {
+      return { places: [{ ...this.describePin(pastedPoint.point), approx: pastedPoint.approx }] };
+    }
+    if (pasted.shortPlusCode) return { places: [], hint: HINTS.plusCodeWithoutTown };
+    return { places: this.search(pasted.searchText, near), hint: pasted.hint };
+  }
+
+  /** Finds places by name or address. */
   search(text: string, near?: Point): FoundPlace[] {
     const results: FoundPlace[] = [];
-    for (const place of this.rank(queryWords(text), near)) {
+    for (const result of searchText(text, this.createContext(text, near))) {
+      const place = this.places.readPlace(result.place);
       const { name, lat, lng, kind } = place;
       // The centre of an area is not an address, however accurate its coordinates are.
-      const approx = place.approx || isArea(place);
-      const found = { name, address: this.surroundings.addressOf(place), lat, lng, kind, approx };
+      const approx = place.approx || isArea(place) || result.isSubstitute;
+      const found = { name, address: this.surroundings.getAddress(place), lat, lng, kind, approx };
       if (!results.some(earlier => looksTheSame(earlier, found))) results.push(found);
       if (results.length === MAX_RESULTS) break;
     }
@@ -51,52 +69,28 @@ export class Gazetteer {
     return this.surroundings.describePin(pin);
   }
 
-  private rank(words: string[], near: Point | undefined): Place[] {
-    if (words.length === 0) return [];
-    const matcher = new NameMatcher(this.vocabulary, this.placesByKind, words);
-    const ranking = new Ranking();
-    for (const reading of this.qualifiers.readingsOf(words, matcher, near)) {
-      // Once "Thane station" is found by name, the other stations around Thane are not wanted.
-      const isAnswered = ranking.leadingFit > UNMATCHED_WORD_FACTOR;
-      if (isAnswered && matcher.isVague(reading.words)) continue;
-      rankReading(reading, matcher, ranking, near);
-    }
-    return ranking.bestFirst();
+  private locatePlusCode(code: string, addressText: string, near?: Point): PastedPoint | undefined {
+    const address = parseAddress(addressText);
+    const location = new AddressSearch(
+      address,
+      this.createContext(addressText, near),
+    ).getLocation();
+    const reference = location ?? near;
+    // The code of a town that is not in the data may belong far from the rider.
+    const approx = !location && address.parts.length > 0;
+    return reference && { point: decodePlusCode(code, reference), approx };
+  }
+
+  private createContext(text: string, near: Point | undefined): SearchContext {
+    const { places, vocabulary, expander, surroundings, cities } = this;
+    const matcher = new NameMatcher(places, vocabulary, expander, wordsOf(text).at(-1));
+    const homeRegion = near ? getRegionAround(near, cities) : ALL_INDIA;
+    return { matcher, surroundings, cities, near, homeRegion };
   }
 }
 
-export function loadGazetteer(folder: string): Gazetteer {
-  const json = readFileSync(path.join(folder, PLACE_DATA_FILE), 'latin1');
-  return new Gazetteer(JSON.parse(json) as PlaceData);
-}
-
-function rankReading(reading: Reading, matcher: NameMatcher, ranking: Ranking, near?: Point): void {
-  const { area, factor, words } = reading;
-  const nearnessOf = (place: Place): number =>
-    area
-      ? (nearnessPoints(place, near) + nearnessPoints(place, area)) / 2
-      : nearnessPoints(place, near);
-  if (area)
-    ranking.add(
-      area,
-      factor * (area.kind === 'city' ? CITY_ONLY_FIT : AREA_ONLY_FIT),
-      nearnessOf(area),
-    );
-  for (const { places, fitOf } of matcher.candidatesFor(words)) {
-    for (const place of places) {
-      if (!isWithin(place, reading) || (area && place.kind === 'city')) continue;
-      const nearness = nearnessOf(place);
-      if (ranking.wouldKeep(place, factor, nearness))
-        ranking.add(place, factor * fitOf(place), nearness);
-    }
-  }
-}
-
-function queryWords(text: string): string[] {
-  // The last word stays, since "the" may be on its way to "Theni".
-  return wordsOf(text)
-    .filter((word, at, words) => !FILLER_WORDS.has(word) || at === words.length - 1)
-    .slice(-MAX_QUERY_WORDS);
+export function loadGazetteer(directory: string): Gazetteer {
+  return new Gazetteer(new IndexFiles(directory));
 }
 
 /** Whether a rider could not tell two results apart, or would not care to. */

@@ -1,58 +1,71 @@
 import type { Point } from '@kitna/core';
-import { distance } from 'geokdbush';
-import type { CityRow } from './cityFile';
-
-/** ASCII JSON, written beside the functions' bundle by the build, and read by the first search. */
-export const PLACE_DATA_FILE = 'place-data.json';
-
-/** Marks a station or airport code, which no query word can reach by prefix, sound or typo. */
-export const CODE_MARK = '###';
 
 export interface Place extends Point {
+  /** The position in the compiled index, where places are sorted by latitude. */
+  id: number;
   name: string;
   kind: string;
   state: string;
   pincode: string;
   importance: number;
   approx: boolean;
-  /** The name and each alias, as positions in `PlaceData.words`. */
-  labels: number[][];
 }
 
-export interface PlaceData {
-  places: Place[];
-  words: [text: string, sound: string, outline: string][];
-  /** Indexes into `words`, ordered by text. */
-  sortedWordIds: number[];
-  synonyms: string[][];
-  cities: CityRow[];
-  townsByPinPrefix: Record<string, string>;
+export interface Circle {
+  center: Point;
+  radiusKm: number;
 }
 
+export const KM_PER_DEGREE = 111.195;
+
+/** A terminal belongs to an airport within this distance. */
+export const TERMINAL_TO_AIRPORT_KM = 5;
+
+/** The lowest importance of a place that most riders in its city know. */
+const WELL_KNOWN_IMPORTANCE = 63;
+
+const NOTABLE_IMPORTANCE = 55;
 const AREA_KINDS = new Set(['city', 'town', 'locality', 'pincode']);
+const INTERCITY_KINDS = new Set(['city', 'town', 'airport', 'airport_terminal', 'rail_station']);
 
 /** Whether the place is a stretch of land, as opposed to a spot that a car can stop at. */
 export function isArea({ kind }: Pick<Place, 'kind'>): boolean {
   return AREA_KINDS.has(kind);
 }
 
-const WELL_KNOWN_IMPORTANCE = 63;
+export function isAirport({ kind }: Pick<Place, 'kind'>): boolean {
+  return kind === 'airport' || kind === 'airport_terminal';
+}
 
-export function isWellKnown({ importance }: Place): boolean {
+/** Whether riders travel to this kind of place from other cities. */
+export function isIntercity({ kind }: Pick<Place, 'kind'>): boolean {
+  return INTERCITY_KINDS.has(kind);
+}
+
+/** Only a notable place is recognised inside a longer text, or found from another city. */
+export function isNotable(place: Pick<Place, 'kind' | 'importance'>): boolean {
+  return isArea(place) || isIntercity(place) || place.importance >= NOTABLE_IMPORTANCE;
+}
+
+export function isWellKnown({ importance }: Pick<Place, 'importance'>): boolean {
   return importance >= WELL_KNOWN_IMPORTANCE;
 }
 
-/** Allocates nothing, unlike `metresBetween`: one search can measure ten thousand places. */
+/**
+ * The equirectangular distance, which is within 1% of `metresBetween` across India. It allocates
+ * nothing, and one search can measure ten thousand places.
+ */
 export function kmBetween(from: Point, to: Point): number {
-  return distance(from.lng, from.lat, to.lng, to.lat);
+  const northDegrees = to.lat - from.lat;
+  const eastDegrees = (to.lng - from.lng) * Math.cos(((from.lat + to.lat) * Math.PI) / 360);
+  return KM_PER_DEGREE * Math.sqrt(northDegrees * northDegrees + eastDegrees * eastDegrees);
 }
 
-interface Lists<Key, Item> {
-  get(key: Key): Item[] | undefined;
-  set(key: Key, items: Item[]): unknown;
+export function isInCircle(point: Point, { center, radiusKm }: Circle): boolean {
+  return kmBetween(point, center) <= radiusKm;
 }
 
-export function addTo<Key, Item>(lists: Lists<Key, Item>, key: Key, item: Item): void {
+export function addTo<Key, Item>(lists: Map<Key, Item[]>, key: Key, item: Item): void {
   const list = lists.get(key);
   if (list) list.push(item);
   else lists.set(key, [item]);

@@ -7,9 +7,7 @@ export const placeSearch = callable('placeSearch', {}, async request => {
   // Imported here, so that no other function loads the search libraries or the data.
   const { loadGazetteer } = await import('./gazetteer');
   gazetteer ??= loadGazetteer(__dirname);
-  const places =
-    'pin' in request
-      ? [gazetteer.describePin(request.pin)]
-      : gazetteer.search(request.text, request.near);
-  return { places };
+  return 'pin' in request
+    ? { places: [gazetteer.describePin(request.pin)] }
+    : gazetteer.resolveText(request.text, request.near);
 });

@@ -1,7 +1,15 @@
-import { cityAt, type FoundPlace, type Point } from '@kitna/core';
-import { around } from 'geokdbush';
-import KDBush from 'kdbush';
-import { isArea, isWellKnown, kmBetween, type Place, type PlaceData } from './placeData';
+import type { FoundPlace, Point } from '@kitna/core';
+import type { IndexMetadata } from './index/indexFiles';
+import type { PlaceSummary, PlaceTable } from './index/placeTable';
+import {
+  isAirport,
+  isArea,
+  isWellKnown,
+  kmBetween,
+  TERMINAL_TO_AIRPORT_KM,
+  type Place,
+} from './placeData';
+import { findServiceArea } from './search/regions';
 
 const RIGHT_THERE_KM = 0.06;
 const LANDMARK_KM = 0.3;
@@ -12,24 +20,36 @@ const OWN_TOWN_KM = 4;
 const NEAR_KM = 10;
 /** A service area reaches out to its airport, but an address this far out is another town's. */
 const CITY_PROPER_KM = 25;
+const MAX_CANDIDATES = 12;
+
+const NEIGHBOURHOOD_KINDS = ['locality', 'town'];
+const REMOTE_LANDMARK_KINDS = ['locality', 'town', 'city', 'pincode', 'rail_station', 'airport'];
 
 type Spot = Point & Pick<Place, 'name' | 'kind' | 'state' | 'pincode'>;
 
+function sortByDistance(places: PlaceSummary[], point: Point): PlaceSummary[] {
+  return places
+    .map(place => ({ place, km: kmBetween(point, place) }))
+    .sort((a, b) => a.km - b.km)
+    .map(({ place }) => place);
+}
+
 /** Says where a point is, in the words of the places around it. */
 export class Surroundings {
-  private readonly tree: KDBush;
+  private readonly spotKinds: string[];
 
-  constructor(private readonly data: PlaceData) {
-    this.tree = new KDBush(data.places.length);
-    for (const { lng, lat } of data.places) this.tree.add(lng, lat);
-    this.tree.finish();
+  constructor(
+    private readonly places: PlaceTable,
+    private readonly metadata: IndexMetadata,
+  ) {
+    this.spotKinds = places.kinds.filter(kind => !isArea({ kind }));
   }
 
   /** The line under a name: "Koramangala, Bengaluru 560034". */
-  addressOf(spot: Spot): string {
+  getAddress(spot: Spot): string {
     if (spot.kind === 'city') return spot.state;
-    const town = this.townOf(spot);
-    const names = [this.localityOf(spot, town[0]), ...town].filter(
+    const townNames = this.getTownNames(spot);
+    const names = [this.getParentName(spot, townNames[0]), ...townNames].filter(
       name => name && name !== spot.name,
     );
     return `${names.join(', ') || spot.state} ${spot.pincode}`.trim();
@@ -39,81 +59,87 @@ export class Surroundings {
   describePin({ lat, lng }: Point): FoundPlace {
     const pin = { lat, lng, kind: 'pin', approx: false };
     const place =
-      this.bestKnown(pin, LANDMARK_KM, other => !isArea(other)) ??
-      this.nearest(pin, AIRPORT_KM, other => other.kind === 'airport') ??
-      this.bestKnown(pin, LOCALITY_KM, isNeighbourhood) ??
-      this.nearest(pin, NEAR_KM, () => true);
+      this.chooseBestKnown(this.findAround(pin, LANDMARK_KM, this.spotKinds), pin, LANDMARK_KM) ??
+      this.findNearest(pin, AIRPORT_KM, ['airport']) ??
+      this.chooseBestKnown(
+        this.findAround(pin, LOCALITY_KM, NEIGHBOURHOOD_KINDS),
+        pin,
+        LOCALITY_KM,
+      ) ??
+      this.findNearest(pin, NEAR_KM, REMOTE_LANDMARK_KINDS);
     if (!place) {
       return { ...pin, name: 'Dropped pin', address: `${lat.toFixed(5)}, ${lng.toFixed(5)}` };
     }
     const isThere = !place.approx && kmBetween(pin, place) <= RIGHT_THERE_KM;
     // A neighbour's PIN code need not be the pin's.
     const neighbour = { ...place, ...(isArea(place) && { lat, lng }), pincode: '' };
-    const address = this.addressOf(isThere ? place : neighbour);
+    const address = this.getAddress(isThere ? place : neighbour);
     return { ...pin, name: isThere ? place.name : `Near ${place.name}`, address };
   }
 
-  /** Most localities are obscure post offices, which would help nobody to place a spot. */
-  private localityOf(spot: Spot, town: string | undefined): string | undefined {
-    if (isArea(spot) || spot.kind === 'airport') return undefined;
-    const locality = this.bestKnown(
-      spot,
-      LOCALITY_KM,
-      other => isNeighbourhood(other) && isWellKnown(other),
-    );
-    if (!locality || locality.name === town || spot.name.includes(locality.name)) return undefined;
-    return this.townOf(locality)[0] === town ? locality.name : undefined;
-  }
-
   /** A city by itself, or a lesser town with its state. */
-  private townOf(spot: Spot): string[] {
-    const inState = ({ state }: { state: string }): boolean => !spot.state || state === spot.state;
-    const pincode =
-      spot.pincode ||
-      this.nearest(spot, PIN_CODE_KM, other => other.pincode !== '' && inState(other))?.pincode;
+  getTownNames(spot: Spot): string[] {
+    const isInState = ({ state }: { state: string }): boolean =>
+      !spot.state || state === spot.state;
+    const pincode = spot.pincode || this.findNearestPincode(spot, isInState);
     const postalTown = [6, 5, 4, 3]
-      .map(digits => pincode && this.data.townsByPinPrefix[pincode.slice(0, digits)])
+      .map(digits => pincode && this.metadata.townsByPinPrefix[pincode.slice(0, digits)])
       .find(Boolean);
     if (postalTown) return [postalTown];
 
-    const city = cityAt(spot, this.data.cities);
-    if (city && inState(city)) {
-      const isOutlying = kmBetween(spot, city.center) > CITY_PROPER_KM && spot.kind !== 'airport';
-      if (!isOutlying) return [city.name];
+    const city = findServiceArea(spot, this.metadata.cities);
+    if (city && isInState(city)) {
+      const isOutlying = kmBetween(spot, city.center) > CITY_PROPER_KM;
+      if (!isOutlying || isAirport(spot)) return [city.name];
     }
-    const town = this.nearest(spot, OWN_TOWN_KM, ({ kind }) => kind === 'town' || kind === 'city');
-    return town && inState(town) ? [town.name, town.state] : [spot.state];
+    const town = this.findNearest(spot, OWN_TOWN_KM, ['town', 'city']);
+    return town && isInState(town) ? [town.name, town.state] : [spot.state || (city?.state ?? '')];
   }
 
-  private nearest(point: Point, km: number, accepts: (place: Place) => boolean): Place | undefined {
-    return this.within(point, km, accepts, 1)[0];
+  /** A terminal's airport, or a spot's locality if that is known well enough to help. */
+  private getParentName(spot: Spot, town: string | undefined): string | undefined {
+    if (spot.kind === 'airport_terminal') {
+      return this.findNearest(spot, TERMINAL_TO_AIRPORT_KM, ['airport'])?.name;
+    }
+    if (isArea(spot) || spot.kind === 'airport') return undefined;
+    const localities = this.findAround(spot, LOCALITY_KM, NEIGHBOURHOOD_KINDS).filter(isWellKnown);
+    const locality = this.chooseBestKnown(localities, spot, LOCALITY_KM);
+    if (!locality || locality.name === town || spot.name.includes(locality.name)) return undefined;
+    return this.getTownNames(locality)[0] === town ? locality.name : undefined;
+  }
+
+  private findNearestPincode(point: Point, accepts: (place: Place) => boolean): string | undefined {
+    const candidates = [
+      ...this.findAround(point, LOCALITY_KM, NEIGHBOURHOOD_KINDS).filter(isWellKnown),
+      ...this.findAround(point, PIN_CODE_KM, ['pincode']),
+    ];
+    for (const candidate of sortByDistance(candidates, point)) {
+      const place = this.places.readPlace(candidate);
+      if (place.pincode && accepts(place)) return place.pincode;
+    }
+    return undefined;
+  }
+
+  private findNearest(point: Point, radiusKm: number, kinds: string[]): Place | undefined {
+    const [nearest] = sortByDistance(this.findAround(point, radiusKm, kinds), point);
+    return nearest && this.places.readPlace(nearest);
   }
 
   /** Prefers a well-known or confirmed place to a slightly nearer obscure one. */
-  private bestKnown(
+  private chooseBestKnown(
+    places: PlaceSummary[],
     point: Point,
-    km: number,
-    accepts: (place: Place) => boolean,
+    radiusKm: number,
   ): Place | undefined {
-    const remoteness = (place: Place): number =>
-      (kmBetween(point, place) + (place.approx ? km / 4 : km / 20)) / place.importance ** 2;
-    return this.within(point, km, accepts, 12).sort((a, b) => remoteness(a) - remoteness(b))[0];
+    const getRemoteness = (place: Place): number =>
+      (kmBetween(point, place) + radiusKm / (place.approx ? 4 : 20)) / place.importance ** 2;
+    return sortByDistance(places, point)
+      .slice(0, MAX_CANDIDATES)
+      .map(place => this.places.readPlace(place))
+      .sort((a, b) => getRemoteness(a) - getRemoteness(b))[0];
   }
 
-  private within(
-    point: Point,
-    km: number,
-    accepts: (place: Place) => boolean,
-    count: number,
-  ): Place[] {
-    const { places } = this.data;
-    const acceptsId = (id: number): boolean => places[id] !== undefined && accepts(places[id]);
-    return around(this.tree, point.lng, point.lat, count, km, acceptsId).flatMap(
-      id => places[id] ?? [],
-    );
+  private findAround(center: Point, radiusKm: number, kinds: string[]): PlaceSummary[] {
+    return kinds.flatMap(kind => this.places.findOfKind(kind, { center, radiusKm }));
   }
-}
-
-function isNeighbourhood({ kind }: Place): boolean {
-  return kind === 'locality' || kind === 'town';
 }

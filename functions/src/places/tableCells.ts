@@ -1,4 +1,5 @@
 import * as z from 'zod';
+import { isInIndia } from './india';
 
 /** No figure in these files reaches a thousand, so a comma can only be a decimal mark. */
 export const numberCell = z
@@ -23,10 +24,6 @@ export const codeCell = z.string().overwrite(cell => cell.replace(/[.,]0{1,2}$|[
 export const pointCells = { lat: numberCell, lng: numberCell };
 
 export const POINT_HEADINGS = { latitude: 'lat', longitude: 'lng', lon: 'lng', long: 'lng' };
-
-function isInIndia(lat: number, lng: number): boolean {
-  return lat >= 6 && lat <= 37.5 && lng >= 68 && lng <= 97.5;
-}
 
 export function checkInIndia(
   { lat, lng }: { lat: number; lng: number },

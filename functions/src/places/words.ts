@@ -1,10 +1,16 @@
 import anyAscii from 'any-ascii';
+import { translateLocalWords } from './text/localWords';
+import { applyRules, removeVoicing, romanise, type Rules } from './text/romanise';
+
+/** Older Malayalam keyboards write each of these letters as consonant, virama and joiner. */
+const CHILLU_LETTERS: Record<string, string> = { ണ: 'ൺ', ന: 'ൻ', ര: 'ർ', ല: 'ൽ', ള: 'ൾ' };
 
 /** The words of a name or a query, in the one form in which they are compared. */
 export function wordsOf(text: string): string[] {
   const words = text
     .normalize('NFKC')
     .replace(/(?![ -~])[\p{sc=Latin}\p{Nd}]/gu, anyAscii)
+    .replace(/([ണനരലള])\u0d4d\u200d/g, (match, letter: string) => CHILLU_LETTERS[letter] ?? match)
     .toLowerCase()
     .replace(/['’`\p{Cf}\p{sc=Inherited}]/gu, '')
     .replace(/&/g, ' and ')
@@ -12,36 +18,26 @@ export function wordsOf(text: string): string[] {
     .match(/\d+|\p{L}[\p{L}\p{M}]*/gu);
   if (!words) return [];
   // Initials are one word, so that "M. G. Road" is "MG Road".
-  return words
+  return translateLocalWords(words)
     .join(' ')
     .replace(/(?<=(?:^| )[a-z]) (?=[a-z](?: |$))/g, '')
-    .split(' ');
+    .split(' ')
+    .filter(Boolean);
 }
 
 export function isLatin(word: string): boolean {
   return /^[a-z\d]+$/.test(word);
 }
 
-/** The dots that Indian scripts write for a nasal, all of which any-ascii reads as "m". */
-const NASAL_SIGNS = /\u0901|\u0902|\u0982|\u0a02|\u0a70|\u0a82|\u0b02|\u0c02|\u0c82/g;
-
-function romanise(word: string): string {
-  return anyAscii(word.replace(NASAL_SIGNS, 'n'))
-    .toLowerCase()
-    .replace(/dh'/g, 'rh')
-    .replace(/ch?/g, 'ch')
-    .replace(/gan?v$/, 'gaon')
-    .replace(/[^a-z]/g, '');
-}
-
 /** Applied in order. Each removes a way in which spellings of one Indian name differ. */
-const SOUND_RULES: [RegExp, string][] = [
+const SOUND_RULES: Rules = [
   [/tion/g, 'san'],
   [/ght/g, 't'],
   [/d?ge$/, 'j'],
   [/c(?=[eiy])/g, 's'],
   [/c(?!c?h)|q/g, 'k'],
   [/x/g, 'ks'],
+  [/zh/g, 'l'],
   [/z/g, 'j'],
   [/ph/g, 'f'],
   [/(?<=[bcdgjkrstw])h+/g, ''],
@@ -59,16 +55,22 @@ const SOUND_RULES: [RegExp, string][] = [
 
 /** Equal for spellings that are read alike: "Koramangala", "Kormangla" and "कोरमंगला". */
 export function soundOf(word: string): string {
-  return SOUND_RULES.reduce(
-    (sound, [spelling, replacement]) => sound.replace(spelling, replacement),
-    isLatin(word) ? word : romanise(word),
-  );
+  return applyRules(isLatin(word) ? word : romanise(word), SOUND_RULES);
 }
 
+const CONSONANT_RULES: Rules = [
+  [/^[aeiou]/, '_'],
+  [/(?<=.)[aeiouh]/g, ''],
+  [/m/g, 'n'],
+  [/(.)\1+/g, '$1'],
+];
+
 /** A sound's consonants: all that survives of an English word written in another script. */
+export function getConsonants(sound: string): string {
+  return applyRules(sound, CONSONANT_RULES);
+}
+
+/** A sound's consonants without the distinctions that some script does not write. */
 export function outlineOf(sound: string): string {
-  return sound
-    .replace(/^[aeiou]/, '_')
-    .replace(/(?<=.)[aeiouh]/g, '')
-    .replace(/(.)\1+/g, '$1');
+  return getConsonants(removeVoicing(sound.replaceAll('v', 'b')));
 }

@@ -32,16 +32,14 @@ describe('KITNA_EXTRA_PLACES', () => {
 
 it('takes a state however a later row writes it', () => {
   const rows = ['A,13,80,Tamil Nadu', 'B,12,79,TAMILNADU', 'C,11,78,tamil nadu.'];
-  const { places } = compilePlaces(
-    readPlaceFile(saved(['name,lat,lng,state', ...rows].join('\n'))),
-  );
+  const places = compilePlaces(readPlaceFile(saved(['name,lat,lng,state', ...rows].join('\n'))));
   expect(places.map(place => place.state)).toEqual(Array(3).fill('Tamil Nadu'));
 });
 
 describe('merging rows', () => {
   const compile = (...rows: string[]) => {
     const file = saved(['name,kind,lat,lng,importance,approx', ...rows].join('\n'));
-    return compilePlaces(readPlaceFile(file)).places;
+    return compilePlaces(readPlaceFile(file));
   };
 
   it('keeps the more important name and the surer point', () => {

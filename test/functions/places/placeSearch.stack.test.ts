@@ -24,7 +24,7 @@ describe('placeSearch', () => {
     });
   });
 
-  it.each([{ text: ' mg ' }, { text: 'a'.repeat(121) }, { pin: { lat: 91, lng: 0 } }, {}])(
+  it.each([{ text: ' mg ' }, { text: 'a'.repeat(501) }, { pin: { lat: 91, lng: 0 } }, {}])(
     'refuses bad input %#',
     async request => {
       await expect(rider.call('placeSearch', request)).rejects.toMatchObject({

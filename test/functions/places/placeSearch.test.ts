@@ -11,7 +11,7 @@ it('loads the search code and its libraries only when a search arrives', async (
       if (kind !== 'dynamic-import') loadedAtStart.add(path);
     }
   }
-  const isForSearch = (file: string): boolean => /gazetteer|minisearch|any-ascii|kdbush/.test(file);
+  const isForSearch = (file: string): boolean => /gazetteer|any-ascii|digitalpin/.test(file);
 
   expect(loadedAtStart).toContain('functions/src/places/placeSearch.ts');
   expect(Object.keys(inputs).some(isForSearch)).toBe(true);

@@ -11,7 +11,7 @@ describe('wordsOf', () => {
     ['St John’s  HOSPITAL', 'st johns hospital'],
     ['Koramangala 6th Block', 'koramangala 6 block'],
     ['Sector-18A', 'sector 18 a'],
-    ['सेक्टर ६२', 'सेक्टर 62'],
+    ['सेक्टर ६२', 'sector 62'],
     ['Café & Co', 'cafe and co'],
   ])('reads "%s" as "%s"', (text, words) => {
     expect(wordsOf(text)).toEqual(words.split(' '));

@@ -1,38 +1,49 @@
-/** Words that stand for each other: abbreviations, numerals and Hindi. */
+/** Words that stand for each other: abbreviations, numerals and romanised Indian words. */
 export const SYNONYMS: string[][] = [
-  'road rd marg salai मार्ग रोड',
+  'road rd marg salai sarani',
+  'highway hwy',
+  'expressway expy',
   'street st',
   'saint st',
-  'station stn sta स्टेशन स्थानक',
-  'railway rly rail train रेलवे',
+  'lane ln',
+  'avenue ave',
+  'feet ft foot',
+  'station stn sta',
+  'railway rly rail train',
   'junction jn jct jnc',
   'terminal terminus t',
-  'airport एयरपोर्ट हवाईअड्डा विमानतळ',
   'international intl',
-  'stand adda depot अड्डा',
+  'arrivals arrival',
+  'departures departure',
+  'stand adda depot',
   'sector sec sect',
   'phase ph',
+  'stage stg',
   'block blk',
-  'nagar ngr ng',
+  'nagar nagara ngr ng',
   'colony col',
   'layout lyt',
   'extension ext extn',
+  'apartments apartment apts apt appt appts',
+  'society soc chs',
+  'building bldg',
+  'towers tower',
+  'bhavan bhawan',
   'cantonment cantt cant',
   'market mkt bazaar bazar',
   'square sq chowk chauraha circle',
-  'hospital hospitals hosp अस्पताल',
-  'university univ vishwavidyalaya विश्वविद्यालय',
+  'hospital hospitals hosp',
+  'university univ vishwavidyalaya',
   'college clg',
   'government govt',
   'centre center',
   'garden gardens gdn',
-  'temple mandir मंदिर',
-  'fort qila kila किला',
-  'lake jheel talab झील',
-  'new नई नया न्यू',
-  'old purani पुरानी',
-  'east e पूर्व',
-  'west w पश्चिम',
+  'temple mandir kovil koil',
+  'fort qila kila',
+  'lake jheel talab',
+  'old purani',
+  'east e',
+  'west w',
   'sri shri shree sree',
   '1 i first one',
   '2 ii second two',
@@ -45,8 +56,20 @@ export const SYNONYMS: string[][] = [
   '9 ix ninth nine',
 ].map(group => group.split(' '));
 
-/** What riders put around a name without meaning it as part of the name. */
-export const FILLER_WORDS = new Set('near opp opposite behind the of in at to no'.split(' '));
+export function toWordSet(words: string): Set<string> {
+  return new Set(words.trim().split(/\s+/));
+}
+
+/** Each introduces a landmark in an address: "Opp. Post Office". */
+export const RELATION_WORDS = toWordSet(
+  'near nearby nr opp opposite behind beside besides next above below adjacent adj front infront',
+);
+
+/** Left out of both names and queries. */
+export const FILLER_WORDS = new Set([
+  ...RELATION_WORDS,
+  ...toWordSet('the of in at to no number and ke paas samne'),
+]);
 
 interface KindWords {
   /** One of these alone asks for the nearest important place of the kind. */
@@ -55,8 +78,14 @@ interface KindWords {
   extra: string[];
 }
 
+const AIRPORT_WORDS: KindWords = {
+  naming: ['airport'],
+  extra: ['international', 'domestic', 'terminal', 'arrivals', 'departures'],
+};
+
 export const KIND_WORDS: Record<string, KindWords> = {
-  airport: { naming: ['airport'], extra: ['international', 'domestic', 'terminal'] },
+  airport: AIRPORT_WORDS,
+  airport_terminal: AIRPORT_WORDS,
   rail_station: { naming: ['railway', 'station'], extra: ['junction', 'terminal', 'local'] },
   metro_station: { naming: ['metro'], extra: ['station'] },
   station: { naming: ['metro'], extra: ['station'] },
@@ -65,6 +94,9 @@ export const KIND_WORDS: Record<string, KindWords> = {
   hospital: { naming: ['hospital'], extra: [] },
   mall: { naming: ['mall'], extra: ['shopping'] },
   college: { naming: ['college', 'university'], extra: ['campus'] },
+  hotel: { naming: [], extra: ['hotel'] },
+  apartment: { naming: [], extra: ['apartments', 'society'] },
+  office: { naming: [], extra: ['office', 'campus'] },
   business_park: { naming: [], extra: ['tech', 'it', 'business', 'park'] },
   worship: { naming: [], extra: ['temple'] },
   junction: { naming: [], extra: ['junction', 'signal', 'circle', 'flyover'] },

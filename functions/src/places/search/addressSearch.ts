@@ -1,0 +1,211 @@
+import type { Point } from '@kitna/core';
+import type { PlaceSummary } from '../index/placeTable';
+import { isAirport, isArea, isInCircle, isWellKnown, type Circle } from '../placeData';
+import type { Address } from '../text/address';
+import { splitSubdivisions } from '../text/subdivisions';
+import { hasNameWord, SECTOR_WORDS, WordClass } from '../text/wordClasses';
+import { endsPart, findAddressScope, type AddressScope } from './addressScope';
+import { isWholeName, type LabelMatch } from './labelMatch';
+import {
+  areCorroborating,
+  areOverlapping,
+  containsSpan,
+  findMentions,
+  getSpanWords,
+  isWholePart,
+  keepLongest,
+  rankMentions,
+  type Mention,
+  type Span,
+} from './mentions';
+import { isCredibleLocally } from './nameSearch';
+import { listPhrases } from './phrases';
+import type { RankedMatch } from './ranking';
+import { isRegionCenter } from './regions';
+import { toResults, type SearchContext, type SearchResult } from './searchContext';
+import { QUALITY } from './terms';
+
+/** How far from the centre of a locality or a PIN code a place in it can be. */
+const AREA_RADIUS_KM = 4;
+
+/** An address names its building in one of its first parts. */
+const MAX_PARTS_TO_SEARCH = 3;
+
+interface PhraseResults {
+  /** More precise than the locality. */
+  leading: SearchResult[];
+  /** No better than the locality: a road through it, or one of its many banks. */
+  trailing: SearchResult[];
+}
+
+/** Finds the most precise known place that an address names, followed by the areas around it. */
+export class AddressSearch {
+  private readonly scope: AddressScope;
+  /** Best first, without the cities. */
+  private readonly mentions: Mention[];
+
+  constructor(
+    private readonly address: Address,
+    private readonly context: SearchContext,
+  ) {
+    const allMentions = address.parts.flatMap(part => findMentions(part, context.matcher));
+    this.scope = findAddressScope(address, allMentions, context);
+    const { cityMentions, origin, pincodePlace } = this.scope;
+    const mentions = keepLongest(allMentions.filter(({ place }) => this.isInScope(place))).filter(
+      mention =>
+        mention.place.kind !== 'city' && !cityMentions.some(city => containsSpan(city, mention)),
+    );
+    this.mentions = rankMentions(mentions, { parts: address.parts, origin, pincodePlace }).filter(
+      mention =>
+        !pincodePlace ||
+        areCorroborating(mention.place, pincodePlace) ||
+        (isWellKnown(mention.place) && (isWholePart(mention) || endsPart(mention))),
+    );
+  }
+
+  /** A point in the city of the address, if the address names any known place. */
+  getLocation(): Point | undefined {
+    const { pincodePlace, cityMentions } = this.scope;
+    return pincodePlace ?? cityMentions[0]?.place ?? this.mentions[0]?.place;
+  }
+
+  listResults(): SearchResult[] {
+    const { cityMentions, pincodePlace } = this.scope;
+    const areaMentions = this.mentions.filter(({ namesArea }) => namesArea);
+    const phrasesByPart = this.address.parts
+      .map(part => listPhrases(part, cityMentions, areaMentions))
+      .filter(phrases => phrases.length > 0);
+    const phrases = phrasesByPart.slice(0, MAX_PARTS_TO_SEARCH).flat();
+    const byPhrase = phrases.map(phrase => this.searchPhrase(phrase, phrasesByPart.length === 1));
+    const results = [
+      ...byPhrase.flatMap(({ leading }) => leading),
+      ...toResults(this.findSubdivision(areaMentions[0]), true),
+      ...toResults(this.mentions, true),
+      ...toResults(
+        phrases.flatMap(phrase => this.findParent(phrase)),
+        true,
+      ),
+      ...toResults(pincodePlace ? [{ place: pincodePlace }] : [], true),
+      ...byPhrase.flatMap(({ trailing }) => trailing),
+    ];
+    return results.length > 0 ? results : toResults(this.findCityFallback(), true);
+  }
+
+  private isInScope(place: PlaceSummary): boolean {
+    const { region, state } = this.scope;
+    if (!isInCircle(place, region)) return false;
+    return state === undefined || this.context.matcher.places.readPlace(place).state === state;
+  }
+
+  /** The locality or PIN code that the rest of the address puts `phrase` in. */
+  private findArea(phrase: Span): Circle | undefined {
+    const mention = this.mentions.find(other => other.namesArea && !areOverlapping(other, phrase));
+    const center = mention?.place ?? this.scope.pincodePlace;
+    return center && { center, radiusKm: AREA_RADIUS_KM };
+  }
+
+  private findByName(
+    words: string[],
+    area: Circle | undefined,
+    accepts: (match: LabelMatch) => boolean,
+  ): RankedMatch[] {
+    const { region, origin, cityMentions } = this.scope;
+    return this.context.matcher.findByName({
+      words,
+      circle: area ?? this.scope.townCircle ?? region,
+      origin: area?.center ?? origin,
+      // "Delhi Public School" begins with a city, and need not be in it.
+      notableOnly: !cityMentions.every(endsPart),
+      accepts: match => accepts(match) && this.isInScope(match.place),
+    });
+  }
+
+  private searchPhrase(phrase: Span, isOnlyPhrase: boolean): PhraseResults {
+    const words = getSpanWords(phrase);
+    const area = this.findArea(phrase);
+    const isNamed = hasNameWord(words);
+    if (!isNamed && !isOnlyPhrase) return { leading: [], trailing: [] };
+    const matches = this.findByName(words, area, match => {
+      if (isOnlyPhrase && isNamed)
+        return isCredibleLocally(match) && match.quality >= QUALITY.oneTypo;
+      if (!isNamed && !area && !this.scope.cityMentions[0]) return isAirport(match.place);
+      if (isWellKnown(match.place)) return match.quality >= QUALITY.oneTypo;
+      if (!isNamed) return area !== undefined;
+      // One word among several parts may be a person's name, so it must be the place's whole name.
+      const isComplete = words.length > 1 ? isWholeName(match) : match.untypedClasses.length === 0;
+      return isComplete && isCredibleLocally(match);
+    });
+    const isLeading = ({ place }: LabelMatch): boolean => {
+      if (place.kind === 'road') return isOnlyPhrase && (isNamed || isWellKnown(place));
+      if (!isNamed) return !area || isAirport(place);
+      return !phrase.part.isContext || isWellKnown(place);
+    };
+    const isSubstitute = this.address.hasUnit || phrase.part.isContext || (!isOnlyPhrase && !area);
+    return {
+      leading: toResults(matches.filter(isLeading), isSubstitute),
+      trailing: toResults(
+        matches.filter(match => !isLeading(match)),
+        isSubstitute || !isOnlyPhrase,
+      ),
+    };
+  }
+
+  /** Joins "Sector 14" or "5th Block" to the locality or city that the address names elsewhere. */
+  private findSubdivision(areaMention: Mention | undefined): RankedMatch[] {
+    const [cityMention] = this.scope.cityMentions;
+    const subdivisions = this.address.parts.flatMap(
+      ({ words }) => splitSubdivisions(words).subdivisions,
+    );
+    const isExact = (match: LabelMatch): boolean =>
+      isWholeName(match) && match.quality >= QUALITY.oneTypo && match.place.kind !== 'road';
+    const inArea = subdivisions.slice(-MAX_PARTS_TO_SEARCH).flatMap(words => {
+      if (!areaMention) return [];
+      const area = { center: areaMention.place, radiusKm: 2 * AREA_RADIUS_KM };
+      return this.findByName([...getSpanWords(areaMention), ...words], area, isExact).slice(0, 1);
+    });
+    const sector = subdivisions.find(words => words.some(word => SECTOR_WORDS.has(word)));
+    if (inArea.length > 0 || !sector) return inArea;
+
+    const center = areaMention?.place ?? this.scope.pincodePlace;
+    if (!center && !cityMention) return [];
+    const town = cityMention && this.findTown(cityMention.place);
+    return this.findByName(
+      sector,
+      center && { center, radiusKm: (areaMention ? 1 : 3) * AREA_RADIUS_KM },
+      ({ place, quality, untypedClasses }) =>
+        quality >= QUALITY.synonym &&
+        !untypedClasses.includes(WordClass.Designator) &&
+        (isArea(place) || isWellKnown(place)) &&
+        (town === undefined || this.findTown(place) === town),
+    );
+  }
+
+  private findTown(place: PlaceSummary): string | undefined {
+    const { matcher, surroundings } = this.context;
+    return surroundings.getTownNames(matcher.places.readPlace(place))[0];
+  }
+
+  /** BTM Layout for "btm 2nd stage", when that stage is not in the data. */
+  private findParent(phrase: Span): RankedMatch[] {
+    const { subdivisions, baseWords } = splitSubdivisions(getSpanWords(phrase));
+    if (subdivisions.length === 0 || !(hasNameWord(baseWords) || baseWords.includes('airport')))
+      return [];
+    const accepts = (match: LabelMatch): boolean =>
+      match.quality >= QUALITY.oneTypo &&
+      (isAirport(match.place) ||
+        (isWholeName(match) && (isArea(match.place) || isWellKnown(match.place))));
+    return this.findByName(baseWords, this.findArea(phrase), accepts).slice(0, 1);
+  }
+
+  /** The centre of the rider's own city says nothing about where in it they want to go. */
+  private findCityFallback(): Mention[] {
+    const { near, homeRegion } = this.context;
+    const isWholeAddress = (mention: Mention): boolean =>
+      this.address.parts[0] === mention.part && isWholePart(mention);
+    const isHomeCenter = ({ place }: Mention): boolean =>
+      near !== undefined && isRegionCenter(place, homeRegion);
+    return this.scope.cityMentions
+      .filter(mention => endsPart(mention) && (isWholeAddress(mention) || !isHomeCenter(mention)))
+      .slice(0, 1);
+  }
+}

@@ -1,0 +1,37 @@
+import { kmBetween, TERMINAL_TO_AIRPORT_KM } from '../placeData';
+import { parseAddress } from '../text/address';
+import { FILLER_WORDS } from '../text/wordLists';
+import { wordsOf } from '../words';
+import { AddressSearch } from './addressSearch';
+import { findDistantMatches, findLocalMatches } from './nameSearch';
+import { sortByPoints } from './ranking';
+import { toResults, type SearchContext, type SearchResult } from './searchContext';
+import { QUALITY } from './terms';
+
+/** When a terminal leads, the other terminals of its airport follow it at once. */
+function groupTerminals(results: SearchResult[]): SearchResult[] {
+  const first = results[0]?.place;
+  if (first?.kind !== 'airport_terminal') return results;
+  const isSibling = ({ place }: SearchResult): boolean =>
+    place.kind === first.kind && kmBetween(place, first) <= TERMINAL_TO_AIRPORT_KM;
+  return [...results.filter(isSibling), ...results.filter(result => !isSibling(result))];
+}
+
+/**
+ * Reads the text as one name, and then, unless a local name matches to the letter, as an address.
+ * A place may be listed more than once.
+ */
+export function searchText(text: string, context: SearchContext): SearchResult[] {
+  const textWords = wordsOf(text);
+  // The last word stays, since "the" may be the start of "Theni".
+  const words = textWords.filter(
+    (word, index) => !FILLER_WORDS.has(word) || index === textWords.length - 1,
+  );
+  const local = findLocalMatches(words, context);
+  const { prominent, obscure } = findDistantMatches(words, context);
+  const results = toResults(sortByPoints([...local, ...prominent]), false);
+  if (!local.some(({ quality }) => quality >= QUALITY.shortestPrefix)) {
+    results.push(...new AddressSearch(parseAddress(text), context).listResults());
+  }
+  return results.length > 0 ? groupTerminals(results) : toResults(obscure, false);
+}

@@ -1,0 +1,92 @@
+import { wordsOf } from '../words';
+import { findState } from './states';
+import { FILLER_WORDS, RELATION_WORDS, toWordSet } from './wordLists';
+
+/** The words between two commas, or after "near". */
+export interface AddressPart {
+  words: string[];
+  /** The part names something near the place or around it: a landmark or a district. */
+  isContext: boolean;
+}
+
+export interface Address {
+  parts: AddressPart[];
+  pincode?: string;
+  state?: string;
+  /** The text had a flat, floor, gate or house number, which no place in the data has. */
+  hasUnit: boolean;
+}
+
+const PHONE_NUMBER = /(?<!\d)(\+?91[ -]?|0)?[6-9]\d{4}[ -]?\d{5}(?!\d)/g;
+const PINCODE = /(?<!\d)[1-8]\d\d(\d{3}| [01]\d\d)(?!\d)/g;
+const FIELD_LABEL = /\b(address|landmark|location|pin ?code|pin|ph|phone|mob|mobile|tel)\W{0,2}:/gi;
+const BRACKETED_DIRECTION = /[(,-]\s*(e|w|east|west)\.?\s*(\)|(?=[,-]|$))/gi;
+const PART_SEPARATOR = /[,;:()[\]|\n]|\s[-–—]+\s/;
+
+const UNIT_NOUNS =
+  'flat|house|h|hno|door|plot|shop|room|office|unit|suite|villa|building|bldg|tower|wing|floor|level|gate|exit|platform|pillar|survey|sy|khasra';
+const UNITS = [
+  /\b(\d+|ground|first|second|third|fourth|fifth|top) (floor|flr)\b/g,
+  new RegExp(`\\b(${UNIT_NOUNS})( [a-z])? \\d+( [a-z]\\b)?`, 'g'),
+  /\b([a-z] wing|(wing|tower) [a-z])\b/g,
+  // A house number, unless it belongs to "80 Feet Road" or "4th Block".
+  /^ *([a-z] )?(\d+\b(?! (feet|ft|main|cross|avenue|street|block|stage|phase|sector)\b(?! \d)) ?)+([a-z]$)?/,
+];
+
+const COUNTRY_WORDS = toWordSet('india ind bharat भारत ncr');
+const DISTRICT_WORDS = toWordSet('district dist distt dt taluk taluka tehsil mandal');
+const MAX_STATE_WORDS = 2;
+
+function splitAtRelations(words: string[]): AddressPart[] {
+  const parts: AddressPart[] = [{ words: [], isContext: false }];
+  for (const word of words) {
+    if (RELATION_WORDS.has(word)) parts.push({ words: [], isContext: true });
+    else if (!FILLER_WORDS.has(word)) parts.at(-1)?.words.push(word);
+  }
+  return parts.filter(part => part.words.length > 0);
+}
+
+function removeUnits(part: AddressPart): AddressPart {
+  const rest = UNITS.reduce((text, unit) => text.replace(unit, ''), part.words.join(' '));
+  return { ...part, words: rest.split(' ').filter(Boolean) };
+}
+
+function markDistrict(part: AddressPart): AddressPart {
+  const words = part.words.filter(word => !DISTRICT_WORDS.has(word));
+  return { words, isContext: part.isContext || words.length < part.words.length };
+}
+
+/** Splits the state and the country off the end of `words`. */
+function splitOffState(words: string[]): { rest: string[]; state?: string } {
+  const rest = COUNTRY_WORDS.has(words.at(-1) ?? '') ? words.slice(0, -1) : words;
+  for (let count = Math.min(MAX_STATE_WORDS, rest.length); count > 0; count--) {
+    const state = findState(rest.slice(-count));
+    if (state) return { rest: rest.slice(0, -count), state };
+  }
+  return { rest };
+}
+
+/** Splits typed or pasted text into the parts that may name a place. */
+export function parseAddress(text: string): Address {
+  const cleanText = text.replace(PHONE_NUMBER, ',').replace(FIELD_LABEL, ',');
+  const pincode = cleanText.match(PINCODE)?.at(-1)?.replace(' ', '');
+  const rawParts = cleanText
+    .replace(PINCODE, ',')
+    .replace(BRACKETED_DIRECTION, ' $1,')
+    .split(PART_SEPARATOR)
+    .flatMap(piece => splitAtRelations(wordsOf(piece)));
+
+  const address: Address = { parts: [], pincode, hasUnit: false };
+  for (const [index, rawPart] of rawParts.entries()) {
+    const withoutUnits = removeUnits(rawPart);
+    address.hasUnit ||= withoutUnits.words.length < rawPart.words.length;
+    const part = markDistrict(withoutUnits);
+    const { rest, state } = splitOffState(part.words);
+    // "Bank of Maharashtra, Kothrud" begins with a name that ends in a state.
+    const isLeadingName = index === 0 && rest.length > 0 && rawParts.length > 1;
+    const words = isLeadingName ? part.words : rest;
+    if (!isLeadingName && state) address.state = state;
+    if (words.length > 0) address.parts.push({ ...part, words });
+  }
+  return address;
+}

@@ -1,0 +1,95 @@
+import {
+  LABEL_END,
+  type CompiledIndex,
+  type IndexMetadata,
+  type PlaceRecord,
+} from '../../src/places/index/indexFiles';
+import { addTo, isNotable } from '../../src/places/placeData';
+import { classifyWord } from '../../src/places/text/wordClasses';
+import { KIND_NAMES, SYNONYMS } from '../../src/places/text/wordLists';
+import { outlineOf, soundOf, wordsOf } from '../../src/places/words';
+import type { LabelledRow } from './labels';
+
+const LETTER_NAMES =
+  'e bi si di i ef ji ech ai je ke el em en o pi kyu ar es ti yu vi dablyu eks vai jed'.split(' ');
+
+/** Indian scripts spell initials out, so "MG" also has the sound of "emji". */
+function listSounds(word: string): string[] {
+  if (!/^\p{L}/u.test(word)) return [];
+  const isInitials = /^[b-df-hj-np-tv-z]{1,4}$/.test(word);
+  const spoken = word.replace(/[a-z]/g, letter => LETTER_NAMES[parseInt(letter, 36) - 10] ?? '');
+  return (isInitials ? [word, spoken] : [word]).map(soundOf).filter(Boolean);
+}
+
+/** A city's names stand for each other inside other names too: "Bangalore Palace". */
+function listOneWordNames({ name, aliases }: LabelledRow): string[] {
+  return [name, ...aliases].map(wordsOf).flatMap(words => (words.length === 1 ? words : []));
+}
+
+function toRecord({ name, aliases, kind, state, pincode, approx }: LabelledRow): PlaceRecord {
+  // Riders know a PIN code by its post office. The digits go on the second line.
+  return kind === 'pincode'
+    ? [aliases[0] ?? name, state, name, approx]
+    : [name, state, pincode, approx];
+}
+
+/** Inverts `items`: the sorted distinct keys, and for each the indexes of the items that have it. */
+function invert<Item>(
+  items: Item[],
+  listKeys: (item: Item, index: number) => string[],
+  extraKeys: string[] = [],
+): { keys: string[]; lists: number[][] } {
+  const indexesByKey = new Map<string, number[]>(extraKeys.map(key => [key, []]));
+  items.forEach((item, index) => {
+    for (const key of new Set(listKeys(item, index))) addTo(indexesByKey, key, index);
+  });
+  const keys = [...indexesByKey.keys()].sort();
+  return { keys, lists: keys.map(key => indexesByKey.get(key) ?? []) };
+}
+
+/** Does ahead of time all the work that search would otherwise do as it starts. */
+export function compileIndex(
+  rows: LabelledRow[],
+  geography: Pick<IndexMetadata, 'cities' | 'townsByPinPrefix'>,
+): CompiledIndex {
+  const places = rows.toSorted((a, b) => a.lat - b.lat);
+  const notableFlags = places.map(isNotable);
+  const synonyms = [
+    ...SYNONYMS,
+    ...places.filter(row => row.kind === 'city').map(listOneWordNames),
+  ];
+
+  const byKind = invert(places, ({ kind }) => [kind]);
+  const byWord = invert(places, ({ labels }) => labels.flat(), [...synonyms.flat(), ...KIND_NAMES]);
+  const notablePlacesByWord = byWord.lists.map(ids => ids.filter(id => notableFlags[id]));
+  const bySound = invert(byWord.keys, listSounds);
+  const byOutline = invert(bySound.keys, (sound, soundId) =>
+    bySound.lists[soundId]?.some(wordId => notablePlacesByWord[wordId]?.length)
+      ? [outlineOf(sound)]
+      : [],
+  );
+  const wordIds = new Map(byWord.keys.map((word, id) => [word, id]));
+
+  return {
+    metadata: { ...geography, kinds: byKind.keys, synonyms },
+    columns: {
+      latsE6: places.map(({ lat }) => Math.round(lat * 1e6)),
+      lngsE6: places.map(({ lng }) => Math.round(lng * 1e6)),
+      kindIds: places.map(({ kind }) => byKind.keys.indexOf(kind)),
+      importances: places.map(({ importance }) => Math.round(importance)),
+      wordClasses: byWord.keys.map(classifyWord),
+    },
+    lists: {
+      labels: places.map(({ labels }) =>
+        labels.flatMap(label => [...label.flatMap(word => wordIds.get(word) ?? []), LABEL_END]),
+      ),
+      placesByKind: byKind.lists,
+      notablePlacesByWord,
+      minorPlacesByWord: byWord.lists.map(ids => ids.filter(id => !notableFlags[id])),
+      wordsBySound: bySound.lists,
+      soundsByOutline: byOutline.lists,
+    },
+    strings: { words: byWord.keys, sounds: bySound.keys, outlines: byOutline.keys },
+    records: places.map(toRecord),
+  };
+}
