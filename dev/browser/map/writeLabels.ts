@@ -1,7 +1,8 @@
 /** Cuts the place files into small squares, so that the map fetches only the names it may show. */
 import { mkdirSync, statSync, writeFileSync } from 'node:fs';
 import path from 'node:path';
-import { readPlaceFile, type PlaceRow } from '../../../functions/tools/places/placeFile';
+import type { PlaceRow } from '../../../functions/tools/places/placeFile';
+import { readShippedPlaces, SHIPPED_PLACE_FILES } from '../../../functions/tools/places/shippedPlaces';
 import {
   CITY_IMPORTANCE,
   LABELS_FOLDER,
@@ -11,9 +12,6 @@ import {
   type Overview,
 } from './labelFiles';
 
-const SOURCES = ['places.csv', 'well-known-places.csv'].map(file =>
-  path.join(__dirname, '../../../functions/data', file),
-);
 const FOLDER = path.join(__dirname, '../public', LABELS_FOLDER);
 
 const fileOf = (name: string): string => path.join(FOLDER, `${name}.json`);
@@ -34,7 +32,7 @@ const toLabel = ({ name, lat, lng, kind, importance }: PlaceRow): Label => ({
 });
 
 const writeLabels = (): void => {
-  const labels = SOURCES.flatMap(file => readPlaceFile(file))
+  const labels = readShippedPlaces()
     .filter(({ kind }) => kind !== 'pincode')
     .map(toLabel);
   const cities = labels.filter(({ importance }) => importance >= CITY_IMPORTANCE);
@@ -47,5 +45,5 @@ const writeLabels = (): void => {
   write(OVERVIEW, { labels: cities, squares: Object.keys(squares) });
 };
 
-if ([...SOURCES, __filename].some(file => changedAt(file) > changedAt(fileOf(OVERVIEW))))
+if ([...SHIPPED_PLACE_FILES, __filename].some(file => changedAt(file) > changedAt(fileOf(OVERVIEW))))
   writeLabels();

@@ -4,8 +4,9 @@ const GENERIC_NAMES = new Set(
   building, bus stand, bus station, bus stop, camp area, campus, cantonment, central, church, city,
   collectorate, college, colony, court, district court, east, engineering college, extension,
   factory, gate, hospital, hostel, hotel, house, industrial area, industrial estate, main road,
-  market, masjid, medical college, mosque, nagar, north, office, park, phase, police line,
-  police lines, police station, post office, railway station, road, school, sector, service road,
+  mall, market, masjid, medical college, mosque, north, office, park, phase, police line,
+  police lines, police station, post office, power house, railway gate, railway station,
+  road, school, sector, service road,
   south, station, temple, tower, town, township, university, village, west`.split(/,\s+/),
 );
 
