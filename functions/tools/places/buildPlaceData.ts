@@ -6,6 +6,7 @@ import { listCell } from '../../src/places/tableCells';
 import { compileIndex } from './compileIndex';
 import { compilePlaces } from './compilePlaces';
 import { readPlaceFile } from './placeFile';
+import { readShippedPlaces } from './shippedPlaces';
 import { writeIndex } from './writeIndex';
 
 const postalTownRow = z.object({ town: z.string(), pinPrefixes: listCell });
@@ -24,9 +25,9 @@ export function extraPlaceFiles(env: Record<string, string | undefined>): string
 
 /** Compiles the shipped places and the operator's into the index that `placeSearch` loads. */
 export async function buildPlaceData(outDir: string, extraFiles: string[]): Promise<void> {
-  const files = [shipped('places.csv'), shipped('well-known-places.csv'), ...extraFiles];
+  const extraRows = extraFiles.flatMap(readPlaceFile);
   const postalTowns = readTable(shipped('postal-towns.csv'), { row: postalTownRow });
-  const index = compileIndex(compilePlaces(files.flatMap(readPlaceFile)), {
+  const index = compileIndex(compilePlaces([...readShippedPlaces(), ...extraRows]), {
     cities: readCityFile(shipped('cities.csv')),
     townsByPinPrefix: Object.fromEntries(
       postalTowns.flatMap(({ town, pinPrefixes }) => pinPrefixes.map(prefix => [prefix, town])),

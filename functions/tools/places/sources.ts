@@ -1,7 +1,5 @@
 import type { PlaceRow } from './placeFile';
 
-export const MODEL_SOURCE = 'model-labelled';
-
 /** The importer's `source` is this prefix and the tag that decided the kind: "osm:shop=mall". */
 export const OSM_SOURCE_PREFIX = 'osm:';
 
@@ -12,6 +10,11 @@ export function isImported({ source }: PlaceRow): boolean {
 /** The first provider in `source` gave the point, and any later one confirmed it. */
 export function hasPostalPoint({ source }: PlaceRow): boolean {
   return source === 'indiapost';
+}
+
+/** A town's row also lists India Post, for its PIN code, but stands for the town. */
+export function isPostOffice({ source, kind }: PlaceRow): boolean {
+  return source.includes('indiapost') && kind !== 'town' && kind !== 'city';
 }
 
 /** An imported row is approximate because the place is large, not because its point is in doubt. */

@@ -1,7 +1,7 @@
 import type { Point } from '@kitna/core';
 import { addTo, kmBetween } from '../../../src/places/placeData';
 import type { PlaceRow } from '../placeFile';
-import { hasPostalPoint } from '../sources';
+import { hasPostalPoint, isPostOffice } from '../sources';
 import { getRelativeDistance, PostalDistricts, type PostalDistrict } from './postalDistricts';
 import { TrustedNamesakes } from './trustedNamesakes';
 
@@ -84,14 +84,13 @@ class PostalPointChecker {
   }
 }
 
-/** Removes the PIN code of a row far from `pinCodePoint`, and drops a doubtful row twice as far. */
+/** Removes the PIN code of a row far from `pinCodePoint`, and drops a post office twice as far. */
 function checkPinCode(row: PlaceRow, pinCodePoint: Point, district: PostalDistrict | undefined): PlaceRow | undefined {
   const isUrban = district && district.radiusKm <= MAX_URBAN_RADIUS_KM;
   const limitKm = isUrban ? URBAN_PIN_CODE_KM : RURAL_PIN_CODE_KM;
   const distanceKm = kmBetween(row, pinCodePoint);
   if (distanceKm <= limitKm) return row;
-  const isDoubtful = row.approx && row.source !== MODEL_SOURCE;
-  return isDoubtful && distanceKm > 2 * limitKm ? undefined : { ...row, pincode: '' };
+  return isPostOffice(row) && distanceKm > 2 * limitKm ? undefined : { ...row, pincode: '' };
 }
 
 /** Moves or drops the wrong points among `rows`, and removes PIN codes that are another place's. */
