@@ -2,7 +2,10 @@
 import { mkdirSync, statSync, writeFileSync } from 'node:fs';
 import path from 'node:path';
 import type { PlaceRow } from '../../../functions/tools/places/placeFile';
-import { readShippedPlaces, SHIPPED_PLACE_FILES } from '../../../functions/tools/places/shippedPlaces';
+import {
+  readShippedPlaces,
+  SHIPPED_PLACE_FILES,
+} from '../../../functions/tools/places/shippedPlaces';
 import {
   CITY_IMPORTANCE,
   LABELS_FOLDER,
@@ -45,5 +48,7 @@ const writeLabels = (): void => {
   write(OVERVIEW, { labels: cities, squares: Object.keys(squares) });
 };
 
-if ([...SHIPPED_PLACE_FILES, __filename].some(file => changedAt(file) > changedAt(fileOf(OVERVIEW))))
+if (
+  [...SHIPPED_PLACE_FILES, __filename].some(file => changedAt(file) > changedAt(fileOf(OVERVIEW)))
+)
   writeLabels();

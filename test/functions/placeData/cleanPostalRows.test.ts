@@ -7,18 +7,24 @@ import { createRow } from './placeRows';
 const createOffice = (name: string, lat: number, pincode = '560099') =>
   createRow(name, lat, { pincode, source: 'indiapost' });
 const createPinCode = (pincode: string, lat: number, office = 'Other') => ({
-  ...createOffice(pincode, lat, pincode), kind: 'pincode', aliases: [office],
+  ...createOffice(pincode, lat, pincode),
+  kind: 'pincode',
+  aliases: [office],
 });
 const createTrusted = (name: string, lat: number) => createRow(name, lat, { source: 'geonames' });
 const createDistrict = (code: string, lat: number, spacing: number) =>
-  [-4, -3, -2, -1, 0, 1, 2, 3, 4].map((step, index) => createPinCode(`${code}00${index}`, lat + step * spacing));
+  [-4, -3, -2, -1, 0, 1, 2, 3, 4].map((step, index) =>
+    createPinCode(`${code}00${index}`, lat + step * spacing),
+  );
 
 /** A city of radius 15 km at latitude 13, inside the circle of a rural district. */
 const DISTRICTS = [...createDistrict('560', 13, 0.01), ...createDistrict('562', 13.6, 0.25)];
 
 /** What becomes of `row` among `otherRows` and `DISTRICTS`. */
 const cleanRow = (row: PlaceRow, ...otherRows: PlaceRow[]) =>
-  cleanPostalRows([{ ...row, state: 'subject' }, ...otherRows, ...DISTRICTS]).find(({ state }) => state === 'subject');
+  cleanPostalRows([{ ...row, state: 'subject' }, ...otherRows, ...DISTRICTS]).find(
+    ({ state }) => state === 'subject',
+  );
 
 describe('a post office outside its district', () => {
   it('is dropped', () => {
@@ -31,7 +37,10 @@ describe('a post office outside its district', () => {
   });
 
   it('moves to the namesake of its leading words', () => {
-    const row = cleanRow(createPinCode('560099', 12.8, 'Neem CC Block'), createTrusted('Neem', 13.05));
+    const row = cleanRow(
+      createPinCode('560099', 12.8, 'Neem CC Block'),
+      createTrusted('Neem', 13.05),
+    );
     expect(row).toMatchObject({ lat: 13.05 });
   });
 
@@ -77,7 +86,11 @@ describe('PIN codes', () => {
   });
 
   it("removes a distant district's PIN code from a town", () => {
-    const town = createRow('Neem', 20, { kind: 'town', pincode: '560099', source: 'geonames+indiapost' });
+    const town = createRow('Neem', 20, {
+      kind: 'town',
+      pincode: '560099',
+      source: 'geonames+indiapost',
+    });
     expect(cleanRow(town)).toMatchObject({ lat: 20, pincode: '' });
   });
 
@@ -95,11 +108,22 @@ describe('PIN codes', () => {
 });
 
 describe('isGenericName', () => {
-  it.each([['Sector', 'town'], ['BANK', 'town'], ['Tower B', 'apartment'], ['12', 'office'], ['--', 'road']])('is true for %s', (name, kind) => {
+  it.each([
+    ['Sector', 'town'],
+    ['BANK', 'town'],
+    ['Tower B', 'apartment'],
+    ['12', 'office'],
+    ['--', 'road'],
+  ])('is true for %s', (name, kind) => {
     expect(isGenericName(name, kind)).toBe(true);
   });
 
-  it.each([['Sector 18', 'locality'], ['C Block', 'locality'], ['Fort', 'locality'], ['Park Street', 'road']])('is false for %s', (name, kind) => {
+  it.each([
+    ['Sector 18', 'locality'],
+    ['C Block', 'locality'],
+    ['Fort', 'locality'],
+    ['Park Street', 'road'],
+  ])('is false for %s', (name, kind) => {
     expect(isGenericName(name, kind)).toBe(false);
   });
 });

@@ -77,7 +77,8 @@ class PostalPointChecker {
     const hasConfirmedNeighbour = this.confirmedByDistrict
       .get(district)
       ?.some(
-        other => other.pincode === row.pincode && kmBetween(other, row) < kmBetween(other, namesake),
+        other =>
+          other.pincode === row.pincode && kmBetween(other, row) < kmBetween(other, namesake),
       );
     if (hasConfirmedNeighbour) return false;
     return getRelativeDistance(row, district) > 1 || kmBetween(row, namesake) <= SAME_PLACE_KM;
@@ -85,7 +86,11 @@ class PostalPointChecker {
 }
 
 /** Removes the PIN code of a row far from `pinCodePoint`, and drops a post office twice as far. */
-function checkPinCode(row: PlaceRow, pinCodePoint: Point, district: PostalDistrict | undefined): PlaceRow | undefined {
+function checkPinCode(
+  row: PlaceRow,
+  pinCodePoint: Point,
+  district: PostalDistrict | undefined,
+): PlaceRow | undefined {
   const isUrban = district && district.radiusKm <= MAX_URBAN_RADIUS_KM;
   const limitKm = isUrban ? URBAN_PIN_CODE_KM : RURAL_PIN_CODE_KM;
   const distanceKm = kmBetween(row, pinCodePoint);
