@@ -4,7 +4,7 @@ import { GestureHandlerRootView } from 'react-native-gesture-handler';
 import { SafeAreaProvider } from 'react-native-safe-area-context';
 import { watchConnectivity } from './src/infrastructure/connectivity';
 import { provideServices, type Services } from './src/infrastructure/services';
-import { useSession, watchSession } from './src/modules/auth';
+import { useSessionStore, watchSession } from './src/modules/auth';
 import { ScreenErrorBoundary } from './src/presentation/routes/ScreenErrorBoundary';
 import { Navigation } from './src/presentation/routes/Navigation';
 import { ThemeProvider, useInter } from './src/shared/theme';
@@ -13,7 +13,7 @@ void preventAutoHideAsync();
 
 export const App = ({ services }: { services: Services }): ReactElement => {
   const fontsReady = useInter();
-  const sessionKnown = useSession(session => session.riderId !== undefined);
+  const sessionKnown = useSessionStore(session => session.riderId !== undefined);
 
   useEffect(() => watchConnectivity(), []);
   useEffect(() => {

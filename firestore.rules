@@ -62,8 +62,14 @@ service cloud.firestore {
             && isDegrees(place.lng, 180);
         }
 
+        // Fifty ids, so fifty places. A place with an older, random id can still be edited.
+        function isPlaceId() {
+          return placeId.matches('home|work|[1-9]|[1-3][0-9]|4[0-8]');
+        }
+
         allow read: if isOwner();
-        allow create, update: if isOwnerWithAccount() && isPlace(request.resource.data);
+        allow create: if isOwnerWithAccount() && isPlaceId() && isPlace(request.resource.data);
+        allow update: if isOwnerWithAccount() && isPlace(request.resource.data);
         allow delete: if isOwnerWithAccount();
       }
 

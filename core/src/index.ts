@@ -26,6 +26,7 @@ export * from './rideUpdate';
 export * from './route';
 export * from './routeEstimate';
 export * from './statement';
+export * from './stopLabels';
 export * from './text';
 export * from './time';
 export * from './trip';

@@ -26,6 +26,13 @@ export const stopAt = ({ lat, lng, name, address, approx }: FoundPlace): Stop =>
 
 export const MAX_LABEL_LENGTH = 30;
 
+export const MAX_SAVED_PLACES = 50;
+
+/** With `home` and `work`, the only ids that the security rules let a rider create. */
+export const CUSTOM_PLACE_IDS = Array.from({ length: MAX_SAVED_PLACES - 2 }, (_, index) =>
+  String(index + 1),
+);
+
 /** `users/{uid}/places/{id}`. Home and Work have their kind as their id, so there is one of each. */
 export const savedPlaceSchema = stopSchema.pick({ lat: true, lng: true, address: true }).extend({
   label: lineSchema(MAX_LABEL_LENGTH, 'a label'),

@@ -1,10 +1,17 @@
 import * as z from 'zod';
 
+// U+2800 is the blank Braille pattern.
+const VISIBLE_CHARACTER = /[^\s\p{Cf}\p{Default_Ignorable_Code_Point}\u2800]/u;
+
 /**
  * Trims `text`, and replaces each run of whitespace, control characters and unpaired surrogates with
  * one space. An unpaired surrogate has no UTF-8 encoding, so Firestore would reject the write.
+ * Returns an empty string if no visible character remains.
  */
-export const tidyLine = (text: string): string => text.replace(/[\s\p{Cc}\p{Cs}]+/gu, ' ').trim();
+export const tidyLine = (text: string): string => {
+  const line = text.replace(/[\s\p{Cc}\p{Cs}]+/gu, ' ').trim();
+  return VISIBLE_CHARACTER.test(line) ? line : '';
+};
 
 export const lineSchema = (maxLength: number, noun = 'some text'): z.ZodString =>
   z

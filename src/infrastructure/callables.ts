@@ -7,7 +7,7 @@ import {
 } from '@kitna/core';
 import { httpsCallable } from 'firebase/functions';
 import pTimeout from 'p-timeout';
-import { requireOnline } from './failures';
+import { NotAppliedError, requireOnline } from './failures';
 import { getServices } from './services';
 
 const CALL_TIMEOUT_MS = 30 * SECOND_MS;
@@ -27,7 +27,9 @@ export const callFunction = async <Name extends CallableName>(
 ): Promise<Replies[Name]> => {
   requireOnline();
   const deadline = Date.now() + timeout;
-  await pTimeout(waitForIdToken(), { milliseconds: timeout });
+  await pTimeout(waitForIdToken(), { milliseconds: timeout }).catch((cause: unknown) => {
+    throw new NotAppliedError(`${name} was not sent, because there is no ID token.`, { cause });
+  });
   // The SDK replaces a `timeout` of 0 with its default of 70 s.
   const options = { timeout: Math.max(1, deadline - Date.now()) };
   const send = httpsCallable<object, Replies[Name]>(getServices().functions, name, options);

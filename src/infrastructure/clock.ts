@@ -5,7 +5,7 @@ import { createStore } from 'zustand';
 import { createJSONStorage, persist } from 'zustand/middleware';
 
 /** Kept on the phone, so that a start with no network knows it too. */
-const correction = createStore(
+const clockStore = createStore(
   persist(() => ({ offsetMs: 0 }), {
     name: 'kitna/clock',
     version: 1,
@@ -13,31 +13,33 @@ const correction = createStore(
   }),
 );
 
-let synced = false;
+let isSynced = false;
 
 /** The server's time, which deadlines are set in. A phone's own clock may be minutes off. */
-export const getServerTime = (): number => Date.now() + correction.getState().offsetMs;
+export const getServerTime = (): number => Date.now() + clockStore.getState().offsetMs;
 
 /** Since the app started. */
-export const isClockSynced = (): boolean => synced;
+export const isClockSynced = (): boolean => isSynced;
 
 /**
- * The server read its clock at some point since `askedAt`, which is long ago when the app was
+ * The server read its clock at some point since `requestedAt`, which is long ago when the app was
  * suspended with the reply on its way. So the offset moves only as far as the reply proves.
  */
-export const syncClock = (serverTime: IsoTime, askedAt = Date.now()): void => {
-  const least = Date.parse(serverTime) - Date.now();
-  const most = Date.parse(serverTime) - askedAt;
-  correction.setState(({ offsetMs }) => ({ offsetMs: Math.max(least, Math.min(most, offsetMs)) }));
-  synced = true;
+export const syncClock = (serverTime: IsoTime, requestedAt = Date.now()): void => {
+  const minOffsetMs = Date.parse(serverTime) - Date.now();
+  const maxOffsetMs = Date.parse(serverTime) - requestedAt;
+  clockStore.setState(({ offsetMs }) => ({
+    offsetMs: Math.max(minOffsetMs, Math.min(maxOffsetMs, offsetMs)),
+  }));
+  isSynced = true;
 };
 
 /** Reads the clock afresh on each tick, so time spent in the background is never lost. */
-export const useServerTime = (everyMs = 1000): number => {
+export const useServerTime = (intervalMs = 1000): number => {
   const [now, setNow] = useState(getServerTime);
   useEffect(() => {
-    const timer = setInterval(() => setNow(getServerTime()), everyMs);
+    const timer = setInterval(() => setNow(getServerTime()), intervalMs);
     return () => clearInterval(timer);
-  }, [everyMs]);
+  }, [intervalMs]);
   return now;
 };

@@ -1,14 +1,28 @@
 import { REFUSALS, refusalWords, type RefusalReason } from '@kitna/core';
 import { isOnline } from './connectivity';
 
-/** `unreachable`: no clear answer came, so the server may or may not have acted. */
+/** `unreachable`: there was no usable response. `isOutcomeUnknown` says if the server may have acted. */
 export type FailureReason = RefusalReason | 'offline' | 'unreachable';
 
-class OfflineError extends Error {}
+/** The request is certain to have changed nothing, now or later. */
+export class NotAppliedError extends Error {}
 
-/** Offline is read-only and says so at once, where Firestore would queue a write and wait. */
+class OfflineError extends NotAppliedError {}
+
+/** The app refused a write, given the server's data. `message` is shown to the rider. */
+export class ValidationError extends NotAppliedError {
+  /** The form field to show `message` beside. */
+  readonly field?: string;
+
+  constructor(message: string, field?: string) {
+    super(message);
+    this.field = field;
+  }
+}
+
+/** Throws if the phone is offline, where Firestore would otherwise queue a write. */
 export const requireOnline = (): void => {
-  if (!isOnline()) throw new OfflineError();
+  if (!isOnline()) throw new OfflineError('The phone has no network connection.');
 };
 
 export const getFailureReason = (error: unknown): FailureReason => {
@@ -16,6 +30,10 @@ export const getFailureReason = (error: unknown): FailureReason => {
   const reason = (error as { details?: { reason?: string } } | undefined)?.details?.reason;
   return reason && reason in REFUSALS ? (reason as RefusalReason) : 'unreachable';
 };
+
+/** Returns true if the request that threw `error` was sent and may have been, or may yet be, applied. */
+export const isOutcomeUnknown = (error: unknown): boolean =>
+  getFailureReason(error) === 'unreachable' && !(error instanceof NotAppliedError);
 
 export const getFailureMessage = (reason: FailureReason): string => {
   if (reason === 'offline') return 'You’re offline. Connect and try again.';
@@ -25,4 +43,4 @@ export const getFailureMessage = (reason: FailureReason): string => {
 };
 
 export const getErrorMessage = (error: unknown): string =>
-  getFailureMessage(getFailureReason(error));
+  error instanceof ValidationError ? error.message : getFailureMessage(getFailureReason(error));

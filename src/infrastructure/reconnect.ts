@@ -1,22 +1,30 @@
-import { disableNetwork, enableNetwork } from 'firebase/firestore';
+import { SECOND_MS } from '@kitna/core';
+import { AppState, type AppStateStatus } from 'react-native';
 import { useOnline } from './connectivity';
-import { onReturnToForeground } from './foreground';
-import { getServices } from './services';
+import { hasDisconnectedQuery, reconnectQueries } from './liveQuery';
+import { combineUnsubscribes, type Unsubscribe } from './subscriptions';
 
-const redial = (): void => {
-  const { firestore } = getServices();
-  // Queued together, so that no read falls between them and fails as offline.
-  void Promise.all([disableNetwork(firestore), enableNetwork(firestore)]);
-};
+/** After this long in the background, the OS may have closed the socket without an error. */
+const LONG_SUSPENSION_MS = 20 * SECOND_MS;
 
 /**
- * On a phone Firestore hears of neither the network's return nor the app's, and would wait out a
- * back-off of up to a minute.
+ * Reconnects Firestore when the network or the app returns. On a phone the SDK detects neither
+ * event, and would wait for a back-off of up to a minute.
  */
-export const reconnectPromptly = (isInterrupted: () => boolean): (() => void) => {
-  const stops = [
-    useOnline.subscribe(online => online && redial()),
-    onReturnToForeground(() => isInterrupted() && redial()),
-  ];
-  return () => stops.forEach(stop => stop());
+export const watchReconnection = (): Unsubscribe => {
+  let suspendedAt: number | undefined;
+
+  const handleAppStateChange = (appState: AppStateStatus): void => {
+    if (appState === 'background') suspendedAt ??= Date.now();
+    if (appState !== 'active') return;
+    const suspensionMs = suspendedAt === undefined ? 0 : Date.now() - suspendedAt;
+    suspendedAt = undefined;
+    if (suspensionMs >= LONG_SUSPENSION_MS || hasDisconnectedQuery()) reconnectQueries();
+  };
+
+  const appStateSubscription = AppState.addEventListener('change', handleAppStateChange);
+  return combineUnsubscribes([
+    () => appStateSubscription.remove(),
+    useOnline.subscribe(isOnline => isOnline && reconnectQueries()),
+  ]);
 };

@@ -38,7 +38,7 @@ it.each<[string, string[], string[], object]>([
   ['cities/rules-test', READ, READ, aCity({ center: { lat: -40, lng: 0 } })],
   ['partners/rules-test', READ, READ, aPartner('rules-test')],
   ['{user}', ['get', 'update'], NOTHING, { name: 'Asha' }],
-  ['{user}/places/gym', EVERYTHING, NOTHING, PLACE],
+  ['{user}/places/1', EVERYTHING, NOTHING, PLACE],
   ['{user}/contacts/1', EVERYTHING, NOTHING, CONTACT],
   ['{user}/rides/ride1', READ, NOTHING, { status: 'completed' }],
   ['{user}/ridePositions/ride1', READ, NOTHING, { lat: 12, lng: 77 }],
@@ -82,6 +82,6 @@ it('lets nobody query across riders', async () => {
 it('allows no write once the User record is gone', async () => {
   const { userPath, owner } = await newActors();
   await db.doc(userPath).delete();
-  expect(await rightsOf(owner, `${userPath}/places/gym`, PLACE)).toEqual(READ);
+  expect(await rightsOf(owner, `${userPath}/places/1`, PLACE)).toEqual(READ);
   expect(await rightsOf(owner, `${userPath}/contacts/1`, CONTACT)).toEqual(READ);
 });

@@ -1,8 +1,9 @@
 import {
   CONTACT_IDS,
+  contactSchema,
+  CUSTOM_PLACE_IDS,
   MAX_LABEL_LENGTH,
   MAX_NAME_LENGTH,
-  contactSchema,
   savedPlaceSchema,
 } from '@kitna/core';
 import fc from 'fast-check';
@@ -56,11 +57,25 @@ describe('the profile', () => {
 });
 
 describe('a saved place', () => {
+  it('can be created under each of the custom ids', async () => {
+    const results = await Promise.all(CUSTOM_PLACE_IDS.map(id => maySave(`places/${id}`, PLACE)));
+    expect(results).not.toContain(false);
+  });
+
+  it.each(['0', '49', '01', '100', 'homes', 'Xq3vT9aLm2'])('cannot be created as %s', async id => {
+    expect(await maySave(`places/${id}`, PLACE)).toBe(false);
+  });
+
+  it('can be edited under a random id from version 1.1.0', async () => {
+    await db.doc(`${actors.userPath}/places/Xq3vT9aLm2`).set(PLACE);
+    expect(await maySave('places/Xq3vT9aLm2', { ...PLACE, label: 'Pool' })).toBe(true);
+  });
+
   it('is Home or Work only under that id, so there is one of each', async () => {
-    for (const id of ['home', 'work', 'custom']) {
+    for (const [id, expectedKind] of Object.entries({ home: 'home', work: 'work', 1: 'custom' })) {
       for (const kind of ['home', 'work', 'custom', 'gym']) {
         expect(await maySave(`places/${id}`, { ...PLACE, kind }), `${kind} as ${id}`).toBe(
-          id === kind,
+          kind === expectedKind,
         );
       }
     }
@@ -79,12 +94,12 @@ describe('a saved place', () => {
     { lng: -180.1 },
     { lng: '77.64' },
   ])('is refused with %o', async flaw => {
-    expect(await maySave('places/gym', { ...PLACE, ...flaw })).toBe(false);
+    expect(await maySave('places/1', { ...PLACE, ...flaw })).toBe(false);
   });
 
   it.each(Object.keys(PLACE))('needs its %s', async missing => {
     const rest = Object.entries(PLACE).filter(([field]) => field !== missing);
-    expect(await maySave('places/gym', Object.fromEntries(rest))).toBe(false);
+    expect(await maySave('places/1', Object.fromEntries(rest))).toBe(false);
   });
 });
 
@@ -139,7 +154,7 @@ describe('the rules and the schemas', () => {
         const contact = { ...CONTACT, name: cut(unit, MAX_NAME_LENGTH + over) };
         const verdicts = [
           savedPlaceSchema.safeParse(place).success,
-          await maySave('places/gym', place),
+          await maySave('places/1', place),
           contactSchema.safeParse(contact).success,
           await maySave('contacts/1', contact),
           await mayEditProfile({ name: contact.name }),
@@ -163,6 +178,6 @@ describe('the rules and the schemas', () => {
           savedPlaceSchema.safeParse({ ...PLACE, label, address: cut('🏠', 300) }).data ?? [],
       );
     expect(places.length).toBeGreaterThan(20);
-    for (const place of places) expect(await maySave('places/gym', place), place.label).toBe(true);
+    for (const place of places) expect(await maySave('places/1', place), place.label).toBe(true);
   });
 });

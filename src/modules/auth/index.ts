@@ -1,4 +1,5 @@
-export { createRiderList } from './riderList';
-export { riderCollection, riderDocument, useRiderId, useSession, watchSession } from './session';
-export { PROVIDER_NAMES, signIn, signOut } from './signIn';
-export { useUser, watchUser } from './user';
+export { ensureUser } from './authApi';
+export * from './riderPaths';
+export { signOut, watchSession } from './session';
+export * from './signIn';
+export * from './useSessionStore';

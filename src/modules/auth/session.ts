@@ -1,61 +1,66 @@
-import { onAuthStateChanged } from 'firebase/auth';
-import {
-  collection,
-  doc,
-  type CollectionReference,
-  type DocumentReference,
-} from 'firebase/firestore';
-import { create } from 'zustand';
-import { handStoresTo, storedRiderId } from '../../infrastructure/riderStores';
-import { getServices, type SignInProvider } from '../../infrastructure/services';
+import AsyncStorage from '@react-native-async-storage/async-storage';
+import { readStoredOwnerId, switchStoreOwner } from '../../infrastructure/stores';
+import type { Unsubscribe } from '../../infrastructure/subscriptions';
+import { endAuthSession, subscribeToAuthUser } from './authApi';
+import { useSessionStore } from './useSessionStore';
 
-interface Session {
-  /** Null for a guest; undefined until the phone's storage has been read. */
-  riderId?: string | null;
-  /** Set until the rider's User record exists too. */
-  signingInWith?: SignInProvider;
-}
+/** Exists while `isSignOutPending` is true, so that a restart cannot undo the sign-out. */
+const PENDING_SIGN_OUT_KEY = 'kitna/pendingSignOut';
 
-export const useSession = create<Session>(() => ({}));
+const { setRiderId, setSignOutPending } = useSessionStore.getState();
 
-/** The rider whose screens are showing, if any. */
-export const useRiderId = (): string | undefined =>
-  useSession(({ riderId, signingInWith }) => (riderId && !signingInWith ? riderId : undefined));
+let taskQueue: Promise<void> = Promise.resolve();
 
-export const riderDocument = (): DocumentReference => {
-  const { riderId } = useSession.getState();
-  if (!riderId) throw new Error('Nobody is signed in.');
-  return doc(getServices().firestore, 'users', riderId);
+/** Runs `task` after every earlier session change. */
+const enqueueTask = (task: () => Promise<void>): Promise<void> => {
+  taskQueue = taskQueue.then(task).catch(console.warn);
+  return taskQueue;
 };
 
-export const riderCollection = (
-  name: 'places' | 'contacts' | 'rides' | 'ridePositions' | 'partnerLinks',
-): CollectionReference => collection(riderDocument(), name);
-
-let switches: Promise<void> = Promise.resolve();
-
-export const sessionSettled = (): Promise<void> => switches;
+export const waitForSessionTasks = (): Promise<void> => taskQueue;
 
 const switchRider = async (riderId: string | null): Promise<void> => {
-  const previous = useSession.getState().riderId;
-  if (riderId === previous) return;
-  // The last rider's screens and listeners go before their data does.
-  if (previous) useSession.setState({ riderId: null });
-  // Storage that is full or broken costs the offline copies, not the session.
-  await handStoresTo(riderId).catch(console.warn);
-  useSession.setState({ riderId });
+  const previousRiderId = useSessionStore.getState().riderId;
+  if (riderId === previousRiderId) return;
+  // Unmounts the previous rider's screens and listeners before their stores are reset.
+  if (previousRiderId) setRiderId(null);
+  // If storage is full or broken, the session continues without persisted state.
+  await switchStoreOwner(riderId).catch(console.warn);
+  setRiderId(riderId);
+};
+
+const finishSignOut = async (): Promise<void> => {
+  setSignOutPending(false);
+  await AsyncStorage.removeItem(PENDING_SIGN_OUT_KEY);
+};
+
+const startSignOut = async (): Promise<void> => {
+  setSignOutPending(true);
+  await AsyncStorage.setItem(PENDING_SIGN_OUT_KEY, 'true').catch(console.warn);
+  await switchRider(null);
+  // Not awaited: Auth queues it behind its initialisation, which waits for the network.
+  endAuthSession().then(() => enqueueTask(finishSignOut), console.warn);
+};
+
+/** Resolves once the rider's screens and stored data are gone. It never waits for the network. */
+export const signOut = (): Promise<void> => enqueueTask(startSignOut);
+
+const restoreSession = async (): Promise<void> => {
+  const [pendingSignOut, riderId] = await Promise.all([
+    AsyncStorage.getItem(PENDING_SIGN_OUT_KEY),
+    readStoredOwnerId(),
+  ]);
+  if (pendingSignOut) await startSignOut();
+  else if (riderId) await switchRider(riderId);
 };
 
 /**
- * Opens as the last rider at once. Firebase asks its server before it names the user, which on a
- * dead line takes up to a minute; its answer then has the last word.
+ * Opens as the stored rider at once, because Auth contacts its server before it reports a user,
+ * which takes up to a minute on a stalled connection. Auth's user then overrides the stored one.
  */
-export const watchSession = (): (() => void) => {
-  switches = storedRiderId().then(
-    riderId => (riderId ? switchRider(riderId) : undefined),
-    console.warn,
-  );
-  return onAuthStateChanged(getServices().auth, user => {
-    switches = switches.then(() => switchRider(user?.uid ?? null));
+export const watchSession = (): Unsubscribe => {
+  void enqueueTask(restoreSession);
+  return subscribeToAuthUser(uid => {
+    void enqueueTask(() => switchRider(useSessionStore.getState().isSignOutPending ? null : uid));
   });
 };

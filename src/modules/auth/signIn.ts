@@ -1,28 +1,18 @@
-import { signInWithCredential, signOut as endFirebaseSession } from 'firebase/auth';
-import { callFunction } from '../../infrastructure/callables';
-import { syncClock } from '../../infrastructure/clock';
 import { getFailureMessage, getFailureReason, requireOnline } from '../../infrastructure/failures';
-import { getServices, type SignInProvider } from '../../infrastructure/services';
-import { sessionSettled, useSession } from './session';
+import type { SignInProvider } from '../../infrastructure/services';
+import { ensureUser, startAuthSession } from './authApi';
+import { signOut, waitForSessionTasks } from './session';
+import { useSessionStore } from './useSessionStore';
 
 export const PROVIDER_NAMES: Record<SignInProvider, string> = {
   google: 'Google',
   facebook: 'Facebook',
 };
 
-/** Creates the User record if there is none, and learns the server's time. */
-export const ensureUser = async (): Promise<void> => {
-  const askedAt = Date.now();
-  const { serverTime } = await callFunction('ensureUser', {});
-  syncClock(serverTime, askedAt);
-};
-
-export const signOut = (): Promise<void> => endFirebaseSession(getServices().auth);
-
-const signInFailureWords = (error: unknown, provider: SignInProvider): string => {
+const getSignInErrorMessage = (error: unknown, provider: SignInProvider): string => {
   if ((error as { code?: string }).code === 'auth/account-exists-with-different-credential') {
-    const other = PROVIDER_NAMES[provider === 'google' ? 'facebook' : 'google'];
-    return `This email is already used with ${other}. Tap Continue with ${other}.`;
+    const otherName = PROVIDER_NAMES[provider === 'google' ? 'facebook' : 'google'];
+    return `This email is already used with ${otherName}. Tap Continue with ${otherName}.`;
   }
   const reason = getFailureReason(error);
   return reason === 'unreachable'
@@ -30,22 +20,21 @@ const signInFailureWords = (error: unknown, provider: SignInProvider): string =>
     : getFailureMessage(reason);
 };
 
-/** Gives the words to show when the rider is not signed in after all. */
+/** Returns a message for the rider if the sign-in fails or is cancelled. */
 export const signIn = async (provider: SignInProvider): Promise<string | undefined> => {
-  useSession.setState({ signingInWith: provider });
+  const { setSigningInWith } = useSessionStore.getState();
+  setSigningInWith(provider);
   try {
     requireOnline();
-    const credential = await getServices().providerCredential(provider);
-    if (!credential) return 'Sign-in was cancelled.';
-    await signInWithCredential(getServices().auth, credential);
+    if (!(await startAuthSession(provider))) return 'Sign-in was cancelled.';
     await ensureUser();
     return undefined;
   } catch (error) {
-    // Without a User record a rider could save and book nothing.
+    // Without a User record, the server would refuse every write and booking.
     await signOut();
-    return signInFailureWords(error, provider);
+    return getSignInErrorMessage(error, provider);
   } finally {
-    await sessionSettled();
-    useSession.setState({ signingInWith: undefined });
+    await waitForSessionTasks();
+    setSigningInWith(undefined);
   }
 };

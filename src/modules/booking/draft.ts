@@ -16,7 +16,7 @@ export interface Draft {
   trip: Trip;
   /** The latest price of the offer that the rider chose. */
   quote: PricedQuote;
-  /** What a rise is measured against. Only the rider can raise it. */
+  /** The baseline that a rise is measured against. A refresh never raises it. */
   accepted: Fare;
   /** The pin that has moved since `quote` was given. */
   moved?: StopEnd;
@@ -24,27 +24,27 @@ export interface Draft {
   problem?: FailureReason;
 }
 
-export const draftOf = (trip: Trip, quote: PricedQuote): Draft => ({
+export const createDraft = (trip: Trip, quote: PricedQuote): Draft => ({
   trip,
   quote,
   accepted: { fareMin: quote.fareMin, fareMax: quote.fareMax },
 });
 
-export const withFreshQuote = ({ trip, accepted }: Draft, quote: PricedQuote): Draft => ({
-  trip,
-  quote,
-  accepted: baselineAfterRefresh(accepted, quote),
-});
+/** The first quote after a pin has moved prices another trip, so it becomes the baseline. */
+export const applyQuote = ({ trip, accepted, moved }: Draft, quote: PricedQuote): Draft =>
+  moved
+    ? createDraft(trip, quote)
+    : { trip, quote, accepted: baselineAfterRefresh(accepted, quote) };
 
-/** Takes the same offer from a partner's answer, and never another class in its place. */
-export const withAnswer = (draft: Draft, answer: Quote[]): Draft => {
-  const same = answer.filter(isPriced).find(quote => quote.id === draft.quote.id);
-  if (same) return withFreshQuote(draft, same);
-  const unanswered = answer.some(quote => !isPriced(quote) && quote.reason !== 'no_vehicles');
-  return { ...draft, problem: unanswered ? 'partner_unavailable' : 'offer_gone' };
+/** Applies the same offer from `quotes`, and never another vehicle class in its place. */
+export const applyPartnerQuotes = (draft: Draft, quotes: Quote[]): Draft => {
+  const sameOffer = quotes.filter(isPriced).find(quote => quote.id === draft.quote.id);
+  if (sameOffer) return applyQuote(draft, sameOffer);
+  const hasPartnerFailed = quotes.some(quote => !isPriced(quote) && quote.reason !== 'no_vehicles');
+  return { ...draft, problem: hasPartnerFailed ? 'partner_unavailable' : 'offer_gone' };
 };
 
-export const withStop = (draft: Draft, end: StopEnd, stop: Stop): Draft => {
+export const applyStop = (draft: Draft, end: StopEnd, stop: Stop): Draft => {
   const trip = { ...draft.trip, [end]: stop };
   const before = draft.trip[end];
   if (before?.lat === stop.lat && before.lng === stop.lng) return { ...draft, trip };
@@ -52,5 +52,5 @@ export const withStop = (draft: Draft, end: StopEnd, stop: Stop): Draft => {
 };
 
 /** The first stop whose pin the rider has to check before booking. */
-export const uncheckedEnd = (trip: Trip): StopEnd | undefined =>
+export const findUncheckedEnd = (trip: Trip): StopEnd | undefined =>
   (['pickup', 'drop'] as const).find(end => trip[end]?.approx);

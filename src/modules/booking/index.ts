@@ -1,4 +1,3 @@
 export * from './draft';
-export * from './rememberMobile';
 export * from './useBooking';
 export * from './useDraft';

@@ -1,62 +1,63 @@
 import type { PricedQuote, RequestOf } from '@kitna/core';
 import { randomUUID } from 'expo-crypto';
 import { useRef, useState } from 'react';
-import { callFunction } from '../../infrastructure/callables';
 import { getFailureReason, type FailureReason } from '../../infrastructure/failures';
 import { useUnfinishedRides } from '../rides';
+import { bookRide } from './bookingApi';
 
 export type Order = Omit<RequestOf<'bookRide'>, 'bookingKey'>;
 
-interface Outcome {
+interface BookingState {
   busy?: boolean;
   rideId?: string;
   failure?: FailureReason;
 }
 
-export interface Booking extends Outcome {
+export interface Booking extends BookingState {
   book: (order: Order) => void;
   clearFailure: () => void;
 }
 
 /**
- * One attempt to book an offer. Every try sends the same key, so however many of them reach the
- * server there is one ride.
+ * One attempt to book an offer. Every retry sends the same `bookingKey`, so the server creates at
+ * most one ride.
  */
 export const useBooking = (quoteId: string, onPriceRise: (quote: PricedQuote) => void): Booking => {
   const [bookingKey] = useState(() => randomUUID());
-  const [outcome, setOutcome] = useState<Outcome>({});
+  const [outcome, setOutcome] = useState<BookingState>({});
   // Taps can come faster than renders.
-  const sending = useRef(false);
+  const isSendingRef = useRef(false);
 
   const rides = useUnfinishedRides();
-  const [earlierIds, setEarlierIds] = useState<string[]>();
+  const [previousRideIds, setPreviousRideIds] = useState<string[]>();
   // The ride may show up before the reply does, or when the reply has been lost.
-  const written =
-    earlierIds && rides.find(ride => ride.quoteId === quoteId && !earlierIds.includes(ride.id));
+  const bookedRide =
+    previousRideIds &&
+    rides.find(ride => ride.quoteId === quoteId && !previousRideIds.includes(ride.id));
 
-  const send = async (order: Order): Promise<Outcome> => {
+  const sendOrder = async (order: Order): Promise<BookingState> => {
     try {
-      const reply = await callFunction('bookRide', { ...order, bookingKey });
+      const reply = await bookRide({ ...order, bookingKey });
       if (reply.outcome === 'booked') return { busy: true, rideId: reply.rideId };
       onPriceRise(reply.quote);
       return {};
     } catch (error) {
       return { failure: getFailureReason(error) };
     } finally {
-      sending.current = false;
+      isSendingRef.current = false;
     }
   };
 
   return {
-    rideId: written?.id,
+    rideId: bookedRide?.id,
     ...outcome,
     clearFailure: () => setOutcome({ ...outcome, failure: undefined }),
     book: order => {
-      if (sending.current) return;
-      sending.current = true;
-      setEarlierIds(earlierIds ?? rides.map(ride => ride.id));
+      if (isSendingRef.current) return;
+      isSendingRef.current = true;
+      setPreviousRideIds(previousRideIds ?? rides.map(ride => ride.id));
       setOutcome({ busy: true });
-      void send(order).then(setOutcome);
+      void sendOrder(order).then(setOutcome);
     },
   };
 };

@@ -1,11 +1,11 @@
 import type { PricedQuote, Trip } from '@kitna/core';
 import { useEffect, useState, type Dispatch, type SetStateAction } from 'react';
-import { callFunction } from '../../infrastructure/callables';
 import { useOnline } from '../../infrastructure/connectivity';
 import { getFailureReason } from '../../infrastructure/failures';
 import { useInForeground } from '../../infrastructure/foreground';
 import { useExpired } from '../quotes';
-import { draftOf, withAnswer, type Draft } from './draft';
+import { fetchPartnerQuotes } from './bookingApi';
+import { createDraft, applyPartnerQuotes, type Draft } from './draft';
 
 interface FreshDraft {
   draft: Draft;
@@ -16,25 +16,25 @@ interface FreshDraft {
 
 /** Asks the partner again whenever the quote has expired or a pin has moved. */
 export const useDraft = (chosenTrip: Trip, chosenQuote: PricedQuote): FreshDraft => {
-  const [draft, setDraft] = useState(() => draftOf(chosenTrip, chosenQuote));
+  const [draft, setDraft] = useState(() => createDraft(chosenTrip, chosenQuote));
   const { trip, quote, moved, problem } = draft;
   const stale = useExpired(quote.expiresAt) || moved !== undefined;
-  const online = useOnline();
+  const isOnline = useOnline();
   const inForeground = useInForeground();
-  const due = stale && !problem && online && inForeground;
+  const isRefreshDue = stale && !problem && isOnline && inForeground;
 
   useEffect(() => {
-    if (!due) return;
-    let wanted = true;
-    callFunction('getQuotes', { ...trip, partnerId: quote.partnerId }).then(
-      ({ quotes }) => wanted && setDraft(before => withAnswer(before, quotes)),
+    if (!isRefreshDue) return;
+    let isCurrent = true;
+    fetchPartnerQuotes(trip, quote.partnerId).then(
+      quotes => isCurrent && setDraft(previous => applyPartnerQuotes(previous, quotes)),
       (error: unknown) =>
-        wanted && setDraft(before => ({ ...before, problem: getFailureReason(error) })),
+        isCurrent && setDraft(previous => ({ ...previous, problem: getFailureReason(error) })),
     );
     return () => {
-      wanted = false;
+      isCurrent = false;
     };
-  }, [due, trip, quote.partnerId]);
+  }, [isRefreshDue, trip, quote.partnerId]);
 
   return { draft, setDraft, stale };
 };

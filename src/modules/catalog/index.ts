@@ -1,2 +1,2 @@
-export { usePartners, watchCatalog } from './catalog';
-export { useCoverage } from './useCoverage';
+export { watchCatalog } from './catalog';
+export * from './hooks';

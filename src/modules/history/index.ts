@@ -1,3 +1,1 @@
 export * from './listing';
-export { useHistoryInterrupted, watchHistory } from './pages';
-export * from './useHistory';

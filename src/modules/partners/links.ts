@@ -1,24 +1,23 @@
-import type { PartnerLink } from '@kitna/core';
-import { callFunction } from '../../infrastructure/callables';
-import { watchQuery } from '../../infrastructure/listeners';
-import { createRiderCopy } from '../../infrastructure/riderStores';
-import { riderCollection } from '../auth';
+import type { Unsubscribe } from '../../infrastructure/subscriptions';
+import type { Write } from '../../infrastructure/writes';
+import { subscribeToPartnerLinks, unlinkPartner } from './partnersApi';
+import { usePartnerLinksStore } from './usePartnerLinksStore';
 
-const useLinksCopy = createRiderCopy<{ links: PartnerLink[] }>('partnerLinks', { links: [] });
+export const isLinked = (partnerId: string): boolean => {
+  const { links = [] } = usePartnerLinksStore.getState();
+  return links.some(link => link.partnerId === partnerId && link.status === 'linked');
+};
 
-/** Expired and revoked links too. */
-export const usePartnerLinks = (): PartnerLink[] => useLinksCopy(copy => copy.links);
-
-export const isLinked = (partnerId: string): boolean =>
-  useLinksCopy
-    .getState()
-    .links.some(link => link.partnerId === partnerId && link.status === 'linked');
-
-export const watchPartnerLinks = (): (() => void) =>
-  watchQuery<PartnerLink>(riderCollection('partnerLinks'), {
-    onValue: links => void useLinksCopy.setState({ links }),
+export const watchPartnerLinks = (): Unsubscribe =>
+  subscribeToPartnerLinks({
+    getCachedData: () => usePartnerLinksStore.getState().links,
+    onResult: usePartnerLinksStore.getState().receiveLinks,
   });
 
-export const unlinkPartner = async (partnerId: string): Promise<void> => {
-  await callFunction('unlinkPartner', { partnerId });
-};
+export const createUnlinkWrite = (partnerId: string, partnerName: string): Write => ({
+  key: `partnerLink/${partnerId}`,
+  subject: partnerName,
+  verb: 'unlinked',
+  send: () => unlinkPartner(partnerId),
+  isApplied: () => !isLinked(partnerId),
+});

@@ -1,6 +1,14 @@
-export * from './describePoint';
-export * from './recentPicks';
-export * from './savedPlaces';
+export * from './hooks';
+export {
+  canAddCustomPlace,
+  getUnsavedKinds,
+  PLACE_KIND_NAMES,
+  PLACE_LIMIT_MESSAGE,
+  type PlaceKind,
+} from './placeRules';
+export { describePoint } from './placesApi';
+export { createDeletePlaceWrite, watchSavedPlaces } from './savedPlaces';
 export * from './usePinnedStop';
-export * from './usePlaceSearch';
 export * from './usePlaceForm';
+export * from './usePlaceSearch';
+export { addRecentPick, clearRecentPicks } from './usePlacesStore';

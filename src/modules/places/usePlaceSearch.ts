@@ -1,11 +1,10 @@
-import { MIN_SEARCH_LENGTH, SECOND_MS, tidyLine, type FoundPlace, type Point } from '@kitna/core';
+import { MIN_SEARCH_LENGTH, tidyLine, type FoundPlace, type Point } from '@kitna/core';
 import { useEffect, useEffectEvent, useState } from 'react';
-import { callFunction } from '../../infrastructure/callables';
 import { useOnline } from '../../infrastructure/connectivity';
 import { getFailureReason, type FailureReason } from '../../infrastructure/failures';
+import { searchPlaces } from './placesApi';
 
-const TYPING_PAUSE_MS = 200;
-const SEARCH_TIMEOUT_MS = 12 * SECOND_MS;
+const DEBOUNCE_MS = 200;
 
 export interface PlaceAnswer {
   text: string;
@@ -24,12 +23,8 @@ export const isSearchable = (typed: string): boolean =>
   Array.from(tidyLine(typed)).length >= MIN_SEARCH_LENGTH;
 
 const findPlaces = (text: string, near?: Point): Promise<PlaceAnswer> =>
-  callFunction(
-    'placeSearch',
-    { text, near: near && { lat: near.lat, lng: near.lng } },
-    SEARCH_TIMEOUT_MS,
-  ).then(
-    ({ places }) => ({ text, places }),
+  searchPlaces(text, near).then(
+    places => ({ text, places }),
     (error: unknown) => ({ text, places: [], failure: getFailureReason(error) }),
   );
 
@@ -44,14 +39,14 @@ export const usePlaceSearch = (typed: string, near?: Point): PlaceSearch => {
 
   useEffect(() => {
     if (tooShort) return;
-    let current = true;
-    const pause = setTimeout(async () => {
+    let isCurrent = true;
+    const debounceTimer = setTimeout(async () => {
       const found = await search(text);
-      if (current) setAnswer(found);
-    }, TYPING_PAUSE_MS);
+      if (isCurrent) setAnswer(found);
+    }, DEBOUNCE_MS);
     return () => {
-      current = false;
-      clearTimeout(pause);
+      isCurrent = false;
+      clearTimeout(debounceTimer);
     };
   }, [text, tooShort, online, attempt]);
 

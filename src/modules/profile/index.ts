@@ -1,2 +1,3 @@
-export * from './deleteAccount';
+export * from './profile';
 export * from './useProfileForm';
+export { useUser, useUserStatus } from './useProfileStore';

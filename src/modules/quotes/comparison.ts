@@ -2,7 +2,7 @@ import { readyToCompare, stopsProblem, type Quote, type QuotesChunk, type Trip }
 import { useShallow } from 'zustand/react/shallow';
 import { getServerTime } from '../../infrastructure/clock';
 import { getFailureReason, type FailureReason } from '../../infrastructure/failures';
-import { createRiderStore } from '../../infrastructure/riderStores';
+import { createRiderStore } from '../../infrastructure/stores';
 import { streamQuotes } from './streamQuotes';
 
 export interface Comparison {
@@ -16,7 +16,7 @@ export interface Comparison {
   failure?: FailureReason;
 }
 
-const useComparisonStore = createRiderStore<{ comparison?: Comparison }>({});
+const useComparisonStore = createRiderStore<{ comparison?: Comparison }>(() => ({}));
 
 /** Re-renders only when the result of `selector` changes, by shallow comparison. */
 export const useComparison = <Value>(

@@ -1,17 +1,9 @@
-export * from './endingWords';
-export {
-  isAssigned,
-  leaveRide,
-  useActiveRide,
-  useFollowedRides,
-  useRideToShow,
-  useUnfinishedRides,
-} from './followedRides';
-export { useOutOfTouch } from './interruptions';
-export * from './lastRide';
-export * from './position';
-export * from './rideCalls';
-export * from './rideWords';
+export * from './hooks';
+export * from './ridePredicates';
+export * from './rideText';
+export * from './rideWrites';
+export type { RideListName } from './types';
 export * from './useCancellation';
-export * from './useRide';
-export { watchUnfinishedRides } from './watchRides';
+export * from './useRideLists';
+export * from './useRidesStore';
+export { watchRides } from './watchRides';

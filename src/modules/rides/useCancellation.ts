@@ -1,54 +1,73 @@
-import { MINUTE_MS, type RequestOf } from '@kitna/core';
+import type { Replies } from '@kitna/core';
 import { useCallback, useEffect, useState } from 'react';
-import { callFunction } from '../../infrastructure/callables';
 import { getFailureReason, type FailureReason } from '../../infrastructure/failures';
+import { useWrite } from '../../infrastructure/useWrite';
+import type { Write } from '../../infrastructure/writes';
+import { cancelRide } from './ridesApi';
+import { getStoredRide } from './useRidesStore';
 
-/** The server may wait on the partner twice: for the fee, and then to cancel. */
-const CANCEL_TIMEOUT_MS = MINUTE_MS;
-
-interface Progress {
-  busy: boolean;
-  /** Undefined until the partner has been asked; null when it would not say. */
+interface FeeQuote {
+  /** Undefined until the partner has been asked. Null if it states no fee. */
   fee?: number | null;
-  /** The partner named this fee after the rider had agreed to another. */
+  /** The partner stated this fee after the rider had accepted another. */
   feeChanged?: boolean;
   failure?: FailureReason;
 }
 
-export interface Cancellation extends Progress {
-  /** Cancels at the fee shown or, with none shown yet, asks for it again. */
+export interface Cancellation extends FeeQuote {
+  busy: boolean;
+  /** Cancels at `fee`, or requests the fee again if there is none yet. */
   proceed: () => void;
 }
 
-type Consent = Omit<RequestOf<'cancelRide'>, 'rideId'>;
-
-const consentTo = (fee: Progress['fee']): Consent => {
-  if (fee === undefined) return { feeOnly: true };
-  return fee === null ? { acceptsUnknownFee: true } : { acceptedFee: fee };
+const createCancelWrite = (
+  rideId: string,
+  fee: number | null,
+  onReply: (reply: Replies['cancelRide']) => void,
+): Write => {
+  const consent = fee === null ? { acceptsUnknownFee: true } : { acceptedFee: fee };
+  return {
+    key: `cancel/${rideId}`,
+    subject: 'Your ride',
+    verb: 'cancelled',
+    send: () => cancelRide({ rideId, ...consent }).then(onReply),
+    isApplied: () => getStoredRide(rideId)?.status === 'cancelled',
+  };
 };
 
-/** Asks for the fee at once. After cancelling it stays busy, until the ride itself shows its end. */
+/** Requests the fee on mount. After a cancellation, `busy` stays true until the caller unmounts. */
 export const useCancellation = (rideId: string): Cancellation => {
-  const [progress, setProgress] = useState<Progress>({ busy: true });
+  // Undefined while the fee is being requested.
+  const [feeQuote, setFeeQuote] = useState<FeeQuote>();
+  const [isAccepted, setIsAccepted] = useState(false);
+  const { submitWrite, status, failure } = useWrite();
 
-  const send = useCallback(
-    (fee: Progress['fee']): void => {
-      callFunction('cancelRide', { rideId, ...consentTo(fee) }, CANCEL_TIMEOUT_MS).then(
-        reply => {
-          if (reply.outcome !== 'fee_due') return;
-          const feeChanged = fee !== undefined && reply.fee !== null;
-          setProgress({ busy: false, fee: reply.fee, feeChanged });
-        },
-        (error: unknown) => setProgress({ busy: false, fee, failure: getFailureReason(error) }),
-      );
-    },
-    [rideId],
-  );
-  useEffect(() => send(undefined), [send]);
+  const requestFee = useCallback((): void => {
+    cancelRide({ rideId, feeOnly: true }).then(
+      reply => reply.outcome === 'fee_due' && setFeeQuote({ fee: reply.fee }),
+      (error: unknown) => setFeeQuote({ failure: getFailureReason(error) }),
+    );
+  }, [rideId]);
+  useEffect(requestFee, [requestFee]);
 
-  const proceed = (): void => {
-    setProgress({ ...progress, busy: true, failure: undefined });
-    send(progress.fee);
+  const handleReply = (reply: Replies['cancelRide']): void => {
+    if (reply.outcome === 'fee_due')
+      setFeeQuote({ fee: reply.fee, feeChanged: reply.fee !== null });
+    else setIsAccepted(true);
   };
-  return { ...progress, proceed };
+  const proceed = (): void => {
+    if (feeQuote?.fee === undefined) {
+      setFeeQuote(undefined);
+      requestFee();
+    } else {
+      void submitWrite(createCancelWrite(rideId, feeQuote.fee, handleReply));
+    }
+  };
+
+  return {
+    ...feeQuote,
+    failure: failure ? getFailureReason(failure.error) : feeQuote?.failure,
+    busy: !feeQuote || status === 'pending' || isAccepted,
+    proceed,
+  };
 };

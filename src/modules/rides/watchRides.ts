@@ -1,46 +1,82 @@
-import { UNFINISHED_STATUSES, isUnfinished, type Ride } from '@kitna/core';
-import { doc, query, where } from 'firebase/firestore';
-import { watchDocument, watchQuery, type Watcher } from '../../infrastructure/listeners';
-import { reconnectPromptly } from '../../infrastructure/reconnect';
-import { riderCollection } from '../auth';
-import { forgetRide, keepRides, useFollowedRides } from './followedRides';
-import { useInterruptions } from './interruptions';
+import { isUnfinished, type Ride } from '@kitna/core';
+import type { LiveStatus } from '../../infrastructure/liveQuery';
+import {
+  combineUnsubscribes,
+  createSubscriptionSet,
+  type Unsubscribe,
+} from '../../infrastructure/subscriptions';
+import { getIds, selectRides } from './rideCache';
+import { subscribeToPastRides, subscribeToRide, subscribeToUnfinishedRides } from './ridesApi';
+import { PAST_FILTERS, type PastFilter } from './types';
+import { getFollowedRides, getStoredRide, useRidesStore } from './useRidesStore';
 
-export const watchRide = (rideId: string, watcher: Watcher<Ride | undefined>): (() => void) =>
-  watchDocument<Ride>(doc(riderCollection('rides'), rideId), {
-    ...watcher,
-    onValue: ride => {
-      if (ride) keepRides([ride]);
-      else forgetRide(rideId);
-      watcher.onValue(ride);
+const { addNextPage, removeRide, setFirstPage, setStatus, setUnfinishedRides, upsertRides } =
+  useRidesStore.getState();
+
+export const watchRide = (rideId: string, onStatus?: (status: LiveStatus) => void): Unsubscribe =>
+  subscribeToRide(rideId, {
+    getCachedData: () => getStoredRide(rideId),
+    onResult: ({ status, data: ride }) => {
+      if (status === 'live' && ride) upsertRides([ride]);
+      if (status === 'live' && !ride) removeRide(rideId);
+      onStatus?.(status);
     },
   });
 
-export const watchUnfinishedRides = (): (() => void) => {
-  const lookUps = new Map<string, () => void>();
-
-  // A ride that ends just leaves the query, which does not say how it ended.
-  const lookUpEndings = (unfinished: Ride[]): void => {
-    for (const { id } of useFollowedRides.getState().rides.filter(isUnfinished)) {
-      if (lookUps.has(id) || unfinished.some(ride => ride.id === id)) continue;
-      const stopOnceEnded = (ride?: Ride): void => {
-        if (!ride || !isUnfinished(ride)) lookUps.get(id)?.();
-      };
-      lookUps.set(id, watchRide(id, { onValue: stopOnceEnded }));
-    }
+const watchUnfinishedRides = (): Unsubscribe => {
+  // A ride that ends only leaves the query's result, so its own document is read for the outcome.
+  const setLookupIds = createSubscriptionSet(watchRide);
+  let resultIds: string[] | undefined;
+  const updateLookups = (): void => {
+    const unfinishedIds = getIds(getFollowedRides().filter(isUnfinished));
+    setLookupIds(unfinishedIds.filter(id => resultIds && !resultIds.includes(id)));
   };
 
-  const stop = watchQuery<Ride>(
-    query(riderCollection('rides'), where('status', 'in', UNFINISHED_STATUSES)),
-    {
-      onValue: unfinished => {
-        useInterruptions.setState({ rides: false });
-        keepRides(unfinished);
-        lookUpEndings(unfinished);
+  return combineUnsubscribes([
+    subscribeToUnfinishedRides({
+      getCachedData: () => useRidesStore.getState().followedIds && getFollowedRides(),
+      onResult: ({ status, data: rides }) => {
+        if (status === 'live') {
+          resultIds = getIds(rides);
+          setUnfinishedRides(rides);
+        }
+        setStatus('upcoming', status);
       },
-      onInterrupted: () => useInterruptions.setState({ rides: true }),
+    }),
+    useRidesStore.subscribe(updateLookups),
+    () => setLookupIds([]),
+  ]);
+};
+
+const getPastRides = (filter: PastFilter): Ride[] | undefined => {
+  const state = useRidesStore.getState();
+  const list = state.pastLists[filter];
+  return list && selectRides(state, list.ids);
+};
+
+const watchFirstPage = (filter: PastFilter): Unsubscribe =>
+  subscribeToPastRides(
+    { filter },
+    {
+      getCachedData: () => getPastRides(filter),
+      onResult: ({ status, data: page }) => {
+        if (status === 'live') setFirstPage(filter, page);
+        setStatus(filter, status);
+      },
     },
   );
-  const stopReconnecting = reconnectPromptly(() => useInterruptions.getState().rides);
-  return () => [stop, stopReconnecting, ...lookUps.values()].forEach(detach => detach());
-};
+
+/** Appends the page after the ride `lastId`. It uses a listener, which waits for a connection. */
+export const watchNextPage = (filter: PastFilter, lastId: string): Unsubscribe =>
+  subscribeToPastRides(
+    { filter, after: getStoredRide(lastId) },
+    {
+      onResult: ({ status, data: page }) => {
+        if (status === 'live') addNextPage(filter, lastId, page);
+      },
+    },
+  );
+
+/** Keeps the unfinished rides and the first page of each past list in the store. */
+export const watchRides = (): Unsubscribe =>
+  combineUnsubscribes([watchUnfinishedRides(), ...PAST_FILTERS.map(watchFirstPage)]);

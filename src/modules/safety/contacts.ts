@@ -1,58 +1,36 @@
-import { CONTACT_IDS, type TrustedContact } from '@kitna/core';
-import { doc, type CollectionReference, type Transaction } from 'firebase/firestore';
-import { writeNow } from '../../infrastructure/writes';
-import { createRiderList, riderCollection } from '../auth';
-import { slotFor, type ContactFields, type ContactProblem } from './contactSlots';
+import type { TrustedContact } from '@kitna/core';
+import { bindToStoreOwner } from '../../infrastructure/stores';
+import type { Unsubscribe } from '../../infrastructure/subscriptions';
+import type { Write } from '../../infrastructure/writes';
+import { applyContactEdit, type ContactEdit } from './contactRules';
+import { subscribeToContacts, updateContacts } from './safetyApi';
+import { useSafetyStore } from './useSafetyStore';
 
-const list = createRiderList<TrustedContact>('contacts', (a, b) => a.name.localeCompare(b.name));
+const { setContacts, setContactsStatus } = useSafetyStore.getState();
 
-export const useContacts = list.useItems;
-export const useContactsInterrupted = list.useInterrupted;
-export const watchContacts = list.watch;
-
-const readContacts = async (
-  transaction: Transaction,
-  slots: CollectionReference,
-): Promise<TrustedContact[]> => {
-  const snapshots = await Promise.all(CONTACT_IDS.map(id => transaction.get(doc(slots, id))));
-  return snapshots
-    .filter(snapshot => snapshot.exists())
-    .map(snapshot => ({ ...(snapshot.data() as ContactFields), id: snapshot.id }));
-};
-
-interface Change {
-  contacts: TrustedContact[];
-  problem?: ContactProblem;
-}
-
-/** Decides on what the server holds, so that a phone whose list is behind overwrites nobody. */
-const changeContacts = async (
-  decide: (stored: TrustedContact[]) => Change,
-): Promise<ContactProblem | undefined> => {
-  const slots = riderCollection('contacts');
-  const write = writeNow(async transaction => {
-    const stored = await readContacts(transaction, slots);
-    const change = decide(stored);
-    const gone = stored.filter(({ id }) => !change.contacts.some(contact => contact.id === id));
-    const fresh = change.contacts.filter(contact => !stored.includes(contact));
-    for (const { id } of gone) transaction.delete(doc(slots, id));
-    for (const { id, ...fields } of fresh) transaction.set(doc(slots, id), fields);
-    return change;
-  });
-  const { problem } = await list.showOnceWritten(write, change => change.contacts);
-  return problem;
-};
-
-export const saveContact = (
-  fields: ContactFields,
-  edited?: TrustedContact,
-): Promise<ContactProblem | undefined> =>
-  changeContacts(stored => {
-    const slot = slotFor(stored, fields, edited);
-    if (typeof slot !== 'string') return { contacts: stored, problem: slot };
-    return { contacts: [...stored.filter(({ id }) => id !== slot), { ...fields, id: slot }] };
+export const watchContacts = (): Unsubscribe =>
+  subscribeToContacts({
+    getCachedData: () => useSafetyStore.getState().contacts,
+    onResult: ({ status, data: contacts }) => {
+      if (status === 'live') setContacts(contacts);
+      setContactsStatus(status);
+    },
   });
 
-export const deleteContact = async ({ phone }: TrustedContact): Promise<void> => {
-  await changeContacts(stored => ({ contacts: stored.filter(each => each.phone !== phone) }));
-};
+/** Stores the committed list at once, because the listener can lag by seconds after a reconnect. */
+const commitContacts = (update: (stored: TrustedContact[]) => TrustedContact[]): Promise<void> =>
+  updateContacts(update).then(bindToStoreOwner(setContacts));
+
+export const createSaveContactWrite = (edit: ContactEdit): Write => ({
+  key: `contact/${(edit.original ?? edit.fields).phone}`,
+  subject: edit.fields.name,
+  verb: 'saved',
+  send: () => commitContacts(stored => applyContactEdit(stored, edit)),
+});
+
+export const createDeleteContactWrite = ({ name, phone }: TrustedContact): Write => ({
+  key: `contact/${phone}`,
+  subject: name,
+  verb: 'deleted',
+  send: () => commitContacts(stored => stored.filter(contact => contact.phone !== phone)),
+});

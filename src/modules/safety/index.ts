@@ -1,7 +1,10 @@
-export { deleteContact, useContacts, useContactsInterrupted, watchContacts } from './contacts';
-export { CONTACTS_FULL, hasRoom } from './contactSlots';
-export { shareText, textContacts } from './sendText';
-export { obtainShareLink, useShareLink, watchShareLinks } from './shareLinks';
-export { namesOf, tripText, type Sighting } from './texts';
-export { useContactForm } from './useContactForm';
-export { EMERGENCY_NUMBER, useSos, type Sos } from './useSos';
+export { canAddContact, CONTACT_LIMIT_MESSAGE } from './contactRules';
+export { createDeleteContactWrite, watchContacts } from './contacts';
+export * from './emergency';
+export * from './hooks';
+export * from './sendText';
+export * from './shareLinks';
+export { formatContactNames, formatTripText, type TimedPosition } from './texts';
+export * from './useContactForm';
+export { endEmergency } from './useSafetyStore';
+export * from './useSos';

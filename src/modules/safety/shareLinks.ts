@@ -1,57 +1,48 @@
-import { SECOND_MS } from '@kitna/core';
-import { callFunction } from '../../infrastructure/callables';
+import { SECOND_MS, mayBeInVehicle } from '@kitna/core';
+import { getServerTime } from '../../infrastructure/clock';
 import { useOnline } from '../../infrastructure/connectivity';
-import { createRiderCopy } from '../../infrastructure/riderStores';
-import { isAssigned, useFollowedRides } from '../rides';
+import { combineUnsubscribes, type Unsubscribe } from '../../infrastructure/subscriptions';
+import { getFollowedRides, isAssigned, useRidesStore } from '../rides';
+import { createShareLink } from './safetyApi';
+import { useSafetyStore } from './useSafetyStore';
 
-const LINK_TIMEOUT_MS = 8 * SECOND_MS;
-const RETRY_MS = 10 * SECOND_MS;
+const RETRY_INTERVAL_MS = 10 * SECOND_MS;
 
-const useLinksCopy = createRiderCopy<{ byRide: Record<string, string | undefined> }>('shareLinks', {
-  byRide: {},
-});
+const requestByRideId = new Map<string, Promise<void>>();
 
-const requests = new Map<string, Promise<void>>();
-
-const linkOf = (rideId: string): string | undefined => useLinksCopy.getState().byRide[rideId];
-
-export const useShareLink = (rideId: string): string | undefined =>
-  useLinksCopy(copy => copy.byRide[rideId]);
-
-/** Only followed rides keep a link, which drops old ones and any that arrives after a sign-out. */
-const keepLink = (rideId: string, url: string): void => {
-  const { rides } = useFollowedRides.getState();
-  const links = rides.map(({ id }) => [id, id === rideId ? url : linkOf(id)]);
-  useLinksCopy.setState({ byRide: Object.fromEntries(links) });
-};
+const getStoredLink = (rideId: string): string | undefined =>
+  useSafetyStore.getState().shareUrlByRideId[rideId];
 
 const requestLink = (rideId: string): Promise<void> => {
-  const request = callFunction('createShareLink', { rideId }, LINK_TIMEOUT_MS)
-    .then(({ url }) => keepLink(rideId, url))
+  const request = createShareLink(rideId)
+    .then(url => useSafetyStore.getState().setShareUrl(rideId, url))
     .catch(() => undefined)
-    .finally(() => requests.delete(rideId));
-  requests.set(rideId, request);
+    .finally(() => requestByRideId.delete(rideId));
+  requestByRideId.set(rideId, request);
   return request;
 };
 
-/** The phone's copy, else the server's. Undefined when neither can be had. */
+/** Returns the stored link, or else requests it. Returns undefined if that request fails. */
 export const obtainShareLink = async (rideId: string): Promise<string | undefined> => {
-  if (!linkOf(rideId)) await (requests.get(rideId) ?? requestLink(rideId));
-  return linkOf(rideId);
+  if (!getStoredLink(rideId)) await (requestByRideId.get(rideId) ?? requestLink(rideId));
+  return getStoredLink(rideId);
 };
 
 const obtainMissingLinks = (): void => {
-  for (const ride of useFollowedRides.getState().rides)
-    if (isAssigned(ride)) void obtainShareLink(ride.id);
+  for (const ride of getFollowedRides()) {
+    if (isAssigned(ride) || mayBeInVehicle(ride, getServerTime())) void obtainShareLink(ride.id);
+  }
 };
 
-/** Has each ride's link on the phone from the moment it has a driver, so that SOS works offline. */
-export const watchShareLinks = (): (() => void) => {
-  const retry = setInterval(obtainMissingLinks, RETRY_MS);
-  const stops = [
-    useFollowedRides.subscribe(obtainMissingLinks),
+/** Stores each ride's link as soon as it has a driver, so that SOS works offline. */
+export const watchShareLinks = (): Unsubscribe => {
+  const retryTimer = setInterval(obtainMissingLinks, RETRY_INTERVAL_MS);
+  obtainMissingLinks();
+  return combineUnsubscribes([
+    useRidesStore.subscribe(({ ridesById }, previous) => {
+      if (ridesById !== previous.ridesById) obtainMissingLinks();
+    }),
     useOnline.subscribe(obtainMissingLinks),
-    () => clearInterval(retry),
-  ];
-  return () => stops.forEach(stop => stop());
+    () => clearInterval(retryTimer),
+  ]);
 };

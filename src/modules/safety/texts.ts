@@ -7,7 +7,7 @@ import {
   type TrustedContact,
 } from '@kitna/core';
 
-export interface Sighting extends Point {
+export interface TimedPosition extends Point {
   at: IsoTime;
 }
 
@@ -15,48 +15,54 @@ export interface Sighting extends Point {
 export interface TripFacts {
   ride: Ride;
   link?: string;
-  vehicleSeen?: Sighting;
-  phoneSeen?: Sighting;
+  vehiclePosition?: TimedPosition;
+  phonePosition?: TimedPosition;
   riderName?: string;
 }
 
 // The wording is plain ASCII, since one curly quote more than doubles the parts of an SMS.
 
-const joined = (separator: string, pieces: (string | undefined)[]): string =>
-  pieces.filter(Boolean).join(separator);
+const joinDefined = (separator: string, parts: (string | undefined)[]): string =>
+  parts.filter(Boolean).join(separator);
 
-const rideLines = ({ driver, vehicleClass, partnerName, trip }: Ride): string =>
-  joined('\n', [
-    `Vehicle: ${joined(', ', [driver?.plate, driver?.vehicle ?? vehicleClass, partnerName])}`,
+const formatRideLines = ({ driver, vehicleClass, partnerName, trip }: Ride): string =>
+  joinDefined('\n', [
+    `Vehicle: ${joinDefined(', ', [driver?.plate, driver?.vehicle ?? vehicleClass, partnerName])}`,
     driver && `Driver: ${driver.name}`,
     `From: ${trip.pickup.address}`,
     trip.drop && `To: ${trip.drop.address}`,
   ]);
 
-const sightingLine = (lead: string, seen?: Sighting): string | undefined =>
-  seen && `${lead} at ${formatClock(seen.at)}: ${mapsLink(seen)}`;
+const formatPositionLine = (label: string, position?: TimedPosition): string | undefined =>
+  position && `${label} at ${formatClock(position.at)}: ${mapsLink(position)}`;
 
-const linkLine = (link?: string): string | undefined => link && `Follow my ride: ${link}`;
+const formatLinkLine = (link?: string): string | undefined => link && `Follow my ride: ${link}`;
 
-export const sosText = ({ ride, link, vehicleSeen, phoneSeen, riderName }: TripFacts): string =>
-  joined('\n', [
-    `${joined(' from ', ['SOS', riderName])}. I need help on my ride.`,
-    linkLine(link),
-    sightingLine('My position', phoneSeen),
-    sightingLine('Vehicle last seen', vehicleSeen),
-    rideLines(ride),
+export const formatSosText = ({
+  ride,
+  link,
+  vehiclePosition,
+  phonePosition,
+  riderName,
+}: TripFacts): string =>
+  joinDefined('\n', [
+    `${joinDefined(' from ', ['SOS', riderName])}. I need help on my ride.`,
+    formatLinkLine(link),
+    formatPositionLine('My position', phonePosition),
+    formatPositionLine('Vehicle last seen', vehiclePosition),
+    formatRideLines(ride),
   ]);
 
-export const tripText = ({ ride, link, vehicleSeen }: TripFacts): string =>
-  joined('\n', [
+export const formatTripText = ({ ride, link, vehiclePosition }: TripFacts): string =>
+  joinDefined('\n', [
     'I am sharing my Kitna ride with you.',
-    linkLine(link) ?? sightingLine('Vehicle last seen', vehicleSeen),
-    rideLines(ride),
+    formatLinkLine(link) ?? formatPositionLine('Vehicle last seen', vehiclePosition),
+    formatRideLines(ride),
   ]);
 
 /** "Amma, Dev and Zoya". */
-export const namesOf = (contacts: readonly TrustedContact[]): string => {
+export const formatContactNames = (contacts: readonly TrustedContact[]): string => {
   const names = contacts.map(contact => contact.name);
   const last = names.pop();
-  return joined(' and ', [names.join(', '), last]);
+  return joinDefined(' and ', [names.join(', '), last]);
 };

@@ -1,29 +1,25 @@
 import { zodResolver } from '@hookform/resolvers/zod';
 import { contactSchema, type TrustedContact } from '@kitna/core';
+import { useState } from 'react';
 import { useForm, type UseFormReturn } from 'react-hook-form';
-import { getErrorMessage } from '../../infrastructure/failures';
-import { saveContact } from './contacts';
-import type { ContactFields, ContactProblem } from './contactSlots';
+import { useFormWrite } from '../../infrastructure/useWrite';
+import type { ContactFields } from './contactRules';
+import { createSaveContactWrite } from './contacts';
+import { useContacts } from './hooks';
 
 interface ContactForm {
   form: UseFormReturn<ContactFields>;
-  /** A failure becomes the form's root error. */
   save: () => Promise<void>;
 }
 
-const asProblem = (error: unknown): ContactProblem => ({
-  field: 'root',
-  message: getErrorMessage(error),
-});
-
-export const useContactForm = (edited?: TrustedContact): ContactForm => {
+export const useContactForm = (original?: TrustedContact): ContactForm => {
+  const [knownContacts] = useState(useContacts() ?? []);
   const form = useForm<ContactFields>({
     resolver: zodResolver(contactSchema),
-    defaultValues: { name: edited?.name ?? '', phone: edited?.phone ?? '' },
+    defaultValues: { name: original?.name ?? '', phone: original?.phone ?? '' },
   });
-  const save = form.handleSubmit(async fields => {
-    const problem = await saveContact(fields, edited).catch(asProblem);
-    if (problem) form.setError(problem.field, { message: problem.message });
-  });
+  const save = useFormWrite(form, fields =>
+    createSaveContactWrite({ fields, original, knownContacts }),
+  );
   return { form, save };
 };

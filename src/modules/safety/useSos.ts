@@ -1,61 +1,72 @@
 import type { Ride, TrustedContact } from '@kitna/core';
 import { useEffect, useEffectEvent, useRef, useState } from 'react';
 import { getServices } from '../../infrastructure/services';
-import { afterCall } from './afterCall';
-import { useContacts } from './contacts';
+import type { Unsubscribe } from '../../infrastructure/subscriptions';
+import { EMERGENCY_NUMBER } from './emergency';
+import { useContacts } from './hooks';
+import { onReturnFromCall } from './onReturnFromCall';
 import { shareText, textContacts } from './sendText';
-import { sosText, type TripFacts } from './texts';
+import { formatSosText, type TripFacts } from './texts';
+import { useSafetyStore } from './useSafetyStore';
 import { useSosFacts } from './useSosFacts';
-
-export const EMERGENCY_NUMBER = '112';
 
 export interface Sos {
   facts: TripFacts;
   contacts: TrustedContact[];
-  /** The rider has confirmed, by the first `call`. */
-  raised: boolean;
-  /** What the phone would not open. */
-  failed?: 'call' | 'text';
-  call: () => void;
-  /** To the contacts or, with none, through the share sheet. */
-  text: () => void;
+  /** The rider has called 112, in this launch or before the app was killed. */
+  isRaised: boolean;
+  /** What the phone did not open. */
+  failedAction?: 'call' | 'text';
+  startCall: () => void;
+  /** Opens a text to the contacts, or the share sheet if there are none. */
+  openText: () => void;
+  /** Call it when the rider uses the app, which shows that the dialler is not about to open. */
+  markReturned: () => void;
 }
 
-/** Dials at once, and opens the text by itself only once, when the rider is back from the call. */
-export const useSos = (ride: Ride): Sos => {
+const { markEmergencyTextOpened, recordEmergencyCall } = useSafetyStore.getState();
+
+/** Opens the text automatically once: after the call, when there are contacts and `isVisible`. */
+export const useSos = (ride: Ride, isVisible: boolean): Sos => {
   const facts = useSosFacts(ride);
   const contacts = useContacts() ?? [];
-  const [raised, setRaised] = useState(false);
-  const [returned, setReturned] = useState(false);
-  const [failed, setFailed] = useState<Sos['failed']>();
-  const stopWaiting = useRef<() => void>(undefined);
+  const emergency = useSafetyStore(state => state.emergency);
+  // An emergency that exists on mount was restored after a restart, so its call has been made.
+  const [hasReturned, setHasReturned] = useState(emergency !== undefined);
+  const [failedAction, setFailedAction] = useState<Sos['failedAction']>();
+  const unsubscribeRef = useRef<Unsubscribe>(undefined);
 
-  const openText = (): void => {
-    const words = sosText(facts);
-    const opened = contacts.length > 0 ? textContacts(contacts, words) : shareText(words);
-    opened.catch(() => setFailed('text'));
+  const composeText = (): void => {
+    if (contacts.length > 0) markEmergencyTextOpened();
+    const text = formatSosText(facts);
+    const request = contacts.length > 0 ? textContacts(contacts, text) : shareText(text);
+    request.catch(() => setFailedAction('text'));
   };
-  const onReturn = useEffectEvent(() => contacts.length > 0 && openText());
+
+  const isTextDue =
+    hasReturned && isVisible && contacts.length > 0 && emergency?.wasTextOpened === false;
+  const handleTextDue = useEffectEvent(composeText);
   useEffect(() => {
-    if (returned) onReturn();
-  }, [returned]);
-  useEffect(() => () => stopWaiting.current?.(), []);
+    if (isTextDue) handleTextDue();
+  }, [isTextDue]);
+  useEffect(() => () => unsubscribeRef.current?.(), []);
 
-  const startAfresh = (): void => {
-    stopWaiting.current?.();
-    setFailed(undefined);
-  };
-  const call = (): void => {
-    startAfresh();
-    stopWaiting.current = afterCall(() => setReturned(true));
+  const markReturned = (): void => setHasReturned(true);
+  const startCall = (): void => {
+    setFailedAction(undefined);
+    setHasReturned(false);
+    unsubscribeRef.current?.();
+    unsubscribeRef.current = onReturnFromCall(markReturned);
     getServices()
       .dial(EMERGENCY_NUMBER)
-      .catch(() => setFailed('call'));
-    setRaised(true);
+      .catch(() => setFailedAction('call'));
+    recordEmergencyCall(facts.ride);
   };
-  const text = (): void => {
-    startAfresh();
-    openText();
+  const openText = (): void => {
+    setFailedAction(undefined);
+    composeText();
   };
-  return { facts, contacts, raised, failed, call, text };
+
+  const isRaised = emergency !== undefined;
+  return { facts, contacts, isRaised, failedAction, startCall, openText, markReturned };
 };

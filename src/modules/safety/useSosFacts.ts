@@ -3,44 +3,45 @@ import { useEffect, useState } from 'react';
 import { getServerTime } from '../../infrastructure/clock';
 import { useInForeground } from '../../infrastructure/foreground';
 import { getServices } from '../../infrastructure/services';
-import { useUser } from '../auth';
-import { useRide, useRidePosition } from '../rides';
-import { useShareLink } from './shareLinks';
-import type { Sighting, TripFacts } from './texts';
+import { useUser } from '../profile';
+import { useRide } from '../rides';
+import { useRidePosition } from '../tracking';
+import { useShareLink } from './hooks';
+import type { TimedPosition, TripFacts } from './texts';
 
-const LOCATE_EVERY_MS = 15 * SECOND_MS;
+const LOCATE_INTERVAL_MS = 15 * SECOND_MS;
 
 /** It never asks for permission, because the question could cover the dialler. */
-const locatePhone = async (onSeen: (seen: Sighting) => void): Promise<void> => {
+const locatePhone = async (onPosition: (seen: TimedPosition) => void): Promise<void> => {
   const { location } = getServices();
   if ((await location.permission()) !== 'granted') return;
   const { approx, ...point } = await location.position();
   // A rough fix would send help to the wrong street.
-  if (!approx) onSeen({ ...point, at: toIso(getServerTime()) });
+  if (!approx) onPosition({ ...point, at: toIso(getServerTime()) });
 };
 
 /** Offline, or with the partner silent, only the phone still knows where the rider is. */
-const usePhoneSighting = (): Sighting | undefined => {
-  const [seen, setSeen] = useState<Sighting>();
+const usePhonePosition = (): TimedPosition | undefined => {
+  const [position, setPosition] = useState<TimedPosition>();
   const inForeground = useInForeground();
   useEffect(() => {
     if (!inForeground) return;
-    const locate = (): void => void locatePhone(setSeen).catch(() => undefined);
+    const locate = (): void => void locatePhone(setPosition).catch(() => undefined);
     locate();
-    const timer = setInterval(locate, LOCATE_EVERY_MS);
+    const timer = setInterval(locate, LOCATE_INTERVAL_MS);
     return () => clearInterval(timer);
   }, [inForeground]);
-  return seen;
+  return position;
 };
 
 /** The latest that the phone knows, with no waiting. A driver who leaves the ride is not forgotten. */
-export const useSosFacts = (rideAtStart: Ride): TripFacts => {
-  const ride = useRide(rideAtStart.id).ride ?? rideAtStart;
+export const useSosFacts = (initialRide: Ride): TripFacts => {
+  const ride = useRide(initialRide.id).ride ?? initialRide;
   return {
-    ride: { ...ride, driver: ride.driver ?? rideAtStart.driver },
+    ride: { ...ride, driver: ride.driver ?? initialRide.driver },
     link: useShareLink(ride.id),
-    vehicleSeen: useRidePosition(ride.id),
-    phoneSeen: usePhoneSighting(),
+    vehiclePosition: useRidePosition(ride.id),
+    phonePosition: usePhonePosition(),
     riderName: useUser()?.name,
   };
 };

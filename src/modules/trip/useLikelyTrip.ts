@@ -1,8 +1,8 @@
 import { likeliestTrip, type LikelyTrip } from '@kitna/core';
 import { useSavedPlaces } from '../places';
 import { useLastRide } from '../rides';
-import { useUsualRideType } from './habits';
 import { usePickup } from './pickup';
+import { useUsualRideType } from './rideType';
 
 export const useLikelyTrip = (): LikelyTrip | undefined => {
   const { stop, locating } = usePickup();

@@ -1,41 +1,39 @@
 import { SECOND_MS, type NearbyVehicle, type Point, type RideType } from '@kitna/core';
 import { useEffect, useState } from 'react';
-import { callFunction } from '../../infrastructure/callables';
 import { useOnline } from '../../infrastructure/connectivity';
+import { fetchNearbyVehicles } from './tripApi';
 
 const NEARBY_REFRESH_MS = 15 * SECOND_MS;
 
-const suits = (rideType: RideType, { vehicleKind }: NearbyVehicle): boolean =>
+const matchesRideType = (rideType: RideType, { vehicleKind }: NearbyVehicle): boolean =>
   rideType === 'auto' || rideType === 'bus'
     ? vehicleKind === rideType
     : vehicleKind !== 'auto' && vehicleKind !== 'bus';
 
-/** Asks only while `watched`. A failure shows no vehicles, rather than ones that have left. */
+/** Asks only while `isVisible`. A failure shows no vehicles, rather than ones that have left. */
 export const useNearbyVehicles = (
-  around: Point | undefined,
+  center: Point | undefined,
   rideType: RideType,
-  watched: boolean,
+  isVisible: boolean,
 ): NearbyVehicle[] => {
-  const online = useOnline();
+  const isOnline = useOnline();
   const [vehicles, setVehicles] = useState<NearbyVehicle[]>([]);
-  const { lat, lng } = around ?? {};
+  const { lat, lng } = center ?? {};
 
   useEffect(() => {
-    if (!watched || !online || lat === undefined || lng === undefined) return;
-    let current = true;
-    const refresh = async (): Promise<void> => {
-      const reply = await callFunction('nearbyVehicles', { lat, lng }, NEARBY_REFRESH_MS).catch(
-        () => null,
-      );
-      if (current) setVehicles(reply?.vehicles ?? []);
+    if (!isVisible || !isOnline || lat === undefined || lng === undefined) return;
+    let isCurrent = true;
+    const refreshVehicles = async (): Promise<void> => {
+      const nearby = await fetchNearbyVehicles({ lat, lng }).catch(() => []);
+      if (isCurrent) setVehicles(nearby);
     };
-    void refresh();
-    const timer = setInterval(refresh, NEARBY_REFRESH_MS);
+    void refreshVehicles();
+    const timer = setInterval(refreshVehicles, NEARBY_REFRESH_MS);
     return () => {
-      current = false;
+      isCurrent = false;
       clearInterval(timer);
     };
-  }, [lat, lng, watched, online]);
+  }, [lat, lng, isVisible, isOnline]);
 
-  return around && online ? vehicles.filter(vehicle => suits(rideType, vehicle)) : [];
+  return center && isOnline ? vehicles.filter(vehicle => matchesRideType(rideType, vehicle)) : [];
 };

@@ -1,6 +1,7 @@
 import type { Stop, Trip } from '@kitna/core';
 import { useState } from 'react';
-import { choosePickup, usePickup, useReturnToGps } from './pickup';
+import { usePickup, useReturnToGps } from './pickup';
+import { choosePickup } from './useTripStore';
 
 export type StopEnd = 'pickup' | 'drop';
 export type Stops = Partial<Pick<Trip, StopEnd>>;

@@ -1,33 +1,33 @@
 import { useEffect } from 'react';
-import { useRiderId, watchUser } from '../../modules/auth';
+import { watchReconnection } from '../../infrastructure/reconnect';
+import { combineUnsubscribes, type Unsubscribe } from '../../infrastructure/subscriptions';
+import { useRiderId } from '../../modules/auth';
 import { watchCatalog } from '../../modules/catalog';
-import { watchHistory } from '../../modules/history';
 import { watchPartnerLinks } from '../../modules/partners';
 import { watchSavedPlaces } from '../../modules/places';
+import { watchUser } from '../../modules/profile';
 import { stopComparing } from '../../modules/quotes';
-import { watchLastRide, watchRidePositions, watchUnfinishedRides } from '../../modules/rides';
+import { watchRides } from '../../modules/rides';
 import { watchContacts, watchShareLinks } from '../../modules/safety';
+import { watchRidePositions } from '../../modules/tracking';
 
-/** Each starts a listener and returns the way to stop it. */
-const WATCHERS: (() => () => void)[] = [
+const WATCHERS: (() => Unsubscribe)[] = [
+  watchReconnection,
   watchUser,
   watchCatalog,
   watchSavedPlaces,
-  watchUnfinishedRides,
+  watchRides,
   watchRidePositions,
-  watchLastRide,
   watchPartnerLinks,
   watchContacts,
   watchShareLinks,
-  watchHistory,
 ];
 
-/** Everything that listens for as long as a rider is signed in, and no longer. */
+/** Keeps the subscriptions that fill the stores open while a rider is signed in. */
 export const useRiderWatchers = (): void => {
   const riderId = useRiderId();
   useEffect(() => {
     if (!riderId) return;
-    const stops = [...WATCHERS.map(watch => watch()), stopComparing];
-    return () => stops.forEach(stop => stop());
+    return combineUnsubscribes([...WATCHERS.map(watch => watch()), stopComparing]);
   }, [riderId]);
 };

@@ -1,12 +1,13 @@
+import { getFirstName } from '@kitna/core';
 import { useDrawerStatus, type DrawerContentComponentProps } from '@react-navigation/drawer';
 import type { ReactElement } from 'react';
 import { ScrollView, StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
-import { useUser } from '../../modules/auth';
-import { Avatar, Icon, Text, Touchable } from '../../shared/components/ui';
-import { space, useTheme } from '../../shared/theme';
+import { useUser } from '../../modules/profile';
 import { SignOutButton } from '../../shared/components/account/SignOutButton';
+import { Avatar, Icon, Text, Touchable } from '../../shared/components/ui';
 import type { MenuParams } from '../../shared/navigation/params';
+import { space, useTheme } from '../../shared/theme';
 
 const ENTRIES: { name: keyof MenuParams; label: string; icon: string }[] = [
   { name: 'Home', label: 'Book a ride', icon: 'map' },
@@ -21,7 +22,7 @@ export const MenuContent = ({ state, navigation }: DrawerContentComponentProps):
   const insets = useSafeAreaInsets();
   const closed = useDrawerStatus() === 'closed';
   const user = useUser();
-  const firstName = user?.name.split(' ')[0];
+  const firstName = user && getFirstName(user.name);
   const currentEntryStyle = { backgroundColor: colors.primaryTint, borderColor: colors.primary };
   return (
     <ScrollView

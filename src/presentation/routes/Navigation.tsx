@@ -3,11 +3,19 @@ import { hide as hideSplash } from 'expo-splash-screen';
 import { useEffect, useMemo, type ReactElement } from 'react';
 import { getServices } from '../../infrastructure/services';
 import { watchLocationPermission } from '../../modules/permissions';
+import { restoreEmergency } from '../../modules/safety';
 import { PopupHost, ToastHost } from '../../shared/components/ui';
+import { WriteFailureNotice } from '../../shared/components/writes/WriteFailureNotice';
 import { useTheme, useThemeChoice } from '../../shared/theme';
 import { useRiderWatchers } from '../providers/useRiderWatchers';
 import { navigationRef } from './navigationRef';
 import { RootStack } from './RootStack';
+
+const handleReady = (): void => {
+  const emergencyRide = restoreEmergency();
+  if (emergencyRide) navigationRef.navigate('Sos', { ride: emergencyRide });
+  hideSplash();
+};
 
 export const Navigation = (): ReactElement => {
   useRiderWatchers();
@@ -32,11 +40,12 @@ export const Navigation = (): ReactElement => {
     <NavigationContainer
       ref={navigationRef}
       theme={theme}
-      onReady={hideSplash}
+      onReady={handleReady}
       documentTitle={{ enabled: false }}
     >
       <PopupHost>
         <RootStack />
+        <WriteFailureNotice />
       </PopupHost>
       <ToastHost />
     </NavigationContainer>

@@ -3,7 +3,10 @@ import type { ReactElement } from 'react';
 import { useReducedMotion } from 'react-native-reanimated';
 import { useRiderId } from '../../modules/auth';
 import { useLocationQuestionAnswered } from '../../modules/permissions';
-import { leaveRide } from '../../modules/rides';
+import { markRideSeen } from '../../modules/rides';
+import { endEmergency } from '../../modules/safety';
+import { BackButton } from '../../shared/navigation/HeaderButtons';
+import type { RootParams } from '../../shared/navigation/params';
 import { CompareScreen } from '../screens/compare/CompareScreen';
 import { RentalPackageScreen } from '../screens/compare/terms/RentalPackageScreen';
 import { ScheduleScreen } from '../screens/compare/terms/ScheduleScreen';
@@ -11,8 +14,8 @@ import { ConfirmScreen } from '../screens/confirm/ConfirmScreen';
 import { ContactScreen } from '../screens/contacts/ContactScreen';
 import { RideDetailScreen } from '../screens/history/RideDetailScreen';
 import { LinkPartnerScreen } from '../screens/link/LinkPartnerScreen';
-import { RideScreen } from '../screens/ride/RideScreen';
 import { PermissionsScreen } from '../screens/permissions/PermissionsScreen';
+import { RideScreen } from '../screens/ride/RideScreen';
 import { SosScreen } from '../screens/safety/SosScreen';
 import { SavedPlaceScreen } from '../screens/savedPlaces/SavedPlaceScreen';
 import { SearchScreen } from '../screens/search/SearchScreen';
@@ -20,11 +23,9 @@ import { CreditsScreen } from '../screens/settings/CreditsScreen';
 import { ProfileScreen } from '../screens/settings/ProfileScreen';
 import { DataUseScreen } from '../screens/welcome/DataUseScreen';
 import { WelcomeScreen } from '../screens/welcome/WelcomeScreen';
-import { ScreenErrorBoundary } from './ScreenErrorBoundary';
-import { BackButton } from '../../shared/navigation/HeaderButtons';
 import { MenuDrawer } from './MenuDrawer';
 import { REDUCED_MOTION_ANIMATION, SHOULD_DETACH_INACTIVE_SCREENS } from './navigatorOptions';
-import type { RootParams } from '../../shared/navigation/params';
+import { ScreenErrorBoundary } from './ScreenErrorBoundary';
 
 const Stack = createStackNavigator<RootParams>();
 
@@ -61,11 +62,12 @@ export const RootStack = (): ReactElement => {
             name="Ride"
             component={RideScreen}
             // Outside the screen, so that Home does not keep reopening a ride that fails to render.
-            listeners={({ route }) => ({ beforeRemove: () => leaveRide(route.params.rideId) })}
+            listeners={({ route }) => ({ beforeRemove: () => markRideSeen(route.params.rideId) })}
           />
           <Stack.Screen
             name="Sos"
             component={SosScreen}
+            listeners={{ beforeRemove: endEmergency }}
             options={{ presentation: 'transparentModal', animation: 'none', gestureEnabled: false }}
           />
           <Stack.Screen name="RideDetail" component={RideDetailScreen} />

@@ -1,40 +1,35 @@
 import { useNavigation, usePreventRemove, type NavigationAction } from '@react-navigation/native';
-import { useEffect, useState, type ReactElement } from 'react';
-import { Button, Popup } from '../components/ui';
+import { useEffect, useState, type ReactNode } from 'react';
+import { useConfirmDialog } from '../hooks/useConfirmDialog';
 
 interface DiscardGuardProps {
-  /** There is something that leaving would lose. */
-  dirty: boolean;
-  /** The form's work is done, which closes its screen. */
-  finished: boolean;
+  /** The form has changes that have not been submitted. */
+  isDirty: boolean;
+  /** Closes the screen without a question. */
+  isFinished: boolean;
 }
 
-/** Asks before a form's screen is left, however the rider leaves it. */
-export const DiscardGuard = ({ dirty, finished }: DiscardGuardProps): ReactElement | null => {
+/** Asks for confirmation before any navigation removes a form's screen. */
+export const DiscardGuard = ({ isDirty, isFinished }: DiscardGuardProps): ReactNode => {
   const navigation = useNavigation();
-  const [leaving, setLeaving] = useState<NavigationAction>();
-  const stay = (): void => setLeaving(undefined);
+  const [blockedAction, setBlockedAction] = useState<NavigationAction>();
+  const { openDialog, dialog } = useConfirmDialog({
+    icon: 'pen',
+    accent: 'warning',
+    title: 'Discard changes?',
+    message: 'Anything that has not been saved will be lost.',
+    confirmLabel: 'Discard',
+    cancelLabel: 'Keep editing',
+    onConfirmed: () => blockedAction && navigation.dispatch(blockedAction),
+  });
 
-  usePreventRemove(dirty && !finished, ({ data }) => setLeaving(data.action));
+  usePreventRemove(isDirty && !isFinished, ({ data }) => {
+    setBlockedAction(data.action);
+    openDialog();
+  });
   useEffect(() => {
-    if (finished) navigation.goBack();
-  }, [finished, navigation]);
+    if (isFinished) navigation.goBack();
+  }, [isFinished, navigation]);
 
-  if (!leaving) return null;
-  const discard = (): void => {
-    stay();
-    navigation.dispatch(leaving);
-  };
-  return (
-    <Popup
-      icon="pen"
-      accent="warning"
-      title="Discard changes?"
-      message="They have not been saved."
-      onDismiss={stay}
-    >
-      <Button variant="danger" label="Discard" onPress={discard} />
-      <Button variant="ghost" label="Keep editing" onPress={stay} />
-    </Popup>
-  );
+  return dialog;
 };

@@ -159,7 +159,7 @@ describe('SOS', () => {
     dial.mockRejectedValue(new Error('No activity found'));
     await raiseSos();
     await pass(10_000);
-    expectShown(/The call didn’t start.*dial 112/);
+    expectShown(/The call wasn’t started.*dial 112/);
     expect(sms.compose).not.toHaveBeenCalled();
   });
 

@@ -3,12 +3,13 @@ import { createStackNavigator } from '@react-navigation/stack';
 import { act, render } from '@testing-library/react-native';
 import { useEffect, type ComponentType, type ReactElement } from 'react';
 import { GestureHandlerRootView } from 'react-native-gesture-handler';
-import { handStoresTo } from '../../../src/infrastructure/riderStores';
+import { switchStoreOwner } from '../../../src/infrastructure/stores';
 import { watchConnectivity } from '../../../src/infrastructure/connectivity';
 import { provideServices } from '../../../src/infrastructure/services';
-import { useSession } from '../../../src/modules/auth';
+import { useSessionStore } from '../../../src/modules/auth';
 import { useRiderWatchers } from '../../../src/presentation/providers/useRiderWatchers';
 import { PopupHost, ToastHost } from '../../../src/shared/components/ui';
+import { WriteFailureNotice } from '../../../src/shared/components/writes/WriteFailureNotice';
 import { ThemeProvider } from '../../../src/shared/theme';
 import { App } from '../../../App';
 import { backend, RIDER_ID, signedIn } from './backend';
@@ -27,7 +28,7 @@ const signIn = async (): Promise<void> => {
 export const renderApp = async ({ services = testServices(), guest = false } = {}): Promise<{
   services: TestServices;
 }> => {
-  useSession.setState({}, true);
+  useSessionStore.setState(useSessionStore.getInitialState(), true);
   if (!guest) await signIn();
   render(<App services={services} />);
   await settle();
@@ -40,7 +41,10 @@ const RiderFrame = ({ children }: { children: ReactElement }): ReactElement => {
   return (
     <GestureHandlerRootView>
       <ThemeProvider>
-        <PopupHost>{children}</PopupHost>
+        <PopupHost>
+          {children}
+          <WriteFailureNotice />
+        </PopupHost>
         <ToastHost />
       </ThemeProvider>
     </GestureHandlerRootView>
@@ -62,8 +66,8 @@ export const renderScreen = async <Props,>(
   const navigated = jest.fn();
   provideServices(services);
   await signIn();
-  await handStoresTo(RIDER_ID);
-  useSession.setState({ riderId: RIDER_ID }, true);
+  await switchStoreOwner(RIDER_ID);
+  useSessionStore.setState({ ...useSessionStore.getInitialState(), riderId: RIDER_ID }, true);
   await prepare?.();
   render(
     <NavigationContainer onUnhandledAction={navigated}>

@@ -58,7 +58,7 @@ export const QuoteList = ({ ranking, isLoading, onOpen }: QuoteListProps): React
   // `isLoading` is held too: a skeleton that unmounts during a touch never emits `onTouchEnd`.
   const content = useMemo(() => ({ ...ranking, isLoading }), [ranking, isLoading]);
   const { shown, touchHandlers, scrollHandlers } = useHeldWhileTouched(content);
-  const activeLinks = usePartnerLinks().filter(link => link.status === 'linked');
+  const activeLinks = (usePartnerLinks() ?? []).filter(link => link.status === 'linked');
   const rows = useMemo(() => [...shown.priced, ...shown.unavailable], [shown]);
   const skeletonRowCount = Math.max(1, VIEWPORT_ROW_COUNT - rows.length);
 

@@ -1,4 +1,4 @@
-import { stopTitle, type Trip } from '@kitna/core';
+import { stopDetail, stopTitle, type Trip } from '@kitna/core';
 import type { ReactElement, ReactNode } from 'react';
 import type { StopEnd } from '../../../modules/trip';
 import { Badge, StopLine, StopsCard, Text } from '../../../shared/components/ui';
@@ -28,6 +28,8 @@ export const AdjustableStops = ({
       <StopLine
         end={end}
         text={stopTitle(stop)}
+        detail={stopDetail(stop)}
+        accessibilityHint={stopDetail(stop)}
         note={hint}
         aria-label={`${stopTitle(stop)}. ${stop.approx ? 'Approximate' : 'Adjust'} ${end} pin`}
         disabled={disabled}

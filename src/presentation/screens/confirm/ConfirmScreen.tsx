@@ -2,21 +2,21 @@ import type { Fare } from '@kitna/core';
 import { useState, type ReactElement } from 'react';
 import { useOnline } from '../../../infrastructure/connectivity';
 import {
-  draftOf,
-  uncheckedEnd,
+  createDraft,
+  findUncheckedEnd,
   useBooking,
   useDraft,
-  withFreshQuote,
-  withStop,
+  applyQuote,
+  applyStop,
 } from '../../../modules/booking';
 import type { StopEnd } from '../../../modules/trip';
-import { Button, MapSheetLayout } from '../../../shared/components/ui';
 import { BookingProblem } from '../../../shared/components/booking/BookingProblem';
-import { PinPicker } from '../../../shared/components/places/PinPicker';
-import { ThemedMap } from '../../../shared/components/map/ThemedMap';
-import { getTripMapProps } from '../../../shared/components/map/getTripMapProps';
-import { TripTerms } from '../../../shared/components/trip/TripTerms';
 import { useMobileNumber } from '../../../shared/components/booking/useMobileNumber';
+import { getTripMapProps } from '../../../shared/components/map/getTripMapProps';
+import { ThemedMap } from '../../../shared/components/map/ThemedMap';
+import { PinPicker } from '../../../shared/components/places/PinPicker';
+import { TripTerms } from '../../../shared/components/trip/TripTerms';
+import { Button, MapSheetLayout } from '../../../shared/components/ui';
 import { BackButton } from '../../../shared/navigation/HeaderButtons';
 import type { RootScreenProps } from '../../../shared/navigation/params';
 import { useOpenBookedRide } from '../../../shared/navigation/useOpenBookedRide';
@@ -36,7 +36,7 @@ export const ConfirmScreen = ({ route: { params } }: RootScreenProps<'Confirm'>)
   const [askingRise, setAskingRise] = useState(false);
 
   const booking = useBooking(quote.id, dearer => {
-    setDraft(before => withFreshQuote(before, dearer));
+    setDraft(before => applyQuote(before, dearer));
     setAskingRise(true);
   });
   useOpenBookedRide(booking);
@@ -46,7 +46,7 @@ export const ConfirmScreen = ({ route: { params } }: RootScreenProps<'Confirm'>)
     withMobile(phone => booking.book({ trip, quote: { ...quote, ...fare }, paymentMethod, phone }));
   const book = (): void => bookAt(draft.accepted);
   const acceptRise = (): void => {
-    const agreed = draftOf(trip, quote);
+    const agreed = createDraft(trip, quote);
     setDraft(agreed);
     setAskingRise(false);
     bookAt(agreed.accepted);
@@ -60,7 +60,7 @@ export const ConfirmScreen = ({ route: { params } }: RootScreenProps<'Confirm'>)
         confirmLabel={`Confirm ${pinning}`}
         onCancel={() => setPinning(undefined)}
         onConfirm={stop => {
-          setDraft(before => withStop(before, pinning, stop));
+          setDraft(before => applyStop(before, pinning, stop));
           booking.clearFailure();
           setPinning(undefined);
         }}
@@ -69,7 +69,7 @@ export const ConfirmScreen = ({ route: { params } }: RootScreenProps<'Confirm'>)
   }
 
   const problem = draft.problem ?? (stale ? undefined : booking.failure);
-  const unchecked = uncheckedEnd(trip);
+  const unchecked = findUncheckedEnd(trip);
   const footer = (
     <>
       <BookingProblem

@@ -4,11 +4,13 @@ import type { ReactElement } from 'react';
 import { View } from 'react-native';
 import { useOnline } from '../../../infrastructure/connectivity';
 import {
-  CONTACTS_FULL,
-  hasRoom,
+  canAddContact,
+  CONTACT_LIMIT_MESSAGE,
   useContacts,
-  useContactsInterrupted,
+  useContactsStatus,
 } from '../../../modules/safety';
+import { NotLoaded } from '../../../shared/components/connection/NotLoaded';
+import { OfflineBanner } from '../../../shared/components/connection/OfflineBanner';
 import {
   Button,
   InlineEmptyState,
@@ -18,8 +20,6 @@ import {
   Screen,
   Text,
 } from '../../../shared/components/ui';
-import { NotLoaded } from '../../../shared/components/connection/NotLoaded';
-import { OfflineBanner } from '../../../shared/components/connection/OfflineBanner';
 import { MenuButton } from '../../../shared/navigation/HeaderButtons';
 import type { RootNavigation } from '../../../shared/navigation/params';
 
@@ -56,26 +56,26 @@ const ContactList = ({ contacts, onEdit }: ContactListProps): ReactElement =>
 export const ContactsScreen = (): ReactElement => {
   const navigation = useNavigation<RootNavigation>();
   const contacts = useContacts();
-  const interrupted = useContactsInterrupted();
+  const status = useContactsStatus();
   const online = useOnline();
   const open = (contact?: TrustedContact): void => navigation.navigate('Contact', { contact });
-  const footer = hasRoom(contacts ?? []) ? (
+  const footer = canAddContact(contacts ?? []) ? (
     <Button icon="plus" label="Add a contact" disabled={!online} onPress={open} />
   ) : (
     <Text variant="small" color="secondary" centred>
-      {CONTACTS_FULL}
+      {CONTACT_LIMIT_MESSAGE}
     </Text>
   );
   return (
     <Screen scrolls title="Trusted contacts" leading={<MenuButton />} footer={footer}>
       <OfflineBanner
-        unreachable={contacts && interrupted}
+        status={status}
         consequence="SOS still works, but contacts can’t be changed."
       />
       {contacts ? (
         <ContactList contacts={contacts} onEdit={open} />
       ) : (
-        <NotLoaded what="your contacts" interrupted={interrupted} />
+        <NotLoaded what="your contacts" status={status} />
       )}
     </Screen>
   );

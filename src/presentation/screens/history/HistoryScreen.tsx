@@ -1,18 +1,13 @@
 import { useNavigation } from '@react-navigation/native';
 import { useState, type ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
-import {
-  HISTORY_FILTERS,
-  useHistory,
-  useHistoryInterrupted,
-  type HistoryFilter,
-} from '../../../modules/history';
-import { Button, Chip, ChipRow, EmptyState, Screen } from '../../../shared/components/ui';
-import { space } from '../../../shared/theme';
+import { RIDE_LIST_NAMES, useRideLists, type RideListName } from '../../../modules/rides';
 import { NotLoaded } from '../../../shared/components/connection/NotLoaded';
 import { OfflineBanner } from '../../../shared/components/connection/OfflineBanner';
+import { Button, Chip, ChipRow, EmptyState, Screen } from '../../../shared/components/ui';
 import { MenuButton } from '../../../shared/navigation/HeaderButtons';
 import type { RootNavigation } from '../../../shared/navigation/params';
+import { space } from '../../../shared/theme';
 import { RideList } from './RideList';
 
 const LABELS = { upcoming: 'Upcoming', completed: 'Completed', cancelled: 'Cancelled' };
@@ -43,14 +38,14 @@ const NoRides = ({ among }: { among: keyof typeof NOTHING }): ReactElement => {
 };
 
 interface FiltersProps {
-  value: HistoryFilter;
-  onChange: (filter: HistoryFilter) => void;
+  value: RideListName;
+  onChange: (filter: RideListName) => void;
 }
 
 const Filters = ({ value, onChange }: FiltersProps): ReactElement => (
   <View role="radiogroup" aria-label="Which rides">
     <ChipRow>
-      {HISTORY_FILTERS.map(filter => (
+      {RIDE_LIST_NAMES.map(filter => (
         <Chip
           key={filter}
           label={LABELS[filter]}
@@ -63,28 +58,26 @@ const Filters = ({ value, onChange }: FiltersProps): ReactElement => (
 );
 
 export const HistoryScreen = (): ReactElement => {
-  const history = useHistory();
-  const interrupted = useHistoryInterrupted();
-  const [chosen, setChosen] = useState<HistoryFilter>();
-  const neverRode = HISTORY_FILTERS.every(each => history[each].rides?.length === 0);
-  const filter = chosen ?? HISTORY_FILTERS.find(each => history[each].rides?.length) ?? 'completed';
-  const { rides, loadMore } = history[filter];
+  const history = useRideLists();
+  const [chosen, setChosen] = useState<RideListName>();
+  const neverRode = RIDE_LIST_NAMES.every(each => history[each].rides?.length === 0);
+  const filter = chosen ?? RIDE_LIST_NAMES.find(each => history[each].rides?.length) ?? 'completed';
+  const { rides, status, loadMore } = history[filter];
   return (
     <Screen title="Your rides" leading={<MenuButton />}>
       <View style={styles.top}>
-        <OfflineBanner
-          unreachable={rides && interrupted}
-          consequence="Showing the rides saved on this phone."
-        />
+        <OfflineBanner status={status} consequence="Showing the rides saved on this phone." />
         {!neverRode && <Filters value={filter} onChange={setChosen} />}
       </View>
       {!rides && (
         <View style={styles.waiting}>
-          <NotLoaded what="your rides" interrupted={interrupted} />
+          <NotLoaded what="your rides" status={status} />
         </View>
       )}
       {rides?.length === 0 && <NoRides among={neverRode ? 'ever' : filter} />}
-      {rides?.length ? <RideList key={filter} rides={rides} loadMore={loadMore} /> : null}
+      {rides?.length ? (
+        <RideList key={filter} rides={rides} status={status} loadMore={loadMore} />
+      ) : null}
     </Screen>
   );
 };

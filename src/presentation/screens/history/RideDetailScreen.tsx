@@ -1,29 +1,29 @@
-import { MINUTE_MS, formatDayAndClock, type Ride, type Trip } from '@kitna/core';
-import type { ReactElement } from 'react';
+import { formatDayAndClock, getEndingText, MINUTE_MS, type Ride, type Trip } from '@kitna/core';
+import { useEffect, type ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { useServerTime } from '../../../infrastructure/clock';
 import { useOnline } from '../../../infrastructure/connectivity';
-import { listedTimeOf, returnTripOf, useListedRide } from '../../../modules/history';
-import { chargeWords, endingWords } from '../../../modules/rides';
-import { Button, Notice, Screen, Text } from '../../../shared/components/ui';
-import { space } from '../../../shared/theme';
-import { FinalFare } from '../../../shared/components/ride/FinalFare';
+import { getListedTime, getReturnTrip } from '../../../modules/history';
+import { formatCharge, markRideSeen, useRide } from '../../../modules/rides';
 import { OfflineBanner } from '../../../shared/components/connection/OfflineBanner';
+import { FinalFare } from '../../../shared/components/ride/FinalFare';
 import { RideRating } from '../../../shared/components/ride/RideRating';
 import { RideRouteMap } from '../../../shared/components/ride/RideRouteMap';
 import { RideStops } from '../../../shared/components/ride/RideStops';
 import { TripTerms } from '../../../shared/components/trip/TripTerms';
+import { Button, Notice, Screen, Text } from '../../../shared/components/ui';
 import { BackButton } from '../../../shared/navigation/HeaderButtons';
 import type { RootScreenProps } from '../../../shared/navigation/params';
 import { useOpenCompare } from '../../../shared/navigation/useOpenCompare';
+import { space } from '../../../shared/theme';
 import { DriverCard } from '../ride/live/DriverCard';
 import { RideNotLoaded } from '../ride/RideNotLoaded';
 import { RideFacts } from './RideFacts';
 
 const WhyItEnded = ({ ride }: { ride: Ride }): ReactElement => {
-  const charge = chargeWords(ride);
+  const charge = formatCharge(ride);
   return (
-    <Notice {...endingWords(ride)}>
+    <Notice {...getEndingText(ride)}>
       {charge && (
         <Text variant="strong" centred>
           {charge}
@@ -35,7 +35,7 @@ const WhyItEnded = ({ ride }: { ride: Ride }): ReactElement => {
 
 const RideAgain = ({ trip }: { trip: Trip }): ReactElement => {
   const openCompare = useOpenCompare();
-  const returnTrip = returnTripOf(trip);
+  const returnTrip = getReturnTrip(trip);
   const shared = { disabled: !useOnline(), style: styles.action };
   return (
     <View style={styles.actions}>
@@ -56,11 +56,13 @@ export const RideDetailScreen = ({
   navigation,
   route,
 }: RootScreenProps<'RideDetail'>): ReactElement => {
-  const { ride, failure } = useListedRide(route.params.rideId);
+  const { rideId } = route.params;
+  const { ride, failure } = useRide(rideId);
+  useEffect(() => markRideSeen(rideId), [rideId]);
   const now = useServerTime(MINUTE_MS);
   if (!ride) return <RideNotLoaded failure={failure} onBack={navigation.goBack} />;
 
-  const when = formatDayAndClock(listedTimeOf(ride), now);
+  const when = formatDayAndClock(getListedTime(ride), now);
   const completed = ride.status === 'completed';
   return (
     <Screen scrolls title={when} leading={<BackButton />} footer={<RideAgain trip={ride.trip} />}>

@@ -4,7 +4,8 @@ import { useMemo, type ReactElement } from 'react';
 import { SectionList, StyleSheet, View } from 'react-native';
 import { useServerTime } from '../../../infrastructure/clock';
 import { useOnline } from '../../../infrastructure/connectivity';
-import { dayBands, useHistoryInterrupted } from '../../../modules/history';
+import { isDisconnected, type LiveStatus } from '../../../infrastructure/liveQuery';
+import { groupRidesByDay } from '../../../modules/history';
 import { SkeletonRows, Text } from '../../../shared/components/ui';
 import { space } from '../../../shared/theme';
 import { RideRow, RowDivider } from './RideRow';
@@ -17,12 +18,11 @@ const DayHeading = ({ day }: { day: string }): ReactElement => (
   </Layout>
 );
 
-const MoreToCome = (): ReactElement => {
+const NextPagePlaceholder = ({ status }: { status: LiveStatus }): ReactElement => {
   const online = useOnline();
-  const interrupted = useHistoryInterrupted();
   return (
     <View style={styles.band}>
-      {online && !interrupted ? (
+      {online && !isDisconnected(status) ? (
         <SkeletonRows label="Loading older rides" count={2} />
       ) : (
         <Text variant="small" color="secondary" centred>
@@ -35,20 +35,21 @@ const MoreToCome = (): ReactElement => {
 
 interface RideListProps {
   rides: Ride[];
+  status: LiveStatus;
   loadMore?: () => void;
 }
 
-export const RideList = ({ rides, loadMore }: RideListProps): ReactElement => {
+export const RideList = ({ rides, status, loadMore }: RideListProps): ReactElement => {
   const now = useServerTime(MINUTE_MS);
-  const bands = useMemo(() => dayBands(rides, now), [rides, now]);
+  const sections = useMemo(() => groupRidesByDay(rides, now), [rides, now]);
   return (
     <SectionList
       testID="rides"
-      sections={bands}
+      sections={sections}
       renderSectionHeader={({ section }) => <DayHeading day={section.key} />}
       renderItem={({ item }) => <RideRow ride={item} now={now} />}
       ItemSeparatorComponent={RowDivider}
-      ListFooterComponent={loadMore && MoreToCome}
+      ListFooterComponent={loadMore && <NextPagePlaceholder status={status} />}
       stickySectionHeadersEnabled
       // A day's band and its unseen footer count too, so this is about one tall screen.
       initialNumToRender={20}

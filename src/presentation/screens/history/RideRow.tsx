@@ -3,12 +3,12 @@ import { useNavigation } from '@react-navigation/native';
 import { Layout } from '@ui-kitten/components';
 import { memo, type ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
-import { rowWords } from '../../../modules/history';
+import { getRideRowText } from '../../../modules/history';
 import { Badge, Icon, Text, Touchable, VehiclePicture } from '../../../shared/components/ui';
-import { space } from '../../../shared/theme';
 import { useLargeText } from '../../../shared/hooks/useLargeText';
 import { useNarrowScreen } from '../../../shared/hooks/useNarrowScreen';
 import type { RootNavigation } from '../../../shared/navigation/params';
+import { space } from '../../../shared/theme';
 
 const PICTURE_WIDTH = 52;
 
@@ -19,14 +19,14 @@ const Row = ({ ride, now }: { ride: Ride; now: number }): ReactElement => {
   const largeText = useLargeText();
   const narrowScreen = useNarrowScreen();
   const unfinished = isUnfinished(ride);
-  const { title, detail, standing, amount } = rowWords(ride, now);
+  const { title, detail, statusLabel, amount } = getRideRowText(ride, now);
   // An unfinished ride shows a fare range, which is too wide for a column on a narrow screen.
   const stacksAmount = largeText || (narrowScreen && unfinished);
   const amountText = amount ? <Text variant="strong">{amount}</Text> : null;
   return (
     <Touchable
       testID="ride"
-      aria-label={[title, detail, standing, amount].filter(Boolean).join(', ')}
+      aria-label={[title, detail, statusLabel, amount].filter(Boolean).join(', ')}
       onPress={() => navigation.navigate(unfinished ? 'Ride' : 'RideDetail', { rideId: ride.id })}
       style={styles.row}
     >
@@ -38,9 +38,9 @@ const Row = ({ ride, now }: { ride: Ride; now: number }): ReactElement => {
         <Text variant="small" color="secondary" numberOfLines={2}>
           {detail}
         </Text>
-        {standing ? (
-          <View style={styles.standing}>
-            <Badge label={standing} accent={unfinished ? 'primary' : 'warning'} />
+        {statusLabel ? (
+          <View style={styles.statusLabel}>
+            <Badge label={statusLabel} accent={unfinished ? 'primary' : 'warning'} />
           </View>
         ) : null}
         {stacksAmount && amountText}
@@ -63,6 +63,6 @@ const styles = StyleSheet.create({
     paddingVertical: space.md,
   },
   textColumn: { flex: 1 },
-  standing: { alignSelf: 'flex-start', maxWidth: '100%', marginTop: space.xs },
+  statusLabel: { alignSelf: 'flex-start', maxWidth: '100%', marginTop: space.xs },
   divider: { height: 1, marginLeft: space.edge + PICTURE_WIDTH + space.md },
 });

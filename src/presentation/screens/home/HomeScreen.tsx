@@ -11,30 +11,30 @@ import {
   useRiderArea,
   useRideType,
 } from '../../../modules/trip';
-import { Button, IconButton, MapSheetLayout, Notice } from '../../../shared/components/ui';
-import { ActiveRideBanner } from '../../../shared/components/ride/ActiveRideBanner';
 import { OfflineBanner } from '../../../shared/components/connection/OfflineBanner';
 import { ThemedMap } from '../../../shared/components/map/ThemedMap';
+import { ActiveRideBanner } from '../../../shared/components/ride/ActiveRideBanner';
+import { Button, IconButton, MapSheetLayout, Notice } from '../../../shared/components/ui';
 import { MenuButton } from '../../../shared/navigation/HeaderButtons';
 import type { RootNavigation } from '../../../shared/navigation/params';
-import { ReturnToRide } from './ReturnToRide';
 import { useIsScreenVisible } from '../../../shared/navigation/useIsScreenVisible';
 import { homeMarkers } from './homeMarkers';
 import { LocationBanner } from './LocationBanner';
 import { Planner } from './Planner';
+import { ReturnToRide } from './ReturnToRide';
 
 export const HomeScreen = (): ReactElement => {
   const navigation = useNavigation<RootNavigation>();
-  const watched = useIsScreenVisible();
+  const isVisible = useIsScreenVisible();
   const pickup = usePickup().stop;
   const area = useRiderArea();
-  const { city, unserved } = useCoverage(pickup);
+  const { city, isUnserved } = useCoverage(pickup);
   const rideType = useRideType(city);
-  const vehicles = useNearbyVehicles(unserved ? undefined : pickup, rideType, watched);
+  const vehicles = useNearbyVehicles(isUnserved ? undefined : pickup, rideType, isVisible);
   const returnToGps = useReturnToGps();
   const [recentres, setRecentres] = useState(0);
 
-  useFreshPickup(watched);
+  useFreshPickup(isVisible);
 
   const recentre = (): void => {
     setRecentres(recentres + 1);
@@ -66,7 +66,7 @@ export const HomeScreen = (): ReactElement => {
         <ActiveRideBanner />
         <OfflineBanner consequence="Fares and booking are off." />
         <LocationBanner />
-        {pickup && unserved ? (
+        {pickup && isUnserved ? (
           <Notice
             vehicle="auto"
             haloSize={88}

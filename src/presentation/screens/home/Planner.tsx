@@ -2,12 +2,18 @@ import type { City, RideType, Stop } from '@kitna/core';
 import { useNavigation } from '@react-navigation/native';
 import type { ReactElement } from 'react';
 import { View } from 'react-native';
-import { PLACE_KIND_NAMES, unsavedKinds, useSavedPlaces } from '../../../modules/places';
+import { useOnline } from '../../../infrastructure/connectivity';
+import {
+  canAddCustomPlace,
+  getUnsavedKinds,
+  PLACE_KIND_NAMES,
+  useSavedPlaces,
+} from '../../../modules/places';
 import { usePickup, type StopEnd } from '../../../modules/trip';
-import { Button, Chip, ChipRow, StopLine, StopsCard, Text } from '../../../shared/components/ui';
 import { SAVED_ICONS } from '../../../shared/components/places/placeIcons';
 import { SavedPlaceChips } from '../../../shared/components/places/SavedPlaceChips';
 import { STOP_END_TEXT, StopButton } from '../../../shared/components/trip/StopButton';
+import { Button, Chip, ChipRow, StopLine, StopsCard, Text } from '../../../shared/components/ui';
 import type { RootNavigation } from '../../../shared/navigation/params';
 import { useOpenCompare } from '../../../shared/navigation/useOpenCompare';
 import { LikelyTripRow } from './LikelyTripRow';
@@ -16,11 +22,13 @@ import { RideTypeTabs } from './RideTypeTabs';
 const PlaceShortcuts = ({ onChoose }: { onChoose: (drop: Stop) => void }): ReactElement => {
   const navigation = useNavigation<RootNavigation>();
   const places = useSavedPlaces();
+  const isOnline = useOnline();
   return (
     <ChipRow>
       <SavedPlaceChips onChoose={onChoose} />
-      {places &&
-        unsavedKinds(places).map(kind => (
+      {isOnline &&
+        places &&
+        getUnsavedKinds(places).map(kind => (
           <Chip
             key={kind}
             icon={SAVED_ICONS[kind]}
@@ -28,11 +36,13 @@ const PlaceShortcuts = ({ onChoose }: { onChoose: (drop: Stop) => void }): React
             onPress={() => navigation.navigate('SavedPlace', { kind })}
           />
         ))}
-      <Chip
-        icon="plus"
-        aria-label="Add a place"
-        onPress={() => navigation.navigate('SavedPlace', {})}
-      />
+      {isOnline && canAddCustomPlace(places ?? []) && (
+        <Chip
+          icon="plus"
+          aria-label="Add a place"
+          onPress={() => navigation.navigate('SavedPlace', {})}
+        />
+      )}
     </ChipRow>
   );
 };

@@ -3,7 +3,7 @@ import { useState, type ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { getFailureMessage } from '../../../infrastructure/failures';
 import { getServices } from '../../../infrastructure/services';
-import { useConsentAddress } from '../../../modules/partners';
+import { useConsentUrl } from '../../../modules/partners';
 import { Button, EmptyState, SkeletonRows } from '../../../shared/components/ui';
 import { space } from '../../../shared/theme';
 
@@ -15,7 +15,7 @@ interface ConsentProps {
 
 /** One visit to the partner's consent page. */
 export const Consent = ({ partnerId, partnerName, onRetry }: ConsentProps): ReactElement => {
-  const { url, failure } = useConsentAddress(partnerId);
+  const { url, failure } = useConsentUrl(partnerId);
   const [page, setPage] = useState<'loading' | 'shown' | 'broken'>('loading');
   const { ConsentPage } = getServices();
 

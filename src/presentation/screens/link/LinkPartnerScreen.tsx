@@ -2,8 +2,8 @@ import { useEffect, useState, type ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { useLinkAttempt } from '../../../modules/partners';
 import { Banner, IconButton, Screen, showToast } from '../../../shared/components/ui';
-import { space } from '../../../shared/theme';
 import type { RootScreenProps } from '../../../shared/navigation/params';
+import { space } from '../../../shared/theme';
 import { Consent } from './Consent';
 
 export const LinkPartnerScreen = ({
@@ -11,18 +11,22 @@ export const LinkPartnerScreen = ({
   route,
 }: RootScreenProps<'LinkPartner'>): ReactElement => {
   const { partnerId, partnerName, booking } = route.params;
-  const { renewing, linked } = useLinkAttempt(partnerId);
+  const { isRenewal, outcome } = useLinkAttempt(partnerId);
   const [tries, setTries] = useState(0);
   const startAgain = (): void => setTries(tries + 1);
 
   useEffect(() => {
-    if (!linked || !navigation.isFocused()) return;
-    showToast(`Your ${partnerName} account is linked.`);
-    if (booking) navigation.replace('Confirm', booking);
+    if (!outcome || !navigation.isFocused()) return;
+    showToast(
+      outcome === 'linked'
+        ? `Your ${partnerName} account is linked.`
+        : `${partnerName} was not linked.`,
+    );
+    if (outcome === 'linked' && booking) navigation.replace('Confirm', booking);
     else navigation.goBack();
-  }, [linked, navigation, partnerName, booking]);
+  }, [outcome, navigation, partnerName, booking]);
 
-  const why = renewing
+  const why = isRenewal
     ? `Your link with ${partnerName} has expired. Link it again to book.`
     : `${partnerName} takes bookings through your own account. Kitna never sees your password.`;
   return (
@@ -32,7 +36,7 @@ export const LinkPartnerScreen = ({
       trailing={<IconButton icon="rotate-right" label="Start again" onPress={startAgain} />}
     >
       <View style={styles.why}>
-        <Banner icon="link" accent={renewing ? 'warning' : 'primary'} message={why} />
+        <Banner icon="link" accent={isRenewal ? 'warning' : 'primary'} message={why} />
       </View>
       <Consent key={tries} partnerId={partnerId} partnerName={partnerName} onRetry={startAgain} />
     </Screen>

@@ -1,11 +1,11 @@
-import { isScheduled, type Ride } from '@kitna/core';
+import { getRideHeadline, isScheduled, type Ride } from '@kitna/core';
 import type { ReactElement } from 'react';
 import { ActivityIndicator, StyleSheet, View } from 'react-native';
-import { rideHeadline, useOutOfTouch } from '../../../modules/rides';
-import { Text } from '../../../shared/components/ui';
-import { radius, space, useTheme } from '../../../shared/theme';
-import { useLargeText } from '../../../shared/hooks/useLargeText';
+import { useIsDisconnected } from '../../../modules/tracking';
 import { Countdown } from '../../../shared/components/ride/Countdown';
+import { Text } from '../../../shared/components/ui';
+import { useLargeText } from '../../../shared/hooks/useLargeText';
+import { radius, space, useTheme } from '../../../shared/theme';
 
 const Otp = ({ code }: { code: string }): ReactElement => {
   const { colors } = useTheme();
@@ -41,7 +41,7 @@ export const RideHeading = ({ ride, now, detail }: RideHeadingProps): ReactEleme
     <View style={[styles.row, largeText && styles.stacked]}>
       <View style={[styles.words, !largeText && styles.grow]}>
         <Text variant="title" role="heading" aria-live="polite">
-          {rideHeadline(ride, now, useOutOfTouch())}
+          {getRideHeadline(ride, now, useIsDisconnected())}
         </Text>
         <Text variant="small" color="secondary" numberOfLines={3}>
           {detail}

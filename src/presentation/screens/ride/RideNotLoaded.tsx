@@ -1,6 +1,6 @@
 import type { ReactElement } from 'react';
 import { getFailureMessage } from '../../../infrastructure/failures';
-import type { WatchedRide } from '../../../modules/rides';
+import type { RideResult } from '../../../modules/rides';
 import { Button, EmptyState, Screen, SkeletonRows } from '../../../shared/components/ui';
 import { BackButton } from '../../../shared/navigation/HeaderButtons';
 
@@ -17,7 +17,7 @@ const NOTICES = {
   },
 };
 
-interface RideNotLoadedProps extends Pick<WatchedRide, 'failure'> {
+interface RideNotLoadedProps extends Pick<RideResult, 'failure'> {
   onBack: () => void;
 }
 

@@ -6,12 +6,13 @@ import {
   type RidePosition,
 } from '@kitna/core';
 import { useNavigation } from '@react-navigation/native';
-import { useState, type ReactElement } from 'react';
-import { usePartnerLinks } from '../../../modules/partners';
-import { useOutOfTouch } from '../../../modules/rides';
+import type { ReactElement } from 'react';
+import { usePartnerLink } from '../../../modules/partners';
+import { createCloseRideWrite } from '../../../modules/rides';
+import { useIsDisconnected } from '../../../modules/tracking';
 import { Banner } from '../../../shared/components/ui';
+import { useConfirmDialog } from '../../../shared/hooks/useConfirmDialog';
 import type { RootNavigation } from '../../../shared/navigation/params';
-import { ClosePopup } from './ClosePopup';
 
 interface RideNoticesProps {
   ride: Ride;
@@ -21,8 +22,16 @@ interface RideNoticesProps {
 
 /** Why the screen may be behind: the phone has lost Kitna, or Kitna has lost the partner. */
 const Staleness = ({ ride, position, now }: RideNoticesProps): ReactElement | null => {
-  const [closing, setClosing] = useState(false);
-  if (useOutOfTouch()) {
+  const { openDialog, dialog } = useConfirmDialog({
+    icon: 'flag-checkered',
+    accent: 'warning',
+    title: 'Close this ride?',
+    message: `Do this only once you are out of the vehicle: tracking and SOS end here. Settle the fare with ${ride.partnerName}.`,
+    confirmLabel: 'Close ride',
+    cancelLabel: 'I’m still riding',
+    write: createCloseRideWrite(ride.id),
+  });
+  if (useIsDisconnected()) {
     const latest = position && position.at > ride.updatedAt ? position.at : ride.updatedAt;
     return (
       <Banner
@@ -36,11 +45,11 @@ const Staleness = ({ ride, position, now }: RideNoticesProps): ReactElement | nu
   const message = ride.silentSince
     ? `No news since ${formatClock(ride.silentSince)}. We’re still asking.`
     : `${ride.partnerName} has still not ended this ride.`;
-  const close = { label: 'Close ride', onPress: () => setClosing(true) };
+  const close = { label: 'Close ride', onPress: openDialog };
   return (
     <>
       <Banner icon="satellite-dish" message={message} action={canClose ? close : undefined} />
-      {closing && <ClosePopup ride={ride} onKeep={() => setClosing(false)} />}
+      {dialog}
     </>
   );
 };
@@ -55,7 +64,7 @@ const DriverChange = ({ ride }: { ride: Ride }): ReactElement | null => {
 
 const ExpiredLink = ({ ride: { partnerId, partnerName } }: { ride: Ride }): ReactElement | null => {
   const navigation = useNavigation<RootNavigation>();
-  const link = usePartnerLinks().find(each => each.partnerId === partnerId);
+  const link = usePartnerLink(partnerId);
   if (link?.status !== 'expired') return null;
   const relink = (): void => navigation.navigate('LinkPartner', { partnerId, partnerName });
   return (

@@ -1,7 +1,13 @@
 import { formatClock } from '@kitna/core';
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
-import { EMERGENCY_NUMBER, namesOf, type Sighting, type Sos } from '../../../modules/safety';
+import {
+  EMERGENCY_NUMBER,
+  formatContactNames,
+  type TimedPosition,
+  type Sos,
+} from '../../../modules/safety';
+import { OfflineBanner } from '../../../shared/components/connection/OfflineBanner';
 import {
   Banner,
   Button,
@@ -13,15 +19,29 @@ import {
   StopsCard,
 } from '../../../shared/components/ui';
 import { space } from '../../../shared/theme';
-import { OfflineBanner } from '../../../shared/components/connection/OfflineBanner';
 import { DriverCard } from '../ride/live/DriverCard';
 
-const FAILURES = {
-  call: `The call didn’t start. Try again, or dial ${EMERGENCY_NUMBER} on any phone.`,
-  text: 'The message didn’t open. Try again, or pass on the details below.',
-};
+const FAILURE_BANNERS = {
+  // iOS also rejects when the rider declines its "Call?" prompt, so this is not shown as an error.
+  call: {
+    icon: 'phone',
+    accent: 'primary',
+    message: `The call wasn’t started. Tap Call ${EMERGENCY_NUMBER} again, or dial ${EMERGENCY_NUMBER}.`,
+  },
+  text: {
+    icon: 'circle-exclamation',
+    accent: 'danger',
+    message: 'The message didn’t open. Try again, or pass on the details below.',
+  },
+} as const;
 
-const PositionRow = ({ label, position }: { label: string; position: Sighting }): ReactElement => (
+const PositionRow = ({
+  label,
+  position,
+}: {
+  label: string;
+  position: TimedPosition;
+}): ReactElement => (
   <ListRow
     icon="location-crosshairs"
     title={`${position.lat.toFixed(5)}, ${position.lng.toFixed(5)}`}
@@ -31,7 +51,7 @@ const PositionRow = ({ label, position }: { label: string; position: Sighting })
 
 /** What an emergency operator asks for. */
 const Particulars = ({ facts }: Pick<Sos, 'facts'>): ReactElement => {
-  const { ride, phoneSeen, vehicleSeen } = facts;
+  const { ride, phonePosition, vehiclePosition } = facts;
   const { pickup, drop } = ride.trip;
   return (
     <View style={styles.particulars}>
@@ -41,8 +61,8 @@ const Particulars = ({ facts }: Pick<Sos, 'facts'>): ReactElement => {
         pickup={<StopLine end="pickup" text={pickup.address} />}
         drop={drop && <StopLine end="drop" text={drop.address} />}
       />
-      {phoneSeen && <PositionRow label="Your position" position={phoneSeen} />}
-      {vehicleSeen && <PositionRow label="Vehicle last seen" position={vehicleSeen} />}
+      {phonePosition && <PositionRow label="Your position" position={phonePosition} />}
+      {vehiclePosition && <PositionRow label="Vehicle last seen" position={vehiclePosition} />}
     </View>
   );
 };
@@ -66,25 +86,23 @@ export const Emergency = ({ sos, onAddContact, onClose }: EmergencyProps): React
             variant="danger"
             icon="phone"
             label={`Call ${EMERGENCY_NUMBER}`}
-            onPress={sos.call}
+            onPress={sos.startCall}
           />
           <Button
             variant="outline"
             icon={hasContacts ? 'message' : 'share-nodes'}
             label={hasContacts ? 'Text my contacts' : 'Message someone'}
-            onPress={sos.text}
+            onPress={sos.openText}
           />
         </>
       }
     >
-      {sos.failed && (
-        <Banner icon="circle-exclamation" accent="danger" message={FAILURES[sos.failed]} />
-      )}
+      {sos.failedAction && <Banner {...FAILURE_BANNERS[sos.failedAction]} />}
       {hasContacts ? (
         <Banner
           icon="user-shield"
           accent="primary"
-          message={`A text to ${namesOf(sos.contacts)} is ready. It goes only when you tap Send in your messages.`}
+          message={`A text to ${formatContactNames(sos.contacts)} is ready. It goes only when you tap Send in your messages.`}
         />
       ) : (
         <>

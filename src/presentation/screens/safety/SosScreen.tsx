@@ -2,19 +2,18 @@ import type { ReactElement } from 'react';
 import { EMERGENCY_NUMBER, useSos } from '../../../modules/safety';
 import { Button, Popup, Text } from '../../../shared/components/ui';
 import type { RootScreenProps } from '../../../shared/navigation/params';
+import { useIsScreenVisible } from '../../../shared/navigation/useIsScreenVisible';
 import { Emergency } from './Emergency';
 
 /** A route of its own over the ride, question included, so that the ride's ending cannot close it. */
 export const SosScreen = ({ navigation, route }: RootScreenProps<'Sos'>): ReactElement => {
-  const sos = useSos(route.params.ride);
-  if (sos.raised) {
-    return (
-      <Emergency
-        sos={sos}
-        onAddContact={() => navigation.navigate('Contact', {})}
-        onClose={navigation.goBack}
-      />
-    );
+  const sos = useSos(route.params.ride, useIsScreenVisible());
+  const addContact = (): void => {
+    sos.markReturned();
+    navigation.navigate('Contact', {});
+  };
+  if (sos.isRaised) {
+    return <Emergency sos={sos} onAddContact={addContact} onClose={navigation.goBack} />;
   }
   // Few words stand above the button, so that it is in view on a small phone with large text.
   return (
@@ -25,7 +24,12 @@ export const SosScreen = ({ navigation, route }: RootScreenProps<'Sos'>): ReactE
       message="Police, ambulance or fire."
       onDismiss={navigation.goBack}
     >
-      <Button variant="danger" icon="phone" label={`Call ${EMERGENCY_NUMBER}`} onPress={sos.call} />
+      <Button
+        variant="danger"
+        icon="phone"
+        label={`Call ${EMERGENCY_NUMBER}`}
+        onPress={sos.startCall}
+      />
       {sos.contacts.length > 0 && (
         <Text variant="small" color="secondary" centred>
           When you come back, a text to your trusted contacts opens.

@@ -1,8 +1,8 @@
 import type { SavedPlace } from '@kitna/core';
-import { useState, type ReactElement } from 'react';
-import { deletePlace } from '../../../modules/places';
+import type { ReactElement } from 'react';
+import { createDeletePlaceWrite } from '../../../modules/places';
 import { IconButton } from '../../../shared/components/ui';
-import { RemovalPopup } from '../../../shared/components/account/RemovalPopup';
+import { useConfirmDialog } from '../../../shared/hooks/useConfirmDialog';
 
 interface DeletePlaceButtonProps {
   place: SavedPlace;
@@ -10,25 +10,18 @@ interface DeletePlaceButtonProps {
 }
 
 export const DeletePlaceButton = ({ place, onDeleted }: DeletePlaceButtonProps): ReactElement => {
-  const [asking, setAsking] = useState(false);
+  const { openDialog, dialog } = useConfirmDialog({
+    title: `Delete ${place.label}?`,
+    message: place.address,
+    confirmLabel: 'Delete',
+    cancelLabel: 'Keep place',
+    write: createDeletePlaceWrite(place),
+    onConfirmed: onDeleted,
+  });
   return (
     <>
-      <IconButton
-        icon="trash-can"
-        color="danger"
-        label="Delete place"
-        onPress={() => setAsking(true)}
-      />
-      {asking && (
-        <RemovalPopup
-          title={`Delete ${place.label}?`}
-          message={place.address}
-          removeLabel="Delete"
-          keepLabel="Keep place"
-          remove={() => deletePlace(place).then(onDeleted)}
-          onClose={() => setAsking(false)}
-        />
-      )}
+      <IconButton icon="trash-can" color="danger" label="Delete place" onPress={openDialog} />
+      {dialog}
     </>
   );
 };

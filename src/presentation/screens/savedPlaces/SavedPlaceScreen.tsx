@@ -2,6 +2,7 @@ import { stopSchema } from '@kitna/core';
 import { useState, type ReactElement } from 'react';
 import { useWatch } from 'react-hook-form';
 import { usePlaceForm } from '../../../modules/places';
+import { OfflineBanner } from '../../../shared/components/connection/OfflineBanner';
 import {
   Button,
   FieldError,
@@ -10,7 +11,6 @@ import {
   SegmentedControl,
 } from '../../../shared/components/ui';
 import { DiscardGuard } from '../../../shared/navigation/DiscardGuard';
-import { OfflineBanner } from '../../../shared/components/connection/OfflineBanner';
 import { BackButton } from '../../../shared/navigation/HeaderButtons';
 import type { RootScreenProps } from '../../../shared/navigation/params';
 import { DeletePlaceButton } from './DeletePlaceButton';
@@ -75,7 +75,7 @@ export const SavedPlaceScreen = ({ route }: RootScreenProps<'SavedPlace'>): Reac
   return (
     <>
       {page}
-      <DiscardGuard dirty={isDirty} finished={isSubmitSuccessful || deleted} />
+      <DiscardGuard isDirty={isDirty && !isSubmitting} isFinished={isSubmitSuccessful || deleted} />
     </>
   );
 };

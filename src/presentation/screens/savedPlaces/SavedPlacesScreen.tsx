@@ -2,23 +2,28 @@ import type { SavedPlace } from '@kitna/core';
 import { useNavigation } from '@react-navigation/native';
 import type { ReactElement } from 'react';
 import { View } from 'react-native';
+import { useOnline } from '../../../infrastructure/connectivity';
 import {
+  canAddCustomPlace,
+  getUnsavedKinds,
   PLACE_KIND_NAMES,
-  unsavedKinds,
+  PLACE_LIMIT_MESSAGE,
+  useLoadMorePlaces,
   useSavedPlaces,
-  useSavedPlacesInterrupted,
+  useSavedPlacesStatus,
 } from '../../../modules/places';
-import {
-  Button,
-  InlineEmptyState,
-  Halo,
-  Icon,
-  ListRow,
-  Screen,
-} from '../../../shared/components/ui';
 import { NotLoaded } from '../../../shared/components/connection/NotLoaded';
 import { OfflineBanner } from '../../../shared/components/connection/OfflineBanner';
 import { SAVED_ICONS } from '../../../shared/components/places/placeIcons';
+import {
+  Button,
+  Halo,
+  Icon,
+  InlineEmptyState,
+  ListRow,
+  Screen,
+  Text,
+} from '../../../shared/components/ui';
 import { MenuButton } from '../../../shared/navigation/HeaderButtons';
 import type { RootNavigation, RootParams } from '../../../shared/navigation/params';
 
@@ -28,6 +33,7 @@ interface PlacesProps {
 }
 
 const Places = ({ places, open }: PlacesProps): ReactElement => {
+  const isOnline = useOnline();
   if (places.length === 0) {
     return (
       <InlineEmptyState
@@ -51,13 +57,14 @@ const Places = ({ places, open }: PlacesProps): ReactElement => {
           onPress={() => open({ place })}
         />
       ))}
-      {unsavedKinds(places).map(kind => (
+      {getUnsavedKinds(places).map(kind => (
         <ListRow
           key={kind}
           divided
           icon={SAVED_ICONS[kind]}
           title={`Add ${PLACE_KIND_NAMES[kind]}`}
-          titleColor="primary"
+          titleColor={isOnline ? 'primary' : 'secondary'}
+          disabled={!isOnline}
           onPress={() => open({ kind })}
         />
       ))}
@@ -68,23 +75,32 @@ const Places = ({ places, open }: PlacesProps): ReactElement => {
 export const SavedPlacesScreen = (): ReactElement => {
   const navigation = useNavigation<RootNavigation>();
   const places = useSavedPlaces();
-  const interrupted = useSavedPlacesInterrupted();
+  const status = useSavedPlacesStatus();
+  const isOnline = useOnline();
+  const loadMore = useLoadMorePlaces();
   const open = (form: RootParams['SavedPlace']): void => navigation.navigate('SavedPlace', form);
+  const footer = canAddCustomPlace(places ?? []) ? (
+    <Button icon="plus" label="Add a place" disabled={!isOnline} onPress={() => open({})} />
+  ) : (
+    <Text variant="small" color="secondary" centred>
+      {PLACE_LIMIT_MESSAGE}
+    </Text>
+  );
   return (
-    <Screen
-      scrolls
-      title="Saved places"
-      leading={<MenuButton />}
-      footer={<Button icon="plus" label="Add a place" onPress={() => open({})} />}
-    >
-      <OfflineBanner
-        unreachable={places && interrupted}
-        consequence="You can see your places, but not change them."
-      />
+    <Screen scrolls title="Saved places" leading={<MenuButton />} footer={footer}>
+      <OfflineBanner status={status} consequence="You can see your places, but not change them." />
       {places ? (
         <Places places={places} open={open} />
       ) : (
-        <NotLoaded what="your places" interrupted={interrupted} />
+        <NotLoaded what="your places" status={status} />
+      )}
+      {loadMore && (
+        <Button
+          variant="outline"
+          label="Show more places"
+          disabled={!isOnline}
+          onPress={loadMore}
+        />
       )}
     </Screen>
   );

@@ -1,20 +1,20 @@
 import type { Stop } from '@kitna/core';
 import { useState, type ReactElement } from 'react';
-import { rememberPick } from '../../../modules/places';
+import { addRecentPick } from '../../../modules/places';
 import { useFreshPickup, useRiderArea, useStopsDraft, type Stops } from '../../../modules/trip';
-import { Button, Halo, ListRow, Screen } from '../../../shared/components/ui';
 import { PinPicker } from '../../../shared/components/places/PinPicker';
+import { SavedPlaceChips } from '../../../shared/components/places/SavedPlaceChips';
 import {
   MatchingSavedPlaces,
   RecentPicks,
 } from '../../../shared/components/placeSearch/KnownPlaces';
 import { PlaceResults } from '../../../shared/components/placeSearch/PlaceResults';
 import { SearchLayout } from '../../../shared/components/placeSearch/SearchLayout';
-import { SavedPlaceChips } from '../../../shared/components/places/SavedPlaceChips';
+import { Button, Halo, ListRow, Screen } from '../../../shared/components/ui';
 import { BackButton } from '../../../shared/navigation/HeaderButtons';
 import type { RootScreenProps } from '../../../shared/navigation/params';
-import { useOpenCompare } from '../../../shared/navigation/useOpenCompare';
 import { useIsScreenVisible } from '../../../shared/navigation/useIsScreenVisible';
+import { useOpenCompare } from '../../../shared/navigation/useOpenCompare';
 import { StopFields } from './StopFields';
 
 export const SearchScreen = ({ navigation, route }: RootScreenProps<'Search'>): ReactElement => {
@@ -44,7 +44,7 @@ export const SearchScreen = ({ navigation, route }: RootScreenProps<'Search'>): 
   const choose = (stop: Stop): void => submitStops(draft.set(end, stop));
   const chooseAndRemember = (stop: Stop): void => {
     choose(stop);
-    rememberPick(stop);
+    addRecentPick(stop);
   };
   const selectCurrentLocation = async (): Promise<void> => {
     if (!(await draft.returnToGps())) return;

@@ -1,33 +1,30 @@
-import { useState, type ReactElement } from 'react';
+import type { ReactElement } from 'react';
 import { useOnline } from '../../../infrastructure/connectivity';
-import { deleteAccount } from '../../../modules/profile';
+import { createDeleteAccountWrite } from '../../../modules/profile';
 import { Button, showToast } from '../../../shared/components/ui';
-import { RemovalPopup } from '../../../shared/components/account/RemovalPopup';
-import { OpenRideButton } from './OpenRideButton';
+import { useConfirmDialog } from '../../../shared/hooks/useConfirmDialog';
+import { useUnfinishedRideActions } from './useUnfinishedRideActions';
 
 export const DeleteAccountButton = (): ReactElement => {
-  const online = useOnline();
-  const [asking, setAsking] = useState(false);
-  const close = (): void => setAsking(false);
+  const isOnline = useOnline();
+  const { openDialog, dialog } = useConfirmDialog({
+    title: 'Delete your account?',
+    message:
+      'Your profile, rides, saved places, trusted contacts, partner links and shared trips will be removed. This can’t be undone.',
+    confirmLabel: 'Delete everything',
+    cancelLabel: 'Keep my account',
+    write: createDeleteAccountWrite(showToast),
+    refusalActions: useUnfinishedRideActions(),
+  });
   return (
     <>
       <Button
         variant="dangerGhost"
         label="Delete account"
-        disabled={!online}
-        onPress={() => setAsking(true)}
+        disabled={!isOnline}
+        onPress={openDialog}
       />
-      {asking && (
-        <RemovalPopup
-          title="Delete your account?"
-          message="Your profile, rides, saved places, trusted contacts, partner links and shared trips will be removed. This can’t be undone."
-          removeLabel="Delete everything"
-          keepLabel="Keep my account"
-          remove={() => deleteAccount().then(showToast)}
-          waysOut={{ ride_unfinished: <OpenRideButton onLeave={close} /> }}
-          onClose={close}
-        />
-      )}
+      {dialog}
     </>
   );
 };

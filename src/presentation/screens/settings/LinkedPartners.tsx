@@ -1,13 +1,17 @@
 import type { Partner, PartnerLink } from '@kitna/core';
 import { useNavigation } from '@react-navigation/native';
-import { useState, type ReactElement } from 'react';
+import type { ReactElement } from 'react';
 import { useOnline } from '../../../infrastructure/connectivity';
 import { usePartners } from '../../../modules/catalog';
-import { unlinkPartner, usePartnerLinks } from '../../../modules/partners';
-import { Button, Halo, ListRow, Text } from '../../../shared/components/ui';
-import { RemovalPopup } from '../../../shared/components/account/RemovalPopup';
+import {
+  createUnlinkWrite,
+  usePartnerLinks,
+  usePartnerLinksStatus,
+} from '../../../modules/partners';
+import { Button, Halo, ListRow, SkeletonRows, Text } from '../../../shared/components/ui';
+import { useConfirmDialog } from '../../../shared/hooks/useConfirmDialog';
 import type { RootNavigation } from '../../../shared/navigation/params';
-import { OpenRideButton } from './OpenRideButton';
+import { useUnfinishedRideActions } from './useUnfinishedRideActions';
 
 const LOOKS = {
   linked: { words: 'Linked', icon: 'link', accent: 'primary' },
@@ -18,11 +22,19 @@ const LOOKS = {
 const LinkRow = ({ link, partner }: { link: PartnerLink; partner?: Partner }): ReactElement => {
   const navigation = useNavigation<RootNavigation>();
   const online = useOnline();
-  const [asking, setAsking] = useState(false);
   const { partnerId } = link;
   const partnerName = partner?.name ?? 'Ride partner';
   const { words, ...halo } = LOOKS[link.status];
-  const close = (): void => setAsking(false);
+  const { openDialog, dialog } = useConfirmDialog({
+    icon: 'link-slash',
+    title: `Unlink ${partnerName}?`,
+    message:
+      'Kitna gives up its access to your account with them. To book their rides you will need to link it again.',
+    confirmLabel: 'Unlink',
+    cancelLabel: 'Stay linked',
+    write: createUnlinkWrite(partnerId, partnerName),
+    refusalActions: useUnfinishedRideActions(partnerId),
+  });
   const relink = (): void => navigation.navigate('LinkPartner', { partnerId, partnerName });
 
   const action =
@@ -33,7 +45,7 @@ const LinkRow = ({ link, partner }: { link: PartnerLink; partner?: Partner }): R
         label="Unlink"
         aria-label={`Unlink ${partnerName}`}
         disabled={!online}
-        onPress={() => setAsking(true)}
+        onPress={openDialog}
       />
     ) : (
       partner?.active && (
@@ -55,18 +67,7 @@ const LinkRow = ({ link, partner }: { link: PartnerLink; partner?: Partner }): R
         subtitle={words}
         trailing={action}
       />
-      {asking && (
-        <RemovalPopup
-          icon="link-slash"
-          title={`Unlink ${partnerName}?`}
-          message="Kitna gives up its access to your account with them. To book their rides you will need to link it again."
-          removeLabel="Unlink"
-          keepLabel="Stay linked"
-          remove={() => unlinkPartner(partnerId)}
-          waysOut={{ ride_unfinished: <OpenRideButton partnerId={partnerId} onLeave={close} /> }}
-          onClose={close}
-        />
-      )}
+      {dialog}
     </>
   );
 };
@@ -84,6 +85,17 @@ const LinkRows = ({ links }: { links: PartnerLink[] }): ReactElement[] => {
 
 export const LinkedPartners = (): ReactElement => {
   const links = usePartnerLinks();
+  const status = usePartnerLinksStatus();
+  const isOnline = useOnline();
+  if (!links) {
+    return isOnline && status !== 'failed' ? (
+      <SkeletonRows label="Loading your linked partners" count={1} />
+    ) : (
+      <Text color="secondary">
+        We couldn’t load your linked partners. They will appear as soon as we can reach Kitna.
+      </Text>
+    );
+  }
   return links.length > 0 ? (
     <LinkRows links={links} />
   ) : (

@@ -1,10 +1,9 @@
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
-import { useUser } from '../../../modules/auth';
-import { useProfileForm } from '../../../modules/profile';
+import { useProfileForm, useUser } from '../../../modules/profile';
+import { PersonForm } from '../../../shared/components/account/PersonForm';
 import { Avatar, Text } from '../../../shared/components/ui';
 import { space } from '../../../shared/theme';
-import { PersonForm } from '../../../shared/components/account/PersonForm';
 
 export const ProfileScreen = (): ReactElement => {
   const user = useUser();

@@ -3,7 +3,9 @@ import { useNavigation } from '@react-navigation/native';
 import Constants from 'expo-constants';
 import type { PropsWithChildren, ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
-import { useUser } from '../../../modules/auth';
+import { useUser } from '../../../modules/profile';
+import { SignOutButton } from '../../../shared/components/account/SignOutButton';
+import { OfflineBanner } from '../../../shared/components/connection/OfflineBanner';
 import {
   Avatar,
   Icon,
@@ -13,11 +15,9 @@ import {
   SegmentedControl,
   Text,
 } from '../../../shared/components/ui';
-import { chooseTheme, space, useThemeChoice } from '../../../shared/theme';
-import { OfflineBanner } from '../../../shared/components/connection/OfflineBanner';
 import { MenuButton } from '../../../shared/navigation/HeaderButtons';
 import type { RootNavigation } from '../../../shared/navigation/params';
-import { SignOutButton } from '../../../shared/components/account/SignOutButton';
+import { chooseTheme, space, useThemeChoice } from '../../../shared/theme';
 import { DeleteAccountButton } from './DeleteAccountButton';
 import { LinkedPartners } from './LinkedPartners';
 

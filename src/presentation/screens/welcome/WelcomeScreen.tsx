@@ -5,14 +5,14 @@ import type { ReactElement } from 'react';
 import { ScrollView, StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import type { SignInProvider } from '../../../infrastructure/services';
-import { PROVIDER_NAMES, signIn, useSession } from '../../../modules/auth';
+import { PROVIDER_NAMES, signIn, useSessionStore } from '../../../modules/auth';
 import { Button, showToast, Text, Touchable } from '../../../shared/components/ui';
-import { radius, size, space } from '../../../shared/theme';
 import type { RootScreenProps } from '../../../shared/navigation/params';
+import { radius, size, space } from '../../../shared/theme';
 import { WelcomeHero } from './WelcomeHero';
 
 const ProviderButton = ({ provider }: { provider: SignInProvider }): ReactElement => {
-  const signingInWith = useSession(session => session.signingInWith);
+  const signingInWith = useSessionStore(session => session.signingInWith);
   const start = async (): Promise<void> => {
     const failure = await signIn(provider);
     if (failure) showToast(failure);

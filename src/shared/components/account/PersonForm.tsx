@@ -1,9 +1,9 @@
 import type { ReactElement, ReactNode } from 'react';
 import { useFormState, type Path, type UseFormReturn } from 'react-hook-form';
-import { Button, FieldError, FormField, Screen } from '../ui';
-import { BackButton } from '../../navigation/HeaderButtons';
 import { DiscardGuard } from '../../navigation/DiscardGuard';
+import { BackButton } from '../../navigation/HeaderButtons';
 import { OfflineBanner } from '../connection/OfflineBanner';
+import { Button, FieldError, FormField, Screen } from '../ui';
 
 interface Person {
   name: string;
@@ -68,7 +68,7 @@ export const PersonForm = <Fields extends Person>({
         autoComplete={own ? 'tel' : 'off'}
         onSubmitEditing={submit}
       />
-      <DiscardGuard dirty={isDirty} finished={isSubmitSuccessful || deleted} />
+      <DiscardGuard isDirty={isDirty && !isSubmitting} isFinished={isSubmitSuccessful || deleted} />
     </Screen>
   );
 };

@@ -1,32 +1,24 @@
-import { useState, type ReactElement } from 'react';
+import type { ReactElement } from 'react';
 import { signOut } from '../../../modules/auth';
-import { Button, Popup, type ButtonProps } from '../ui';
+import { useConfirmDialog } from '../../hooks/useConfirmDialog';
+import { Button, type ButtonProps } from '../ui';
 
 export const SignOutButton = (
   buttonProps: Pick<ButtonProps, 'variant' | 'disabled'>,
 ): ReactElement => {
-  const [confirming, setConfirming] = useState(false);
-  const closePopup = (): void => setConfirming(false);
+  const { openDialog, dialog } = useConfirmDialog({
+    icon: 'arrow-right-from-bracket',
+    title: 'Sign out?',
+    message:
+      'Your rides, places and contacts are removed from this phone but stay in your account. A booked ride is not cancelled.',
+    confirmLabel: 'Sign out',
+    cancelLabel: 'Stay signed in',
+    onConfirmed: () => void signOut(),
+  });
   return (
     <>
-      <Button
-        variant="dangerGhost"
-        {...buttonProps}
-        label="Sign out"
-        onPress={() => setConfirming(true)}
-      />
-      {confirming && (
-        <Popup
-          icon="arrow-right-from-bracket"
-          accent="danger"
-          title="Sign out?"
-          message="Your rides, places and contacts are removed from this phone but stay in your account. A booked ride is not cancelled."
-          onDismiss={closePopup}
-        >
-          <Button variant="danger" label="Sign out" onPress={() => void signOut()} />
-          <Button variant="ghost" label="Stay signed in" onPress={closePopup} />
-        </Popup>
-      )}
+      <Button variant="dangerGhost" {...buttonProps} label="Sign out" onPress={openDialog} />
+      {dialog}
     </>
   );
 };

@@ -3,8 +3,8 @@ import { mobileSchema } from '@kitna/core';
 import { useState, type ReactElement, type ReactNode } from 'react';
 import { useForm } from 'react-hook-form';
 import * as z from 'zod';
-import { useUser } from '../../../modules/auth';
-import { rememberMobile } from '../../../modules/booking';
+import { runWriteInBackground } from '../../../infrastructure/writes';
+import { createProfileWrite, useUser } from '../../../modules/profile';
 import { Button, FormField, Popup } from '../ui';
 
 const resolver = zodResolver(z.object({ phone: mobileSchema }));
@@ -27,7 +27,8 @@ export const useMobileNumber = (partnerName: string): MobileNumber => {
   const close = (): void => setWaiting(undefined);
   const submit = (): void =>
     void handleSubmit(({ phone }) => {
-      rememberMobile(phone);
+      // The booking does not wait for this write.
+      void runWriteInBackground(createProfileWrite({ phone }));
       setGiven(phone);
       close();
       waiting?.proceed(phone);

@@ -1,16 +1,17 @@
 import type { ReactElement } from 'react';
 import { useOnline } from '../../../infrastructure/connectivity';
+import type { LiveStatus } from '../../../infrastructure/liveQuery';
 import { EmptyState, SkeletonRows } from '../ui';
 
 interface NotLoadedProps {
   /** Plural: "your places". */
   what: string;
-  interrupted: boolean;
+  status: LiveStatus;
 }
 
-/** In place of a list that this phone has never had. Its listener keeps trying. */
-export const NotLoaded = ({ what, interrupted }: NotLoadedProps): ReactElement =>
-  useOnline() && !interrupted ? (
+/** Replaces a list that this phone has never loaded. Its live query keeps retrying. */
+export const NotLoaded = ({ what, status }: NotLoadedProps): ReactElement =>
+  useOnline() && status !== 'failed' ? (
     <SkeletonRows label={`Loading ${what}`} count={3} />
   ) : (
     <EmptyState

@@ -1,26 +1,21 @@
-import { SECOND_MS, formatDayAndClock, startOf, type Ride } from '@kitna/core';
+import { formatDayAndClock, getRideHeadline, SECOND_MS, startOf, type Ride } from '@kitna/core';
 import { useNavigation } from '@react-navigation/native';
 import type { ReactElement } from 'react';
 import { StyleSheet } from 'react-native';
 import { useServerTime } from '../../../infrastructure/clock';
-import {
-  destinationWords,
-  rideHeadline,
-  useActiveRide,
-  useOutOfTouch,
-  useUnfinishedRides,
-} from '../../../modules/rides';
-import { Icon, ListRow, VehiclePicture } from '../ui';
-import { radius, space, useTheme } from '../../theme';
+import { formatDestination, useActiveRide, useUnfinishedRides } from '../../../modules/rides';
+import { useIsDisconnected } from '../../../modules/tracking';
 import type { RootNavigation } from '../../navigation/params';
+import { radius, space, useTheme } from '../../theme';
+import { Icon, ListRow, VehiclePicture } from '../ui';
 
 const RideLink = ({ ride, live }: { ride: Ride; live?: boolean }): ReactElement => {
   const navigation = useNavigation<RootNavigation>();
   const { colors } = useTheme();
   const now = useServerTime(15 * SECOND_MS);
-  const headline = rideHeadline(ride, now, useOutOfTouch());
+  const headline = getRideHeadline(ride, now, useIsDisconnected());
   const title = live ? headline : `Scheduled · ${formatDayAndClock(startOf(ride), now)}`;
-  const subtitle = `${ride.driver?.plate ?? ride.partnerName} · ${destinationWords(ride.trip)}`;
+  const subtitle = `${ride.driver?.plate ?? ride.partnerName} · ${formatDestination(ride.trip)}`;
   return (
     <ListRow
       aria-label={`${live ? 'Live ride' : 'Next ride'}: ${title}. ${subtitle}`}

@@ -1,9 +1,9 @@
 import { formatRupees, type Ride } from '@kitna/core';
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
-import { estimateWords } from '../../../modules/rides';
-import { Badge, Text } from '../ui';
+import { formatEstimateComparison } from '../../../modules/rides';
 import { space } from '../../theme';
+import { Badge, Text } from '../ui';
 
 /** A completed ride's fare beside its estimate, which never takes the fare's place. */
 export const FinalFare = ({ ride }: { ride: Ride }): ReactElement => (
@@ -17,7 +17,7 @@ export const FinalFare = ({ ride }: { ride: Ride }): ReactElement => (
           Final fare on its way
         </Text>
         <Text variant="small" color="secondary" centred>
-          {`${ride.partnerName} has not sent it yet.\n${estimateWords(ride)}.`}
+          {`${ride.partnerName} has not sent it yet.\n${formatEstimateComparison(ride)}.`}
         </Text>
       </>
     ) : (
@@ -26,7 +26,7 @@ export const FinalFare = ({ ride }: { ride: Ride }): ReactElement => (
           {formatRupees(ride.fareFinal)}
         </Text>
         <Badge
-          label={estimateWords(ride)}
+          label={formatEstimateComparison(ride)}
           accent={ride.fareFinal > ride.fareMax ? 'warning' : 'primary'}
         />
       </>

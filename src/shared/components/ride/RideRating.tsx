@@ -1,31 +1,22 @@
 import type { Ride } from '@kitna/core';
 import { useState, type ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
-import { getErrorMessage } from '../../../infrastructure/failures';
-import { rateRide } from '../../../modules/rides';
-import { FieldError, Icon, Text, Touchable } from '../ui';
+import { useWrite } from '../../../infrastructure/useWrite';
+import { createRatingWrite } from '../../../modules/rides';
 import { size, space } from '../../theme';
+import { Button, FieldError, Icon, Text, Touchable } from '../ui';
 
 const STARS = [1, 2, 3, 4, 5];
 
-interface Tap {
-  stars?: number;
-  saving?: boolean;
-  failure?: string;
-}
-
-/** A tap saves the rating, so leaving the screen loses nothing. */
+/** A tap saves the rating. If that fails after the screen has closed, the rider is still told. */
 export const RideRating = ({ ride }: { ride: Ride }): ReactElement => {
-  const [tap, setTap] = useState<Tap>({});
-  const shown = tap.stars ?? ride.rating ?? 0;
+  const { submitWrite, status, failure } = useWrite();
+  const [tappedStars, setTappedStars] = useState(0);
+  const shownStars = status === 'pending' || status === 'done' ? tappedStars : (ride.rating ?? 0);
 
-  const rate = (stars: number): void => {
-    setTap({ stars, saving: true });
-    rateRide(ride.id, stars).then(
-      () => setTap({ stars }),
-      (error: unknown) =>
-        setTap({ failure: `Your rating wasn’t saved. ${getErrorMessage(error)}` }),
-    );
+  const saveRating = (stars: number): void => {
+    setTappedStars(stars);
+    void submitWrite(createRatingWrite(ride.id, stars));
   };
 
   return (
@@ -39,17 +30,20 @@ export const RideRating = ({ ride }: { ride: Ride }): ReactElement => {
             key={stars}
             role="radio"
             aria-label={stars === 1 ? '1 star' : `${stars} stars`}
-            aria-checked={stars === shown}
-            disabled={tap.saving}
-            onPress={() => rate(stars)}
+            aria-checked={stars === shownStars}
+            disabled={status === 'pending'}
+            onPress={() => saveRating(stars)}
             style={styles.star}
           >
-            <Icon name="star" size={30} color={stars <= shown ? 'yellow' : 'disabled'} />
+            <Icon name="star" size={30} color={stars <= shownStars ? 'yellow' : 'disabled'} />
           </Touchable>
         ))}
       </View>
-      <FieldError>{tap.failure}</FieldError>
-      {tap.stars && !tap.saving ? (
+      <FieldError>{failure?.message}</FieldError>
+      {failure && (
+        <Button compact variant="ghost" label="Try again" onPress={() => saveRating(tappedStars)} />
+      )}
+      {status === 'done' ? (
         <Text variant="small" color="secondary" aria-live="polite">
           Thanks for rating
         </Text>

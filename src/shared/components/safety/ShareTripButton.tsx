@@ -2,11 +2,11 @@ import type { Ride, RidePosition } from '@kitna/core';
 import { useNavigation } from '@react-navigation/native';
 import { useState, type ReactElement } from 'react';
 import {
-  namesOf,
+  formatContactNames,
   obtainShareLink,
   shareText,
   textContacts,
-  tripText,
+  formatTripText,
   useContacts,
   useShareLink,
 } from '../../../modules/safety';
@@ -26,7 +26,7 @@ export const ShareTripButton = ({ ride, position, style }: ShareTripButtonProps)
   const contacts = useContacts() ?? [];
   const link = useShareLink(ride.id);
   const [step, setStep] = useState<'linking' | 'choosing'>();
-  const text = tripText({ ride, link, vehicleSeen: position });
+  const text = formatTripText({ ride, link, vehiclePosition: position });
 
   const close = (): void => setStep(undefined);
   const handOver = (opening: Promise<void>): void => {
@@ -39,7 +39,7 @@ export const ShareTripButton = ({ ride, position, style }: ShareTripButtonProps)
     // The rider may have gone on to SOS meanwhile, and nothing may cover that.
     if (!navigation.isFocused()) return close();
     if (!obtained || contacts.length > 0) return setStep('choosing');
-    handOver(shareText(tripText({ ride, link: obtained })));
+    handOver(shareText(formatTripText({ ride, link: obtained })));
   };
 
   return (
@@ -68,7 +68,7 @@ export const ShareTripButton = ({ ride, position, style }: ShareTripButtonProps)
                 onPress={() => handOver(textContacts(contacts, text))}
               />
               <Text variant="small" color="secondary" centred>
-                {namesOf(contacts)}
+                {formatContactNames(contacts)}
               </Text>
             </>
           )}

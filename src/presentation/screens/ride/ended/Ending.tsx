@@ -1,14 +1,14 @@
-import type { Ride } from '@kitna/core';
+import { getEndingText, type Ride } from '@kitna/core';
 import { useNavigation } from '@react-navigation/native';
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
-import { chargeWords, endedByRider, endingWords } from '../../../../modules/rides';
-import { Button, IconButton, Notice, Screen, Text } from '../../../../shared/components/ui';
-import { space } from '../../../../shared/theme';
+import { formatCharge, wasEndedByRider } from '../../../../modules/rides';
 import { RideStops } from '../../../../shared/components/ride/RideStops';
 import { TripTerms } from '../../../../shared/components/trip/TripTerms';
+import { Button, IconButton, Notice, Screen, Text } from '../../../../shared/components/ui';
 import type { RootNavigation } from '../../../../shared/navigation/params';
 import { useOpenCompare } from '../../../../shared/navigation/useOpenCompare';
+import { space } from '../../../../shared/theme';
 import { LateFareOffer } from './LateFareOffer';
 
 const iconOf = ({ status, endReason }: Ride): string => {
@@ -35,7 +35,7 @@ const WaysOn = ({ ride, onDone }: EndingProps): ReactElement => {
     navigation.navigate('LinkPartner', { partnerId, partnerName });
   };
 
-  if (endedByRider(ride)) {
+  if (wasEndedByRider(ride)) {
     return (
       <>
         <Button label="Done" onPress={onDone} />
@@ -60,7 +60,7 @@ const WaysOn = ({ ride, onDone }: EndingProps): ReactElement => {
 
 /** A ride that ended without being completed: why, what it cost, and the ways on. */
 export const Ending = ({ ride, onDone }: EndingProps): ReactElement => {
-  const charge = chargeWords(ride);
+  const charge = formatCharge(ride);
   return (
     <Screen
       scrolls
@@ -68,7 +68,7 @@ export const Ending = ({ ride, onDone }: EndingProps): ReactElement => {
       footer={<WaysOn ride={ride} onDone={onDone} />}
     >
       <View style={styles.story}>
-        <Notice icon={iconOf(ride)} accent="warning" haloSize={88} {...endingWords(ride)} />
+        <Notice icon={iconOf(ride)} accent="warning" haloSize={88} {...getEndingText(ride)} />
         {charge ? (
           <Text variant="strong" centred aria-live="polite">
             {charge}

@@ -2,11 +2,11 @@ import { formatFare, stopTitle, type Ride, type RidePosition } from '@kitna/core
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { getServices } from '../../../../infrastructure/services';
-import { destinationWords } from '../../../../modules/rides';
+import { formatDestination } from '../../../../modules/rides';
+import { ShareTripButton } from '../../../../shared/components/safety/ShareTripButton';
+import { TripTerms } from '../../../../shared/components/trip/TripTerms';
 import { Button, Text, showToast } from '../../../../shared/components/ui';
 import { space } from '../../../../shared/theme';
-import { TripTerms } from '../../../../shared/components/trip/TripTerms';
-import { ShareTripButton } from '../../../../shared/components/safety/ShareTripButton';
 import { RideHeading } from '../RideHeading';
 import { DriverCard } from './DriverCard';
 import { StageBar } from './StageBar';
@@ -14,7 +14,7 @@ import { StageBar } from './StageBar';
 const callDriver = (number: string): void =>
   void getServices()
     .dial(number)
-    .catch(() => showToast(`We couldn’t start the call. Dial ${number}.`));
+    .catch(() => showToast(`The call wasn’t started. You can dial ${number}.`));
 
 interface LivePanelProps {
   ride: Ride;
@@ -28,7 +28,7 @@ export const LivePanel = ({ ride, position, now, onCancel }: LivePanelProps): Re
   const driverPhone = driver?.phoneMasked;
   const isOnTrip = ride.status === 'on_trip';
   const pickupLabel = `Pickup: ${stopTitle(trip.pickup)}`;
-  const destinationLabel = destinationWords(trip);
+  const destinationLabel = formatDestination(trip);
   return (
     <>
       <RideHeading ride={ride} now={now} detail={isOnTrip ? destinationLabel : pickupLabel} />

@@ -1,8 +1,8 @@
 import { Layout } from '@ui-kitten/components';
 import type { ReactElement, ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
-import { radius, size, space, useTheme } from '../../../theme';
 import { useLargeText } from '../../../hooks/useLargeText';
+import { radius, size, space, useTheme } from '../../../theme';
 import { Touchable, type TouchableProps } from '../button/Touchable';
 import { Text } from './Text';
 
@@ -10,6 +10,8 @@ interface StopLineProps extends TouchableProps {
   end: 'pickup' | 'drop';
   /** The stop's words; `children` takes anything else, such as an input. */
   text?: string;
+  /** A second line under `text`, such as the address. */
+  detail?: string;
   /** A short label or badge. It follows `text`, and moves below it at large font scales. */
   note?: ReactNode;
   trailing?: ReactNode;
@@ -18,6 +20,7 @@ interface StopLineProps extends TouchableProps {
 export const StopLine = ({
   end,
   text,
+  detail,
   note,
   trailing,
   children,
@@ -35,9 +38,14 @@ export const StopLine = ({
       <View style={[styles.mark, markStyle]} />
       <View style={styles.grow}>
         {children ?? (
-          <Text numberOfLines={2} style={styles.text}>
-            {text}
-          </Text>
+          <View style={styles.text}>
+            <Text numberOfLines={2}>{text}</Text>
+            {detail ? (
+              <Text variant="small" color="secondary" numberOfLines={2}>
+                {detail}
+              </Text>
+            ) : null}
+          </View>
         )}
         {largeText && note ? <View style={styles.stackedNote}>{note}</View> : null}
       </View>
