@@ -63,6 +63,10 @@ export const requestSchemas = {
     /** Answer `fee_due` even for ₹0, and cancel nothing. */
     feeOnly: z.boolean().optional(),
   }),
+  keepRide: ofRide.extend({
+    /** The ride's `offeredFare`, if the rider accepts it. */
+    acceptedFare: z.object({ fareMin: z.int(), fareMax: z.int() }).optional(),
+  }),
   closeRide: ofRide,
   rateRide: ofRide.extend({ rating: z.int().min(1).max(5) }),
   createShareLink: ofRide,
@@ -98,6 +102,7 @@ export interface Replies {
     | { outcome: 'cancelled' }
     | { outcome: 'cancelling' }
     | { outcome: 'fee_due'; fee: number | null };
+  keepRide: Nothing;
   closeRide: Nothing;
   rateRide: Nothing;
   createShareLink: { url: string };

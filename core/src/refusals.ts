@@ -37,7 +37,7 @@ export const REFUSALS = {
   ride_overlaps: ['failed-precondition', 'This trip overlaps another ride that you have booked.'],
   ride_not_found: ['not-found', 'We could not find that ride.'],
   ride_not_cancellable: ['failed-precondition', 'This ride can no longer be cancelled.'],
-  ride_not_closable: ['failed-precondition', 'A ride can be closed after 15 minutes without news.'],
+  ride_not_closable: ['failed-precondition', 'This ride cannot be closed yet.'],
   ride_not_completed: ['failed-precondition', 'Only a completed ride can be rated.'],
   share_expired: ['failed-precondition', 'A ride can be shared until an hour after it ends.'],
   ride_unfinished: ['failed-precondition', 'Finish or cancel your ride first.'],

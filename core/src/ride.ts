@@ -10,6 +10,8 @@ export const UNRIDDEN_STATUSES = ['cancelled', 'no_driver', 'failed'] as const;
 export const RIDE_STATUSES = [...UNFINISHED_STATUSES, 'completed', ...UNRIDDEN_STATUSES] as const;
 export type RideStatus = (typeof RIDE_STATUSES)[number];
 
+/** How often the server asks the partner about an active ride. */
+export const POLL_INTERVAL_MS = 5 * SECOND_MS;
 export const DRIVER_SEARCH_MS = 180 * SECOND_MS;
 export const SILENCE_LIMIT_MS = 15 * MINUTE_MS;
 export const ACTIVE_BEFORE_SCHEDULE_MS = 30 * MINUTE_MS;

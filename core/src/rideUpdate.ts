@@ -3,7 +3,7 @@ import type { Fare } from './fare';
 import { pointSchema, type Point } from './geo';
 import { withoutUndefined } from './json';
 import { MAX_RUPEES } from './fare';
-import { fareBreakupSchema, type FareLine } from './offerFacts';
+import { fareBreakupSchema, omitIfInvalid, type FareLine } from './offerFacts';
 import {
   RIDE_STATUSES,
   TRACKING_MODES,
@@ -49,17 +49,14 @@ const MAX_ROUTE_CHARACTERS = 100_000;
 /** News dated further ahead would make everything that follows it look old. */
 const MAX_CLOCK_LEAD_MS = 5 * MINUTE_MS;
 
-const ifValid = <Value>(schema: z.ZodType<Value>): z.ZodType<Value | undefined> =>
-  schema.optional().catch(undefined);
-
 const wholeNumber = (min: number, max: number): z.ZodType<number> =>
   z.number().nonnegative().transform(Math.round).pipe(z.int().min(min).max(max));
 
 const priceSchema = wholeNumber(1, MAX_RUPEES);
 
-export const reportedFeeSchema = ifValid(wholeNumber(0, MAX_RUPEES));
+export const reportedFeeSchema = omitIfInvalid(wholeNumber(0, MAX_RUPEES));
 
-export const reportedFareSchema = ifValid(
+export const reportedFareSchema = omitIfInvalid(
   z
     .object({ fareMin: priceSchema, fareMax: priceSchema })
     .refine(({ fareMin, fareMax }) => fareMin <= fareMax),
@@ -69,47 +66,47 @@ export const FALLBACK_DRIVER_NAME = 'Your driver';
 
 const driverSchema = z
   .object({
-    name: ifValid(lineSchema(80)),
-    phoneMasked: ifValid(lineSchema(30).regex(/^\+?[\d ().,-]{3,}$/)),
-    vehicle: ifValid(lineSchema(80)),
-    plate: ifValid(lineSchema(20)),
-    rating: ifValid(z.number().min(1).max(5)),
+    name: omitIfInvalid(lineSchema(80)),
+    phoneMasked: omitIfInvalid(lineSchema(30).regex(/^\+?[\d ().,-]{3,}$/)),
+    vehicle: omitIfInvalid(lineSchema(80)),
+    plate: omitIfInvalid(lineSchema(20)),
+    rating: omitIfInvalid(z.number().min(1).max(5)),
   })
   .refine(({ name, plate }) => name ?? plate)
   // The rider finds the car by its plate, so a bad name must not take that with it.
   .transform(({ name = FALLBACK_DRIVER_NAME, ...rest }) => ({ name, ...rest }));
 
 const positionSchema = pointSchema
-  .extend({ heading: ifValid(wholeNumber(0, 360)) })
+  .extend({ heading: omitIfInvalid(wholeNumber(0, 360)) })
   // A tracker with no fix reports 0,0.
   .refine(({ lat, lng }) => lat !== 0 || lng !== 0);
 
 const httpsUrlSchema = z.url({ protocol: /^https$/, normalize: true }).max(MAX_URL_LENGTH);
 
 const updateSchema = z.object({
-  status: ifValid(z.enum(RIDE_STATUSES)),
-  reportedAt: ifValid(isoTimeSchema),
-  partnerRideId: ifValid(lineSchema(200)),
-  driver: ifValid(driverSchema),
-  otp: ifValid(lineSchema(12)),
-  endOtp: ifValid(lineSchema(12)),
-  etaMin: ifValid(wholeNumber(0, MAX_ETA_MINUTES)),
-  position: ifValid(positionSchema),
-  tracking: ifValid(z.enum(TRACKING_MODES)),
-  trackingUrl: ifValid(httpsUrlSchema),
-  route: ifValid(
+  status: omitIfInvalid(z.enum(RIDE_STATUSES)),
+  reportedAt: omitIfInvalid(isoTimeSchema),
+  partnerRideId: omitIfInvalid(lineSchema(200)),
+  driver: omitIfInvalid(driverSchema),
+  otp: omitIfInvalid(lineSchema(12)),
+  endOtp: omitIfInvalid(lineSchema(12)),
+  etaMin: omitIfInvalid(wholeNumber(0, MAX_ETA_MINUTES)),
+  position: omitIfInvalid(positionSchema),
+  tracking: omitIfInvalid(z.enum(TRACKING_MODES)),
+  trackingUrl: omitIfInvalid(httpsUrlSchema),
+  route: omitIfInvalid(
     z
       .string()
       .max(MAX_ROUTE_CHARACTERS)
       .regex(/^[?-~]+$/),
   ),
   fare: reportedFareSchema,
-  fareFinal: ifValid(priceSchema),
-  fareBreakup: ifValid(fareBreakupSchema),
-  isPaid: ifValid(z.boolean()),
-  invoiceUrl: ifValid(httpsUrlSchema),
+  fareFinal: omitIfInvalid(priceSchema),
+  fareBreakup: omitIfInvalid(fareBreakupSchema),
+  isPaid: omitIfInvalid(z.boolean()),
+  invoiceUrl: omitIfInvalid(httpsUrlSchema),
   cancelFee: reportedFeeSchema,
-  cancelledBy: ifValid(z.enum(['rider', 'partner'])),
+  cancelledBy: omitIfInvalid(z.enum(['rider', 'partner'])),
 });
 
 /** The valid fields of what an adapter returned; undefined if it is not an update at all. */
@@ -124,16 +121,16 @@ export const readRideUpdate = (sent: unknown, now: number): RideUpdate | undefin
 /** How an update stands to the latest one applied. */
 export type Recency = 'newer' | 'repeated' | 'older';
 
-export interface NewsTimes {
+interface UpdateTimes {
   /** By Kitna's clock: when the partner was asked, or when its push came. */
   heardAt: number;
   reportedAt?: IsoTime;
 }
 
 /** Goes by the partner's clock where both have it, else by Kitna's, and never mixes the two. */
-export const recencyOf = (news: NewsTimes, latest: NewsTimes): Recency => {
-  if (!news.reportedAt || !latest.reportedAt)
-    return news.heardAt < latest.heardAt ? 'older' : 'newer';
-  if (news.reportedAt === latest.reportedAt) return 'repeated';
-  return news.reportedAt < latest.reportedAt ? 'older' : 'newer';
+export const getRecency = (update: UpdateTimes, latest: UpdateTimes): Recency => {
+  if (!update.reportedAt || !latest.reportedAt)
+    return update.heardAt < latest.heardAt ? 'older' : 'newer';
+  if (update.reportedAt === latest.reportedAt) return 'repeated';
+  return update.reportedAt < latest.reportedAt ? 'older' : 'newer';
 };

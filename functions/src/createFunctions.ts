@@ -16,6 +16,7 @@ import { bookRide } from './rides/bookRide';
 import { cancelRide } from './rides/cancelRide';
 import { closeRide } from './rides/closeRide';
 import { followRide } from './rides/followRide';
+import { keepRide } from './rides/keepRide';
 import { rateRide } from './rides/rateRide';
 import { sweepRides } from './rides/sweepRides';
 import { createShareLink } from './sharing/createShareLink';
@@ -29,11 +30,12 @@ export const createFunctions = (backend: Backend): Record<string, unknown> => ({
   placeSearch,
   linkPartner: linkPartner(backend),
   linkCallback: linkCallback(backend),
-  unlinkPartner,
+  unlinkPartner: unlinkPartner(backend),
   bookRide: bookRide(backend),
   followRide: followRide(backend),
   sweepRides: sweepRides(backend),
   cancelRide: cancelRide(backend),
+  keepRide: keepRide(backend),
   closeRide: closeRide(backend),
   rateRide: rateRide(backend),
   createShareLink,

@@ -1,4 +1,4 @@
-import { readRideUpdate, recencyOf, toIso } from '@kitna/core';
+import { readRideUpdate, getRecency, toIso } from '@kitna/core';
 import fc from 'fast-check';
 import { expect, it } from 'vitest';
 
@@ -58,8 +58,8 @@ it.each([null, undefined, 'ok', []])('does not take %j for news', sent => {
 
 it("orders news by the partner's stamps, and without them by when it was asked for", () => {
   const latest = { heardAt: NOW, reportedAt: toIso(NOW) };
-  expect(recencyOf({ heardAt: NOW - 1, reportedAt: toIso(NOW + 1) }, latest)).toBe('newer');
-  expect(recencyOf({ heardAt: NOW + 1, reportedAt: toIso(NOW) }, latest)).toBe('repeated');
-  expect(recencyOf({ heardAt: NOW - 1 }, latest)).toBe('older');
-  expect(recencyOf({ heardAt: NOW }, latest)).toBe('newer');
+  expect(getRecency({ heardAt: NOW - 1, reportedAt: toIso(NOW + 1) }, latest)).toBe('newer');
+  expect(getRecency({ heardAt: NOW + 1, reportedAt: toIso(NOW) }, latest)).toBe('repeated');
+  expect(getRecency({ heardAt: NOW - 1 }, latest)).toBe('older');
+  expect(getRecency({ heardAt: NOW }, latest)).toBe('newer');
 });

@@ -3,7 +3,7 @@ import { expect, it } from 'vitest';
 import firebase from '../../firebase.json';
 import { createFunctions } from '../../functions/src/createFunctions';
 import type { pageFunction } from '../../functions/src/platform/page';
-import { BOOKING_LEASE_MS } from '../../functions/src/rides/booking';
+import { BOOKING_LEASE_MS } from '../../functions/src/rides/machine/bookingStage';
 import { RIDE_TASK_FUNCTION } from '../../functions/src/rides/scheduler';
 import { backendWith } from './support/callDirectly';
 

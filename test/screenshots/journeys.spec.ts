@@ -1,4 +1,4 @@
-import { DAY_MS, inIst, LIVE_LOOK_MS, toIso, type Point, type Ride } from '@kitna/core';
+import { DAY_MS, inIst, POLL_INTERVAL_MS, toIso, type Point, type Ride } from '@kitna/core';
 import type { Page } from '@playwright/test';
 import { advanceTo, book, confirmQuote, MOBILE, storedRides } from '../e2e/support/booking';
 import { comparisonEnds, openQuote } from '../e2e/support/compare';
@@ -25,7 +25,7 @@ const MUMBAI: Point = { lat: 19.0596, lng: 72.8295 };
 const PUNE: Point = { lat: 18.5204, lng: 73.8567 };
 
 /** The vehicle marker takes one polling interval to reach a new position. */
-const MARKER_ANIMATION_MS = LIVE_LOOK_MS;
+const MARKER_ANIMATION_MS = POLL_INTERVAL_MS;
 
 /** Opens Home with the GPS at `position` and the rider's mobile number already stored. */
 const openHomeAt = async (page: Page, rider: BrowserRider, position: Point): Promise<void> => {

@@ -49,6 +49,8 @@ export interface PartnerOffer extends Offer {
 export interface RideCall extends PartnerCall {
   /** Also the idempotency key of the partner's booking. */
   rideId: string;
+  /** The `partnerRideId` of the latest update that had one. */
+  partnerRideId?: string;
   /** The stored status when the call began, which includes the effect of pushed updates. */
   rideStatus: RideStatus;
   /** Epoch ms of the last update that had a status, polled or pushed. Absent before the first. */

@@ -3,13 +3,12 @@ import type { HttpsFunction } from 'firebase-functions/https';
 import * as logger from 'firebase-functions/logger';
 import * as z from 'zod';
 import type { Backend } from '../backend';
-import { withDeadline } from '../platform/deadline';
 import { noticePage, pageFunction, type Page } from '../platform/page';
 import { secretsOf, type Adapters } from './adapter';
 import { findLinkablePartner, type LinkablePartner } from './linkPartner';
 import { spendLinkState } from './linkState';
 import { saveLink } from './linkStore';
-import { partnerCall } from './partnerCall';
+import { runPartnerCall } from './partnerCall';
 
 const credentialSchema = z.string().min(1).max(16_384);
 
@@ -34,8 +33,8 @@ const tokenFor = async (
   code: string,
 ): Promise<string | undefined> => {
   try {
-    const token = await withDeadline(PARTNER_TIMEOUT_MS, signal =>
-      linking.exchangeCode(partnerCall({ partner, riderId, signal }), code),
+    const token = await runPartnerCall({ partner, riderId, timeoutMs: PARTNER_TIMEOUT_MS }, call =>
+      linking.exchangeCode(call, code),
     );
     return credentialSchema.parse(token);
   } catch {

@@ -14,7 +14,10 @@ interface PartnerToken {
   token: string;
 }
 
-const tokenDoc = (riderId: string, partnerId: string): DocumentReference<PartnerToken> =>
+const tokenDoc = (
+  riderId: string,
+  partnerId: string,
+): DocumentReference<PartnerToken, PartnerToken> =>
   riderCollection<PartnerToken>(riderId, 'partnerTokens').doc(partnerId);
 
 export const readToken = async (riderId: string, partnerId: string): Promise<string | undefined> =>
@@ -55,13 +58,16 @@ export const expireLink = (riderId: string, partnerId: string, askedAt: number):
       transaction.update(linkDoc, { status: 'expired' });
   });
 
+/** Marks the link `revoked`, and returns the token that it deleted, if there was one. */
 export const revokeLink = async (
   transaction: Transaction,
   riderId: string,
   partnerId: string,
-): Promise<void> => {
+): Promise<string | undefined> => {
   const linkDoc = partnerLinksOf(riderId).doc(partnerId);
-  if (!(await transaction.get(linkDoc)).exists) return;
+  if (!(await transaction.get(linkDoc)).exists) return undefined;
+  const storedToken = await readDocument(transaction, tokenDoc(riderId, partnerId));
   transaction.update(linkDoc, { status: 'revoked' });
   transaction.delete(tokenDoc(riderId, partnerId));
+  return storedToken?.token;
 };

@@ -31,6 +31,7 @@ export const CALLS_PER_MINUTE: Record<CallableName, number> = {
   unlinkPartner: 10,
   bookRide: 20,
   cancelRide: 20,
+  keepRide: 20,
   closeRide: 10,
   rateRide: 20,
   createShareLink: 20,

@@ -4,6 +4,8 @@ import {
   riseNeedsConsent,
   type CheckedRequestOf,
   type Replies,
+  type Ride,
+  type RideConflict,
   type User,
 } from '@kitna/core';
 import { GrpcStatus, type DocumentSnapshot } from 'firebase-admin/firestore';
@@ -18,9 +20,10 @@ import { ignoreCode } from '../platform/ignoreCode';
 import { refusal } from '../platform/refusal';
 import { askPartner, type QuotedOffer } from '../quotes/askPartner';
 import { planSearch, withSearch, type SearchPlan } from '../quotes/search';
-import { FIRST_TURN, newRide, type RideRequest } from './newRide';
+import { packState } from './adapterState';
+import { scheduleTask } from './dispatchRideEvent';
+import { FIRST_SEQUENCE_NUMBER, createRideState, type RideRequest } from './machine/initialState';
 import { createRide, getRideCreationLock, readUnfinishedRides } from './rideStore';
-import { queueLook } from './turns';
 
 /** Partners use it as their idempotency key, so two riders' equal keys must not meet. */
 const rideIdFor = (riderId: string, bookingKey: string): string =>
@@ -35,10 +38,11 @@ const requireEligibleRider = async (
   return user;
 };
 
-const requireNoClash = async ({ riderId, rideId, trip }: RideRequest): Promise<void> => {
-  const otherRides = (await readUnfinishedRides(riderId)).filter(ride => ride.id !== rideId);
-  const clash = findRideConflict(trip, otherRides, Date.now());
-  if (clash) throw refusal(clash.reason, { rideId: clash.rideId });
+const readOtherRides = async ({ riderId, rideId }: RideRequest): Promise<Ride[]> =>
+  (await readUnfinishedRides(riderId)).filter(ride => ride.id !== rideId);
+
+const refuseConflict = (conflict: RideConflict | undefined): void => {
+  if (conflict) throw refusal(conflict.reason, { rideId: conflict.rideId });
 };
 
 const freshOffer = async (
@@ -65,7 +69,8 @@ const commitRide = async (
   const isCommitted = await db()
     .runTransaction(async transaction => {
       const { name } = await requireEligibleRider(transaction, request);
-      createRide(transaction, newRide(request, offer, name), lock);
+      const details = { quote: offer.quote, adapterState: packState(offer.ref), riderName: name };
+      createRide(transaction, createRideState(request, details, Date.now()), lock);
       return true;
     })
     .catch(ignoreCode(GrpcStatus.FAILED_PRECONDITION))
@@ -92,9 +97,16 @@ const handleBooking = async (
   if (!partner?.paymentMethods.includes(input.paymentMethod)) throw refusal('payment_unsupported');
   const note = (adapters[partner.adapter]?.acceptsNote && input.note) || undefined;
   const request = { ...input, note, riderId, rideId, partner, tripKind: plan.tripKind };
-  await Promise.all([requireEligibleRider(db(), request), requireNoClash(request)]);
+  const [otherRides] = await Promise.all([
+    readOtherRides(request),
+    requireEligibleRider(db(), request),
+  ]);
+  const conflict = findRideConflict(input.trip, otherRides, Date.now());
+  if (conflict?.reason === 'ride_active') refuseConflict(conflict);
 
   const offer = await freshOffer(request, plan, adapters);
+  // An overlap depends on the duration, which only the fresh offer states.
+  refuseConflict(findRideConflict(input.trip, otherRides, Date.now(), offer.quote.durationMin));
   if (riseNeedsConsent(input.quote, offer.quote))
     return { outcome: 'price_changed', quote: offer.quote };
 
@@ -109,7 +121,8 @@ export const bookRide = (backend: Backend): HttpsFunction =>
     const reply = await handleBooking(input, riderId, backend.adapters);
     // Also for an existing ride, whose first request may have failed between the commit and here.
     if (reply.outcome === 'booked') {
-      await queueLook(backend.scheduler, { riderId, rideId: reply.rideId, turn: FIRST_TURN }, 0);
+      const task = { riderId, rideId: reply.rideId, sequenceNumber: FIRST_SEQUENCE_NUMBER };
+      await scheduleTask(task, 0, backend);
     }
     return reply;
   });

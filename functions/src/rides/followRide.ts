@@ -1,54 +1,36 @@
-import { SECOND_MS, idSchema, isUnfinished, type RideUpdate } from '@kitna/core';
+import { SECOND_MS, idSchema, isoTimeSchema, pointSchema } from '@kitna/core';
 import { onTaskDispatched, type TaskQueueFunction } from 'firebase-functions/tasks';
+import { randomUUID } from 'node:crypto';
 import * as z from 'zod';
 import type { Backend } from '../backend';
 import { secretsOf } from '../partners/adapter';
 import { FUNCTION_DEFAULTS } from '../platform/callable';
 import { refusal } from '../platform/refusal';
 import { requirePlainData } from '../platform/requirePlainData';
-import { BOOKING_LEASE_MS, MAX_BOOKING_ATTEMPTS, withBooking, type RideChange } from './booking';
-import { callPartner, type Reply } from './callPartner';
-import { placeBooking } from './placeBooking';
-import { ending, applyPartnerUpdate } from './rideChanges';
-import { changeRide, readRide, type StoredRide } from './rideStore';
+import { dispatchRideEvent } from './dispatchRideEvent';
+import { BOOKING_LEASE_MS } from './machine/bookingStage';
+import { readRideFromBooking } from './rideStore';
 import type { RideTask } from './scheduler';
-import { sendCancellation } from './sendCancellation';
-import { endingTurn, isTurnOf, queueLook } from './turns';
 
-const taskSchema = z.object({ riderId: idSchema, rideId: idSchema, turn: z.int() });
+const rideKeySchema = z.object({ riderId: idSchema, rideId: idSchema });
 
-const afterFollowing =
-  (reply: Reply<RideUpdate | null>): RideChange =>
-  (record, now) => {
-    if (!reply.ok) return record;
-    if (reply.answer !== null) return applyPartnerUpdate(reply.answer, reply.askedAt)(record, now);
-    // A partner that has lost a booking that it confirmed counts as silent.
-    if (record.booking.stage !== 'unknown' || !isUnfinished(record.ride)) return record;
-    return record.booking.attempts < MAX_BOOKING_ATTEMPTS
-      ? withBooking(record, { stage: 'due' })
-      : ending({ status: 'failed', endReason: 'partner_silent' })(record, now);
-  };
+const progressSchema = z.object({
+  heardAt: z.int(),
+  statusHeardAt: z.int().optional(),
+  position: pointSchema
+    .extend({ rideId: idSchema, heading: z.int(), at: isoTimeSchema })
+    .optional(),
+});
 
-const askAfter = async (stored: StoredRide, backend: Backend): Promise<RideChange> =>
-  afterFollowing(await callPartner(stored, backend, (adapter, call) => adapter.follow(call)));
+const taskSchema: z.ZodType<RideTask> = z.union([
+  rideKeySchema.extend({ sequenceNumber: z.int(), progress: progressSchema.optional() }),
+  // A task that 1.1.0 queued, which can be due up to a day after the upgrade.
+  rideKeySchema
+    .extend({ turn: z.int() })
+    .transform(({ turn, ...key }) => ({ ...key, sequenceNumber: turn })),
+]);
 
-const runRideTask = async (task: RideTask, backend: Backend): Promise<void> => {
-  const stored = await readRide(task);
-  if (!stored || !isTurnOf(task, stored)) return;
-  const { stage, lease, cancellation } = stored.booking;
-  const remainingLeaseMs = lease ? lease.takenAt + BOOKING_LEASE_MS - Date.now() : 0;
-  // The task was dispatched early. Taking over a booking call in progress could book the ride twice.
-  if (stage === 'sending' && remainingLeaseMs > 0) {
-    return queueLook(backend.scheduler, task, remainingLeaseMs);
-  }
-  if (stage === 'due' && isUnfinished(stored.ride)) return placeBooking(stored, task, backend);
-  const outcome = cancellation
-    ? await sendCancellation(stored, cancellation.cause, backend)
-    : await askAfter(stored, backend);
-  await changeRide(stored, endingTurn(task, outcome), backend.scheduler);
-};
-
-/** One look at a ride: book it, ask after it or cancel it, and queue the next look. */
+/** Runs one task of a ride: it books, polls or cancels, and queues the next task. */
 export const followRide = (backend: Backend): TaskQueueFunction<unknown> => {
   const taskFunction = onTaskDispatched<unknown>(
     {
@@ -62,7 +44,8 @@ export const followRide = (backend: Backend): TaskQueueFunction<unknown> => {
     async ({ data }) => {
       const { data: task } = taskSchema.safeParse(data);
       if (!task) throw refusal('invalid_input');
-      await runRideTask(task, backend);
+      const event = { type: 'task_started', task, leaseId: randomUUID() } as const;
+      await dispatchRideEvent(await readRideFromBooking(task), event, backend);
     },
   );
   return requirePlainData(taskFunction);

@@ -6,7 +6,7 @@ import { callable } from '../platform/callable';
 import { ridesOf } from '../platform/firestore';
 import { refusal } from '../platform/refusal';
 import { callPartner } from './callPartner';
-import { bookingsOf } from './rideStore';
+import { readRide } from './rideStore';
 
 /** The rider waits for this, and their rating is kept whether or not the partner takes it. */
 const RATING_TIMEOUT_MS = 3 * SECOND_MS;
@@ -24,10 +24,10 @@ export const rateRide = ({ adapters }: Backend): HttpsFunction =>
       await rideDoc.update({ rating, updatedAt: toIso(Date.now()) });
 
       // A ride outlives its booking, and can still be rated then.
-      const booking = (await bookingsOf(riderId).doc(rideId).get()).data();
-      if (!booking) return {};
+      const stored = await readRide({ riderId, rideId });
+      if (!stored) return {};
       const limits = { adapters, timeoutMs: RATING_TIMEOUT_MS };
-      await callPartner({ ride, booking }, limits, async (adapter, call) =>
+      await callPartner(stored.state, limits, async (adapter, call) =>
         adapter.rate?.(call, rating),
       );
       return {};

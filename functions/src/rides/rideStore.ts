@@ -1,15 +1,16 @@
-import { UNFINISHED_STATUSES, toIso, type Ride } from '@kitna/core';
+import { DAY_MS, UNFINISHED_STATUSES, type Ride, type RidePosition } from '@kitna/core';
 import {
+  FieldPath,
   FieldValue,
   GrpcStatus,
+  Timestamp,
   type DocumentData,
   type DocumentReference,
   type DocumentSnapshot,
-  type Timestamp,
   type Transaction,
-  type WriteBatch,
 } from 'firebase-admin/firestore';
 import { isDeepStrictEqual } from 'node:util';
+import type { AdapterData } from '../partners/adapter';
 import {
   db,
   ridePositionsOf,
@@ -18,34 +19,74 @@ import {
   type Collection,
 } from '../platform/firestore';
 import { ignoreCode } from '../platform/ignoreCode';
-import type { Booking, RideChange, RideRecord } from './booking';
-import { timePassing } from './rideChanges';
-import type { RideTask, Scheduler } from './scheduler';
-import { planningNextLook, queueLook } from './turns';
+import { packState } from './adapterState';
+import { hasVehicle } from './machine/position';
+import type { Booking, RideState } from './machine/state';
+import { migrateRide, type LegacyBooking } from './migrateRide';
+import type { RideKey } from './scheduler';
 
 export const BOOKINGS = 'bookings';
 
-export type RideKey = Omit<RideTask, 'turn'>;
+/** Long enough for a late rating or complaint to reach the partner. */
+const BOOKING_RETENTION_MS = 30 * DAY_MS;
 
-export interface StoredRide extends RideRecord {
+interface StorageFields {
+  /** A copy of the ride while it has a vehicle, so that a poll reads one document. */
+  rideCopy?: Ride;
+  /** Firestore keeps the update time of a write that changes nothing, so each write increments this. */
+  writes?: number;
+  expireAt?: Timestamp;
+}
+
+type BookingDocument = (Booking | LegacyBooking) & StorageFields;
+
+export interface StoredRide {
+  state: RideState;
+  /** The documents as they are in Firestore. A write sends only the fields that differ from them. */
+  documents: { ride: Ride; booking: BookingDocument };
   /** The booking's update time. Every change to a ride writes its booking too. */
   version: Timestamp;
 }
 
-export const bookingsOf = (riderId: string): Collection<Booking> =>
+export const bookingsOf = (riderId: string): Collection<BookingDocument> =>
   riderCollection(riderId, BOOKINGS);
 
+export const getRideKey = ({ ride }: RideState): RideKey => ({
+  riderId: ride.userId,
+  rideId: ride.id,
+});
+
+const parseStoredRide = (
+  ride: Ride | undefined,
+  bookingSnapshot: DocumentSnapshot,
+): StoredRide | undefined => {
+  if (!ride || !bookingSnapshot.updateTime) return undefined;
+  const { rideCopy, writes, expireAt, ...booking } = bookingSnapshot.data() as BookingDocument;
+  return {
+    state: 'turn' in booking ? migrateRide(ride, booking) : { ride, booking },
+    documents: { ride, booking: { ...booking, rideCopy, writes, expireAt } },
+    version: bookingSnapshot.updateTime,
+  };
+};
+
 export const readRide = async ({ riderId, rideId }: RideKey): Promise<StoredRide | undefined> => {
-  const [ride, booking] = await db().getAll(
+  const [rideSnapshot, bookingSnapshot] = (await db().getAll(
     ridesOf(riderId).doc(rideId),
     bookingsOf(riderId).doc(rideId),
-  );
-  if (!ride?.exists || !booking?.updateTime) return undefined;
-  return {
-    ride: ride.data() as Ride,
-    booking: booking.data() as Booking,
-    version: booking.updateTime,
-  };
+  )) as [DocumentSnapshot<Ride>, DocumentSnapshot];
+  return parseStoredRide(rideSnapshot.data(), bookingSnapshot);
+};
+
+/** Like `readRide`, with one read instead of two while the booking holds a copy of the ride. */
+export const readRideFromBooking = async ({
+  riderId,
+  rideId,
+}: RideKey): Promise<StoredRide | undefined> => {
+  const bookingSnapshot = await bookingsOf(riderId).doc(rideId).get();
+  if (!bookingSnapshot.exists) return undefined;
+  const ride =
+    bookingSnapshot.data()?.rideCopy ?? (await ridesOf(riderId).doc(rideId).get()).data();
+  return parseStoredRide(ride, bookingSnapshot);
 };
 
 /** `createRide` writes this document, so no ride is created while a transaction that read it is open. */
@@ -58,7 +99,7 @@ export const getRideCreationLock = (riderId: string): DocumentReference =>
  */
 export const createRide = (
   transaction: Transaction,
-  { ride, booking }: RideRecord,
+  { ride, booking }: RideState,
   lock: DocumentSnapshot,
 ): void => {
   transaction.create(ridesOf(ride.userId).doc(ride.id), ride);
@@ -74,65 +115,83 @@ export const readUnfinishedRides = async (riderId: string): Promise<Ride[]> => {
   return docs.map(doc => doc.data());
 };
 
-const changedFields = (before: DocumentData, after: DocumentData): DocumentData =>
+const getChangedFields = (before: DocumentData, after: DocumentData): DocumentData =>
   Object.fromEntries(
     Object.keys({ ...before, ...after })
       .filter(field => !isDeepStrictEqual(before[field], after[field]))
       .map(field => [field, after[field] ?? FieldValue.delete()]),
   );
 
-/** Sets `updatedAt` if the ride has changed. A scheduled ride's poll interval is derived from it. */
-const setUpdatedAt = (before: RideRecord, after: RideRecord, now: number): RideRecord =>
-  Object.keys(changedFields(before.ride, after.ride)).length > 0
-    ? { ...after, ride: { ...after.ride, updatedAt: toIso(now) } }
-    : after;
-
-const writesFor = (before: StoredRide, after: RideRecord): WriteBatch | undefined => {
-  const { id, userId } = before.ride;
-  const ride = changedFields(before.ride, after.ride);
-  const booking = changedFields(before.booking, after.booking);
-  const rideChanged = Object.keys(ride).length > 0;
-  if (!rideChanged && Object.keys(booking).length === 0) return undefined;
-
-  // Firestore keeps the update time of a write that changes nothing, so one field always changes.
-  const versioned = { ...booking, writes: FieldValue.increment(1) };
-  const batch = db().batch();
-  batch.update(bookingsOf(userId).doc(id), versioned as DocumentData, {
-    lastUpdateTime: before.version,
-  });
-  if (rideChanged) batch.update(ridesOf(userId).doc(id), ride);
-  if (!('position' in booking)) return batch;
-  const { position } = after.booking;
-  const positionDoc = ridePositionsOf(userId).doc(id);
-  return position ? batch.set(positionDoc, position) : batch.delete(positionDoc);
+const createBookingDocument = (
+  { ride, booking }: RideState,
+  previous: BookingDocument,
+): BookingDocument => {
+  const expireAt = previous.expireAt ?? Timestamp.fromMillis(Date.now() + BOOKING_RETENTION_MS);
+  return {
+    ...booking,
+    rideCopy: hasVehicle(ride) ? ride : undefined,
+    expireAt: booking.nextTaskAt === undefined ? expireAt : undefined,
+  };
 };
 
 /**
- * Applies a change and the deadlines, writes what differs and queues the next look. It holds no
- * lock: if the ride was written since it was read, it reads again. Undefined if the ride is gone.
+ * Replaces the state in `stored` with `state`, without a lock. Resolves to undefined, with nothing
+ * written, if the ride was written or deleted since `stored` was read.
  */
-export const changeRide = async (
+export const saveRide = async (
   stored: StoredRide,
-  change: RideChange,
-  scheduler: Scheduler,
+  state: RideState,
 ): Promise<StoredRide | undefined> => {
-  const key = { riderId: stored.ride.userId, rideId: stored.ride.id };
-  const now = Date.now();
-  const updated = timePassing(change(stored, now), now);
-  const changed = planningNextLook(setUpdatedAt(stored, updated, now), now);
-  const batch = writesFor(stored, changed);
-  if (!batch) return stored;
+  if (isDeepStrictEqual(stored.state, state)) return stored;
 
-  const written = await batch
+  const { riderId, rideId } = getRideKey(state);
+  const documents = {
+    ride: state.ride,
+    booking: createBookingDocument(state, stored.documents.booking),
+  };
+  const rideChanges = getChangedFields(stored.documents.ride, documents.ride);
+  const bookingChanges: DocumentData = {
+    ...getChangedFields(stored.documents.booking, documents.booking),
+    writes: FieldValue.increment(1),
+  };
+
+  const batch = db().batch();
+  batch.update(bookingsOf(riderId).doc(rideId), bookingChanges, { lastUpdateTime: stored.version });
+  if (Object.keys(rideChanges).length > 0) batch.update(ridesOf(riderId).doc(rideId), rideChanges);
+  if ('position' in bookingChanges) {
+    const positionDoc = ridePositionsOf(riderId).doc(rideId);
+    if (state.booking.position) batch.set(positionDoc, state.booking.position);
+    else batch.delete(positionDoc);
+  }
+
+  const results = await batch
     .commit()
     .catch(ignoreCode(GrpcStatus.FAILED_PRECONDITION))
     .catch(ignoreCode(GrpcStatus.NOT_FOUND));
-  if (!written?.[0]) {
-    const newer = await readRide(key);
-    return newer && changeRide(newer, change, scheduler);
-  }
+  return results?.[0] && { state, documents, version: results[0].writeTime };
+};
 
-  const { turn, nextCheckAt = now } = changed.booking;
-  if (turn !== stored.booking.turn) await queueLook(scheduler, { ...key, turn }, nextCheckAt - now);
-  return { ...changed, version: written[0].writeTime };
+/**
+ * Resolves to false if the ride has no position document. It never creates one, which would bring
+ * back the position of a driver who dropped out, or of a deleted account.
+ */
+export const updatePosition = async (riderId: string, position: RidePosition): Promise<boolean> => {
+  const positionDoc = ridePositionsOf(riderId).doc(position.rideId);
+  const result = await positionDoc.update({ ...position }).catch(ignoreCode(GrpcStatus.NOT_FOUND));
+  return result !== undefined;
+};
+
+/** Stores top-level `fields` of the adapter's state, and deletes those that are undefined. */
+export const saveAdapterState = async (
+  { riderId, rideId }: RideKey,
+  fields: AdapterData,
+): Promise<void> => {
+  const packedFields = packState(fields);
+  const pathsAndValues = Object.keys(fields).flatMap(name => [
+    new FieldPath('state', name),
+    packedFields[name] ?? FieldValue.delete(),
+  ]);
+  await bookingsOf(riderId)
+    .doc(rideId)
+    .update('writes', FieldValue.increment(1), ...pathsAndValues);
 };

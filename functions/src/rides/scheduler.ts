@@ -1,12 +1,14 @@
+import type { Task } from './machine/events';
+
 /** The name of the task queue function that books and follows rides. */
 export const RIDE_TASK_FUNCTION = 'followRide';
 
-export interface RideTask {
+export interface RideKey {
   riderId: string;
   rideId: string;
-  /** Which look this is. A task from an earlier turn does nothing, so chains cannot multiply. */
-  turn: number;
 }
+
+export type RideTask = RideKey & Task;
 
 export interface Scheduler {
   enqueue: (task: RideTask, delayMs: number) => Promise<void>;

@@ -1,31 +1,40 @@
 import { REGION, SECOND_MS } from '@kitna/core';
 import type { QueryDocumentSnapshot } from 'firebase-admin/firestore';
+import * as logger from 'firebase-functions/logger';
 import { onSchedule, type ScheduleFunction } from 'firebase-functions/scheduler';
 import { Readable } from 'node:stream';
 import type { Backend } from '../backend';
 import { db } from '../platform/firestore';
-import { RIDE_CALL_TIMEOUT_MS } from './callPartner';
-import { BOOKINGS } from './rideStore';
-import { queueLook } from './turns';
+import { dispatchRideEvent } from './dispatchRideEvent';
+import { RIDE_CALL_TIMEOUT_MS } from './machine/cancellation';
+import { BOOKINGS, readRide } from './rideStore';
 
-/** A look that is merely waiting for its partner is not overdue. */
-const OVERDUE_AFTER_MS = RIDE_CALL_TIMEOUT_MS + 5 * SECOND_MS;
-const QUEUED_AT_ONCE = 50;
+/** A task that is merely waiting for its partner is not overdue. */
+export const OVERDUE_AFTER_MS = RIDE_CALL_TIMEOUT_MS + 5 * SECOND_MS;
+const CONCURRENCY = 50;
 
-/** Queues again the turn of every ride whose task was lost. A second copy of a task is harmless. */
-export const sweepRides = ({ scheduler }: Backend): ScheduleFunction =>
+const resumeRide = async (booking: QueryDocumentSnapshot, backend: Backend): Promise<void> => {
+  const [, riderId = ''] = booking.ref.path.split('/');
+  try {
+    const stored = await readRide({ riderId, rideId: booking.id });
+    await dispatchRideEvent(stored, { type: 'task_overdue' }, backend);
+  } catch (error) {
+    // The query returns the oldest first, so one failing ride would block the others in every sweep.
+    logger.error(`Could not resume ride ${booking.id}`, error);
+  }
+};
+
+/** Resumes every ride whose task was lost, and applies its deadlines even if the queue is down. */
+export const sweepRides = (backend: Backend): ScheduleFunction =>
   onSchedule({ schedule: 'every 1 minutes', region: REGION, maxInstances: 1 }, async () => {
-    const overdue = db()
+    const overdueBookings = db()
       .collectionGroup(BOOKINGS)
       .where('nextCheckAt', '<', Date.now() - OVERDUE_AFTER_MS)
       // The client resumes a dropped stream from the last document's `nextCheckAt`.
-      .select('turn', 'nextCheckAt');
+      .select('nextCheckAt');
 
-    await Readable.from(overdue.stream()).forEach(
-      (booking: QueryDocumentSnapshot) => {
-        const [, riderId = ''] = booking.ref.path.split('/');
-        return queueLook(scheduler, { riderId, rideId: booking.id, turn: booking.get('turn') }, 0);
-      },
-      { concurrency: QUEUED_AT_ONCE },
+    await Readable.from(overdueBookings.stream()).forEach(
+      (booking: QueryDocumentSnapshot) => resumeRide(booking, backend),
+      { concurrency: CONCURRENCY },
     );
   });

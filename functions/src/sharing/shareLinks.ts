@@ -1,5 +1,5 @@
 import { randomBytes } from 'node:crypto';
-import { HOUR_MS, isUnfinished, type IsoTime, type Ride } from '@kitna/core';
+import { HOUR_MS, isUnfinished, mayBeInVehicle, type IsoTime, type Ride } from '@kitna/core';
 import * as z from 'zod';
 import { collectionAt, type Collection } from '../platform/firestore';
 
@@ -21,4 +21,6 @@ export const tokenSchema = z.string().regex(/^[0-9a-f]{32}$/);
 const OPEN_AFTER_END_MS = HOUR_MS;
 
 export const isShareable = (ride: Ride, now: number): boolean =>
-  isUnfinished(ride) || now <= Date.parse(ride.endedAt ?? ride.updatedAt) + OPEN_AFTER_END_MS;
+  isUnfinished(ride) ||
+  mayBeInVehicle(ride, now) ||
+  now <= Date.parse(ride.endedAt ?? ride.updatedAt) + OPEN_AFTER_END_MS;

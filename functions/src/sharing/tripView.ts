@@ -1,27 +1,28 @@
 import {
   RIDE_STAGES,
-  formatClock,
   formatDayAndClock,
+  getStageIndex,
+  getViewerHeadline,
   isUnfinished,
   mapsLink,
+  mayBeInVehicle,
   type Driver,
   type Ride,
   type RidePosition,
-  type RideStatus,
   type Trip,
 } from '@kitna/core';
 import { html } from 'hono/html';
 import type { Markup, Page } from '../platform/page';
 import { tripMap } from './tripMap';
 import { TRIP_STYLE } from './tripStyle';
-import { tripWords } from './tripWords';
+import { getTripDetail, getTripNotices } from './tripText';
 
 const LIVE_REFRESH_SECONDS = 10;
 /** An ended ride still refreshes, so that a page left open expires with its link. */
 const ENDED_REFRESH_SECONDS = 120;
 
-const stageBar = (current: RideStatus): Markup | undefined => {
-  const reached = RIDE_STAGES.findIndex(({ status }) => status === current);
+const stageBar = (ride: Ride): Markup | undefined => {
+  const reached = getStageIndex(ride);
   if (reached < 0) return undefined;
   const stages = RIDE_STAGES.map(
     ({ label }, index) =>
@@ -37,11 +38,7 @@ const stageBar = (current: RideStatus): Markup | undefined => {
   </ol>`;
 };
 
-const silenceNote = (ride: Ride): Markup | undefined => {
-  if (!ride.silentSince || !isUnfinished(ride)) return undefined;
-  const words = `No news from ${ride.partnerName} since ${formatClock(ride.silentSince)} IST.`;
-  return html`<p class="card warning">${words}</p>`;
-};
+const renderNotice = (text: string): Markup => html`<p class="card warning">${text}</p>`;
 
 const driverCard = ({ name, vehicle, plate }: Driver, vehicleClass: string): Markup =>
   html`<section class="card driver" aria-label="Driver">
@@ -68,25 +65,25 @@ const ENDED_FOOTNOTE = 'This link works for an hour after the ride’s end.';
 
 /** Anyone with the link sees this, so it holds no OTP, phone number or fare. */
 export const tripView = (ride: Ride, position: RidePosition | undefined, now: number): Page => {
-  const { headline, detail } = tripWords(ride, now);
-  const live = isUnfinished(ride);
+  const headline = getViewerHeadline(ride, now);
+  const isLive = isUnfinished(ride) || mayBeInVehicle(ride, now);
   return {
     status: 200,
     title: headline,
     style: TRIP_STYLE,
-    refreshSeconds: live ? LIVE_REFRESH_SECONDS : ENDED_REFRESH_SECONDS,
-    body: html`<div class="${live ? 'map live' : 'map'}">
+    refreshSeconds: isLive ? LIVE_REFRESH_SECONDS : ENDED_REFRESH_SECONDS,
+    body: html`<div class="${isUnfinished(ride) ? 'map live' : 'map'}">
         ${tripMap(ride, position)} ${position && lastSeen(position, now)}
       </div>
       <div class="sheet">
         <hgroup>
           <h1>${headline}</h1>
-          <p><small>${detail}</small></p>
+          <p><small>${getTripDetail(ride, now)}</small></p>
         </hgroup>
-        ${silenceNote(ride)} ${stageBar(ride.status)}
+        ${getTripNotices(ride, now).map(renderNotice)} ${stageBar(ride)}
         ${ride.driver && driverCard(ride.driver, ride.vehicleClass)} ${stopsCard(ride.trip)}
         ${position && mapsButton(position)}
-        <small class="footnote">${live ? LIVE_FOOTNOTE : ENDED_FOOTNOTE}</small>
+        <small class="footnote">${isLive ? LIVE_FOOTNOTE : ENDED_FOOTNOTE}</small>
       </div>`,
   };
 };

@@ -1,5 +1,5 @@
 import {
-  LIVE_LOOK_MS,
+  POLL_INTERVAL_MS,
   awaitsNewDriver,
   type Point,
   type Ride,
@@ -22,7 +22,7 @@ export const useLiveMap = (ride: Ride, position?: RidePosition): LiveMap => {
     focusKey: 0,
   });
   const whole = useMemo(() => getTripMapProps(ride), [ride]);
-  const glideMs = useReducedMotion() ? undefined : LIVE_LOOK_MS;
+  const glideMs = useReducedMotion() ? undefined : POLL_INTERVAL_MS;
   const kind = ride.vehicleKind === 'auto' ? 'auto' : 'car';
   const vehicle: MapMarker[] =
     position && !awaitsNewDriver(ride) ? [{ ...position, id: 'vehicle', kind, glideMs }] : [];

@@ -1,34 +1,41 @@
 import {
-  driverDeadlineFor,
   offerFactsSchema,
   offerSchema,
   toIso,
   withoutUndefined,
   type CheckedRequestOf,
   type Partner,
+  type PricedQuote,
   type Ride,
   type TripKind,
 } from '@kitna/core';
-import type { QuotedOffer } from '../quotes/askPartner';
-import type { Booking, RideRecord } from './booking';
-import { packState } from './callPartner';
-import type { RideKey } from './rideStore';
+import { getDriverDeadline } from './driverProgress';
+import type { Booking, RideState } from './state';
 
-export const FIRST_TURN = 0;
+export const FIRST_SEQUENCE_NUMBER = 0;
 
-export interface RideRequest extends CheckedRequestOf<'bookRide'>, RideKey {
+export interface RideRequest extends CheckedRequestOf<'bookRide'> {
+  riderId: string;
+  rideId: string;
   partner: Partner;
   tripKind: TripKind;
 }
 
-/** The two documents of a ride that is about to be sent to its partner, at the fresh price. */
-export const newRide = (
+interface BookingDetails {
+  /** The partner's fresh price, unlike the request's `quote`. */
+  quote: PricedQuote;
+  adapterState: Booking['state'];
+  riderName: string;
+}
+
+/** Returns the state of a ride that is about to be sent to its partner. */
+export const createRideState = (
   request: RideRequest,
-  { quote, ref }: QuotedOffer,
-  riderName: string,
-): RideRecord => {
+  { quote, adapterState, riderName }: BookingDetails,
+  now: number,
+): RideState => {
   const { partner, trip, paymentMethod, note } = request;
-  const now = Date.now();
+  const facts = offerFactsSchema.parse(quote);
   const ride: Ride = {
     id: request.rideId,
     userId: request.riderId,
@@ -42,23 +49,24 @@ export const newRide = (
     vehicleKind: quote.vehicleKind,
     fareMin: quote.fareMin,
     fareMax: quote.fareMax,
-    ...offerFactsSchema.parse(quote),
+    ...facts,
     paymentMethod,
     note,
-    driverDeadline: driverDeadlineFor(trip, now),
+    driverDeadline: getDriverDeadline(trip, now),
     createdAt: toIso(now),
     updatedAt: toIso(now),
   };
   const rider = { name: riderName, phone: request.phone };
   const booking: Booking = {
     partner,
-    order: { offer: offerSchema.parse(quote), paymentMethod, rider, note },
+    order: { offer: { ...offerSchema.parse(quote), ...facts }, paymentMethod, rider, note },
     acceptedFare: { fareMin: request.quote.fareMin, fareMax: request.quote.fareMax },
-    state: packState(ref),
+    state: adapterState,
     stage: 'due',
     attempts: 0,
     heardAt: now,
-    turn: FIRST_TURN,
+    sequenceNumber: FIRST_SEQUENCE_NUMBER,
+    nextTaskAt: now,
     nextCheckAt: now,
   };
   return withoutUndefined({ ride, booking });
