@@ -43,14 +43,15 @@ export const standInAdapter = (origin: string): PartnerAdapter => {
   return {
     quote: async (call, { trip, rideTypes }) =>
       ask(call, 'quote', { trip, rideTypes, token: await call.token() }),
-    book: async (call, { offer, paymentMethod, rider }) => {
-      const order = { rideId: call.rideId, trip: call.trip, offer, paymentMethod, rider };
+    book: async (call, { offer, paymentMethod, rider, note }) => {
+      const order = { rideId: call.rideId, trip: call.trip, offer, paymentMethod, rider, note };
       const token = await call.token();
       return { outcome: 'booked', update: await ask(call, 'book', { ...order, token }) };
     },
     follow: call => ask(call, 'follow', { rideId: call.rideId }),
     cancellationFee: call => ask(call, 'fee', { rideId: call.rideId }),
-    cancel: call => ask(call, 'cancel', { rideId: call.rideId }),
+    cancel: (call, { maxFee }) => ask(call, 'cancel', { rideId: call.rideId, maxFee }),
+    acceptsNote: true,
     rate: (call, rating) => ask(call, 'rate', { rideId: call.rideId, rating }),
     nearby: (call, point) => ask(call, 'nearby', { point }),
     complaints: {
@@ -65,6 +66,7 @@ export const standInAdapter = (origin: string): PartnerAdapter => {
     link: {
       consentUrl: ({ id }, link) => `${origin}/consent/${id}?${new URLSearchParams(link)}`,
       exchangeCode: (call, code) => ask(call, 'token', { code }),
+      revokeToken: (call, token) => ask(call, 'revoke', { token }),
     },
   };
 };

@@ -1,6 +1,7 @@
+import { isUnfinished } from '@kitna/core';
 import { book, cancelBooking, feeOf, findBooking } from './bookings';
 import { findComplaint, receiveComplaintAction } from './complaints';
-import { redeemCode } from './consent';
+import { isRevoked, redeemCode, revokeToken } from './consent';
 import { vehiclesNear } from './nearby';
 import type { Action, BodyOf, STATUS } from './protocol';
 import { reportOn } from './rideReport';
@@ -30,6 +31,11 @@ const handlers: Handlers = {
     return token ? { json: token } : 'refused';
   },
 
+  revoke: ({ token }) => {
+    revokeToken(token);
+    return { json: null };
+  },
+
   book: ({ token, ...request }, behaviour) => {
     const { needsLink } = profileOf(request.partnerId);
     if (token ? behaviour.refuseToken : needsLink) return 'tokenRefused';
@@ -48,12 +54,14 @@ const handlers: Handlers = {
     return { json: booking ? feeOf(booking) : 0 };
   },
 
-  cancel: ({ rideId }, { failCancel }) => {
-    if (failCancel) return 'broken';
+  cancel: ({ rideId, maxFee }, { failCancel }) => {
+    if (failCancel) return failCancel === 'refuse' ? 'refused' : 'broken';
     const booking = findBooking(rideId);
     if (booking?.status === 'on_trip' || booking?.status === 'completed') return 'refused';
+    const fee = booking && isUnfinished(booking) ? feeOf(booking) : null;
+    if (fee !== null && fee > maxFee) return { json: { outcome: 'fee_above_limit', fee } };
     if (booking) cancelBooking(booking, 'rider');
-    return { json: { fee: booking?.cancelFee } };
+    return { json: { outcome: 'cancelled', fee: booking?.cancelFee } };
   },
 
   rate: ({ rideId, rating }) => {
@@ -90,6 +98,7 @@ export const perform = <Name extends Action>(
   if (behaviour.fail === 'refuse') return 'refused';
   if (behaviour.fail === 'rubbish') return 'rubbish';
   if (behaviour.fail) return 'broken';
+  if (request.token && isRevoked(request.token)) return 'tokenRefused';
   if (behaviour.silent && ABOUT_A_BOOKED_RIDE.includes(action)) return 'hangUp';
   return handlers[action](request, behaviour);
 };

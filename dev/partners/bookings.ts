@@ -19,6 +19,7 @@ export interface BookingRequest {
   offer: Offer;
   paymentMethod?: string;
   rider?: { name: string; phone: string };
+  note?: string;
 }
 
 export interface Booking extends BookingRequest {
@@ -57,10 +58,18 @@ export const findBooking = (rideId: string): Booking | undefined => bookings.get
 export const bookingsOf = (riderId: string): Booking[] =>
   [...bookings.values()].filter(booking => booking.riderId === riderId);
 
+const scaleFare = (offer: Offer, factor: number): Offer => ({
+  ...offer,
+  fareMin: Math.round(offer.fareMin * factor),
+  fareMax: Math.round(offer.fareMax * factor),
+});
+
 export const book = (request: BookingRequest): Booking => {
-  const { rideId, partnerId } = request;
+  const { rideId, riderId, partnerId } = request;
+  const { confirmPriceFactor = 1 } = behaviourOf(riderId, partnerId);
   const booking = bookings.get(rideId) ?? {
     ...request,
+    offer: scaleFare(request.offer, confirmPriceFactor),
     partnerRideId: `${partnerId.slice(0, 3).toUpperCase()}-${wholeBetween(1e7, 1e8 - 1, rideId)}`,
     status: 'searching',
     since: Date.now(),
@@ -81,6 +90,11 @@ export const dropDriver = (booking: Booking): void => {
   if (booking.status === 'searching' || !isCancellable(booking)) return;
   booking.driversDropped += 1;
   moveTo(booking, 'searching');
+};
+
+export const doubleFare = (booking: Booking): void => {
+  booking.offer = scaleFare(booking.offer, 2);
+  bookingEvents.emit('change', booking);
 };
 
 /** Null when the partner will not say. */

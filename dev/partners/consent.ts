@@ -1,6 +1,7 @@
 import { randomUUID } from 'node:crypto';
 
 const partnerByCode = new Map<string, string>();
+const revokedTokens = new Set<string>();
 
 export const issueCode = (partnerId: string): string => {
   const code = randomUUID();
@@ -14,3 +15,7 @@ export const redeemCode = (partnerId: string, code: string): string | undefined 
   partnerByCode.delete(code);
   return `${partnerId}-token-${randomUUID()}`;
 };
+
+export const revokeToken = (token: string): void => void revokedTokens.add(token);
+
+export const isRevoked = (token: string): boolean => revokedTokens.has(token);

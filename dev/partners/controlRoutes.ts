@@ -1,6 +1,13 @@
 import { json, Router } from 'express';
 import type { RideUpdate } from '../../functions/src/partners/adapter';
-import { advanceBooking, bookingsOf, cancelBooking, dropDriver, type Booking } from './bookings';
+import {
+  advanceBooking,
+  bookingsOf,
+  cancelBooking,
+  doubleFare,
+  dropDriver,
+  type Booking,
+} from './bookings';
 import { callsOf } from './callLog';
 import { reportOn } from './rideReport';
 import { ROSTER } from './roster';
@@ -13,6 +20,7 @@ const viewOf = (booking: Booking): BookingView => ({ ...reportOn(booking), ...bo
 const MOVES = {
   advance: advanceBooking,
   'drop-driver': dropDriver,
+  'double-fare': doubleFare,
   cancel: (booking: Booking): void => cancelBooking(booking, 'partner'),
 };
 

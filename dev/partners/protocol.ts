@@ -1,4 +1,11 @@
-import { complaintFormSchema, RIDE_TYPES, offerSchema, pointSchema, tripSchema } from '@kitna/core';
+import {
+  complaintFormSchema,
+  RIDE_TYPES,
+  noteSchema,
+  offerSchema,
+  pointSchema,
+  tripSchema,
+} from '@kitna/core';
 import * as z from 'zod';
 
 const fromRider = z.object({ riderId: z.string(), token: z.string().optional() });
@@ -9,15 +16,17 @@ export const actionSchemas = {
   quote: fromRider.extend({ trip: tripSchema, rideTypes: z.array(z.enum(RIDE_TYPES)).optional() }),
   nearby: fromRider.extend({ point: pointSchema }),
   token: fromRider.extend({ code: z.string() }),
+  revoke: fromRider.extend({ token: z.string() }),
   book: aboutRide.extend({
     trip: tripSchema,
     offer: offerSchema,
     paymentMethod: z.string(),
     rider: z.object({ name: z.string(), phone: z.string() }),
+    note: noteSchema.optional(),
   }),
   follow: aboutRide,
   fee: aboutRide,
-  cancel: aboutRide,
+  cancel: aboutRide.extend({ maxFee: z.number().min(0) }),
   rate: aboutRide.extend({ rating: z.number() }),
   complaint: aboutRide.extend({
     ...complaintFormSchema.shape,

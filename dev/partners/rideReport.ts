@@ -5,6 +5,7 @@ import { stageProgress, waitsForItsTime, type Booking } from './bookings';
 import { chance, wholeBetween } from './chance';
 import { getKmPerHour, roadKmOf } from './pricing';
 import { driverFor } from './drivers';
+import { createFinalBill } from './finalBill';
 import { pointAway, positionOn, streetsBetween, type Path } from './streets';
 
 const APPROACH_METRES = 1200;
@@ -30,13 +31,14 @@ const underWay = (path: Path, minutes: number, share: number): RideUpdate => ({
 });
 
 const stageNews = (booking: Booking): RideUpdate => {
-  const { status, offer, rideId } = booking;
+  const { status, offer, rideId, trip } = booking;
   const progress = stageProgress(booking);
-  if (status === 'on_trip') return underWay(tripPath(booking), tripMinutes(booking), progress);
-  if (status === 'completed') {
-    const fareFinal = wholeBetween(offer.fareMin, offer.fareMax, `fare${rideId}`);
-    return { position: positionOn(tripPath(booking), 1), fareFinal };
+  if (status === 'on_trip') {
+    const endOtp = trip.rentalPackage && String(wholeBetween(1000, 9999, `endOtp${rideId}`));
+    return { ...underWay(tripPath(booking), tripMinutes(booking), progress), endOtp };
   }
+  if (status === 'completed')
+    return { position: positionOn(tripPath(booking), 1), ...createFinalBill(booking) };
   if (waitsForItsTime(booking)) return {};
   const [from, to] = status === 'assigned' ? [0, EARLY_APPROACH] : [EARLY_APPROACH, 1];
   const minutes = offer.etaMin ?? USUAL_APPROACH_MINUTES;
@@ -45,9 +47,19 @@ const stageNews = (booking: Booking): RideUpdate => {
 
 /** What the partner says of a booking at this moment. */
 export const reportOn = (booking: Booking): RideUpdate => {
-  const { status, partnerRideId, cancelFee, trip, rideId, offer, driversDropped } = booking;
+  const { status, partnerRideId, cancelFee, cancelledBy, trip, rideId, offer, driversDropped } =
+    booking;
   const route = trip.drop && encode(tripPath(booking));
-  const report = { status, partnerRideId, cancelFee, route, reportedAt: toIso(Date.now()) };
+  const fare = { fareMin: offer.fareMin, fareMax: offer.fareMax };
+  const report = {
+    status,
+    partnerRideId,
+    fare,
+    cancelFee,
+    cancelledBy,
+    route,
+    reportedAt: toIso(Date.now()),
+  };
   if (status === 'searching' || status === 'cancelled') return report;
   return {
     ...report,

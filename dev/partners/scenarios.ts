@@ -10,12 +10,15 @@ const behaviourSchema = z
     /** Every call breaks (`true`), is turned down, or gets an answer that is not JSON. */
     fail: z.literal([true, false, 'refuse', 'rubbish']),
     priceFactor: z.number().positive(),
+    /** Multiplies the fare at the moment of booking, after every earlier price check. */
+    confirmPriceFactor: z.number().positive(),
     driver: z.enum(['auto', 'manual', 'never']),
     /** Passed through unchecked, so that tests can send bad ones. */
     quotes: z.array(z.unknown()),
     /** Null: the partner will not say. */
     cancelFee: z.number().min(0).nullable(),
-    failCancel: z.boolean(),
+    /** Cancelling breaks (`true`) or is turned down. */
+    failCancel: z.literal([true, false, 'refuse']),
     booking: z.enum(['lost_reply', 'refused']),
     /** The booking is made at once, and only its reply is late. */
     bookDelayMs: delaySchema,

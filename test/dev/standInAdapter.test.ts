@@ -105,6 +105,26 @@ it('refuses a token on request, and a booking that lacks one', async () => {
   await expect(adapter.book(unlinked, ORDER)).rejects.toThrow(TokenRefusal);
 });
 
+const CANCEL_REQUEST = { cause: 'rider', maxFee: 45 } as const;
+
+it('keeps the booking when its fee is above the limit', async () => {
+  const call = createRideCall({ cancelFee: 46 });
+  await adapter.book(call, ORDER);
+
+  expect(await adapter.cancel(call, CANCEL_REQUEST)).toEqual({
+    outcome: 'fee_above_limit',
+    fee: 46,
+  });
+  expect(bookingsOf(call.riderId)).toMatchObject([{ status: 'searching' }]);
+});
+
+it('refuses a token that was revoked', async () => {
+  const call = createRideCall({}, { token: async () => 'revoked-token' });
+  await adapter.link.revokeToken(call, 'revoked-token');
+
+  await expect(quote(call)).rejects.toThrow(TokenRefusal);
+});
+
 it.each([
   [{}, 0, { fee: 0 }],
   [{ cancelFee: 45 }, 45, { fee: 45 }],
@@ -113,15 +133,15 @@ it.each([
   const call = createRideCall(behaviour);
   await adapter.book(call, ORDER);
   expect(await adapter.cancellationFee(call)).toBe(fee);
-  expect(await adapter.cancel(call, 'rider')).toEqual(result);
-  expect(await adapter.cancel(call, 'rider')).toEqual(result);
+  expect(await adapter.cancel(call, CANCEL_REQUEST)).toEqual({ outcome: 'cancelled', ...result });
+  expect(await adapter.cancel(call, CANCEL_REQUEST)).toEqual({ outcome: 'cancelled', ...result });
   expect(bookingsOf(call.riderId)).toMatchObject([{ status: 'cancelled' }]);
 });
 
 it.each([{ failCancel: true }, { silent: true }])('keeps the booking under %j', async behaviour => {
   const call = createRideCall(behaviour);
   await adapter.book(call, ORDER);
-  await expect(adapter.cancel(call, 'rider')).rejects.toSatisfy(isUnknownOutcome);
+  await expect(adapter.cancel(call, CANCEL_REQUEST)).rejects.toSatisfy(isUnknownOutcome);
   expect(bookingsOf(call.riderId)).toMatchObject([{ status: 'searching' }]);
 });
 

@@ -34,6 +34,7 @@ const bookingMove =
 
 export const advanceRide = bookingMove('advance');
 export const dropDriver = bookingMove('drop-driver');
+export const doubleFare = bookingMove('double-fare');
 export const cancelAsPartner = bookingMove('cancel');
 
 /** Presses a button on a consent page, and gives the address that the partner sends the rider to. */

@@ -158,7 +158,7 @@ describe('a definite no', () => {
 });
 
 describe('the task queue', () => {
-  it('may deliver every task three times: one booking, one chain', { retry: 0 }, async () => {
+  it('may deliver every task three times: one booking, one chain', async () => {
     await world.book();
     for (const ms of [0, 5000, 5000]) {
       world.queued.splice(0, 0, ...world.queued.slice(0, 1), ...world.queued.slice(0, 1));

@@ -28,7 +28,7 @@ export const scriptedPartner = () => {
       const status = held.get(rideId)?.status;
       if (status === 'on_trip' || status === 'completed') throw new PartnerRefusal();
       if (status && isUnfinished({ status })) held.set(rideId, { status: 'cancelled' });
-      return {};
+      return { outcome: 'cancelled' };
     },
   } satisfies Partial<PartnerAdapter>;
 

@@ -123,6 +123,10 @@ export const TARGETS: Target[] = [
   ),
   markSingleUse(createCallTarget('bookRide', () => createBookingRequest(SHIKRA.partnerId))),
   createCallTarget('cancelRide', async rider => ({ ...(await bookRide(rider)), ...FEE_OPTIONS })),
+  createCallTarget('keepRide', async rider => ({
+    ...(await bookRide(rider)),
+    acceptedFare: { fareMin: 300, fareMax: 340 },
+  })),
   createCallTarget('closeRide', rider => bookRide(rider)),
   createCallTarget('rateRide', async ({ uid }) => ({
     ...(await storeRide(uid, { status: 'completed' })),
