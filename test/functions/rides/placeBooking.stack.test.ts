@@ -2,7 +2,7 @@ import { startWorld, type World } from './world';
 import { MINUTE_MS, toIso } from '@kitna/core';
 import { beforeEach, describe, expect, it, onTestFinished, vi } from 'vitest';
 import { PartnerRefusal } from '../../../functions/src/partners/adapter';
-import { placeBooking } from '../../../functions/src/rides/placeBooking';
+import { dispatchRideEvent } from '../../../functions/src/rides/dispatchRideEvent';
 import { bookingsOf, readRide } from '../../../functions/src/rides/rideStore';
 import { anOffer } from '../support/samples';
 import { RAVI, unanswered } from './scriptedPartner';
@@ -32,10 +32,14 @@ describe('a booking call with no answer', () => {
     const staleRecord = await readRide(task);
     await world.push(rideId, { status: 'assigned', ...RAVI });
 
-    await placeBooking(staleRecord, task, {
-      adapters: { scripted: world.adapter },
-      scheduler: world,
-    });
+    await dispatchRideEvent(
+      staleRecord,
+      { type: 'task_started', task, leaseId: 'lease2' },
+      {
+        adapters: { scripted: world.adapter },
+        scheduler: world,
+      },
+    );
 
     expect(world.adapter.book).not.toHaveBeenCalled();
   });
@@ -64,34 +68,57 @@ describe('a booking call with no answer', () => {
     expect(await world.unsettled()).toBeUndefined();
   });
 
-  it('is cut off at the 180 s deadline even if the adapter takes no notice', async () => {
-    world.adapter.book.mockImplementation(call =>
-      world.behaves.book(call).then(blockUntilTestEnds),
-    );
+  it('is cut off at the 180 s deadline even if the adapter ignores its signal', async () => {
+    world.adapter.book
+      .mockImplementationOnce(unanswered)
+      .mockImplementation(call => world.behaves.book(call).then(blockUntilTestEnds));
     const rideId = await world.book();
+    await world.pass();
+
     await world.jump(179_950);
-    expect(world.adapter.book.mock.calls[0]?.[0].signal.aborted).toBe(true);
+
+    expect(world.adapter.book.mock.calls[1]?.[0].signal.aborted).toBe(true);
     await world.pass(5000);
     expect((await world.ride(rideId))?.status).toBe('no_driver');
     expect(world.held.get(rideId)?.status).toBe('cancelled');
   });
 
-  it('is taken up when the lease of a task that died runs out', async () => {
+  it('is shown as unknown until the partner answers', async () => {
+    world.adapter.book.mockImplementation(call => world.behaves.book(call).then(unanswered));
+    const rideId = await world.book();
+    await world.pass();
+    expect(await world.ride(rideId)).toMatchObject({ isOutcomeUnknown: true });
+
+    await world.pass(5000);
+
+    const ride = await world.ride(rideId);
+    expect([ride?.isOutcomeUnknown, ride?.confirmedAt]).toEqual([undefined, toIso(Date.now())]);
+  });
+
+  it('is found by the next poll if its task died after the partner took it', async () => {
     world.adapter.book.mockImplementation(call =>
       world.behaves.book(call).then(blockUntilTestEnds),
     );
     const rideId = await world.book();
     world.startDueTasks();
     await vi.waitUntil(() => world.held.has(rideId), { timeout: 20_000 });
-    world.held.set(rideId, { status: 'assigned', ...RAVI });
 
-    await world.pass(MINUTE_MS);
-    await world.sweep();
-    await world.pass();
-    expect(world.adapter.follow).not.toHaveBeenCalled();
-    await world.pass(40_000);
+    await world.says(rideId, { status: 'assigned', ...RAVI });
+
     expect((await world.ride(rideId))?.status).toBe('assigned');
     expect(world.adapter.book).toHaveBeenCalledOnce();
+  });
+
+  it('is sent again only after the lease of a task that died has expired', async () => {
+    world.adapter.book.mockImplementationOnce(blockUntilTestEnds);
+    await world.book();
+    world.startDueTasks();
+    await vi.waitUntil(() => world.adapter.book.mock.calls.length === 1, { timeout: 20_000 });
+
+    await world.pass(100_000);
+    expect(world.adapter.book).toHaveBeenCalledOnce();
+    await world.pass(5000);
+    expect(world.adapter.book).toHaveBeenCalledTimes(2);
   });
 
   it.each([null, 'ok', { outcome: 'booked' }])('is assumed when the reply is %j', async reply => {
@@ -153,17 +180,21 @@ describe('a definite no', () => {
     world.adapter.book.mockImplementationOnce(unanswered).mockRejectedValue(new PartnerRefusal());
     await world.book();
     await world.pass(5000);
-    expect(world.adapter.cancel).toHaveBeenCalledWith(expect.anything(), 'abandoned');
+    expect(world.adapter.cancel).toHaveBeenCalledWith(expect.anything(), {
+      cause: 'abandoned',
+      maxFee: 0,
+    });
   });
 });
 
 describe('the task queue', () => {
-  it('may deliver every task three times: one booking, one chain', async () => {
+  it('may deliver every task three times: one booking, and one chain after a checkpoint', async () => {
     await world.book();
     for (const ms of [0, 5000, 5000]) {
       world.queued.splice(0, 0, ...world.queued.slice(0, 1), ...world.queued.slice(0, 1));
       await world.pass(ms);
     }
+    await world.pass(MINUTE_MS);
     world.adapter.follow.mockClear();
     await world.pass(20_000);
     expect(world.adapter.book).toHaveBeenCalledOnce();
@@ -181,9 +212,9 @@ describe('the task queue', () => {
     expect(world.adapter.book).toHaveBeenCalledOnce();
   });
 
-  it('may be down when the ride is written: the sweep books it', async () => {
-    world.enqueue.mockImplementationOnce(unanswered).mockImplementationOnce(unanswered);
+  it('may lose the first task: the sweep books the ride', async () => {
     const rideId = await world.book();
+    world.queued.length = 0;
     await world.pass(30_000);
     expect(world.held.size).toBe(0);
     await world.sweep();
@@ -193,8 +224,8 @@ describe('the task queue', () => {
 
   it('may be so late that the ride is no longer worth booking', async () => {
     const rideId = await world.book();
-    await world.jump(4 * MINUTE_MS);
-    expect((await world.ride(rideId))?.status).toBe('no_driver');
+    await world.jump(90_000);
+    expect(await world.ride(rideId)).toMatchObject({ status: 'failed', endReason: 'not_sent' });
     expect(world.adapter.book).not.toHaveBeenCalled();
   });
 });

@@ -2,7 +2,6 @@ import { encode } from '@googlemaps/polyline-codec';
 import type { Ride, RidePosition } from '@kitna/core';
 import { expect, it } from 'vitest';
 import { tripView } from '../../../functions/src/sharing/tripView';
-import { tripWords } from '../../../functions/src/sharing/tripWords';
 import { COMMUTE, INDIRANAGAR, aRide } from '../support/samples';
 
 const AT = '2027-01-07T04:00:00.000Z';
@@ -10,7 +9,7 @@ const NOW = Date.parse(AT);
 const POSITION: RidePosition = { rideId: 'ride1', lat: 12.95, lng: 77.63, heading: 200, at: AT };
 
 const pageOf = (fields: Partial<Ride>, position?: RidePosition): string =>
-  String(tripView(aRide(fields), position, NOW).body);
+  String(tripView(aRide({ updatedAt: AT, ...fields }), position, NOW).body);
 
 it('shows the status, driver, vehicle, plate, stops and last position', () => {
   const page = pageOf({}, POSITION);
@@ -87,7 +86,22 @@ it.each<[string, string, Partial<Ride>]>([
   [
     'Tracking has stopped',
     'At 09:30 IST · Neem Cabs',
-    { status: 'failed', startedAt: AT, endedAt: AT },
+    { status: 'failed', endReason: 'partner_silent', startedAt: AT, endedAt: AT },
+  ],
+  [
+    'Tracking has stopped',
+    'At 09:30 IST · Neem Cabs',
+    { status: 'failed', endReason: 'closed_by_rider', endedAt: AT },
+  ],
+  [
+    'The trip ended early',
+    'At 09:30 IST · Neem Cabs',
+    { status: 'cancelled', startedAt: AT, endedAt: AT },
+  ],
+  [
+    'Cancelling…',
+    'Neem Cabs',
+    { status: 'assigned', etaMin: 4, cancellation: { state: 'pending', requestedAt: AT } },
   ],
   [
     'Ride scheduled',
@@ -95,5 +109,27 @@ it.each<[string, string, Partial<Ride>]>([
     { status: 'searching', trip: { ...COMMUTE, scheduledAt: '2027-01-07T19:00:00.000Z' } },
   ],
 ])('tells a watcher "%s", "%s"', (headline, detail, fields) => {
-  expect(tripWords(aRide(fields), NOW)).toEqual({ headline, detail });
+  expect(pageOf(fields)).toContain(`<h1>${headline}</h1>`);
+  expect(pageOf(fields)).toContain(`<small>${detail}</small>`);
+});
+
+it.each([
+  ['page', 'Neem Cabs shows the vehicle’s position only on its own page.'],
+  ['none', 'Neem Cabs does not share the vehicle’s position.'],
+] as const)('says why there is no vehicle when tracking is %s', (tracking, expected) => {
+  expect(pageOf({ tracking })).toContain(expected);
+});
+
+it('does not link to the partner’s page, which may show the OTP or the fare', () => {
+  expect(pageOf({ tracking: 'page', trackingUrl: 'https://neem.example/track' })).not.toContain(
+    'neem.example',
+  );
+});
+
+it('says since when a ride that is no longer polled has had no news', () => {
+  const tenMinutesAgo = '2027-01-07T03:50:00.000Z';
+
+  expect(pageOf({ createdAt: tenMinutesAgo, updatedAt: tenMinutesAgo })).toContain(
+    'No news from Neem Cabs since 09:20 IST.',
+  );
 });
