@@ -104,7 +104,7 @@ export class RideSimulation {
   /** Cloud Tasks delivers at least once, so copies of one task may run concurrently. */
   private async duplicateTask({ id: rideId, userId: riderId }: Ride): Promise<void> {
     const booking = await db.doc(`users/${riderId}/bookings/${rideId}`).get();
-    const task = { riderId, rideId, turn: booking.get('turn') };
+    const task = { riderId, rideId, sequenceNumber: booking.get('sequenceNumber') };
     const request = createCallRequest(RIDE_TASK_FUNCTION, task);
     await Promise.all([this.trySend(request), this.trySend(request)]);
   }

@@ -100,18 +100,27 @@ it('lets neither a still-valid token nor a late consent bring anything back', as
   await expectGone(rider);
 });
 
-it('waits for an unfinished ride, and for its cancellation to reach the partner', async () => {
+it('waits for an unfinished ride', async () => {
   const rider = await signUpRider();
-  await setScenario(rider.uid, { all: { ...QUICK, bookDelayMs: 30_000, failCancel: true } });
-  const booked = await book(rider);
-  await expect(rider.call('deleteAccount')).rejects.toMatchObject(refusedFor('ride_unfinished'));
+  await setScenario(rider.uid, { all: QUICK });
+  await book(rider);
 
-  await expect.poll(() => bookingsOf(rider.uid), { timeout: 40_000 }).toHaveLength(1);
-  await rider.call('cancelRide', booked);
+  await expect(rider.call('deleteAccount')).rejects.toMatchObject(refusedFor('ride_unfinished'));
+  expect(await isAllowed(saveContact(rider))).toBe(true);
+});
+
+it('waits for the cancellation of an ended ride to reach the partner', async () => {
+  const rider = await signUpRider();
+  await setScenario(rider.uid, { all: { ...QUICK, driver: 'never', failCancel: true } });
+  const rideDoc = db.doc(`users/${rider.uid}/rides/${(await book(rider)).rideId}`);
+  await rideDoc.update({ driverDeadline: new Date().toISOString() });
+  await expect
+    .poll(async () => (await rideDoc.get()).get('status'), { timeout: 40_000 })
+    .toBe('no_driver');
+
   await expect(rider.call('deleteAccount')).rejects.toMatchObject(
     refusedFor('cancellation_pending'),
   );
-  expect(await isAllowed(saveContact(rider))).toBe(true);
   await setScenario(rider.uid, {});
 });
 

@@ -133,3 +133,24 @@ it("unlinks once that partner's ride has ended, and forgets the token", async ()
   expect(await linkStatus()).toBe('revoked');
   expect(await readToken(world.riderId, 'koel')).toBeUndefined();
 });
+
+it('revokes the token at the partner once, however often the rider unlinks', async () => {
+  await link();
+
+  await world.call('unlinkPartner', KOEL);
+  await world.call('unlinkPartner', KOEL);
+
+  expect(world.adapter.link.revokeToken).toHaveBeenCalledExactlyOnceWith(
+    expect.anything(),
+    'token-for-one',
+  );
+});
+
+it('unlinks even if the partner does not answer the revocation', async () => {
+  await link();
+  world.adapter.link.revokeToken.mockImplementation(unanswered);
+
+  await world.call('unlinkPartner', KOEL);
+
+  expect(await readToken(world.riderId, 'koel')).toBeUndefined();
+});

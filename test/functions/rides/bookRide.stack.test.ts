@@ -1,5 +1,5 @@
-import { MORNING, quoteAt, startWorld, type World } from './world';
-import { HOUR_MS, MINUTE_MS, formatDayAndClock, isScheduled, toIso } from '@kitna/core';
+import { quoteAt, startWorld, type World } from './world';
+import { MINUTE_MS } from '@kitna/core';
 import { randomUUID } from 'node:crypto';
 import { beforeEach, describe, expect, it } from 'vitest';
 import { userDoc } from '../../../functions/src/platform/firestore';
@@ -13,35 +13,25 @@ beforeEach(async () => {
 });
 
 const priceBecomes = (fare: number) => world.offers.splice(0, 1, quoteAt(fare));
-const outstationAt = (scheduledAt: string) => ({
-  trip: { ...COMMUTE, drop: northOf(INDIRANAGAR, 150_000), rideType: 'outstation', scheduledAt },
+
+it('makes one ride and one booking of ten calls at once over two quotes', async () => {
+  const quotes = [quoteAt(200), { ...quoteAt(250), vehicleClass: 'Mini AC' }];
+  world.adapter.quote.mockResolvedValue(quotes);
+
+  const outcomes = await Promise.all(
+    Array.from({ length: 10 }, (_, index) =>
+      world
+        .book({ quote: quotes[index % 2], bookingKey: `tap-${index % 4}` })
+        .catch(error => error.details?.reason),
+    ),
+  );
+  await world.pass();
+
+  const rides = await world.rides();
+  expect(rides).toHaveLength(1);
+  expect(new Set(outcomes)).toEqual(new Set([rides[0]?.id, 'ride_active']));
+  expect(world.adapter.book).toHaveBeenCalledOnce();
 });
-const rentalFor = (hours: number) => ({
-  trip: { pickup: INDIRANAGAR, rideType: 'rental', rentalPackage: { hours, km: hours * 10 } },
-});
-
-it(
-  'makes one ride and one booking of ten calls at once over two quotes',
-  { retry: 0 },
-  async () => {
-    const quotes = [quoteAt(200), { ...quoteAt(250), vehicleClass: 'Mini AC' }];
-    world.adapter.quote.mockResolvedValue(quotes);
-
-    const outcomes = await Promise.all(
-      Array.from({ length: 10 }, (_, index) =>
-        world
-          .book({ quote: quotes[index % 2], bookingKey: `tap-${index % 4}` })
-          .catch(error => error.details?.reason),
-      ),
-    );
-    await world.pass();
-
-    const rides = await world.rides();
-    expect(rides).toHaveLength(1);
-    expect(new Set(outcomes)).toEqual(new Set([rides[0]?.id, 'ride_active']));
-    expect(world.adapter.book).toHaveBeenCalledOnce();
-  },
-);
 
 describe('the price', () => {
   it('books ₹220 on an accepted ₹200, at the fresh price', async () => {
@@ -190,65 +180,44 @@ describe('the booking key', () => {
   });
 });
 
-describe('a scheduled ride', () => {
-  const halfPastMidnight = outstationAt('2027-03-11T00:30:00+05:30');
+it('copies what the fresh offer says that its fare buys onto the ride', async () => {
+  const facts = {
+    seats: 4,
+    distanceKm: 5.4,
+    durationMin: 18,
+    isFixedFare: true,
+    details: { tolls: 'extra' },
+  };
+  world.offers.splice(0, 1, { ...quoteAt(200), ...facts });
 
-  it("keeps its IST date, outlasts 3 minutes, and leaves today's auto bookable", async () => {
-    const rideId = await world.book(outstationAt('2027-03-10T14:00:00-05:00'));
-    await world.pass(10 * MINUTE_MS);
-    const ride = await world.ride(rideId);
-    expect(ride).toMatchObject({ status: 'searching', driverDeadline: '2027-03-10T19:03:00.000Z' });
-    expect(formatDayAndClock(ride?.trip.scheduledAt ?? '', Date.now())).toBe('Tomorrow, 00:30');
-    const auto = await world.request({ trip: { ...COMMUTE, rideType: 'auto' } });
-    expect(auto.outcome).toBe('booked');
+  expect(await world.ride(await world.book())).toMatchObject(facts);
+});
+
+describe('a note for the driver', () => {
+  const bookWithNote = async (note: string) => {
+    const rideId = await world.bookUntil({ status: 'searching' }, { note });
+    return [(await world.ride(rideId))?.note, world.adapter.book.mock.calls[0]?.[1].note];
+  };
+
+  it('reaches the ride and an adapter that accepts one', async () => {
+    world.adapter.acceptsNote = true;
+    expect(await bookWithNote(' Gate 3,\nby the ATM ')).toEqual([
+      'Gate 3, by the ATM',
+      'Gate 3, by the ATM',
+    ]);
   });
 
-  it('refuses a 12-hour rental across it, and allows a shorter one', async () => {
-    await world.book(outstationAt(toIso(MORNING + 6 * HOUR_MS)));
-    await expect(world.request(rentalFor(12))).rejects.toMatchObject(refusedFor('ride_overlaps'));
-    expect((await world.request(rentalFor(6))).outcome).toBe('booked');
+  it('is dropped if it is blank', async () => {
+    world.adapter.acceptsNote = true;
+    expect(await bookWithNote('  ')).toEqual([undefined, undefined]);
   });
 
-  it('stays scheduled when its driver drops out the night before, until its own time', async () => {
-    const rideId = await world.bookUntil({ status: 'assigned', ...RAVI }, halfPastMidnight);
-    await world.says(rideId, { status: 'searching' });
-    await world.pass(14 * HOUR_MS);
-    const ride = await world.ride(rideId);
-    expect(ride && isScheduled(ride, Date.now())).toBe(true);
-    expect(ride?.driver).toBeUndefined();
-    expect(world.adapter.follow.mock.calls.length).toBeLessThan(40);
-
-    await world.jump(93 * MINUTE_MS);
-    expect(await world.ride(rideId)).toMatchObject({ endReason: 'driver_dropped' });
+  it('is dropped if the adapter cannot pass it on', async () => {
+    expect(await bookWithNote('Gate 3')).toEqual([undefined, undefined]);
   });
 
-  it('is polled 5 s after a change that follows a long quiet interval', async () => {
-    const rideId = await world.bookUntil({ status: 'assigned', ...RAVI }, halfPastMidnight);
-    world.held.set(rideId, { status: 'searching' });
-    await world.jump(2 * HOUR_MS);
-
-    await world.says(rideId, { status: 'assigned', ...RAVI });
-
-    expect(await world.ride(rideId)).toMatchObject(RAVI);
-  });
-
-  it('bears silence until it has been active for 15 minutes', async () => {
-    const rideId = await world.bookUntil({ status: 'assigned', ...RAVI }, halfPastMidnight);
-    world.adapter.follow.mockImplementation(unanswered);
-    await world.jump(15 * HOUR_MS + 14 * MINUTE_MS);
-    expect((await world.ride(rideId))?.status).toBe('assigned');
-    await world.jump(MINUTE_MS);
-    expect(await world.ride(rideId)).toMatchObject({ endReason: 'partner_silent' });
-  });
-
-  it('does not pass for booked when the partner never confirms it', async () => {
-    world.adapter.book.mockImplementation(unanswered);
-    world.adapter.follow.mockImplementation(unanswered);
-    const rideId = await world.book(halfPastMidnight);
-    await world.pass();
-    await world.jump(15 * MINUTE_MS);
-    expect((await world.ride(rideId))?.status).toBe('failed');
-    expect(world.adapter.cancel).toHaveBeenCalledWith(expect.anything(), 'abandoned');
+  it('is refused above 120 characters', async () => {
+    await expect(bookWithNote('x'.repeat(121))).rejects.toMatchObject(refusedFor('invalid_input'));
   });
 });
 

@@ -39,9 +39,11 @@ export const scriptedPartner = () => {
     cancel: vi.fn<PartnerAdapter['cancel']>(behaves.cancel),
     cancellationFee: vi.fn<PartnerAdapter['cancellationFee']>(async () => 0),
     rate: vi.fn<Required<PartnerAdapter>['rate']>(async () => {}),
+    acceptsNote: false as boolean,
     link: {
       consentUrl: (_partner, link) => `https://partner.example/?${new URLSearchParams(link)}`,
       exchangeCode: vi.fn(async (_call: unknown, code: string) => `token-for-${code}`),
+      revokeToken: vi.fn(async (_call: unknown, _token: string) => {}),
     },
     endpoints: host => {
       hosts.push(host);
