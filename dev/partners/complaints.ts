@@ -1,5 +1,5 @@
 import { EventEmitter } from 'node:events';
-import { toIso } from '@kitna/core';
+import { toIso, type IsoTime } from '@kitna/core';
 import type {
   ComplaintAction,
   ComplaintReply,
@@ -15,6 +15,7 @@ interface ComplaintRequest {
 }
 
 export interface PartnerComplaint extends ComplaintRequest {
+  receivedAt: IsoTime;
   /** Each action once, in the order received. */
   actions: ComplaintAction[];
   /** Oldest first. */
@@ -44,7 +45,12 @@ export const receiveComplaintAction = (
 ): PartnerComplaint | undefined => {
   const { complaintId, partnerId } = request;
   if (action === 'open' && !complaints.has(complaintId)) {
-    complaints.set(complaintId, { ...request, actions: [], replies: [] });
+    complaints.set(complaintId, {
+      ...request,
+      receivedAt: toIso(Date.now()),
+      actions: [],
+      replies: [],
+    });
   }
   const complaint = findComplaint(complaintId, partnerId);
   if (complaint && !complaint.actions.includes(action)) complaint.actions.push(action);

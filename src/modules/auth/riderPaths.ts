@@ -8,7 +8,7 @@ import { getServices } from '../../infrastructure/services';
 import { useSessionStore } from './useSessionStore';
 
 type RiderCollectionName =
-  'places' | 'contacts' | 'rides' | 'ridePositions' | 'partnerLinks' | 'complaints';
+  'places' | 'contacts' | 'rides' | 'ridePositions' | 'partnerLinks' | 'complaints' | 'complaints';
 
 export const getRiderDocument = (): DocumentReference => {
   const { riderId } = useSessionStore.getState();

@@ -3,6 +3,7 @@ import { watchReconnection } from '../../infrastructure/reconnect';
 import { combineUnsubscribes, type Unsubscribe } from '../../infrastructure/subscriptions';
 import { useRiderId } from '../../modules/auth';
 import { watchCatalog } from '../../modules/catalog';
+import { watchComplaints } from '../../modules/complaints';
 import { watchPartnerLinks } from '../../modules/partners';
 import { watchSavedPlaces } from '../../modules/places';
 import { watchUser } from '../../modules/profile';
@@ -21,6 +22,7 @@ const WATCHERS: (() => Unsubscribe)[] = [
   watchPartnerLinks,
   watchContacts,
   watchShareLinks,
+  watchComplaints,
 ];
 
 /** Keeps the subscriptions that fill the stores open while a rider is signed in. */

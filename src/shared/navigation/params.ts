@@ -1,4 +1,11 @@
-import type { PricedQuote, Ride, SavedPlace, Trip, TrustedContact } from '@kitna/core';
+import type {
+  ComplaintCategory,
+  PricedQuote,
+  Ride,
+  SavedPlace,
+  Trip,
+  TrustedContact,
+} from '@kitna/core';
 import type { NavigatorScreenParams } from '@react-navigation/native';
 import type { StackNavigationProp, StackScreenProps } from '@react-navigation/stack';
 import type { StopEnd } from '../../modules/trip';
@@ -34,6 +41,9 @@ export type RootParams = {
   /** Searching, live, summary or an ending, as the ride's status has it. */
   Ride: { rideId: string };
   RideDetail: { rideId: string };
+  Help: { rideId: string };
+  /** The complaint form. Once sent, it gives way to the ride's Help. */
+  Complaint: { rideId: string; category: ComplaintCategory };
   /** The whole ride, so that SOS has nothing to load. */
   Sos: { ride: Ride };
   /** Edits `contact`, or adds one. */

@@ -6,6 +6,7 @@ import { useOnline } from '../../../infrastructure/connectivity';
 import { getListedTime, getReturnTrip } from '../../../modules/history';
 import { formatCharge, markRideSeen, useRide } from '../../../modules/rides';
 import { OfflineBanner } from '../../../shared/components/connection/OfflineBanner';
+import { HelpButton } from '../../../shared/components/help/HelpButton';
 import { FinalFare } from '../../../shared/components/ride/FinalFare';
 import { RideRating } from '../../../shared/components/ride/RideRating';
 import { RideRouteMap } from '../../../shared/components/ride/RideRouteMap';
@@ -74,6 +75,7 @@ export const RideDetailScreen = ({
       <TripTerms trip={ride.trip} />
       <RideStops ride={ride} />
       {completed && <RideRating ride={ride} />}
+      <HelpButton ride={ride} />
       {ride.driver && <DriverCard ride={ride} driver={ride.driver} />}
       <RideFacts ride={ride} when={when} />
     </Screen>

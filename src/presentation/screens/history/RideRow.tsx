@@ -1,8 +1,9 @@
-import { isUnfinished, type Ride } from '@kitna/core';
+import { isComplaintOpen, isUnfinished, type Ride } from '@kitna/core';
 import { useNavigation } from '@react-navigation/native';
 import { Layout } from '@ui-kitten/components';
 import { memo, type ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
+import { useRideComplaints } from '../../../modules/complaints';
 import { getRideRowText } from '../../../modules/history';
 import { Badge, Icon, Text, Touchable, VehiclePicture } from '../../../shared/components/ui';
 import { useLargeText } from '../../../shared/hooks/useLargeText';
@@ -11,6 +12,7 @@ import type { RootNavigation } from '../../../shared/navigation/params';
 import { space } from '../../../shared/theme';
 
 const PICTURE_WIDTH = 52;
+const COMPLAINT_LABEL = 'Complaint open';
 
 export const RowDivider = (): ReactElement => <Layout level="3" style={styles.divider} />;
 
@@ -20,13 +22,21 @@ const Row = ({ ride, now }: { ride: Ride; now: number }): ReactElement => {
   const narrowScreen = useNarrowScreen();
   const unfinished = isUnfinished(ride);
   const { title, detail, statusLabel, amount } = getRideRowText(ride, now);
-  // An unfinished ride shows a fare range, which is too wide for a column on a narrow screen.
-  const stacksAmount = largeText || (narrowScreen && unfinished);
-  const amountText = amount ? <Text variant="strong">{amount}</Text> : null;
+  const hasOpenComplaint = useRideComplaints(ride.id).some(isComplaintOpen);
+  // A fare range or a badge is too wide for a column on a narrow screen.
+  const stacksAmount = largeText || (narrowScreen && (unfinished || hasOpenComplaint));
+  const amountColumn = (
+    <View style={stacksAmount ? styles.stackedAmount : styles.amount}>
+      {amount ? <Text variant="strong">{amount}</Text> : null}
+      {hasOpenComplaint && <Badge label={COMPLAINT_LABEL} accent="warning" />}
+    </View>
+  );
   return (
     <Touchable
       testID="ride"
-      aria-label={[title, detail, statusLabel, amount].filter(Boolean).join(', ')}
+      aria-label={[title, detail, statusLabel, amount, hasOpenComplaint && COMPLAINT_LABEL]
+        .filter(Boolean)
+        .join(', ')}
       onPress={() => navigation.navigate(unfinished ? 'Ride' : 'RideDetail', { rideId: ride.id })}
       style={styles.row}
     >
@@ -43,9 +53,9 @@ const Row = ({ ride, now }: { ride: Ride; now: number }): ReactElement => {
             <Badge label={statusLabel} accent={unfinished ? 'primary' : 'warning'} />
           </View>
         ) : null}
-        {stacksAmount && amountText}
+        {stacksAmount && amountColumn}
       </View>
-      {!stacksAmount && amountText}
+      {!stacksAmount && amountColumn}
       <Icon name="chevron-right" size={12} color="disabled" />
     </Touchable>
   );
@@ -63,6 +73,8 @@ const styles = StyleSheet.create({
     paddingVertical: space.md,
   },
   textColumn: { flex: 1 },
+  amount: { alignItems: 'flex-end', gap: 2 },
+  stackedAmount: { alignItems: 'flex-start', gap: 2 },
   statusLabel: { alignSelf: 'flex-start', maxWidth: '100%', marginTop: space.xs },
   divider: { height: 1, marginLeft: space.edge + PICTURE_WIDTH + space.md },
 });

@@ -4,6 +4,7 @@ import { useServerTime } from '../../../infrastructure/clock';
 import type { MapViewProps } from '../../../infrastructure/mapView';
 import { isAssigned } from '../../../modules/rides';
 import { useRidePosition } from '../../../modules/tracking';
+import { HelpButton } from '../../../shared/components/help/HelpButton';
 import { ThemedMap } from '../../../shared/components/map/ThemedMap';
 import { SosButton } from '../../../shared/components/safety/SosButton';
 import { IconButton, MapSheetLayout } from '../../../shared/components/ui';
@@ -48,7 +49,12 @@ export const UnfinishedRide = ({ ride, onMinimise }: UnfinishedRideProps): React
           </>
         )}
         isFixed={isSearching}
-        topLeft={<IconButton floating icon="chevron-down" label="Minimise" onPress={onMinimise} />}
+        topLeft={
+          <>
+            <IconButton floating icon="chevron-down" label="Minimise" onPress={onMinimise} />
+            <HelpButton floating ride={ride} />
+          </>
+        }
         topRight={isLive && <SosButton ride={ride} />}
         aboveSheet={
           followAgain && (

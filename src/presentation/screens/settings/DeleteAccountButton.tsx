@@ -1,5 +1,6 @@
 import type { ReactElement } from 'react';
 import { useOnline } from '../../../infrastructure/connectivity';
+import { formatDeletionWarning, useOpenComplaints } from '../../../modules/complaints';
 import { createDeleteAccountWrite } from '../../../modules/profile';
 import { Button, showToast } from '../../../shared/components/ui';
 import { useConfirmDialog } from '../../../shared/hooks/useConfirmDialog';
@@ -10,7 +11,8 @@ export const DeleteAccountButton = (): ReactElement => {
   const { openDialog, dialog } = useConfirmDialog({
     title: 'Delete your account?',
     message:
-      'Your profile, rides, saved places, trusted contacts, partner links and shared trips will be removed. This can’t be undone.',
+      'Your profile, rides, complaints, saved places, trusted contacts, partner links and shared trips will be removed. This can’t be undone.',
+    warning: formatDeletionWarning(useOpenComplaints()),
     confirmLabel: 'Delete everything',
     cancelLabel: 'Keep my account',
     write: createDeleteAccountWrite(showToast),

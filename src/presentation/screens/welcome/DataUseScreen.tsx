@@ -27,7 +27,7 @@ const USES = [
     icon: 'taxi',
     title: 'When you book',
     words:
-      'That partner alone also gets your name and mobile number. You pay them directly, so Kitna holds no card or wallet details.',
+      'That partner alone also gets your name, your mobile number and any complaint that you make. You pay them directly, so Kitna holds no card or wallet details.',
   },
   {
     icon: 'user-shield',
@@ -39,7 +39,7 @@ const USES = [
     icon: 'trash-can',
     title: 'When you leave',
     words:
-      'We keep your rides, saved places and contacts until you delete your account in Settings, which removes them all. Partners keep their own records of your rides.',
+      'We keep your rides, complaints, saved places and contacts until you delete your account in Settings, which removes them all. Partners keep their own records of your rides.',
   },
 ];
 

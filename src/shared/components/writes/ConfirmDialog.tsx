@@ -5,6 +5,8 @@ import type { Write } from '../../../infrastructure/writes';
 import { Banner, Button, Popup, type NoticeProps } from '../ui';
 
 export interface ConfirmOptions extends Pick<NoticeProps, 'icon' | 'accent' | 'title' | 'message'> {
+  /** A consequence that the rider may not expect, shown as a banner. */
+  warning?: string;
   confirmLabel: string;
   cancelLabel: string;
   /** Runs when the rider confirms. The dialog stays open while it is pending, and if it fails. */
@@ -16,6 +18,7 @@ export interface ConfirmOptions extends Pick<NoticeProps, 'icon' | 'accent' | 't
 }
 
 export const ConfirmDialog = ({
+  warning,
   confirmLabel,
   cancelLabel,
   write,
@@ -41,6 +44,7 @@ export const ConfirmDialog = ({
 
   return (
     <Popup icon="trash-can" accent="danger" {...notice} onDismiss={onClose}>
+      {warning && !failure ? <Banner icon="triangle-exclamation" message={warning} /> : null}
       {failure && (
         <Banner
           icon="circle-exclamation"

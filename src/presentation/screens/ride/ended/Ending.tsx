@@ -3,6 +3,7 @@ import { useNavigation } from '@react-navigation/native';
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { formatCharge, wasEndedByRider } from '../../../../modules/rides';
+import { HelpButton } from '../../../../shared/components/help/HelpButton';
 import { RideStops } from '../../../../shared/components/ride/RideStops';
 import { TripTerms } from '../../../../shared/components/trip/TripTerms';
 import { Button, IconButton, Notice, Screen, Text } from '../../../../shared/components/ui';
@@ -77,6 +78,7 @@ export const Ending = ({ ride, onDone }: EndingProps): ReactElement => {
       </View>
       <TripTerms trip={ride.trip} />
       <RideStops ride={ride} />
+      <HelpButton ride={ride} />
     </Screen>
   );
 };

@@ -1,6 +1,7 @@
 import type { Ride } from '@kitna/core';
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
+import { HelpButton } from '../../../../shared/components/help/HelpButton';
 import { Button, Halo, Screen } from '../../../../shared/components/ui';
 import { space } from '../../../../shared/theme';
 import { useShortScreen } from '../../../../shared/hooks/useShortScreen';
@@ -22,6 +23,7 @@ export const Summary = ({ ride, onDone }: { ride: Ride; onDone: () => void }): R
       <RideStops ride={ride} />
       <RideRating ride={ride} />
       <OfflineBanner consequence="You can rate this ride later, in Your rides." />
+      <HelpButton ride={ride} />
     </Screen>
   );
 };

@@ -60,7 +60,11 @@ export const FormField = <Values extends FieldValues>({
         keyboardAppearance={dark ? 'dark' : 'light'}
         placeholderTextColor={colors.secondary}
         cursorColor={colors.primary}
-        style={[styles.input, { borderColor, color: colors.text, backgroundColor: colors.raised }]}
+        style={[
+          styles.input,
+          input.multiline && styles.multiline,
+          { borderColor, color: colors.text, backgroundColor: colors.raised },
+        ]}
       />
       <FieldError>{error?.message}</FieldError>
       {hint && !error ? (
@@ -83,5 +87,11 @@ const styles = StyleSheet.create({
     fontSize: 16,
     outlineStyle: 'solid',
     outlineWidth: 0,
+  },
+  multiline: {
+    height: 144,
+    paddingTop: space.md,
+    paddingBottom: space.md,
+    textAlignVertical: 'top',
   },
 });

@@ -141,7 +141,7 @@ export const MapSheetLayout = ({
 const styles = StyleSheet.create({
   fill: { flex: 1 },
   container: { flex: 1, overflow: 'hidden' },
-  left: { position: 'absolute', left: space.lg },
+  left: { position: 'absolute', left: space.lg, flexDirection: 'row', gap: space.sm },
   right: { position: 'absolute', right: space.lg, flexDirection: 'row', gap: space.sm },
   roundedTop: { borderTopLeftRadius: radius.sheet, borderTopRightRadius: radius.sheet },
   surface: { boxShadow: floatingShadow },

@@ -1,0 +1,4 @@
+export { createDecisionWrite, watchComplaints } from './complaints';
+export * from './complaintText';
+export * from './hooks';
+export * from './useComplaintForm';

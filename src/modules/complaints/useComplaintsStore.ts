@@ -1,0 +1,26 @@
+import type { Complaint } from '@kitna/core';
+import type { LiveResult, LiveStatus } from '../../infrastructure/liveQuery';
+import { createPersistedStore } from '../../infrastructure/stores';
+
+interface ComplaintsState {
+  /** Newest first. */
+  complaints: Complaint[];
+  status: LiveStatus;
+  takesComplaintsByPartnerId: Partial<Record<string, boolean>>;
+  receiveComplaints: (result: LiveResult<Complaint[]>) => void;
+  setTakesComplaints: (partnerId: string, takesComplaints: boolean) => void;
+}
+
+export const useComplaintsStore = createPersistedStore<ComplaintsState>(
+  set => ({
+    complaints: [],
+    status: 'loading',
+    takesComplaintsByPartnerId: {},
+    receiveComplaints: ({ data: complaints = [], status }) => set({ complaints, status }),
+    setTakesComplaints: (partnerId, takesComplaints) =>
+      set(({ takesComplaintsByPartnerId: previous }) => ({
+        takesComplaintsByPartnerId: { ...previous, [partnerId]: takesComplaints },
+      })),
+  }),
+  { name: 'complaints', version: 1, partialize: ({ complaints }) => ({ complaints }) },
+);

@@ -1,0 +1,55 @@
+import { COMPLAINT_TITLES, isAnswerOverdue, type Complaint } from '@kitna/core';
+import type { ReactElement } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { Badge, Text } from '../../../shared/components/ui';
+import { radius, space, useTheme, type Accent } from '../../../shared/theme';
+import { ComplaintActions } from './ComplaintActions';
+import { ComplaintTimeline } from './ComplaintTimeline';
+
+const BADGES: Record<Complaint['status'] | 'overdue', { label: string; accent: Accent }> = {
+  sending: { label: 'Sending', accent: 'warning' },
+  sent: { label: 'Sent', accent: 'warning' },
+  overdue: { label: 'Overdue', accent: 'danger' },
+  answered: { label: 'Answered', accent: 'warning' },
+  resolved: { label: 'Resolved', accent: 'primary' },
+  closed: { label: 'Closed', accent: 'primary' },
+};
+
+interface ComplaintCardProps {
+  complaint: Complaint;
+  now: number;
+}
+
+export const ComplaintCard = ({ complaint, now }: ComplaintCardProps): ReactElement => {
+  const { colors } = useTheme();
+  return (
+    <View style={[styles.card, { borderColor: colors.line }]}>
+      <View style={styles.summary}>
+        <View style={styles.header}>
+          <Text variant="strong" role="heading" style={styles.title}>
+            {COMPLAINT_TITLES[complaint.category]}
+          </Text>
+          <Badge {...BADGES[isAnswerOverdue(complaint, now) ? 'overdue' : complaint.status]} />
+        </View>
+        <Text variant="small" color="secondary" selectable>
+          {complaint.description}
+        </Text>
+      </View>
+      <ComplaintTimeline complaint={complaint} now={now} />
+      <ComplaintActions key={complaint.status} complaint={complaint} now={now} />
+    </View>
+  );
+};
+
+const styles = StyleSheet.create({
+  card: { gap: space.md, padding: space.lg, borderWidth: 1, borderRadius: radius.control },
+  summary: { gap: space.xs },
+  header: {
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    alignItems: 'center',
+    justifyContent: 'space-between',
+    gap: space.xs,
+  },
+  title: { flexShrink: 1 },
+});
