@@ -33,6 +33,7 @@ export function isLatin(word: string): boolean {
 const SOUND_RULES: Rules = [
   [/tion/g, 'san'],
   [/ght/g, 't'],
+  [/^chr(?=[io])/, 'kr'],
   [/d?ge$/, 'j'],
   [/c(?=[eiy])/g, 's'],
   [/c(?!c?h)|q/g, 'k'],

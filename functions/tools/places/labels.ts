@@ -1,17 +1,17 @@
 import { CODE_MARK } from '../../src/places/index/indexFiles';
 import {
-  isAirport,
   isArea,
   isWellKnown,
   kmBetween,
   TERMINAL_TO_AIRPORT_KM,
 } from '../../src/places/placeData';
-import { FILLER_WORDS } from '../../src/places/text/wordLists';
+import { FILLER_WORDS, toWordSet } from '../../src/places/text/wordLists';
 import { getBaseName } from './mergeDuplicates';
 import type { PlaceRow } from './placeFile';
 
 const CODED_KINDS = new Set(['airport', 'rail_station']);
 const MAX_JOINED_WORDS = 3;
+const SUFFIX_WORDS = toWordSet('railway metro station junction international domestic airport');
 
 /** The words of one name that a place is found by. */
 export type Label = string[];
@@ -31,22 +31,23 @@ function removeDuplicates(labels: Label[]): Label[] {
   return [...labelsByText.values()].filter(label => label.length > 0);
 }
 
-/** "karolbagh", so that a name typed as one word can still be misspelt or transliterated. */
-function getJoinedLabel(row: PlaceRow, splitWords: SplitWords): Label {
-  if (row.kind === 'pincode' || isAirport(row) || !(isArea(row) || isWellKnown(row))) return [];
-  const words = splitWords(getBaseName(row.name, row.kind));
-  const joined = words.join('');
-  return words.length > 1 && words.length <= MAX_JOINED_WORDS && /^[a-z]+$/.test(joined)
-    ? [joined, ...splitWords(row.name).slice(words.length)]
-    : [];
+/** "karolbagh metro station", so that a name typed as one word can be misspelt or transliterated. */
+function joinWords(words: string[]): Label {
+  const length = words.findLastIndex(word => !SUFFIX_WORDS.has(word)) + 1;
+  const joined = words.slice(0, length).join('');
+  const canJoin = length > 1 && length <= MAX_JOINED_WORDS && /^[a-z]+$/.test(joined);
+  return canJoin ? [joined, ...words.slice(length)] : [];
 }
 
 function getOwnLabels(row: PlaceRow, splitWords: SplitWords): Label[] {
-  const toLabel = (name: string): Label => splitWords(name).filter(word => !FILLER_WORDS.has(word));
-  const aliasLabels = row.aliases.map(alias =>
-    isCode(alias, row.kind) ? [CODE_MARK + alias.toLowerCase()] : toLabel(alias),
-  );
-  return removeDuplicates([toLabel(row.name), ...aliasLabels, getJoinedLabel(row, splitWords)]);
+  const codes = row.aliases.filter(alias => isCode(alias, row.kind));
+  const names = [row.name, ...row.aliases.filter(alias => !codes.includes(alias))].map(splitWords);
+  const hasJoinedLabels = row.kind !== 'pincode' && (isArea(row) || isWellKnown(row));
+  return removeDuplicates([
+    ...names.map(words => words.filter(word => !FILLER_WORDS.has(word))),
+    ...codes.map(code => [CODE_MARK + code.toLowerCase()]),
+    ...(hasJoinedLabels ? names.map(joinWords) : []),
+  ]);
 }
 
 /**

@@ -1,6 +1,6 @@
 import type { Point } from '@kitna/core';
 import type { PlaceSummary } from '../index/placeTable';
-import { isAirport, isArea, isInCircle, isWellKnown, type Circle } from '../placeData';
+import { isAirport, isArea, isInCircle, isNotable, isWellKnown, type Circle } from '../placeData';
 import type { Address } from '../text/address';
 import { splitSubdivisions } from '../text/subdivisions';
 import { hasNameWord, SECTOR_WORDS, WordClass } from '../text/wordClasses';
@@ -14,8 +14,7 @@ import {
   getSpanWords,
   isWholePart,
   keepLongest,
-  rankMentions,
-  type Mention,
+  preferAreas, rankMentions, type Mention,
   type Span,
 } from './mentions';
 import { isCredibleLocally } from './nameSearch';
@@ -26,7 +25,7 @@ import { toResults, type SearchContext, type SearchResult } from './searchContex
 import { QUALITY } from './terms';
 
 /** How far from the centre of a locality or a PIN code a place in it can be. */
-const AREA_RADIUS_KM = 4;
+const AREA_RADIUS_KM = 3.5;
 
 /** An address names its building in one of its first parts. */
 const MAX_PARTS_TO_SEARCH = 3;
@@ -36,6 +35,11 @@ interface PhraseResults {
   leading: SearchResult[];
   /** No better than the locality: a road through it, or one of its many banks. */
   trailing: SearchResult[];
+}
+
+/** Whether the mention says where the rest of the text is: "Jayanagar" in "apollo jayanagar". */
+function isAnchor(mention: Mention): boolean {
+  return mention.namesArea || (mention.place.kind === 'road' && !isWholePart(mention));
 }
 
 /** Finds the most precise known place that an address names, followed by the areas around it. */
@@ -51,7 +55,8 @@ export class AddressSearch {
     const allMentions = address.parts.flatMap(part => findMentions(part, context.matcher));
     this.scope = findAddressScope(address, allMentions, context);
     const { cityMentions, origin, pincodePlace } = this.scope;
-    const mentions = keepLongest(allMentions.filter(({ place }) => this.isInScope(place))).filter(
+    const inScope = allMentions.filter(({ place }) => this.isInScope(place));
+ const mentions = keepLongest(preferAreas(inScope)).filter(
       mention =>
         mention.place.kind !== 'city' && !cityMentions.some(city => containsSpan(city, mention)),
     );
@@ -71,20 +76,17 @@ export class AddressSearch {
 
   listResults(): SearchResult[] {
     const { cityMentions, pincodePlace } = this.scope;
-    const areaMentions = this.mentions.filter(({ namesArea }) => namesArea);
+    const areaMentions = this.mentions.filter(isAnchor);
     const phrasesByPart = this.address.parts
       .map(part => listPhrases(part, cityMentions, areaMentions))
       .filter(phrases => phrases.length > 0);
     const phrases = phrasesByPart.slice(0, MAX_PARTS_TO_SEARCH).flat();
     const byPhrase = phrases.map(phrase => this.searchPhrase(phrase, phrasesByPart.length === 1));
-    const results = [
-      ...byPhrase.flatMap(({ leading }) => leading),
+    const parents = toResults(phrases.flatMap(phrase => this.findParent(phrase)), true);
+ const results = [ ...byPhrase.flatMap(({ leading }) => leading), ...parents.filter(({ place }) => !isArea(place)),
       ...toResults(this.findSubdivision(areaMentions[0]), true),
       ...toResults(this.mentions, true),
-      ...toResults(
-        phrases.flatMap(phrase => this.findParent(phrase)),
-        true,
-      ),
+      ...parents,
       ...toResults(pincodePlace ? [{ place: pincodePlace }] : [], true),
       ...byPhrase.flatMap(({ trailing }) => trailing),
     ];
@@ -99,7 +101,7 @@ export class AddressSearch {
 
   /** The locality or PIN code that the rest of the address puts `phrase` in. */
   private findArea(phrase: Span): Circle | undefined {
-    const mention = this.mentions.find(other => other.namesArea && !areOverlapping(other, phrase));
+    const mention = this.mentions.find(other => isAnchor(other) && !areOverlapping(other, phrase));
     const center = mention?.place ?? this.scope.pincodePlace;
     return center && { center, radiusKm: AREA_RADIUS_KM };
   }
@@ -153,9 +155,13 @@ export class AddressSearch {
   /** Joins "Sector 14" or "5th Block" to the locality or city that the address names elsewhere. */
   private findSubdivision(areaMention: Mention | undefined): RankedMatch[] {
     const [cityMention] = this.scope.cityMentions;
-    const subdivisions = this.address.parts.flatMap(
-      ({ words }) => splitSubdivisions(words).subdivisions,
-    );
+    const isSector = (words: string[]): boolean => words.some(word => SECTOR_WORDS.has(word));
+    // The "east" of "East Point College, Andheri" is no side of Andheri.
+    const subdivisions = this.address.parts.flatMap(part => {
+      const split = splitSubdivisions(part.words);
+      const isOfArea = part === areaMention?.part || split.baseWords.length === 0;
+      return split.subdivisions.filter(words => isOfArea || isSector(words));
+    });
     const isExact = (match: LabelMatch): boolean =>
       isWholeName(match) && match.quality >= QUALITY.oneTypo && match.place.kind !== 'road';
     const inArea = subdivisions.slice(-MAX_PARTS_TO_SEARCH).flatMap(words => {
@@ -163,7 +169,7 @@ export class AddressSearch {
       const area = { center: areaMention.place, radiusKm: 2 * AREA_RADIUS_KM };
       return this.findByName([...getSpanWords(areaMention), ...words], area, isExact).slice(0, 1);
     });
-    const sector = subdivisions.find(words => words.some(word => SECTOR_WORDS.has(word)));
+    const sector = subdivisions.find(isSector);
     if (inArea.length > 0 || !sector) return inArea;
 
     const center = areaMention?.place ?? this.scope.pincodePlace;
@@ -193,7 +199,7 @@ export class AddressSearch {
     const accepts = (match: LabelMatch): boolean =>
       match.quality >= QUALITY.oneTypo &&
       (isAirport(match.place) ||
-        (isWholeName(match) && (isArea(match.place) || isWellKnown(match.place))));
+        (isWholeName(match) && isNotable(match.place)));
     return this.findByName(baseWords, this.findArea(phrase), accepts).slice(0, 1);
   }
 

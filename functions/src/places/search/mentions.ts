@@ -20,7 +20,7 @@ const POINTS = {
   stationAsArea: -15,
   wholePart: 12,
   corroborated: 40,
-  spot: 8,
+  spot: 12,
   context: -10,
   road: -15,
   position: 15,
@@ -67,6 +67,15 @@ export function containsSpan(outer: Span, inner: Span): boolean {
 export function keepLongest(mentions: Mention[]): Mention[] {
   return mentions.filter(
     inner => !mentions.some(outer => containsSpan(outer, inner) && !containsSpan(inner, outer)),
+  );
+}
+
+/** A station stands in for its area only where the data has no area of that name. */
+export function preferAreas(mentions: Mention[]): Mention[] {
+  return mentions.filter(
+    mention =>
+      mention.namesArea === isArea(mention.place) ||
+      !mentions.some(other => isArea(other.place) && areOverlapping(other, mention) && areCorroborating(other.place, mention.place)),
   );
 }
 
@@ -141,9 +150,11 @@ export function areCorroborating(a: Point, b: Point): boolean {
   return kmBetween(a, b) <= CORROBORATION_KM;
 }
 
-function getKindPoints({ place, namesArea }: Mention): number {
+function getKindPoints({ place, namesArea }: Mention, isCorroborated: boolean): number {
   if (namesArea) return isArea(place) ? 0 : POINTS.stationAsArea;
-  return place.kind === 'road' ? POINTS.road : POINTS.spot;
+  if (place.kind === 'road') return POINTS.road;
+ // A hospital far from the locality that the text names is another branch.
+ return isCorroborated ? POINTS.spot : -POINTS.spot;
 }
 
 interface MentionContext {
@@ -170,7 +181,7 @@ export function rankMentions(mentions: Mention[], context: MentionContext): Ment
       (isWholePart(mention) ? POINTS.wholePart : 0) +
       (isCorroborated ? POINTS.corroborated : 0) +
       (part.isContext ? POINTS.context : 0) +
-      getKindPoints(mention) +
+      getKindPoints(mention, isCorroborated) +
       // An address goes from narrow to wide, and a narrow name is the more likely to have namesakes.
       (isCorroborated ? -1 : 1) * (parts.indexOf(part) / parts.length) * POINTS.position;
     return { ...mention, points, isCorroborated };
