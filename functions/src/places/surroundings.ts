@@ -1,14 +1,7 @@
 import type { FoundPlace, Point } from '@kitna/core';
 import type { IndexMetadata } from './index/indexFiles';
 import type { PlaceSummary, PlaceTable } from './index/placeTable';
-import {
-  isAirport,
-  isArea,
-  isWellKnown,
-  kmBetween,
-  TERMINAL_TO_AIRPORT_KM,
-  type Place,
-} from './placeData';
+import { isAirport, isArea, kmBetween, TERMINAL_TO_AIRPORT_KM, type Place } from './placeData';
 import { findServiceArea } from './search/regions';
 
 const RIGHT_THERE_KM = 0.06;
@@ -102,7 +95,7 @@ export class Surroundings {
       return this.findNearest(spot, TERMINAL_TO_AIRPORT_KM, ['airport'])?.name;
     }
     if (isArea(spot) || spot.kind === 'airport') return undefined;
-    const localities = this.findAround(spot, LOCALITY_KM, NEIGHBOURHOOD_KINDS).filter(isWellKnown);
+    const localities = this.findWellKnownLocalities(spot);
     const locality = this.chooseBestKnown(localities, spot, LOCALITY_KM);
     if (!locality || locality.name === town || spot.name.includes(locality.name)) return undefined;
     return this.getTownNames(locality)[0] === town ? locality.name : undefined;
@@ -110,7 +103,7 @@ export class Surroundings {
 
   private findNearestPincode(point: Point, accepts: (place: Place) => boolean): string | undefined {
     const candidates = [
-      ...this.findAround(point, LOCALITY_KM, NEIGHBOURHOOD_KINDS).filter(isWellKnown),
+      ...this.findWellKnownLocalities(point),
       ...this.findAround(point, PIN_CODE_KM, ['pincode']),
     ];
     for (const candidate of sortByDistance(candidates, point)) {
@@ -137,6 +130,11 @@ export class Surroundings {
       .slice(0, MAX_CANDIDATES)
       .map(place => this.places.readPlace(place))
       .sort((a, b) => getRemoteness(a) - getRemoteness(b))[0];
+  }
+
+  private findWellKnownLocalities(center: Point): PlaceSummary[] {
+    const circle = { center, radiusKm: LOCALITY_KM };
+    return NEIGHBOURHOOD_KINDS.flatMap(kind => this.places.findWellKnownOfKind(kind, circle));
   }
 
   private findAround(center: Point, radiusKm: number, kinds: string[]): PlaceSummary[] {

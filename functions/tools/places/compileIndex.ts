@@ -4,7 +4,7 @@ import {
   type IndexMetadata,
   type PlaceRecord,
 } from '../../src/places/index/indexFiles';
-import { addTo, isNotable } from '../../src/places/placeData';
+import { addTo, isNotable, isWellKnown } from '../../src/places/placeData';
 import { classifyWord } from '../../src/places/text/wordClasses';
 import { KIND_NAMES, SYNONYMS } from '../../src/places/text/wordLists';
 import { outlineOf, soundOf, wordsOf } from '../../src/places/words';
@@ -54,6 +54,7 @@ export function compileIndex(
 ): CompiledIndex {
   const places = rows.toSorted((a, b) => a.lat - b.lat);
   const notableFlags = places.map(isNotable);
+  const wellKnownFlags = places.map(isWellKnown);
   const synonyms = [
     ...SYNONYMS,
     ...places.filter(row => row.kind === 'city').map(listOneWordNames),
@@ -84,6 +85,7 @@ export function compileIndex(
         labels.flatMap(label => [...label.flatMap(word => wordIds.get(word) ?? []), LABEL_END]),
       ),
       placesByKind: byKind.lists,
+      wellKnownPlacesByKind: byKind.lists.map(ids => ids.filter(id => wellKnownFlags[id])),
       notablePlacesByWord,
       minorPlacesByWord: byWord.lists.map(ids => ids.filter(id => !notableFlags[id])),
       wordsBySound: bySound.lists,

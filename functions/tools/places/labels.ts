@@ -1,10 +1,5 @@
 import { CODE_MARK } from '../../src/places/index/indexFiles';
-import {
-  isArea,
-  isWellKnown,
-  kmBetween,
-  TERMINAL_TO_AIRPORT_KM,
-} from '../../src/places/placeData';
+import { isArea, isWellKnown, kmBetween, TERMINAL_TO_AIRPORT_KM } from '../../src/places/placeData';
 import { FILLER_WORDS, toWordSet } from '../../src/places/text/wordLists';
 import { getBaseName } from './mergeDuplicates';
 import type { PlaceRow } from './placeFile';

@@ -1,6 +1,7 @@
-import { openSync, readFileSync, readSync } from 'node:fs';
+import { readFileSync } from 'node:fs';
 import path from 'node:path';
 import type { CityRow } from '../cityFile';
+import { IntegerFile, OpenFile, TextFile } from './pagedFiles';
 import { ListTable, StringTable } from './tables';
 
 /** The build writes this directory beside the functions' bundle, and the first search reads it. */
@@ -35,6 +36,7 @@ export interface CompiledIndex {
     /** By place id: the word ids of its name and of each alias. */
     labels: number[][];
     placesByKind: number[][];
+    wellKnownPlacesByKind: number[][];
     notablePlacesByWord: number[][];
     minorPlacesByWord: number[][];
     wordsBySound: number[][];
@@ -45,47 +47,44 @@ export interface CompiledIndex {
   records: PlaceRecord[];
 }
 
-/** Opens the files of a `CompiledIndex`. They are used as they lie in memory, with no parsing. */
+/** Opens the files of a `CompiledIndex`. Only the metadata is read at once. */
 export class IndexFiles {
   readonly metadata: IndexMetadata;
   private readonly directory: string;
 
   constructor(parentDirectory: string) {
     this.directory = path.join(parentDirectory, INDEX_DIRECTORY);
-    this.metadata = JSON.parse(this.readBytes(METADATA_FILE).toString()) as IndexMetadata;
+    const json = readFileSync(path.join(this.directory, METADATA_FILE), 'utf8');
+    this.metadata = JSON.parse(json) as IndexMetadata;
   }
 
-  readColumn(name: keyof CompiledIndex['columns']): Int32Array {
-    return this.readIntegers(`${name}.values`);
+  openColumn(name: keyof CompiledIndex['columns']): IntegerFile {
+    return new IntegerFile(this.openValues(name));
   }
 
-  readLists(name: keyof CompiledIndex['lists']): ListTable {
-    return new ListTable(this.readIntegers(`${name}.offsets`), this.readIntegers(`${name}.values`));
+  openLists(name: keyof CompiledIndex['lists']): ListTable {
+    return new ListTable(this.openOffsets(name), new IntegerFile(this.openValues(name)));
   }
 
-  readStrings(name: keyof CompiledIndex['strings']): StringTable {
-    const text = this.readBytes(`${name}.values`).toString('utf16le');
-    return new StringTable(this.readIntegers(`${name}.offsets`), text);
+  openStrings(name: keyof CompiledIndex['strings']): StringTable {
+    return new StringTable(this.openOffsets(name), new TextFile(this.openValues(name)));
   }
 
-  /** The records are the largest file and a search needs few of them, so they stay on disk. */
   openRecords(): (placeId: number) => PlaceRecord {
-    const offsets = this.readIntegers('records.offsets');
-    const descriptor = openSync(path.join(this.directory, 'records.values'), 'r');
+    const offsets = this.openOffsets('records');
+    const file = this.openValues('records');
     return placeId => {
-      const position = offsets[placeId] ?? 0;
-      const bytes = Buffer.allocUnsafe((offsets[placeId + 1] ?? 0) - position);
-      readSync(descriptor, bytes, { position });
-      return JSON.parse(bytes.toString()) as PlaceRecord;
+      const position = offsets.getValue(placeId);
+      const bytes = Buffer.allocUnsafe(offsets.getValue(placeId + 1) - position);
+      return JSON.parse(file.readInto(bytes, position).toString()) as PlaceRecord;
     };
   }
 
-  private readIntegers(file: string): Int32Array {
-    const { buffer, byteOffset, length } = this.readBytes(file);
-    return new Int32Array(buffer, byteOffset, length / Int32Array.BYTES_PER_ELEMENT);
+  private openOffsets(name: string): IntegerFile {
+    return new IntegerFile(new OpenFile(path.join(this.directory, `${name}.offsets`)));
   }
 
-  private readBytes(file: string): Buffer {
-    return readFileSync(path.join(this.directory, file));
+  private openValues(name: string): OpenFile {
+    return new OpenFile(path.join(this.directory, `${name}.values`));
   }
 }

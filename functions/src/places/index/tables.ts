@@ -1,3 +1,5 @@
+import type { IntegerFile, TextFile } from './pagedFiles';
+
 /** A half-open range of indexes. */
 export interface Range {
   start: number;
@@ -19,26 +21,26 @@ export function findLowerBound(
   return low;
 }
 
-/** Lists of integers, stored end to end so that loading them creates no objects. */
+/** Lists of integers, stored end to end. */
 export class ListTable {
   constructor(
-    private readonly offsets: Int32Array,
-    readonly values: Int32Array,
+    private readonly offsets: IntegerFile,
+    readonly values: IntegerFile,
   ) {}
 
   /** Where list `id` is in `values`. */
   getRange(id: number): Range {
-    return { start: this.offsets[id] ?? 0, end: this.offsets[id + 1] ?? 0 };
+    return { start: this.offsets.getValue(id), end: this.offsets.getValue(id + 1) };
   }
 
   getLength(id: number): number {
-    return (this.offsets[id + 1] ?? 0) - (this.offsets[id] ?? 0);
+    return this.offsets.getValue(id + 1) - this.offsets.getValue(id);
   }
 
   getList(id: number): number[] {
     const { start, end } = this.getRange(id);
     const list: number[] = [];
-    for (let index = start; index < end; index++) list.push(this.values[index] ?? 0);
+    for (let index = start; index < end; index++) list.push(this.values.getValue(index));
     return list;
   }
 }
@@ -48,14 +50,14 @@ export class StringTable {
   readonly allIds: Range;
 
   constructor(
-    private readonly offsets: Int32Array,
-    private readonly text: string,
+    private readonly offsets: IntegerFile,
+    private readonly text: TextFile,
   ) {
     this.allIds = { start: 0, end: offsets.length - 1 };
   }
 
   getString(id: number): string {
-    return this.text.slice(this.offsets[id], this.offsets[id + 1]);
+    return this.text.getText(this.offsets.getValue(id), this.offsets.getValue(id + 1));
   }
 
   findId(value: string, range = this.allIds): number | undefined {

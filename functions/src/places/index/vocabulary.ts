@@ -1,6 +1,7 @@
 import { addTo } from '../placeData';
-import { WordClass } from '../text/wordClasses';
+import type { WordClass } from '../text/wordClasses';
 import type { IndexFiles } from './indexFiles';
+import type { IntegerFile } from './pagedFiles';
 import type { ListTable, Range, StringTable } from './tables';
 
 const LETTERS = [...'abcdefghijklmnopqrstuvwxyz'];
@@ -22,18 +23,18 @@ export class Vocabulary {
   private readonly words: StringTable;
   private readonly sounds: StringTable;
   private readonly outlines: StringTable;
-  private readonly wordClasses: Int32Array;
+  private readonly wordClasses: IntegerFile;
   private readonly wordsBySound: ListTable;
   private readonly soundsByOutline: ListTable;
   private readonly synonyms = new Map<string, string[]>();
 
   constructor(files: IndexFiles) {
-    this.words = files.readStrings('words');
-    this.sounds = files.readStrings('sounds');
-    this.outlines = files.readStrings('outlines');
-    this.wordClasses = files.readColumn('wordClasses');
-    this.wordsBySound = files.readLists('wordsBySound');
-    this.soundsByOutline = files.readLists('soundsByOutline');
+    this.words = files.openStrings('words');
+    this.sounds = files.openStrings('sounds');
+    this.outlines = files.openStrings('outlines');
+    this.wordClasses = files.openColumn('wordClasses');
+    this.wordsBySound = files.openLists('wordsBySound');
+    this.soundsByOutline = files.openLists('soundsByOutline');
     for (const group of files.metadata.synonyms) {
       for (const word of group) group.forEach(other => addTo(this.synonyms, word, other));
     }
@@ -44,7 +45,7 @@ export class Vocabulary {
   }
 
   getClass(id: number): WordClass {
-    return this.wordClasses[id] ?? WordClass.Name;
+    return this.wordClasses.getValue(id);
   }
 
   getSynonyms(word: string): string[] {
@@ -55,8 +56,8 @@ export class Vocabulary {
     return this.words.findId(word);
   }
 
-  findByPrefix(prefix: string): number[] {
-    return listIds(this.words.findPrefixRange(prefix));
+  findPrefixRange(prefix: string): Range {
+    return this.words.findPrefixRange(prefix);
   }
 
   findBySound(sound: string): number[] {

@@ -53,8 +53,8 @@ function findPincodePlace(
 function canNameRegion(mention: Mention, address: Address): boolean {
   const { place, part, start, quality } = mention;
   const [firstWord = '', secondWord] = getSpanWords(mention);
- // Gandhi Nagar and Sri Nagar are localities of many cities.
- if (secondWord === 'nagar' && address.state === undefined) return false;
+  // Gandhi Nagar and Sri Nagar are localities of many cities.
+  if (secondWord === 'nagar' && address.state === undefined) return false;
   const isLongWord = isLatin(firstWord) && firstWord.length >= MIN_UNMISTAKABLE_LENGTH;
   if (quality < QUALITY.longestPrefix && !isLongWord) return false;
   if (place.kind === 'city')
@@ -63,7 +63,12 @@ function canNameRegion(mention: Mention, address: Address): boolean {
   if (quality < QUALITY.synonym && address.parts.length === 1) return false;
   const isLastPart = part === address.parts.at(-1);
   if (place.kind === 'locality')
-    return isLastPart && (address.parts.length > 1 || address.hasUnit) && isWholePart(mention) && isWellKnown(place);
+    return (
+      isLastPart &&
+      (address.parts.length > 1 || address.hasUnit) &&
+      isWholePart(mention) &&
+      isWellKnown(place)
+    );
   if (place.kind !== 'town') return false;
   if (isWholePart(mention)) return isLastPart || part !== address.parts[0];
   const isUnmistakable = isLongWord && place.importance >= MIN_UNMISTAKABLE_IMPORTANCE;
@@ -96,7 +101,7 @@ function chooseRegionMention(
   );
   const last =
     candidates.findLast(({ place, part }) => place.kind === 'city' && part !== address.parts[0]) ??
- candidates.findLast(mention => mention.place.kind === 'city' || isInState(mention));
+    candidates.findLast(mention => mention.place.kind === 'city' || isInState(mention));
   const namesakes = candidates.filter(mention => last && containsSpan(last, mention));
   const scored = namesakes.map(mention => ({
     mention,

@@ -14,7 +14,9 @@ import {
   getSpanWords,
   isWholePart,
   keepLongest,
-  preferAreas, rankMentions, type Mention,
+  preferAreas,
+  rankMentions,
+  type Mention,
   type Span,
 } from './mentions';
 import { isCredibleLocally } from './nameSearch';
@@ -56,7 +58,7 @@ export class AddressSearch {
     this.scope = findAddressScope(address, allMentions, context);
     const { cityMentions, origin, pincodePlace } = this.scope;
     const inScope = allMentions.filter(({ place }) => this.isInScope(place));
- const mentions = keepLongest(preferAreas(inScope)).filter(
+    const mentions = keepLongest(preferAreas(inScope)).filter(
       mention =>
         mention.place.kind !== 'city' && !cityMentions.some(city => containsSpan(city, mention)),
     );
@@ -82,8 +84,13 @@ export class AddressSearch {
       .filter(phrases => phrases.length > 0);
     const phrases = phrasesByPart.slice(0, MAX_PARTS_TO_SEARCH).flat();
     const byPhrase = phrases.map(phrase => this.searchPhrase(phrase, phrasesByPart.length === 1));
-    const parents = toResults(phrases.flatMap(phrase => this.findParent(phrase)), true);
- const results = [ ...byPhrase.flatMap(({ leading }) => leading), ...parents.filter(({ place }) => !isArea(place)),
+    const parents = toResults(
+      phrases.flatMap(phrase => this.findParent(phrase)),
+      true,
+    );
+    const results = [
+      ...byPhrase.flatMap(({ leading }) => leading),
+      ...parents.filter(({ place }) => !isArea(place)),
       ...toResults(this.findSubdivision(areaMentions[0]), true),
       ...toResults(this.mentions, true),
       ...parents,
@@ -198,8 +205,7 @@ export class AddressSearch {
       return [];
     const accepts = (match: LabelMatch): boolean =>
       match.quality >= QUALITY.oneTypo &&
-      (isAirport(match.place) ||
-        (isWholeName(match) && isNotable(match.place)));
+      (isAirport(match.place) || (isWholeName(match) && isNotable(match.place)));
     return this.findByName(baseWords, this.findArea(phrase), accepts).slice(0, 1);
   }
 

@@ -1,7 +1,7 @@
 import type { PlaceSummary } from '../index/placeTable';
 import type { Vocabulary } from '../index/vocabulary';
 import { WordClass } from '../text/wordClasses';
-import type { Term } from './terms';
+import { getQuality, type Term } from './terms';
 
 /** The share of a fit that depends on how much of the place's name was typed. */
 const WHOLE_NAME_SHARE = 0.35;
@@ -32,7 +32,7 @@ function findBestIndex(label: number[], term: Term, usedIndexes: number[]): numb
   let bestIndex = -1;
   let bestQuality = 0;
   for (let index = 0; index < label.length; index++) {
-    const quality = term.qualities.get(label[index] ?? -1) ?? 0;
+    const quality = getQuality(term, label[index] ?? -1);
     if (quality <= bestQuality || usedIndexes.includes(index)) continue;
     bestIndex = index;
     bestQuality = quality;
@@ -54,7 +54,7 @@ export function matchLabel(
   let orderFactor = 1;
   for (const term of terms) {
     const index = findBestIndex(label, term, usedIndexes);
-    const nameQuality = index < 0 ? 0 : (term.qualities.get(label[index] ?? -1) ?? 0);
+    const nameQuality = getQuality(term, label[index] ?? -1);
     const kindQuality = (term.kindQualities.get(place.kind) ?? 0) * IMPLIED_KIND_FACTOR;
     const quality = Math.max(nameQuality, kindQuality);
     if (quality === 0) return undefined;

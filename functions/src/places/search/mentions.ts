@@ -75,7 +75,12 @@ export function preferAreas(mentions: Mention[]): Mention[] {
   return mentions.filter(
     mention =>
       mention.namesArea === isArea(mention.place) ||
-      !mentions.some(other => isArea(other.place) && areOverlapping(other, mention) && areCorroborating(other.place, mention.place)),
+      !mentions.some(
+        other =>
+          isArea(other.place) &&
+          areOverlapping(other, mention) &&
+          areCorroborating(other.place, mention.place),
+      ),
   );
 }
 
@@ -153,8 +158,8 @@ export function areCorroborating(a: Point, b: Point): boolean {
 function getKindPoints({ place, namesArea }: Mention, isCorroborated: boolean): number {
   if (namesArea) return isArea(place) ? 0 : POINTS.stationAsArea;
   if (place.kind === 'road') return POINTS.road;
- // A hospital far from the locality that the text names is another branch.
- return isCorroborated ? POINTS.spot : -POINTS.spot;
+  // A hospital far from the locality that the text names is another branch.
+  return isCorroborated ? POINTS.spot : -POINTS.spot;
 }
 
 interface MentionContext {

@@ -45,7 +45,7 @@ export class NameMatcher {
     if (query.words.length === 0 || query.words.length > MAX_NAME_WORDS) return [];
     const ranking = new Ranking(query.origin);
     for (const terms of this.listSpacings(query.words)) {
-      if (terms.some(term => term.qualities.size === 0)) continue;
+      if (terms.some(term => term.qualities.size === 0 && !term.shortPrefixIds)) continue;
       this.rankByKind(terms, query, ranking);
       this.rankByLabel(terms, query, ranking);
     }
@@ -89,8 +89,10 @@ export class NameMatcher {
 
   /** The term to look places up by. A word for a kind may be absent from the name, so it is last. */
   private findRarestTerm(terms: Term[]): Term {
-    const nameTerms = terms.filter(term => term.kindQualities.size === 0);
-    const counted = (nameTerms.length > 0 ? nameTerms : terms).map(term => {
+    const listedTerms = terms.filter(term => !term.shortPrefixIds);
+    const nameTerms = listedTerms.filter(term => term.kindQualities.size === 0);
+    const candidates = [nameTerms, listedTerms].find(list => list.length > 0) ?? terms;
+    const counted = candidates.map(term => {
       let placeCount = 0;
       for (const id of term.qualities.keys()) placeCount += this.places.countWithWord(id);
       return { term, placeCount };

@@ -20,7 +20,7 @@ export function isCredibleLocally(match: LabelMatch): boolean {
 }
 
 function isNamedInFull(match: LabelMatch): boolean {
- return isWholeName(match) && match.quality >= QUALITY.longestPrefix;
+  return isWholeName(match) && match.quality >= QUALITY.longestPrefix;
 }
 
 function isCredibleAtDistance(match: LabelMatch, words: string[]): boolean {
@@ -45,9 +45,12 @@ export function findLocalMatches(words: string[], context: SearchContext): Ranke
   // "West" may be the start of West Mambalam, but it does not name Bandra West.
   const mustStartName =
     !isNumberedSector && words.every(word => classifyWord(word) === WordClass.Designator);
-  const matches = context.matcher.findByName({ words, circle: context.homeRegion,
+  const matches = context.matcher.findByName({
+    words,
+    circle: context.homeRegion,
     origin: context.near,
-    accepts: match => isCredibleLocally(match) && (match.isStart || !mustStartName) });
+    accepts: match => isCredibleLocally(match) && (match.isStart || !mustStartName),
+  });
   // A text that is some place's name has no typo.
   const isKnownName = matches.some(isNamedInFull);
   return matches.filter(({ quality }) => !isKnownName || quality >= QUALITY.sameSound);
@@ -72,7 +75,7 @@ export function findDistantMatches(words: string[], context: SearchContext): Dis
     accepts: match =>
       isCredibleAtDistance(match, words) && !isInCircle(match.place, context.homeRegion),
   });
-  
+
   const prominent = matches.filter(match => {
     const { place } = match;
     if (!isIntercity(place))
@@ -82,7 +85,10 @@ export function findDistantMatches(words: string[], context: SearchContext): Dis
         place.importance >= FAMOUS_IMPORTANCE &&
         isNamedInFull(match)
       );
-    return (place.kind === 'city' && words.every(isLatin)) || (isNamedInFull(match) && (isArea(place) || isWellKnown(place)));
+    return (
+      (place.kind === 'city' && words.every(isLatin)) ||
+      (isNamedInFull(match) && (isArea(place) || isWellKnown(place)))
+    );
   });
   // A rider who means one of several distant namesakes adds its city.
   const isUnambiguous = ({ place }: LabelMatch): boolean =>

@@ -1,5 +1,6 @@
 import { distance } from 'fastest-levenshtein';
 import { CODE_MARK } from '../index/indexFiles';
+import type { Range } from '../index/tables';
 import type { Vocabulary } from '../index/vocabulary';
 import { createSoundNormaliser } from '../text/romanise';
 import { classifyWord, WordClass } from '../text/wordClasses';
@@ -23,6 +24,7 @@ export const QUALITY = {
 
 /** The edit distance between two sounds, as a share of their length, at which they differ. */
 const MAX_SOUND_DIFFERENCE = 0.5;
+const MIN_LISTED_PREFIX_LENGTH = 3;
 const MIN_TYPO_LENGTH = 4;
 const MIN_TWO_TYPOS_LENGTH = 7;
 const MIN_PREFIX_OUTLINE_LENGTH = 4;
@@ -38,10 +40,18 @@ export interface Term {
   wordClass: WordClass;
   /** The quality of the match, by word id. */
   qualities: Map<number, number>;
+  /** The ids of the words that an unfinished word of one or two letters begins: too many to list. */
+  shortPrefixIds?: Range;
   /** The quality as a word for a kind of place ("station"), by kind. */
   kindQualities: Map<string, number>;
   /** The kinds that the word asks for when it stands alone. */
   namedKinds: string[];
+}
+
+export function getQuality({ qualities, shortPrefixIds }: Term, wordId: number): number {
+  const isCompletion =
+    shortPrefixIds && wordId >= shortPrefixIds.start && wordId < shortPrefixIds.end;
+  return qualities.get(wordId) ?? (isCompletion ? QUALITY.shortestPrefix : 0);
 }
 
 type AddMeaning = (wordId: number | undefined, quality: number) => void;
@@ -62,12 +72,11 @@ export class TermExpander {
 
   /** The word, its synonyms and its completions, but no other spelling. */
   expandLiterally(word: string, completion: TermOptions['completion']): Term {
-    return this.createTerm(word, add => this.addCompletions(word, completion, add));
+    return this.createTerm(word, completion);
   }
 
   expandWord(word: string, options: TermOptions): Term {
-    return this.createTerm(word, add => {
-      this.addCompletions(word, options.completion, add);
+    return this.createTerm(word, options.completion, add => {
       // A number that is nearly right is another PIN code, and a listed word is spelt right.
       if (/^\d/.test(word) || classifyWord(word) !== WordClass.Name) return;
       if (!isLatin(word)) this.addTransliterations(word, options, add);
@@ -77,7 +86,11 @@ export class TermExpander {
     });
   }
 
-  private createTerm(word: string, addMeanings: (add: AddMeaning) => void): Term {
+  private createTerm(
+    word: string,
+    completion: TermOptions['completion'],
+    addMeanings?: (add: AddMeaning) => void,
+  ): Term {
     const { vocabulary } = this;
     const qualities = new Map<number, number>();
     const add: AddMeaning = (id, quality) => {
@@ -87,8 +100,17 @@ export class TermExpander {
     add(vocabulary.findId(CODE_MARK + word), QUALITY.exact);
     for (const other of vocabulary.getSynonyms(word))
       add(vocabulary.findId(other), QUALITY.synonym);
-    addMeanings(add);
-    return { wordClass: classifyWord(word), qualities, ...this.findKinds(word, qualities) };
+    const isShort = word.length < MIN_LISTED_PREFIX_LENGTH;
+    if (!isShort && completion !== 'none') this.addCompletions(word, completion, add);
+    addMeanings?.(add);
+    // Sector 1 is not the start of Sector 18.
+    const isShortPrefix = isShort && completion === 'typing' && !/^\d/.test(word);
+    return {
+      wordClass: classifyWord(word),
+      qualities,
+      shortPrefixIds: isShortPrefix ? vocabulary.findPrefixRange(word) : undefined,
+      ...this.findKinds(word, qualities),
+    };
   }
 
   private findKinds(
@@ -113,10 +135,9 @@ export class TermExpander {
     completion: TermOptions['completion'],
     add: AddMeaning,
   ): void {
-    const minLength = completion === 'abbreviated' || /^\d/.test(word) ? 3 : 1;
-    if (completion === 'none' || word.length < minLength) return;
     const { shortestPrefix, longestPrefix, abbreviation } = QUALITY;
-    for (const id of this.vocabulary.findByPrefix(word)) {
+    const { start, end } = this.vocabulary.findPrefixRange(word);
+    for (let id = start; id < end; id++) {
       const typedShare = word.length / this.vocabulary.getWord(id).length;
       const prefixQuality = shortestPrefix + (longestPrefix - shortestPrefix) * typedShare;
       add(id, completion === 'typing' ? prefixQuality : abbreviation);
