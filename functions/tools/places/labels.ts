@@ -1,10 +1,10 @@
 import { CODE_MARK } from '../../src/places/index/indexFiles';
 import { isArea, isWellKnown, kmBetween, TERMINAL_TO_AIRPORT_KM } from '../../src/places/placeData';
 import { FILLER_WORDS, toWordSet } from '../../src/places/text/wordLists';
-import { getBaseName } from './mergeDuplicates';
 import type { PlaceRow } from './placeFile';
 
 const CODED_KINDS = new Set(['airport', 'rail_station']);
+const TERMINAL_USES = ['domestic', 'international'];
 const MAX_JOINED_WORDS = 3;
 const SUFFIX_WORDS = toWordSet('railway metro station junction international domestic airport');
 
@@ -45,43 +45,43 @@ function getOwnLabels(row: PlaceRow, splitWords: SplitWords): Label[] {
   ]);
 }
 
-/**
- * Gives each terminal its airport's names. An airport with several terminals loses its own, so that
- * a search for it lists the terminals.
- */
-function shareAirportLabels(airport: LabelledRow, terminals: LabelledRow[]): void {
-  const hasSeveral = terminals.length > 1;
-  for (const terminal of terminals) {
-    const [nameWords = []] = terminal.labels;
-    const designation = nameWords.slice(Math.max(0, nameWords.indexOf('terminal')));
-    const isDomestic = terminal.labels.some(label => label.includes('domestic'));
-    const suffixes = [
-      designation,
-      ...(isDomestic ? [['domestic']] : []),
-      ...(hasSeveral ? [[]] : []),
-    ];
-    terminal.labels = removeDuplicates([
-      ...terminal.labels,
-      ...suffixes.flatMap(suffix => airport.labels.map(label => [...label, ...suffix])),
-    ]);
+/** The airport's names followed by "Terminal 1", and by "Domestic" if the terminal is for that. */
+function getTerminalLabels({ labels }: LabelledRow, airport: LabelledRow): Label[] {
+  const [nameWords = []] = labels;
+  const designation = nameWords.slice(Math.max(0, nameWords.indexOf('terminal')));
+  const uses = TERMINAL_USES.filter(use => labels.some(label => label.includes(use)));
+  const suffixes = [designation, ...uses.map(use => [use])];
+  return [
+    ...suffixes.flatMap(suffix => airport.labels.map(label => [...label, ...suffix])),
+    ...uses.map(use => [use, 'airport']),
+  ];
+}
+
+/** Makes a search for the airport list its terminals instead, the main one first. */
+function replaceWithTerminals(airport: LabelledRow, terminals: LabelledRow[]): void {
+  for (const [index, terminal] of terminals.toSorted(compareImportance).entries()) {
+    terminal.labels.push(...airport.labels);
+    terminal.importance = airport.importance - index;
   }
-  if (!hasSeveral) return;
   airport.labels = [];
-  terminals
-    .toSorted((a, b) => b.importance - a.importance)
-    .forEach((terminal, index) => (terminal.importance = airport.importance - index));
+}
+
+function compareImportance(a: PlaceRow, b: PlaceRow): number {
+  return b.importance - a.importance;
 }
 
 export function addLabels(rows: PlaceRow[], splitWords: SplitWords): LabelledRow[] {
   const labelled = rows.map(row => ({ ...row, labels: getOwnLabels(row, splitWords) }));
   const unassigned = new Set(labelled.filter(({ kind }) => kind === 'airport_terminal'));
-  const airports = labelled.filter(({ kind }) => kind === 'airport');
-  for (const airport of airports.toSorted((a, b) => b.importance - a.importance)) {
+  for (const airport of labelled.filter(({ kind }) => kind === 'airport').sort(compareImportance)) {
     const terminals = [...unassigned].filter(
       row => kmBetween(row, airport) <= TERMINAL_TO_AIRPORT_KM,
     );
-    terminals.forEach(terminal => unassigned.delete(terminal));
-    shareAirportLabels(airport, terminals);
+    for (const terminal of terminals) {
+      unassigned.delete(terminal);
+      terminal.labels.push(...getTerminalLabels(terminal, airport));
+    }
+    if (terminals.length > 1) replaceWithTerminals(airport, terminals);
   }
   return labelled;
 }

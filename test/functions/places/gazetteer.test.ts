@@ -55,7 +55,7 @@ describe('searching the shipped places', () => {
     ['a station code', 'ndls', MUMBAI, 'New Delhi Railway Station'],
     ['an airport code', 'BLR', DELHI, 'Bengaluru Airport Terminal 1'],
     ['a locality over a distant code', 'hsr', BENGALURU, 'HSR Layout'],
-    ['"airport" alone', 'airport', DELHI, 'Indira Gandhi International Airport'],
+    ['"airport" alone', 'airport', PUNE, 'Pune International Airport'],
     ['"railway station" alone', 'railway station', PUNE, 'Pune Junction Railway Station'],
     ['a kind that is not in the name', 'marketcity mall', PUNE, 'Phoenix Marketcity Viman Nagar'],
     ['a Devanagari alias', 'लाल किला', DELHI, 'Red Fort'],

@@ -56,6 +56,10 @@ export class PlaceTable {
     return labels;
   }
 
+  hasLabels({ id }: PlaceSummary): boolean {
+    return this.labels.getLength(id) > 0;
+  }
+
   countWithWord(wordId: number): number {
     return this.notablePlacesByWord.getLength(wordId) + this.minorPlacesByWord.getLength(wordId);
   }

@@ -5,10 +5,11 @@ import type { Address } from '../text/address';
 import { hasNameWord } from '../text/wordClasses';
 import { toWordSet } from '../text/wordLists';
 import { isLatin } from '../words';
-import { containsSpan, getSpanWords, isWholePart, keepLongest, type Mention } from './mentions';
+import type { Mention } from './mentions';
 import { getPoints, sortByPoints } from './ranking';
 import { ALL_INDIA, getRegionAround, isRegionCenter } from './regions';
 import type { SearchContext } from './searchContext';
+import { containsSpan, getSpanWords, isWholePart, keepLongest } from './spans';
 import { QUALITY } from './terms';
 
 /** A PIN code further than this from the city in its address is mistyped. */

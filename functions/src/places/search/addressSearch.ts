@@ -6,24 +6,13 @@ import { splitSubdivisions } from '../text/subdivisions';
 import { hasNameWord, SECTOR_WORDS, WordClass } from '../text/wordClasses';
 import { endsPart, findAddressScope, type AddressScope } from './addressScope';
 import { isWholeName, type LabelMatch } from './labelMatch';
-import {
-  areCorroborating,
-  areOverlapping,
-  containsSpan,
-  findMentions,
-  getSpanWords,
-  isWholePart,
-  keepLongest,
-  preferAreas,
-  rankMentions,
-  type Mention,
-  type Span,
-} from './mentions';
+import { rankMentions } from './mentionRanking';
+import { findMentions, type Mention } from './mentions';
 import { isCredibleLocally } from './nameSearch';
-import { listPhrases } from './phrases';
 import type { RankedMatch } from './ranking';
 import { isRegionCenter } from './regions';
 import { toResults, type SearchContext, type SearchResult } from './searchContext';
+import { areOverlapping, getSpanWords, isWholePart, listPhrases, type Span } from './spans';
 import { QUALITY } from './terms';
 
 /** How far from the centre of a locality or a PIN code a place in it can be. */
@@ -56,18 +45,8 @@ export class AddressSearch {
   ) {
     const allMentions = address.parts.flatMap(part => findMentions(part, context.matcher));
     this.scope = findAddressScope(address, allMentions, context);
-    const { cityMentions, origin, pincodePlace } = this.scope;
     const inScope = allMentions.filter(({ place }) => this.isInScope(place));
-    const mentions = keepLongest(preferAreas(inScope)).filter(
-      mention =>
-        mention.place.kind !== 'city' && !cityMentions.some(city => containsSpan(city, mention)),
-    );
-    this.mentions = rankMentions(mentions, { parts: address.parts, origin, pincodePlace }).filter(
-      mention =>
-        !pincodePlace ||
-        areCorroborating(mention.place, pincodePlace) ||
-        (isWellKnown(mention.place) && (isWholePart(mention) || endsPart(mention))),
-    );
+    this.mentions = rankMentions(inScope, address.parts, this.scope);
   }
 
   /** A point in the city of the address, if the address names any known place. */
@@ -88,14 +67,17 @@ export class AddressSearch {
       phrases.flatMap(phrase => this.findParent(phrase)),
       true,
     );
-    const results = [
+    const spots = [
       ...byPhrase.flatMap(({ leading }) => leading),
       ...parents.filter(({ place }) => !isArea(place)),
+    ];
+    const results = [
+      ...spots,
       ...toResults(this.findSubdivision(areaMentions[0]), true),
       ...toResults(this.mentions, true),
       ...parents,
       ...toResults(pincodePlace ? [{ place: pincodePlace }] : [], true),
-      ...byPhrase.flatMap(({ trailing }) => trailing),
+      ...(spots.length > 0 ? [] : byPhrase.flatMap(({ trailing }) => trailing)),
     ];
     return results.length > 0 ? results : toResults(this.findCityFallback(), true);
   }

@@ -1,6 +1,6 @@
 import type { PlaceSummary } from '../index/placeTable';
 import type { Vocabulary } from '../index/vocabulary';
-import { WordClass } from '../text/wordClasses';
+import { SUBDIVISION_WORDS, WordClass } from '../text/wordClasses';
 import { getQuality, type Term } from './terms';
 
 /** The share of a fit that depends on how much of the place's name was typed. */
@@ -40,6 +40,22 @@ function findBestIndex(label: number[], term: Term, usedIndexes: number[]): numb
   return bestIndex;
 }
 
+/** "2nd stage" does not match "2nd Cross, 3rd Stage". */
+function hasWrongNumber(
+  label: number[],
+  designatorIndexes: number[],
+  vocabulary: Vocabulary,
+): boolean {
+  return (
+    designatorIndexes.length > 1 &&
+    designatorIndexes.some(
+      index =>
+        !designatorIndexes.some(other => Math.abs(other - index) === 1) &&
+        SUBDIVISION_WORDS.has(vocabulary.getWord(label[index] ?? 0)),
+    )
+  );
+}
+
 /** Matches each term to a word of `label` or to the place's kind, in any order. */
 export function matchLabel(
   place: PlaceSummary,
@@ -67,6 +83,12 @@ export function matchLabel(
   if (usedIndexes.length === 0) return undefined;
 
   const classes = label.map(id => vocabulary.getClass(id));
+  const designatorIndexes = usedIndexes.filter(index => classes[index] === WordClass.Designator);
+  // "Terminal 3" is not the bus stand of Phase 3.
+  const isKindAndDesignator =
+    usedIndexes.length < terms.length && designatorIndexes.length === usedIndexes.length;
+  if (isKindAndDesignator || hasWrongNumber(label, designatorIndexes, vocabulary)) return undefined;
+
   const untypedClasses = classes.filter((_, index) => !usedIndexes.includes(index));
   const untypedShare = sumWeights(untypedClasses) / sumWeights(classes);
   const fit = (matchedWeight / typedWeight) * orderFactor * (1 - WHOLE_NAME_SHARE * untypedShare);

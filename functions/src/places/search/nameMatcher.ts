@@ -57,7 +57,8 @@ export class NameMatcher {
       const quality = Math.min(...terms.map(term => term.kindQualities.get(kind) ?? 0));
       if (quality === 0) continue;
       for (const place of this.places.findOfKind(kind, circle)) {
-        if (!ranking.wouldKeep(place, quality)) continue;
+        // An airport that is listed as its terminals has no labels.
+        if (!ranking.wouldKeep(place, quality) || !this.places.hasLabels(place)) continue;
         const match = matchKind(place, quality);
         if (accepts(match)) ranking.addMatch(match);
       }

@@ -1,13 +1,18 @@
-import { isArea, isInCircle, isIntercity, isWellKnown, kmBetween } from '../placeData';
+import type { Point } from '@kitna/core';
+import { isAirport, isArea, isInCircle, isIntercity, isWellKnown, kmBetween } from '../placeData';
 import { classifyWord, hasNameWord, SECTOR_WORDS, WordClass } from '../text/wordClasses';
 import { isLatin } from '../words';
 import { isWholeName, type LabelMatch } from './labelMatch';
+import type { NameMatcher } from './nameMatcher';
 import { getPoints, type RankedMatch } from './ranking';
 import { ALL_INDIA } from './regions';
 import type { SearchContext } from './searchContext';
 import { QUALITY } from './terms';
 
 const SAME_LOCATION_KM = 10;
+const OUTLYING_AIRPORT_KM = 150;
+const DISTANT_CITY_PENALTY = 20;
+const UNNAMED_AIRPORT_PENALTY = 20;
 const FAMOUS_IMPORTANCE = 78;
 const MIN_PREFIX_LENGTH = 4;
 const MIN_MISSPELT_LENGTH = 6;
@@ -63,48 +68,61 @@ export interface DistantMatches {
   obscure: RankedMatch[];
 }
 
+function isProminent(match: LabelMatch, words: string[]): boolean {
+  const { place } = match;
+  if (place.kind === 'city' && words.every(isLatin)) return true;
+  if (!isNamedInFull(match)) return false;
+  if (isIntercity(place)) return isArea(place) || isWellKnown(place);
+  return !isArea(place) && place.kind !== 'road' && place.importance >= FAMOUS_IMPORTANCE;
+}
+
+/** "Mysore" is the city before it is Mysore Road, and "Shirdi" the town before its airport. */
+function adjustForBareName(match: RankedMatch): RankedMatch {
+  const { place, fit, points, untypedClasses } = match;
+  if (isAirport(place) && untypedClasses.length > 0) {
+    return { ...match, points: points - UNNAMED_AIRPORT_PENALTY };
+  }
+  const isNamed = isNamedInFull(match) || match.quality === QUALITY.sameSound;
+  if (place.kind !== 'city' || !isNamed) return match;
+  return { ...match, points: getPoints(place, fit, place) - DISTANT_CITY_PENALTY };
+}
+
+/** "Airport" still has an answer in a city that has none. */
+function findOutlyingAirports(words: string[], near: Point, matcher: NameMatcher): RankedMatch[] {
+  return matcher.findByName({
+    words,
+    circle: { center: near, radiusKm: OUTLYING_AIRPORT_KM },
+    origin: near,
+    notableOnly: true,
+    accepts: ({ place }) => isAirport(place),
+  });
+}
+
 /** The places outside the rider's region whose name is, or starts with, the words. */
 export function findDistantMatches(words: string[], context: SearchContext): DistantMatches {
-  if (!context.near || !hasNameWord(words)) return { prominent: [], obscure: [] };
-
-  const matches = context.matcher.findByName({
+  const { matcher, near, homeRegion } = context;
+  if (!near) return { prominent: [], obscure: [] };
+  if (!hasNameWord(words)) {
+    return {
+      prominent: [],
+      obscure: words.includes('airport') ? findOutlyingAirports(words, near, matcher) : [],
+    };
+  }
+  const matches = matcher.findByName({
     words,
     circle: ALL_INDIA,
-    origin: context.near,
+    origin: near,
     notableOnly: true,
-    accepts: match =>
-      isCredibleAtDistance(match, words) && !isInCircle(match.place, context.homeRegion),
+    accepts: match => isCredibleAtDistance(match, words) && !isInCircle(match.place, homeRegion),
   });
-
-  const prominent = matches.filter(match => {
-    const { place } = match;
-    if (!isIntercity(place))
-      return (
-        !isArea(place) &&
-        place.kind !== 'road' &&
-        place.importance >= FAMOUS_IMPORTANCE &&
-        isNamedInFull(match)
-      );
-    return (
-      (place.kind === 'city' && words.every(isLatin)) ||
-      (isNamedInFull(match) && (isArea(place) || isWellKnown(place)))
-    );
-  });
-  // A rider who means one of several distant namesakes adds its city.
+  const prominent = matches.filter(match => isProminent(match, words));
+  // A rider who means one of several obscure namesakes adds its city.
   const isUnambiguous = ({ place }: LabelMatch): boolean =>
+    isIntercity(place) ||
+    isWellKnown(place) ||
     matches.every(other => kmBetween(other.place, place) <= SAME_LOCATION_KM);
-  const obscure = matches.filter(
-    match =>
-      !prominent.includes(match) &&
-      (isIntercity(match.place) || isWellKnown(match.place) || isUnambiguous(match)),
-  );
-  // "Mysore" is the city before it is Mysore Road, so a city named in full loses nothing by distance.
-  const scoreAsLocal = (match: RankedMatch): RankedMatch =>
-    match.place.kind === 'city' && words.length === 1 && isNamedInFull(match)
-      ? {
-          ...match,
-          points: getPoints(match.place, match.fit * QUALITY.shortestPrefix, match.place),
-        }
-      : match;
-  return { prominent: prominent.map(scoreAsLocal), obscure };
+  return {
+    prominent: words.length === 1 ? prominent.map(adjustForBareName) : prominent,
+    obscure: matches.filter(match => !prominent.includes(match) && isUnambiguous(match)),
+  };
 }

@@ -29,9 +29,9 @@ export function searchText(text: string, context: SearchContext): SearchResult[]
   );
   const local = findLocalMatches(words, context);
   const { prominent, obscure } = findDistantMatches(words, context);
-  const results = toResults(sortByPoints([...local, ...prominent]), false);
-  if (!local.some(({ quality }) => quality >= QUALITY.shortestPrefix)) {
-    results.push(...new AddressSearch(parseAddress(text), context).listResults());
-  }
-  return results.length > 0 ? groupTerminals(results) : toResults(obscure, false);
+  const isLocalName = local.some(({ quality }) => quality >= QUALITY.shortestPrefix);
+  const byAddress = isLocalName ? [] : new AddressSearch(parseAddress(text), context).listResults();
+  const isUnanswered = local.length === 0 && byAddress.length === 0;
+  const byName = sortByPoints([...local, ...prominent, ...(isUnanswered ? obscure : [])]);
+  return groupTerminals([...toResults(byName, false), ...byAddress]);
 }

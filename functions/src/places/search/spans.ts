@@ -1,6 +1,35 @@
 import type { AddressPart } from '../text/address';
 import { splitSubdivisions } from '../text/subdivisions';
-import { containsSpan, getSpanWords, type Span } from './mentions';
+
+/** The words of `part` from `start` up to `end`. */
+export interface Span {
+  part: AddressPart;
+  start: number;
+  end: number;
+}
+
+export function getSpanWords({ part, start, end }: Span): string[] {
+  return part.words.slice(start, end);
+}
+
+export function isWholePart({ part, start, end }: Span): boolean {
+  return end - start === part.words.length;
+}
+
+export function areOverlapping(a: Span, b: Span): boolean {
+  return a.part === b.part && a.start < b.end && b.start < a.end;
+}
+
+export function containsSpan(outer: Span, inner: Span): boolean {
+  return outer.part === inner.part && outer.start <= inner.start && outer.end >= inner.end;
+}
+
+/** Drops "Andheri" where the text says "Andheri West". */
+export function keepLongest<Item extends Span>(spans: Item[]): Item[] {
+  return spans.filter(
+    inner => !spans.some(outer => containsSpan(outer, inner) && !containsSpan(inner, outer)),
+  );
+}
 
 /** The words before `mention`, or those after it when it begins the span. */
 function cutAtMention(span: Span, mention: Span): Span {
