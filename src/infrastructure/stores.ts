@@ -102,10 +102,8 @@ export const switchStoreOwner = async (riderId: string | null): Promise<void> =>
   await AsyncStorage.multiRemove([OWNER_KEY, ...otherRidersKeys]);
   if (!riderId) return;
   ownerId = riderId;
-  await Promise.all([
-    AsyncStorage.setItem(OWNER_KEY, riderId),
-    ...hydrateCallbacks.map(hydrate => hydrate()),
-  ]);
+  await Promise.all(hydrateCallbacks.map(hydrate => hydrate()));
+  await AsyncStorage.setItem(OWNER_KEY, riderId);
 };
 
 /** Wraps `action` so that it does nothing once the current rider has signed out. */

@@ -2,14 +2,7 @@ import { useNavigation } from '@react-navigation/native';
 import { useEffect, useRef, useState } from 'react';
 import type { FieldValues, Path, UseFormReturn } from 'react-hook-form';
 import { ValidationError } from './failures';
-import { bindToStoreOwner } from './stores';
-import {
-  runWrite,
-  useWriteFailuresStore,
-  type Write,
-  type WriteFailure,
-  type WriteOutcome,
-} from './writes';
+import { runWrite, type Write, type WriteFailure, type WriteOutcome } from './writes';
 
 interface WriteRunner {
   submitWrite: (write: Write) => Promise<WriteOutcome>;
@@ -35,12 +28,9 @@ export const useWrite = (): WriteRunner => {
   }, []);
 
   const submitWrite = async (write: Write): Promise<WriteOutcome> => {
-    const reportFailure = bindToStoreOwner(useWriteFailuresStore.getState().reportFailure);
     setState({ status: 'pending' });
-    const outcome = await runWrite(write, state.failure);
-    const failure = outcome.status === 'done' ? undefined : outcome;
-    setState({ status: outcome.status, failure });
-    if (failure && !(isMountedRef.current && navigation.isFocused())) reportFailure(failure);
+    const outcome = await runWrite(write, () => isMountedRef.current && navigation.isFocused());
+    setState({ status: outcome.status, failure: outcome.status === 'done' ? undefined : outcome });
     return outcome;
   };
 

@@ -31,15 +31,24 @@ export interface WriteFailure {
 
 export type WriteOutcome = { status: 'done' } | WriteFailure;
 
-interface WriteFailuresState {
+interface WritesState {
   /** The failures that no open screen can show, oldest first. */
   failures: WriteFailure[];
+  /** The keys whose latest write has the outcome `unknown`. */
+  unknownKeys: string[];
+  recordOutcome: (key: string, outcome: WriteOutcome) => void;
   reportFailure: (failure: WriteFailure) => void;
   dismissFailure: (key: string) => void;
 }
 
-export const useWriteFailuresStore = createRiderStore<WriteFailuresState>(set => ({
+export const useWritesStore = createRiderStore<WritesState>(set => ({
   failures: [],
+  unknownKeys: [],
+  recordOutcome: (key, { status }) =>
+    set(({ unknownKeys }) => {
+      const otherKeys = unknownKeys.filter(unknownKey => unknownKey !== key);
+      return { unknownKeys: status === 'unknown' ? [...otherKeys, key] : otherKeys };
+    }),
   reportFailure: failure => set(({ failures }) => ({ failures: [...failures, failure] })),
   dismissFailure: key =>
     set(({ failures }) => ({ failures: failures.filter(({ write }) => write.key !== key) })),
@@ -56,36 +65,40 @@ const TRANSIENT_REASONS: FailureReason[] = [
 export const isRetryable = (error: unknown): boolean =>
   !(error instanceof ValidationError) && TRANSIENT_REASONS.includes(getFailureReason(error));
 
-/** Runs `write` and never rejects. For a retry, pass the previous attempt's failure. */
-export const runWrite = async (
-  write: Write,
-  previousFailure?: WriteFailure,
-): Promise<WriteOutcome> => {
+const classifyError = (write: Write, error: unknown): WriteOutcome => {
   const { key, subject, verb } = write;
-  useWriteFailuresStore.getState().dismissFailure(key);
-  try {
-    await write.send();
-    return { status: 'done' };
-  } catch (error) {
-    // A retry that does not get through proves nothing about the previous attempt.
-    const isStillUnknown = previousFailure?.status === 'unknown' && isRetryable(error);
-    if (!isOutcomeUnknown(error) && !isStillUnknown) {
-      const message = `${subject} wasn’t ${verb}. ${getErrorMessage(error)}`;
-      return { status: 'failed', write, error, message };
-    }
-    if (write.isApplied?.()) return { status: 'done' };
-    const message = `${subject} may or may not have been ${verb}. Check your connection and try again.`;
-    return { status: 'unknown', write, error, message };
+  // A retry that does not get through proves nothing about the previous attempt.
+  const isStillUnknown = useWritesStore.getState().unknownKeys.includes(key) && isRetryable(error);
+  if (!isOutcomeUnknown(error) && !isStillUnknown) {
+    const message = `${subject} wasn’t ${verb}. ${getErrorMessage(error)}`;
+    return { status: 'failed', write, error, message };
   }
+  if (write.isApplied?.()) return { status: 'done' };
+  const message = `${subject} may or may not have been ${verb}. Check your connection and try again.`;
+  return { status: 'unknown', write, error, message };
 };
 
-/** Runs a write that no screen waits for. A failure is shown over whichever screen is open. */
-export const runWriteInBackground = async (
+/**
+ * Runs `write` and never rejects. A failure is shown over whichever screen is open, unless
+ * `canShowFailure` then returns true, in which case the caller must show it.
+ */
+export const runWrite = async (
   write: Write,
-  previousFailure?: WriteFailure,
+  canShowFailure = (): boolean => false,
 ): Promise<WriteOutcome> => {
-  const reportFailure = bindToStoreOwner(useWriteFailuresStore.getState().reportFailure);
-  const outcome = await runWrite(write, previousFailure);
-  if (outcome.status !== 'done') reportFailure(outcome);
+  const { dismissFailure, recordOutcome, reportFailure } = useWritesStore.getState();
+  const handleOutcome = bindToStoreOwner((outcome: WriteOutcome) => {
+    recordOutcome(write.key, outcome);
+    if (outcome.status !== 'done' && !canShowFailure()) reportFailure(outcome);
+  });
+
+  dismissFailure(write.key);
+  let outcome: WriteOutcome = { status: 'done' };
+  try {
+    await write.send();
+  } catch (error) {
+    outcome = classifyError(write, error);
+  }
+  handleOutcome(outcome);
   return outcome;
 };

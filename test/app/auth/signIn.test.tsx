@@ -1,5 +1,5 @@
 import { screen, userEvent } from '@testing-library/react-native';
-import { backend, renderApp, setOnline, testServices } from '../support';
+import { backend, renderApp, RIDER_ID, setOnline, testServices } from '../support';
 
 const GOOGLE = { name: 'Continue with Google' };
 const FAILED = 'We couldn’t sign you in with Google. Try again.';
@@ -29,4 +29,10 @@ test.each([
 
   expect(await screen.findByText(toast)).toBeOnTheScreen();
   expect(screen.getByRole('button', GOOGLE)).toBeEnabled();
+});
+
+test('the menu greets a rider by name, not by an initial', async () => {
+  await backend.put(`users/${RIDER_ID}`, { name: 'K. S. Tara Menon' });
+  await renderApp();
+  expect(screen.getByText('Hi, Tara', { includeHiddenElements: true })).toBeTruthy();
 });

@@ -116,6 +116,7 @@ test('a silent partner leaves the trip on screen, to be closed after 15 minutes'
 test('a trip that its partner never ends can be closed 12 hours past its span', async () => {
   await openRide({ status: 'on_trip', startedAt: toIso(NINE_IST) });
   await skip(13 * HOUR_MS - MINUTE_MS);
+  await storeRide({ createdAt: toIso(NINE_IST), startedAt: toIso(NINE_IST) });
   await wait(5000);
   expect(screen.queryByRole('button', { name: 'Close ride' })).toBeNull();
 

@@ -24,6 +24,12 @@ export const backend = {
   /** While it is not, every listener hears only the SDK's cache, which is empty. */
   setReachable: (value: boolean): Promise<void> => act(async () => reachable.setState(value)),
 
+  /** Carries a transaction's requests. Replace an implementation to delay or lose one. */
+  transport: {
+    read: jest.fn<Promise<void>, []>(),
+    commit: jest.fn<Promise<void>, [applyWrites: () => void]>(),
+  },
+
   listenedPaths: (): string[] => [...listeners].map(({ path }) => path),
 
   /** Gets the request. A streamed function answers with its chunks, as any iterable. */
@@ -45,6 +51,8 @@ export const resetBackend = (): void => {
   signedIn.setState(null, true);
   documents.setState({}, true);
   reachable.setState(true);
+  backend.transport.read.mockReset().mockResolvedValue();
+  backend.transport.commit.mockReset().mockImplementation(async applyWrites => applyWrites());
   callables.clear();
   backend.callable('nearbyVehicles').mockResolvedValue({ vehicles: [] });
   backend.callable('ensureUser').mockImplementation(async () => {

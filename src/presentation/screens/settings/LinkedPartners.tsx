@@ -8,7 +8,8 @@ import {
   usePartnerLinks,
   usePartnerLinksStatus,
 } from '../../../modules/partners';
-import { Button, Halo, ListRow, SkeletonRows, Text } from '../../../shared/components/ui';
+import { SectionNotLoaded } from '../../../shared/components/connection/NotLoaded';
+import { Button, Halo, ListRow, Text } from '../../../shared/components/ui';
 import { useConfirmDialog } from '../../../shared/hooks/useConfirmDialog';
 import type { RootNavigation } from '../../../shared/navigation/params';
 import { useUnfinishedRideActions } from './useUnfinishedRideActions';
@@ -86,16 +87,7 @@ const LinkRows = ({ links }: { links: PartnerLink[] }): ReactElement[] => {
 export const LinkedPartners = (): ReactElement => {
   const links = usePartnerLinks();
   const status = usePartnerLinksStatus();
-  const isOnline = useOnline();
-  if (!links) {
-    return isOnline && status !== 'failed' ? (
-      <SkeletonRows label="Loading your linked partners" count={1} />
-    ) : (
-      <Text color="secondary">
-        We couldn’t load your linked partners. They will appear as soon as we can reach Kitna.
-      </Text>
-    );
-  }
+  if (!links) return <SectionNotLoaded what="your linked partners" status={status} />;
   return links.length > 0 ? (
     <LinkRows links={links} />
   ) : (

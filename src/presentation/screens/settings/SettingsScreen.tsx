@@ -3,8 +3,9 @@ import { useNavigation } from '@react-navigation/native';
 import Constants from 'expo-constants';
 import type { PropsWithChildren, ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
-import { useUser } from '../../../modules/profile';
+import { useUser, useUserStatus } from '../../../modules/profile';
 import { SignOutButton } from '../../../shared/components/account/SignOutButton';
+import { SectionNotLoaded } from '../../../shared/components/connection/NotLoaded';
 import { OfflineBanner } from '../../../shared/components/connection/OfflineBanner';
 import {
   Avatar,
@@ -74,11 +75,15 @@ const Identity = ({ user }: { user: User }): ReactElement => (
 
 export const SettingsScreen = (): ReactElement => {
   const user = useUser();
+  const status = useUserStatus();
   const { choice } = useThemeChoice();
   return (
     <Screen scrolls title="Settings" leading={<MenuButton />}>
-      <OfflineBanner consequence="Your account can’t be changed until you reconnect." />
-      {user && <Identity user={user} />}
+      <OfflineBanner
+        status={status}
+        consequence="Your account can’t be changed until you reconnect."
+      />
+      {user ? <Identity user={user} /> : <SectionNotLoaded what="your profile" status={status} />}
       <Section label="Linked partners">
         <LinkedPartners />
       </Section>

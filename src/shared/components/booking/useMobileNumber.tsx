@@ -3,7 +3,7 @@ import { mobileSchema } from '@kitna/core';
 import { useState, type ReactElement, type ReactNode } from 'react';
 import { useForm } from 'react-hook-form';
 import * as z from 'zod';
-import { runWriteInBackground } from '../../../infrastructure/writes';
+import { runWrite } from '../../../infrastructure/writes';
 import { createProfileWrite, useUser } from '../../../modules/profile';
 import { Button, FormField, Popup } from '../ui';
 
@@ -28,7 +28,7 @@ export const useMobileNumber = (partnerName: string): MobileNumber => {
   const submit = (): void =>
     void handleSubmit(({ phone }) => {
       // The booking does not wait for this write.
-      void runWriteInBackground(createProfileWrite({ phone }));
+      void runWrite(createProfileWrite({ phone }));
       setGiven(phone);
       close();
       waiting?.proceed(phone);

@@ -1,10 +1,10 @@
 import type { ReactElement } from 'react';
 import { useOnline } from '../../../infrastructure/connectivity';
 import type { LiveStatus } from '../../../infrastructure/liveQuery';
-import { EmptyState, SkeletonRows } from '../ui';
+import { EmptyState, SkeletonRows, Text } from '../ui';
 
 interface NotLoadedProps {
-  /** Plural: "your places". */
+  /** Such as "your places". */
   what: string;
   status: LiveStatus;
 }
@@ -20,4 +20,12 @@ export const NotLoaded = ({ what, status }: NotLoadedProps): ReactElement =>
       title={`We couldn’t load ${what}`}
       message="Check your connection. They will appear as soon as we can reach Kitna."
     />
+  );
+
+/** A `NotLoaded` for one section of a screen. */
+export const SectionNotLoaded = ({ what, status }: NotLoadedProps): ReactElement =>
+  useOnline() && status !== 'failed' ? (
+    <SkeletonRows label={`Loading ${what}`} count={1} />
+  ) : (
+    <Text color="secondary">{`We couldn’t load ${what}. We’ll keep trying.`}</Text>
   );

@@ -4,8 +4,8 @@ import { StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import {
   isRetryable,
-  runWriteInBackground,
-  useWriteFailuresStore,
+  runWrite,
+  useWritesStore,
   type WriteFailure,
 } from '../../../infrastructure/writes';
 import { floatingShadow, radius, size, space, useTheme } from '../../theme';
@@ -19,7 +19,7 @@ import { useAnnouncement } from '../ui/feedback/useAnnouncement';
 export const WriteFailureNotice = (): ReactElement | null => {
   const { colors } = useTheme();
   const insets = useSafeAreaInsets();
-  const { failures, dismissFailure } = useWriteFailuresStore();
+  const { failures, dismissFailure } = useWritesStore();
   const [retriedFailure, setRetriedFailure] = useState<WriteFailure>();
   const failure = retriedFailure ?? failures[0];
   useAnnouncement(failure?.message);
@@ -28,7 +28,7 @@ export const WriteFailureNotice = (): ReactElement | null => {
   const { write, error, message } = failure;
   const retryWrite = async (): Promise<void> => {
     setRetriedFailure(failure);
-    const { status } = await runWriteInBackground(write, failure);
+    const { status } = await runWrite(write);
     setRetriedFailure(undefined);
     if (status === 'done') showToast(`${write.subject} was ${write.verb}.`);
   };

@@ -115,22 +115,30 @@ const addListener = (
 
 export const onSnapshot = jest.fn(addListener);
 
-const write = async ({ path }: Reference, fields?: Fields): Promise<void> =>
-  documents.setState({ [path]: fields });
+const commit = (reads: Map<string, unknown>, writes: Map<string, Fields | undefined>): void => {
+  const hasConflict = [...reads].some(([path, fields]) => backend.read(path) !== fields);
+  if (hasConflict)
+    throw Object.assign(new Error('A document has changed.'), { code: 'failed-precondition' });
+  documents.setState(Object.fromEntries(writes));
+};
 
-export const deleteField = (): undefined => undefined;
-
-export const getDoc = jest.fn(async (source: Reference) => read(source));
-export const getDocs = getDoc;
-export const setDoc = jest.fn(write);
-export const deleteDoc = jest.fn((target: Reference) => write(target));
-export const updateDoc = jest.fn((target: Reference, fields: Fields) =>
-  write(target, { ...backend.read(target.path), ...fields }),
-);
-
+/** As in the SDK, writes are buffered, and the commit fails if a document that was read has changed. */
 export const runTransaction = jest.fn(
-  async (_firestore: unknown, work: (transaction: object) => unknown) =>
-    work({ get: getDoc, set: setDoc, update: updateDoc, delete: deleteDoc }),
+  async (_firestore: unknown, update: (transaction: object) => Promise<unknown>) => {
+    const reads = new Map<string, unknown>();
+    const writes = new Map<string, Fields | undefined>();
+    const result = await update({
+      get: async (reference: Reference) => {
+        await backend.transport.read();
+        reads.set(reference.path, backend.read(reference.path));
+        return documentAt(reference);
+      },
+      set: ({ path }: Reference, fields: Fields) => writes.set(path, fields),
+      delete: ({ path }: Reference) => writes.set(path, undefined),
+    });
+    await backend.transport.commit(() => commit(reads, writes));
+    return result;
+  },
 );
 
 export const disableNetwork = jest.fn(async () => {});
