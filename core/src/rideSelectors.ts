@@ -18,8 +18,12 @@ const STALE_AFTER_MS = CHECKPOINT_INTERVAL_MS + 30 * SECOND_MS;
 const CLOSABLE_WHILE_CANCELLING_MS = 2 * MINUTE_MS;
 const OVERRUN_LIMIT_MS = 12 * HOUR_MS;
 
-/** Returns the time from which a scheduled ride is the rider's active ride. */
-export const getActivationTime = (ride: Ride): number => startOf(ride) - ACTIVE_BEFORE_SCHEDULE_MS;
+/** Returns the time from which a scheduled ride is active. Its trip may start before then. */
+export const getActivationTime = (ride: Ride): number =>
+  Math.min(
+    startOf(ride) - ACTIVE_BEFORE_SCHEDULE_MS,
+    ride.startedAt ? Date.parse(ride.startedAt) : Infinity,
+  );
 
 /** Returns the time after which a ride cannot plausibly still be under way. */
 export const getOverrunTime = (ride: Ride): number => getRideSpan(ride).until + OVERRUN_LIMIT_MS;
@@ -41,7 +45,7 @@ export const canRequestCancellation = (ride: Ride): boolean =>
 /** Returns true while the ride must keep SOS, the plate and sharing. */
 export const mayBeInVehicle = (ride: Ride, now: number): boolean =>
   isUnfinished(ride)
-    ? ride.status !== 'searching' && !isScheduled(ride, now)
+    ? ride.status !== 'searching' && !(ride.status === 'assigned' && isScheduled(ride, now))
     : ride.safetyUntil !== undefined && now < Date.parse(ride.safetyUntil);
 
 /**

@@ -2,16 +2,16 @@ import '../support/logEntries';
 import { toIso, type CallableName, type Replies, type RideUpdate } from '@kitna/core';
 import { initializeApp } from 'firebase-admin/app';
 import { randomUUID } from 'node:crypto';
-import { beforeAll, onTestFinished, vi } from 'vitest';
+import { beforeAll } from 'vitest';
 import { adminOptions } from '../../../dev/functions/adminOptions';
 import { adminEnvironment } from '../../../dev/stack/environment';
 import { createFunctions } from '../../../functions/src/createFunctions';
 import { db, ridePositionsOf, ridesOf, userDoc } from '../../../functions/src/platform/firestore';
-import type { RideTask } from '../../../functions/src/rides/scheduler';
 import { findUnsettledReason } from '../../../functions/src/rides/unsettledRide';
 import { testStack } from '../../support/address';
 import { callDirectly } from '../support/callDirectly';
 import { COMMUTE, aCity, aPartner, anOffer } from '../support/samples';
+import { createManualTime } from './manualTime';
 import { scriptedPartner } from './scriptedPartner';
 
 // A project of this file's own, out of reach of the stack's sweep and its real clock.
@@ -36,52 +36,15 @@ beforeAll(async () => {
   }
 });
 
-/** A clock that moves only when told to, and a task queue that runs by it. */
-const manualTime = (run: (task: RideTask) => Promise<unknown>) => {
-  vi.useFakeTimers({ toFake: ['Date'], now: MORNING });
-  const backgroundRuns: Promise<void>[] = [];
-  onTestFinished(async () => {
-    // A run that outlived its test would set the clock of a later test, or of the next file.
-    await Promise.all(backgroundRuns);
-    vi.useRealTimers();
-  });
-  const advanceTo = (at: number) => vi.setSystemTime(Math.max(at, Date.now()));
-
-  const queued: { task: RideTask; at: number }[] = [];
-  const enqueue = vi.fn(async (task: RideTask, delayMs: number) => {
-    queued.push({ task, at: Date.now() + delayMs });
-    queued.sort((a, b) => a.at - b.at);
-  });
-  /** Runs every task that falls due on the way, each at its own time. */
-  const pass = async (ms = 0) => {
-    const until = Date.now() + ms;
-    while (queued[0] && queued[0].at <= Math.max(Date.now(), until)) {
-      advanceTo(queued[0].at);
-      const due = queued.splice(0, queued.filter(({ at }) => at <= Date.now()).length);
-      await Promise.all(due.map(({ task }) => run(task)));
-    }
-    advanceTo(until);
-  };
-  /** Skips the looks in between. */
-  const jump = (ms: number) => {
-    advanceTo(Date.now() + ms);
-    return pass();
-  };
-  /** Starts the due tasks without waiting for them. They must settle once the test has finished. */
-  const startDueTasks = () => void backgroundRuns.push(pass());
-  return { queued, enqueue, pass, jump, startDueTasks };
-};
-
 /** The real functions on the real Firestore emulator, with one rider and a scripted partner. */
 export const startWorld = async () => {
   const partner = scriptedPartner();
-  const time = manualTime(task => callDirectly(functions.followRide, task));
+  const time = createManualTime(MORNING, task => callDirectly(functions.followRide, task));
   const functions = createFunctions({ adapters: { scripted: partner.adapter }, scheduler: time });
   // A new writer, because the shared one stalls when the clock goes back.
   await db().recursiveDelete(db().collection('users'), db().bulkWriter());
 
-  const addRider = async () => {
-    const riderId = randomUUID();
+  const addRider = async (riderId: string = randomUUID()) => {
     await userDoc(riderId).set({ authId: riderId, name: 'Asha Rao', createdAt: toIso(MORNING) });
     const call = <Name extends CallableName>(name: Name, data: object) =>
       callDirectly<Replies[Name]>(functions[name], data, { riderId });

@@ -1,4 +1,4 @@
-import { HOUR_MS, isScheduled, toIso, type Ride, type UNRIDDEN_STATUSES } from '@kitna/core';
+import { HOUR_MS, mayBeInVehicle, toIso, type Ride, type UNRIDDEN_STATUSES } from '@kitna/core';
 import { updateBooking, updateRide, type RideState } from './state';
 
 const SAFETY_AFTER_TRIP_MS = 12 * HOUR_MS;
@@ -46,7 +46,7 @@ export const keepSafety = (
 export const endRideKeepingSafety = (state: RideState, ending: Ending, now: number): RideState => {
   const { ride } = state;
   const endedState = endRide(state, ending, now);
-  const awaitedDriver = ride.driver && ending.cancelledBy !== 'rider' && !isScheduled(ride, now);
+  const awaitedDriver = ride.driver && ending.cancelledBy !== 'rider' && mayBeInVehicle(ride, now);
   if (!ride.startedAt && !awaitedDriver) return endedState;
 
   const mayHaveStarted = ride.startedAt ?? ride.silentSince;

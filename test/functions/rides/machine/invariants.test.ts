@@ -1,6 +1,16 @@
 import {
-  DAY_MS, HOUR_MS, MINUTE_MS, RIDE_STATUSES, SECOND_MS, UNFINISHED_STATUSES,
-  isClosable, isUnfinished, mayBeInVehicle, mayDriverStillCome, toIso, type Ride,
+  DAY_MS,
+  HOUR_MS,
+  MINUTE_MS,
+  RIDE_STATUSES,
+  SECOND_MS,
+  UNFINISHED_STATUSES,
+  isClosable,
+  isUnfinished,
+  mayBeInVehicle,
+  mayDriverStillCome,
+  toIso,
+  type Ride,
 } from '@kitna/core';
 import fc from 'fast-check';
 import assert from 'node:assert/strict';
@@ -13,7 +23,12 @@ import { NOW } from './states';
 const RUN_COUNT = Number(process.env.KITNA_RIDE_RUNS || 100);
 
 const arbitraryAction = fc.oneof(
-  { weight: 5, arbitrary: fc.record({ move: fc.constantFrom('advance', 'advance', 'advance', 'advance', ...PARTNER_MOVES) }) },
+  {
+    weight: 5,
+    arbitrary: fc.record({
+      move: fc.constantFrom('advance', 'advance', 'advance', 'advance', ...PARTNER_MOVES),
+    }),
+  },
   { weight: 2, arbitrary: fc.record({ acceptedFee: fc.constantFrom(0, 0, 30) }) },
   fc.record({ partnerFee: fc.constantFrom(0, 30, 50, undefined) }),
   fc.record({ isPartnerReachable: fc.boolean() }),
@@ -23,7 +38,10 @@ const arbitraryAction = fc.oneof(
 const arbitraryScenario = fc.record({
   isScheduled: fc.constantFrom(false, false, false, true),
   initialFee: fc.constantFrom(0, 50, undefined),
-  faults: fc.array(fc.oneof(fc.constant('none'), fc.constantFrom(...FAULTS)), { maxLength: 60, size: 'max' }),
+  faults: fc.array(fc.oneof(fc.constant('none'), fc.constantFrom(...FAULTS)), {
+    maxLength: 60,
+    size: 'max',
+  }),
   steps: fc.array(
     fc.record({
       delayMs: fc.constantFrom(0, 30, SECOND_MS, 6 * SECOND_MS, 40 * SECOND_MS, 190 * SECOND_MS),
@@ -44,7 +62,8 @@ const applyAction = (simulation: Simulation, action: Action): void => {
     const canBoard = state.ride.driver && isUnfinished(state.ride) && !state.ride.cancellation;
     if (!isBoarding || canBoard) simulation.movePartner(action.move);
   }
-  if ('acceptedFee' in action) simulation.dispatch({ type: 'cancel_requested', maxFee: action.acceptedFee });
+  if ('acceptedFee' in action)
+    simulation.dispatch({ type: 'cancel_requested', maxFee: action.acceptedFee });
   if ('partnerFee' in action) partner.fee = action.partnerFee;
   if ('isPartnerReachable' in action) simulation.isPartnerReachable = action.isPartnerReachable;
   if ('request' in action) simulation.dispatch({ type: action.request });
@@ -80,7 +99,8 @@ const stopFaults = (simulation: Simulation): void => {
 
 it('reads as cancelled only when the partner holds no live booking', () => {
   assertInvariant(simulation => {
-    const check = () => assert(simulation.state.ride.status !== 'cancelled' || !simulation.partner.holdsLiveBooking);
+    const check = () =>
+      assert(simulation.state.ride.status !== 'cancelled' || !simulation.partner.holdsLiveBooking);
     return { onTransition: check, onFinish: check };
   });
 });
@@ -92,7 +112,8 @@ it('is never charged a cancellation fee above the one that the rider accepted', 
       onTransition: (_before, event) => {
         if (event.type === 'cancel_requested') acceptedFee = Math.max(acceptedFee, event.maxFee);
       },
-      onPartnerCall: effect => assert(effect.type !== 'cancel' || effect.request.maxFee <= acceptedFee),
+      onPartnerCall: effect =>
+        assert(effect.type !== 'cancel' || effect.request.maxFee <= acceptedFee),
       onFinish: () => expect(partner.chargedFee ?? 0).toBeLessThanOrEqual(acceptedFee),
     };
   });
@@ -173,7 +194,8 @@ it('lets the rider close a ride whose partner never answers again', () => {
 });
 
 it('never undoes a status, and never changes the status of an ended ride', () => {
-  const getRank = ({ status }: Ride) => Math.min(RIDE_STATUSES.indexOf(status), UNFINISHED_STATUSES.length);
+  const getRank = ({ status }: Ride) =>
+    Math.min(RIDE_STATUSES.indexOf(status), UNFINISHED_STATUSES.length);
   assertInvariant(simulation => ({
     onTransition: ({ ride: before }) => {
       const { ride } = simulation.state;

@@ -38,7 +38,8 @@ export class ModelPartner {
   cancel(maxFee: number): CancelResult | 'refused' {
     if (this.status === 'on_trip' || this.status === 'completed') return 'refused';
     if (this.canCancel) {
-      if (this.fee !== undefined && this.fee > maxFee) return { outcome: 'fee_above_limit', fee: this.fee };
+      if (this.fee !== undefined && this.fee > maxFee)
+        return { outcome: 'fee_above_limit', fee: this.fee };
       Object.assign(this, { status: 'cancelled', cancelledBy: 'rider', chargedFee: this.fee });
     }
     return { outcome: 'cancelled', fee: this.chargedFee };

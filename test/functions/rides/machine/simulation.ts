@@ -1,13 +1,26 @@
 import { MINUTE_MS, SECOND_MS, type Trip } from '@kitna/core';
 import { RIDE_CALL_TIMEOUT_MS } from '../../../../functions/src/rides/machine/cancellation';
-import type { PartnerEffect, RideEvent, Task } from '../../../../functions/src/rides/machine/events';
+import type {
+  PartnerEffect,
+  RideEvent,
+  Task,
+} from '../../../../functions/src/rides/machine/events';
 import { reduceRide } from '../../../../functions/src/rides/machine/reduceRide';
 import type { RideState } from '../../../../functions/src/rides/machine/state';
 import { ModelPartner, type PartnerMove } from './modelPartner';
 import { NOW, createNewState } from './states';
 
 /** What happens to one call, task or push. A crash is before or after the call is sent. */
-export const FAULTS = ['none', 'lost', 'replyLost', 'slow', 'late', 'repeated', 'crashBefore', 'crashAfter'] as const;
+export const FAULTS = [
+  'none',
+  'lost',
+  'replyLost',
+  'slow',
+  'late',
+  'repeated',
+  'crashBefore',
+  'crashAfter',
+] as const;
 export type Fault = (typeof FAULTS)[number];
 
 const LATENCY_MS = 20;
@@ -54,7 +67,8 @@ export class Simulation {
     this.observer?.onTransition(before, event);
     for (const effect of effects) {
       if (effect.type === 'schedule_task') this.enqueue(effect.task, effect.dueAt);
-      if (effect.type === 'book' || effect.type === 'poll' || effect.type === 'cancel') this.callPartner(effect);
+      if (effect.type === 'book' || effect.type === 'poll' || effect.type === 'cancel')
+        this.callPartner(effect);
     }
   }
 
@@ -101,7 +115,9 @@ export class Simulation {
   }
 
   private enqueue(task: Task, dueAt: number): void {
-    this.deliver(dueAt, () => this.dispatch({ type: 'task_started', task, leaseId: `lease${this.stepCount}` }));
+    this.deliver(dueAt, () =>
+      this.dispatch({ type: 'task_started', task, leaseId: `lease${this.stepCount}` }),
+    );
   }
 
   private callPartner(effect: PartnerEffect): void {
@@ -122,7 +138,8 @@ export class Simulation {
     const latencyMs = fault === 'slow' ? SLOW_MS : LATENCY_MS;
     this.schedule(askedAt + (fault === 'late' ? LATE_MS : latencyMs), () => {
       const event = this.answerCall(effect, askedAt);
-      if (!timesOut && fault !== 'crashAfter') this.schedule(this.now + latencyMs, () => this.dispatch(event));
+      if (!timesOut && fault !== 'crashAfter')
+        this.schedule(this.now + latencyMs, () => this.dispatch(event));
     });
   }
 
@@ -139,6 +156,8 @@ export class Simulation {
     const update = this.partner.createUpdate(this.now);
     if (effect.type === 'book') return { type: 'booking_confirmed', update, askedAt };
     const { task } = effect;
-    return update ? { type: 'poll_answered', task, update, askedAt } : { type: 'poll_found_no_booking', task };
+    return update
+      ? { type: 'poll_answered', task, update, askedAt }
+      : { type: 'poll_found_no_booking', task };
   }
 }
