@@ -1,7 +1,7 @@
 import { randomUUID } from 'node:crypto';
 import { toIso } from '@kitna/core';
 import { Agent, request } from 'undici';
-import { authorizationFor } from '../../functions/src/partners/ondc/signing';
+import { authorizationFor, type Signer } from '../../functions/src/partners/ondc/signing';
 import { replyDelayMs } from '../partners/actions';
 import type { Booking } from '../partners/bookings';
 import { preciseNow, type LoggedCall } from '../partners/callLog';
@@ -16,17 +16,25 @@ import { sellerUrl, type Seller } from './sellers';
 // Not a request's own `bap_uri`, so that the sellers can never be made to post anywhere else.
 const buyerUrl = standInOndcConfig(process.env).subscriberUrl;
 
-const lines = new Map<Seller, Agent>();
+interface Client {
+  agent: Agent;
+  signer: Signer;
+}
 
-/** One connection a seller, because the emulator starts a process for each concurrent call. */
-const lineOf = (seller: Seller): Agent => {
-  const line = lines.get(seller) ?? new Agent({ connections: 1 });
-  lines.set(seller, line);
-  return line;
+const clientsBySeller = new Map<Seller, Client>();
+
+const getClient = (seller: Seller): Client => {
+  const client = clientsBySeller.get(seller) ?? {
+    agent: new Agent({ connections: seller.connectionCount ?? 1 }),
+    signer: signerOf(seller.subscriberId),
+  };
+  clientsBySeller.set(seller, client);
+  return client;
 };
 
-const post = (seller: Seller, action: string, about: Context, content: object): void => {
+export const postCallback = (seller: Seller, action: string, about: Context, content: object): void => {
   const { subscriberId, version } = seller;
+  const { agent, signer } = getClient(seller);
   const context = {
     ...about,
     action,
@@ -39,9 +47,9 @@ const post = (seller: Seller, action: string, about: Context, content: object): 
   const body = Buffer.from(JSON.stringify({ context, ...content }, null, 1));
   const headers = {
     'content-type': 'application/json',
-    authorization: authorizationFor(body, signerOf(subscriberId), Date.now()),
+    authorization: authorizationFor(body, signer, Date.now()),
   };
-  request(`${buyerUrl}/${action}`, { method: 'POST', headers, body, dispatcher: lineOf(seller) })
+  request(`${buyerUrl}/${action}`, { method: 'POST', headers, body, dispatcher: agent })
     .then(response => response.body.dump())
     .catch((error: Error) =>
       console.warn(`${seller.partnerId} could not deliver ${action}: ${error.message}`),
@@ -59,7 +67,7 @@ export const callBack = (
     call && replyDelayMs(call.action, seller.partnerId, behaviourOf(riderId, seller.partnerId));
   setTimeout(() => {
     if (call) call.answeredAt = preciseNow();
-    post(seller, `on_${context.action}`, context, content);
+    postCallback(seller, `on_${context.action}`, context, content);
   }, delayMs);
 };
 
@@ -67,10 +75,10 @@ export const callBack = (
 export const pushChange = (booking: Booking): void => {
   const deal = dealOfRide(booking.rideId);
   const { silent, fail } = behaviourOf(booking.riderId, booking.partnerId);
-  if (!deal || silent || fail || booking.cancelledBy === 'rider') return;
+  if (!deal || deal.isConfirming || silent || fail || booking.cancelledBy === 'rider') return;
   const { seller, context } = deal;
   const push = (action: string): void =>
-    post(
+    postCallback(
       seller,
       action,
       { ...context, message_id: randomUUID() },

@@ -12,6 +12,19 @@ const VARIANTS: Partial<Record<VehicleKind, string>> = {
   suv: 'SUV',
 };
 
+/** Variants outside ONDC's enumeration. */
+const OWN_VARIANTS: Partial<Record<VehicleKind, string>> = {
+  auto: 'EV_AUTO_RICKSHAW',
+  mini: 'TAXI',
+  sedan: 'PREMIUM_SEDAN',
+  suv: 'SUV_PLUS',
+};
+
+const CATEGORIES = [
+  { id: 'trips', descriptor: { code: 'ON_DEMAND_TRIP' } },
+  { id: 'rentals', descriptor: { code: 'ON_DEMAND_RENTAL' } },
+];
+
 export const PROVIDER_ID = 'fleet-1';
 
 /** A search names no ride type, so a seller lists all that it has. A scenario's may be anything. */
@@ -24,11 +37,14 @@ export const offersIn = ({ seller: { partnerId }, riderId, stops }: Deal): Offer
     .map(offer => ({ ...offer }));
 };
 
-export const vehicleOf = ({ habits }: Seller, kind: VehicleKind): object => {
-  const [cab, auto] = habits.has('misspellsCategories')
+export const getVariant = ({ habits }: Seller, kind: VehicleKind): string | undefined =>
+  (habits.has('requiresOwnVariant') ? OWN_VARIANTS : VARIANTS)[kind];
+
+export const vehicleOf = (seller: Seller, kind: VehicleKind): object => {
+  const [cab, auto] = seller.habits.has('misspellsCategories')
     ? ['CABS', 'AUTO-RICKSHAW']
     : ['CAB', 'AUTO_RICKSHAW'];
-  const variant = VARIANTS[kind];
+  const variant = getVariant(seller, kind);
   return variant ? { category: kind === 'auto' ? auto : cab, variant } : { category: 'OTHER' };
 };
 
@@ -56,6 +72,7 @@ export const catalogFulfillmentId = (itemId: string): string => `for-${itemId}`;
 interface Listing {
   offer: Offer;
   fulfillment?: object;
+  categoryId?: string;
 }
 
 /** Listings that the rider must never be shown. */
@@ -63,8 +80,15 @@ const decoysOf = ({ habits }: Seller, offer: Offer | undefined): Listing[] => {
   if (!offer || !(offer.fareMin > 0)) return [];
   if (habits.has('repeatsClasses'))
     return [{ offer: { ...offer, fareMin: offer.fareMin * 2, fareMax: offer.fareMax * 2 } }];
-  if (!habits.has('listsBikesAndRanks')) return [];
   const cheap = { ...offer, fareMin: 9, fareMax: 9 };
+  if (habits.has('listsUnbookableItems')) {
+    return [
+      { offer: cheap, fulfillment: { type: 'RIDE_OTP' } },
+      { offer: cheap, fulfillment: { type: 'INTER_CITY' } },
+      { offer: cheap, categoryId: 'rentals' },
+    ];
+  }
+  if (!habits.has('listsBikesAndRanks')) return [];
   return [
     { offer: cheap, fulfillment: { type: 'SELF_PICKUP' } },
     {
@@ -74,14 +98,22 @@ const decoysOf = ({ habits }: Seller, offer: Offer | undefined): Listing[] => {
   ];
 };
 
-/** An item's id is its place in `offers`. */
+/** Returns `offers` followed by the decoys. An item's id is its index in the result. */
+export const createListings = (seller: Seller, offers: Offer[]): Listing[] => [
+  ...offers.map(offer => ({ offer })),
+  ...decoysOf(seller, offers[0]),
+];
+
 export const catalogOf = (seller: Seller, offers: Offer[]): object => {
-  const listings: Listing[] = [...offers.map(offer => ({ offer })), ...decoysOf(seller, offers[0])];
+  const listings = createListings(seller, offers);
+  const hasCategories = seller.version === '2.1.0';
   const provider = {
     id: PROVIDER_ID,
-    items: listings.map(({ offer }, index) =>
-      itemOf(`${index}`, catalogFulfillmentId(`${index}`), offer),
-    ),
+    categories: hasCategories ? CATEGORIES : undefined,
+    items: listings.map(({ offer, categoryId = 'trips' }, index) => ({
+      ...itemOf(`${index}`, catalogFulfillmentId(`${index}`), offer),
+      category_ids: hasCategories ? [categoryId] : undefined,
+    })),
     fulfillments: listings.map(({ offer, fulfillment }, index) => ({
       id: catalogFulfillmentId(`${index}`),
       type: 'DELIVERY',

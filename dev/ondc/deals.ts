@@ -2,7 +2,7 @@ import type { Offer, Trip } from '@kitna/core';
 import { perform, type Outcome } from '../partners/actions';
 import { logCall, type LoggedCall } from '../partners/callLog';
 import type { Action } from '../partners/protocol';
-import { behaviourOf } from '../partners/scenarios';
+import { behaviourOf, type Behaviour } from '../partners/scenarios';
 import type { Context } from './requests';
 import type { Seller } from './sellers';
 
@@ -19,7 +19,18 @@ export interface Deal {
   offer?: Offer;
   rideId?: string;
   softCancelled?: boolean;
+  /** The order's id, for a seller that assigns it in `on_init`. */
+  orderId?: string;
+  /** The last fulfillment state that was sent. */
+  lastState?: string;
+  isAlertingDrivers?: boolean;
+  isConfirming?: boolean;
 }
+
+type CallbackContent = { message: unknown } | { error: { code: string } } | undefined;
+
+/** Returns the content of a request's callback, or undefined if the seller sends none. */
+export type Reply = (deal: Deal, message: unknown) => CallbackContent | Promise<CallbackContent>;
 
 /** Most searches lead to nothing, so the oldest of those are forgotten. */
 const SEARCHES_KEPT = 5000;
@@ -42,11 +53,17 @@ export const openDeal = (deal: Deal): Deal => {
 export const findDeal = (seller: Seller, context: Context): Deal | undefined =>
   searched.get(keyOf(seller, context));
 
+export const isAlertingDriversFor = (riderId: string): boolean =>
+  [...searched.values()].some(deal => deal.riderId === riderId && deal.isAlertingDrivers);
+
 export const tieToRide = (deal: Deal, rideId: string): void => {
   bookedByRide.set(rideId, Object.assign(deal, { rideId }));
 };
 
 export const dealOfRide = (rideId: string): Deal | undefined => bookedByRide.get(rideId);
+
+export const getBehaviour = ({ riderId, seller }: Deal): Behaviour =>
+  behaviourOf(riderId, seller.partnerId);
 
 export const logFor = ({ riderId, seller }: Deal, action: Action): LoggedCall =>
   logCall(riderId, seller.partnerId, action);

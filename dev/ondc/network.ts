@@ -1,17 +1,19 @@
 import { DAY_MS, idSchema, toIso } from '@kitna/core';
-import { raw, Router, type ErrorRequestHandler, type RequestHandler } from 'express';
+import { json, raw, Router, type ErrorRequestHandler, type RequestHandler } from 'express';
 import * as z from 'zod';
 import { isCurrent, isSignedBy, readSignature } from '../../functions/src/partners/ondc/signing';
 import { bookingEvents } from '../partners/bookings';
 import type { Action } from '../partners/protocol';
 import { callBack, pushChange } from './callbacks';
 import { BUYER_ID } from './config';
-import { findDeal, logFor, openDeal, type Deal } from './deals';
+import { findDeal, isAlertingDriversFor, logFor, openDeal, type Deal } from './deals';
+import { createNack, Failure } from './failures';
 import { KEY_ID, publicKeyOf } from './keys';
-import { Failure, replies } from './replies';
+import { replies } from './replies';
 import { cancelSchema, envelopeSchema, searchSchema, type Context } from './requests';
+import { countRequest, getRequestCounts } from './requestCounts';
 import { riderWhoSearched } from './riders';
-import { plainSeller, sellers, sellerUrl } from './sellers';
+import { plainSeller, sellers, sellerUrl, type Seller } from './sellers';
 
 const ACK = { message: { ack: { status: 'ACK' } } };
 const nack = (code: string): object => ({ message: { ack: { status: 'NACK' } }, error: { code } });
@@ -44,14 +46,21 @@ const lookUp: RequestHandler = ({ body }, response) => {
   response.json(entries);
 };
 
+const checkVersion = (seller: Seller, { version }: Context): void => {
+  if (seller.habits.has('checksVersion') && version !== '2.0.0' && version !== '2.1.0') {
+    throw createNack(seller, 'badRequest');
+  }
+};
+
 /** The gateway has already said ACK, so a seller can fail a search only in its callback. */
-const searchResult = (deal: Deal): object => {
+const createSearchCallback = async (deal: Deal): Promise<object> => {
   try {
-    return { message: replies.search(deal, undefined) };
+    checkVersion(deal.seller, deal.context);
+    return { ...(await replies.search(deal, undefined)) };
   } catch (error) {
     if (!(error instanceof Failure)) throw error;
     if (error.how === 'rubbish') return { message: 'Down for maintenance' };
-    return { error: { code: error.how === 'refused' ? '90201' : '31001' } };
+    return { error: { code: error.code ?? (error.how === 'refused' ? '90201' : '31001') } };
   }
 };
 
@@ -62,14 +71,14 @@ const broadcastSearch: RequestHandler = async ({ body }, response) => {
   response.json(ACK);
   for (const seller of sellers.values()) {
     const deal = openDeal({ seller, context, riderId, stops: { pickup, drop } });
-    callBack(deal, context, searchResult(deal), logFor(deal, 'quote'));
+    callBack(deal, context, await createSearchCallback(deal), logFor(deal, 'quote'));
   }
 };
 
 /** What the call log and the scenarios call this request, if they know of it. */
 const sharedActionOf = ({ action }: Context, message: unknown): Action | undefined => {
   if (action === 'cancel')
-    return cancelSchema.parse(message).descriptor.code === 'SOFT_CANCEL' ? 'fee' : 'cancel';
+    return cancelSchema.parse(message).descriptor?.code === 'SOFT_CANCEL' ? 'fee' : 'cancel';
   const names: Partial<Record<string, Action>> = {
     confirm: 'book',
     status: 'follow',
@@ -85,13 +94,15 @@ const serveSeller: RequestHandler<{ partnerId: string; action: string }> = async
   const { context, message } = envelopeSchema.parse(body);
   const seller = sellers.get(params.partnerId);
   const deal = seller && params.action === context.action ? findDeal(seller, context) : undefined;
-  if (!deal) throw new Failure('30018');
+  if (!deal) throw new Failure('refused', '30018');
+  checkVersion(deal.seller, context);
+  countRequest(deal.riderId, context.action);
 
   const action = sharedActionOf(context, message);
   const call = action && logFor(deal, action);
   const reply = await replies[context.action](deal, message);
   response.json(ACK);
-  callBack(deal, context, { message: reply }, call);
+  if (reply) callBack(deal, context, reply, call);
 };
 
 const playFailure: ErrorRequestHandler = (error, _request, response, next) => {
@@ -100,16 +111,41 @@ const playFailure: ErrorRequestHandler = (error, _request, response, next) => {
   else if (error.how === 'hangUp') response.destroy();
   else if (error.how === 'rubbish') response.send('Down for maintenance');
   else if (error.how === 'broken') response.sendStatus(500);
-  else response.json(nack(error.how === 'refused' ? '30000' : error.how));
+  else response.json(nack(error.code ?? '30000'));
 };
+
+const sellerOptionsSchema = z
+  .strictObject({
+    subscriberId: z.string(),
+    version: z.string(),
+    connectionCount: z.int().positive(),
+    loggedMessage: z.unknown(),
+  })
+  .partial();
+export type SellerOptions = z.infer<typeof sellerOptionsSchema>;
+
+const registerSeller: RequestHandler<{ partnerId: string }> = ({ params, body = {} }, response) => {
+  const partnerId = idSchema.parse(params.partnerId);
+  sellers.set(partnerId, { ...plainSeller(partnerId), ...sellerOptionsSchema.parse(body) });
+  response.json(ACK);
+};
+
+/** What the sellers have received and are doing for one rider. */
+export interface SellerActivity {
+  isAlertingDrivers: boolean;
+  requestCounts: ReturnType<typeof getRequestCounts>;
+}
 
 bookingEvents.on('change', pushChange);
 
 /** ONDC in small: a registry, a gateway and the sellers, all signing and checking for real. */
 export const ondcNetwork = Router()
-  .put('/registry/sellers/:partnerId', ({ params }, response) => {
-    sellers.set(params.partnerId, plainSeller(idSchema.parse(params.partnerId)));
-    response.json(ACK);
+  .put('/registry/sellers/:partnerId', json({ type: '*/*', limit: '1mb' }), registerSeller)
+  .get('/activity/:uid', ({ params: { uid } }, response) => {
+    response.json({
+      isAlertingDrivers: isAlertingDriversFor(uid),
+      requestCounts: getRequestCounts(uid),
+    } satisfies SellerActivity);
   })
   .use(raw({ type: 'application/json' }), requireBuyersSignature)
   .post('/registry/lookup', lookUp)

@@ -12,6 +12,13 @@ export const PAYMENT_ID = 'payment-1';
 /** How long after the end a seller that `changesFareAfterEnd` adds its waiting charge. */
 export const LATE_FARE_MS = 2000;
 const WAITING_CHARGE = 12;
+/** Owed for an earlier ride, and listed as CANCELLATION_CHARGES by a seller that `statesFeeInTerms`. */
+const EARLIER_DUES = 75;
+
+export const SELLER_TERMS = {
+  descriptor: { code: 'BPP_TERMS' },
+  list: [{ descriptor: { code: 'STATIC_TERMS' }, value: 'https://seller.example/terms' }],
+};
 
 const DUMMY_POLYLINE = encode([
   [48.85, 2.35],
@@ -92,6 +99,8 @@ export const orderOf = (
   const total = report.fareFinal ?? Math.round((offer.fareMin + offer.fareMax) / 2);
   const tags = tagsOf(seller, 'INFO', { ETA_TO_NEAREST_DRIVER_MIN: report.etaMin });
   return {
+    id: deal.orderId,
+    tags: seller.version === '2.1.0' ? [SELLER_TERMS] : undefined,
     provider: { id: PROVIDER_ID },
     items: [{ ...itemOf(itemId, fulfillmentId, offer), tags }],
     fulfillments: [fulfillmentOf(deal, offer, report, state)],
@@ -127,20 +136,38 @@ const orderStatusOf = (
   return softCancelled && habits.has('staysSoftCancelled') ? 'SOFT_CANCEL' : 'ACTIVE';
 };
 
-const feeQuote = (seller: Seller, { offer }: Booking, fee: unknown): object =>
-  quoteOf(seller, seller.habits.has('leavesFareInCancelledQuote') ? offer.fareMin : fee, {
-    CANCELLATION_CHARGES: fee,
-  });
+/** Returns the order's fields that state `fee`, in the seller's own format. */
+const createFeeFields = (seller: Seller, { offer, status }: Booking, fee: unknown): object => {
+  const total = seller.habits.has('leavesFareInCancelledQuote') ? offer.fareMin : fee;
+  if (!seller.habits.has('statesFeeInTerms')) {
+    return { quote: quoteOf(seller, total, { CANCELLATION_CHARGES: fee }) };
+  }
+  const term = {
+    fulfillment_state: { descriptor: { code: 'RIDE_CANCELLED' } },
+    cancellation_fee: { amount: { currency: 'INR', value: money(fee) } },
+  };
+  const lines = {
+    CANCELLATION_CHARGES: EARLIER_DUES,
+    ...(status === 'cancelled' && { RIDE_CANCELLATION_CHARGES: fee }),
+  };
+  return { cancellation_terms: [term], quote: quoteOf(seller, total, lines) };
+};
+
+export const getOrderId = (deal: Deal, booking: Booking): string =>
+  deal.orderId ?? booking.partnerRideId;
 
 export const bookedOrder = (deal: Deal, booking: Booking): object => {
-  const report = reportBy(deal.seller, booking);
+  const { seller } = deal;
+  const report = reportBy(seller, booking);
+  const keepsLastState = booking.status === 'cancelled' && seller.habits.has('leavesStateOnCancel');
+  if (!keepsLastState) deal.lastState = report.status && STATES[report.status];
   return {
-    ...orderOf(deal, booking.offer, report, report.status && STATES[report.status]),
-    id: booking.partnerRideId,
+    ...orderOf(deal, booking.offer, report, deal.lastState),
+    id: getOrderId(deal, booking),
     status: orderStatusOf(deal, booking),
     ...(booking.cancelledBy && {
       cancellation: { cancelled_by: booking.cancelledBy === 'rider' ? 'CONSUMER' : 'PROVIDER' },
-      quote: feeQuote(deal.seller, booking, booking.cancelFee),
+      ...createFeeFields(seller, booking, booking.cancelFee),
     }),
   };
 };
@@ -148,5 +175,5 @@ export const bookedOrder = (deal: Deal, booking: Booking): object => {
 export const softCancelledOrder = (deal: Deal, booking: Booking): object => ({
   ...bookedOrder(deal, booking),
   status: 'SOFT_CANCEL',
-  quote: feeQuote(deal.seller, booking, feeOf(booking)),
+  ...createFeeFields(deal.seller, booking, feeOf(booking)),
 });

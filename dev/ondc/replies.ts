@@ -1,123 +1,95 @@
-import { randomUUID } from 'node:crypto';
-import { toIso, type Offer } from '@kitna/core';
-import type { Outcome } from '../partners/actions';
+import { toIso } from '@kitna/core';
 import { findBooking, type Booking } from '../partners/bookings';
 import { reportOn } from '../partners/rideReport';
-import { catalogFulfillmentId, catalogOf, offersIn } from './catalog';
-import { simulate, tieToRide, type Deal } from './deals';
-import { bookedOrder, gpsOf, orderOf, PAYMENT_ID, softCancelledOrder } from './orders';
+import { replyToConfirm, replyToInit, replyToSearch, replyToSelect } from './bookingReplies';
+import { getBehaviour, type Deal, type Reply } from './deals';
+import { createNack, simulateOrThrow } from './failures';
+import { bookedOrder, getOrderId, gpsOf, softCancelledOrder } from './orders';
 import {
   aboutOrderSchema,
   cancelSchema,
-  confirmSchema,
   ratingSchema,
-  selectionSchema,
   type Context,
 } from './requests';
-import { rideIdOf } from './riders';
-import { sellerUrl } from './sellers';
 
-/** A request that gets no answer: a NACK with this error code, or a failure that the scenario asks for. */
-export class Failure extends Error {
-  constructor(readonly how: Exclude<Outcome, object> | `${number}`) {
-    super(how);
-  }
-}
-
-const act = (...call: Parameters<typeof simulate>): void => {
-  const outcome = simulate(...call);
-  if (typeof outcome === 'string') throw new Failure(outcome);
+const requireBooking = (deal: Deal, orderId?: string, transactionId?: string): Booking => {
+  const booking = findBooking(deal.rideId ?? '');
+  if (booking && orderId === getOrderId(deal, booking)) return booking;
+  if (booking && transactionId === deal.context.transaction_id) return booking;
+  throw createNack(deal.seller, 'noSuchOrder');
 };
 
-const currentOffers = (deal: Deal): Offer[] => {
-  act(deal, 'quote', { trip: { ...deal.stops, rideType: 'cab' } });
-  return offersIn(deal);
-};
-
-/** Checks that the buyer echoes the latest ids, and gives the item that they name. */
-const takeSelection = (deal: Deal, message: unknown): string => {
-  const { items: item, fulfillments: fulfillment } = selectionSchema.parse(message).order;
-  if (fulfillment.id !== (deal.fulfillmentId ?? catalogFulfillmentId(item.id)))
-    throw new Failure('30000');
-  deal.itemId = item.id;
-  deal.fulfillmentId = deal.seller.habits.has('changesFulfillmentIds')
-    ? randomUUID()
-    : fulfillment.id;
-  return item.id;
-};
-
-/** Priced afresh, so a scenario that changes after the search gives a late price. */
-const draftOrder = (deal: Deal, message: unknown): object => {
-  deal.offer = currentOffers(deal)[Number(takeSelection(deal, message))];
-  if (!deal.offer) throw new Failure('30004');
-  return { order: orderOf(deal, deal.offer) };
-};
-
-const bookingNamedIn = ({ rideId = '', context }: Deal, message: unknown): Booking => {
+const replyToStatus: Reply = (deal, message) => {
+  simulateOrThrow(deal, 'follow');
   const { order_id: orderId, ref_id: refId } = aboutOrderSchema.parse(message);
-  const booking = findBooking(rideId);
-  if (booking && (orderId === booking.partnerRideId || refId === context.transaction_id))
-    return booking;
-  throw new Failure('30018');
-};
-
-const confirm = async (deal: Deal, message: unknown): Promise<object> => {
-  const {
-    fulfillments: { customer },
-    payments: payment,
-  } = confirmSchema.parse(message).order;
-  const { offer, stops, context } = deal;
-  if (!offer || payment.id !== PAYMENT_ID) throw new Failure('30000');
-  takeSelection(deal, message);
-  tieToRide(deal, await rideIdOf(context));
-  act(deal, 'book', {
-    trip: { ...stops, rideType: offer.vehicleKind === 'auto' ? 'auto' : 'cab' },
-    offer,
-    rider: { ...customer.person, ...customer.contact },
-  });
-  return { order: bookedOrder(deal, bookingNamedIn(deal, { ref_id: context.transaction_id })) };
-};
-
-const track = (deal: Deal, message: unknown): object => {
-  act(deal, 'follow');
-  const { position } = reportOn(bookingNamedIn(deal, message));
-  if (deal.seller.habits.has('tracksOnOwnPage'))
-    return { tracking: { url: `${sellerUrl(deal.seller)}/where` } };
-  if (!position) throw new Failure('90202');
-  return { tracking: { location: { gps: gpsOf(position), updated_at: toIso(Date.now()) } } };
-};
-
-const cancel = (deal: Deal, message: unknown): object => {
-  const { descriptor, cancellation_reason_id: cancelReason } = cancelSchema.parse(message);
-  const booking = bookingNamedIn(deal, message);
-  if (descriptor.code === 'SOFT_CANCEL') {
-    act(deal, 'fee');
-    deal.softCancelled = true;
-    return { order: softCancelledOrder(deal, booking) };
+  const readsRefIdAsOrderId = deal.seller.habits.has('readsRefIdAsOrderId');
+  const fault = getBehaviour(deal).ondc?.status;
+  if (fault === 'unanswered') return undefined;
+  if (fault === 'refused' || (readsRefIdAsOrderId && !refId)) {
+    throw createNack(deal.seller, 'badRequest');
   }
-  if (!deal.softCancelled || booking.status === 'cancelled') throw new Failure('50001');
-  act(deal, 'cancel');
-  Object.assign(booking, { cancelReason });
-  return { order: bookedOrder(deal, booking) };
+  const booking = readsRefIdAsOrderId
+    ? requireBooking(deal, refId)
+    : requireBooking(deal, orderId, refId);
+  return { message: { order: bookedOrder(deal, booking) } };
 };
 
-/** The `message` of each request's callback. */
-export const replies: Record<
-  Context['action'],
-  (deal: Deal, message: unknown) => object | Promise<object>
-> = {
-  search: deal => ({ catalog: catalogOf(deal.seller, currentOffers(deal)) }),
-  select: draftOrder,
-  init: draftOrder,
-  confirm,
-  status: (deal, message) => {
-    act(deal, 'follow');
-    return { order: bookedOrder(deal, bookingNamedIn(deal, message)) };
-  },
-  track,
-  cancel,
-  rating: (deal, message) => {
-    act(deal, 'rate', { rating: ratingSchema.parse(message).ratings.value });
-    return { rating_ack: true };
-  },
+const replyToTrack: Reply = (deal, message) => {
+  simulateOrThrow(deal, 'follow');
+  const { seller } = deal;
+  const { position } = reportOn(requireBooking(deal, aboutOrderSchema.parse(message).order_id));
+  const fault = getBehaviour(deal).ondc?.track;
+  if (fault === 'unanswered') return undefined;
+  if (fault === 'refused') throw createNack(seller, 'noTracking');
+  if (seller.habits.has('tracksOnOwnPage')) {
+    return { message: { tracking: { url: `https://${seller.partnerId}.example/track` } } };
+  }
+  if (!position) throw createNack(seller, 'noTracking');
+  const location = { gps: gpsOf(position), updated_at: toIso(Date.now()) };
+  return { message: { tracking: { location } } };
+};
+
+/** A `cancel` with no descriptor names the transaction, and gets no callback. */
+const stopDriverAlerts = (deal: Deal, orderId?: string): undefined => {
+  const { seller, context } = deal;
+  if (!seller.habits.has('alertsDriversOnSelect') || orderId !== context.transaction_id) {
+    throw createNack(seller, 'badRequest');
+  }
+  deal.isAlertingDrivers = false;
+};
+
+const replyToCancel: Reply = (deal, message) => {
+  const { descriptor, cancellation_reason_id: cancelReason } = cancelSchema.parse(message);
+  const { order_id: orderId } = aboutOrderSchema.parse(message);
+  if (!descriptor) return stopDriverAlerts(deal, orderId);
+
+  const booking = requireBooking(deal, orderId);
+  if (booking.status === 'cancelled') throw createNack(deal.seller, 'cannotCancel');
+  if (descriptor.code === 'SOFT_CANCEL') {
+    simulateOrThrow(deal, 'fee');
+    deal.softCancelled = true;
+    return { message: { order: softCancelledOrder(deal, booking) } };
+  }
+  if (!deal.softCancelled) throw createNack(deal.seller, 'cannotCancel');
+  // The protocol has no fee limit, so a seller charges whatever applies.
+  simulateOrThrow(deal, 'cancel', { maxFee: Infinity });
+  Object.assign(booking, { cancelReason });
+  return { message: { order: bookedOrder(deal, booking) } };
+};
+
+const replyToRating: Reply = (deal, message) => {
+  requireBooking(deal, aboutOrderSchema.parse(message).order_id);
+  simulateOrThrow(deal, 'rate', { rating: ratingSchema.parse(message).ratings.value });
+  return { message: { rating_ack: true } };
+};
+
+export const replies: Record<Context['action'], Reply> = {
+  search: replyToSearch,
+  select: replyToSelect,
+  init: replyToInit,
+  confirm: replyToConfirm,
+  status: replyToStatus,
+  track: replyToTrack,
+  cancel: replyToCancel,
+  rating: replyToRating,
 };

@@ -8,6 +8,7 @@ const first = <Entry>(entry: z.ZodType<Entry>): z.ZodType<Entry> =>
 const contextSchema = z.looseObject({
   domain: z.literal('ONDC:TRV10'),
   action: z.enum(['search', 'select', 'init', 'confirm', 'status', 'track', 'cancel', 'rating']),
+  version: z.string(),
   transaction_id: z.uuid(),
   message_id: z.uuid(),
   location: z.looseObject({ city: z.object({ code: z.string().regex(/^std:0\d+$/) }) }),
@@ -35,6 +36,18 @@ export const selectionSchema = z.object({
   order: z.object({ items: first(identified), fulfillments: first(identified) }),
 });
 
+export const variantSchema = z
+  .object({
+    order: z.object({
+      fulfillments: first(z.object({ vehicle: z.object({ variant: z.string() }) })),
+    }),
+  })
+  .transform(({ order }) => order.fulfillments.vehicle.variant);
+
+const described = z.object({ descriptor: z.object({ code: z.string() }) });
+
+const tagGroupSchema = described.extend({ list: z.array(described.extend({ value: z.string() })) });
+
 const customerSchema = z.object({
   person: z.object({ name: z.string() }),
   contact: z.object({ phone: z.string() }),
@@ -44,6 +57,7 @@ export const confirmSchema = z.object({
   order: z.object({
     fulfillments: first(z.object({ customer: customerSchema })),
     payments: first(identified),
+    tags: z.array(tagGroupSchema).default([]),
   }),
 });
 
@@ -51,7 +65,7 @@ export const aboutOrderSchema = z.object({ order_id: z.string(), ref_id: z.strin
 
 export const cancelSchema = z.object({
   cancellation_reason_id: z.string().regex(/^00[0-5]$/),
-  descriptor: z.object({ code: z.enum(['SOFT_CANCEL', 'CONFIRM_CANCEL']) }),
+  descriptor: z.object({ code: z.enum(['SOFT_CANCEL', 'CONFIRM_CANCEL']) }).optional(),
 });
 
 export const ratingSchema = z.object({

@@ -1,4 +1,4 @@
-/** Ways of bending the protocol, each seen in a real seller's certification logs. */
+/** Ways of bending the protocol, each seen in a real seller's certification logs or source. */
 export type Habit =
   | 'changesFulfillmentIds'
   | 'assignsBeforeDriver'
@@ -13,7 +13,16 @@ export type Habit =
   | 'listsBikesAndRanks'
   | 'nestsTags'
   | 'sendsDummyPolyline'
-  | 'omitsOrderStatus';
+  | 'omitsOrderStatus'
+  | 'leavesStateOnCancel'
+  | 'checksVersion'
+  | 'readsRefIdAsOrderId'
+  | 'requiresOwnVariant'
+  | 'listsUnbookableItems'
+  | 'statesFeeInTerms'
+  | 'alertsDriversOnSelect'
+  | 'usesWordErrorCodes'
+  | 'admitsBuyerByCity';
 
 export interface Seller {
   /** Its id in Firestore, in scenarios and on the roster, which has its name and tariffs. */
@@ -22,6 +31,10 @@ export interface Seller {
   version: string;
   quoteTtl: string;
   habits: ReadonlySet<Habit>;
+  /** Defaults to 1, because the Functions emulator starts a process for each concurrent call. */
+  connectionCount?: number;
+  /** Sent as the `message` of every `on_search`, in place of a catalog from the tariffs. */
+  loggedMessage?: unknown;
 }
 
 export const plainSeller = (partnerId: string): Seller => ({
@@ -53,6 +66,7 @@ export const NILGAI: Seller = {
     'sendsOtpBeforeDriver',
     'changesFareAfterEnd',
     'staysSoftCancelled',
+    'leavesStateOnCancel',
   ]),
 };
 
@@ -68,8 +82,27 @@ export const GILHARI: Seller = {
   ]),
 };
 
+/** The strict seller. It refuses what Namma Yatri's source refuses. */
+export const GHARIAL: Seller = {
+  ...plainSeller('gharial'),
+  version: '2.1.0',
+  habits: new Set([
+    'checksVersion',
+    'readsRefIdAsOrderId',
+    'requiresOwnVariant',
+    'listsUnbookableItems',
+    'statesFeeInTerms',
+    'alertsDriversOnSelect',
+    'usesWordErrorCodes',
+    'admitsBuyerByCity',
+    'changesFulfillmentIds',
+    'pushesByUpdate',
+    'leavesFareInCancelledQuote',
+  ]),
+};
+
 /** Everyone on the network, by partner id. More can join through the registry. */
-export const sellers = new Map([SHIKRA, NILGAI, GILHARI].map(seller => [seller.partnerId, seller]));
+export const sellers = new Map([SHIKRA, NILGAI, GILHARI, GHARIAL].map(seller => [seller.partnerId, seller]));
 
 export const sellerUrl = ({ partnerId }: Seller): string =>
   `${process.env.KITNA_PARTNERS_URL}/ondc/sellers/${partnerId}`;

@@ -149,6 +149,10 @@ const ONDC_SELLERS = [
   partner('shikra', 'Shikra Rides', CITY, 700, 1.01, { cars: { mini: 'Hatchback', suv: 'SUV' } }),
   partner('nilgai', 'Nilgai Cabs', CAB, 1150, 0.98, { cars: { sedan: 'Sedan' }, spread: 0 }),
   partner('gilhari', 'Gilhari Go', CITY, 1650, 1.03, { cars: { mini: 'Economy' } }),
+  partner('gharial', 'Gharial Yatra', CITY, 950, 1.05, {
+    cars: { mini: 'Non-AC Mini', suv: 'XL Plus' },
+    spread: 0,
+  }),
 ].map(profile => ({ ...profile, reach: 1 }));
 
 /** An id that is not on the roster plays an average partner with three classes. */

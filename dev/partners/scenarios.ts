@@ -26,6 +26,15 @@ const behaviourSchema = z
     refuseToken: z.literal([true, false, 'booking']),
     /** Calls about a booked ride get no answer. */
     silent: z.boolean(),
+    /** Only ONDC sellers read this. */
+    ondc: z
+      .strictObject({
+        confirm: z.enum(['with_driver', 'no_driver']),
+        /** `refused` is a NACK, and `unanswered` is an ACK that no callback follows. */
+        status: z.enum(['refused', 'unanswered']),
+        track: z.enum(['refused', 'unanswered']),
+      })
+      .partial(),
   })
   .partial();
 export type Behaviour = z.infer<typeof behaviourSchema>;
