@@ -1,7 +1,7 @@
 import { randomUUID } from 'node:crypto';
 import { toIso } from '@kitna/core';
 import { Agent, request } from 'undici';
-import { authorizationFor, type Signer } from '../../functions/src/partners/ondc/signing';
+import { authorizationFor, type Signer } from '../../functions/src/partners/ondc/network/signing';
 import { replyDelayMs } from '../partners/actions';
 import type { Booking } from '../partners/bookings';
 import { preciseNow, type LoggedCall } from '../partners/callLog';

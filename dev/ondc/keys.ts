@@ -1,5 +1,5 @@
 import { createHash, createPrivateKey, createPublicKey, type KeyObject } from 'node:crypto';
-import { readSigningKey, type Signer } from '../../functions/src/partners/ondc/signing';
+import { readSigningKey, type Signer } from '../../functions/src/partners/ondc/network/signing';
 
 // Every key is derived from its owner's name, so that all processes agree and none is stored.
 

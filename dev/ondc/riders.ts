@@ -1,5 +1,6 @@
 import { getApps, initializeApp } from 'firebase-admin/app';
-import { readClaim, requestDoc } from '../../functions/src/partners/ondc/store';
+import { readClaim } from '../../functions/src/partners/ondc/storage/claims';
+import { getRequestReference } from '../../functions/src/partners/ondc/storage/requests';
 import { adminOptions } from '../functions/adminOptions';
 import type { Context } from './requests';
 
@@ -11,7 +12,7 @@ const connect = (): void => {
 
 export const riderWhoSearched = async (search: Context): Promise<string | undefined> => {
   connect();
-  return (await requestDoc(search).get()).get('userId');
+  return (await getRequestReference(search).get()).get('userId');
 };
 
 export const rideIdOf = async ({ transaction_id }: Context): Promise<string> => {

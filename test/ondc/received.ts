@@ -1,8 +1,8 @@
 import { readFileSync } from 'node:fs';
 import path from 'node:path';
 import * as z from 'zod';
-import { readAnswer } from '../../functions/src/partners/ondc/readers/callback';
-import { parseJson } from '../../functions/src/partners/ondc/readers/fields';
+import { parseAnswer } from '../../functions/src/partners/ondc/mapping/callback';
+import { parseJson } from '../../functions/src/partners/ondc/mapping/fields';
 import { usableOffers } from '../../functions/src/quotes/usableOffers';
 
 export interface Reading {
@@ -27,7 +27,7 @@ export const readingOf = (folder: string, file: string): Reading | undefined => 
   if (!action) return undefined;
 
   try {
-    const { offers = [], ...answer } = readAnswer(json);
+    const { offers = [], ...answer } = parseAnswer(json);
     if (action !== 'on_search') return { file, action, ...answer };
     return { file, quotes: usableOffers(offers), ...answer };
   } catch (error) {

@@ -8,7 +8,7 @@ import {
   readPublicKey,
   readSignature,
   signingString,
-} from '../../functions/src/partners/ondc/signing';
+} from '../../functions/src/partners/ondc/network/signing';
 
 const vectorSchema = z.object({
   body: z.string().transform(text => Buffer.from(text)),

@@ -4,7 +4,7 @@ import { REFUSALS, SECOND_MS, type RefusalReason } from '@kitna/core';
 import { request, type Dispatcher } from 'undici';
 import * as z from 'zod';
 import { functionUrl } from '../../dev/stack/address';
-import { parseJson } from '../../functions/src/partners/ondc/readers/fields';
+import { parseJson } from '../../functions/src/partners/ondc/mapping/fields';
 import { testStack } from './address';
 
 const RESPONSE_TIMEOUT_MS = 45 * SECOND_MS;

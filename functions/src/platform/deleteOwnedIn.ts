@@ -1,8 +1,10 @@
+import type { Query } from 'firebase-admin/firestore';
 import { db } from './firestore';
 
-/** Removes a rider's documents from a top-level collection, where `userId` names each one's owner. */
-export const deleteOwnedIn = async (collection: string, riderId: string): Promise<void> => {
-  const { docs } = await db().collection(collection).where('userId', '==', riderId).select().get();
+/** Deletes the documents whose `userId` is `riderId`. `source` is a collection's path or a query. */
+export const deleteOwnedIn = async (source: string | Query, riderId: string): Promise<void> => {
+  const query = typeof source === 'string' ? db().collection(source) : source;
+  const { docs } = await query.where('userId', '==', riderId).select().get();
   const writer = db().bulkWriter();
   await Promise.all([...docs.map(({ ref }) => writer.delete(ref)), writer.close()]);
 };

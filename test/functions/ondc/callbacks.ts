@@ -3,7 +3,7 @@ import { toIso } from '@kitna/core';
 import { BUYER_ID } from '../../../dev/ondc/config';
 import { signerOf } from '../../../dev/ondc/keys';
 import type { Seller } from '../../../dev/ondc/sellers';
-import { authorizationFor, type Signer } from '../../../functions/src/partners/ondc/signing';
+import { authorizationFor, type Signer } from '../../../functions/src/partners/ondc/network/signing';
 import { recordRequest } from '../../../functions/src/partners/ondc/store';
 import { catalogCallback, providerOf } from '../../ondc/fixtures';
 import type { HttpRequest } from '../../support/httpClient';

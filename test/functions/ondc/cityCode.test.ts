@@ -1,7 +1,7 @@
 import { cityAt } from '@kitna/core';
 import { expect, it } from 'vitest';
 import { seedCities } from '../../../dev/seed/seedCatalog';
-import { cityCodeAt } from '../../../functions/src/partners/ondc/cityCode';
+import { cityCodeAt } from '../../../functions/src/partners/ondc/mapping/cityCode';
 import { readStdAreaFile } from '../../../functions/src/places/cityFile';
 import { aCity, INDIRANAGAR } from '../support/samples';
 

@@ -1,7 +1,7 @@
 import { decode, encode } from '@googlemaps/polyline-codec';
 import fc from 'fast-check';
 import { describe, expect, it } from 'vitest';
-import { readAnswer } from '../../../functions/src/partners/ondc/readers/callback';
+import { parseAnswer } from '../../../functions/src/partners/ondc/mapping/callback';
 import { usableOffers } from '../../../functions/src/quotes/usableOffers';
 import {
   catalogCallback,
@@ -16,9 +16,9 @@ import {
 } from '../../ondc/fixtures';
 
 const offersIn = (...listings: Listing[]) =>
-  readAnswer(catalogCallback(providerOf(listings))).offers ?? [];
+  parseAnswer(catalogCallback(providerOf(listings))).offers ?? [];
 const updateIn = (...parts: Parameters<typeof orderCallback>) =>
-  readAnswer(orderCallback(...parts)).update;
+  parseAnswer(orderCallback(...parts)).update;
 const ROUTE = encode([TRIP.pickup, TRIP.drop]);
 
 describe('a catalog', () => {
@@ -68,12 +68,12 @@ describe('a catalog', () => {
       ),
     ).toEqual([]);
     expect(
-      readAnswer(catalogCallback({ ...providerOf([{}]), fulfillments: undefined })).offers,
+      parseAnswer(catalogCallback({ ...providerOf([{}]), fulfillments: undefined })).offers,
     ).toEqual([]);
   });
 
   it("keeps every provider's offers with their own ids, and guesses no ETA", () => {
-    const { offers = [] } = readAnswer(
+    const { offers = [] } = parseAnswer(
       catalogCallback(providerOf([{}], 'east'), null, providerOf([{}], 'west')),
     );
     expect(offers.map(({ ids, etaMin }) => [ids.providerId, etaMin])).toEqual([
@@ -170,7 +170,7 @@ describe('an order', () => {
 
   it.each(['PT58.120733S', 'P200S', 7])('is read whatever its quote lasts: %s', ttl => {
     expect(
-      readAnswer(orderCallback(undefined, {}, { quote: { ...quoteOf('200'), ttl } })).order?.total,
+      parseAnswer(orderCallback(undefined, {}, { quote: { ...quoteOf('200'), ttl } })).order?.total,
     ).toBe(200);
   });
 
@@ -189,7 +189,7 @@ describe('an order', () => {
 
   it("is dated by its message, not by the order's own time", () => {
     const callback = orderCallback('RIDE_STARTED', DRIVER, { updated_at: '2027-01-01T00:00:00Z' });
-    const { update } = readAnswer({
+    const { update } = parseAnswer({
       ...callback,
       context: { timestamp: '2027-01-05T15:30:00.123456+05:30' },
     });
@@ -198,20 +198,20 @@ describe('an order', () => {
 });
 
 it('reads error 90203 with no message as no driver, and other errors as no news', () => {
-  expect(readAnswer({ error: { code: 90203 } })).toEqual({
+  expect(parseAnswer({ error: { code: 90203 } })).toEqual({
     errorCode: '90203',
     update: { status: 'no_driver' },
   });
-  expect(readAnswer({ error: { code: '40003' }, message: { order: {} } }).update).toBeUndefined();
+  expect(parseAnswer({ error: { code: '40003' }, message: { order: {} } }).update).toBeUndefined();
 });
 
 it('reads error 90203 as no driver when the echoed order is still searching', () => {
   const callback = { ...orderCallback('RIDE_ASSIGNED'), error: { code: 90203 } };
-  expect(readAnswer(callback).update?.status).toBe('no_driver');
+  expect(parseAnswer(callback).update?.status).toBe('no_driver');
 });
 
 it('reads a position, and nothing from a tracking page', () => {
-  const track = (tracking: object) => readAnswer({ message: { tracking } }).update;
+  const track = (tracking: object) => parseAnswer({ message: { tracking } }).update;
   expect(track({ location: { gps: '12.95,77.630001' } })).toEqual({
     position: { lat: 12.95, lng: 77.630001 },
   });
@@ -229,7 +229,7 @@ it('never throws, whichever field holds whatever', () => {
     fc.property(samples, fc.nat(55), junk, (sample, target, value) => {
       let field = 0;
       const bent = JSON.stringify([sample], (_key, own) => (field++ === target + 1 ? value : own));
-      expect(readAnswer(JSON.parse(bent)[0])).toBeTypeOf('object');
+      expect(parseAnswer(JSON.parse(bent)[0])).toBeTypeOf('object');
     }),
     { numRuns: 500 },
   );

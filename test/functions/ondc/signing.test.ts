@@ -8,7 +8,7 @@ import {
   readSignature,
   readSigningKey,
   signingString,
-} from '../../../functions/src/partners/ondc/signing';
+} from '../../../functions/src/partners/ondc/network/signing';
 
 const NOW = 1_800_000_000_000;
 const SELLER = 'seller.example/rides';

@@ -1,5 +1,5 @@
 import type { Request } from '../../../functions/src/partners/ondc/messages';
-import { readAnswer } from '../../../functions/src/partners/ondc/readers/callback';
+import { parseAnswer } from '../../../functions/src/partners/ondc/mapping/callback';
 import type { RideNotes, Session } from '../../../functions/src/partners/ondc/session';
 import { DRAFT } from '../../ondc/fixtures';
 
@@ -27,7 +27,7 @@ export const stubSession = (
     ask: async request => {
       const next = script[sent.push(request) - 1] ?? new Error('No answer');
       if (next instanceof Error) throw next;
-      return readAnswer(next);
+      return parseAnswer(next);
     },
   };
 };

@@ -4,8 +4,8 @@ import type { AddressInfo } from 'node:net';
 import { afterAll, afterEach, beforeAll, beforeEach, describe, expect, it, vi } from 'vitest';
 import { PartnerRefusal } from '../../../functions/src/partners/adapter';
 import { envelopeFor, trackRequest } from '../../../functions/src/partners/ondc/messages';
-import { createRegistry, type Registry } from '../../../functions/src/partners/ondc/registry';
-import { send } from '../../../functions/src/partners/ondc/transport';
+import { createRegistry, type Registry } from '../../../functions/src/partners/ondc/network/registry';
+import { send } from '../../../functions/src/partners/ondc/network/transport';
 import { CONFIG } from '../../ondc/fixtures';
 import { ageCaches } from '../support/ageCaches';
 

@@ -1,14 +1,16 @@
 import type { PartnerAdapter } from '../adapter';
-import { book } from './booking';
-import { cancel, cancellationFee } from './cancelling';
-import { ondcEndpoint } from './endpoint';
-import { followOrder, rate } from './following';
+import { bookOrder } from './flows/booking';
+import { cancelOrder, getCancellationFee } from './flows/cancelling';
+import { followOrder } from './flows/following';
+import { rateOrder } from './flows/rating';
+import { createCallbackHandlers } from './flows/receiving';
+import { fetchOffers } from './flows/search';
+import { createSession } from './flows/session';
+import { createEndpoint } from './network/endpoint';
+import { createRegistry } from './network/registry';
 import { ADAPTER_NAME } from './protocol';
-import { createRegistry } from './registry';
-import { quote } from './search';
-import { createSession } from './session';
 import type { OndcConfig } from './settings';
-import { forgetRider } from './store';
+import { deleteRiderRecords } from './storage/deleteRiderRecords';
 
 /** Every seller of cabs and autos on ONDC. A partner's `externalId` is its `bpp_id`. */
 export const ondcAdapter = (
@@ -17,17 +19,16 @@ export const ondcAdapter = (
 ): PartnerAdapter => {
   const network = { config, registry: createRegistry(config) };
   return {
-    quote: (call, search) => quote(network, call, search),
-    book: async (call, order) => book(config, createSession(network, call), call.trip, order),
+    quote: (call, search) => fetchOffers(network, call, search),
+    book: async (call, order) => bookOrder(config, createSession(network, call), order),
     follow: async call => followOrder(createSession(network, call)),
-    cancellationFee: async call => cancellationFee(createSession(network, call)),
-    cancel: async (call, { cause }) => ({
-      outcome: 'cancelled',
-      ...(await cancel(createSession(network, call), cause)),
+    cancellationFee: async call => getCancellationFee(createSession(network, call)),
+    cancel: async (call, request) => cancelOrder(createSession(network, call), request),
+    rate: async (call, rating) => rateOrder(createSession(network, call), rating),
+    forgetRider: deleteRiderRecords,
+    endpoints: host => ({
+      [ADAPTER_NAME]: createEndpoint(network, createCallbackHandlers(host), secrets),
     }),
-    rate: async (call, rating) => rate(createSession(network, call), rating),
-    forgetRider,
-    endpoints: host => ({ [ADAPTER_NAME]: ondcEndpoint(network, host, secrets) }),
     secrets,
   };
 };

@@ -1,8 +1,8 @@
 import { createDecipheriv, createPrivateKey, createPublicKey, diffieHellman } from 'node:crypto';
 import * as z from 'zod';
-import { parseJson } from './readers/fields';
+import { parseJson } from '../mapping/fields';
 import { Rejection } from './rejection';
-import type { OndcConfig } from './settings';
+import type { OndcConfig } from '../settings';
 import { readSigningKey, signText } from './signing';
 
 /** Shows the registry that whoever asked to join holds both this domain and the signing key. */

@@ -1,9 +1,9 @@
 import type { Agent } from 'undici';
 import * as z from 'zod';
-import type { Envelope } from './messages';
-import { createSellerError } from './protocol';
-import { code, maybe, parseJson, text } from './readers/fields';
-import type { OndcConfig } from './settings';
+import type { Envelope } from '../mapping/envelope';
+import { createSellerError, ERROR_CODES } from '../protocol';
+import { code, errorCode, maybe, parseJson } from '../mapping/fields';
+import type { OndcConfig } from '../settings';
 import { authorizationFor, readSigningKey } from './signing';
 
 /** In either direction. */
@@ -13,7 +13,7 @@ let dispatcher: Agent | undefined;
 
 const receiptSchema = z.object({
   message: z.object({ ack: z.object({ status: code }) }),
-  error: maybe(z.object({ code: text })),
+  error: maybe(errorCode),
 });
 
 /** Redirects are not followed, so a request reaches the given address or nobody. */
@@ -37,7 +37,7 @@ export const signedPost = async (
 };
 
 /** Resolves on an ACK. The answer itself comes later, as a callback. */
-export const send = async (
+export const postEnvelope = async (
   config: OndcConfig,
   url: string,
   envelope: Envelope,
@@ -45,7 +45,9 @@ export const send = async (
 ): Promise<void> => {
   const { status, json } = await signedPost(config, url, envelope, signal);
   const receipt = receiptSchema.safeParse(json).data;
-  if (!receipt || status >= 500)
+  // Some sellers report an unknown order with a 5xx status.
+  const isServerError = status >= 500 && receipt?.error !== ERROR_CODES.noSuchOrder;
+  if (!receipt || isServerError)
     throw new Error(`ONDC ${envelope.context.action} was not acknowledged (HTTP ${status})`);
-  if (receipt.message.ack.status !== 'ACK') throw createSellerError(receipt.error?.code ?? 'NACK');
+  if (receipt.message.ack.status !== 'ACK') throw createSellerError(receipt.error ?? 'NACK');
 };

@@ -1,5 +1,5 @@
 import { metresBetween, type City, type Point } from '@kitna/core';
-import type { StdArea } from '../../places/cityFile';
+import type { StdArea } from '../../../places/cityFile';
 
 /**
  * Only centres are known, and a city reaches further than its neighbours do: Delhi's airport is

@@ -2,9 +2,9 @@ import type { KeyObject } from 'node:crypto';
 import { MINUTE_MS, SECOND_MS } from '@kitna/core';
 import { LRUCache } from 'lru-cache';
 import * as z from 'zod';
-import { DOMAIN } from './protocol';
-import { code, id, listOf, maybe } from './readers/fields';
-import type { OndcConfig } from './settings';
+import { DOMAIN } from '../protocol';
+import { code, id, listOf, maybe } from '../mapping/fields';
+import type { OndcConfig } from '../settings';
 import { readPublicKey } from './signing';
 import { signedPost } from './transport';
 

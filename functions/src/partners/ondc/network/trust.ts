@@ -1,8 +1,9 @@
-import type { Partner } from '@kitna/core';
+import { loadCatalog } from '../../../catalog/loadCatalog';
+import { addressSchema, type Address } from '../mapping/envelope';
+import { id, parseJson } from '../mapping/fields';
+import { ADAPTER_NAME, DOMAIN } from '../protocol';
+import { hasAnyClaim } from '../storage/claims';
 import type { Network } from './network';
-import { ADAPTER_NAME, DOMAIN } from './protocol';
-import { addressSchema, type Address } from './readers/callback';
-import { parseJson } from './readers/fields';
 import { Rejection } from './rejection';
 import { isCurrent, isSignedBy, readSignature } from './signing';
 
@@ -13,9 +14,25 @@ export interface Delivery {
   body: Buffer;
 }
 
-const signerOf = async (
+export interface VerifiedCallback {
+  address: Address;
+  /** `body`, parsed as JSON. */
+  payload: unknown;
+  body: Buffer;
+}
+
+/** A seller whose partner was switched off, or given another `externalId`, has rides to finish. */
+const isKnownSeller = async (sellerId: string): Promise<boolean> => {
+  const { partners } = await loadCatalog();
+  const isPartner = partners.some(
+    ({ adapter, externalId }) => adapter === ADAPTER_NAME && externalId === sellerId,
+  );
+  return isPartner || (id.safeParse(sellerId).success && hasAnyClaim(sellerId));
+};
+
+/** Returns the signer's subscriber id. */
+const verifySignature = async (
   { registry }: Network,
-  partners: readonly Partner[],
   { authorization, body }: Delivery,
 ): Promise<string> => {
   const signature = readSignature(authorization);
@@ -24,13 +41,8 @@ const signerOf = async (
     throw new Rejection(401, 'The signature has expired or is not yet valid');
 
   const { subscriberId, keyId } = signature;
-  // Before the lookup, so that strangers cause none. A partner that is switched off still has its
-  // last rides to finish.
-  if (
-    !partners.some(
-      ({ adapter, externalId }) => adapter === ADAPTER_NAME && externalId === subscriberId,
-    )
-  ) {
+  // Before the registry lookup, so that an unknown signer causes none.
+  if (!(await isKnownSeller(subscriberId))) {
     throw new Rejection(403, 'The signer is not one of our partners');
   }
   const key = await registry.keyOf(subscriberId, keyId);
@@ -40,15 +52,14 @@ const signerOf = async (
   return subscriberId;
 };
 
-/** Rejects a callback unless one of Kitna's partners signed it, as itself, for this endpoint. */
+/** Rejects a callback unless a known seller signed it, as itself, for this endpoint. */
 export const verifyCallback = async (
   network: Network,
-  partners: readonly Partner[],
   delivery: Delivery,
-): Promise<{ address: Address; callback: unknown }> => {
-  const signer = await signerOf(network, partners, delivery);
-  const callback = parseJson(delivery.body.toString());
-  const address = addressSchema.safeParse(callback).data;
+): Promise<VerifiedCallback> => {
+  const signer = await verifySignature(network, delivery);
+  const payload = parseJson(delivery.body.toString());
+  const address = addressSchema.safeParse(payload).data;
   if (!address) throw new Rejection(400, 'The context is missing or incomplete');
   if (address.bpp_id !== signer) throw new Rejection(403, 'The signer is not context.bpp_id');
 
@@ -56,5 +67,5 @@ export const verifyCallback = async (
   if (domain !== DOMAIN || action !== delivery.action || buyer !== network.config.subscriberId) {
     throw new Rejection(400, 'The message is for another domain, action or buyer');
   }
-  return { address, callback };
+  return { address, payload, body: delivery.body };
 };

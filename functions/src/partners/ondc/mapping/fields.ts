@@ -1,5 +1,6 @@
 import { pointSchema, tidyLine, type Fare } from '@kitna/core';
 import * as z from 'zod';
+import { normalizeErrorCode } from '../protocol';
 
 // Many real messages break the official schema, so a bad field costs only that field.
 
@@ -14,7 +15,7 @@ export const listOf = <Entry>(schema: z.ZodType<Entry>): z.ZodType<Entry[]> =>
   z
     .unknown()
     .transform(value =>
-      [value].flat(MAX_NESTING).flatMap(entry => schema.safeParse(entry).data ?? []),
+      [value].flat(MAX_NESTING).map(entry => schema.safeParse(entry).data).filter(entry => entry !== undefined),
     )
     .prefault([]);
 
@@ -31,6 +32,8 @@ export const code = text.transform(value => value.toUpperCase().replace(/[ -]/g,
 export const described = z
   .object({ descriptor: z.object({ code }) })
   .transform(({ descriptor }) => descriptor.code);
+
+export const errorCode = z.object({ code }).transform(error => normalizeErrorCode(error.code));
 
 export const decimal = text.pipe(z.string().regex(/^-?\d+(\.\d+)?$/)).transform(Number);
 
@@ -51,12 +54,22 @@ export const fare = z
     fareMax: maximum_value ?? value,
   }));
 
-const tag = z.object({ descriptor: z.object({ code }), value: scalar });
+const tagEntries = listOf(
+  z
+    .object({ descriptor: z.object({ code }), value: scalar })
+    .transform(({ descriptor, value }) => [descriptor.code, value] as const),
+);
 
 /** Values by code. Sellers disagree on the groups' names, so those are ignored. */
-export const tags = listOf(z.object({ list: listOf(tag) })).transform(
-  groups =>
-    new Map(groups.flatMap(({ list }) => list.map(entry => [entry.descriptor.code, entry.value]))),
+export const tags = listOf(z.object({ list: tagEntries })).transform(
+  groups => new Map(groups.flatMap(({ list }) => list)),
+);
+
+/** Each group's values, by the group's code. */
+export const tagGroups = listOf(
+  z.object({ descriptor: z.object({ code }), list: tagEntries }),
+).transform(
+  groups => new Map(groups.map(({ descriptor, list }) => [descriptor.code, Object.fromEntries(list)])),
 );
 
 export const parseJson = (json: string): unknown => {

@@ -1,5 +1,5 @@
 import type { Registry } from './registry';
-import type { OndcConfig } from './settings';
+import type { OndcConfig } from '../settings';
 
 export interface Network {
   config: OndcConfig;

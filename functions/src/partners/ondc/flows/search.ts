@@ -1,0 +1,112 @@
+import { randomUUID } from 'node:crypto';
+import { join } from 'node:path';
+import { PARTNER_TIMEOUT_MS, SECOND_MS, type RideType } from '@kitna/core';
+import * as logger from 'firebase-functions/logger';
+import type { StdArea } from '../../../places/cityFile';
+import { getServedRideTypes } from '../../../quotes/search';
+import type { PartnerCall, PartnerOffer, Search } from '../../adapter';
+import type { Answer } from '../mapping/callback';
+import type { CatalogOffer } from '../mapping/catalog';
+import { cityCodeAt } from '../mapping/cityCode';
+import { createEnvelope } from '../mapping/envelope';
+import { createSearchRequest } from '../mapping/requests';
+import { ONDC_NEEDS } from '../needs';
+import { postAndListen, type Inbox } from '../network/inbox';
+import type { Network } from '../network/network';
+import { createSellerError, type Transaction } from '../protocol';
+import {
+  closeSearch,
+  openSearch,
+  watchSearchAnswers,
+  type SearchAnswer,
+} from '../storage/searches';
+import type { RideState } from './rideState';
+
+/** Nothing marks a seller's last catalog, and its cabs may come just after its autos. */
+const NEXT_CATALOG_TIMEOUT_MS = SECOND_MS / 2;
+
+interface GatewaySearch {
+  transaction: Transaction;
+  inbox: Inbox<SearchAnswer>;
+  closesAt: number;
+}
+
+const gatewaySearches = new WeakMap<Search, Promise<GatewaySearch>>();
+let towns: StdArea[] | undefined;
+
+const searchGateway = async (
+  { config }: Network,
+  riderId: string,
+  { trip, city, signal }: Search,
+): Promise<GatewaySearch> => {
+  const closesAt = Date.now() + PARTNER_TIMEOUT_MS;
+  towns ??= (await import('../../../places/cityFile')).readStdAreaFile(
+    join(__dirname, 'std-areas.csv'),
+  );
+  const transaction = {
+    transactionId: randomUUID(),
+    cityCode: cityCodeAt(trip.pickup, city, towns),
+  };
+  const envelope = createEnvelope(config, transaction, createSearchRequest(config, trip));
+
+  await openSearch(riderId, envelope.context, closesAt);
+  // If this write is lost, the search still closes at `closesAt`.
+  signal.addEventListener('abort', () =>
+    closeSearch(envelope.context).catch(error => logger.warn('Could not close a search', error)),
+  );
+  const posting = { url: config.gatewayUrl, envelope, watch: watchSearchAnswers, signal };
+  return { transaction, closesAt, inbox: await postAndListen(config, posting) };
+};
+
+const waitForOffers = async (
+  { inbox, closesAt }: GatewaySearch,
+  { partner, signal }: PartnerCall,
+  rideTypes: RideType[],
+): Promise<CatalogOffer[]> => {
+  const getAnswers = (): Answer[] =>
+    inbox.answers.filter(({ sellerId }) => sellerId === partner.externalId).map(item => item.answer);
+  const getOffers = (): CatalogOffer[] =>
+    getAnswers()
+      .flatMap(({ offers = [] }) => offers)
+      .filter(offer => rideTypes.includes(offer.rideType));
+  const hasEveryRideType = (): boolean =>
+    new Set(getOffers().map(offer => offer.rideType)).size === rideTypes.length;
+
+  await inbox.waitUntil(() => getAnswers().length > 0, signal);
+  // Near the deadline, waiting for a second catalog would lose the first.
+  if (!hasEveryRideType() && closesAt - Date.now() > 2 * NEXT_CATALOG_TIMEOUT_MS) {
+    const timeout = AbortSignal.timeout(NEXT_CATALOG_TIMEOUT_MS);
+    await inbox.waitUntil(hasEveryRideType, timeout).catch(() => undefined);
+  }
+
+  const answers = getAnswers();
+  const offers = getOffers();
+  const errorCode = answers.find(answer => answer.errorCode)?.errorCode;
+  if (offers.length === 0 && errorCode) throw createSellerError(errorCode);
+  if (answers.every(answer => !answer.offers)) {
+    throw new Error('The on_search callback has no message.catalog');
+  }
+  return offers;
+};
+
+/** Returns one seller's offers from the one gateway search that serves the whole comparison. */
+export const fetchOffers = async (
+  network: Network,
+  call: PartnerCall,
+  search: Search,
+): Promise<PartnerOffer[]> => {
+  const rideTypes = getServedRideTypes(call.partner, search).filter(rideType =>
+    ONDC_NEEDS.rideTypes.includes(rideType),
+  );
+  if (rideTypes.length === 0 || search.trip.scheduledAt) return [];
+  const pendingSearch = gatewaySearches.get(search) ?? searchGateway(network, call.riderId, search);
+  gatewaySearches.set(search, pendingSearch);
+
+  const gatewaySearch = await pendingSearch;
+  const { transaction } = gatewaySearch;
+  const offers = await waitForOffers(gatewaySearch, call, rideTypes);
+  return offers.map(({ ids, vehicle, ...offer }) => {
+    const quotedFare = { fareMin: offer.fareMin, fareMax: offer.fareMax };
+    return { ...offer, ref: { transaction, ids, vehicle, quotedFare } satisfies RideState };
+  });
+};

@@ -1,0 +1,11 @@
+import { deleteOwnedIn } from '../../../platform/deleteOwnedIn';
+import { db } from '../../../platform/firestore';
+import { CLAIMS } from './claims';
+import { REQUESTS } from './requests';
+import { SEARCH_ANSWERS } from './searches';
+
+export const deleteRiderRecords = async (riderId: string): Promise<void> => {
+  await Promise.all([REQUESTS, CLAIMS].map(collection => deleteOwnedIn(collection, riderId)));
+  // Last, because an answer can be written for as long as its search's request exists.
+  await deleteOwnedIn(db().collectionGroup(SEARCH_ANSWERS), riderId);
+};
