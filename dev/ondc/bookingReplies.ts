@@ -3,13 +3,7 @@ import { isDeepStrictEqual } from 'node:util';
 import type { Offer } from '@kitna/core';
 import { advanceBooking, findBooking } from '../partners/bookings';
 import { driverFor } from '../partners/drivers';
-import {
-  catalogFulfillmentId,
-  catalogOf,
-  createListings,
-  getVariant,
-  offersIn,
-} from './catalog';
+import { catalogFulfillmentId, catalogOf, createListings, getVariant, offersIn } from './catalog';
 import { getBehaviour, tieToRide, type Deal, type Reply } from './deals';
 import { createNack, simulateOrThrow } from './failures';
 import { bookedOrder, orderOf, PAYMENT_ID, SELLER_TERMS } from './orders';

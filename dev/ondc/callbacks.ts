@@ -32,7 +32,12 @@ const getClient = (seller: Seller): Client => {
   return client;
 };
 
-export const postCallback = (seller: Seller, action: string, about: Context, content: object): void => {
+export const postCallback = (
+  seller: Seller,
+  action: string,
+  about: Context,
+  content: object,
+): void => {
   const { subscriberId, version } = seller;
   const { agent, signer } = getClient(seller);
   const context = {

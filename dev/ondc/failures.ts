@@ -22,7 +22,10 @@ const ERROR_CODES = {
 };
 
 export const createNack = ({ habits }: Seller, reason: keyof typeof ERROR_CODES): Failure =>
-  new Failure('refused', ERROR_CODES[reason][habits.has('usesWordErrorCodes') ? 'word' : 'numeric']);
+  new Failure(
+    'refused',
+    ERROR_CODES[reason][habits.has('usesWordErrorCodes') ? 'word' : 'numeric'],
+  );
 
 /** Runs the shared simulation, and throws the failure that the rider's scenario asks for. */
 export const simulateOrThrow = (...call: Parameters<typeof simulate>): void => {

@@ -1,7 +1,11 @@
 import { DAY_MS, idSchema, toIso } from '@kitna/core';
 import { json, raw, Router, type ErrorRequestHandler, type RequestHandler } from 'express';
 import * as z from 'zod';
-import { isCurrent, isSignedBy, readSignature } from '../../functions/src/partners/ondc/network/signing';
+import {
+  isCurrent,
+  isSignedBy,
+  readSignature,
+} from '../../functions/src/partners/ondc/network/signing';
 import { bookingEvents } from '../partners/bookings';
 import type { Action } from '../partners/protocol';
 import { callBack, pushChange } from './callbacks';

@@ -5,12 +5,7 @@ import { replyToConfirm, replyToInit, replyToSearch, replyToSelect } from './boo
 import { getBehaviour, type Deal, type Reply } from './deals';
 import { createNack, simulateOrThrow } from './failures';
 import { bookedOrder, getOrderId, gpsOf, softCancelledOrder } from './orders';
-import {
-  aboutOrderSchema,
-  cancelSchema,
-  ratingSchema,
-  type Context,
-} from './requests';
+import { aboutOrderSchema, cancelSchema, ratingSchema, type Context } from './requests';
 
 const requireBooking = (deal: Deal, orderId?: string, transactionId?: string): Booking => {
   const booking = findBooking(deal.rideId ?? '');

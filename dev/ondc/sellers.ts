@@ -102,7 +102,9 @@ export const GHARIAL: Seller = {
 };
 
 /** Everyone on the network, by partner id. More can join through the registry. */
-export const sellers = new Map([SHIKRA, NILGAI, GILHARI, GHARIAL].map(seller => [seller.partnerId, seller]));
+export const sellers = new Map(
+  [SHIKRA, NILGAI, GILHARI, GHARIAL].map(seller => [seller.partnerId, seller]),
+);
 
 export const sellerUrl = ({ partnerId }: Seller): string =>
   `${process.env.KITNA_PARTNERS_URL}/ondc/sellers/${partnerId}`;

@@ -6,23 +6,23 @@ import { expect, it } from 'vitest';
 import { catalogCallback, orderCallback, providerOf } from './fixtures';
 import { RULES_FILE } from './sent';
 
-const check = (files: Record<string, object>) => {
-  const folder = mkdtempSync(path.join(tmpdir(), 'kitna-ondc-'));
+const runCheck = (files: Record<string, object>) => {
+  const directory = mkdtempSync(path.join(tmpdir(), 'kitna-ondc-'));
   for (const [name, json] of Object.entries(files))
-    writeFileSync(path.join(folder, name), JSON.stringify(json));
-  const result = spawnSync(process.execPath, ['--import', 'tsx', 'test/ondc/check.ts', folder], {
+    writeFileSync(path.join(directory, name), JSON.stringify(json));
+  const result = spawnSync(process.execPath, ['--import', 'tsx', 'test/ondc/check.ts', directory], {
     encoding: 'utf8',
   });
-  rmSync(folder, { recursive: true });
+  rmSync(directory, { recursive: true });
   return result;
 };
 
-it('prints a line for each 2.0.x callback of a folder that holds only messages', () => {
+it('prints a line for each 2.0.0 to 2.1.0 callback of a directory that holds only messages', () => {
   const catalog = catalogCallback(providerOf([{ price: { value: '99.50' } }]));
-  const { status, stdout } = check({
+  const { status, stdout } = runCheck({
     'a.json': { context: { action: 'on_search', version: '2.0.0' }, ...catalog },
     'b.json': {
-      context: { action: 'on_confirm', version: '2.0.1' },
+      context: { action: '/on_confirm', version: '2.0.1' },
       ...orderCallback('RIDE_CONFIRMED'),
     },
     'c.json': { context: { action: 'on_search', version: '2.1.0' }, ...catalog },
@@ -36,8 +36,19 @@ it('prints a line for each 2.0.x callback of a folder that holds only messages',
   ).toMatchObject([
     { file: 'a.json', quotes: [{ vehicleKind: 'sedan', fareMin: 100 }] },
     { file: 'b.json', update: { status: 'searching' } },
+    { file: 'c.json', quotes: [{ fareMin: 100 }] },
   ]);
   expect(status).toBe(0);
+});
+
+it.each([
+  ['an order whose state it cannot map', '2.1.0', 'RIDE_PAUSED', 'the state "RIDE_PAUSED"'],
+  ['a ride callback that it skips', '3.0.0', 'RIDE_STARTED', 'skipped: version 3.0.0'],
+])('fails on %s', (_name, version, state, expectedProblem) => {
+  const context = { action: 'on_status', version };
+  const { status, stderr } = runCheck({ 'a.json': { context, ...orderCallback(state) } });
+  expect(stderr).toContain(`a.json: ${expectedProblem}`);
+  expect(status).toBe(1);
 });
 
 it('fails on the rules that one of our messages breaks, and on those only', () => {
@@ -61,7 +72,7 @@ it('fails on the rules that one of our messages breaks, and on those only', () =
       _RETURN_: 'gps follow regex south',
     },
   ];
-  const { status, stderr } = check({ [RULES_FILE]: { _TESTS_: { search } } });
+  const { status, stderr } = runCheck({ [RULES_FILE]: { _TESTS_: { search } } });
   expect(stderr.match(/(?<=Our search: breaks )\w+/g)).toEqual(['HAS_PET', 'NO_END', 'SOUTH']);
   expect(status).toBe(1);
 });

@@ -1,7 +1,7 @@
 // Invented messages in the protocol's shapes, which tests bend one field at a time.
 import type { Trip } from '@kitna/core';
 import { standInOndcConfig } from '../../dev/ondc/config';
-import type { OrderDraft } from '../../functions/src/partners/ondc/messages';
+import type { OrderDraft } from '../../functions/src/partners/ondc/mapping/requests';
 
 export const CONFIG = standInOndcConfig({
   KITNA_FUNCTIONS_URL: 'https://kitna.example',
@@ -34,6 +34,11 @@ export const tagGroup = (code: string, values: Record<string, string>): object =
 export const quoteOf = (total: string, lines: Record<string, string> = {}): object => ({
   price: { value: total },
   breakup: Object.entries(lines).map(([title, value]) => ({ title, price: { value } })),
+});
+
+export const createFeeTerm = (state: string, fee: object): object => ({
+  fulfillment_state: { descriptor: { code: state } },
+  cancellation_fee: fee,
 });
 
 export const stopsWith = (token?: unknown): object[] => [
@@ -69,14 +74,16 @@ export interface Listing {
   price?: unknown;
   type?: string;
   vehicle?: object;
+  categoryId?: string;
 }
 
 export const providerOf = (listings: Listing[], id = 'fleet'): object => ({
   id,
-  items: listings.map(({ name = 'City Cab', price = { value: '200' } }, index) => ({
+  items: listings.map(({ name = 'City Cab', price = { value: '200' }, categoryId }, index) => ({
     id: `item-${index}`,
     descriptor: { name },
     price,
+    category_ids: categoryId && [categoryId],
     fulfillment_ids: [`way-${index}`],
   })),
   fulfillments: listings.map(({ type, vehicle = DRAFT.vehicle }, index) => ({

@@ -1,3 +1,5 @@
+import { selectValues } from './jsonPath';
+
 /** One of ONDC's validation rules: a group of rules, or an expression over its own other fields. */
 export interface Rule {
   _NAME_: string;
@@ -9,16 +11,6 @@ export interface Rule {
   [variable: string]: unknown;
 }
 
-/** The rules for a buyer's messages use no more of JSONPath than `.name` and `[*]`. */
-const select = (root: unknown, jsonPath: string): unknown[] => {
-  if (!/^\$(\.\w+(\[\*\])?)*$/.test(jsonPath)) throw new Error(`Unsupported path: ${jsonPath}`);
-  const names: string[] = jsonPath.match(/\w+/g) ?? [];
-  return names.reduce<unknown[]>(
-    (values, name) => values.flatMap(value => Object(value)[name] ?? []),
-    [root],
-  );
-};
-
 const holds = (expression: string, rule: Rule, scope: unknown): boolean => {
   const [, negated] = /^!\((.*)\)$/.exec(expression) ?? [];
   if (negated) return !holds(negated, rule, scope);
@@ -26,7 +18,7 @@ const holds = (expression: string, rule: Rule, scope: unknown): boolean => {
   const [, subject, operator, operand = ''] =
     /^(\w+) (are present|all in|follow regex) ?(\w*)$/.exec(expression) ?? [];
   if (!subject) throw new Error(`Unsupported rule: ${expression}`);
-  const values = select(scope, String(rule[subject]));
+  const values = selectValues(scope, String(rule[subject]));
   const list = rule[operand] as string[];
   const isRight = (value: unknown): boolean => {
     if (operator === 'are present') return value !== '';
@@ -43,5 +35,5 @@ export const brokenRules = (rules: Rule[], message: unknown): string[] =>
     if (Array.isArray(test)) return brokenRules(test, message);
     const passes = (scope: unknown): boolean =>
       (skip !== undefined && holds(skip, rule, scope)) || holds(test, rule, scope);
-    return select(message, scopes).every(passes) ? [] : rule._NAME_;
+    return selectValues(message, scopes).every(passes) ? [] : rule._NAME_;
   });

@@ -5,56 +5,68 @@ import { Ajv } from 'ajv';
 import { parse } from 'yaml';
 import * as z from 'zod';
 import {
-  cancelRequest,
-  confirmRequest,
-  envelopeFor,
-  initRequest,
-  ratingRequest,
-  searchRequest,
-  selectRequest,
-  statusRequest,
-  trackRequest,
+  createEnvelope,
   type Envelope,
+  type Request,
+} from '../../functions/src/partners/ondc/mapping/envelope';
+import {
+  createCancelRequest,
+  createConfirmRequest,
+  createInitRequest,
+  createRatingRequest,
+  createSearchRequest,
+  createSelectRequest,
+  createStatusRequest,
+  createStopAlertsRequest,
+  createTrackRequest,
+  createTransactionStatusRequest,
   type OrderDraft,
-} from '../../functions/src/partners/ondc/messages';
+} from '../../functions/src/partners/ondc/mapping/requests';
+import { VERSION } from '../../functions/src/partners/ondc/protocol';
 import { CONFIG, DRAFT, TRIP } from './fixtures';
 import { brokenRules, type Rule } from './rules';
 
-export const SCHEMA_FILE = 'openapi-2.0.1.yaml';
-export const RULES_FILE = 'rules-2.0.1.yaml';
+export const SCHEMA_FILE = `openapi-${VERSION}.yaml`;
+export const RULES_FILE = `rules-${VERSION}.yaml`;
 
-const DRAFTS: OrderDraft[] = [
-  DRAFT,
-  {
+const TRANSACTION = { transactionId: randomUUID(), cityCode: 'std:080' };
+const SELLER = { id: 'seller.example', url: 'https://seller.example/rides' };
+
+const createBookingRequests = (draft: OrderDraft): Request[] => [
+  createSelectRequest(draft),
+  createInitRequest(CONFIG, draft),
+  createConfirmRequest(CONFIG, draft),
+];
+
+/** Every kind of standard message that the adapter sends, in each of its forms. */
+const STANDARD_REQUESTS: Request[] = [
+  createSearchRequest(CONFIG, TRIP),
+  ...createBookingRequests(DRAFT),
+  ...createBookingRequests({
     ...DRAFT,
     vehicle: { category: 'AUTO_RICKSHAW' },
     ids: { ...DRAFT.ids, paymentId: 'pay-1', orderId: 'order-1' },
-  },
+    sellerTerms: { STATIC_TERMS: 'https://seller.example/terms' },
+  }),
+  createStatusRequest('order-1'),
+  createTransactionStatusRequest(TRANSACTION.transactionId),
+  createTrackRequest('order-1'),
+  ...(['rider', 'no_driver', 'abandoned'] as const).flatMap(cause => [
+    createCancelRequest('order-1', 'SOFT_CANCEL', cause),
+    createCancelRequest('order-1', 'CONFIRM_CANCEL', cause),
+  ]),
+  createRatingRequest('order-1', 4),
 ];
 
-/** Every kind of message that the adapter can send, in each of its forms. */
-const everyMessage = (): Envelope[] => {
-  const transaction = { transactionId: randomUUID(), cityCode: 'std:080' };
-  const seller = { id: 'seller.example', url: 'https://seller.example/rides' };
-  const toSeller = [
-    ...DRAFTS.flatMap(draft => [
-      selectRequest(draft),
-      initRequest(CONFIG, draft),
-      confirmRequest(CONFIG, draft),
-    ]),
-    statusRequest(transaction.transactionId),
-    statusRequest(transaction.transactionId, 'order-1'),
-    trackRequest('order-1'),
-    ...(['rider', 'no_driver', 'abandoned'] as const).flatMap(cause => [
-      cancelRequest('order-1', 'SOFT_CANCEL', cause),
-      cancelRequest('order-1', 'CONFIRM_CANCEL', cause),
-    ]),
-    ratingRequest('order-1', 4),
-  ];
-  return withoutUndefined([
-    envelopeFor(CONFIG, transaction, searchRequest(CONFIG, TRIP)),
-    ...toSeller.map(request => envelopeFor(CONFIG, transaction, request, seller)),
-  ]);
+/** Namma Yatri requires these forms, which ONDC's rules do not list. Only the schema applies. */
+const SELLER_SPECIFIC_REQUESTS: Request[] = [
+  createStopAlertsRequest(TRANSACTION.transactionId, 'rider'),
+  ...createBookingRequests({ ...DRAFT, vehicle: { category: 'CAB', variant: 'SUV_PLUS' } }),
+];
+
+const toEnvelope = (request: Request): Envelope => {
+  const seller = request.action === 'search' ? undefined : SELLER;
+  return withoutUndefined(createEnvelope(CONFIG, TRANSACTION, request, seller));
 };
 
 type Checker = (envelope: Envelope) => string[];
@@ -85,14 +97,15 @@ const rulesChecker = (file: string): Checker => {
     brokenRules(rules[envelope.context.action] ?? [], envelope).map(name => `breaks ${name}`);
 };
 
-export const checkSentMessages = (schemaFile?: string, rulesFile?: string): string[] => {
-  const checkers = [
-    ...(schemaFile ? [schemaChecker(schemaFile)] : []),
-    ...(rulesFile ? [rulesChecker(rulesFile)] : []),
-  ];
-  return everyMessage().flatMap(envelope =>
-    checkers
-      .flatMap(check => check(envelope))
-      .map(problem => `Our ${envelope.context.action}: ${problem}`),
+const checkRequests = (requests: Request[], check: Checker): string[] =>
+  requests.flatMap(request =>
+    check(toEnvelope(request)).map(problem => `Our ${request.action}: ${problem}`),
   );
+
+export const checkSentMessages = (schemaFile?: string, rulesFile?: string): string[] => {
+  const allRequests = [...STANDARD_REQUESTS, ...SELLER_SPECIFIC_REQUESTS];
+  return [
+    ...(schemaFile ? checkRequests(allRequests, schemaChecker(schemaFile)) : []),
+    ...(rulesFile ? checkRequests(STANDARD_REQUESTS, rulesChecker(rulesFile)) : []),
+  ];
 };

@@ -1,10 +1,13 @@
 import { randomUUID } from 'node:crypto';
-import { toIso } from '@kitna/core';
+import { HOUR_MS, toIso } from '@kitna/core';
 import { BUYER_ID } from '../../../dev/ondc/config';
 import { signerOf } from '../../../dev/ondc/keys';
 import type { Seller } from '../../../dev/ondc/sellers';
-import { authorizationFor, type Signer } from '../../../functions/src/partners/ondc/network/signing';
-import { recordRequest } from '../../../functions/src/partners/ondc/store';
+import {
+  authorizationFor,
+  type Signer,
+} from '../../../functions/src/partners/ondc/network/signing';
+import { openSearch } from '../../../functions/src/partners/ondc/storage/searches';
 import { catalogCallback, providerOf } from '../../ondc/fixtures';
 import type { HttpRequest } from '../../support/httpClient';
 
@@ -56,7 +59,7 @@ export const prepareSearchCallback = async (
   offerCount = 1,
 ): Promise<object> => {
   const ids = { transaction_id: randomUUID(), message_id: randomUUID() };
-  await recordRequest(riderId, { ...ids, action: 'search' });
+  await openSearch(riderId, { ...ids, action: 'search' }, Date.now() + HOUR_MS);
   const catalog = catalogCallback(providerOf(Array(offerCount).fill({})));
   return createCallback(seller, ids.transaction_id, catalog, { ...ids, action: 'on_search' });
 };

@@ -28,6 +28,10 @@ export const ondcRider = async (behaviour: Behaviour = {}) => {
     (await db.collection(collection).where('userId', '==', rider.uid).get()).docs.map(doc =>
       doc.data(),
     );
+  const getTransactionId = async () => {
+    const { docs } = await db.collection('ondcRides').where('userId', '==', rider.uid).get();
+    return docs[0].id;
+  };
   const order = async ({ partnerId }: Seller) => {
     const [quote] = (await rider.call('getQuotes', { ...TRIP, partnerId })).quotes;
     return {
@@ -43,7 +47,7 @@ export const ondcRider = async (behaviour: Behaviour = {}) => {
     await book(seller);
     await rideComesTo({ partnerRideId: expect.any(String) });
   };
-  return { ...rider, behave, ride, rideComesTo, records, order, book, bookAndWait };
+  return { ...rider, behave, ride, rideComesTo, records, getTransactionId, order, book, bookAndWait };
 };
 
 /** Gives the HTTP status and the acknowledgement, such as "401 NACK". */

@@ -2,7 +2,9 @@ import { logEntries } from '../support/logEntries';
 import { afterEach, expect, it, vi } from 'vitest';
 import { fieldOverrides } from '../../../firestore.indexes.json';
 import { configuredOndc } from '../../../functions/src/partners/ondc';
-import { REQUESTS, RIDES } from '../../../functions/src/partners/ondc/store';
+import { CLAIMS } from '../../../functions/src/partners/ondc/storage/claims';
+import { REQUESTS } from '../../../functions/src/partners/ondc/storage/requests';
+import { SEARCH_ANSWERS } from '../../../functions/src/partners/ondc/storage/searches';
 import { mkdtempSync, rmSync, writeFileSync } from 'node:fs';
 import { tmpdir } from 'node:os';
 import path from 'node:path';
@@ -51,7 +53,26 @@ it("binds its secrets from the project's settings file, which a deploy has not l
   expect(endpoint?.secretEnvironmentVariables).toEqual(names.map(key => ({ key })));
 });
 
-it.each([REQUESTS, RIDES])('has Firestore expire %s', collectionGroup => {
+it('keeps one instance of the callback function warm', () => {
+  const { ondc } = deployWith({ '.env': SETTINGS });
+  expect(ondc?.endpoints?.({}).ondc?.__endpoint.minInstances).toBe(1);
+});
+
+it("has the index that finds a rider's search answers for account deletion", () => {
+  expect(fieldOverrides).toContainEqual({
+    collectionGroup: SEARCH_ANSWERS,
+    fieldPath: 'userId',
+    indexes: [{ queryScope: 'COLLECTION_GROUP', order: 'ASCENDING' }],
+  });
+});
+
+it('rejects a call whose stored state is malformed', async () => {
+  const { ondc } = deployWith({ '.env': SETTINGS });
+  const call = { partner: { externalId: 'seller.example' }, state: { transaction: 'txn' } };
+  await expect(ondc?.follow(call)).rejects.toMatchObject({ name: 'ZodError' });
+});
+
+it.each([REQUESTS, SEARCH_ANSWERS, CLAIMS])('has Firestore expire %s', collectionGroup => {
   expect(fieldOverrides).toContainEqual(
     expect.objectContaining({ collectionGroup, fieldPath: 'expireAt', ttl: true }),
   );

@@ -3,9 +3,13 @@ import { createServer } from 'node:http';
 import type { AddressInfo } from 'node:net';
 import { afterAll, afterEach, beforeAll, beforeEach, describe, expect, it, vi } from 'vitest';
 import { PartnerRefusal } from '../../../functions/src/partners/adapter';
-import { envelopeFor, trackRequest } from '../../../functions/src/partners/ondc/messages';
-import { createRegistry, type Registry } from '../../../functions/src/partners/ondc/network/registry';
-import { send } from '../../../functions/src/partners/ondc/network/transport';
+import { createEnvelope } from '../../../functions/src/partners/ondc/mapping/envelope';
+import { createTrackRequest } from '../../../functions/src/partners/ondc/mapping/requests';
+import {
+  createRegistry,
+  type Registry,
+} from '../../../functions/src/partners/ondc/network/registry';
+import { postEnvelope } from '../../../functions/src/partners/ondc/network/transport';
 import { CONFIG } from '../../ondc/fixtures';
 import { ageCaches } from '../support/ageCaches';
 
@@ -102,10 +106,10 @@ describe('the registry', () => {
 });
 
 describe('a request', () => {
-  const envelope = envelopeFor(
+  const envelope = createEnvelope(
     CONFIG,
     { transactionId: 'txn', cityCode: 'std:080' },
-    trackRequest('order-1'),
+    createTrackRequest('order-1'),
   );
   const receipt = (status: string, rest = {}) => ({ message: { ack: { status } }, ...rest });
 
@@ -113,11 +117,12 @@ describe('a request', () => {
     ['an ACK', receipt('ACK'), 200, 'sent'],
     ['a NACK', receipt('NACK', { error: { code: '30004' } }), 400, 'refused'],
     ['a NACK from a server that broke', receipt('NACK'), 500, 'in doubt'],
+    ['a 500 for an unknown order', receipt('NACK', { error: { code: 'BOOKING_NOT_FOUND' } }), 500, 'refused'],
     ['a redirect', {}, 307, 'in doubt'],
     ['an oversize reply', receipt('ACK', { padding: 'x'.repeat(600_000) }), 200, 'in doubt'],
   ])('is posted once and judged by %s', async (_name, json, status, expected) => {
     answerWith(json, status);
-    const outcome = await send(CONFIG, url, envelope, new AbortController().signal).then(
+    const outcome = await postEnvelope(CONFIG, url, envelope, new AbortController().signal).then(
       () => 'sent',
       error => (error instanceof PartnerRefusal ? 'refused' : 'in doubt'),
     );

@@ -29,7 +29,11 @@ const mergeDraft = (draft: OrderDraft, order: SellerOrder): OrderDraft => ({
   sellerTerms: order.sellerTerms ?? draft.sellerTerms,
 });
 
-const sendStep = async (session: Session, request: Request, before: Progress): Promise<Progress> => {
+const sendStep = async (
+  session: Session,
+  request: Request,
+  before: Progress,
+): Promise<Progress> => {
   const { order, update } = await session.fetchAnswer(request);
   if (update?.status === 'no_driver') throw new SellerRefusal(ERROR_CODES.noDriver);
   if (!order || !update) throw new Error(`The on_${request.action} callback has no message.order`);
@@ -59,7 +63,11 @@ const placeOrder = async (
   if (!acceptsFare(selected.fare)) return { outcome: 'price_changed', fare: selected.fare };
 
   await session.saveState({ ids: selected.draft.ids });
-  const initialized = await sendStep(session, createInitRequest(settings, selected.draft), selected);
+  const initialized = await sendStep(
+    session,
+    createInitRequest(settings, selected.draft),
+    selected,
+  );
   if (!acceptsFare(initialized.fare)) return { outcome: 'price_changed', fare: initialized.fare };
 
   await session.saveState({ ids: initialized.draft.ids, confirmSent: true });
@@ -77,7 +85,9 @@ export const bookOrder = async (
 ): Promise<BookingResult> => {
   const { confirmSent, transaction } = session.state;
   if (confirmSent) {
-    throw new PartnerRefusal(`confirm was already sent for transaction ${transaction.transactionId}`);
+    throw new PartnerRefusal(
+      `confirm was already sent for transaction ${transaction.transactionId}`,
+    );
   }
   const result = await placeOrder(settings, session, order).catch(ignoreCode(ERROR_CODES.noDriver));
   if (result?.outcome === 'price_changed') await stopDriverAlerts(session, 'abandoned');

@@ -91,7 +91,7 @@ export const cancelOrder = async (
   const orderId = await findLiveOrderId(session);
   if (!orderId) {
     await stopDriverAlerts(session, request.cause);
-    return { outcome: 'cancelled', fee: 0 };
+    return session.state.confirmSent ? { outcome: 'cancelled' } : { outcome: 'not_booked' };
   }
   try {
     return await cancelWithinLimit(session, orderId, request);

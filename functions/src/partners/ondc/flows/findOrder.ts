@@ -47,5 +47,7 @@ const findUnconfirmedOrder = async (session: Session): Promise<RideUpdate | null
 export const findOrder = async (session: Session): Promise<RideUpdate | null> => {
   if (!session.state.confirmSent) return null;
   const orderId = getKnownOrderId(session);
-  return orderId ? fetchStatus(session, createStatusRequest(orderId)) : findUnconfirmedOrder(session);
+  return orderId
+    ? fetchStatus(session, createStatusRequest(orderId))
+    : findUnconfirmedOrder(session);
 };

@@ -64,7 +64,8 @@ const handleOrder = async (host: AdapterHost, callback: VerifiedCallback): Promi
   const update = getPricedUpdate(answer, claim.quotedFare);
   const fingerprint = digestOf(body).slice(0, FINGERPRINT_LENGTH);
   // Some sellers report the state RIDE_CANCELLED when they only quote the fee.
-  const isFeeQuote = address.action === 'on_cancel' && isReply(address) && answer.order?.isSoftCancel;
+  const isFeeQuote =
+    address.action === 'on_cancel' && isReply(address) && answer.order?.isSoftCancel;
   if (!update || isFeeQuote || claim.applied.includes(fingerprint)) return;
 
   await host.pushUpdate(getPushTarget(claim), update);

@@ -64,7 +64,9 @@ const waitForOffers = async (
   rideTypes: RideType[],
 ): Promise<CatalogOffer[]> => {
   const getAnswers = (): Answer[] =>
-    inbox.answers.filter(({ sellerId }) => sellerId === partner.externalId).map(item => item.answer);
+    inbox.answers
+      .filter(({ sellerId }) => sellerId === partner.externalId)
+      .map(item => item.answer);
   const getOffers = (): CatalogOffer[] =>
     getAnswers()
       .flatMap(({ offers = [] }) => offers)

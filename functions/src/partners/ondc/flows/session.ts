@@ -10,7 +10,13 @@ import { rideStateSchema, type RideState } from './rideState';
 export interface Session extends SellerClient {
   ride: Pick<
     RideCall,
-    'rideId' | 'rideStatus' | 'trip' | 'partnerRideId' | 'tracking' | 'needsStatus' | 'statusHeardAt'
+    | 'rideId'
+    | 'rideStatus'
+    | 'trip'
+    | 'partnerRideId'
+    | 'tracking'
+    | 'needsStatus'
+    | 'statusHeardAt'
   >;
   state: Readonly<RideState>;
   saveState: (fields: Partial<RideState>) => Promise<void>;

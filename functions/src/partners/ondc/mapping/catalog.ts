@@ -94,6 +94,8 @@ const limitOffers = (offers: CatalogOffer[]): CatalogOffer[] => {
 export const catalogSchema = z
   .object({ providers: listOf(providerSchema) })
   .transform(({ providers }) =>
-    providers.flatMap(provider => provider.items.flatMap(item => createOffer(provider, item) ?? [])),
+    providers.flatMap(provider =>
+      provider.items.flatMap(item => createOffer(provider, item) ?? []),
+    ),
   )
   .transform(limitOffers);

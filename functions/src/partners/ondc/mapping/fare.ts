@@ -23,6 +23,7 @@ export const getPricedUpdate = (
   quoted: Fare | undefined,
 ): RideUpdate | undefined => {
   const status = update?.status;
-  if (!order || order.isSoftCancel || !quoted || (status && !isUnfinished({ status }))) return update;
+  if (!order || order.isSoftCancel || !quoted || (status && !isUnfinished({ status })))
+    return update;
   return update && { ...update, fare: getBindingFare(order, quoted) };
 };

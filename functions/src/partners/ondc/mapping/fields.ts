@@ -15,7 +15,10 @@ export const listOf = <Entry>(schema: z.ZodType<Entry>): z.ZodType<Entry[]> =>
   z
     .unknown()
     .transform(value =>
-      [value].flat(MAX_NESTING).map(entry => schema.safeParse(entry).data).filter(entry => entry !== undefined),
+      [value]
+        .flat(MAX_NESTING)
+        .map(entry => schema.safeParse(entry).data)
+        .filter(entry => entry !== undefined),
     )
     .prefault([]);
 
@@ -69,7 +72,8 @@ export const tags = listOf(z.object({ list: tagEntries })).transform(
 export const tagGroups = listOf(
   z.object({ descriptor: z.object({ code }), list: tagEntries }),
 ).transform(
-  groups => new Map(groups.map(({ descriptor, list }) => [descriptor.code, Object.fromEntries(list)])),
+  groups =>
+    new Map(groups.map(({ descriptor, list }) => [descriptor.code, Object.fromEntries(list)])),
 );
 
 export const parseJson = (json: string): unknown => {

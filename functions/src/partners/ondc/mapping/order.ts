@@ -20,10 +20,8 @@ export interface SellerOrder {
 
 const NO_DRIVERS_REASON = 11;
 
-const getVehicleName = ({
-  make = '',
-  model = '',
-}: Fulfillment['vehicle'] = {}): string | undefined =>
+const getVehicleName = ({ make = '', model = '' }: Fulfillment['vehicle'] = {}):
+  string | undefined =>
   (make.toLowerCase().includes(model.toLowerCase()) ? make : `${make} ${model}`.trim()) ||
   undefined;
 

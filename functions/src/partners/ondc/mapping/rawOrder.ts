@@ -61,9 +61,9 @@ const cancellationTermList = listOf(
 /** Some sellers wrap the list in an object of the same name. */
 const cancellationTerms = z
   .union([
-    z.object({ cancellation_terms: z.array(z.unknown()) }).transform(
-      wrapper => cancellationTermList.parse(wrapper.cancellation_terms),
-    ),
+    z
+      .object({ cancellation_terms: z.array(z.unknown()) })
+      .transform(wrapper => cancellationTermList.parse(wrapper.cancellation_terms)),
     cancellationTermList,
   ])
   .prefault([]);

@@ -47,7 +47,9 @@ export const createSellerClient = (
   return {
     send: async (request, timeoutMs = Infinity) => {
       const { url, envelope } = await addressRequest(request);
-      await runWithTimeout(timeoutMs, workSignal => postEnvelope(config, url, envelope, workSignal));
+      await runWithTimeout(timeoutMs, workSignal =>
+        postEnvelope(config, url, envelope, workSignal),
+      );
     },
 
     fetchAnswer: async (request, timeoutMs = Infinity) => {

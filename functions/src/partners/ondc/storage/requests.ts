@@ -22,7 +22,10 @@ export interface RequestKey {
 /** The id includes the seller, so that no other can answer. Any seller may answer a search. */
 export const getRequestReference = (key: RequestKey): DocumentReference => {
   const sellerId = key.action === 'search' ? null : key.bpp_id;
-  const id = hash('sha256', JSON.stringify([key.action, key.transaction_id, key.message_id, sellerId]));
+  const id = hash(
+    'sha256',
+    JSON.stringify([key.action, key.transaction_id, key.message_id, sellerId]),
+  );
   return db().collection(REQUESTS).doc(id);
 };
 
