@@ -16,6 +16,7 @@ const WARMED_FUNCTIONS: (CallableName | 'ondc')[] = [
   'ondc',
   'ondc',
   'ondc',
+  'ondc',
   'bookRide',
   // SOS sends its message without the link if this is slow.
   'createShareLink',

@@ -43,7 +43,12 @@ const readCallback = (directory: string, file: string): LoggedCallback | undefin
   }
   const { context } = headerSchema.safeParse(payload).data ?? {};
   if (!context || (context.domain ?? DOMAIN) !== DOMAIN) return undefined;
-  return { file, action: context.action, version: context.version ?? context.core_version, payload };
+  return {
+    file,
+    action: context.action,
+    version: context.version ?? context.core_version,
+    payload,
+  };
 };
 
 /** Returns the ride callbacks among the JSON files under `directory`, readable or not. */

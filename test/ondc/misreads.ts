@@ -52,7 +52,10 @@ const compareItem = (provider: unknown, item: unknown, offer?: CatalogOffer): Co
   if (offer) {
     const [fulfillment] = findByIds(provider, '$.fulfillments', [offer.ids.fulfillmentId]);
     const isOtherCategory = !isOnDemandTrip && OTHER_SERVICE.test(categoryCodes.join());
-    return [['another category', isOtherCategory, false], ...compareOffer(item, fulfillment, offer)];
+    return [
+      ['another category', isOtherCategory, false],
+      ...compareOffer(item, fulfillment, offer),
+    ];
   }
   const fulfillmentIds = selectValues(item, '$.fulfillment_ids');
   const hasPickup = findByIds(provider, '$.fulfillments', fulfillmentIds).some(
@@ -61,7 +64,9 @@ const compareItem = (provider: unknown, item: unknown, offer?: CatalogOffer): Co
       /CAB|AUTO/i.test(getText(fulfillment, '$.vehicle.category')),
   );
   const hasNoCategory = !getText(provider, '$.categories') && !getText(item, '$.category_ids');
-  const isTrip = (isOnDemandTrip || hasNoCategory) && getText(item, '$.descriptor.code') !== 'RENTAL';
+  const labels = ['code', 'name'].map(field => getText(item, `$.descriptor.${field}`));
+  const isTrip =
+    (isOnDemandTrip || hasNoCategory) && !/rental|scheduled|inter.?city/i.test(labels.join());
   return [['a bookable item is left out', hasPickup && isTrip, false]];
 };
 
@@ -75,9 +80,10 @@ const compareCatalog = (message: unknown, { offers }: Answer): Comparison[] => [
       );
       // Offers that share an id cannot be matched to their items.
       if (findByIds(provider, '$.items', [itemId]).length > 1) return [];
-      return compareItem(provider, item, candidates[0]).map(
-        ([field, ...values]): Comparison => [`item ${itemId}: ${field}`, ...values],
-      );
+      return compareItem(provider, item, candidates[0]).map(([field, ...values]): Comparison => [
+        `item ${itemId}: ${field}`,
+        ...values,
+      ]);
     }),
   ),
 ];

@@ -3,7 +3,8 @@ import { describe, expect, it } from 'vitest';
 import { parseAnswer } from '../../../functions/src/partners/ondc/mapping/callback';
 import { createFeeTerm, DRIVER, orderCallback, quoteOf } from '../../ondc/fixtures';
 
-const createFixedTerm = (state: string, value: string) => createFeeTerm(state, { amount: { value } });
+const createFixedTerm = (state: string, value: string) =>
+  createFeeTerm(state, { amount: { value } });
 
 const SCHEDULE = [createFixedTerm('RIDE_ASSIGNED', '25'), createFixedTerm('RIDE_STARTED', '90')];
 const CURRENT_FEE = [createFixedTerm('RIDE_CANCELLED', '15')];
@@ -23,7 +24,12 @@ describe('the fee in a soft cancel', () => {
     ['an unreadable line', { CANCELLATION_CHARGES: 'N/A' }, [], undefined],
     ['the term for the current state', {}, SCHEDULE, 25],
     ['terms wrapped in an object', {}, { cancellation_terms: SCHEDULE }, 25],
-    ['a percentage of the fare', { REFUND: '-200' }, [createFeeTerm('RIDE_ASSIGNED', { percentage: '12' })], 24],
+    [
+      'a percentage of the fare',
+      { REFUND: '-200' },
+      [createFeeTerm('RIDE_ASSIGNED', { percentage: '12' })],
+      24,
+    ],
     ['the only term, beside a line of zero', { CANCELLATION_CHARGES: '0' }, CURRENT_FEE, 15],
     ['the only term, beside earlier dues', { CANCELLATION_CHARGES: '75' }, CURRENT_FEE, 15],
   ])('is read from %s', (_name, lines, terms, expectedFee) => {
@@ -42,7 +48,10 @@ describe('the fee in a soft cancel', () => {
 });
 
 describe('the fee in a cancelled order', () => {
-  const cancelBy = (party: string) => ({ status: 'CANCELLED', cancellation: { cancelled_by: party } });
+  const cancelBy = (party: string) => ({
+    status: 'CANCELLED',
+    cancellation: { cancelled_by: party },
+  });
 
   it('is the charged line, whatever the terms say', () => {
     expect(readFee({ CANCELLATION_CHARGES: '20' }, SCHEDULE, cancelBy('CONSUMER'))).toBe(20);

@@ -35,7 +35,10 @@ describe('the fee limit', () => {
   it('stops before CONFIRM_CANCEL when the fee is above the limit', async () => {
     const session = stubSession(CONFIRMED, FEE_QUOTE);
 
-    expect(await cancelOrder(session, ACCEPTING_29)).toEqual({ outcome: 'fee_above_limit', fee: 30 });
+    expect(await cancelOrder(session, ACCEPTING_29)).toEqual({
+      outcome: 'fee_above_limit',
+      fee: 30,
+    });
     expect(session.sent).toMatchObject([SOFT_CANCEL]);
   });
 
@@ -43,7 +46,10 @@ describe('the fee limit', () => {
     const session = stubSession(CONFIRMED, FEE_QUOTE, new TimeoutError());
     await getCancellationFee(session);
 
-    expect(await cancelOrder(session, ACCEPTING_29)).toEqual({ outcome: 'fee_above_limit', fee: 30 });
+    expect(await cancelOrder(session, ACCEPTING_29)).toEqual({
+      outcome: 'fee_above_limit',
+      fee: 30,
+    });
   });
 
   it('sends no CONFIRM_CANCEL when the soft cancel did not reach the seller', async () => {
@@ -102,7 +108,11 @@ describe('cancelling an order', () => {
   });
 
   it('is refused once the trip has started', async () => {
-    const session = stubSession(CONFIRMED, createChargedOrder('RIDE_STARTED'), createChargedOrder('RIDE_STARTED'));
+    const session = stubSession(
+      CONFIRMED,
+      createChargedOrder('RIDE_STARTED'),
+      createChargedOrder('RIDE_STARTED'),
+    );
 
     await expect(cancelOrder(session, ACCEPTING_30)).rejects.toBeInstanceOf(PartnerRefusal);
   });

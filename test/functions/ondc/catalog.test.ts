@@ -74,7 +74,11 @@ describe('a vehicle', () => {
     ['AUTO-RICKSHAW', 'Three wheeler', 'auto', 'auto'],
   ])('%s %s is a %s of kind %s, and keeps its variant', (category, variant, rideType, kind) => {
     const [offer] = offersIn({ vehicle: { category, variant } });
-    expect([offer?.rideType, offer?.vehicleKind, offer?.vehicle.variant]).toEqual([rideType, kind, variant]);
+    expect([offer?.rideType, offer?.vehicleKind, offer?.vehicle.variant]).toEqual([
+      rideType,
+      kind,
+      variant,
+    ]);
   });
 
   it.each([
@@ -113,6 +117,10 @@ describe('a cheaper item of another service', () => {
   it.each(['ON_DEMAND_RENTAL', 'SCHEDULED_TRIP'])('is left out for the category %s', code => {
     const listings = [{ categoryId: code.toLowerCase(), price }, { categoryId: 'on_demand_trip' }];
     expect(readFares([code, 'ON_DEMAND_TRIP'], listings)).toEqual([200]);
+  });
+
+  it('is left out when only its name says that it is a rental', () => {
+    expect(readFares([], [{ name: 'Hourly Rental', price }, {}])).toEqual([200]);
   });
 
   it('is left out when it has no category and its provider lists only rentals', () => {

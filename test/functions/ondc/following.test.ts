@@ -104,7 +104,13 @@ describe('tracking', () => {
   });
 
   it('tries again when the status changes', async () => {
-    const session = createLiveSession({ tracking: 'page', rideStatus: 'arriving' }, ACK, ACK, ACK, ACK);
+    const session = createLiveSession(
+      { tracking: 'page', rideStatus: 'arriving' },
+      ACK,
+      ACK,
+      ACK,
+      ACK,
+    );
     await followRepeatedly(session, 10);
 
     session.ride.rideStatus = 'on_trip';
@@ -146,6 +152,8 @@ describe('after an unanswered confirm', () => {
   });
 
   it('fails when one lookup gets no answer', async () => {
-    await expect(followOrder(stubSession(WITH_INIT_ID, NO_SUCH_ORDER))).rejects.toThrow('No answer');
+    await expect(followOrder(stubSession(WITH_INIT_ID, NO_SUCH_ORDER))).rejects.toThrow(
+      'No answer',
+    );
   });
 });

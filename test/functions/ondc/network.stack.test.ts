@@ -50,7 +50,11 @@ describe('comparing through the gateway', () => {
         .map(quote => `${quote.partnerId} ${isPriced(quote) ? quote.vehicleKind : quote.reason}`);
       return outcomes.sort();
     };
-    expect(await compare({ ...TRIP, rideType: 'auto' })).toEqual(['gharial auto', 'gilhari auto', 'shikra auto']);
+    expect(await compare({ ...TRIP, rideType: 'auto' })).toEqual([
+      'gharial auto',
+      'gilhari auto',
+      'shikra auto',
+    ]);
 
     await setScenario(rider.uid, {
       all: { delayMs: 0, quotes: [] },
@@ -66,7 +70,12 @@ describe('comparing through the gateway', () => {
       all: { delayMs: 0, fail: true },
       partners: { shikra: { fail: 'rubbish' } },
     });
-    expect(await compare(TRIP)).toEqual(['gharial error', 'gilhari error', 'nilgai error', 'shikra error']);
+    expect(await compare(TRIP)).toEqual([
+      'gharial error',
+      'gilhari error',
+      'nilgai error',
+      'shikra error',
+    ]);
   });
 });
 
@@ -150,12 +159,15 @@ describe.concurrent('riding with a seller', { timeout: 150_000 }, () => {
     );
   });
 
-  it.each([GILHARI, GHARIAL])('follows an order whose confirmation $partnerId lost', async seller => {
-    const rider = await ondcRider({ booking: 'lost_reply' });
-    await rider.bookAndWait(seller);
-    expect(await rider.ride()).toMatchObject({ status: 'searching' });
-    expect(await bookingsOf(rider.uid)).toMatchObject([{ requests: 1, status: 'searching' }]);
-  });
+  it.each([GILHARI, GHARIAL])(
+    'follows an order whose confirmation $partnerId lost',
+    async seller => {
+      const rider = await ondcRider({ booking: 'lost_reply' });
+      await rider.bookAndWait(seller);
+      expect(await rider.ride()).toMatchObject({ status: 'searching' });
+      expect(await bookingsOf(rider.uid)).toMatchObject([{ requests: 1, status: 'searching' }]);
+    },
+  );
 
   it('confirms nothing when the price rises between the search and the select', async () => {
     const rider = await ondcRider({ quotes: [anOffer({ fareMin: 200, fareMax: 200 })] });

@@ -47,7 +47,17 @@ export const ondcRider = async (behaviour: Behaviour = {}) => {
     await book(seller);
     await rideComesTo({ partnerRideId: expect.any(String) });
   };
-  return { ...rider, behave, ride, rideComesTo, records, getTransactionId, order, book, bookAndWait };
+  return {
+    ...rider,
+    behave,
+    ride,
+    rideComesTo,
+    records,
+    getTransactionId,
+    order,
+    book,
+    bookAndWait,
+  };
 };
 
 /** Gives the HTTP status and the acknowledgement, such as "401 NACK". */

@@ -45,7 +45,10 @@ describe('an order', () => {
   });
 
   it('shows no driver whom on_select names', () => {
-    const callback = { context: { action: 'on_select' }, ...orderCallback('RIDE_ASSIGNED', DRIVER) };
+    const callback = {
+      context: { action: 'on_select' },
+      ...orderCallback('RIDE_ASSIGNED', DRIVER),
+    };
     expect(parseAnswer(callback).update).toEqual({});
   });
 
@@ -81,7 +84,10 @@ describe('an order', () => {
     ['PROVIDER', 'partner'],
   ])('is cancelled by %s when CANCELLED overrides a stale state', (party, cancelledBy) => {
     const order = { status: 'CANCELLED', cancellation: { cancelled_by: party } };
-    expect(updateIn('RIDE_ASSIGNED', DRIVER, order)).toMatchObject({ status: 'cancelled', cancelledBy });
+    expect(updateIn('RIDE_ASSIGNED', DRIVER, order)).toMatchObject({
+      status: 'cancelled',
+      cancelledBy,
+    });
   });
 
   it.each(['DRIVER_EN_ROUTE', 'DRIVER_EN_ROUTE_TO_PICKUP', 'DRIVER_AT_PICKUP'])(
@@ -161,8 +167,14 @@ it.each([
 });
 
 it.each([
-  [{ location: { gps: '12.95,77.63' } }, { tracking: 'position', position: { lat: 12.95, lng: 77.63 } }],
-  [{ url: 'https://seller.example/t' }, { tracking: 'page', trackingUrl: 'https://seller.example/t' }],
+  [
+    { location: { gps: '12.95,77.63' } },
+    { tracking: 'position', position: { lat: 12.95, lng: 77.63 } },
+  ],
+  [
+    { url: 'https://seller.example/t' },
+    { tracking: 'page', trackingUrl: 'https://seller.example/t' },
+  ],
   [{ url: 'http://seller.example/t' }, { tracking: 'none' }],
   [{ location: { gps: '0,0' } }, { tracking: 'none' }],
 ])('reads the tracking %j as %j', (tracking, expectedUpdate) => {

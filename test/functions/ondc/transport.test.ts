@@ -117,7 +117,12 @@ describe('a request', () => {
     ['an ACK', receipt('ACK'), 200, 'sent'],
     ['a NACK', receipt('NACK', { error: { code: '30004' } }), 400, 'refused'],
     ['a NACK from a server that broke', receipt('NACK'), 500, 'in doubt'],
-    ['a 500 for an unknown order', receipt('NACK', { error: { code: 'BOOKING_NOT_FOUND' } }), 500, 'refused'],
+    [
+      'a 500 for an unknown order',
+      receipt('NACK', { error: { code: 'BOOKING_NOT_FOUND' } }),
+      500,
+      'refused',
+    ],
     ['a redirect', {}, 307, 'in doubt'],
     ['an oversize reply', receipt('ACK', { padding: 'x'.repeat(600_000) }), 200, 'in doubt'],
   ])('is posted once and judged by %s', async (_name, json, status, expected) => {

@@ -13,7 +13,10 @@ import { BUYER_ID, REGISTRY_ID } from '../../../dev/ondc/config';
 import { encryptionKeysOf, publicKeyOf, signerOf } from '../../../dev/ondc/keys';
 import { NILGAI, plainSeller, SHIKRA } from '../../../dev/ondc/sellers';
 import { createMessageId } from '../../../functions/src/partners/ondc/mapping/envelope';
-import { getRequestReference, recordRequest } from '../../../functions/src/partners/ondc/storage/requests';
+import {
+  getRequestReference,
+  recordRequest,
+} from '../../../functions/src/partners/ondc/storage/requests';
 import { CONFIG, DRIVER, orderCallback } from '../../ondc/fixtures';
 import { refusedFor } from '../support/callDirectly';
 import { createSignedCallback } from './callbacks';

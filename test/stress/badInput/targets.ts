@@ -1,7 +1,7 @@
 import { randomUUID } from 'node:crypto';
 import { DAY_MS, toIso, type CallableName, type Trip } from '@kitna/core';
 import { SHIKRA } from '../../../dev/ondc/sellers';
-import { claimRide } from '../../../functions/src/partners/ondc/store';
+import { createClaim } from '../../../functions/src/partners/ondc/storage/claims';
 import {
   createCallback,
   createSignedRequest,
@@ -10,7 +10,7 @@ import {
 import { createBookingRequest } from '../../functions/support/bookingRequest';
 import { COMMUTE, INDIRANAGAR } from '../../functions/support/samples';
 import { storeRide } from '../../functions/support/storeRide';
-import { CONFIG, DRIVER, orderCallback, stopsWith, tagGroup } from '../../ondc/fixtures';
+import { CONFIG, createFeeTerm, DRIVER, orderCallback, stopsWith, tagGroup } from '../../ondc/fixtures';
 import { createComplaintRequest } from '../../support/complaints';
 import { createCallRequest, type HttpRequest } from '../../support/httpClient';
 import { answerConsent } from '../../support/partners';
@@ -98,14 +98,30 @@ const prepareLinkCallbackUrl = async (rider: TestRider): Promise<string> => {
   return answerConsent(url, 'allow');
 };
 
-const prepareStatusCallback = async (rider: TestRider): Promise<object> => {
-  const { partnerId, subscriberId: sellerId } = SHIKRA;
-  const { rideId } = await bookRide(rider, partnerId);
-  const transactionId = randomUUID();
-  await claimRide(transactionId, { userId: rider.uid, rideId, partnerId, sellerId });
-  const tags = [tagGroup('ROUTE_INFO', { ENCODED_POLYLINE: 'kqdnAoi{xMzdFjgB' })];
-  const order = orderCallback('RIDE_ASSIGNED', { ...DRIVER, stops: stopsWith('4821'), tags });
-  return createCallback(SHIKRA, transactionId, order);
+/** A callback about a ride that the target books first. */
+const createRideCallbackTarget = (action: string, content: object): Target =>
+  createCallbackTarget(action, async rider => {
+    const { partnerId, subscriberId: sellerId } = SHIKRA;
+    const { rideId } = await bookRide(rider, partnerId);
+    const transactionId = randomUUID();
+    await createClaim(transactionId, { userId: rider.uid, rideId, partnerId, sellerId });
+    return createCallback(SHIKRA, transactionId, content, { action });
+  });
+
+const ASSIGNED_ORDER = orderCallback('RIDE_ASSIGNED', {
+  ...DRIVER,
+  stops: stopsWith('4821'),
+  tags: [tagGroup('ROUTE_INFO', { ENCODED_POLYLINE: 'kqdnAoi{xMzdFjgB' })],
+});
+
+const CANCELLED_ORDER = orderCallback('RIDE_CANCELLED', DRIVER, {
+  status: 'CANCELLED',
+  cancellation: { cancelled_by: 'CONSUMER' },
+  cancellation_terms: [createFeeTerm('RIDE_CANCELLED', { amount: { value: '10' } })],
+});
+
+const TRACKING = {
+  message: { tracking: { location: { gps: '12.95, 77.63' }, url: 'https://seller.example/track' } },
 };
 
 export const TARGETS: Target[] = [
@@ -150,7 +166,9 @@ export const TARGETS: Target[] = [
   createPageTarget('tripPage', prepareShareUrl),
   markSingleUse(createPageTarget('linkCallback', prepareLinkCallbackUrl)),
   createCallbackTarget('on_search', ({ uid }) => prepareSearchCallback(SHIKRA, uid)),
-  createCallbackTarget('on_status', prepareStatusCallback),
+  createRideCallbackTarget('on_status', ASSIGNED_ORDER),
+  createRideCallbackTarget('on_cancel', CANCELLED_ORDER),
+  createRideCallbackTarget('on_track', TRACKING),
   createCallbackTarget('on_subscribe', () => ({
     subscriber_id: CONFIG.subscriberId,
     challenge: 'AAAA',

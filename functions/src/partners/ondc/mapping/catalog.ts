@@ -20,10 +20,10 @@ const VEHICLE_CATEGORIES: Partial<Record<string, Vehicle['category']>> = {
 const RIDE_TYPES_BY_CATEGORY = { CAB: 'cab', AUTO_RICKSHAW: 'auto' } as const;
 
 /**
- * Matches a category, fulfillment type or item code that is not an ordinary trip. SELF_PICKUP and
- * RIDE_OTP are taxi ranks, where no driver comes to the rider.
+ * Matches a category, fulfillment type or item descriptor that is not an ordinary trip.
+ * SELF_PICKUP and RIDE_OTP are taxi ranks, where no driver comes to the rider.
  */
-const OTHER_SERVICE = /SELF_PICKUP|RIDE_OTP|INTER_?CITY|RENTAL|SCHEDULED/;
+const OTHER_SERVICE = /SELF_PICKUP|RIDE_OTP|INTER[_ -]?CITY|RENTAL|SCHEDULED/i;
 
 const itemSchema = z.object({
   id,
@@ -57,7 +57,7 @@ const getCategoryCodes = ({ categories }: Provider, item: Item): string[] => {
 const isOtherService = (serviceCode = ''): boolean => OTHER_SERVICE.test(serviceCode);
 
 const isOrdinaryTrip = (provider: Provider, item: Item): boolean => {
-  if (isOtherService(item.descriptor?.code)) return false;
+  if ([item.descriptor?.code, item.descriptor?.name].some(isOtherService)) return false;
   const categoryCodes = getCategoryCodes(provider, item);
   return categoryCodes.length === 0 || !categoryCodes.every(isOtherService);
 };

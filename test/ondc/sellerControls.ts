@@ -1,0 +1,21 @@
+import type { Partner } from '@kitna/core';
+import type { SellerActivity, SellerOptions } from '../../dev/ondc/network';
+import { plainSeller } from '../../dev/ondc/sellers';
+import { ADAPTER_NAME } from '../../functions/src/partners/ondc/protocol';
+import { aPartner } from '../functions/support/samples';
+import { db } from '../support/admin';
+import { control } from '../support/partners';
+
+export const getSellerActivity = (uid: string): Promise<SellerActivity> =>
+  control('GET', `/ondc/activity/${uid}`);
+
+/** Adds a seller to the stand-in network and to Kitna's partners. It is enabled in no city. */
+export const addSeller = async (
+  { id, ...partnerFields }: Pick<Partner, 'id'> & Partial<Partner>,
+  options: SellerOptions = {},
+): Promise<void> => {
+  await control('PUT', `/ondc/registry/sellers/${id}`, options);
+  const externalId = options.subscriberId ?? plainSeller(id).subscriberId;
+  const partner = aPartner(id, { adapter: ADAPTER_NAME, externalId, ...partnerFields });
+  await db.doc(`partners/${id}`).set(partner);
+};
