@@ -16,7 +16,9 @@ describe('a wrong reading of an order', () => {
     const answer = parseAnswer(payload);
     const wrongAnswer = { ...answer, update: { ...answer.update, ...wrongFields } };
 
-    expect(findMisreads('on_status', payload, wrongAnswer)).toContainEqual(expect.stringContaining(field));
+    expect(findMisreads('on_status', payload, wrongAnswer)).toContainEqual(
+      expect.stringContaining(field),
+    );
   });
 
   it('is reported when the fee is below that of the applicable term', () => {

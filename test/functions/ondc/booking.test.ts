@@ -4,7 +4,7 @@ import { PartnerRefusal } from '../../../functions/src/partners/adapter';
 import { bookOrder } from '../../../functions/src/partners/ondc/flows/booking';
 import { createSellerError } from '../../../functions/src/partners/ondc/protocol';
 import type { Session } from '../../../functions/src/partners/ondc/flows/session';
-import { CONFIG, DRAFT, DRIVER, orderCallback, quoteOf, tagGroup } from '../../ondc/fixtures';
+import { CONFIG, DRAFT, orderCallback, quoteOf, tagGroup } from '../../ondc/fixtures';
 import { anOffer } from '../support/samples';
 import { getSentActions, stubSession } from './stubSession';
 

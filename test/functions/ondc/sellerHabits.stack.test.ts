@@ -36,18 +36,21 @@ describe.concurrent("sellers' habits", { timeout: 150_000 }, () => {
     await rider.rideComesTo({ status: 'cancelled', cancelledBy: 'rider' });
   });
 
-  it.each(['refused', 'unanswered'] as const)('moves the vehicle while status is %s', async status => {
-    const rider = await ondcRider({ ondc: { ...WITH_DRIVER, status } });
-    await rider.bookAndWait(GHARIAL);
+  it.each(['refused', 'unanswered'] as const)(
+    'moves the vehicle while status is %s',
+    async status => {
+      const rider = await ondcRider({ ondc: { ...WITH_DRIVER, status } });
+      await rider.bookAndWait(GHARIAL);
 
-    const position = db.doc(`users/${rider.uid}/ridePositions/${(await rider.ride()).id}`);
+      const position = db.doc(`users/${rider.uid}/ridePositions/${(await rider.ride()).id}`);
 
-    await eventually(async () =>
-      expect((await position.get()).get('lat')).toBeCloseTo(TRIP.pickup.lat, 1),
-    );
-  });
+      await eventually(async () =>
+        expect((await position.get()).get('lat')).toBeCloseTo(TRIP.pickup.lat, 1),
+      );
+    },
+  );
 
-  it("stores the page of a seller that tracks only there", async () => {
+  it('stores the page of a seller that tracks only there', async () => {
     const rider = await ondcRider({ ondc: WITH_DRIVER });
 
     await rider.book(SHIKRA);

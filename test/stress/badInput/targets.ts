@@ -10,7 +10,14 @@ import {
 import { createBookingRequest } from '../../functions/support/bookingRequest';
 import { COMMUTE, INDIRANAGAR } from '../../functions/support/samples';
 import { storeRide } from '../../functions/support/storeRide';
-import { CONFIG, createFeeTerm, DRIVER, orderCallback, stopsWith, tagGroup } from '../../ondc/fixtures';
+import {
+  CONFIG,
+  createFeeTerm,
+  DRIVER,
+  orderCallback,
+  stopsWith,
+  tagGroup,
+} from '../../ondc/fixtures';
 import { createComplaintRequest } from '../../support/complaints';
 import { createCallRequest, type HttpRequest } from '../../support/httpClient';
 import { answerConsent } from '../../support/partners';
