@@ -52,6 +52,9 @@ it.each<[string, string[], string[], object]>([
   ['{user}/rides/ride1/notes/1', NOTHING, NOTHING, {}],
   ['shareLinks/rules-test', NOTHING, NOTHING, { rideId: 'ride1' }],
   ['linkStates/rules-test', NOTHING, NOTHING, { partnerId: 'koel' }],
+  ['ondcRequests/rules-test', NOTHING, NOTHING, { closesAt: 0 }],
+  ['ondcRequests/rules-test/ondcAnswers/1', NOTHING, NOTHING, { answer: '{}' }],
+  ['ondcRides/rules-test', NOTHING, NOTHING, { rideId: 'ride1' }],
   ['anythingElse/rules-test', NOTHING, NOTHING, {}],
 ])(
   '%s: the owner may %j, a stranger %j, a guest nothing',

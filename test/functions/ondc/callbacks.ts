@@ -7,7 +7,7 @@ import {
   authorizationFor,
   type Signer,
 } from '../../../functions/src/partners/ondc/network/signing';
-import { openSearch } from '../../../functions/src/partners/ondc/storage/searches';
+import { openRequest } from '../../../functions/src/partners/ondc/storage/requests';
 import { catalogCallback, providerOf } from '../../ondc/fixtures';
 import type { HttpRequest } from '../../support/httpClient';
 
@@ -59,7 +59,7 @@ export const prepareSearchCallback = async (
   offerCount = 1,
 ): Promise<object> => {
   const ids = { transaction_id: randomUUID(), message_id: randomUUID() };
-  await openSearch(riderId, { ...ids, action: 'search' }, Date.now() + HOUR_MS);
+  await openRequest(riderId, { ...ids, action: 'search' }, Date.now() + HOUR_MS);
   const catalog = catalogCallback(providerOf(Array(offerCount).fill({})));
   return createCallback(seller, ids.transaction_id, catalog, { ...ids, action: 'on_search' });
 };

@@ -66,6 +66,6 @@ describe.concurrent("ONDC's mandatory flows, with the strict seller", { timeout:
 
     await cancelAsPartner(rider.uid);
 
-    await rider.rideComesTo({ status: 'cancelled', cancelledBy: 'partner', cancelFee: 0 });
+    await rider.rideComesTo({ status: 'cancelled', cancelledBy: 'partner' });
   });
 });

@@ -1,8 +1,10 @@
 import { beforeEach, expect, it, onTestFinished, vi } from 'vitest';
 import { GHARIAL, NILGAI, SHIKRA, type Seller } from '../../../dev/ondc/sellers';
-import { getRequestReference } from '../../../functions/src/partners/ondc/storage/requests';
 import {
-  closeSearch,
+  closeRequest,
+  getRequestReference,
+} from '../../../functions/src/partners/ondc/storage/requests';
+import {
   SEARCH_ANSWERS,
   watchSearchAnswers,
 } from '../../../functions/src/partners/ondc/storage/searches';
@@ -43,7 +45,7 @@ it("delivers each seller's catalog to the listener once, even if the seller repe
 });
 
 it('acknowledges a catalog for a closed search without storing it', async () => {
-  await closeSearch(searchKey);
+  await closeRequest(searchKey);
 
   expect(await deliverCatalog(SHIKRA)).toBe(200);
   expect(await countAnswers()).toBe(0);

@@ -15,7 +15,7 @@ import { NILGAI, plainSeller, SHIKRA } from '../../../dev/ondc/sellers';
 import { createMessageId } from '../../../functions/src/partners/ondc/mapping/envelope';
 import {
   getRequestReference,
-  recordRequest,
+  openRequest,
 } from '../../../functions/src/partners/ondc/storage/requests';
 import { CONFIG, DRIVER, orderCallback } from '../../ondc/fixtures';
 import { refusedFor } from '../support/callDirectly';
@@ -35,7 +35,7 @@ describe('callbacks about a ride', () => {
       message_id: createMessageId('status'),
       bpp_id: SHIKRA.subscriberId,
     };
-    await recordRequest(rider.uid, key);
+    await openRequest(rider.uid, key, Infinity);
     return {
       context: { message_id: key.message_id },
       readAnswer: async () => (await getRequestReference(key).get()).get('answer'),
@@ -124,6 +124,23 @@ describe('callbacks about a ride', () => {
     await deliver(second);
     await deliver(first);
     expect((await rider.ride()).driver?.plate).toBe('KA09ZZ0001');
+  });
+
+  it('applies a push that reuses the message id of an answered request', async () => {
+    const { context } = await askedOfShikra();
+    await deliver(push({ context }, orderCallback('RIDE_ASSIGNED', DRIVER)));
+
+    await deliver(push({ context }, orderCallback('RIDE_ENROUTE_PICKUP', DRIVER)));
+
+    expect(await rider.ride()).toMatchObject({ status: 'arriving' });
+  });
+
+  it('does not cancel the ride for a late answer to a soft cancel', async () => {
+    const context = { action: 'on_cancel', message_id: createMessageId('cancel') };
+    const feeQuote = orderCallback('RIDE_CANCELLED', DRIVER, { status: 'SOFT_CANCEL' });
+
+    expect(await deliver(push({ context }, feeQuote), 'on_cancel')).toBe('200 ACK');
+    expect(await rider.ride()).toMatchObject({ status: 'arriving' });
   });
 
   it('takes a skipped state by on_update', async () => {

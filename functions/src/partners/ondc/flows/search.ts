@@ -14,12 +14,8 @@ import { ONDC_NEEDS } from '../needs';
 import { postAndListen, type Inbox } from '../network/inbox';
 import type { Network } from '../network/network';
 import { createSellerError, type Transaction } from '../protocol';
-import {
-  closeSearch,
-  openSearch,
-  watchSearchAnswers,
-  type SearchAnswer,
-} from '../storage/searches';
+import { closeRequest, openRequest, type RequestKey } from '../storage/requests';
+import { watchSearchAnswers, type SearchAnswer } from '../storage/searches';
 import type { RideState } from './rideState';
 
 /** Nothing marks a seller's last catalog, and its cabs may come just after its autos. */
@@ -33,6 +29,19 @@ interface GatewaySearch {
 
 const gatewaySearches = new WeakMap<Search, Promise<GatewaySearch>>();
 let towns: StdArea[] | undefined;
+
+/** Returns a signal that aborts once the search is closed, so no answer is stored with no listener. */
+const closeOnAbort = (key: RequestKey, signal: AbortSignal): AbortSignal => {
+  signal.throwIfAborted();
+  const closed = new AbortController();
+  signal.addEventListener('abort', () =>
+    closeRequest(key)
+      // The search then closes at its deadline.
+      .catch((error: unknown) => logger.warn('Could not close an ONDC search', error))
+      .finally(() => closed.abort()),
+  );
+  return closed.signal;
+};
 
 const searchGateway = async (
   { config }: Network,
@@ -49,12 +58,13 @@ const searchGateway = async (
   };
   const envelope = createEnvelope(config, transaction, createSearchRequest(config, trip));
 
-  await openSearch(riderId, envelope.context, closesAt);
-  // If this write is lost, the search still closes at `closesAt`.
-  signal.addEventListener('abort', () =>
-    closeSearch(envelope.context).catch(error => logger.warn('Could not close a search', error)),
-  );
-  const posting = { url: config.gatewayUrl, envelope, watch: watchSearchAnswers, signal };
+  await openRequest(riderId, envelope.context, closesAt);
+  const posting = {
+    url: config.gatewayUrl,
+    envelope,
+    watch: watchSearchAnswers,
+    signal: closeOnAbort(envelope.context, signal),
+  };
   return { transaction, closesAt, inbox: await postAndListen(config, posting) };
 };
 

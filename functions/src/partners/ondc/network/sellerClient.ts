@@ -2,7 +2,7 @@ import pTimeout from 'p-timeout';
 import type { Answer } from '../mapping/callback';
 import { createEnvelope, type Envelope, type Request } from '../mapping/envelope';
 import { createSellerError, type Transaction } from '../protocol';
-import { deleteRequest, recordRequest, watchAnswer } from '../storage/requests';
+import { openRequest, watchAnswer } from '../storage/requests';
 import { postAndListen } from './inbox';
 import type { Network } from './network';
 import { postEnvelope } from './transport';
@@ -63,13 +63,8 @@ export const createSellerClient = (
         return answer;
       };
 
-      await recordRequest(riderId, envelope.context);
-      try {
-        return await runWithTimeout(timeoutMs, waitForAnswer);
-      } finally {
-        // From now on, a callback with this message id is applied to the ride instead of stored.
-        await deleteRequest(envelope.context);
-      }
+      await openRequest(riderId, envelope.context, Date.now() + timeoutMs);
+      return runWithTimeout(timeoutMs, waitForAnswer);
     },
   };
 };

@@ -1,16 +1,23 @@
 import { hash } from 'node:crypto';
 import { HOUR_MS } from '@kitna/core';
-import { GrpcStatus, type DocumentReference } from 'firebase-admin/firestore';
+import {
+  GrpcStatus,
+  Timestamp,
+  type DocumentReference,
+  type DocumentSnapshot,
+} from 'firebase-admin/firestore';
+import * as z from 'zod';
 import { db } from '../../../platform/firestore';
 import { ignoreCode } from '../../../platform/ignoreCode';
 import type { Answer } from '../mapping/callback';
 import { createRiderRecord } from './records';
 import { storedAnswerSchema } from './storedAnswer';
 
-/** One document for each request whose callback an instance is waiting for. */
+/** One document for each request whose callback an instance waits for. */
 export const REQUESTS = 'ondcRequests';
 
 const REQUEST_LIFETIME_MS = HOUR_MS;
+const CLOSED = { closesAt: 0 };
 
 export interface RequestKey {
   action: string;
@@ -29,24 +36,37 @@ export const getRequestReference = (key: RequestKey): DocumentReference => {
   return db().collection(REQUESTS).doc(id);
 };
 
-export const recordRequest = (userId: string, key: RequestKey, fields = {}): Promise<void> =>
-  createRiderRecord(
-    getRequestReference(key),
-    { userId, ...fields },
-    Date.now() + REQUEST_LIFETIME_MS,
-  );
+const requestRecordSchema = z.object({
+  userId: z.string(),
+  /** Epoch ms, from which no instance waits for an answer. */
+  closesAt: z.number(),
+  expireAt: z.custom<Timestamp>(value => value instanceof Timestamp),
+});
+type RequestRecord = z.infer<typeof requestRecordSchema>;
 
-export const deleteRequest = async (key: RequestKey): Promise<void> => {
-  await getRequestReference(key).delete();
+export const parseRequestRecord = (snapshot?: DocumentSnapshot): RequestRecord | undefined =>
+  requestRecordSchema.safeParse(snapshot?.data()).data;
+
+export const isOpen = (request?: RequestRecord): boolean => Date.now() < (request?.closesAt ?? 0);
+
+export const openRequest = (userId: string, key: RequestKey, closesAt: number): Promise<void> => {
+  const expiryTime = Date.now() + REQUEST_LIFETIME_MS;
+  const request = { userId, closesAt: Math.min(closesAt, expiryTime) };
+  return createRiderRecord(getRequestReference(key), request, expiryTime);
 };
 
-/** Returns false if no instance is waiting for this answer. */
-export const storeAnswer = async (key: RequestKey, answer: Answer): Promise<boolean> => {
-  const result = await getRequestReference(key)
-    .update({ answer: JSON.stringify(answer) })
-    .catch(ignoreCode(GrpcStatus.NOT_FOUND));
-  return result !== undefined;
+export const closeRequest = async (key: RequestKey): Promise<void> => {
+  await getRequestReference(key).update(CLOSED).catch(ignoreCode(GrpcStatus.NOT_FOUND));
 };
+
+/** Stores a request's one answer and closes the request. Returns false if it was not open. */
+export const storeAnswer = (key: RequestKey, answer: Answer): Promise<boolean> =>
+  db().runTransaction(async transaction => {
+    const reference = getRequestReference(key);
+    if (!isOpen(parseRequestRecord(await transaction.get(reference)))) return false;
+    transaction.update(reference, { ...CLOSED, answer: JSON.stringify(answer) });
+    return true;
+  });
 
 export interface AnswerListener<Item> {
   /** Called when the listener has opened, and then with each batch of new answers. */

@@ -1,12 +1,11 @@
 import { hash } from 'node:crypto';
 import DataLoader from 'dataloader';
-import { GrpcStatus, Timestamp } from 'firebase-admin/firestore';
 import * as z from 'zod';
 import { db } from '../../../platform/firestore';
-import { ignoreCode } from '../../../platform/ignoreCode';
 import {
   getRequestReference,
-  recordRequest,
+  isOpen,
+  parseRequestRecord,
   type AnswerListener,
   type RequestKey,
 } from './requests';
@@ -21,25 +20,11 @@ const MAX_BATCH_SIZE = 200;
 const searchAnswerSchema = z.object({ sellerId: z.string(), answer: storedAnswerSchema });
 export type SearchAnswer = z.infer<typeof searchAnswerSchema>;
 
-const searchRecordSchema = z.object({
-  userId: z.string(),
-  /** Epoch ms. */
-  closesAt: z.number(),
-  expireAt: z.custom<Timestamp>(value => value instanceof Timestamp),
-});
-
 type StoreOutcome = 'stored' | 'search_closed' | 'search_unknown';
 
 interface PendingAnswer extends SearchAnswer {
   key: RequestKey;
 }
-
-export const openSearch = (userId: string, key: RequestKey, closesAt: number): Promise<void> =>
-  recordRequest(userId, key, { closesAt });
-
-export const closeSearch = async (key: RequestKey): Promise<void> => {
-  await getRequestReference(key).update({ closesAt: 0 }).catch(ignoreCode(GrpcStatus.NOT_FOUND));
-};
 
 /** The transaction keeps an answer from being written after its search is closed or deleted. */
 const storeBatch = (batch: readonly PendingAnswer[]): Promise<StoreOutcome[]> =>
@@ -47,9 +32,9 @@ const storeBatch = (batch: readonly PendingAnswer[]): Promise<StoreOutcome[]> =>
     const entries = batch.map(entry => ({ ...entry, reference: getRequestReference(entry.key) }));
     const snapshots = await transaction.getAll(...entries.map(({ reference }) => reference));
     return entries.map(({ reference, sellerId, answer }, index) => {
-      const { data: search } = searchRecordSchema.safeParse(snapshots[index]?.data());
+      const search = parseRequestRecord(snapshots[index]);
       if (!search) return 'search_unknown';
-      if (Date.now() >= search.closesAt) return 'search_closed';
+      if (!isOpen(search)) return 'search_closed';
 
       const json = JSON.stringify(answer);
       // A repeated callback gets the same id, so the listener does not receive it again.
