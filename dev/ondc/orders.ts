@@ -114,8 +114,11 @@ const reportBy = ({ habits }: Seller, booking: Booking): RideUpdate => {
   const { status, rideId, offer, driversDropped, since } = booking;
   if (status === 'searching') {
     if (habits.has('assignsBeforeDriver')) report.status = 'assigned';
-    if (habits.has('sendsOtpBeforeDriver') && driversDropped === 0)
-      report.otp = driverFor(rideId, offer.vehicleKind, 0).otp;
+    if (habits.has('sendsOtpBeforeDriver'))
+      report.otp = driverFor(rideId, offer.vehicleKind, driversDropped).otp;
+  } else if (habits.has('sendsOtpBeforeDriver') && driversDropped > 0) {
+    // A replacement's OTP is not repeated once the driver is assigned.
+    report.otp = undefined;
   }
   if (
     report.fareFinal &&

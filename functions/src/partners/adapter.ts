@@ -121,6 +121,8 @@ export interface PushTarget {
 export interface AdapterHost extends ComplaintHost {
   /** Applies news at once. It is ignored unless the ride exists and is that partner's. */
   pushUpdate: (ride: PushTarget, update: RideUpdate) => Promise<void>;
+  /** Costs a read. Undefined unless the ride exists and is that partner's. */
+  getRideStatus: (ride: PushTarget) => Promise<RideStatus | undefined>;
   /** Like `pushUpdate` with only a position, but it usually costs one write and no read. */
   pushPosition: (ride: PushTarget, position: NonNullable<RideUpdate['position']>) => Promise<void>;
 }

@@ -6,7 +6,7 @@ import { dispatchRideEvent } from './dispatchRideEvent';
 import type { ReportedPosition, RideEvent } from './machine/events';
 import { getNextPosition, hasVehicle } from './machine/position';
 import type { RideState } from './machine/state';
-import { readRideFromBooking, updatePosition } from './rideStore';
+import { readRideFromBooking, updatePosition, type StoredRide } from './rideStore';
 
 /** How long pushed positions are written without reading their ride again. */
 const VERIFICATION_TTL_MS = MINUTE_MS;
@@ -18,23 +18,28 @@ interface TrackedRide {
   verifiedAt: number;
 }
 
+const readPushTarget = async (target: PushTarget): Promise<StoredRide | undefined> => {
+  if (!idSchema.array().safeParse([target.riderId, target.rideId]).success) return undefined;
+  const stored = await readRideFromBooking(target);
+  // A partner can know nothing of a ride that was never sent to it.
+  const wasSentToPartner =
+    stored?.state.ride.partnerId === target.partnerId && stored.state.booking.attempts > 0;
+  return wasSentToPartner ? stored : undefined;
+};
+
 const dispatchPush = async (
   target: PushTarget,
   event: RideEvent,
   backend: Backend,
 ): Promise<RideState | undefined> => {
-  if (!idSchema.array().safeParse([target.riderId, target.rideId]).success) return undefined;
-  const stored = await readRideFromBooking(target);
-  // A partner can know nothing of a ride that was never sent to it.
-  if (stored?.state.ride.partnerId !== target.partnerId || stored.state.booking.attempts === 0)
-    return undefined;
-  return (await dispatchRideEvent(stored, event, backend))?.state;
+  const stored = await readPushTarget(target);
+  return stored && (await dispatchRideEvent(stored, event, backend))?.state;
 };
 
 /** Returns the functions with which an adapter pushes its partners' updates of a ride. */
 export const createRideHost = (
   backend: Backend,
-): Pick<AdapterHost, 'pushUpdate' | 'pushPosition'> => {
+): Pick<AdapterHost, 'getRideStatus' | 'pushUpdate' | 'pushPosition'> => {
   const trackedRides = new LRUCache<string, TrackedRide>({ max: MAX_TRACKED_RIDES });
 
   const storePosition = async (
@@ -59,6 +64,7 @@ export const createRideHost = (
   };
 
   return {
+    getRideStatus: async target => (await readPushTarget(target))?.state.ride.status,
     pushUpdate: async (target, rawUpdate) => {
       const update = readRideUpdate(rawUpdate, Date.now());
       if (update) await dispatchPush(target, { type: 'update_pushed', update }, backend);

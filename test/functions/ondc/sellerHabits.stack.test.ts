@@ -3,7 +3,7 @@ import { GHARIAL, NILGAI, SHIKRA } from '../../../dev/ondc/sellers';
 import { TRIP } from '../../ondc/fixtures';
 import { getSellerActivity } from '../../ondc/sellerControls';
 import { db } from '../../support/admin';
-import { cancelAsPartner } from '../../support/partners';
+import { advanceRide, cancelAsPartner } from '../../support/partners';
 import { eventually, ondcRider } from './ondcRider';
 
 const WITH_DRIVER = { confirm: 'with_driver' } as const;
@@ -56,6 +56,19 @@ describe.concurrent("sellers' habits", { timeout: 150_000 }, () => {
     await rider.book(SHIKRA);
 
     await rider.rideComesTo({ tracking: 'page', trackingUrl: 'https://shikra.example/track' });
+  });
+
+  it('ends a started trip whose on_cancel names no driver', async () => {
+    const rider = await ondcRider({ ondc: WITH_DRIVER });
+    await rider.bookAndWait(GHARIAL);
+    await advanceRide(rider.uid);
+    await advanceRide(rider.uid);
+    await rider.rideComesTo({ status: 'on_trip' });
+    await rider.behave({ ondc: { status: 'refused' } });
+
+    await cancelAsPartner(rider.uid);
+
+    await rider.rideComesTo({ status: 'cancelled', cancelledBy: 'partner' });
   });
 
   it('ends a ride whose on_cancel leaves the last fulfillment state', async () => {

@@ -1,6 +1,7 @@
 import { HOUR_MS, SECOND_MS, type RideStatus, type RideUpdate } from '@kitna/core';
 import { LRUCache } from 'lru-cache';
 import { PartnerRefusal } from '../../adapter';
+import { correctNoDriver } from '../mapping/order';
 import { createTrackRequest } from '../mapping/requests';
 import { findOrder, getKnownOrderId } from './findOrder';
 import type { Session } from './session';
@@ -45,9 +46,7 @@ const isStatusDue = async (session: Session, trackOutcome: TrackOutcome): Promis
 
 const pollStatus = async (session: Session): Promise<RideUpdate | null> => {
   const update = await findOrder(session);
-  // A cancelled order with no `agent` is parsed as `no_driver`, even if it had a driver before.
-  const hadDriver = session.ride.rideStatus !== 'searching';
-  return update?.status === 'no_driver' && hadDriver ? { ...update, status: 'cancelled' } : update;
+  return update && correctNoDriver(update, session.ride.rideStatus);
 };
 
 /** Changes neither the order nor the adapter's state. */

@@ -4,6 +4,7 @@ import type { AdapterHost, PushTarget } from '../../adapter';
 import { parseAnswer, type Answer } from '../mapping/callback';
 import { getRequestAction, isReply, type Address } from '../mapping/envelope';
 import { getPricedUpdate } from '../mapping/fare';
+import { correctNoDriver } from '../mapping/order';
 import type { CallbackHandler, CallbackHandlers } from '../network/endpoint';
 import { Rejection } from '../network/rejection';
 import { digestOf } from '../network/signing';
@@ -68,7 +69,12 @@ const handleOrder = async (host: AdapterHost, callback: VerifiedCallback): Promi
     address.action === 'on_cancel' && isReply(address) && answer.order?.isSoftCancel;
   if (!update || isFeeQuote || claim.applied.includes(fingerprint)) return;
 
-  await host.pushUpdate(getPushTarget(claim), update);
+  const target = getPushTarget(claim);
+  const isDriverlessCancellation = update.status === 'no_driver' && !answer.errorCode;
+  await host.pushUpdate(
+    target,
+    isDriverlessCancellation ? correctNoDriver(update, await host.getRideStatus(target)) : update,
+  );
   const isStatusPush = !isReply(address) && update.status !== undefined;
   // After the update, so that the seller's retry of a failed callback is not taken for a replay.
   await markApplied(address.transaction_id, { fingerprint, isStatusPush });

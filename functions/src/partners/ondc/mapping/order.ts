@@ -78,7 +78,7 @@ export const getDraftUpdate = (order: RawOrder): RideUpdate => ({
 export const getRideUpdate = (order: RawOrder): RideUpdate => {
   const status = getStatus(order);
   const update = { partnerRideId: order.id, status };
-  if (status === 'no_driver') return update;
+  if (status === 'no_driver') return { ...update, cancelledBy: getCancellingParty(order) };
   if (status === 'cancelled') {
     return { ...update, cancelledBy: getCancellingParty(order), cancelFee: getCancelFee(order) };
   }
@@ -95,6 +95,12 @@ export const getRideUpdate = (order: RawOrder): RideUpdate => {
     fareFinal: (hasFinalFare && order.quote?.total) || undefined,
   };
 };
+
+/** A cancelled order with no `agent` is parsed as `no_driver`, even if the ride had a driver. */
+export const correctNoDriver = (update: RideUpdate, rideStatus?: RideStatus): RideUpdate =>
+  update.status === 'no_driver' && rideStatus !== 'searching'
+    ? { ...update, status: 'cancelled' }
+    : update;
 
 export const getSellerOrder = (order: RawOrder): SellerOrder => {
   const [item] = order.items;
