@@ -37,6 +37,7 @@ describe('the profile', () => {
     { plan: 'plus' },
     { name: 'Asha', features: { priority: true } },
     { authId: 'someone-else' },
+    { lastLinkDenial: { partnerId: 'koel' } },
     { email: 'other@example.com' },
     { photoUrl: 'https://example.com/a.png' },
     { name: deleteField() },

@@ -22,6 +22,8 @@ test.describe('Firestore is unreachable', () => {
     await captureScreen('places-load-failed', 'We couldn’t load your places');
     await openFromMenu(page, 'Trusted contacts');
     await captureScreen('contacts-load-failed', 'We couldn’t load your contacts');
+    await openFromMenu(page, 'Settings');
+    await captureScreen('settings-load-failed', 'We couldn’t load your linked partners');
   });
 
   test('a new ride', async ({ page, captureScreen }) => {

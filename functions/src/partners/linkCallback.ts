@@ -7,7 +7,7 @@ import { noticePage, pageFunction, type Page } from '../platform/page';
 import { secretsOf, type Adapters } from './adapter';
 import { findLinkablePartner, type LinkablePartner } from './linkPartner';
 import { spendLinkState } from './linkState';
-import { saveLink } from './linkStore';
+import { recordLinkDenial, saveLink } from './linkStore';
 import { runPartnerCall } from './partnerCall';
 
 const credentialSchema = z.string().min(1).max(16_384);
@@ -50,8 +50,10 @@ const finishLinking = async (query: unknown, adapters: Adapters): Promise<Page> 
   if (!consent || !issued || !found) return STALE;
 
   const { id, name } = found.partner;
-  if (!consent.code || consent.error)
+  if (!consent.code || consent.error) {
+    await recordLinkDenial(issued.userId, id);
     return problem(200, `${name} is not linked`, 'Close this page to go back to Kitna.');
+  }
   const token = await tokenFor(found, issued.userId, consent.code);
   if (!token) return problem(502, `${name} could not be linked`, 'Close this page and try again.');
   if (!(await saveLink(issued.userId, id, token))) return STALE;

@@ -1,5 +1,5 @@
 import { toIso } from '@kitna/core';
-import type { DocumentReference, Transaction } from 'firebase-admin/firestore';
+import { GrpcStatus, type DocumentReference, type Transaction } from 'firebase-admin/firestore';
 import {
   db,
   partnerLinksOf,
@@ -8,6 +8,7 @@ import {
   userDoc,
   type DocumentReader,
 } from '../platform/firestore';
+import { ignoreCode } from '../platform/ignoreCode';
 import { refusal } from '../platform/refusal';
 
 interface PartnerToken {
@@ -48,6 +49,12 @@ export const saveLink = (riderId: string, partnerId: string, token: string): Pro
     });
     return true;
   });
+
+/** The app listens to the User record, and closes the consent page when this field changes. */
+export const recordLinkDenial = async (riderId: string, partnerId: string): Promise<void> => {
+  const lastLinkDenial = { partnerId, deniedAt: toIso(Date.now()) };
+  await userDoc(riderId).update({ lastLinkDenial }).catch(ignoreCode(GrpcStatus.NOT_FOUND));
+};
 
 /** A link made after the refused call began has a newer token, and stays. */
 export const expireLink = (riderId: string, partnerId: string, askedAt: number): Promise<void> =>

@@ -1,5 +1,6 @@
 import { act, screen } from '@testing-library/react-native';
 import { watchPartnerLinks } from '../../../src/modules/partners';
+import { watchUser } from '../../../src/modules/profile';
 import { LinkPartnerScreen } from '../../../src/presentation/screens/link/LinkPartnerScreen';
 import { backend, renderScreen, RIDER_ID } from '../support';
 import { press, wait } from './support';
@@ -11,10 +12,10 @@ const storeLink = (status: string, linkedAt: string) =>
 
 const consentPage = () => screen.getByTestId('consent-page').props;
 
-const hearOfLinks = async () => {
-  const stop = watchPartnerLinks();
+const loadStores = async () => {
+  const unsubscribes = [watchPartnerLinks(), watchUser()];
   await wait(0);
-  stop();
+  unsubscribes.forEach(unsubscribe => unsubscribe());
 };
 
 const openLink = () => {
@@ -24,7 +25,7 @@ const openLink = () => {
     .mockImplementation(async () => ({ url: `https://koel.example/consent/${++states}` }));
   return renderScreen(LinkPartnerScreen, {
     params: { partnerId: 'koel', partnerName: 'Koel' },
-    prepare: hearOfLinks,
+    prepare: loadStores,
   });
 };
 
@@ -44,4 +45,30 @@ test('a page that fails is tried again at a new address', async () => {
   await act(async () => consentPage().onError());
   await press('Try again');
   expect(consentPage().url).toBe('https://koel.example/consent/2');
+});
+
+describe('a denial', () => {
+  const storeDenial = (partnerId: string) =>
+    backend.put(`users/${RIDER_ID}`, {
+      name: 'Asha Rao',
+      lastLinkDenial: { partnerId, deniedAt: '2027-01-07T00:00:00.000Z' },
+    });
+
+  test('closes the page', async () => {
+    const { navigated } = await openLink();
+    await storeDenial('koel');
+    expect(navigated.mock.calls).toMatchObject([[{ type: 'GO_BACK' }]]);
+  });
+
+  test('for another partner leaves the page open', async () => {
+    const { navigated } = await openLink();
+    await storeDenial('neem');
+    expect(navigated).not.toHaveBeenCalled();
+  });
+
+  test('from an earlier attempt leaves the page open', async () => {
+    await storeDenial('koel');
+    const { navigated } = await openLink();
+    expect(navigated).not.toHaveBeenCalled();
+  });
 });

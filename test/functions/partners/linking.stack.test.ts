@@ -91,6 +91,20 @@ describe('a link state', () => {
   });
 });
 
+describe('a denied consent', () => {
+  it('is recorded on the User record', async () => {
+    await callBack(`state=${await newState()}&error=access_denied`);
+    expect((await userDoc(world.riderId).get()).get('lastLinkDenial.partnerId')).toBe('koel');
+  });
+
+  it('does not recreate a deleted User record', async () => {
+    const state = await newState();
+    await userDoc(world.riderId).delete();
+    expect(await callBack(`state=${state}&error=access_denied`)).toBe(200);
+    expect((await userDoc(world.riderId).get()).exists).toBe(false);
+  });
+});
+
 describe('a refused token', () => {
   beforeEach(async () => void (await link()));
 
