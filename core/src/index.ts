@@ -28,6 +28,8 @@ export * from './text';
 export * from './time';
 export * from './trip';
 export * from './tripRules';
+export * from './tripSchedule';
+export * from './tripMismatch';
 export * from './tripPlanning';
 export * from './commute';
 export * from './pin';

@@ -5,16 +5,16 @@ import { RENTAL_PACKAGES, type RentalPackage, type Trip } from './trip';
 import { MAX_SCHEDULE_AHEAD_MS, MIN_SCHEDULE_AHEAD_MS, scheduleProblem } from './tripRules';
 
 /** IST is a whole number of these from UTC, so slots fall on the same marks in both. */
-export const SCHEDULE_STEP_MS = 30 * MINUTE_MS;
+export const SLOT_STEP_MS = 30 * MINUTE_MS;
 
 /** Leaves a rider time to compare and book before the slot becomes too soon. */
 const TIME_TO_BOOK_MS = 10 * MINUTE_MS;
 
 export const earliestDeparture = (now: number): number =>
-  Math.ceil((now + MIN_SCHEDULE_AHEAD_MS + TIME_TO_BOOK_MS) / SCHEDULE_STEP_MS) * SCHEDULE_STEP_MS;
+  Math.ceil((now + MIN_SCHEDULE_AHEAD_MS + TIME_TO_BOOK_MS) / SLOT_STEP_MS) * SLOT_STEP_MS;
 
 export const latestDeparture = (now: number): number =>
-  Math.floor((now + MAX_SCHEDULE_AHEAD_MS) / SCHEDULE_STEP_MS) * SCHEDULE_STEP_MS;
+  Math.floor((now + MAX_SCHEDULE_AHEAD_MS) / SLOT_STEP_MS) * SLOT_STEP_MS;
 
 /**
  * The trip with exactly what its ride type needs: it keeps a package or schedule that still

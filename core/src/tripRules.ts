@@ -1,4 +1,4 @@
-import { citiesAround, cityAt, type City } from './catalog';
+import { citiesAround, cityAt, type City, type RideType } from './catalog';
 import { metresBetween } from './geo';
 import { RENTAL_PACKAGES, type Trip, type TripKind } from './trip';
 import type { RefusalReason } from './refusals';
@@ -28,13 +28,18 @@ const packageProblem = ({ rideType, rentalPackage }: Trip): RefusalReason | unde
   return listed ? undefined : 'package_required';
 };
 
+/** An outstation trip is always scheduled, and a bus trip never. */
+export const isScheduleOptional = (rideType: RideType): boolean =>
+  rideType === 'cab' || rideType === 'auto' || rideType === 'rental';
+
 export const scheduleProblem = (
   { rideType, scheduledAt, returnAt }: Pick<Trip, 'rideType' | 'scheduledAt' | 'returnAt'>,
   now: number,
 ): RefusalReason | undefined => {
-  if (rideType !== 'outstation')
-    return scheduledAt || returnAt ? 'schedule_not_allowed' : undefined;
-  if (!scheduledAt) return 'schedule_required';
+  const isOutstation = rideType === 'outstation';
+  if (returnAt && !isOutstation) return 'schedule_not_allowed';
+  if (!scheduledAt) return isOutstation ? 'schedule_required' : undefined;
+  if (!isOutstation && !isScheduleOptional(rideType)) return 'schedule_not_allowed';
   if (Date.parse(scheduledAt) < now + MIN_SCHEDULE_AHEAD_MS) return 'schedule_too_soon';
   if (returnAt && Date.parse(returnAt) <= Date.parse(scheduledAt)) return 'return_before_start';
   const lastLeg = Date.parse(returnAt ?? scheduledAt);

@@ -5,7 +5,7 @@ import {
   latestDeparture,
   MINUTE_MS,
   refusalWords,
-  SCHEDULE_STEP_MS,
+  SLOT_STEP_MS,
   scheduleProblem,
   toIso,
 } from '@kitna/core';
@@ -84,7 +84,7 @@ export const ScheduleScreen = ({ route }: RootScreenProps<'Schedule'>): ReactEle
       </ChoiceGrid>
       <SlotPicker
         value={timeOf(editing)}
-        earliest={editing === 'returnAt' ? afterLeaving(SCHEDULE_STEP_MS) : earliestDeparture(now)}
+        earliest={editing === 'returnAt' ? afterLeaving(SLOT_STEP_MS) : earliestDeparture(now)}
         latest={latest}
         onChange={chooseSlot}
       />

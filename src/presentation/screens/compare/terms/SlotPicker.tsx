@@ -1,4 +1,4 @@
-import { DAY_MS, formatClock, HOUR_MS, inIst, SCHEDULE_STEP_MS } from '@kitna/core';
+import { DAY_MS, formatClock, HOUR_MS, inIst, SLOT_STEP_MS } from '@kitna/core';
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { SectionLabel, SegmentedControl, Text } from '../../../../shared/components/ui';
@@ -79,7 +79,7 @@ const TimePicker = ({ value, earliest, latest, onChange }: SlotPickerProps): Rea
         onChange={chooseQuarter}
       />
       <ChoiceGrid label="Time">
-        {stepsFrom(first, first + QUARTER_MS - SCHEDULE_STEP_MS, SCHEDULE_STEP_MS).map(slot => (
+        {stepsFrom(first, first + QUARTER_MS - SLOT_STEP_MS, SLOT_STEP_MS).map(slot => (
           <Choice
             key={slot}
             columns={4}
