@@ -34,6 +34,8 @@ const withIosSourceMap = (config: ExpoConfig): ExpoConfig =>
   });
 
 const plugins = (assets: string): ExpoConfig['plugins'] => [
+  // An app built with the iOS 27 SDK terminates at launch without the UIScene life cycle.
+  ['expo-build-properties', { ios: { enableSceneSupport: true } }],
   [
     'expo-location',
     {

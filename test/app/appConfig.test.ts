@@ -3,6 +3,7 @@ import { execFileSync } from 'node:child_process';
 import { existsSync } from 'node:fs';
 import { join } from 'node:path';
 import appConfig from '../../app.config';
+import manifest from '../../package.json';
 import { SAMPLE_SETTINGS } from './device/sampleSettings';
 
 /** The Info.plist and manifest as Expo's plugins would make them, worked out in memory. */
@@ -33,6 +34,12 @@ beforeAll(() => {
   modResults = nativeConfig('.')._internal?.modResults;
 });
 
+// Expo 57 selects 4.5.1, which drops a sheet's settled style while JavaScript timers are paused.
+test('`expo install --fix` keeps Reanimated at 4.5.5', () => {
+  expect(manifest.dependencies['react-native-reanimated']).toBe('4.5.5');
+  expect(manifest.expo.install.exclude).toContain('react-native-reanimated');
+});
+
 describe('iOS', () => {
   test('Info.plist has the redirects, the Maps key and one permission text', () => {
     const plist = modResults.ios.infoPlist;
@@ -43,6 +50,14 @@ describe('iOS', () => {
     expect(plist.GMSApiKey).toBe('ios-maps-key');
     expect(Object.entries(plist).filter(([key]) => key.endsWith('UsageDescription'))).toEqual([
       ['NSLocationWhenInUseUsageDescription', expect.stringContaining('pickup')],
+    ]);
+  });
+
+  test('Info.plist adopts the UIScene life cycle', () => {
+    const { UISceneConfigurations } = modResults.ios.infoPlist.UIApplicationSceneManifest;
+
+    expect(UISceneConfigurations.UIWindowSceneSessionRoleApplication).toMatchObject([
+      { UISceneDelegateClassName: 'EXExpoAppSceneDelegate' },
     ]);
   });
 
