@@ -19,7 +19,7 @@ const SizedMap = ({ size, ...props }: MapViewProps & { size: Size }): ReactEleme
   const map = useRef<MapView>(null);
   const dragging = useRef(false);
   const aimedBefore = useRef(false);
-  // Android builds its map anew, with the old camera, each time the screen comes back into view.
+  // Android recreates its map, with the old camera, whenever the view is reattached to the window.
   const [timesBuilt, setTimesBuilt] = useState(0);
   const slots = useMarkerSlots(markers);
   const [initialCamera] = useState(() => cameraFor(props, size));
@@ -73,7 +73,7 @@ const SizedMap = ({ size, ...props }: MapViewProps & { size: Size }): ReactEleme
       <RouteLine route={route} dashed color={routeColor} />
       <RouteLine route={route} dashed={false} color={routeColor} />
       {slots.map((slot, index) => (
-        <ImageMarker key={index} {...slot} dark={dark} />
+        <ImageMarker key={index} {...slot} slotIndex={index} dark={dark} />
       ))}
     </MapView>
   );

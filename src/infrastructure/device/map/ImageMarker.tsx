@@ -25,12 +25,25 @@ const CENTRE = { x: 0.5, y: 0.5 };
 /** Android reads only `image`. On iOS that makes a view of the picture, and `icon` a plain bitmap. */
 const PICTURE_PROP = Platform.OS === 'ios' ? 'icon' : 'image';
 
+/**
+ * Fabric mounts children in `zIndex` order, and Android's map overwrites the child at an insertion
+ * index. So on Android `zIndex` follows `slotIndex`, and a new marker is always appended.
+ */
+const getZIndex = (kind: MarkerKind, slotIndex: number): number =>
+  Platform.OS === 'android' ? slotIndex : MARKER_LAYERS[kind];
+
+interface ImageMarkerProps extends MarkerSlot {
+  slotIndex: number;
+  dark: boolean;
+}
+
 /** A picture, since markers made of views flicker on Android. */
 export const ImageMarker = ({
   marker,
   vacant,
+  slotIndex,
   dark,
-}: MarkerSlot & { dark: boolean }): ReactElement => {
+}: ImageMarkerProps): ReactElement => {
   const pose = useGlide(marker);
   return (
     <Marker
@@ -40,7 +53,7 @@ export const ImageMarker = ({
       rotation={pose.heading}
       opacity={vacant ? 0 : 1}
       anchor={CENTRE}
-      zIndex={MARKER_LAYERS[marker.kind]}
+      zIndex={getZIndex(marker.kind, slotIndex)}
       flat
       tappable={false}
       tracksViewChanges={false}
