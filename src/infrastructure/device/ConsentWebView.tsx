@@ -1,6 +1,11 @@
 import { useRef, type ReactElement } from 'react';
+import { Platform } from 'react-native';
 import { WebView } from 'react-native-webview';
 import type { ConsentPageProps } from '../services';
+import { CLEAR_WEB_STORAGE_SCRIPT } from './clearWebStorageScript';
+
+/** On iOS, `incognito` already gives each WebView an empty data store. */
+const INJECTED_SCRIPT = Platform.select({ android: CLEAR_WEB_STORAGE_SCRIPT });
 
 const schemeOf = (url: string): string => url.slice(0, url.indexOf(':')).toLowerCase();
 
@@ -17,6 +22,11 @@ export const ConsentWebView = ({ url, onLoad, onError }: ConsentPageProps): Reac
       source={{ uri: url }}
       // The next rider on this phone must not inherit a partner's login.
       incognito
+      // Android does not guarantee the first injection, so the script also runs after the load.
+      injectedJavaScriptBeforeContentLoaded={INJECTED_SCRIPT}
+      injectedJavaScript={INJECTED_SCRIPT}
+      // Otherwise Android loads `window.open` targets in a WebView that is never attached.
+      setSupportMultipleWindows={false}
       // WebView hands whatever is off this list to other apps, so the handler does the refusing.
       originWhitelist={['*']}
       onShouldStartLoadWithRequest={request => allowedSchemes.includes(schemeOf(request.url))}
