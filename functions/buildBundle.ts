@@ -1,7 +1,7 @@
 import { copyFile, mkdir, writeFile } from 'node:fs/promises';
 import path from 'node:path';
 import { build, type BuildOptions, type Metafile, type Plugin } from 'esbuild';
-import { dependencies } from './package.json';
+import { buildManifest, EXTERNAL_PACKAGES } from './buildManifest';
 import { buildPlaceData, extraPlaceFiles } from './tools/places/buildPlaceData';
 
 export interface Bundle {
@@ -14,18 +14,6 @@ export interface Bundle {
 export const PRODUCTION_BUNDLE: Bundle = {
   entry: path.join(__dirname, 'src/index.ts'),
   outDir: path.join(__dirname, 'dist'),
-};
-
-/** Everything else is bundled: a workspace package named here would break the deploy. */
-const MANIFEST = {
-  name: 'kitna-functions',
-  private: true,
-  main: 'index.js',
-  engines: { node: '22' },
-  dependencies: {
-    'firebase-admin': dependencies['firebase-admin'],
-    'firebase-functions': dependencies['firebase-functions'],
-  },
 };
 
 /** Left to write for itself, esbuild deletes the last good bundle when a rebuild fails. */
@@ -64,7 +52,7 @@ export const bundleOptions = ({ entry, outDir, preamble = '' }: Bundle): BuildOp
   target: 'node20',
   // Compiles `import()` to `require()`: Node cannot detect the named exports of a bundled package.
   supported: { 'dynamic-import': false },
-  external: Object.keys(MANIFEST.dependencies),
+  external: EXTERNAL_PACKAGES,
   banner: { js: preamble },
   write: false,
   plugins: [splitLazyPackages, writeOnSuccess],
@@ -75,7 +63,7 @@ export const buildBundle = async (bundle: Bundle): Promise<Metafile> => {
   await mkdir(bundle.outDir, { recursive: true });
   const [{ metafile }] = await Promise.all([
     build({ ...bundleOptions(bundle), metafile: true }),
-    writeFile(path.join(bundle.outDir, 'package.json'), JSON.stringify(MANIFEST, null, 2)),
+    buildManifest(bundle.outDir),
     copyFile(path.join(__dirname, 'data/std-areas.csv'), path.join(bundle.outDir, 'std-areas.csv')),
     buildPlaceData(bundle.outDir, extraPlaceFiles(process.env)),
   ]);
