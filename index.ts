@@ -11,7 +11,7 @@ import type { Services } from './src/infrastructure/services';
 const settings = readSettings();
 
 const services: Services = {
-  ...connectFirebase(settings.firebase, sessionPersistence),
+  ...connectFirebase(settings.firebase, sessionPersistence, settings.functionsUrl),
   ...deviceServices,
   providerCredential: providerSignIn(settings.signIn),
 };

@@ -10,6 +10,8 @@ export interface SignInSettings {
 
 export interface Settings {
   firebase: FirebaseOptions;
+  /** The load balancer in front of the functions, if the deployment has one. */
+  functionsUrl?: string;
   signIn: SignInSettings;
 }
 
@@ -34,6 +36,11 @@ const settingsSchema = z.object({
     ),
     appId: setting('EXPO_PUBLIC_FIREBASE_APP_ID', /^\d+:\d+:web:\w+$/, '1:123456:web:1a2b3c'),
   }),
+  functionsUrl: setting(
+    'EXPO_PUBLIC_FUNCTIONS_URL',
+    /^https:\/\/[a-z\d.-]+\/?$/i,
+    'https://api.example.com',
+  ).optional(),
   signIn: z.object({
     // Also a URL scheme, which rules out capitals and underscores.
     appId: setting('EXPO_PUBLIC_APP_ID', /^[a-z][a-z\d]*(\.[a-z][a-z\d]*)+$/, 'com.kitna.app'),
@@ -54,6 +61,7 @@ export const readSettings = (): Settings => {
       projectId: process.env.EXPO_PUBLIC_FIREBASE_PROJECT_ID,
       appId: process.env.EXPO_PUBLIC_FIREBASE_APP_ID,
     },
+    functionsUrl: process.env.EXPO_PUBLIC_FUNCTIONS_URL || undefined,
     signIn: {
       appId: process.env.EXPO_PUBLIC_APP_ID,
       googleClientId: Platform.select({

@@ -133,8 +133,12 @@ const headersFor = (
   ...(refreshSeconds && { Refresh: String(refreshSeconds) }),
 });
 
-/** Google's front end adds the last entry. `request.ip` is the first, which a visitor can forge. */
-const addressOf = (request: Request): string => request.ips.at(-1) ?? request.ip ?? '';
+/**
+ * Google appends the client's address to X-Forwarded-For, and a load balancer then appends its own.
+ * A client can forge the earlier entries, which include `request.ip`.
+ */
+const getClientAddress = ({ ips, ip }: Request): string =>
+  ips.findLast(address => address !== process.env.KITNA_LOAD_BALANCER_IP) ?? ip ?? '';
 
 /** The one way to declare an HTTP function that shows a page to a person. */
 export const pageFunction = (
@@ -144,7 +148,7 @@ export const pageFunction = (
   const limiter = new RateLimiterMemory({ points: PAGES_PER_MINUTE, duration: 60 });
   const pageFor = async (request: Request): Promise<Page> => {
     if (!['GET', 'HEAD'].includes(request.method)) return WRONG_METHOD;
-    return limiter.consume(addressOf(request)).then(
+    return limiter.consume(getClientAddress(request)).then(
       () => render(request),
       () => TOO_MANY,
     );

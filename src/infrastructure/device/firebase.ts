@@ -8,11 +8,12 @@ import type { FirebaseHandles } from '../services';
 export const connectFirebase = (
   options: FirebaseOptions,
   persistence: Persistence,
+  functionsUrl?: string,
 ): FirebaseHandles => {
   const app = initializeApp(options);
   return {
     auth: initializeAuth(app, { persistence }),
     firestore: getFirestore(app),
-    functions: getFunctions(app, REGION),
+    functions: getFunctions(app, functionsUrl ?? REGION),
   };
 };

@@ -3,6 +3,7 @@ export const SAMPLE_SETTINGS = {
   EXPO_PUBLIC_FIREBASE_API_KEY: `AIza${'x'.repeat(35)}`,
   EXPO_PUBLIC_FIREBASE_PROJECT_ID: 'demo-example',
   EXPO_PUBLIC_FIREBASE_APP_ID: '1:1:web:a',
+  EXPO_PUBLIC_FUNCTIONS_URL: '',
   EXPO_PUBLIC_GOOGLE_IOS_CLIENT_ID: '1-ios.apps.googleusercontent.com',
   EXPO_PUBLIC_GOOGLE_ANDROID_CLIENT_ID: '1-android.apps.googleusercontent.com',
   EXPO_PUBLIC_FACEBOOK_APP_ID: '4242',

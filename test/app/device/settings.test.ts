@@ -36,6 +36,13 @@ test('names every missing, empty and malformed setting at once', () => {
   );
 });
 
+test('rejects a functions URL without https, which Firebase would read as a region', () => {
+  process.env.EXPO_PUBLIC_FUNCTIONS_URL = 'api.example.com';
+  expect(readSettings).toThrow(
+    'EXPO_PUBLIC_FUNCTIONS_URL should look like https://api.example.com.',
+  );
+});
+
 test('.env.template lists exactly the settings that a build needs', () => {
   const listed = readFileSync('.env.template', 'utf8').match(/^\w+(?==)/gm);
   expect(listed).toEqual(Object.keys(SAMPLE_SETTINGS));

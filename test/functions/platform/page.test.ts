@@ -53,3 +53,14 @@ it('turns away an address past its rate, whoever it claims to be, and no other',
   expect(render).toHaveBeenCalledTimes(PAGES_PER_MINUTE);
   expect((await visit('192.0.2.2')).status).toBe(200);
 });
+
+it('counts each client separately behind KITNA_LOAD_BALANCER_IP', async () => {
+  vi.stubEnv('KITNA_LOAD_BALANCER_IP', '198.51.100.1');
+  const visit = await host(async () =>
+    noticePage({ status: 200, tone: 'done', title: 'Hi', text: '' }),
+  );
+  for (let count = 0; count < PAGES_PER_MINUTE; count++) await visit('192.0.2.1, 198.51.100.1');
+
+  expect((await visit('192.0.2.1, 198.51.100.1')).status).toBe(429);
+  expect((await visit('192.0.2.2, 198.51.100.1')).status).toBe(200);
+});
