@@ -66,9 +66,21 @@ const createProject = (platform, testDirectory) => {
   };
 };
 
+/** Runs the production entry against the test stack, and replaces only native modules. */
+const createIntegrationProject = platform => ({
+  ...createProject(platform, 'test/phone'),
+  displayName: `phone-${platform}`,
+  setupFilesAfterEnv: ['<rootDir>/test/phone/support/setup.ts'],
+});
+
 module.exports = {
-  // Every test of platform-specific code is in test/app/device, which runs on both presets.
-  projects: [createProject('ios', 'test/app'), createProject('android', 'test/app/device')],
+  projects: [
+    createProject('ios', 'test/app'),
+    // Every unit test of platform-specific code is in test/app/device, which runs on both presets.
+    createProject('android', 'test/app/device'),
+    createIntegrationProject('ios'),
+    createIntegrationProject('android'),
+  ],
   // The first render in a run also transforms React Native's lazily loaded modules.
   testTimeout: 180_000,
 };

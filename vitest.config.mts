@@ -9,15 +9,20 @@ export default defineConfig({
     isolate: false,
     // This logger captures `console` as it loads, so it must reload after each file's spies.
     server: { deps: { inline: [/firebase-functions.*\/logger\//] } },
-    // The Functions emulator starts a process for each concurrent call.
+    // Tests on the stack run against real timeouts, so few of them may compete for the CPU.
     maxConcurrency: 2,
     setupFiles: ['test/seed.ts', 'test/isolateFile.ts'],
     testTimeout: 60_000,
     hookTimeout: 60_000,
+    expect: { poll: { timeout: 40_000 } },
     projects: [
       {
         extends: true,
-        test: { name: 'unit', include: ['test/**/*.test.ts'], exclude: [onStack, 'test/app/**'] },
+        test: {
+          name: 'unit',
+          include: ['test/**/*.test.ts'],
+          exclude: [onStack, 'test/{app,phone}/**'],
+        },
       },
       { extends: true, test: { name: 'stack', include: [onStack] } },
     ],

@@ -12,7 +12,11 @@ export const control = async <Answer>(
   body?: object,
 ): Promise<Answer> => {
   const url = urlOf(testStack, 'partners') + path;
-  const response = await fetch(url, { method, body: body && JSON.stringify(body) });
+  const response = await fetch(url, {
+    method,
+    headers: { 'content-type': 'application/json' },
+    body: body && JSON.stringify(body),
+  });
   if (!response.ok) throw new Error(`${method} ${path}: ${await response.text()}`);
   return (await response.json()) as Answer;
 };
@@ -40,7 +44,8 @@ export const cancelAsPartner = bookingMove('cancel');
 /** Presses a button on a consent page, and gives the address that the partner sends the rider to. */
 export const answerConsent = async (url: string, decision: 'allow' | 'deny'): Promise<string> => {
   const body = new URLSearchParams({ decision });
-  const response = await fetch(url, { method: 'POST', body, redirect: 'manual' });
+  const headers = { 'content-type': 'application/x-www-form-urlencoded' };
+  const response = await fetch(url, { method: 'POST', headers, body, redirect: 'manual' });
   const callbackUrl = response.headers.get('location');
   if (!callbackUrl) throw new Error(`The consent page refused: ${await response.text()}`);
   return callbackUrl;

@@ -1,6 +1,7 @@
 import AsyncStorage from '@react-native-async-storage/async-storage';
 import { configure } from '@testing-library/react-native';
 import { UIManager } from 'react-native';
+import '../../support/muteLibraryWarnings';
 import { resetBackend } from './backend';
 import { resetPhone } from './phone';
 
@@ -35,8 +36,3 @@ beforeEach(async () => {
   resetPhone();
   await AsyncStorage.clear();
 });
-
-// The stack navigator reads a deprecated API on import, and the test renderer has no node handles.
-const LIBRARY_NOISE = /^InteractionManager has been deprecated|scrollable node handle id/;
-const { warn } = console;
-console.warn = (message, ...rest) => LIBRARY_NOISE.test(message) || warn(message, ...rest);
