@@ -1,13 +1,12 @@
 import { readFile } from 'node:fs/promises';
 import { inStackFolder, logFileOf } from '../dev/stack/folders';
-import { allOrNone, exitWithMessage } from '../dev/stack/launch';
+import { exitWithMessage } from '../dev/stack/launch';
 import { packageCommand, type Program } from '../dev/stack/program';
 import type { Supervisor } from '../dev/stack/supervisor';
 import { testStack } from './support/address';
 import { chromiumOptions } from './support/chromium';
 import { startTestStack } from './support/stack';
 import { formatTally, tallyOf, totalOf, type Tally } from './support/tally';
-import { warmComparisons } from './support/warmComparisons';
 
 /** `npm test -- FILTER…` runs only the files whose paths contain one of the filters. */
 const PATH_FILTERS = process.argv.slice(2);
@@ -31,42 +30,67 @@ const createPlaywrightRunner = (project: 'slow' | 'quick'): Program => {
   };
 };
 
-const createVitestRunner = (project: 'unit' | 'stack', workerCount: number): Program => {
-  const name = `vitest-${project}`;
-  const args = [
-    `--project=${project}`,
-    '--passWithNoTests',
-    `--maxWorkers=${workerCount}`,
+const createVitestRunner = (name: string, args: string[]): Program => ({
+  name,
+  command: packageCommand(
+    'vitest',
+    'run',
     '--no-color',
     '--reporter=default',
     '--reporter=json',
     `--outputFile=${getReportPath(name)}`,
-  ];
-  return { name, command: packageCommand('vitest', 'run', ...args, ...PATH_FILTERS) };
-};
+    ...args,
+  ),
+});
 
-const JEST_RUNNER: Program = {
-  name: 'jest',
+const createVitestProjectRunner = (project: 'unit' | 'stack', workerCount: number): Program =>
+  createVitestRunner(`vitest-${project}`, [
+    `--project=${project}`,
+    `--maxWorkers=${workerCount}`,
+    '--passWithNoTests',
+    ...PATH_FILTERS,
+  ]);
+
+const createJestRunner = (name: string, projects: string[]): Program => ({
+  name,
   command: packageCommand(
     'jest',
+    ...PATH_FILTERS,
     '--ci',
     '--passWithNoTests',
     // A second worker would transform React Native a second time.
     '--runInBand',
     '--json',
-    `--outputFile=${getReportPath('jest')}`,
-    ...PATH_FILTERS,
+    `--outputFile=${getReportPath(name)}`,
+    '--selectProjects',
+    ...projects,
   ),
-};
+});
 
-/** The queues run concurrently. More load would make quotes exceed the real 8 s timeout. */
-const RUNNER_QUEUES = [
+/** These are CPU-bound, so they finish before the tests that run against real timeouts start. */
+const IN_MEMORY_QUEUES = [
+  [createJestRunner('jest-app', ['ios', 'android'])],
+  [createVitestProjectRunner('unit', 1)],
+];
+
+const STACK_QUEUES = [
   // These tests are idle until their deadlines.
   [createPlaywrightRunner('slow')],
-  [JEST_RUNNER],
-  // Unit tests are first, so that they do not share the emulators with the slow tests' set-up.
-  [createVitestRunner('unit', 1), createVitestRunner('stack', 3), createPlaywrightRunner('quick')],
+  [
+    createJestRunner('jest-phone', ['phone-ios', 'phone-android']),
+    createVitestProjectRunner('stack', 3),
+    createPlaywrightRunner('quick'),
+  ],
 ];
+
+/** Repeats the main flows on the Functions emulator, where no two functions share a process. */
+const EMULATOR_RUNNER = createVitestRunner('vitest-emulator', [
+  '--project=stack',
+  '--maxWorkers=1',
+  '--maxConcurrency=1',
+  'rides/wholeRide.stack',
+  'ondc/network.stack',
+]);
 
 const formatElapsedTime = (): string => `${Math.round(process.uptime())} s`;
 
@@ -88,19 +112,42 @@ const runSequentially = async (supervisor: Supervisor, runners: Program[]): Prom
   return totalOf(tallies);
 };
 
+const runQueues = async (supervisor: Supervisor, queues: Program[][]): Promise<Tally> =>
+  totalOf(await Promise.all(queues.map(runners => runSequentially(supervisor, runners))));
+
+/**
+ * Hosts the functions in one process. The Functions emulator forks a process for each concurrent
+ * call, and under the tests' load those cold starts exceed the app's timeouts.
+ */
+const runAllTests = async (): Promise<Tally> => {
+  console.log('Starting the test stack and exporting the browser entry…');
+  const { supervisor } = await startTestStack({
+    functions: 'single',
+    web: 'export',
+    minify: false,
+  });
+  void supervisor.crashed.then(console.error);
+  console.log(`Ready at ${formatElapsedTime()}. Running Jest, Playwright and Vitest…`);
+  const inMemoryTally = await runQueues(supervisor, IN_MEMORY_QUEUES);
+  const stackTally = await runQueues(supervisor, STACK_QUEUES);
+  await supervisor.stop();
+  return totalOf([inMemoryTally, stackTally]);
+};
+
+const runEmulatorTests = async (): Promise<Tally> => {
+  console.log('Starting the test stack with the Functions emulator…');
+  const { supervisor } = await startTestStack({ functions: 'emulator' });
+  void supervisor.crashed.then(console.error);
+  const tally = await runTests(supervisor, EMULATOR_RUNNER);
+  await supervisor.stop();
+  return tally;
+};
+
 const main = async (): Promise<void> => {
   // Throws before the stack starts if Chromium is missing.
   chromiumOptions();
-  console.log('Starting the test stack and exporting the browser entry…');
-  const { supervisor } = await startTestStack({ web: 'export', minify: false });
-  void supervisor.crashed.then(console.error);
-  await allOrNone(supervisor, [warmComparisons()]);
-  console.log(`Ready at ${formatElapsedTime()}. Running Jest, Playwright and Vitest…`);
-
-  const tallies = await Promise.all(
-    RUNNER_QUEUES.map(runners => runSequentially(supervisor, runners)),
-  );
-  await supervisor.stop();
+  const tallies = [await runAllTests()];
+  if (PATH_FILTERS.length === 0) tallies.push(await runEmulatorTests());
 
   const total = totalOf(tallies);
   console.log(formatTally(total));

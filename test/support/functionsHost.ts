@@ -55,6 +55,10 @@ const taskQueue = express().post(
 );
 
 const { host, ports } = testStack;
-createServer(taskQueue).listen(ports.tasks, host, () =>
-  createServer(functions).listen(ports.functions, host, () => console.log('Functions listening')),
+// Only clients close idle connections. A busy client would reuse one that the server had closed.
+const serverOptions = { keepAliveTimeout: 0 };
+createServer(serverOptions, taskQueue).listen(ports.tasks, host, () =>
+  createServer(serverOptions, functions).listen(ports.functions, host, () =>
+    console.log('Functions listening'),
+  ),
 );
