@@ -65,13 +65,12 @@ describe('Home’s map', () => {
   });
 });
 
-describe('a ride’s map, after the trip starts in the background', () => {
+describe('a ride’s map, after a driver is assigned in the background', () => {
   let map: NativeView;
-  let markerIdsBeforeTrip: string[];
 
   beforeEach(async () => {
     const userId = await createSession();
-    const ride = aRide({ userId, status: 'arriving' });
+    const ride = aRide({ userId, status: 'searching', driver: undefined });
     const ridePath = `users/${userId}/rides/${ride.id}`;
     const position = { rideId: ride.id, lat: 12.96, lng: 77.635, at: toIso(Date.now()) };
     await writeDocument(`users/${userId}/ridePositions/${ride.id}`, position);
@@ -79,22 +78,21 @@ describe('a ride’s map, after the trip starts in the background', () => {
     launchApp();
     await screen.findByRole('button', { name: 'SOS' });
     map = initializeMap();
-    await waitFor(() => expect(getMarkerIds(map)).toHaveLength(2));
-    markerIdsBeforeTrip = getMarkerIds(map);
+    await waitFor(() => expect(getMarkerIds(map)).toEqual(['pickup']));
 
     await emitAppStates('background');
-    await writeDocument(ridePath, aRide({ userId, status: 'on_trip' }));
+    await writeDocument(ridePath, aRide({ userId, status: 'assigned' }));
     await emitAppStates('active');
-    await waitFor(() => expect(getMarkerIds(map)).toContain('drop'));
+    await waitFor(() => expect(getMarkerIds(map)).toContain('vehicle'));
   });
 
-  test('still shows the pickup and the vehicle', () => {
-    expect(getMarkerIds(map)).toEqual(expect.arrayContaining(markerIdsBeforeTrip));
+  test('shows both stops and the vehicle', () => {
+    expect(getMarkerIds(map).sort()).toEqual(['drop', 'pickup', 'vehicle']);
   });
 
   if (Platform.OS === 'android') {
-    test('appends the drop, because an insertion would overwrite another marker', () => {
-      expect(getMarkerIds(map)).toEqual([...markerIdsBeforeTrip, 'drop']);
+    test('appends the new markers, because an insertion would overwrite the pickup', () => {
+      expect(getMarkerIds(map)).toEqual(['pickup', 'drop', 'vehicle']);
     });
   }
 });

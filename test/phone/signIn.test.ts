@@ -92,7 +92,7 @@ describe.each([
     await session.redirect(authorize(session.parameters, token));
     await findPickup();
 
-    killApp();
+    await killApp();
     launchApp();
 
     await findPickup();

@@ -67,7 +67,7 @@ test('the return from the SMS app opens no second text', async () => {
 test('the next launch offers the text if the app is killed during the call', async () => {
   await callEmergencyNumber();
   await emitAppStates('background');
-  killApp();
+  await killApp();
 
   launchApp();
   await pressButton('Text my contacts');

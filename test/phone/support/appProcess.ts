@@ -1,4 +1,4 @@
-import { cleanup } from '@testing-library/react-native';
+import { cleanupAsync } from '@testing-library/react-native';
 import React, { type ReactElement } from 'react';
 import type { Services } from '../../../src/infrastructure/services';
 import { installNativeModules } from './native/install';
@@ -29,8 +29,8 @@ const startAppProcess = (): AppProcess => {
 export const getAppProcess = (): AppProcess => (appProcess ??= startAppProcess());
 
 /** Unmounts the app, and ends its connections and timers. */
-export const killApp = (): void => {
-  cleanup();
+export const killApp = async (): Promise<void> => {
+  await cleanupAsync();
   closeConnections();
   jest.clearAllTimers();
   appProcess = undefined;
