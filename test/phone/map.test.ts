@@ -76,7 +76,7 @@ describe('a ride’s map, after a driver is assigned in the background', () => {
     await writeDocument(`users/${userId}/ridePositions/${ride.id}`, position);
     await writeDocument(ridePath, ride);
     launchApp();
-    await screen.findByRole('button', { name: 'SOS' });
+    await screen.findByRole('button', { name: 'Minimise' });
     map = initializeMap();
     await waitFor(() => expect(getMarkerIds(map)).toEqual(['pickup']));
 
