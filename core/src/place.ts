@@ -24,6 +24,15 @@ export const stopAt = ({ lat, lng, name, address, approx }: FoundPlace): Stop =>
   approx,
 });
 
+/** How many terminals of one airport the results begin with, or 0 if there is no such choice. */
+export const countTerminalChoices = (places: FoundPlace[]): number => {
+  const otherIndex = places.findIndex(
+    ({ kind, address }) => kind !== 'airport_terminal' || address !== places[0]?.address,
+  );
+  const count = otherIndex < 0 ? places.length : otherIndex;
+  return count > 1 ? count : 0;
+};
+
 export const MAX_LABEL_LENGTH = 30;
 
 export const MAX_SAVED_PLACES = 50;

@@ -98,6 +98,8 @@ test('Delhi airport to Gurugram, with a partner that requires a linked account',
   await captureScreen('airport-consent');
   await consentFrame.getByRole('button', { name: 'Allow' }).click();
   await captureScreen('airport-confirm', 'Pay Koel with');
+  await pressButton(page, 'Check pickup pin');
+  await pressButton(page, 'Confirm pickup');
   await pressButton(page, 'Check drop pin');
   await captureScreen('airport-pin', 'Check your');
   await pressButton(page, 'Confirm drop');

@@ -63,6 +63,20 @@ test.describe('Search', () => {
     await captureScreen('search-no-results', 'No places found');
   });
 
+  for (const [name, text, expectedText] of [
+    ['terminals', 'airport', 'Which terminal?'],
+    ['address', '#42, 17th Cross, Sector 6, HSR Layout, Bangalore - 560102, KA', 'Approx.'],
+    ['map-link', 'https://maps.google.com/?q=12.97417,77.59341', 'Near Cubbon Park'],
+    ['short-link', 'https://maps.app.goo.gl/abc123', 'A short link'],
+    ['shared-place', 'Orion Mall https://maps.app.goo.gl/abc123', 'A short link'],
+  ] as const) {
+    test(`results: ${name}`, async ({ page, captureScreen }) => {
+      await pressButton(page, 'Where to?');
+      await fillField(page, 'Drop', text);
+      await captureScreen(`search-${name}`, expectedText);
+    });
+  }
+
   test('recent places', async ({ page, captureScreen }) => {
     await chooseDrop(page, 'Koramangala');
     await comparisonEnds(page);

@@ -41,8 +41,13 @@ export class Surroundings {
   /** The line under a name: "Koramangala, Bengaluru 560034". */
   getAddress(spot: Spot): string {
     if (spot.kind === 'city') return spot.state;
+    // The terminals of one airport have one address, by which the app groups them.
+    const airport =
+      spot.kind === 'airport_terminal' &&
+      this.findNearest(spot, TERMINAL_TO_AIRPORT_KM, ['airport']);
+    if (airport) return airport.name;
     const townNames = this.getTownNames(spot);
-    const names = [this.getParentName(spot, townNames[0]), ...townNames].filter(
+    const names = [this.getLocalityName(spot, townNames[0]), ...townNames].filter(
       name => name && name !== spot.name,
     );
     return `${names.join(', ') || spot.state} ${spot.pincode}`.trim();
@@ -89,11 +94,8 @@ export class Surroundings {
     return town && isInState(town) ? [town.name, town.state] : [spot.state || (city?.state ?? '')];
   }
 
-  /** A terminal's airport, or a spot's locality if that is known well enough to help. */
-  private getParentName(spot: Spot, town: string | undefined): string | undefined {
-    if (spot.kind === 'airport_terminal') {
-      return this.findNearest(spot, TERMINAL_TO_AIRPORT_KM, ['airport'])?.name;
-    }
+  /** Most localities are obscure post offices, which would help nobody to place a spot. */
+  private getLocalityName(spot: Spot, town: string | undefined): string | undefined {
     if (isArea(spot) || spot.kind === 'airport') return undefined;
     const localities = this.findWellKnownLocalities(spot);
     const locality = this.chooseBestKnown(localities, spot, LOCALITY_KM);

@@ -2,8 +2,8 @@ import {
   CUSTOM_PLACE_IDS,
   SECOND_MS,
   stopAt,
-  type FoundPlace,
   type Point,
+  type Replies,
   type SavedPlace,
   type Stop,
 } from '@kitna/core';
@@ -25,9 +25,9 @@ import {
 const SEARCH_TIMEOUT_MS = 12 * SECOND_MS;
 const LOOKUP_TIMEOUT_MS = 10 * SECOND_MS;
 
-export const searchPlaces = async (text: string, near?: Point): Promise<FoundPlace[]> => {
+export const searchPlaces = (text: string, near?: Point): Promise<Replies['placeSearch']> => {
   const request = { text, near: near && { lat: near.lat, lng: near.lng } };
-  return (await callFunction('placeSearch', request, SEARCH_TIMEOUT_MS)).places;
+  return callFunction('placeSearch', request, SEARCH_TIMEOUT_MS);
 };
 
 /** Returns the same point with a name and an address, or undefined if the lookup fails. */

@@ -9,6 +9,8 @@ const DEBOUNCE_MS = 200;
 export interface PlaceAnswer {
   text: string;
   places: FoundPlace[];
+  /** What to paste instead of a link that holds no location. */
+  hint?: string;
   failure?: FailureReason;
 }
 
@@ -24,7 +26,7 @@ export const isSearchable = (typed: string): boolean =>
 
 const findPlaces = (text: string, near?: Point): Promise<PlaceAnswer> =>
   searchPlaces(text, near).then(
-    places => ({ text, places }),
+    reply => ({ text, ...reply }),
     (error: unknown) => ({ text, places: [], failure: getFailureReason(error) }),
   );
 

@@ -15,6 +15,19 @@ describe('placeSearch', () => {
     expect(places[0]).toMatchObject({ name: 'MG Road', address: expect.stringContaining('Pune') });
   });
 
+  it('takes an address of 500 characters', async () => {
+    const text = ', Kothrud, Pune'.padStart(500, 'Zxqv Towers ');
+    const { places } = await rider.call('placeSearch', { text });
+    expect(places[0]).toMatchObject({ name: 'Kothrud', approx: true });
+  });
+
+  it('answers a short link with what to paste instead', async () => {
+    expect(await rider.call('placeSearch', { text: 'https://maps.app.goo.gl/abc123' })).toEqual({
+      places: [],
+      hint: expect.stringContaining('paste the address'),
+    });
+  });
+
   it('names a pin and leaves it where it is', async () => {
     const pin = { lat: 12.935217, lng: 77.624533 };
     expect(await rider.call('placeSearch', { pin })).toEqual({

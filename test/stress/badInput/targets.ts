@@ -137,6 +137,7 @@ export const TARGETS: Target[] = [
   createCallTarget('getQuotes', () => ({ ...RENTAL, partnerId: 'neem' })),
   createCallTarget('placeSearch', () => ({ text: 'Indiranagar metro' })),
   createCallTarget('placeSearch', () => ({ text: 'airport', near: POINT })),
+  createCallTarget('placeSearch', () => ({ text: 'XHFV+M9 Bengaluru', near: POINT })),
   createCallTarget('placeSearch', () => ({ pin: POINT })),
   createCallTarget('nearbyVehicles', () => POINT),
   createCallTarget('linkPartner', () => LINKABLE_PARTNER),

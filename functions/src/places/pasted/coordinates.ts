@@ -21,6 +21,9 @@ const COORDINATE_PAIR = new RegExp(
   'i',
 );
 
+/** India's latitudes and longitudes do not overlap, so a swapped pair is unambiguous. */
+const LONGITUDE_FIRST = /^((?:6[89]|[7-9]\d)\.\d+)[\s,]+([1-3]?\d\.\d+)$/;
+
 function normaliseSymbols(text: string): string {
   return text
     .replace(AXIS_LABEL, ' ')
@@ -44,10 +47,8 @@ function parsePair(pair: string): Point | undefined {
 export function findCoordinates(text: string): PastedPoint | undefined {
   const normalised = normaliseSymbols(text);
   const pair = COORDINATE_PAIR.exec(normalised)?.[0];
-  const parsed = pair && parsePair(pair);
-  if (!parsed) return undefined;
-  // India's latitudes and longitudes do not overlap, so a swapped pair is unambiguous.
-  const point = isInIndia(parsed.lng, parsed.lat) ? { lat: parsed.lng, lng: parsed.lat } : parsed;
+  const point = pair && parsePair(pair.replace(LONGITUDE_FIRST, '$2,$1'));
+ if (!point) return undefined;
   const decimalCounts = (pair.match(/(?<=\.)\d+/g) ?? []).map(digits => digits.length);
   const hasFractionOfMinute = /"|\.\d+\s*'/.test(pair);
   const approx = !hasFractionOfMinute && Math.max(0, ...decimalCounts) < MIN_EXACT_DECIMALS;

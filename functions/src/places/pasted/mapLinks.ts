@@ -2,8 +2,9 @@ import { unescape } from 'node:querystring';
 import { pointSchema } from '@kitna/core';
 import { findCoordinates, type PastedPoint } from './coordinates';
 
+/** A link ends at a space, unless the space is between its latitude and its longitude. */
 const LINK =
-  /\b(?:https?:\/\/|geo:|(?:[\w-]+\.)*(?:google\.[a-z.]+|goo\.gl|g\.co|share\.google|maps\.apple(?:\.com)?|openstreetmap\.org|osm\.org|plus\.codes)[/?])\S*/i;
+  /\b(?:https?:\/\/|geo:|(?:[\w-]+\.)*(?:google\.[a-z.]+|goo\.gl|g\.co|share\.google|maps\.apple(?:\.com)?|openstreetmap\.org|osm\.org|plus\.codes)[/?])(?:\S|(?<=\d,) (?=\d+\.\d))*/i;
 const SHORT_LINK =
   /^(?:(?:[\w-]+\.)*goo\.gl|g\.co|g\.page|share\.google|maps\.apple|bit\.ly|tinyurl\.com|(?:www\.)?(?:osm|openstreetmap)\.org\/go)\//;
 
@@ -15,8 +16,10 @@ const VIEW_PARAMETERS = ['center', 'sll', 'viewpoint'];
 const MIN_EXACT_ZOOM = 15;
 
 const NUMBER = String.raw`-?\d+(?:\.\d+)?`;
-const GOOGLE_MARKER = new RegExp(`!3d(?<lat>${NUMBER})!4d(?<lng>${NUMBER})`, 'g');
-const GOOGLE_WAYPOINT = new RegExp(`!1d(?<lng>${NUMBER})!2d(?<lat>${NUMBER})`, 'g');
+/** The search field cuts a long link off, possibly in the middle of its last number. */
+const UNCUT_NUMBER = String.raw`-?\d+\.\d{4,}|${NUMBER}(?=[!?&/])`;
+const GOOGLE_MARKER = new RegExp(`!3d(?<lat>${NUMBER})!4d(?<lng>${UNCUT_NUMBER})`, 'g');
+const GOOGLE_WAYPOINT = new RegExp(`!1d(?<lng>${NUMBER})!2d(?<lat>${UNCUT_NUMBER})`, 'g');
 const GOOGLE_VIEW = new RegExp(
   `/@(?<lat>${NUMBER}),(?<lng>${NUMBER})(?:,(?<zoom>${NUMBER})z)?`,
   'g',

@@ -39,9 +39,7 @@ export function parsePastedText(text: string): PastedText {
   const { pastedPoint, placeText, isShort } = parseMapLink(link);
   if (pastedPoint) return { pastedPoint, searchText: '' };
   if (placeText) return parsePlainText(placeText);
-  // A space after the comma ends the link in the middle of its coordinates.
-  const splitPoint = findCoordinates(text);
-  if (splitPoint) return { pastedPoint: splitPoint, searchText: '' };
+  
 
   // Maps apps share a place's name and address together with its short link.
   const rest = parsePlainText(text.replace(link, '').trim());

@@ -8,6 +8,9 @@ const WHOLE_NAME_SHARE = 0.35;
 const WORD_ORDER_FACTOR = 0.94;
 const IMPLIED_KIND_FACTOR = 0.9;
 
+/** Above the fit of "airport" to any airport's name, so that a short name has no advantage. */
+const BARE_KIND_FACTOR = 0.95;
+
 const WORD_WEIGHTS: Record<WordClass, number> = {
   [WordClass.Name]: 1,
   [WordClass.Designator]: 0.6,
@@ -97,7 +100,7 @@ export function matchLabel(
 
 /** "Airport" or "bus stand" fits every place of its kind, whatever its name. */
 export function matchKind(place: PlaceSummary, quality: number): LabelMatch {
-  const fit = quality * IMPLIED_KIND_FACTOR;
+  const fit = quality * BARE_KIND_FACTOR;
   return { place, fit, quality, isStart: false, untypedClasses: [WordClass.Name] };
 }
 

@@ -19,7 +19,7 @@ export interface Address {
 
 const PHONE_NUMBER = /(?<!\d)(\+?91[ -]?|0)?[6-9]\d{4}[ -]?\d{5}(?!\d)/g;
 const PINCODE = /(?<!\d)[1-8]\d\d(\d{3}| [01]\d\d)(?!\d)/g;
-const FIELD_LABEL = /\b(address|landmark|location|pin ?code|pin|ph|phone|mob|mobile|tel)\W{0,2}:/gi;
+const FIELD_LABEL = /\b((address|landmark|location|ph|phone|mob|mobile|tel)\W{0,2}:|pin( ?code)?(?=\W*\d))/gi;
 const BRACKETED_DIRECTION = /[(,-]\s*(e|w|east|west)\.?\s*(\)|(?=[,-]|$))/gi;
 const PART_SEPARATOR = /[,;:()[\]|\n]|\s[-–—]+\s/;
 
@@ -30,7 +30,7 @@ const UNITS = [
   new RegExp(`\\b(${UNIT_NOUNS})( [a-z])? \\d+( [a-z]\\b)?`, 'g'),
   /\b([a-z] wing|(wing|tower) [a-z])\b/g,
   // A house number, unless it belongs to "80 Feet Road" or "4th Block".
-  /^ *([a-z] )?(\d+\b(?! (feet|ft|main|cross|avenue|street|block|stage|phase|sector)\b(?! \d)) ?)+([a-z]$)?/,
+  /^ *([a-z] )?(\d+\b(?! (feet|ft|main|cross|avenue|street|block|stage|phase|sector(?! \d))\b) ?)+([a-z]$)?/,
 ];
 
 const COUNTRY_WORDS = toWordSet('india ind bharat भारत ncr');

@@ -62,7 +62,7 @@ export function toWordSet(words: string): Set<string> {
 
 /** Each introduces a landmark in an address: "Opp. Post Office". */
 export const RELATION_WORDS = toWordSet(
-  'near nearby nr opp opposite behind beside besides next above below adjacent adj front infront',
+  'near nearby nr opp opposite behind bh beside besides next above below adjacent adj front infront',
 );
 
 /** Left out of both names and queries. */

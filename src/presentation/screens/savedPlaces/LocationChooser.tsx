@@ -30,6 +30,7 @@ export const LocationChooser = ({
   const [typed, setTyped] = useState('');
   const [pin, setPin] = useState<{ title: string; start?: Stop | Point }>();
   const stepBack = (): void => (pin ? setPin(undefined) : onCancel());
+  const openPinPicker = (): void => setPin({ title: 'Pin on map', start: current ?? area });
   const choose = (stop: Stop): void =>
     stop.approx ? setPin({ title: 'Check the pin', start: stop }) : onChoose(stop);
 
@@ -60,12 +61,9 @@ export const LocationChooser = ({
       title="Choose location"
       leading={<IconButton icon="arrow-left" label="Back" onPress={stepBack} />}
     >
-      <SearchLayout
-        fields={<StopsCard pickup={field} />}
-        onPin={() => setPin({ title: 'Pin on map', start: current ?? area })}
-      >
+      <SearchLayout fields={<StopsCard pickup={field} />} onPin={openPinPicker}>
         <RecentPicks typed={typed} onChoose={choose} />
-        <PlaceResults typed={typed} near={area} onChoose={choose} />
+        <PlaceResults typed={typed} near={area} onChoose={choose} onPin={openPinPicker} />
       </SearchLayout>
     </Screen>
   );

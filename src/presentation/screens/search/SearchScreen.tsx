@@ -51,6 +51,7 @@ export const SearchScreen = ({ navigation, route }: RootScreenProps<'Search'>): 
     if (needsDrop) submitStops({});
     else setEnd('drop');
   };
+  const openPinPicker = (): void => setPinning(true);
   const swap = (): void => {
     setEnd(draft.swap().pickup ? 'drop' : 'pickup');
     setTyped({ pickup: typed.drop, drop: typed.pickup });
@@ -92,7 +93,7 @@ export const SearchScreen = ({ navigation, route }: RootScreenProps<'Search'>): 
             onSwap={swap}
           />
         }
-        onPin={() => setPinning(true)}
+        onPin={openPinPicker}
         chips={<SavedPlaceChips onChoose={choose} />}
       >
         {end === 'pickup' && !list.typed && (
@@ -109,6 +110,7 @@ export const SearchScreen = ({ navigation, route }: RootScreenProps<'Search'>): 
         <PlaceResults
           {...list}
           near={stops.pickup ?? stops.drop ?? area}
+          onPin={openPinPicker}
           onChoose={chooseAndRemember}
         />
       </SearchLayout>

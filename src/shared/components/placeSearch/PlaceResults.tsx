@@ -1,22 +1,23 @@
-import { MIN_SEARCH_LENGTH, stopAt, type Point } from '@kitna/core';
+import { MIN_SEARCH_LENGTH, type Point } from '@kitna/core';
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { useOnline } from '../../../infrastructure/connectivity';
 import { getFailureMessage } from '../../../infrastructure/failures';
 import { usePlaceSearch } from '../../../modules/places';
-import { Banner, Notice, SkeletonRows, Text } from '../ui';
+import { Banner, Button, Notice, SkeletonRows, Text } from '../ui';
 import { space } from '../../theme';
 import { OfflineBanner } from '../connection/OfflineBanner';
-import { getPlaceKindIcon } from '../places/placeIcons';
-import { PlaceRow, type PlaceListProps } from './PlaceRow';
+import { FoundPlaces } from './FoundPlaces';
+import type { PlaceListProps } from './PlaceRow';
 
 interface PlaceResultsProps extends PlaceListProps {
   /** Nearer places rank higher. */
   near?: Point;
+  onPin: () => void;
 }
 
 /** Searches for what is typed, and shows whatever comes of it. */
-export const PlaceResults = ({ near, ...list }: PlaceResultsProps): ReactElement => {
+export const PlaceResults = ({ near, onPin, ...list }: PlaceResultsProps): ReactElement => {
   const online = useOnline();
   const { status, answer, retry } = usePlaceSearch(list.typed, near);
 
@@ -24,22 +25,16 @@ export const PlaceResults = ({ near, ...list }: PlaceResultsProps): ReactElement
   if (status === 'too_short') {
     return (
       <Text variant="small" color="secondary" centred style={styles.note}>
-        {`Type ${MIN_SEARCH_LENGTH} or more letters of an area, landmark, station or PIN code.`}
+        {`Type ${MIN_SEARCH_LENGTH} or more letters of an area, landmark, station or PIN code, or paste an address or a map link.`}
       </Text>
     );
   }
   if (answer?.places.length) {
     return (
-      <View role="group" aria-label="Search results" aria-busy={status === 'searching'}>
-        {answer.places.map(place => (
-          <PlaceRow
-            key={[place.name, place.kind, place.lat, place.lng].join()}
-            stop={stopAt(place)}
-            icon={getPlaceKindIcon(place.kind)}
-            {...list}
-          />
-        ))}
-      </View>
+      <>
+        {answer.hint ? <Banner icon="link-slash" message={answer.hint} /> : null}
+        <FoundPlaces {...list} places={answer.places} isSearching={status === 'searching'} />
+      </>
     );
   }
   if (status === 'searching') return <SkeletonRows label="Searching" />;
@@ -57,8 +52,10 @@ export const PlaceResults = ({ near, ...list }: PlaceResultsProps): ReactElement
       <Notice
         icon="magnifying-glass"
         title="No places found"
-        message="Try a nearby landmark or the PIN code, or use Pin on map."
-      />
+        message={answer?.hint ?? 'Try the area, a nearby landmark or the PIN code.'}
+      >
+        <Button variant="outline" icon="map-pin" label="Drop a pin" onPress={onPin} />
+      </Notice>
     </View>
   );
 };

@@ -8,7 +8,7 @@ import {
   type Stop,
 } from '@kitna/core';
 import type { ReactElement } from 'react';
-import { StyleSheet } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 import { ListRow, Text } from '../ui';
 import { fonts } from '../../theme';
 import { useLargeText } from '../../hooks/useLargeText';
@@ -34,7 +34,9 @@ export const PlaceRow = ({ stop, icon, typed, from, onChoose }: PlaceRowProps): 
     <ListRow
       divided
       icon={largeText ? undefined : icon}
-      aria-label={[title, detail, distance].filter(Boolean).join(', ')}
+      aria-label={[title, detail, distance, stop.approx && 'approximate']
+        .filter(Boolean)
+        .join(', ')}
       title={splitByMatch(title, typed).map(({ text, matched }, index) => (
         <Text key={index} variant="label" style={matched && styles.matched}>
           {text}
@@ -42,15 +44,25 @@ export const PlaceRow = ({ stop, icon, typed, from, onChoose }: PlaceRowProps): 
       ))}
       subtitle={detail}
       trailing={
-        distance ? (
-          <Text variant="small" color="secondary" maxFontSizeMultiplier={1.3}>
-            {distance}
-          </Text>
-        ) : null
+        <View style={styles.trailing}>
+          {distance ? (
+            <Text variant="small" color="secondary" maxFontSizeMultiplier={1.3}>
+              {distance}
+            </Text>
+          ) : null}
+          {stop.approx ? (
+            <Text variant="caption" color="secondary" maxFontSizeMultiplier={1.3}>
+              Approx.
+            </Text>
+          ) : null}
+        </View>
       }
       onPress={() => onChoose(stop)}
     />
   );
 };
 
-const styles = StyleSheet.create({ matched: { fontFamily: fonts.bold } });
+const styles = StyleSheet.create({
+  trailing: { alignItems: 'flex-end' },
+  matched: { fontFamily: fonts.bold },
+});
