@@ -15,6 +15,7 @@ describe('parseAddress', () => {
     ['Malad (W), Mumbai', ['malad w', 'mumbai']],
     ['Address: Adyar, Mob: +91 98765 43210', ['adyar']],
     ['Bank of Maharashtra, Kothrud', ['bank maharashtra', 'kothrud']],
+    ['Adyar, near Bank of Maharashtra', ['adyar', 'bank maharashtra']],
     ['baner pune maharashtra india', ['baner pune']],
   ])('reduces "%s" to %j', (text, expectedParts) => {
     expect(listParts(text)).toEqual(expectedParts);

@@ -48,7 +48,7 @@ export function findCoordinates(text: string): PastedPoint | undefined {
   const normalised = normaliseSymbols(text);
   const pair = COORDINATE_PAIR.exec(normalised)?.[0];
   const point = pair && parsePair(pair.replace(LONGITUDE_FIRST, '$2,$1'));
- if (!point) return undefined;
+  if (!point) return undefined;
   const decimalCounts = (pair.match(/(?<=\.)\d+/g) ?? []).map(digits => digits.length);
   const hasFractionOfMinute = /"|\.\d+\s*'/.test(pair);
   const approx = !hasFractionOfMinute && Math.max(0, ...decimalCounts) < MIN_EXACT_DECIMALS;

@@ -39,7 +39,6 @@ export function parsePastedText(text: string): PastedText {
   const { pastedPoint, placeText, isShort } = parseMapLink(link);
   if (pastedPoint) return { pastedPoint, searchText: '' };
   if (placeText) return parsePlainText(placeText);
-  
 
   // Maps apps share a place's name and address together with its short link.
   const rest = parsePlainText(text.replace(link, '').trim());

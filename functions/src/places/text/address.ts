@@ -19,7 +19,8 @@ export interface Address {
 
 const PHONE_NUMBER = /(?<!\d)(\+?91[ -]?|0)?[6-9]\d{4}[ -]?\d{5}(?!\d)/g;
 const PINCODE = /(?<!\d)[1-8]\d\d(\d{3}| [01]\d\d)(?!\d)/g;
-const FIELD_LABEL = /\b((address|landmark|location|ph|phone|mob|mobile|tel)\W{0,2}:|pin( ?code)?(?=\W*\d))/gi;
+const FIELD_LABEL =
+  /\b((address|landmark|location|ph|phone|mob|mobile|tel)\W{0,2}:|pin( ?code)?(?=\W*\d))/gi;
 const BRACKETED_DIRECTION = /[(,-]\s*(e|w|east|west)\.?\s*(\)|(?=[,-]|$))/gi;
 const PART_SEPARATOR = /[,;:()[\]|\n]|\s[-–—]+\s/;
 
@@ -66,6 +67,25 @@ function splitOffState(words: string[]): { rest: string[]; state?: string } {
   return { rest };
 }
 
+/** A state is a whole part, or ends the last one. Elsewhere it belongs to a name. */
+function extractState(parts: AddressPart[]): Pick<Address, 'parts' | 'state'> {
+  const result: Pick<Address, 'parts' | 'state'> = { parts: [] };
+  for (const part of parts.toReversed()) {
+    const { rest, state } = splitOffState(part.words);
+    const isLast = result.parts.every(({ isContext }) => isContext);
+    // Bank of India and Bank of Maharashtra are landmarks in every state.
+    const endsInState = rest.length === 0 || (isLast && rest.at(-1) !== 'bank');
+    const words = endsInState ? rest : part.words;
+    if (endsInState) result.state ??= state;
+    if (words.length > 0) result.parts.unshift({ ...part, words });
+  }
+  return result;
+}
+
+function countWords(parts: AddressPart[]): number {
+  return parts.flatMap(({ words }) => words).length;
+}
+
 /** Splits typed or pasted text into the parts that may name a place. */
 export function parseAddress(text: string): Address {
   const cleanText = text.replace(PHONE_NUMBER, ',').replace(FIELD_LABEL, ',');
@@ -76,17 +96,7 @@ export function parseAddress(text: string): Address {
     .split(PART_SEPARATOR)
     .flatMap(piece => splitAtRelations(wordsOf(piece)));
 
-  const address: Address = { parts: [], pincode, hasUnit: false };
-  for (const [index, rawPart] of rawParts.entries()) {
-    const withoutUnits = removeUnits(rawPart);
-    address.hasUnit ||= withoutUnits.words.length < rawPart.words.length;
-    const part = markDistrict(withoutUnits);
-    const { rest, state } = splitOffState(part.words);
-    // "Bank of Maharashtra, Kothrud" begins with a name that ends in a state.
-    const isLeadingName = index === 0 && rest.length > 0 && rawParts.length > 1;
-    const words = isLeadingName ? part.words : rest;
-    if (!isLeadingName && state) address.state = state;
-    if (words.length > 0) address.parts.push({ ...part, words });
-  }
-  return address;
+  const partsWithoutUnits = rawParts.map(removeUnits);
+  const hasUnit = countWords(partsWithoutUnits) < countWords(rawParts);
+  return { ...extractState(partsWithoutUnits.map(markDistrict)), pincode, hasUnit };
 }
