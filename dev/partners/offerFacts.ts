@@ -68,10 +68,10 @@ export const createOfferFacts = (
   const isFixedFare = profile.spread === 0;
   const hireTerms = createHireTerms(profile, offer.vehicleKind, trip);
   const basicFacts = {
-    ...estimateRoute(profile, trip),
     seats: SEATS[offer.vehicleKind],
     isFixedFare,
     details: hireTerms,
+    ...estimateRoute(profile, trip),
   };
   if (profile.detailLevel === 'basic') return basicFacts;
   return {

@@ -27,7 +27,7 @@ const tariffOffers = (profile: PartnerProfile, trip: Trip): Offer[] =>
       etaMin: trip.scheduledAt ? undefined : wholeBetween(2, 12, profile.id + vehicleKind + area),
       surge: profile.surge,
     };
-    return { ...offer, ...createOfferFacts(profile, offer, trip) };
+    return Object.assign(offer, createOfferFacts(profile, offer, trip));
   });
 
 const pricedSchema = z.looseObject({ fareMin: z.number(), fareMax: z.number() });

@@ -61,18 +61,18 @@ const createQuotedOffer = (
 ): QuotedOffer => ({
   ref,
   quote: {
-    ...offer,
     id: offerId(partner.id, offer),
     requestId: search.id,
     partnerId: partner.id,
     partnerName: partner.name,
     status: 'ok',
     rideType,
-    etaMin: search.trip.scheduledAt ? undefined : offer.etaMin,
     paymentMethods: partner.paymentMethods,
     needsLink: partner.needsLink,
     acceptsNote: adapter.acceptsNote,
     expiresAt: toIso(Date.now() + QUOTE_LIFETIME_MS),
+    ...offer,
+    etaMin: search.trip.scheduledAt ? undefined : offer.etaMin,
   },
 });
 
@@ -108,8 +108,9 @@ const fetchOffers = async (
   const startTime = Date.now();
   const readToken: PartnerCall['token'] = () =>
     pTimeout(call.token(), { milliseconds: TOKEN_READ_TIMEOUT_MS, message: false });
+  const token = call.partner.needsLink ? readToken : call.token;
   try {
-    return await adapter.quote({ ...call, token: readToken }, search);
+    return await adapter.quote({ ...call, token }, search);
   } catch (error) {
     if (!(error instanceof TokenRefusal) || call.signal.aborted) throw error;
     await expireLink(call.riderId, call.partner.id, startTime);

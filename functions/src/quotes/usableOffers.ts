@@ -46,7 +46,7 @@ const parseOffer = (sentOffer: PartnerOffer): PartnerOffer | undefined => {
   const facts = offerFactsSchema.parse(sentOffer);
   // A range contradicts the claim of a fixed fare.
   if (facts.isFixedFare && offer.fareMin < offer.fareMax) delete facts.isFixedFare;
-  return { ...offer, ...facts, ref: sentOffer.ref };
+  return { ref: sentOffer.ref, ...offer, ...facts };
 };
 
 /** A partner's valid offers in whole rupees, cheapest first, one for each kind and class. */

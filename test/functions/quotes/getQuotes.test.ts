@@ -3,6 +3,7 @@ import { DAY_MS, toIso, type Quote, type QuotesChunk, type Replies } from '@kitn
 import { afterEach, beforeEach, describe, expect, it, vi } from 'vitest';
 import type { Backend } from '../../../functions/src/backend';
 import { PartnerRefusal, type Search } from '../../../functions/src/partners/adapter';
+import * as linkStore from '../../../functions/src/partners/linkStore';
 import { getQuotes } from '../../../functions/src/quotes/getQuotes';
 import { callDirectly, refusedFor } from '../support/callDirectly';
 import { COMMUTE, INDIRANAGAR, anOffer, northOf } from '../support/samples';
@@ -135,6 +136,14 @@ describe('quotes', () => {
     expect(quote?.status).toBe('ok');
     expect(quote).not.toHaveProperty('etaMin');
   });
+});
+
+it('asks a partner without the rider’s token when reading it takes 3 s', async () => {
+  vi.spyOn(linkStore, 'readToken').mockImplementation(never);
+  const quote: Seller['quote'] = async call => ((await call.token()) ? [] : [anOffer()]);
+  const chunks = streamFrom(openMarket({ koel: { quote, needsLink: true } }));
+  await vi.advanceTimersByTimeAsync(3000);
+  expect(chunks[1]).toMatchObject({ quotes: [{ status: 'ok' }] });
 });
 
 describe('who is asked', () => {

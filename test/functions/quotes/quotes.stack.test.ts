@@ -7,6 +7,7 @@ import { createCallRequest } from '../../support/httpClient';
 import { db } from '../../support/admin';
 import { answerConsent, callsOf, setScenario } from '../../support/partners';
 import { signUpRider } from '../../support/rider';
+import { createBookingRequest } from '../support/bookingRequest';
 import { refusedFor } from '../support/callDirectly';
 import { COMMUTE, INDIRANAGAR, anOffer, northOf } from '../support/samples';
 import { tracesOf } from '../support/tracesOf';
@@ -87,6 +88,16 @@ describe('getQuotes', () => {
     expect(await tracesOf(rider.uid)).toEqual([`users/${rider.uid}`]);
   });
 
+  it('gives an ONDC seller’s cabs and autos in one request', async () => {
+    const rider = await signUpRider();
+    await setScenario(rider.uid, { all: { delayMs: 0 } });
+    const request = { ...COMMUTE, partnerId: 'gilhari', extraRideTypes: ['auto'] };
+    expect((await rider.call('getQuotes', request)).quotes).toMatchObject([
+      { status: 'ok', rideType: 'cab' },
+      { status: 'ok', rideType: 'auto' },
+    ]);
+  });
+
   it('tells the client why it refuses', async () => {
     const rider = await signUpRider();
     const short = { ...COMMUTE, drop: northOf(INDIRANAGAR, 100) };
@@ -105,6 +116,14 @@ describe('getQuotes', () => {
       'expired',
     );
   });
+});
+
+it('bookRide refuses a bus that a partner offers for a cab trip', async () => {
+  const rider = await signUpRider();
+  const bus = anOffer({ vehicleKind: 'bus', fareMin: 20, fareMax: 20 });
+  await setScenario(rider.uid, { all: { delayMs: 0, quotes: [bus] } });
+  const request = { ...createBookingRequest('neem'), quote: { ...bus, partnerId: 'neem' } };
+  await expect(rider.call('bookRide', request)).rejects.toMatchObject(refusedFor('offer_gone'));
 });
 
 it('nearbyVehicles gives a handful of cars and of autos', async () => {
