@@ -35,12 +35,14 @@ export const getRecentPartnerFailures = (
   return failuresByPartnerId;
 };
 
-/** By partner id, the rating of the rider's latest rated ride. */
-export const getLastPartnerRatings = (
-  rides: readonly Pick<Ride, 'partnerId' | 'rating' | 'createdAt'>[],
-): Map<string, number> =>
-  new Map(
-    [...rides]
-      .sort((a, b) => Date.parse(a.createdAt) - Date.parse(b.createdAt))
-      .flatMap(({ partnerId, rating }) => (rating ? [[partnerId, rating] as const] : [])),
-  );
+export type RatedRide = Pick<Ride, 'partnerId' | 'rating' | 'createdAt'>;
+
+/** The latest rated ride with each partner. Of two copies of one ride, the later in `rides` wins. */
+export const selectLastRatedRides = (rides: readonly RatedRide[]): RatedRide[] => {
+  const oldestFirst = rides
+    .filter(ride => ride.rating)
+    .sort((a, b) => Date.parse(a.createdAt) - Date.parse(b.createdAt))
+    .map(({ partnerId, rating, createdAt }) => ({ partnerId, rating, createdAt }));
+  const latestByPartnerId = new Map(oldestFirst.map(ride => [ride.partnerId, ride]));
+  return oldestFirst.filter(ride => latestByPartnerId.get(ride.partnerId) === ride);
+};

@@ -1,6 +1,6 @@
 import type { RideType } from './catalog';
 import type { PricedQuote, VehicleKind } from './quote';
-import { fitsRideType } from './rideTypes';
+import { VEHICLE_KINDS_BY_RIDE_TYPE } from './rideTypes';
 
 /** An absent field does not filter. */
 export interface QuoteFilters {
@@ -10,11 +10,12 @@ export interface QuoteFilters {
   hidesSurge?: boolean;
 }
 
-/** Leaves out a vehicle that `rideType` never has, so that choosing Sedan hides no auto. */
-export const getApplicableFilters = (filters: QuoteFilters, rideType: RideType): QuoteFilters =>
-  filters.vehicleKind && !fitsRideType(filters.vehicleKind, rideType)
-    ? { ...filters, vehicleKind: undefined }
-    : filters;
+/** Keeps `vehicleKind` only where it is one of several choices, so that Sedan hides no auto. */
+export const getApplicableFilters = (filters: QuoteFilters, rideType: RideType): QuoteFilters => {
+  const kinds = VEHICLE_KINDS_BY_RIDE_TYPE[rideType];
+  const isChoice = kinds.length > 1 && kinds.some(kind => kind === filters.vehicleKind);
+  return isChoice ? filters : { ...filters, vehicleKind: undefined };
+};
 
 export const countFilters = (filters: QuoteFilters): number =>
   Object.values(filters).filter(Boolean).length;

@@ -1,4 +1,4 @@
-import { MINUTE_MS, getLastPartnerRatings, getRecentPartnerFailures, toIso } from '@kitna/core';
+import { MINUTE_MS, getRecentPartnerFailures, selectLastRatedRides, toIso } from '@kitna/core';
 import fc from 'fast-check';
 import { expect, test } from 'vitest';
 
@@ -29,7 +29,7 @@ test('a partner’s latest failure is the one reported', () => {
 
 test('the last rating is that of the latest ride that has one', () => {
   const rides = [createRide(1), createRide(2, { rating: 3 }), createRide(3, { rating: 5 })];
-  expect(getLastPartnerRatings(rides)).toEqual(new Map([['neem', 3]]));
+  expect(selectLastRatedRides(rides)).toMatchObject([{ partnerId: 'neem', rating: 3 }]);
 });
 
 test('neither depends on the order of the rides', () => {
@@ -45,7 +45,7 @@ test('neither depends on the order of the rides', () => {
       const rides = rideEntries.map(entry => createRide(...entry));
       const reversed = [...rides].reverse();
       expect(getRecentPartnerFailures(reversed, NOW)).toEqual(getRecentPartnerFailures(rides, NOW));
-      expect(getLastPartnerRatings(reversed)).toEqual(getLastPartnerRatings(rides));
+      expect(selectLastRatedRides(reversed)).toEqual(selectLastRatedRides(rides));
     }),
   );
 });

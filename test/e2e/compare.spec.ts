@@ -1,6 +1,13 @@
 import { DAY_MS, inIst } from '@kitna/core';
 import { callsOf, setScenario } from '../support/partners';
-import { comparisonEnds, quoteRows, quoting, unavailableRows } from './support/compare';
+import { arriveHome, book, confirmQuote, storedRides } from './support/booking';
+import {
+  applyFilter,
+  comparisonEnds,
+  quoteRows,
+  quoting,
+  unavailableRows,
+} from './support/compare';
 import { expect, test } from './support/fixtures';
 import { allowLocation, chooseDrop, choosePickup, chooseRideType } from './support/plan';
 import { continueAs, signIn } from './support/signIn';
@@ -31,8 +38,37 @@ test('Check 3: fare comparison', async ({ page, rider }) => {
     await page.getByRole('radio', { name }).click();
     await expect(quoteRows(page)).toHaveText([dearer, cheapest]);
   }
-  await page.getByRole('radio', { name: 'Sedan' }).click();
+});
+
+test('a filter is remembered when the app is opened again', async ({ page, rider }) => {
+  const gulmohar = quoting(180, 200, { vehicleClass: 'Sedan', vehicleKind: 'sedan' });
+  await setScenario(rider.uid, { all: NO_VEHICLES, partners: { gulmohar, neem: quoting(150) } });
+  await signIn(page, rider);
+  await allowLocation(page);
+  await chooseDrop(page);
+  await applyFilter(page, 'Sedan');
+
+  await page.reload();
+  await chooseDrop(page);
   await expect(quoteRows(page)).toHaveText([/₹180–200Cheapest/]);
+  await expect(page.getByText('Filters hide a ₹150 fare.')).toBeVisible();
+});
+
+test('the auto of a cab search is booked without a second search', async ({ page, rider }) => {
+  const tulsi = quoting(90, 90, { vehicleClass: 'Auto', vehicleKind: 'auto', seats: 3 });
+  await setScenario(rider.uid, { all: NO_VEHICLES, partners: { tulsi, neem: quoting(150) } });
+  await arriveHome(page, rider);
+  await chooseDrop(page);
+  await page.getByRole('tab', { name: 'Auto from ₹90' }).click();
+  await expect(quoteRows(page)).toHaveText([/Tulsi Auto.*₹90Cheapest/]);
+  await confirmQuote(page, 'Tulsi Auto');
+  await book(page, rider);
+
+  expect(await storedRides(rider)).toMatchObject([{ trip: { rideType: 'auto' }, seats: 3 }]);
+  const calls = await callsOf(rider.uid);
+  expect(calls.filter(call => call.partnerId === 'neem' && call.action === 'quote')).toHaveLength(
+    1,
+  );
 });
 
 test('Check 4: partner timeout', async ({ page, rider }) => {

@@ -1,11 +1,11 @@
 import { QUOTE_LIFETIME_MS } from '@kitna/core';
 import type { Page } from '@playwright/test';
 import { arriveHome, checkPins, directPartners } from '../e2e/support/booking';
-import { comparisonEnds, quoting } from '../e2e/support/compare';
+import { applyFilter, comparisonEnds, quoting } from '../e2e/support/compare';
 import { UNREACHABLE } from '../e2e/support/fixtures';
 import { chooseDrop, chooseRideType } from '../e2e/support/plan';
 import { setScenario } from '../support/partners';
-import { openCheapestQuote, pressButton, selectRadio } from './support/actions';
+import { openCheapestQuote, pressButton } from './support/actions';
 import { test } from './support/fixtures';
 
 test.beforeEach(async ({ page, rider }) => {
@@ -64,8 +64,8 @@ test.describe('Compare', () => {
   test('a vehicle filter with no quotes', async ({ page, captureScreen }) => {
     await chooseDrop(page);
     await comparisonEnds(page);
-    await selectRadio(page, 'SUV');
-    await captureScreen('compare-empty-filter', 'No SUV fares');
+    await applyFilter(page, 'SUV');
+    await captureScreen('compare-empty-filter', 'No fares match your filters');
   });
 
   test('every partner fails', async ({ page, rider, captureScreen }) => {

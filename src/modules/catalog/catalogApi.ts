@@ -1,39 +1,41 @@
-import { citySchema, partnerSchema, type City, type Partner } from '@kitna/core';
+import {
+  citySchema,
+  parseCatalogDocuments,
+  partnerSchema,
+  type City,
+  type Partner,
+} from '@kitna/core';
 import { collection, doc } from 'firebase/firestore';
 import type * as z from 'zod';
 import { subscribeToDocument, subscribeToQuery } from '../../infrastructure/liveQuery';
 import { getServices } from '../../infrastructure/services';
 import type { Unsubscribe } from '../../infrastructure/subscriptions';
 
-/** Reads the valid documents once. It uses a listener, which waits for a connection. */
-const fetchCollection = <Item>(
-  name: string,
-  schema: z.ZodType<Item>,
-  onItems: (items: Item[]) => void,
-): Unsubscribe => {
-  const unsubscribe = subscribeToQuery(collection(getServices().firestore, name), {
-    onResult: ({ status, data }) => {
-      if (status !== 'live') return;
-      unsubscribe();
-      onItems(data.flatMap(document => schema.safeParse(document).data ?? []));
+/** Reads the valid cities once. It uses a listener, which waits for a connection. */
+export const fetchCities = (onCities: (cities: City[]) => void): Unsubscribe => {
+  const unsubscribe = subscribeToQuery<{ id: string }>(
+    collection(getServices().firestore, 'cities'),
+    {
+      onResult: ({ status, data }) => {
+        if (status !== 'live') return;
+        unsubscribe();
+        onCities(parseCatalogDocuments(citySchema, data));
+      },
     },
-  });
+  );
   return unsubscribe;
 };
 
-export const fetchCities = (onCities: (cities: City[]) => void): Unsubscribe =>
-  fetchCollection('cities', citySchema, onCities);
+/** `onItem` receives undefined if the document is deleted or invalid. */
+const createItemSubscriber =
+  <Item>(collectionName: string, schema: z.ZodType<Item>) =>
+  (id: string, onItem: (item: Item | undefined) => void): Unsubscribe =>
+    subscribeToDocument(doc(getServices().firestore, collectionName, id), {
+      onResult: ({ status, data }) => {
+        if (status === 'live') onItem(parseCatalogDocuments(schema, [{ ...data, id }])[0]);
+      },
+    });
 
-export const fetchPartners = (onPartners: (partners: Partner[]) => void): Unsubscribe =>
-  fetchCollection('partners', partnerSchema, onPartners);
+export const subscribeToCity = createItemSubscriber<City>('cities', citySchema);
 
-/** `onCity` receives undefined if the document is deleted or invalid. */
-export const subscribeToCity = (
-  id: string,
-  onCity: (city: City | undefined) => void,
-): Unsubscribe =>
-  subscribeToDocument(doc(getServices().firestore, 'cities', id), {
-    onResult: ({ status, data }) => {
-      if (status === 'live') onCity(citySchema.safeParse({ ...data, id }).data);
-    },
-  });
+export const subscribeToPartner = createItemSubscriber<Partner>('partners', partnerSchema);

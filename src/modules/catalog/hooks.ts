@@ -1,16 +1,16 @@
 import { MINUTE_MS, cityAt, type City, type Partner, type Point } from '@kitna/core';
 import { useEffect, useMemo } from 'react';
-import { refreshList } from './catalog';
+import { refreshCities, watchPartner } from './catalog';
 import { subscribeToCity } from './catalogApi';
 import { useCatalogStore } from './useCatalogStore';
 
-/** The maximum age of a list while a screen depends on all of it. */
+/** The maximum age of the city list while it is the reason for calling a pickup unserved. */
 const MAX_LIST_AGE_MS = 10 * MINUTE_MS;
 
-/** Returns every partner, inactive ones included. */
-export const usePartners = (): Partner[] => {
-  useEffect(() => refreshList('partners', MAX_LIST_AGE_MS), []);
-  return useCatalogStore(state => state.partners);
+/** Subscribes to one partner. Returns undefined until this phone has read it, or if it is gone. */
+export const usePartner = (partnerId: string): Partner | undefined => {
+  useEffect(() => watchPartner(partnerId), [partnerId]);
+  return useCatalogStore(state => state.partnersById[partnerId]);
 };
 
 interface Coverage {
@@ -22,7 +22,7 @@ interface Coverage {
 /** Returns the city of `pickup`, and subscribes to that one document to keep its flags current. */
 export const useCoverage = (pickup: Point | undefined): Coverage => {
   const cities = useCatalogStore(state => state.cities);
-  const hasLoaded = useCatalogStore(state => state.readAt.cities !== undefined);
+  const hasLoaded = useCatalogStore(state => state.citiesReadAt !== undefined);
   const city = useMemo(() => pickup && cityAt(pickup, cities), [pickup, cities]);
   const cityId = city?.id;
   const isUnserved = hasLoaded && pickup !== undefined && !city;
@@ -34,7 +34,7 @@ export const useCoverage = (pickup: Point | undefined): Coverage => {
     );
   }, [cityId]);
   // The city may have been added since the list was read.
-  useEffect(() => (isUnserved ? refreshList('cities', MAX_LIST_AGE_MS) : undefined), [isUnserved]);
+  useEffect(() => (isUnserved ? refreshCities(MAX_LIST_AGE_MS) : undefined), [isUnserved]);
 
   return { city, isUnserved };
 };

@@ -1,34 +1,56 @@
 import type { City, Partner } from '@kitna/core';
 import { createPersistedStore } from '../../infrastructure/stores';
 
-interface CatalogState {
+interface StoredCatalog {
   cities: City[];
-  partners: Partner[];
-  /** When each whole list was last read, by the phone's clock. */
-  readAt: { cities?: number; partners?: number };
-  setCities: (cities: City[]) => void;
-  setPartners: (partners: Partner[]) => void;
-  /** An undefined `city` removes the entry. */
-  replaceCity: (cityId: string, city: City | undefined) => void;
+  /** By the phone's clock. Undefined until this phone has read the cities. */
+  citiesReadAt?: number;
+  /** A partner is added when a screen or a link needs it. */
+  partnersById: Record<string, Partner | undefined>;
 }
 
-export const useCatalogStore = createPersistedStore<CatalogState>(
+interface CatalogState extends StoredCatalog {
+  setCities: (cities: City[]) => void;
+  /** An undefined `city` removes the entry. */
+  replaceCity: (cityId: string, city: City | undefined) => void;
+  setPartner: (partnerId: string, partner: Partner | undefined) => void;
+}
+
+interface Version1Catalog {
+  cities: City[];
+  partners: Partner[];
+  readAt: { cities?: number };
+}
+
+const migrateCatalog = (storedState: unknown): StoredCatalog => {
+  const { cities, partners, readAt } = storedState as Version1Catalog;
+  return {
+    cities,
+    citiesReadAt: readAt.cities,
+    partnersById: Object.fromEntries(partners.map(partner => [partner.id, partner])),
+  };
+};
+
+export const useCatalogStore = createPersistedStore<CatalogState, StoredCatalog>(
   set => ({
     cities: [],
-    partners: [],
-    readAt: {},
-    setCities: cities =>
-      set(({ readAt }) => ({ cities, readAt: { ...readAt, cities: Date.now() } })),
-    setPartners: partners =>
-      set(({ readAt }) => ({ partners, readAt: { ...readAt, partners: Date.now() } })),
+    partnersById: {},
+    setCities: cities => set({ cities, citiesReadAt: Date.now() }),
     replaceCity: (cityId, city) =>
       set(({ cities }) => ({
         cities: cities.flatMap(stored => (stored.id === cityId ? (city ?? []) : stored)),
       })),
+    setPartner: (partnerId, partner) =>
+      set(({ partnersById }) => ({ partnersById: { ...partnersById, [partnerId]: partner } })),
   }),
   {
     name: 'catalog',
-    version: 1,
-    partialize: ({ cities, partners, readAt }) => ({ cities, partners, readAt }),
+    version: 2,
+    migrate: migrateCatalog,
+    partialize: ({ cities, citiesReadAt, partnersById }) => ({
+      cities,
+      citiesReadAt,
+      partnersById,
+    }),
   },
 );

@@ -1,2 +1,3 @@
 export * from './hooks';
 export * from './links';
+export { usePartnerLinksStore } from './usePartnerLinksStore';

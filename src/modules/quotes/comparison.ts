@@ -1,70 +1,73 @@
-import { readyToCompare, stopsProblem, type Quote, type QuotesChunk, type Trip } from '@kitna/core';
-import { useShallow } from 'zustand/react/shallow';
-import { getServerTime } from '../../infrastructure/clock';
-import { getFailureReason, type FailureReason } from '../../infrastructure/failures';
-import { createRiderStore } from '../../infrastructure/stores';
-import { streamQuotes } from './streamQuotes';
+import {
+  QUOTE_LIFETIME_MS,
+  RIDE_TYPES,
+  getExtraRideTypes,
+  type Quote,
+  type QuotesChunk,
+  type QuotesOpening,
+  type RideType,
+  type Trip,
+} from '@kitna/core';
+import type { FailureReason } from '../../infrastructure/failures';
 
+/** One `getQuotes` request and what has arrived for it. */
 export interface Comparison {
-  trip: Trip;
-  /** How many partners are being asked; unknown until the server's first word. */
-  asked?: number;
-  /** How many of them have answered or been given up on. */
-  settled: number;
+  /** By the phone's clock. */
+  startTime: number;
+  /** Undefined until the first chunk. */
+  askedPartners?: QuotesOpening['asking'];
+  /** Of every ride type, in arrival order. */
   quotes: Quote[];
-  /** Why it stopped early. What had arrived stays. */
+  /** Why the request ended early. The quotes that had arrived stay. */
   failure?: FailureReason;
 }
 
-const useComparisonStore = createRiderStore<{ comparison?: Comparison }>(() => ({}));
+/** The ride types that one comparison of `trip` covers, in the order of their tabs. */
+export const getComparedRideTypes = ({ rideType }: Trip): RideType[] =>
+  RIDE_TYPES.filter(other => other === rideType || getExtraRideTypes(rideType).includes(other));
 
-/** Re-renders only when the result of `selector` changes, by shallow comparison. */
-export const useComparison = <Value>(
-  selector: (comparison: Comparison) => Value,
-): Value | undefined =>
-  useComparisonStore(useShallow(({ comparison }) => comparison && selector(comparison)));
+/** Equal for trips that one comparison answers, such as a cab and an auto between the same points. */
+export const getComparisonKey = (trip: Trip): string => {
+  const { pickup, drop, rentalPackage, scheduledAt, returnAt } = trip;
+  const points = [pickup.lat, pickup.lng, drop?.lat, drop?.lng];
+  return JSON.stringify([getComparedRideTypes(trip), points, rentalPackage, scheduledAt, returnAt]);
+};
 
-export const isAsking = ({ asked, settled, failure }: Comparison): boolean =>
-  !failure && settled !== asked;
-
-const applyChunk = (comparison: Comparison, chunk: QuotesChunk): Comparison =>
+export const applyChunk = (comparison: Comparison, chunk: QuotesChunk): Comparison =>
   'asking' in chunk
-    ? { ...comparison, asked: chunk.asking.length }
-    : {
-        ...comparison,
-        settled: comparison.settled + 1,
-        quotes: [...comparison.quotes, ...chunk.quotes],
-      };
+    ? { ...comparison, askedPartners: chunk.asking }
+    : { ...comparison, quotes: [...comparison.quotes, ...chunk.quotes] };
 
-let activeController: AbortController | undefined;
+export const getRemainingLifetimeMs = ({ startTime }: Comparison): number =>
+  startTime + QUOTE_LIFETIME_MS - Date.now();
 
-export const stopComparing = (): void => {
-  const controller = activeController;
-  activeController = undefined;
-  controller?.abort();
+export interface ComparisonProgress {
+  /** Undefined until the first chunk. */
+  askedCount?: number;
+  /** Partners that sent a fare. */
+  answeredCount: number;
+  /** Partners that sent a fare or are unavailable. */
+  settledCount: number;
+  isLoading: boolean;
+}
+
+/** Counts only the partners that were asked for `rideType`. */
+export const getProgress = (
+  { askedPartners, quotes, failure }: Comparison,
+  rideType: RideType,
+): ComparisonProgress => {
+  const askedCount = askedPartners?.filter(({ rideTypes }) => rideTypes.includes(rideType)).length;
+  const settledQuotes = quotes.filter(quote => quote.rideType === rideType);
+  const settledCount = new Set(settledQuotes.map(quote => quote.partnerId)).size;
+  const unavailableCount = settledQuotes.filter(quote => quote.status === 'unavailable').length;
+  return {
+    askedCount,
+    answeredCount: settledCount - unavailableCount,
+    settledCount,
+    isLoading: !failure && settledCount !== askedCount,
+  };
 };
 
-/** Sends the request immediately, so call it before navigating. Aborts the previous comparison. */
-export const compareFares = (requestedTrip: Trip): void => {
-  stopComparing();
-  const trip = readyToCompare(requestedTrip, getServerTime());
-  let comparison: Comparison = { trip, settled: 0, quotes: [], failure: stopsProblem(trip) };
-  useComparisonStore.setState({ comparison });
-  if (comparison.failure) return;
-
-  const controller = new AbortController();
-  activeController = controller;
-  const publishComparison = (): void => {
-    if (controller === activeController) useComparisonStore.setState({ comparison });
-  };
-  const handleChunk = (chunk: QuotesChunk): void => {
-    comparison = applyChunk(comparison, chunk);
-    // A store update renders synchronously. Deferring it batches buffered chunks into one render.
-    setTimeout(publishComparison, 0);
-  };
-  const handleError = (error: unknown): void => {
-    if (isAsking(comparison)) comparison = { ...comparison, failure: getFailureReason(error) };
-    publishComparison();
-  };
-  streamQuotes(trip, controller, handleChunk).catch(handleError);
-};
+/** True until every partner has settled for every ride type, or the request has failed. */
+export const isComparisonLoading = (comparison: Comparison): boolean =>
+  RIDE_TYPES.some(rideType => getProgress(comparison, rideType).isLoading);

@@ -1,2 +1,18 @@
-export * from './comparison';
+export {
+  compareFares,
+  getSetAsidePartnerIds,
+  refreshFares,
+  type CompareOptions,
+} from './compareFares';
+export {
+  getComparedRideTypes,
+  getProgress,
+  isComparisonLoading,
+  type Comparison,
+  type ComparisonProgress,
+} from './comparison';
+export * from './hooks';
+export * from './quoteText';
 export * from './useExpired';
+export { clearFilters, selectRideType, updateFilters, type CompareTarget } from './useQuotesStore';
+export { watchQuotes } from './watchQuotes';

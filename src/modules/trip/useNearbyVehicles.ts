@@ -1,14 +1,15 @@
-import { SECOND_MS, type NearbyVehicle, type Point, type RideType } from '@kitna/core';
+import {
+  SECOND_MS,
+  fitsRideType,
+  type NearbyVehicle,
+  type Point,
+  type RideType,
+} from '@kitna/core';
 import { useEffect, useState } from 'react';
 import { useOnline } from '../../infrastructure/connectivity';
 import { fetchNearbyVehicles } from './tripApi';
 
 const NEARBY_REFRESH_MS = 15 * SECOND_MS;
-
-const matchesRideType = (rideType: RideType, { vehicleKind }: NearbyVehicle): boolean =>
-  rideType === 'auto' || rideType === 'bus'
-    ? vehicleKind === rideType
-    : vehicleKind !== 'auto' && vehicleKind !== 'bus';
 
 /** Asks only while `isVisible`. A failure shows no vehicles, rather than ones that have left. */
 export const useNearbyVehicles = (
@@ -23,9 +24,12 @@ export const useNearbyVehicles = (
   useEffect(() => {
     if (!isVisible || !isOnline || lat === undefined || lng === undefined) return;
     let isCurrent = true;
+    let retryTime = 0;
     const refreshVehicles = async (): Promise<void> => {
-      const nearby = await fetchNearbyVehicles({ lat, lng }).catch(() => []);
-      if (isCurrent) setVehicles(nearby);
+      if (Date.now() < retryTime) return;
+      const reply = await fetchNearbyVehicles({ lat, lng }).catch(() => undefined);
+      if (reply?.retryAfterMs) retryTime = Date.now() + reply.retryAfterMs;
+      if (isCurrent) setVehicles(reply?.vehicles ?? []);
     };
     void refreshVehicles();
     const timer = setInterval(refreshVehicles, NEARBY_REFRESH_MS);
@@ -35,5 +39,7 @@ export const useNearbyVehicles = (
     };
   }, [lat, lng, isVisible, isOnline]);
 
-  return center && isOnline ? vehicles.filter(vehicle => matchesRideType(rideType, vehicle)) : [];
+  return center && isOnline
+    ? vehicles.filter(vehicle => fitsRideType(vehicle.vehicleKind, rideType))
+    : [];
 };

@@ -7,7 +7,7 @@ import { watchComplaints } from '../../modules/complaints';
 import { watchPartnerLinks } from '../../modules/partners';
 import { watchSavedPlaces } from '../../modules/places';
 import { watchUser } from '../../modules/profile';
-import { stopComparing } from '../../modules/quotes';
+import { watchQuotes } from '../../modules/quotes';
 import { watchRides } from '../../modules/rides';
 import { watchContacts, watchShareLinks } from '../../modules/safety';
 import { watchRidePositions } from '../../modules/tracking';
@@ -18,6 +18,7 @@ const WATCHERS: (() => Unsubscribe)[] = [
   watchCatalog,
   watchSavedPlaces,
   watchRides,
+  watchQuotes,
   watchRidePositions,
   watchPartnerLinks,
   watchContacts,
@@ -30,6 +31,6 @@ export const useRiderWatchers = (): void => {
   const riderId = useRiderId();
   useEffect(() => {
     if (!riderId) return;
-    return combineUnsubscribes([...WATCHERS.map(watch => watch()), stopComparing]);
+    return combineUnsubscribes(WATCHERS.map(watch => watch()));
   }, [riderId]);
 };

@@ -10,7 +10,8 @@ export const useOpenQuote = (): ((trip: Trip, quote: PricedQuote) => void) => {
   return useCallback(
     (trip, quote) => {
       const { partnerId, partnerName, needsLink } = quote;
-      const booking = { trip, quote };
+      // A comparison for a cab trip also has auto quotes, and the reverse.
+      const booking = { trip: { ...trip, rideType: quote.rideType }, quote };
       if (!needsLink || isLinked(partnerId)) navigation.navigate('Confirm', booking);
       else navigation.navigate('LinkPartner', { partnerId, partnerName, booking });
     },

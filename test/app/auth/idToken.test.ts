@@ -1,7 +1,7 @@
 import { callFunction } from '../../../src/infrastructure/callables';
 import { getFailureReason } from '../../../src/infrastructure/failures';
 import { provideServices } from '../../../src/infrastructure/services';
-import { streamQuotes } from '../../../src/modules/quotes/streamQuotes';
+import { streamQuotes } from '../../../src/modules/quotes/quotesApi';
 import { COMMUTE } from '../../functions/support/samples';
 import { backend } from '../support/backend';
 import { testServices } from '../support/testServices';

@@ -13,6 +13,7 @@ export const aQuote = (fare: number, fields: Partial<PricedQuote> = {}): PricedQ
   partnerId: 'neem',
   partnerName: 'Neem Cabs',
   status: 'ok',
+  rideType: 'cab',
   paymentMethods: ['Cash', 'UPI'],
   needsLink: false,
   expiresAt: toIso(getServerTime() + QUOTE_LIFETIME_MS),

@@ -24,8 +24,10 @@ const getPastRides = (filter: string) =>
 const STATE_READERS = {
   user: () => ({ user: useProfileStore.getState().user }),
   catalog: () => {
-    const { cities, partners, readAt } = useCatalogStore.getState();
-    return { cities, partners, readAt };
+    const { cities, citiesReadAt, partnersById } = useCatalogStore.getState();
+    // Partners are no longer read as one list, so that list's read time has no counterpart.
+    const readAt = { ...getVersion1State('catalog').readAt, cities: citiesReadAt };
+    return { cities, partners: Object.values(partnersById), readAt };
   },
   places: () => ({ items: usePlacesStore.getState().savedPlaces }),
   recentPicks: () => ({ picks: usePlacesStore.getState().recentPicks }),

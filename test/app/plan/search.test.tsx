@@ -186,7 +186,7 @@ test('a pin never takes the name of where it was before', async () => {
 
 test('a pin adjusted on Confirm is compared after going back', async () => {
   const opening = {
-    asking: [{ id: 'neem', name: 'Neem Cabs' }],
+    asking: [{ id: 'neem', name: 'Neem Cabs', rideTypes: ['cab'] }],
     serverTime: new Date().toISOString(),
   };
   const reply = { quotes: [aQuote(200)] };
@@ -196,7 +196,7 @@ test('a pin adjusted on Confirm is compared after going back', async () => {
   await renderApp();
   await press('Work');
   await pass(1000);
-  await press(/^Neem Cabs/);
+  await press(/Neem Cabs/);
   await press(/Adjust drop pin$/);
   await dragMapTo(PIN);
   await press('Confirm drop');

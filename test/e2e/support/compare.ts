@@ -24,3 +24,11 @@ export const openQuote = async (page: Page, partnerName: string) => {
   }).toPass({ timeout: 30_000 });
   await partnerRow.click();
 };
+
+export const openFilters = (page: Page) => page.getByRole('button', { name: /^Filters/ }).click();
+
+export const applyFilter = async (page: Page, name: string) => {
+  await openFilters(page);
+  await page.getByRole('radio', { name, exact: true }).click();
+  await page.getByRole('button', { name: /^(Show \d+ fares?|No fares match)$/ }).click();
+};

@@ -1,6 +1,6 @@
 import { isPriced, type QuotesChunk, type Replies } from '@kitna/core';
 import { httpsCallable } from 'firebase/functions';
-import { describe, expect, it, vi } from 'vitest';
+import { describe, expect, it } from 'vitest';
 import { functionUrl } from '../../../dev/stack/address';
 import { testStack } from '../../support/address';
 import { createCallRequest } from '../../support/httpClient';
@@ -60,11 +60,11 @@ describe('getQuotes', () => {
       banyan: [{ reason: 'error' }],
     });
     expect(byPartner.neem[0]).not.toHaveProperty('etaMin');
-    await vi.waitFor(async () =>
-      expect(await callsOf(rider.uid)).toContainEqual(
+    await expect
+      .poll(() => callsOf(rider.uid))
+      .toContainEqual(
         expect.objectContaining({ partnerId: 'gulmohar', abortedAt: expect.any(Number) }),
-      ),
-    );
+      );
   });
 
   it('sets the Content-Type of a streamed response, so that iOS does not buffer it', async () => {

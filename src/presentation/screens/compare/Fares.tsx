@@ -1,89 +1,95 @@
 import {
-  isPriced,
+  countFilters,
+  estimateRoute,
+  findCheapestQuote,
+  getApplicableFilters,
   rankQuotes,
   type PricedQuote,
   type SortOrder,
-  type VehicleKind,
 } from '@kitna/core';
-import { memo, useCallback, useMemo, useState, type ReactElement } from 'react';
+import { useCallback, useMemo, useState, type ReactElement } from 'react';
 import { ScrollView, StyleSheet, View } from 'react-native';
-import { isAsking, useExpired, type Comparison } from '../../../modules/quotes';
-import { Banner, Button, EmptyState, SegmentedControl } from '../../../shared/components/ui';
-import { space } from '../../../shared/theme';
-import { OfflineBanner } from '../../../shared/components/connection/OfflineBanner';
+import {
+  getProgress,
+  useQuoteFilters,
+  type CompareTarget,
+  type Comparison,
+} from '../../../modules/quotes';
 import { useOpenQuote } from '../../../shared/navigation/useOpenQuote';
-import { KindFilter } from './KindFilter';
+import { space } from '../../../shared/theme';
+import { FreshnessBanner, RideConflictBanner } from './ComparisonBanners';
+import { EmptyList } from './EmptyList';
+import { FilterSheet } from './FilterSheet';
+import { ListControls } from './ListControls';
 import { Progress } from './Progress';
 import { QuoteList } from './QuoteList';
-import { KIND_NAMES } from './quoteWords';
+import { RideTypeTabs } from './RideTypeTabs';
 import { TripTermsBanner } from './TripTermsBanner';
 
-const SORT_NAMES: Record<SortOrder, string> = {
-  cheapest: 'Cheapest',
-  fastest: 'Fastest',
-  bestValue: 'Best value',
-};
-
-const WarningBanner = ({ comparison }: { comparison: Comparison }): ReactElement => {
-  // `quotes` is in arrival order, so the first one has the earliest `expiresAt`.
-  const isExpired = useExpired(comparison.quotes.find(isPriced)?.expiresAt);
-  if (isExpired)
-    return <Banner icon="clock" message="These fares have expired. Refresh for current ones." />;
-  if (!comparison.failure) return <OfflineBanner consequence="Booking needs a connection." />;
-  return (
-    <Banner
-      icon="plug-circle-xmark"
-      message="The connection dropped, so some partners are missing. Refresh to ask again."
-    />
-  );
-};
-
-interface SortControlProps {
-  order: SortOrder;
-  onChange: (order: SortOrder) => void;
+interface FaresProps {
+  target: CompareTarget;
+  comparison: Comparison;
 }
 
-// Memoized, like KindFilter and the rows, because `Fares` re-renders for every quotes chunk.
-const SortControl = memo(function SortControl({ order, onChange }: SortControlProps): ReactElement {
-  return (
-    <SegmentedControl label="Sort by" options={SORT_NAMES} value={order} onChange={onChange} />
-  );
-});
-
-export const Fares = ({ comparison }: { comparison: Comparison }): ReactElement => {
-  const { trip, quotes } = comparison;
+export const Fares = ({ target, comparison }: FaresProps): ReactElement => {
+  const { trip, setAsidePartnerIds } = target;
+  const { rideType } = trip;
+  const { quotes } = comparison;
   const [order, setOrder] = useState<SortOrder>('cheapest');
-  const [kind, setKind] = useState<VehicleKind>();
+  const [isSheetOpen, setIsSheetOpen] = useState(false);
+  const filters = useQuoteFilters();
   const ranking = useMemo(
-    () => rankQuotes(quotes, order, { filters: { vehicleKind: kind } }),
-    [quotes, order, kind],
+    () => rankQuotes(quotes, order, { rideType, filters, setAsidePartnerIds }),
+    [quotes, order, rideType, filters, setAsidePartnerIds],
   );
-  const isLoading = isAsking(comparison);
   const openQuote = useOpenQuote();
-  const open = useCallback((quote: PricedQuote) => openQuote(trip, quote), [openQuote, trip]);
+  const handleOpenQuote = useCallback(
+    (quote: PricedQuote) => openQuote(trip, quote),
+    [openQuote, trip],
+  );
+  const openSheet = useCallback(() => setIsSheetOpen(true), []);
+
+  const applicableFilters = getApplicableFilters(filters, rideType);
+  const progress = getProgress(comparison, rideType);
+  const matchCount = ranking.priced.length + ranking.setAside.length;
 
   return (
     <>
       <ScrollView style={styles.header} alwaysBounceVertical={false}>
         <TripTermsBanner trip={trip} />
         <View style={styles.controls}>
-          <SortControl order={order} onChange={setOrder} />
-          <KindFilter kind={kind} onChange={setKind} />
-          <WarningBanner comparison={comparison} />
-          <Progress comparison={comparison} />
+          <RideTypeTabs target={target} comparison={comparison} />
+          <ListControls
+            order={order}
+            filterCount={countFilters(applicableFilters)}
+            onChangeOrder={setOrder}
+            onOpenFilters={openSheet}
+          />
+          <RideConflictBanner trip={trip} durationMin={estimateRoute(ranking.priced).durationMin} />
+          <FreshnessBanner comparison={comparison} />
+          <Progress {...progress} />
         </View>
       </ScrollView>
-      {kind && !isLoading && ranking.priced.length === 0 ? (
-        <EmptyState
-          vehicle={kind}
-          title={`No ${KIND_NAMES[kind]} fares`}
-          message="No partner has one for this trip right now."
-        >
-          <Button label="Show all vehicles" onPress={() => setKind(undefined)} />
-        </EmptyState>
+      {matchCount === 0 && !progress.isLoading ? (
+        <EmptyList rideType={rideType} hiddenQuote={findCheapestQuote(quotes, { rideType })} />
       ) : (
-        // The key remounts the list, which resets the scroll offset and renders only one viewport.
-        <QuoteList key={`${order} ${kind}`} ranking={ranking} isLoading={isLoading} onOpen={open} />
+        <QuoteList
+          // The key remounts the list, which resets the scroll offset and renders only one viewport.
+          key={JSON.stringify([rideType, order, filters])}
+          ranking={ranking}
+          order={order}
+          isLoading={progress.isLoading}
+          onOpenQuote={handleOpenQuote}
+        />
+      )}
+      {isSheetOpen && (
+        <FilterSheet
+          rideType={rideType}
+          quotes={quotes}
+          filters={applicableFilters}
+          matchCount={matchCount}
+          onClose={() => setIsSheetOpen(false)}
+        />
       )}
     </>
   );
@@ -92,5 +98,5 @@ export const Fares = ({ comparison }: { comparison: Comparison }): ReactElement 
 const styles = StyleSheet.create({
   // With large text the controls scroll, so that the list keeps part of the screen.
   header: { flexGrow: 0, flexShrink: 0, maxHeight: '55%' },
-  controls: { gap: space.xs, paddingHorizontal: space.edge },
+  controls: { gap: space.xs, paddingTop: space.xs, paddingHorizontal: space.edge },
 });

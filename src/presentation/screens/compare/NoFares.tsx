@@ -2,7 +2,7 @@ import { RIDE_TYPE_NAMES, type Trip } from '@kitna/core';
 import { useNavigation } from '@react-navigation/native';
 import type { ReactElement } from 'react';
 import { getFailureMessage, type FailureReason } from '../../../infrastructure/failures';
-import { compareFares, type Comparison } from '../../../modules/quotes';
+import { refreshFares, type Comparison } from '../../../modules/quotes';
 import { Button, EmptyState, type NoticeProps } from '../../../shared/components/ui';
 import type { RootNavigation } from '../../../shared/navigation/params';
 
@@ -81,22 +81,27 @@ const EVERYBODY_FAILED: Explanation = {
   wayOn: 'retry',
 };
 
-const explain = ({ failure, asked, trip }: Comparison): Explanation => {
+const explain = (trip: Trip, { failure, askedPartners }: Comparison): Explanation => {
   if (failure) return explainFailure(failure);
-  return asked === 0 ? nobodyServes(trip) : EVERYBODY_FAILED;
+  return askedPartners?.length === 0 ? nobodyServes(trip) : EVERYBODY_FAILED;
 };
 
 /** A comparison that ended without a single fare: why, and what to do about it. */
-export const NoFares = ({ comparison }: { comparison: Comparison }): ReactElement => {
+export const NoFares = ({
+  trip,
+  comparison,
+}: {
+  trip: Trip;
+  comparison: Comparison;
+}): ReactElement => {
   const navigation = useNavigation<RootNavigation>();
-  const { wayOn, ...notice } = explain(comparison);
-  const { trip } = comparison;
+  const { wayOn, ...notice } = explain(trip, comparison);
   const actions = {
-    retry: () => compareFares(trip),
+    retry: () => refreshFares(),
     back: () => navigation.goBack(),
     pickup: () => navigation.navigate('Search', { end: 'pickup', trip }),
     drop: () => navigation.navigate('Search', { end: 'drop', trip }),
-    outstation: () => compareFares({ ...trip, rideType: 'outstation' }),
+    outstation: () => refreshFares({ ...trip, rideType: 'outstation' }),
   };
   return (
     <EmptyState {...notice}>

@@ -2,36 +2,34 @@ import { Layout } from '@ui-kitten/components';
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { useOnline } from '../../../infrastructure/connectivity';
-import { compareFares, isAsking, type Comparison } from '../../../modules/quotes';
+import { refreshFares, type ComparisonProgress } from '../../../modules/quotes';
 import { Button, Text } from '../../../shared/components/ui';
 import { radius, size, space, useTheme } from '../../../shared/theme';
 
-const progressWords = (comparison: Comparison): string => {
-  const { asked, settled, quotes } = comparison;
-  if (asked === undefined) return 'Asking partners…';
-  const answered = settled - quotes.filter(quote => quote.status === 'unavailable').length;
-  const partners = `${asked} ${asked === 1 ? 'partner' : 'partners'}`;
-  return isAsking(comparison)
-    ? `Asking ${partners} · ${answered} answered`
-    : `${answered} of ${partners} answered`;
+const formatProgress = ({ askedCount, answeredCount, isLoading }: ComparisonProgress): string => {
+  if (askedCount === undefined) return 'Asking partners…';
+  const partners = `${askedCount} ${askedCount === 1 ? 'partner' : 'partners'}`;
+  return isLoading
+    ? `Asking ${partners} · ${answeredCount} answered`
+    : `${answeredCount} of ${partners} answered`;
 };
 
-export const Progress = ({ comparison }: { comparison: Comparison }): ReactElement => {
+export const Progress = (progress: ComparisonProgress): ReactElement => {
   const { colors } = useTheme();
   const isOnline = useOnline();
-  const asking = isAsking(comparison);
-  const percent = (100 * comparison.settled) / (comparison.asked ?? 1);
+  const { askedCount = 1, settledCount, isLoading } = progress;
+  const percent = (100 * settledCount) / askedCount;
   return (
     <View style={styles.row}>
       <Text
         variant="small"
         color="secondary"
-        aria-live={asking ? 'off' : 'polite'}
+        aria-live={isLoading ? 'off' : 'polite'}
         style={styles.words}
       >
-        {progressWords(comparison)}
+        {formatProgress(progress)}
       </Text>
-      {asking ? (
+      {isLoading ? (
         <Layout level="3" style={styles.track}>
           <View style={[styles.bar, { width: `${percent}%`, backgroundColor: colors.primary }]} />
         </Layout>
@@ -43,7 +41,7 @@ export const Progress = ({ comparison }: { comparison: Comparison }): ReactEleme
           label="Refresh"
           // Offline, a refresh would only discard the quotes that have arrived.
           disabled={!isOnline}
-          onPress={() => compareFares(comparison.trip)}
+          onPress={() => refreshFares()}
           style={styles.refresh}
         />
       )}

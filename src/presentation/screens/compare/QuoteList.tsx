@@ -1,12 +1,22 @@
-import type { PricedQuote, Quote, Ranking } from '@kitna/core';
+import {
+  formatRupees,
+  type PricedQuote,
+  type Quote,
+  type Ranking,
+  type SortOrder,
+} from '@kitna/core';
 import { memo, useMemo, type ReactElement } from 'react';
 import { FlatList, StyleSheet, View, type CellRendererProps } from 'react-native';
 import Animated, { FadeIn, LayoutAnimationConfig, LinearTransition } from 'react-native-reanimated';
-import { usePartnerLinks } from '../../../modules/partners';
-import { SkeletonRows } from '../../../shared/components/ui';
+import {
+  clearFilters,
+  explainFirstRow,
+  formatFareDifference,
+  useRiderQuoteFacts,
+} from '../../../modules/quotes';
+import { QUOTE_ROW_HEIGHT, QuoteRow } from '../../../shared/components/quote/QuoteRow';
+import { Banner, SkeletonRows, Text } from '../../../shared/components/ui';
 import { space } from '../../../shared/theme';
-import { LowestFareProvider } from './FareDifference';
-import { QUOTE_ROW_HEIGHT, QuoteRow } from './QuoteRow';
 import { UnavailableRow } from './UnavailableRow';
 import { useHeldWhileTouched } from './useHeldWhileTouched';
 
@@ -48,54 +58,77 @@ const QuoteSkeletons = memo(function QuoteSkeletons({
   );
 });
 
+const HiddenFareBanner = ({ quote }: { quote: PricedQuote }): ReactElement => (
+  <View style={styles.banner}>
+    <Banner
+      icon="sliders"
+      message={`Filters hide a ${formatRupees(quote.fareMin)} fare.`}
+      action={{ label: 'Clear filters', onPress: clearFilters }}
+    />
+  </View>
+);
+
 interface QuoteListProps {
   ranking: Ranking;
+  order: SortOrder;
   isLoading: boolean;
-  onOpen: (quote: PricedQuote) => void;
+  onOpenQuote: (quote: PricedQuote) => void;
 }
 
-export const QuoteList = ({ ranking, isLoading, onOpen }: QuoteListProps): ReactElement => {
+export const QuoteList = ({
+  ranking,
+  order,
+  isLoading,
+  onOpenQuote,
+}: QuoteListProps): ReactElement => {
   // `isLoading` is held too: a skeleton that unmounts during a touch never emits `onTouchEnd`.
   const content = useMemo(() => ({ ...ranking, isLoading }), [ranking, isLoading]);
   const { shown, touchHandlers, scrollHandlers } = useHeldWhileTouched(content);
-  const activeLinks = (usePartnerLinks() ?? []).filter(link => link.status === 'linked');
-  const rows = useMemo(() => [...shown.priced, ...shown.unavailable], [shown]);
+  const { priced, setAside, cheapest, cheaperHidden } = shown;
+  const getRiderFacts = useRiderQuoteFacts();
+  const rows = useMemo(() => [...shown.priced, ...shown.setAside, ...shown.unavailable], [shown]);
   const skeletonRowCount = Math.max(1, VIEWPORT_ROW_COUNT - rows.length);
 
-  const renderRow = ({ item: quote }: { item: Quote }): ReactElement =>
-    quote.status === 'ok' ? (
-      <QuoteRow
-        quote={quote}
-        isCheapest={quote === shown.cheapest}
-        isUnlinked={
-          quote.needsLink && !activeLinks.some(link => link.partnerId === quote.partnerId)
-        }
-        onOpen={onOpen}
-      />
-    ) : (
-      <UnavailableRow quote={quote} />
+  const renderRow = ({ item: quote }: { item: Quote }): ReactElement => {
+    if (quote.status === 'unavailable') return <UnavailableRow quote={quote} />;
+    return (
+      <>
+        {quote === setAside[0] && (
+          <Text variant="smallStrong" color="secondary" role="heading" style={styles.heading}>
+            Already tried
+          </Text>
+        )}
+        <QuoteRow
+          {...getRiderFacts(quote)}
+          quote={quote}
+          isCheapest={quote === cheapest}
+          fareCaption={cheapest && formatFareDifference(quote, cheapest)}
+          rankReason={quote === priced[0] ? explainFirstRow(shown, order) : undefined}
+          onPress={onOpenQuote}
+        />
+      </>
     );
+  };
 
   return (
     <View style={styles.fill} {...touchHandlers}>
-      {/* A sort change remounts the list, and its rows must not fade in again. */}
+      {/* A change of tab, sort or filter remounts the list, and its rows must not fade in again. */}
       <LayoutAnimationConfig skipEntering>
-        <LowestFareProvider lowestFare={shown.cheapest?.fareMin}>
-          <FlatList
-            {...scrollHandlers}
-            data={rows}
-            renderItem={renderRow}
-            CellRendererComponent={QuoteCell}
-            // Android clips an animating row by its previous position, which leaves a gap.
-            removeClippedSubviews={false}
-            initialNumToRender={VIEWPORT_ROW_COUNT}
-            windowSize={3}
-            ListFooterComponent={
-              shown.isLoading ? <QuoteSkeletons rowCount={skeletonRowCount} /> : null
-            }
-            contentContainerStyle={styles.list}
-          />
-        </LowestFareProvider>
+        <FlatList
+          {...scrollHandlers}
+          data={rows}
+          renderItem={renderRow}
+          CellRendererComponent={QuoteCell}
+          // Android clips an animating row by its previous position, which leaves a gap.
+          removeClippedSubviews={false}
+          initialNumToRender={VIEWPORT_ROW_COUNT}
+          windowSize={3}
+          ListHeaderComponent={cheaperHidden && <HiddenFareBanner quote={cheaperHidden} />}
+          ListFooterComponent={
+            shown.isLoading ? <QuoteSkeletons rowCount={skeletonRowCount} /> : null
+          }
+          contentContainerStyle={styles.list}
+        />
       </LayoutAnimationConfig>
     </View>
   );
@@ -104,5 +137,7 @@ export const QuoteList = ({ ranking, isLoading, onOpen }: QuoteListProps): React
 const styles = StyleSheet.create({
   fill: { flex: 1 },
   list: { paddingHorizontal: space.md, paddingBottom: space.edge },
+  banner: { paddingBottom: space.sm },
+  heading: { paddingHorizontal: space.sm, paddingTop: space.edge },
   skeletons: { paddingHorizontal: 11 },
 });

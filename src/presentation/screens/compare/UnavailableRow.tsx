@@ -1,10 +1,10 @@
 import type { UnavailableQuote } from '@kitna/core';
 import { memo, type ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
+import { UNAVAILABLE_MESSAGES } from '../../../modules/quotes';
+import { useVehicleWidth } from '../../../shared/components/quote/QuoteRow';
 import { Icon, Text } from '../../../shared/components/ui';
-import { space, useTheme } from '../../../shared/theme';
-import { useImageWidth } from './QuoteRow';
-import { UNAVAILABLE_WORDS } from './quoteWords';
+import { useTheme } from '../../../shared/theme';
 
 export const UnavailableRow = memo(function UnavailableRow({
   quote,
@@ -14,7 +14,7 @@ export const UnavailableRow = memo(function UnavailableRow({
   const { colors } = useTheme();
   return (
     <View accessible testID="unavailable" style={[styles.row, { borderColor: colors.line }]}>
-      <View style={[styles.icon, { width: useImageWidth() }]}>
+      <View style={[styles.icon, { width: useVehicleWidth() }]}>
         <Icon name="ban" color="secondary" />
       </View>
       <View style={styles.words}>
@@ -22,7 +22,7 @@ export const UnavailableRow = memo(function UnavailableRow({
           {quote.partnerName}
         </Text>
         <Text variant="caption" color="secondary">
-          {UNAVAILABLE_WORDS[quote.reason]}
+          {UNAVAILABLE_MESSAGES[quote.reason]}
         </Text>
       </View>
       <Text variant="small" color="secondary" maxFontSizeMultiplier={1.3}>
@@ -36,7 +36,7 @@ const styles = StyleSheet.create({
   row: {
     flexDirection: 'row',
     alignItems: 'center',
-    gap: space.md,
+    gap: 10,
     padding: 11,
     borderBottomWidth: 1,
   },

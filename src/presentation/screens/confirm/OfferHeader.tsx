@@ -8,7 +8,7 @@ import { space } from '../../../shared/theme';
 import { useLargeText } from '../../../shared/hooks/useLargeText';
 import { useShortScreen } from '../../../shared/hooks/useShortScreen';
 import { Countdown } from '../../../shared/components/ride/Countdown';
-import { classAndEta } from '../compare/quoteWords';
+import { VehicleSummary } from '../../../shared/components/quote/VehicleSummary';
 
 const REFRESHING = 'Refreshing…';
 
@@ -24,9 +24,7 @@ export const OfferHeader = ({ draft, stale }: { draft: Draft; stale: boolean }):
         <Text variant="heading" role="heading" numberOfLines={2}>
           {quote.partnerName}
         </Text>
-        <Text variant="small" color="secondary" numberOfLines={2}>
-          {classAndEta(quote)}
-        </Text>
+        <VehicleSummary offer={quote} color="secondary" />
       </View>
       <View style={largeText ? styles.stacked : styles.fare}>
         <Text variant="title" color={stale ? 'secondary' : 'text'} aria-live="polite">

@@ -1,7 +1,7 @@
 import type { Trip } from '@kitna/core';
 import { useNavigation } from '@react-navigation/native';
 import { useEffect } from 'react';
-import { compareFares } from '../../../modules/quotes';
+import { refreshFares } from '../../../modules/quotes';
 
 /** A back button dispatches GO_BACK, and the swipe gesture POP. */
 const BACK_ACTION_TYPES = ['GO_BACK', 'POP'];
@@ -12,7 +12,7 @@ export const useCompareOnBack = (adjustedTrip: Trip | undefined): void => {
   useEffect(
     () =>
       navigation.addListener('beforeRemove', ({ data: { action } }) => {
-        if (adjustedTrip && BACK_ACTION_TYPES.includes(action.type)) compareFares(adjustedTrip);
+        if (adjustedTrip && BACK_ACTION_TYPES.includes(action.type)) refreshFares(adjustedTrip);
       }),
     [navigation, adjustedTrip],
   );

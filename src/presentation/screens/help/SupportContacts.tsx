@@ -2,7 +2,7 @@ import type { Ride } from '@kitna/core';
 import type { ReactElement } from 'react';
 import { Linking, StyleSheet, View } from 'react-native';
 import { getServices } from '../../../infrastructure/services';
-import { usePartners } from '../../../modules/catalog';
+import { usePartner } from '../../../modules/catalog';
 import { Text, showToast } from '../../../shared/components/ui';
 import { space, useTheme } from '../../../shared/theme';
 import { HelpRow } from './HelpRow';
@@ -24,7 +24,7 @@ const openSupportPage = (url: string): void =>
 
 export const SupportContacts = ({ ride }: { ride: Ride }): ReactElement | null => {
   const { colors } = useTheme();
-  const partner = usePartners().find(({ id }) => id === ride.partnerId);
+  const partner = usePartner(ride.partnerId);
   if (!partner) return null;
 
   const { phone, email, url } = partner.support ?? {};

@@ -1,8 +1,8 @@
-import type { Partner, PartnerLink } from '@kitna/core';
+import type { PartnerLink } from '@kitna/core';
 import { useNavigation } from '@react-navigation/native';
 import type { ReactElement } from 'react';
 import { useOnline } from '../../../infrastructure/connectivity';
-import { usePartners } from '../../../modules/catalog';
+import { usePartner } from '../../../modules/catalog';
 import {
   createUnlinkWrite,
   usePartnerLinks,
@@ -20,10 +20,11 @@ const LOOKS = {
   revoked: { words: 'Not linked', icon: 'link-slash', accent: undefined },
 } as const;
 
-const LinkRow = ({ link, partner }: { link: PartnerLink; partner?: Partner }): ReactElement => {
+const LinkRow = ({ link }: { link: PartnerLink }): ReactElement => {
   const navigation = useNavigation<RootNavigation>();
   const online = useOnline();
   const { partnerId } = link;
+  const partner = usePartner(partnerId);
   const partnerName = partner?.name ?? 'Ride partner';
   const { words, ...halo } = LOOKS[link.status];
   const { openDialog, dialog } = useConfirmDialog({
@@ -73,23 +74,16 @@ const LinkRow = ({ link, partner }: { link: PartnerLink; partner?: Partner }): R
   );
 };
 
-const LinkRows = ({ links }: { links: PartnerLink[] }): ReactElement[] => {
-  const partners = usePartners();
-  return links.map(link => (
-    <LinkRow
-      key={link.partnerId}
-      link={link}
-      partner={partners.find(({ id }) => id === link.partnerId)}
-    />
-  ));
-};
-
 export const LinkedPartners = (): ReactElement => {
   const links = usePartnerLinks();
   const status = usePartnerLinksStatus();
   if (!links) return <SectionNotLoaded what="your linked partners" status={status} />;
   return links.length > 0 ? (
-    <LinkRows links={links} />
+    <>
+      {links.map(link => (
+        <LinkRow key={link.partnerId} link={link} />
+      ))}
+    </>
   ) : (
     <Text color="secondary">
       None yet. If a partner needs your own account, we ask when you pick its fare.

@@ -60,11 +60,15 @@ interface PartnerVehicleProps {
 }
 
 /** The vehicle's picture, with its partner's mark on the top left corner. */
-export const PartnerVehicle = ({ offer, width }: PartnerVehicleProps): ReactElement => (
+export const PartnerVehicle = ({ offer, width = 60 }: PartnerVehicleProps): ReactElement => (
   <View style={styles.vehicle}>
     <VehiclePicture kind={offer.vehicleKind} width={width} />
     <View style={styles.corner}>
-      <PartnerMark partnerId={offer.partnerId} partnerName={offer.partnerName} />
+      <PartnerMark
+        partnerId={offer.partnerId}
+        partnerName={offer.partnerName}
+        size={width < 50 ? 19 : 22}
+      />
     </View>
   </View>
 );

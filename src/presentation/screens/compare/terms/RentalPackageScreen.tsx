@@ -10,7 +10,8 @@ import { Choice, ChoiceGrid } from './ChoiceGrid';
 export const RentalPackageScreen = ({ route }: RootScreenProps<'RentalPackage'>): ReactElement => {
   const { control, handleSubmit } = useForm<Trip>({ defaultValues: route.params.trip });
   const { field } = useController({ control, name: 'rentalPackage' });
-  const submit = handleSubmit(useOpenCompare());
+  const openCompare = useOpenCompare();
+  const submit = handleSubmit(trip => openCompare(trip));
   return (
     <Screen
       title="Choose a package"

@@ -2,6 +2,7 @@ import { getEndingText, type Ride } from '@kitna/core';
 import { useNavigation } from '@react-navigation/native';
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
+import { getSetAsidePartnerIds } from '../../../../modules/quotes';
 import { formatCharge, wasEndedByRider } from '../../../../modules/rides';
 import { HelpButton } from '../../../../shared/components/help/HelpButton';
 import { RideStops } from '../../../../shared/components/ride/RideStops';
@@ -50,7 +51,7 @@ const WaysOn = ({ ride, onDone }: EndingProps): ReactElement => {
       <Button
         variant={offeredFare ? 'ghost' : 'primary'}
         label="Try another partner"
-        onPress={compare}
+        onPress={() => openCompare(ride.trip, { setAsidePartnerIds: getSetAsidePartnerIds(ride) })}
       />
       {ride.endReason === 'link_expired' && (
         <Button variant="ghost" label={`Link ${partnerName} again`} onPress={relink} />

@@ -13,9 +13,11 @@ interface ChipProps extends Omit<TouchableProps, 'children' | 'style'> {
   icon?: string;
   /** Given, true or false, the chip is one of a set of choices. */
   selected?: boolean;
+  /** Takes a share of its row's free width in place of its padding. */
+  grows?: boolean;
 }
 
-export const Chip = ({ label, icon, selected, ...props }: ChipProps): ReactElement => {
+export const Chip = ({ label, icon, selected, grows, ...props }: ChipProps): ReactElement => {
   const { colors } = useTheme();
   const narrowScreen = useNarrowScreen();
   const colorStyle = selected
@@ -28,9 +30,16 @@ export const Chip = ({ label, icon, selected, ...props }: ChipProps): ReactEleme
       aria-checked={selected}
       aria-label={label}
       {...props}
-      style={styles.target}
+      style={[styles.target, grows && styles.growingTarget]}
     >
-      <View style={[styles.chip, narrowScreen && styles.narrowChip, colorStyle]}>
+      <View
+        style={[
+          styles.chip,
+          narrowScreen && styles.narrowChip,
+          grows && styles.growingChip,
+          colorStyle,
+        ]}
+      >
         {icon ? <Icon name={icon} size={13} color={label ? 'primary' : textColor} /> : null}
         {label ? (
           <Text variant="chip" color={textColor} numberOfLines={1}>
@@ -68,6 +77,8 @@ const styles = StyleSheet.create({
     borderRadius: radius.round,
   },
   narrowChip: { gap: 6, paddingHorizontal: space.sm },
+  growingTarget: { flexGrow: 1 },
+  growingChip: { paddingHorizontal: 2 },
   row: { flexGrow: 0, flexShrink: 0, marginHorizontal: -space.edge },
   rowContent: { gap: space.sm, paddingHorizontal: space.edge },
 });

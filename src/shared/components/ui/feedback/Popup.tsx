@@ -22,18 +22,18 @@ export const PopupHost = ({ children }: PropsWithChildren): ReactElement => {
   );
 };
 
-interface PopupProps extends NoticeProps {
+interface OverlayProps extends PropsWithChildren {
+  label: string;
   /** Android's back button, and VoiceOver's escape gesture. */
   onDismiss: () => void;
 }
 
 /**
- * Shows for as long as it is rendered. It is not a native modal, because iOS cannot open the
+ * A modal layer over a scrim. It is not a native modal, because iOS cannot open the
  * share sheet or a text while one of those is closing.
  */
-export const Popup = ({ onDismiss, ...notice }: PopupProps): ReactElement => {
+export const Overlay = ({ label, onDismiss, children }: OverlayProps): ReactElement => {
   const { colors } = useTheme();
-  const insets = useSafeAreaInsets();
 
   useEffect(() => {
     // KeyboardAvoidingView knows nothing of a keyboard that is already up.
@@ -51,20 +51,33 @@ export const Popup = ({ onDismiss, ...notice }: PopupProps): ReactElement => {
         role="dialog"
         aria-modal
         onAccessibilityEscape={() => onDismiss()}
-        aria-label={notice.title}
+        aria-label={label}
         style={[StyleSheet.absoluteFill, { backgroundColor: colors.scrim }]}
       >
-        <ScrollView
-          keyboardShouldPersistTaps="handled"
-          style={{ marginTop: insets.top, marginBottom: insets.bottom }}
-          contentContainerStyle={styles.centre}
-        >
-          <Layout style={[styles.card, { borderColor: colors.line }]}>
-            <Notice {...notice} />
-          </Layout>
-        </ScrollView>
+        {children}
       </KeyboardAvoidingView>
     </Portal>
+  );
+};
+
+type PopupProps = NoticeProps & Pick<OverlayProps, 'onDismiss'>;
+
+/** Shows for as long as it is rendered. */
+export const Popup = ({ onDismiss, ...notice }: PopupProps): ReactElement => {
+  const { colors } = useTheme();
+  const insets = useSafeAreaInsets();
+  return (
+    <Overlay label={notice.title} onDismiss={onDismiss}>
+      <ScrollView
+        keyboardShouldPersistTaps="handled"
+        style={{ marginTop: insets.top, marginBottom: insets.bottom }}
+        contentContainerStyle={styles.centre}
+      >
+        <Layout style={[styles.card, { borderColor: colors.line }]}>
+          <Notice {...notice} />
+        </Layout>
+      </ScrollView>
+    </Overlay>
   );
 };
 

@@ -1,0 +1,29 @@
+import { rankQuotes } from '@kitna/core';
+import { explainFirstRow, formatHireTerms } from '../../../src/modules/quotes/quoteText';
+
+const createQuote = ([fare, etaMin]) => ({ status: 'ok', fareMin: fare, fareMax: fare, etaMin });
+
+test.each([
+  ['bestValue', [364, 10], [380, 5], '5 min sooner for ₹16 more'],
+  ['bestValue', [364, 5], [380, 5], 'Lowest fare and soonest pickup'],
+  ['bestValue', [364, 6], [600, 5], 'Lowest fare'],
+  ['fastest', [364], [380, 5], 'Soonest pickup'],
+  ['fastest', [364], [380], 'Lowest fare, as none states a pickup time'],
+  ['cheapest', [364, 10], [380, 5], undefined],
+])('under %s, the first of %o and %o says %s', (order, first, second, expected) => {
+  const ranking = rankQuotes([first, second].map(createQuote), order);
+  expect(explainFirstRow(ranking, order)).toBe(expected);
+});
+
+test('Best value claims no time saved against a lowest fare with no ETA', () => {
+  const ranking = rankQuotes([[364], [380, 2], [500, 9]].map(createQuote), 'bestValue');
+  expect(explainFirstRow(ranking, 'bestValue')).toBe('Best balance of fare and pickup time');
+});
+
+test.each([
+  [{ includedKm: 150 }, '150 km included'],
+  [{ extraKmRate: 12 }, 'Extra ₹12/km'],
+  [{ tolls: 'extra' }, undefined],
+])('the hire terms of %o read %s', (details, expected) => {
+  expect(formatHireTerms(details)).toBe(expected);
+});
