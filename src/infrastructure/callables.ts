@@ -9,14 +9,19 @@ import { httpsCallable } from 'firebase/functions';
 import pTimeout from 'p-timeout';
 import { NotAppliedError, requireOnline } from './failures';
 import { getServices } from './services';
+import { getStoreOwnerId } from './stores';
 
 const CALL_TIMEOUT_MS = 30 * SECOND_MS;
 
 /** The SDK waits for this outside its `timeout`, and on a failure sends the call with no token. */
 export const waitForIdToken = async (): Promise<void> => {
   const { auth } = getServices();
+  const riderId = getStoreOwnerId();
   await auth.authStateReady();
   await auth.currentUser?.getIdToken();
+  // The SDK would send the call with the token of whoever is signed in now.
+  if (riderId && riderId !== getStoreOwnerId())
+    throw new Error('The rider signed out while the call was waiting for an ID token.');
 };
 
 /** What it throws is read with `getFailureReason` or `getErrorMessage`. */

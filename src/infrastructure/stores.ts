@@ -106,6 +106,8 @@ export const switchStoreOwner = async (riderId: string | null): Promise<void> =>
   await AsyncStorage.setItem(OWNER_KEY, riderId);
 };
 
+export const getStoreOwnerId = (): string | null => ownerId;
+
 /** Wraps `action` so that it does nothing once the current rider has signed out. */
 export const bindToStoreOwner = <Value>(
   action: (value: Value) => void,

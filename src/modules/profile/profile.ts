@@ -1,4 +1,5 @@
 import { isClockSynced } from '../../infrastructure/clock';
+import { NotAppliedError } from '../../infrastructure/failures';
 import { bindToStoreOwner } from '../../infrastructure/stores';
 import type { Unsubscribe } from '../../infrastructure/subscriptions';
 import type { Write } from '../../infrastructure/writes';
@@ -41,7 +42,7 @@ const deleteAccount = async (): Promise<string> => {
   try {
     await deleteUser();
   } catch (error) {
-    if (isStillSignedIn()) throw error;
+    if (isStillSignedIn() || error instanceof NotAppliedError) throw error;
     return UNCONFIRMED_DELETION_MESSAGE;
   }
   if (isStillSignedIn()) await signOut();

@@ -1,10 +1,10 @@
 import AsyncStorage from '@react-native-async-storage/async-storage';
 import { act, screen } from '@testing-library/react-native';
 import { signOut } from 'firebase/auth';
-import { go, startAt } from '../account/support';
+import { go, openFromMenu, startAt } from '../account/support';
 import { button } from '../booking/support';
-import { openBengaluru, press } from '../plan/support';
-import { renderApp, RIDER_ID } from '../support';
+import { holdNext, openBengaluru, press } from '../plan/support';
+import { backend, renderApp, RIDER_ID } from '../support';
 import { signedIn } from '../support/backend';
 
 describe('signing out while Firebase Auth is waiting for the network', () => {
@@ -42,4 +42,18 @@ describe('signing out while Firebase Auth is waiting for the network', () => {
     await go('Continue with Google');
     expect(button('Open menu')).toBeOnTheScreen();
   });
+});
+
+test('a call that is waiting for its ID token is not sent after a sign-out', async () => {
+  await openBengaluru();
+  const { services } = await renderApp();
+  await openFromMenu('Settings');
+  const resolveAuthState = holdNext(services.auth.authStateReady);
+  for (const name of ['Delete account', 'Delete everything', 'Hide', 'Sign out', 'Sign out'])
+    await press(name);
+
+  await resolveAuthState(undefined);
+
+  expect(backend.callable('deleteAccount')).not.toHaveBeenCalled();
+  expect(screen.queryByText(/Your account (is closed|has been deleted)/)).toBeNull();
 });
