@@ -14,14 +14,14 @@ import {
   type Trip,
 } from '@kitna/core';
 
-/** When the ride began or will begin; for one that never did, when it was called off. */
+/** Returns the ride's start time, or its end time if it ended without starting. */
 export const getListedTime = (ride: Ride): number => {
   const time = ride.startedAt ?? (ride.status === 'completed' ? undefined : ride.endedAt);
   return time ? Date.parse(time) : startOf(ride);
 };
 
 export interface DaySection {
-  /** The day, in words. */
+  /** The formatted day. */
   key: string;
   data: Ride[];
 }
@@ -73,6 +73,6 @@ export const getRideRowText = (ride: Ride, now: number): RideRowText => {
   };
 };
 
-/** The way back, which is one way and has its own time. A rental with no drop has none. */
+/** Returns the reverse trip without its schedule, or undefined for a rental with no drop. */
 export const getReturnTrip = (trip: Trip): Trip | undefined =>
   trip.drop && { ...withStopsSwapped(trip), scheduledAt: undefined, returnAt: undefined };

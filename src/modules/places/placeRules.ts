@@ -11,7 +11,7 @@ export const PLACE_KIND_NAMES: Record<PlaceKind, string> = {
   custom: 'Other',
 };
 
-export const PLACE_LIMIT_MESSAGE = `You can save ${MAX_SAVED_PLACES} places: Home, Work and ${CUSTOM_PLACE_IDS.length} others. Delete one to add another.`;
+export const PLACE_LIMIT_MESSAGE = `You can save ${MAX_SAVED_PLACES} places: Home, Work and ${CUSTOM_PLACE_IDS.length} others. Delete places to make room.`;
 
 export const comparePlaces = (a: SavedPlace, b: SavedPlace): number =>
   PLACE_KINDS.indexOf(a.kind) - PLACE_KINDS.indexOf(b.kind) || a.label.localeCompare(b.label);

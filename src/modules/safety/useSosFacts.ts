@@ -34,7 +34,7 @@ const usePhonePosition = (): TimedPosition | undefined => {
   return position;
 };
 
-/** The latest that the phone knows, with no waiting. A driver who leaves the ride is not forgotten. */
+/** Returns the latest stored facts. It keeps the driver of `initialRide` if the ride loses its own. */
 export const useSosFacts = (initialRide: Ride): TripFacts => {
   const ride = useRide(initialRide.id).ride ?? initialRide;
   return {

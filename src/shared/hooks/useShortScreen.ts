@@ -1,6 +1,6 @@
 import { useWindowDimensions } from 'react-native';
 
-const SHORT_SCREEN = 700;
+const MIN_REGULAR_HEIGHT = 700;
 
-/** On a small phone, decoration gives way to what the rider has to see. */
-export const useShortScreen = (): boolean => useWindowDimensions().height < SHORT_SCREEN;
+/** Returns true when the window is shorter than `MIN_REGULAR_HEIGHT` points. */
+export const useShortScreen = (): boolean => useWindowDimensions().height < MIN_REGULAR_HEIGHT;

@@ -15,6 +15,6 @@ export const BackButton = ({ floating }: HeaderButtonProps): ReactElement => {
 
 export const MenuButton = ({ floating }: HeaderButtonProps): ReactElement => {
   const navigation = useNavigation();
-  const open = (): void => navigation.dispatch(DrawerActions.openDrawer());
-  return <IconButton icon="bars" label="Open menu" floating={floating} onPress={open} />;
+  const openDrawer = (): void => navigation.dispatch(DrawerActions.openDrawer());
+  return <IconButton icon="bars" label="Open menu" floating={floating} onPress={openDrawer} />;
 };

@@ -6,17 +6,17 @@ import { DeleteContactButton } from './DeleteContactButton';
 
 export const ContactScreen = ({ route }: RootScreenProps<'Contact'>): ReactElement => {
   const { contact } = route.params;
-  const editing = useContactForm(contact);
-  const [deleted, setDeleted] = useState(false);
+  const contactForm = useContactForm(contact);
+  const [isDeleted, setIsDeleted] = useState(false);
   return (
     <PersonForm
-      {...editing}
+      {...contactForm}
       title={contact ? 'Edit contact' : 'Add a contact'}
       saveLabel="Save contact"
       phoneHint="Kitna never messages them. Texts go from your phone, when you send them."
-      deleted={deleted}
+      isDeleted={isDeleted}
       trailing={
-        contact && <DeleteContactButton contact={contact} onDeleted={() => setDeleted(true)} />
+        contact && <DeleteContactButton contact={contact} onDeleted={() => setIsDeleted(true)} />
       }
     />
   );

@@ -12,8 +12,8 @@ export const LinkPartnerScreen = ({
 }: RootScreenProps<'LinkPartner'>): ReactElement => {
   const { partnerId, partnerName, booking } = route.params;
   const { isRenewal, outcome } = useLinkAttempt(partnerId);
-  const [tries, setTries] = useState(0);
-  const startAgain = (): void => setTries(tries + 1);
+  const [attemptCount, setAttemptCount] = useState(0);
+  const restartConsent = (): void => setAttemptCount(attemptCount + 1);
 
   useEffect(() => {
     if (!outcome || !navigation.isFocused()) return;
@@ -26,23 +26,28 @@ export const LinkPartnerScreen = ({
     else navigation.goBack();
   }, [outcome, navigation, partnerName, booking]);
 
-  const why = isRenewal
+  const explanation = isRenewal
     ? `Your link with ${partnerName} has expired. Link it again to book.`
     : `${partnerName} takes bookings through your own account. Kitna never sees your password.`;
   return (
     <Screen
       title={`Link ${partnerName}`}
       leading={<IconButton icon="xmark" label="Cancel" onPress={navigation.goBack} />}
-      trailing={<IconButton icon="rotate-right" label="Start again" onPress={startAgain} />}
+      trailing={<IconButton icon="rotate-right" label="Start again" onPress={restartConsent} />}
     >
-      <View style={styles.why}>
-        <Banner icon="link" accent={isRenewal ? 'warning' : 'primary'} message={why} />
+      <View style={styles.explanation}>
+        <Banner icon="link" accent={isRenewal ? 'warning' : 'primary'} message={explanation} />
       </View>
-      <Consent key={tries} partnerId={partnerId} partnerName={partnerName} onRetry={startAgain} />
+      <Consent
+        key={attemptCount}
+        partnerId={partnerId}
+        partnerName={partnerName}
+        onRetry={restartConsent}
+      />
     </Screen>
   );
 };
 
 const styles = StyleSheet.create({
-  why: { paddingHorizontal: space.edge, paddingBottom: space.md },
+  explanation: { paddingHorizontal: space.edge, paddingBottom: space.md },
 });

@@ -11,7 +11,7 @@ export const ProfileScreen = (): ReactElement => {
   return (
     <PersonForm
       {...editing}
-      own
+      isOwnProfile
       title="Your profile"
       saveLabel="Save profile"
       phoneHint="Only the partner you book with gets it, so that your driver can reach you."

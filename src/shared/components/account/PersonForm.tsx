@@ -17,9 +17,9 @@ interface PersonFormProps<Fields extends Person> {
   saveLabel: string;
   phoneHint: string;
   /** The person is the rider, so the phone may fill the fields in. */
-  own?: boolean;
+  isOwnProfile?: boolean;
   /** The person has been deleted, which closes the screen. */
-  deleted?: boolean;
+  isDeleted?: boolean;
   trailing?: ReactNode;
   /** Above the fields. */
   children?: ReactNode;
@@ -31,18 +31,18 @@ export const PersonForm = <Fields extends Person>({
   save,
   saveLabel,
   phoneHint,
-  own,
-  deleted = false,
+  isOwnProfile,
+  isDeleted = false,
   children,
   ...header
 }: PersonFormProps<Fields>): ReactElement => {
   const { errors, isDirty, isSubmitting, isSubmitSuccessful } = useFormState({ control });
   const [name, phone] = ['name' as Path<Fields>, 'phone' as Path<Fields>];
-  const submit = (): void => void (isSubmitting || save());
+  const submitForm = (): void => void (isSubmitting || save());
   const footer = (
     <>
       <FieldError>{errors.root?.message}</FieldError>
-      <Button label={saveLabel} busy={isSubmitting} onPress={submit} />
+      <Button label={saveLabel} busy={isSubmitting} onPress={submitForm} />
     </>
   );
   return (
@@ -55,7 +55,7 @@ export const PersonForm = <Fields extends Person>({
         label="Name"
         autoCapitalize="words"
         autoCorrect={false}
-        autoComplete={own ? 'name' : 'off'}
+        autoComplete={isOwnProfile ? 'name' : 'off'}
         enterKeyHint="next"
         onSubmitEditing={() => setFocus(phone)}
       />
@@ -65,10 +65,13 @@ export const PersonForm = <Fields extends Person>({
         label="Mobile number"
         hint={phoneHint}
         keyboardType="phone-pad"
-        autoComplete={own ? 'tel' : 'off'}
-        onSubmitEditing={submit}
+        autoComplete={isOwnProfile ? 'tel' : 'off'}
+        onSubmitEditing={submitForm}
       />
-      <DiscardGuard isDirty={isDirty && !isSubmitting} isFinished={isSubmitSuccessful || deleted} />
+      <DiscardGuard
+        isDirty={isDirty && !isSubmitting}
+        isFinished={isSubmitSuccessful || isDeleted}
+      />
     </Screen>
   );
 };

@@ -9,36 +9,36 @@ import { Button, FormField, Popup } from '../ui';
 
 const resolver = zodResolver(z.object({ phone: mobileSchema }));
 
-type NeedsMobile = (phone: string) => void;
+type PhoneCallback = (phone: string) => void;
 
 interface MobileNumber {
-  /** Goes on at once if the rider's number is known, and else once they have given it. */
-  withMobile: (proceed: NeedsMobile) => void;
+  /** Calls `onPhone` with the stored number, or asks the rider for one first. */
+  withMobile: (onPhone: PhoneCallback) => void;
   mobilePopup: ReactNode;
 }
 
 /** The form outlives its popup, so closing that loses nothing typed. */
 export const useMobileNumber = (partnerName: string): MobileNumber => {
   const { control, handleSubmit } = useForm({ resolver, defaultValues: { phone: '' } });
-  const [given, setGiven] = useState<string>();
-  const [waiting, setWaiting] = useState<{ proceed: NeedsMobile }>();
-  const known = useUser()?.phone ?? given;
+  const [enteredPhone, setEnteredPhone] = useState<string>();
+  const [pendingRequest, setPendingRequest] = useState<{ onPhone: PhoneCallback }>();
+  const knownPhone = useUser()?.phone ?? enteredPhone;
 
-  const close = (): void => setWaiting(undefined);
-  const submit = (): void =>
+  const closePopup = (): void => setPendingRequest(undefined);
+  const submitPhone = (): void =>
     void handleSubmit(({ phone }) => {
       // The booking does not wait for this write.
       void runWrite(createProfileWrite({ phone }));
-      setGiven(phone);
-      close();
-      waiting?.proceed(phone);
+      setEnteredPhone(phone);
+      closePopup();
+      pendingRequest?.onPhone(phone);
     })();
 
   const popup: ReactElement = (
     <Popup
       title="Your mobile number"
       message={`${partnerName} needs it so that your driver can reach you.`}
-      onDismiss={close}
+      onDismiss={closePopup}
     >
       <FormField
         control={control}
@@ -48,14 +48,14 @@ export const useMobileNumber = (partnerName: string): MobileNumber => {
         keyboardType="phone-pad"
         autoComplete="tel"
         autoFocus
-        onSubmitEditing={submit}
+        onSubmitEditing={submitPhone}
       />
-      <Button label="Save and book" onPress={submit} />
-      <Button variant="ghost" label="Not now" onPress={close} />
+      <Button label="Save and book" onPress={submitPhone} />
+      <Button variant="ghost" label="Not now" onPress={closePopup} />
     </Popup>
   );
   return {
-    withMobile: proceed => (known ? proceed(known) : setWaiting({ proceed })),
-    mobilePopup: waiting && popup,
+    withMobile: onPhone => (knownPhone ? onPhone(knownPhone) : setPendingRequest({ onPhone })),
+    mobilePopup: pendingRequest && popup,
   };
 };

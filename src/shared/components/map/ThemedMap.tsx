@@ -4,7 +4,7 @@ import type { MapViewProps } from '../../../infrastructure/mapView';
 import { getServices } from '../../../infrastructure/services';
 import { useTheme } from '../../theme';
 
-/** A map that fails leaves a blank, and the rest of its screen working. */
+/** Renders nothing if the map throws, so that the rest of the screen still works. */
 export const ThemedMap = (props: Omit<MapViewProps, 'dark' | 'routeColor'>): ReactElement => {
   const { dark, colors } = useTheme();
   const { MapView } = getServices();

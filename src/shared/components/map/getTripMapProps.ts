@@ -7,7 +7,7 @@ interface TripMapProps {
   route?: Route;
 }
 
-/** The map props that show a trip whole. A rental may have only its pickup. */
+/** Returns the map props that show the whole trip. A rental may have only its pickup. */
 export const getTripMapProps = (ride: Pick<Ride, 'trip' | 'route'>): TripMapProps => {
   const markers = (['pickup', 'drop'] as const).flatMap(end => {
     const stop = ride.trip[end];

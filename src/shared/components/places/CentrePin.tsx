@@ -2,10 +2,10 @@ import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { floatingShadow, radius, space, useTheme } from '../../theme';
 
-const HEAD = 30;
-const SPOT = 6;
+const HEAD_SIZE = 30;
+const SPOT_SIZE = 6;
 
-/** Stands over a map, with its point on the map's centre. */
+/** Overlays a map, with its tip at the map's centre. */
 export const CentrePin = ({ lifted }: { lifted: boolean }): ReactElement => {
   const { colors } = useTheme();
   return (
@@ -33,12 +33,12 @@ const styles = StyleSheet.create({
     justifyContent: 'center',
     pointerEvents: 'none',
   },
-  spot: { width: SPOT, height: SPOT, alignItems: 'center', borderRadius: radius.round },
-  pin: { position: 'absolute', bottom: SPOT / 2, width: HEAD, alignItems: 'center' },
+  spot: { width: SPOT_SIZE, height: SPOT_SIZE, alignItems: 'center', borderRadius: radius.round },
+  pin: { position: 'absolute', bottom: SPOT_SIZE / 2, width: HEAD_SIZE, alignItems: 'center' },
   lifted: { transform: [{ translateY: -space.md }] },
   head: {
-    width: HEAD,
-    height: HEAD,
+    width: HEAD_SIZE,
+    height: HEAD_SIZE,
     borderWidth: 10,
     borderRadius: radius.round,
     boxShadow: floatingShadow,

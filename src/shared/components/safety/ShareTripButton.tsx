@@ -28,18 +28,18 @@ export const ShareTripButton = ({ ride, position, style }: ShareTripButtonProps)
   const [step, setStep] = useState<'linking' | 'choosing'>();
   const text = formatTripText({ ride, link, vehiclePosition: position });
 
-  const close = (): void => setStep(undefined);
-  const handOver = (opening: Promise<void>): void => {
-    close();
-    opening.catch(() => showToast('Sharing didn’t open. Try again.'));
+  const closePopup = (): void => setStep(undefined);
+  const handleShareRequest = (request: Promise<void>): void => {
+    closePopup();
+    request.catch(() => showToast('Sharing didn’t open. Try again.'));
   };
-  const begin = async (): Promise<void> => {
+  const startSharing = async (): Promise<void> => {
     setStep('linking');
-    const obtained = await obtainShareLink(ride.id);
+    const obtainedLink = await obtainShareLink(ride.id);
     // The rider may have gone on to SOS meanwhile, and nothing may cover that.
-    if (!navigation.isFocused()) return close();
-    if (!obtained || contacts.length > 0) return setStep('choosing');
-    handOver(shareText(formatTripText({ ride, link: obtained })));
+    if (!navigation.isFocused()) return closePopup();
+    if (!obtainedLink || contacts.length > 0) return setStep('choosing');
+    handleShareRequest(shareText(formatTripText({ ride, link: obtainedLink })));
   };
 
   return (
@@ -50,7 +50,7 @@ export const ShareTripButton = ({ ride, position, style }: ShareTripButtonProps)
         icon="share-nodes"
         label="Share trip"
         busy={step === 'linking'}
-        onPress={() => void begin()}
+        onPress={() => void startSharing()}
         style={style}
       />
       {step === 'choosing' && (
@@ -59,13 +59,13 @@ export const ShareTripButton = ({ ride, position, style }: ShareTripButtonProps)
           accent={link ? 'primary' : 'warning'}
           title="Share this trip"
           message={link ? WITH_LINK : WITHOUT_LINK}
-          onDismiss={close}
+          onDismiss={closePopup}
         >
           {contacts.length > 0 && (
             <>
               <Button
                 label="Text my contacts"
-                onPress={() => handOver(textContacts(contacts, text))}
+                onPress={() => handleShareRequest(textContacts(contacts, text))}
               />
               <Text variant="small" color="secondary" centred>
                 {formatContactNames(contacts)}
@@ -75,9 +75,9 @@ export const ShareTripButton = ({ ride, position, style }: ShareTripButtonProps)
           <Button
             variant="outline"
             label="Choose an app"
-            onPress={() => handOver(shareText(text))}
+            onPress={() => handleShareRequest(shareText(text))}
           />
-          <Button variant="ghost" label="Not now" onPress={close} />
+          <Button variant="ghost" label="Not now" onPress={closePopup} />
         </Popup>
       )}
     </>

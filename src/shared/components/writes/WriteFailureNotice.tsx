@@ -37,27 +37,31 @@ export const WriteFailureNotice = (): ReactElement | null => {
     dismissFailure(write.key);
   };
 
+  const accent = failure.status === 'failed' ? 'danger' : 'warning';
   const top = insets.top + size.touch + space.edge;
   return (
-    <Layout role="alert" style={[styles.card, { top, borderColor: colors.line }]}>
+    <Layout role="alert" style={[styles.card, { top, borderColor: colors[accent] }]}>
       <View style={styles.row}>
-        <Icon
-          name="circle-exclamation"
-          size={16}
-          color={failure.status === 'failed' ? 'danger' : 'warning'}
-        />
+        <Icon name="circle-exclamation" size={16} color={accent} />
         <Text variant="label" maxFontSizeMultiplier={1.3} style={styles.message}>
           {message}
         </Text>
       </View>
       <View style={styles.actions}>
-        <Button compact variant="ghost" label="Dismiss" onPress={dismissNotice} />
+        <Button
+          compact
+          variant="ghost"
+          label="Dismiss"
+          onPress={dismissNotice}
+          style={styles.action}
+        />
         {isRetryable(error) && (
           <Button
             compact
             label="Try again"
             busy={retriedFailure !== undefined}
             onPress={() => void retryWrite()}
+            style={styles.action}
           />
         )}
       </View>
@@ -78,5 +82,6 @@ const styles = StyleSheet.create({
   },
   row: { flexDirection: 'row', alignItems: 'center', gap: space.md },
   message: { flex: 1 },
-  actions: { flexDirection: 'row', flexWrap: 'wrap', justifyContent: 'flex-end', gap: space.sm },
+  actions: { flexDirection: 'row', flexWrap: 'wrap', gap: space.sm },
+  action: { flexGrow: 1 },
 });

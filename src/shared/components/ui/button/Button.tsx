@@ -6,25 +6,25 @@ import { Icon } from '../display/Icon';
 import { Text } from '../display/Text';
 import { Touchable, type TouchableProps } from './Touchable';
 
-interface Look {
-  ink: ColorName;
+interface VariantStyle {
+  textColor: ColorName;
   fill?: ColorName;
   outlined?: boolean;
 }
 
-const LOOKS = {
-  primary: { ink: 'onPrimary', fill: 'primary' },
-  outline: { ink: 'text', outlined: true },
-  ghost: { ink: 'primary' },
-  danger: { ink: 'white', fill: 'emergency' },
-  dangerOutline: { ink: 'danger', outlined: true },
-  dangerGhost: { ink: 'danger' },
-} satisfies Record<string, Look>;
+const VARIANT_STYLES = {
+  primary: { textColor: 'onPrimary', fill: 'primary' },
+  outline: { textColor: 'text', outlined: true },
+  ghost: { textColor: 'primary' },
+  danger: { textColor: 'white', fill: 'emergency' },
+  dangerOutline: { textColor: 'danger', outlined: true },
+  dangerGhost: { textColor: 'danger' },
+} satisfies Record<string, VariantStyle>;
 
 export interface ButtonProps extends Omit<TouchableProps, 'children'> {
   label: string;
   onPress: () => void;
-  variant?: keyof typeof LOOKS;
+  variant?: keyof typeof VARIANT_STYLES;
   icon?: string;
   iconColor?: ColorName;
   /** For rows of buttons and buttons inside other parts. */
@@ -46,10 +46,10 @@ export const Button = ({
   ...props
 }: ButtonProps): ReactElement => {
   const { colors } = useTheme();
-  const look: Look = LOOKS[variant];
-  const ink = disabled ? 'secondary' : look.ink;
-  const press = (): void => {
-    if (look.fill) void impactAsync(ImpactFeedbackStyle.Light);
+  const variantStyle: VariantStyle = VARIANT_STYLES[variant];
+  const textColor = disabled ? 'secondary' : variantStyle.textColor;
+  const handlePress = (): void => {
+    if (variantStyle.fill) void impactAsync(ImpactFeedbackStyle.Light);
     onPress();
   };
   return (
@@ -58,20 +58,25 @@ export const Button = ({
       aria-busy={busy}
       {...props}
       disabled={disabled || busy}
-      onPress={press}
+      onPress={handlePress}
       style={[
         styles.button,
         compact && styles.compact,
-        look.fill && { backgroundColor: colors[disabled ? 'line' : look.fill] },
-        look.outlined && { borderWidth: 1, borderColor: colors.line },
+        variantStyle.fill && { backgroundColor: colors[disabled ? 'line' : variantStyle.fill] },
+        variantStyle.outlined && { borderWidth: 1, borderColor: colors.line },
         style,
       ]}
     >
-      {busy ? <ActivityIndicator color={colors[ink]} aria-hidden /> : null}
+      {busy ? <ActivityIndicator color={colors[textColor]} aria-hidden /> : null}
       {icon && !busy ? (
-        <Icon name={icon} size={compact ? 13 : 18} color={iconColor ?? ink} />
+        <Icon name={icon} size={compact ? 13 : 18} color={iconColor ?? textColor} />
       ) : null}
-      <Text variant={compact ? 'smallStrong' : 'button'} color={ink} centred style={styles.label}>
+      <Text
+        variant={compact ? 'smallStrong' : 'button'}
+        color={textColor}
+        centred
+        style={styles.label}
+      >
         {label}
       </Text>
     </Touchable>

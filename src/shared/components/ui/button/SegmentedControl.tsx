@@ -7,7 +7,7 @@ import { Touchable } from './Touchable';
 
 interface SegmentedControlProps<Value extends string> {
   label: string;
-  /** Each choice and its words, in order. */
+  /** The label of each value, in display order. */
   options: Partial<Record<Value, string>>;
   value: Value;
   onChange: (value: Value) => void;

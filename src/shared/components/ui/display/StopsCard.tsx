@@ -8,7 +8,7 @@ import { Text } from './Text';
 
 interface StopLineProps extends TouchableProps {
   end: 'pickup' | 'drop';
-  /** The stop's words; `children` takes anything else, such as an input. */
+  /** The stop's title. Pass `children` instead for other content, such as an input. */
   text?: string;
   /** A second line under `text`, such as the address. */
   detail?: string;
@@ -75,7 +75,7 @@ export const StopsCard = ({ pickup, drop, trailing }: StopsCardProps): ReactElem
 );
 
 const INSET = 14;
-const MARK = 10;
+const MARK_SIZE = 10;
 
 const styles = StyleSheet.create({
   card: { flexDirection: 'row', alignItems: 'center', borderRadius: radius.control },
@@ -87,9 +87,9 @@ const styles = StyleSheet.create({
     minHeight: size.touch,
     paddingHorizontal: INSET,
   },
-  mark: { width: MARK, height: MARK },
+  mark: { width: MARK_SIZE, height: MARK_SIZE },
   text: { marginVertical: space.sm },
   stackedNote: { alignSelf: 'flex-start', marginBottom: space.sm },
-  divider: { height: 1, marginLeft: INSET + MARK + space.md, marginRight: INSET },
+  divider: { height: 1, marginLeft: INSET + MARK_SIZE + space.md, marginRight: INSET },
   trailing: { marginLeft: -INSET },
 });

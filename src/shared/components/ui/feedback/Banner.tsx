@@ -13,7 +13,7 @@ interface BannerProps {
   action?: { label: string; onPress: () => void };
 }
 
-/** A state that lasts, such as being offline. For a moment's news use `showToast`. */
+/** Shows a lasting state, such as being offline. For a transient message, use `showToast`. */
 export const Banner = ({
   icon,
   message,

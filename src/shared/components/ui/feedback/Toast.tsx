@@ -5,24 +5,24 @@ import { create } from 'zustand';
 import { floatingShadow, radius, size, space, useTheme } from '../../../theme';
 import { Text } from '../display/Text';
 
-const TOAST_MS = 5000;
+const TOAST_DURATION_MS = 5000;
 
-const useToast = create<{ toast?: { words: string } }>(() => ({}));
+const useToastStore = create<{ toast?: { message: string } }>(() => ({}));
 
-export const showToast = (words: string): void => {
-  useToast.setState({ toast: { words } });
-  AccessibilityInfo.announceForAccessibility(words);
+export const showToast = (message: string): void => {
+  useToastStore.setState({ toast: { message } });
+  AccessibilityInfo.announceForAccessibility(message);
 };
 
 /** Just under the header, where it covers neither the keyboard, the main button nor SOS. */
 export const ToastHost = (): ReactElement | null => {
-  const { toast } = useToast();
+  const { toast } = useToastStore();
   const { colors } = useTheme();
   const insets = useSafeAreaInsets();
 
   useEffect(() => {
     if (!toast) return;
-    const timer = setTimeout(() => useToast.setState({ toast: undefined }), TOAST_MS);
+    const timer = setTimeout(() => useToastStore.setState({ toast: undefined }), TOAST_DURATION_MS);
     return () => clearTimeout(timer);
   }, [toast]);
 
@@ -31,7 +31,7 @@ export const ToastHost = (): ReactElement | null => {
   return (
     <View role="alert" style={[styles.toast, { top, backgroundColor: colors.text }]}>
       <Text variant="label" color="background">
-        {toast.words}
+        {toast.message}
       </Text>
     </View>
   );

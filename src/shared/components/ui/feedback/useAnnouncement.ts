@@ -1,8 +1,8 @@
 import { useEffect } from 'react';
 import { AccessibilityInfo } from 'react-native';
 
-/** Has a screen reader say the words as they appear or change. Phones ignore `role="alert"`. */
-export const useAnnouncement = (words: string | undefined): void =>
+/** Announces `message` to a screen reader whenever it changes. Phones ignore `role="alert"`. */
+export const useAnnouncement = (message: string | undefined): void =>
   useEffect(() => {
-    if (words) AccessibilityInfo.announceForAccessibility(words);
-  }, [words]);
+    if (message) AccessibilityInfo.announceForAccessibility(message);
+  }, [message]);

@@ -6,13 +6,13 @@ import { BackHandler, Platform } from 'react-native';
  * wins, so it listens once: a render must not move it ahead of a popup that has opened over it.
  */
 export const useBackButton = (onPress: () => void): void => {
-  const press = useEffectEvent(onPress);
+  const handlePress = useEffectEvent(onPress);
   useEffect(() => {
     if (Platform.OS !== 'android') return;
-    const backButton = BackHandler.addEventListener('hardwareBackPress', () => {
-      press();
+    const subscription = BackHandler.addEventListener('hardwareBackPress', () => {
+      handlePress();
       return true;
     });
-    return () => backButton.remove();
+    return () => subscription.remove();
   }, []);
 };

@@ -16,7 +16,7 @@ export interface NoticeProps {
   vehicle?: VehicleKind;
   accent?: Accent;
   haloSize?: number;
-  /** The way on: buttons, and anything above them. */
+  /** The action buttons, and any content above them. */
   children?: ReactNode;
 }
 

@@ -9,13 +9,13 @@ import { Text } from '../display/Text';
 const MAX_TITLE_FONT_SCALE = 1.5;
 
 interface ScreenProps {
-  /** Words are centred; anything else fills the space between the two buttons. */
+  /** A string is centred. An element fills the space between the two buttons. */
   title?: ReactNode;
   leading?: ReactNode;
   trailing?: ReactNode;
   /** Pads and scrolls the content. Leave it off around a list, which scrolls itself. */
   scrolls?: boolean;
-  /** Stays within the thumb's reach, above the keyboard. */
+  /** Fixed to the bottom of the screen, above the keyboard. */
   footer?: ReactNode;
   children: ReactNode;
 }
