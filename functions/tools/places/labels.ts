@@ -36,7 +36,10 @@ function joinWords(words: string[]): Label {
 
 function getOwnLabels(row: PlaceRow, splitWords: SplitWords): Label[] {
   const codes = row.aliases.filter(alias => isCode(alias, row.kind));
-  const names = [row.name, ...row.aliases.filter(alias => !codes.includes(alias))].map(splitWords);
+  const names = [row.name, ...row.aliases.filter(alias => !codes.includes(alias))]
+    .map(splitWords)
+    // A post office named after an airport would be a second, less exact result for it.
+    .filter(words => !isArea(row) || words.at(-1) !== 'airport');
   const hasJoinedLabels = row.kind !== 'pincode' && (isArea(row) || isWellKnown(row));
   return removeDuplicates([
     ...names.map(words => words.filter(word => !FILLER_WORDS.has(word))),

@@ -41,7 +41,7 @@ test('three letters search near the pickup, and choosing the drop asks for fares
   expect(placeSearch().mock.calls).toEqual([[{ text: 'kor', near: INDIRANAGAR }]]);
   expect(screen.getByText('Kor')).toHaveStyle({ fontFamily: fonts.bold });
 
-  await press('Koramangala, Bengaluru, 4.5 km, approximate');
+  await press('Koramangala, Bengaluru, 4.5 km, Approx.');
   expect(comparedTrip()).toMatchObject({
     rideType: 'cab',
     pickup: INDIRANAGAR,

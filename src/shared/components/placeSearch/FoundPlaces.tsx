@@ -1,6 +1,7 @@
 import { countTerminalChoices, stopAt, type FoundPlace } from '@kitna/core';
 import type { ReactElement } from 'react';
-import { View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
+import { space } from '../../theme';
 import { getPlaceKindIcon } from '../places/placeIcons';
 import { SectionLabel } from '../ui';
 import { PlaceRow, type PlaceListProps } from './PlaceRow';
@@ -9,6 +10,12 @@ interface FoundPlacesProps extends PlaceListProps {
   places: FoundPlace[];
   isSearching: boolean;
 }
+
+const Heading = ({ text }: { text: string }): ReactElement => (
+  <View style={styles.heading}>
+    <SectionLabel>{text}</SectionLabel>
+  </View>
+);
 
 /** The results of a search. When they begin with an airport's terminals, it asks which one. */
 export const FoundPlaces = ({ places, isSearching, ...list }: FoundPlacesProps): ReactElement => {
@@ -25,12 +32,12 @@ export const FoundPlaces = ({ places, isSearching, ...list }: FoundPlacesProps):
   ));
   return (
     <View role="group" aria-label="Search results" aria-busy={isSearching}>
-      {terminalCount > 0 && <SectionLabel>Which terminal?</SectionLabel>}
+      {terminalCount > 0 && <Heading text="Which terminal?" />}
       {rows.slice(0, terminalCount)}
-      {terminalCount > 0 && terminalCount < rows.length && (
-        <SectionLabel>Other places</SectionLabel>
-      )}
+      {terminalCount > 0 && terminalCount < rows.length && <Heading text="Other places" />}
       {rows.slice(terminalCount)}
     </View>
   );
 };
+
+const styles = StyleSheet.create({ heading: { paddingTop: space.md } });

@@ -13,6 +13,8 @@ import { ListRow, Text } from '../ui';
 import { fonts } from '../../theme';
 import { useLargeText } from '../../hooks/useLargeText';
 
+const APPROXIMATE_MARK = 'Approx.';
+
 export interface PlaceListProps {
   typed: string;
   /** Where distances are measured from. */
@@ -34,7 +36,7 @@ export const PlaceRow = ({ stop, icon, typed, from, onChoose }: PlaceRowProps): 
     <ListRow
       divided
       icon={largeText ? undefined : icon}
-      aria-label={[title, detail, distance, stop.approx && 'approximate']
+      aria-label={[title, detail, distance, stop.approx && APPROXIMATE_MARK]
         .filter(Boolean)
         .join(', ')}
       title={splitByMatch(title, typed).map(({ text, matched }, index) => (
@@ -52,7 +54,7 @@ export const PlaceRow = ({ stop, icon, typed, from, onChoose }: PlaceRowProps): 
           ) : null}
           {stop.approx ? (
             <Text variant="caption" color="secondary" maxFontSizeMultiplier={1.3}>
-              Approx.
+              {APPROXIMATE_MARK}
             </Text>
           ) : null}
         </View>
