@@ -84,6 +84,7 @@ test('Help, and each state of a complaint', async ({ page, rider, captureScreen 
     await storeComplaint(rider.uid, fields);
     await captureScreen(`help-${stateName}`, expectedText);
   }
+  await db.doc(`users/${rider.uid}/complaints/complaint1`).delete();
   await storeRide(rider.uid, { ...RIDE, endedAt: toIso(Date.now() - 31 * DAY_MS) });
   await captureScreen('help-too-late', '30 days after a ride');
 });

@@ -20,7 +20,7 @@ export const getInitialDescription = (ride: Ride, category: ComplaintCategory): 
 export interface TimelineStep {
   state: 'done' | 'waiting' | 'attention';
   title: string;
-  detail?: string;
+  detail: string;
   /** The partner's own text. */
   message?: string;
 }
@@ -56,11 +56,9 @@ const getPendingStep = (complaint: Complaint, now: number): TimelineStep | undef
   const { status, partnerName, answerDueAt, updatedAt } = complaint;
   if (status === 'sending') {
     const isDelayed = now - Date.parse(updatedAt) > 2 * MINUTE_MS;
-    return {
-      state: isDelayed ? 'attention' : 'waiting',
-      title: isDelayed ? `We can’t reach ${partnerName} yet` : `Sending to ${partnerName}…`,
-      detail: 'We keep trying, even if you close Kitna',
-    };
+    return isDelayed
+      ? { state: 'attention', title: `We can’t reach ${partnerName} yet`, detail: 'We will keep trying' }
+      : { state: 'waiting', title: `Sending to ${partnerName}…`, detail: 'You need not wait here' };
   }
   if (!answerDueAt) return undefined;
   const detail = `Due: ${formatDayAndClock(answerDueAt, now)}`;

@@ -37,7 +37,7 @@ export const CategoryList = ({ ride, complaints, now }: CategoryListProps): Reac
   }
   if (takesComplaints === undefined) {
     if (!isOnline) return null;
-    if (!retry) return <SkeletonRows label="Loading help topics" count={6} rowHeight={57} />;
+    if (!retry) return <SkeletonRows label="Loading help topics" count={6} rowHeight={54} />;
     return (
       <Banner
         icon="circle-exclamation"

@@ -2,7 +2,6 @@ import {
   COMPLAINT_TITLES,
   MAX_COMPLAINT_LENGTH,
   MINUTE_MS,
-  mayBeInVehicle,
   type ComplaintCategory,
   type Ride,
 } from '@kitna/core';
@@ -13,7 +12,6 @@ import { useServerTime } from '../../../infrastructure/clock';
 import { useComplaintForm } from '../../../modules/complaints';
 import { useRide } from '../../../modules/rides';
 import { OfflineBanner } from '../../../shared/components/connection/OfflineBanner';
-import { SosButton } from '../../../shared/components/safety/SosButton';
 import { Banner, Button, FieldError, FormField, Screen, Text } from '../../../shared/components/ui';
 import { useShortScreen } from '../../../shared/hooks/useShortScreen';
 import { DiscardGuard } from '../../../shared/navigation/DiscardGuard';
@@ -21,6 +19,7 @@ import { BackButton } from '../../../shared/navigation/HeaderButtons';
 import type { RootNavigation, RootScreenProps } from '../../../shared/navigation/params';
 import { RideNotLoaded } from '../ride/RideNotLoaded';
 import { CATEGORY_CONTENT } from './categories';
+import { HeaderSos } from './HeaderSos';
 import { RideCard } from './RideCard';
 
 /** Shown only near the limit. The field has no `maxLength`, which would cut pasted text silently. */
@@ -56,7 +55,7 @@ const ComplaintForm = ({ ride, category }: ComplaintFormProps): ReactElement => 
       scrolls
       title={COMPLAINT_TITLES[category]}
       leading={<BackButton />}
-      trailing={mayBeInVehicle(ride, now) && <SosButton ride={ride} />}
+      trailing={<HeaderSos ride={ride} now={now} />}
       footer={
         <>
           <FieldError>{errors.root?.message}</FieldError>

@@ -1,16 +1,16 @@
-import { SECOND_MS, mayBeInVehicle } from '@kitna/core';
+import { SECOND_MS } from '@kitna/core';
 import type { ReactElement } from 'react';
 import { useServerTime } from '../../../infrastructure/clock';
 import { useComplaintsStatus, useRideComplaints } from '../../../modules/complaints';
 import { useRide } from '../../../modules/rides';
 import { OfflineBanner } from '../../../shared/components/connection/OfflineBanner';
-import { SosButton } from '../../../shared/components/safety/SosButton';
 import { Screen } from '../../../shared/components/ui';
 import { BackButton } from '../../../shared/navigation/HeaderButtons';
 import type { RootScreenProps } from '../../../shared/navigation/params';
 import { RideNotLoaded } from '../ride/RideNotLoaded';
 import { CategoryList } from './CategoryList';
 import { ComplaintCard } from './ComplaintCard';
+import { HeaderSos } from './HeaderSos';
 import { RideCard } from './RideCard';
 import { SupportContacts } from './SupportContacts';
 
@@ -29,7 +29,7 @@ export const HelpScreen = ({ navigation, route }: RootScreenProps<'Help'>): Reac
       scrolls
       title="Help with this ride"
       leading={<BackButton />}
-      trailing={mayBeInVehicle(ride, now) && <SosButton ride={ride} />}
+      trailing={<HeaderSos ride={ride} now={now} />}
     >
       <OfflineBanner consequence="Complaints need a connection." status={status} />
       <RideCard ride={ride} now={now} />

@@ -1,4 +1,4 @@
-import { formatDayAndClock, getDistinctStopTitles, type Ride } from '@kitna/core';
+import { formatDayAndClock, getDistinctStopTitles, isUnfinished, type Ride } from '@kitna/core';
 import { Layout } from '@ui-kitten/components';
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
@@ -7,41 +7,59 @@ import { PartnerVehicle } from '../../../shared/components/quote/PartnerMark';
 import { Text } from '../../../shared/components/ui';
 import { useLargeText } from '../../../shared/hooks/useLargeText';
 import { useNarrowScreen } from '../../../shared/hooks/useNarrowScreen';
-import { radius, space } from '../../../shared/theme';
+import { radius, space, useTheme } from '../../../shared/theme';
 
 /** The ride that Help is about, with the booking id that a support line asks for. */
 export const RideCard = ({ ride, now }: { ride: Ride; now: number }): ReactElement => {
+  const { colors } = useTheme();
   const isLargeText = useLargeText();
-  const stacksAmount = useNarrowScreen() || isLargeText;
+  const isNarrowScreen = useNarrowScreen();
   const { pickup, drop } = ride.trip;
   const { title, amount } = getRideRowText(ride, now);
-  const details = [formatDayAndClock(getListedTime(ride), now), ride.partnerRideId];
-  const amountText = amount ? <Text variant="strong">{amount}</Text> : null;
   return (
     <Layout level="2" style={styles.card}>
-      {!isLargeText && <PartnerVehicle offer={ride} />}
-      <View style={styles.textColumn}>
-        <Text variant="strong" numberOfLines={2}>
-          {drop ? getDistinctStopTitles(pickup, drop).join(' → ') : title}
-        </Text>
-        <Text variant="small" color="secondary" selectable>
-          {details.filter(Boolean).join(' · ')}
-        </Text>
-        {stacksAmount && amountText}
+      <View style={!isLargeText && styles.row}>
+        {!isLargeText && !isNarrowScreen && <PartnerVehicle offer={ride} />}
+        <View style={!isLargeText && styles.fill}>
+          <Text variant="strong" numberOfLines={2}>
+            {drop ? getDistinctStopTitles(pickup, drop).join(' → ') : title}
+          </Text>
+          <Text variant="small" color="secondary" numberOfLines={2}>
+            {formatDayAndClock(getListedTime(ride), now)} · {ride.partnerName}
+          </Text>
+        </View>
+        {amount && !isUnfinished(ride) ? <Text variant="strong">{amount}</Text> : null}
       </View>
-      {!stacksAmount && amountText}
+      {ride.partnerRideId ? (
+        <View style={[styles.bookingId, { borderColor: colors.line }]}>
+          <Text variant="caption" color="secondary">
+            Booking id
+          </Text>
+          <Text variant="captionStrong" selectable style={styles.shrink}>
+            {ride.partnerRideId}
+          </Text>
+        </View>
+      ) : null}
     </Layout>
   );
 };
 
 const styles = StyleSheet.create({
   card: {
-    flexDirection: 'row',
-    alignItems: 'center',
-    gap: space.md,
+    gap: space.sm,
     paddingHorizontal: space.lg,
     paddingVertical: space.md,
     borderRadius: radius.control,
   },
-  textColumn: { flex: 1 },
+  row: { flexDirection: 'row', alignItems: 'center', gap: space.md },
+  fill: { flex: 1 },
+  shrink: { flexShrink: 1 },
+  bookingId: {
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    justifyContent: 'space-between',
+    columnGap: space.sm,
+    paddingTop: space.sm,
+    borderTopWidth: 1,
+  },
 });
