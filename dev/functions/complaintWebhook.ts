@@ -19,7 +19,7 @@ export const createComplaintWebhook = (
   host: ComplaintHost,
   fetchReply: FetchReply,
 ): ReturnType<typeof createCallbackFunction> =>
-  createCallbackFunction([], async (request, response) => {
+  createCallbackFunction({}, async (request, response) => {
     const { data: complaint } = notificationSchema.safeParse(request.body);
     if (!complaint) return void response.sendStatus(400);
     const reply = await fetchReply(complaint, AbortSignal.timeout(PARTNER_TIMEOUT_MS));

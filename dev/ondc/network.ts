@@ -7,11 +7,13 @@ import {
   readSignature,
 } from '../../functions/src/partners/ondc/network/signing';
 import { bookingEvents } from '../partners/bookings';
+import { complaintEvents } from '../partners/complaints';
 import type { Action } from '../partners/protocol';
 import { callBack, pushChange } from './callbacks';
 import { BUYER_ID } from './config';
 import { findDeal, isAlertingDriversFor, logFor, openDeal, type Deal } from './deals';
 import { createNack, Failure } from './failures';
+import { pushIssueStatus } from './issueReplies';
 import { KEY_ID, publicKeyOf } from './keys';
 import { replies } from './replies';
 import { cancelSchema, envelopeSchema, searchSchema, type Context } from './requests';
@@ -141,6 +143,7 @@ export interface SellerActivity {
 }
 
 bookingEvents.on('change', pushChange);
+complaintEvents.on('reply', pushIssueStatus);
 
 /** ONDC in small: a registry, a gateway and the sellers, all signing and checking for real. */
 export const ondcNetwork = Router()

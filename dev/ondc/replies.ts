@@ -4,6 +4,7 @@ import { reportOn } from '../partners/rideReport';
 import { replyToConfirm, replyToInit, replyToSearch, replyToSelect } from './bookingReplies';
 import { getBehaviour, type Deal, type Reply } from './deals';
 import { createNack, simulateOrThrow } from './failures';
+import { replyToIssue, replyToIssueStatus } from './issueReplies';
 import { bookedOrder, getOrderId, gpsOf, softCancelledOrder } from './orders';
 import { aboutOrderSchema, cancelSchema, ratingSchema, type Context } from './requests';
 
@@ -87,4 +88,6 @@ export const replies: Record<Context['action'], Reply> = {
   track: replyToTrack,
   cancel: replyToCancel,
   rating: replyToRating,
+  issue: replyToIssue,
+  issue_status: replyToIssueStatus,
 };

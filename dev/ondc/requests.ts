@@ -7,7 +7,18 @@ const first = <Entry>(entry: z.ZodType<Entry>): z.ZodType<Entry> =>
 
 const contextSchema = z.looseObject({
   domain: z.literal('ONDC:TRV10'),
-  action: z.enum(['search', 'select', 'init', 'confirm', 'status', 'track', 'cancel', 'rating']),
+  action: z.enum([
+    'search',
+    'select',
+    'init',
+    'confirm',
+    'status',
+    'track',
+    'cancel',
+    'rating',
+    'issue',
+    'issue_status',
+  ]),
   version: z.string(),
   transaction_id: z.uuid(),
   message_id: z.uuid(),

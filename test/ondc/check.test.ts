@@ -4,6 +4,7 @@ import { tmpdir } from 'node:os';
 import path from 'node:path';
 import { expect, it } from 'vitest';
 import { catalogCallback, orderCallback, providerOf } from './fixtures';
+import { createRefundContent } from './issueFixtures';
 import { RULES_FILE } from './sent';
 
 const runCheck = (files: Record<string, object>) => {
@@ -75,4 +76,17 @@ it('fails on the rules that one of our messages breaks, and on those only', () =
   const { status, stderr } = runCheck({ [RULES_FILE]: { _TESTS_: { search } } });
   expect(stderr.match(/(?<=Our search: breaks )\w+/g)).toEqual(['HAS_PET', 'NO_END', 'SOUTH']);
   expect(status).toBe(1);
+});
+
+it('prints the refund in an IGM 1.0.0 callback', () => {
+  const context = { action: 'on_issue_status', version: '1.0.0' };
+  const { stdout } = runCheck({ 'a.json': { context, ...createRefundContent('issue1') } });
+  expect(JSON.parse(stdout)).toMatchObject({ issueId: 'issue1', reply: { refund: 65 } });
+});
+
+it('applies the rules for a closed issue to our two closes only', () => {
+  const rule = { _NAME_: 'HAS_PET', attr: '$.message.issue.pet', _RETURN_: 'attr are present' };
+  const issue = [{ _NAME_: 'ISSUE_VALIDATION_CLOSED', _RETURN_: [rule] }];
+  const { stderr } = runCheck({ [RULES_FILE]: { _TESTS_: { issue } } });
+  expect(stderr.match(/Our issue: breaks HAS_PET/g)).toHaveLength(2);
 });

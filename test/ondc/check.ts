@@ -2,6 +2,7 @@
 // Prints one JSON line for each callback under the directory. All else goes to standard error.
 import path from 'node:path';
 import { requireDirectoryArgument } from './directoryArgument';
+import { createIssueReadings } from './issues';
 import { listFiles, readRideCallbacks } from './logs';
 import { createReading } from './received';
 import { checkSentMessages, RULES_FILE, SCHEMA_FILE } from './sent';
@@ -15,7 +16,10 @@ const checkDirectory = (directory: string): string[] => {
     return file && path.join(directory, file);
   };
 
-  const readings = readRideCallbacks(directory).map(createReading);
+  const readings = [
+    ...readRideCallbacks(directory).map(createReading),
+    ...createIssueReadings(directory),
+  ];
   for (const reading of readings) console.log(JSON.stringify(reading));
   console.error(`Read ${readings.length} messages`);
 

@@ -51,9 +51,12 @@ const readCallback = (directory: string, file: string): LoggedCallback | undefin
   };
 };
 
-/** Returns the ride callbacks among the JSON files under `directory`, readable or not. */
-export const readRideCallbacks = (directory: string): LoggedCallback[] =>
+/** Returns the JSON files under `directory` whose action matches, readable or not. */
+export const readCallbacks = (directory: string, actionPattern: RegExp): LoggedCallback[] =>
   listFiles(directory)
     .filter(file => file.endsWith('.json'))
     .flatMap(file => readCallback(directory, file) ?? [])
-    .filter(({ action }) => RIDE_ACTION.test(action));
+    .filter(({ action }) => actionPattern.test(action));
+
+export const readRideCallbacks = (directory: string): LoggedCallback[] =>
+  readCallbacks(directory, RIDE_ACTION);

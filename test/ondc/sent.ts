@@ -24,6 +24,7 @@ import {
 } from '../../functions/src/partners/ondc/mapping/requests';
 import { VERSION } from '../../functions/src/partners/ondc/protocol';
 import { CONFIG, DRAFT, TRIP } from './fixtures';
+import { ISSUE_REQUESTS, selectIssueRules } from './issues';
 import { brokenRules, type Rule } from './rules';
 
 export const SCHEMA_FILE = `openapi-${VERSION}.yaml`;
@@ -56,6 +57,7 @@ const STANDARD_REQUESTS: Request[] = [
     createCancelRequest('order-1', 'CONFIRM_CANCEL', cause),
   ]),
   createRatingRequest('order-1', 4),
+  ...ISSUE_REQUESTS,
 ];
 
 /** Namma Yatri requires these forms, which ONDC's rules do not list. Only the schema applies. */
@@ -93,8 +95,13 @@ const schemaChecker = (file: string): Checker => {
 
 const rulesChecker = (file: string): Checker => {
   const rules = readYaml<{ _TESTS_: Partial<Record<string, Rule[]>> }>(file)._TESTS_;
-  return envelope =>
-    brokenRules(rules[envelope.context.action] ?? [], envelope).map(name => `breaks ${name}`);
+  return envelope => {
+    const { action } = envelope.context;
+    const actionRules = rules[action] ?? [];
+    const applicableRules =
+      action === 'issue' ? selectIssueRules(actionRules, envelope) : actionRules;
+    return brokenRules(applicableRules, envelope).map(name => `breaks ${name}`);
+  };
 };
 
 const checkRequests = (requests: Request[], check: Checker): string[] =>

@@ -54,6 +54,7 @@ it.each<[string, string[], string[], object]>([
   ['linkStates/rules-test', NOTHING, NOTHING, { partnerId: 'koel' }],
   ['ondcRequests/rules-test', NOTHING, NOTHING, { closesAt: 0 }],
   ['ondcRequests/rules-test/ondcAnswers/1', NOTHING, NOTHING, { answer: '{}' }],
+  ['ondcIssues/rules-test', NOTHING, NOTHING, { partnerId: 'shikra' }],
   ['ondcRides/rules-test', NOTHING, NOTHING, { rideId: 'ride1' }],
   ['anythingElse/rules-test', NOTHING, NOTHING, {}],
 ])(

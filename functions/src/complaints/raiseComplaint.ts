@@ -13,9 +13,10 @@ import { secretsOf, type Adapters } from '../partners/adapter';
 import { callable } from '../platform/callable';
 import { db, readDocument, requireUser, ridesOf } from '../platform/firestore';
 import { refusal } from '../platform/refusal';
+import { unpackState } from '../rides/adapterState';
+import { readRide } from '../rides/rideStore';
 import { getComplaintCollection, readComplaint, writeComplaintState } from './complaintStore';
 import { findRecipient } from './findRecipient';
-import { readBookingDetails } from './readBooking';
 import { MIN_SYNC_DELAY_MS, type ComplaintState } from './reduceComplaint';
 import { FIRST_ATTEMPT_TIMEOUT_MS, syncComplaint } from './syncComplaint';
 
@@ -66,15 +67,15 @@ const createComplaint = (
 /** Undefined, with nothing written, if a concurrent request has stored the same complaint. */
 const storeComplaint = async (complaint: Complaint): Promise<ComplaintState | undefined> => {
   const { id, userId, rideId } = complaint;
-  const booking = await readBookingDetails(userId, rideId);
+  const booking = (await readRide({ riderId: userId, rideId }))?.state.booking;
   return db().runTransaction(async transaction => {
-    const { name, phone = booking.phone } = await requireUser(transaction, userId);
+    const { name, phone = booking?.order.rider.phone } = await requireUser(transaction, userId);
     if (await readDocument(transaction, getComplaintCollection(userId).doc(id))) return undefined;
     const state: ComplaintState = {
       complaint,
       sync: {
         rider: { name, phone },
-        rideStateJson: JSON.stringify(booking.rideState),
+        rideStateJson: JSON.stringify(unpackState(booking?.state ?? {})),
         pendingAction: 'open',
         nextSyncAt: Date.now() + MIN_SYNC_DELAY_MS,
       },

@@ -3,6 +3,7 @@ import { FUNCTION_DEFAULTS } from '../platform/callable';
 
 /** A public HTTP function for an adapter's `endpoints`. `handleRequest` must verify the caller. */
 export const createCallbackFunction = (
-  secrets: HttpsOptions['secrets'],
+  options: HttpsOptions,
   handleRequest: (...parameters: Parameters<HttpsFunction>) => Promise<void>,
-): HttpsFunction => onRequest({ ...FUNCTION_DEFAULTS, invoker: 'public', secrets }, handleRequest);
+): HttpsFunction =>
+  onRequest({ ...FUNCTION_DEFAULTS, invoker: 'public', ...options }, handleRequest);

@@ -57,7 +57,11 @@ const getPendingStep = (complaint: Complaint, now: number): TimelineStep | undef
   if (status === 'sending') {
     const isDelayed = now - Date.parse(updatedAt) > 2 * MINUTE_MS;
     return isDelayed
-      ? { state: 'attention', title: `We can’t reach ${partnerName} yet`, detail: 'We will keep trying' }
+      ? {
+          state: 'attention',
+          title: `We can’t reach ${partnerName} yet`,
+          detail: 'We will keep trying',
+        }
       : { state: 'waiting', title: `Sending to ${partnerName}…`, detail: 'You need not wait here' };
   }
   if (!answerDueAt) return undefined;

@@ -1,5 +1,7 @@
 import { DAY_MS, toIso, type Ride } from '@kitna/core';
-import { expect, it } from 'vitest';
+import { readFileSync } from 'node:fs';
+import { join } from 'node:path';
+import { expect, it, vi } from 'vitest';
 import { MAX_COMPLAINTS_PER_RIDE } from '../../../functions/src/complaints/raiseComplaint';
 import { userDoc } from '../../../functions/src/platform/firestore';
 import { refusedFor } from '../support/callDirectly';
@@ -74,6 +76,23 @@ it('stores nothing once the account is being deleted', async () => {
   await userDoc(riderId).delete();
   await expect(raiseComplaint()).rejects.toMatchObject(refusedFor('account_missing'));
   expect(await readComplaints()).toEqual([]);
+});
+
+it('sends a complaint about a ride that release 1.1.0 stored', async () => {
+  const lines = readFileSync(join(__dirname, '../rides/fixtures/rides-1.1.0.jsonl'), 'utf8');
+  const { ride, booking, capturedAt } = JSON.parse(/^{"name":"completed",.*/m.exec(lines)![0]);
+  const { raiseComplaint, adapter, riderId } = await createHarness();
+  await userDoc(riderId)
+    .collection('rides')
+    .doc(ride.id)
+    .set({ ...ride, userId: riderId });
+  await userDoc(riderId).collection('bookings').doc(ride.id).set(booking);
+  vi.setSystemTime(capturedAt);
+  await raiseComplaint({ rideId: ride.id });
+  expect(adapter.send.mock.lastCall?.[0]).toMatchObject({
+    ride: { partnerRideId: ride.partnerRideId },
+    rider: { name: 'Asha Rao', phone: '9876543210' },
+  });
 });
 
 it('limits the complaints about one ride', async () => {

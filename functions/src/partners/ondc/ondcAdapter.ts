@@ -1,4 +1,6 @@
 import type { PartnerAdapter } from '../adapter';
+import { createIssueAdapter } from './complaints/issueAdapter';
+import { createIssueHandlers } from './complaints/issueHandlers';
 import { bookOrder } from './flows/booking';
 import { cancelOrder, getCancellationFee } from './flows/cancelling';
 import { followOrder } from './flows/following';
@@ -25,10 +27,12 @@ export const ondcAdapter = (
     cancellationFee: async call => getCancellationFee(createSession(network, call)),
     cancel: async (call, request) => cancelOrder(createSession(network, call), request),
     rate: async (call, rating) => rateOrder(createSession(network, call), rating),
+    complaints: createIssueAdapter(network),
     forgetRider: deleteRiderRecords,
-    endpoints: host => ({
-      [ADAPTER_NAME]: createEndpoint(network, createCallbackHandlers(host), secrets),
-    }),
+    endpoints: host => {
+      const handlers = { ...createCallbackHandlers(host), ...createIssueHandlers(host) };
+      return { [ADAPTER_NAME]: createEndpoint(network, handlers, secrets) };
+    },
     secrets,
   };
 };

@@ -8,7 +8,16 @@ export const DOMAIN = 'ONDC:TRV10';
 export const VERSION = '2.1.0';
 
 export type Action =
-  'search' | 'select' | 'init' | 'confirm' | 'status' | 'track' | 'cancel' | 'rating';
+  | 'search'
+  | 'select'
+  | 'init'
+  | 'confirm'
+  | 'status'
+  | 'track'
+  | 'cancel'
+  | 'rating'
+  | 'issue'
+  | 'issue_status';
 
 /** One search and the ride that may come of it. */
 export const transactionSchema = z.object({

@@ -40,7 +40,7 @@ const getPushTarget = ({ userId, rideId, partnerId }: Claim): PushTarget => ({
 });
 
 /** Returns false if no instance is waiting for this callback. */
-const deliverToWaitingRequest = async (address: Address, answer: Answer): Promise<boolean> =>
+export const deliverToWaitingRequest = async (address: Address, answer: Answer): Promise<boolean> =>
   isReply(address) && storeAnswer(getRequestKey(address), answer);
 
 const handleCatalog: CallbackHandler = async ({ address, payload }) => {

@@ -1,8 +1,8 @@
 import { basename } from 'node:path/posix';
-import { onRequest, type HttpsFunction, type Request } from 'firebase-functions/https';
+import type { HttpsFunction, Request } from 'firebase-functions/https';
 import * as logger from 'firebase-functions/logger';
-import { FUNCTION_DEFAULTS } from '../../../platform/callable';
 import type { PartnerAdapter } from '../../adapter';
+import { createCallbackFunction } from '../../callbackFunction';
 import { ERROR_CODES } from '../protocol';
 import { answerChallenge, siteVerificationPage } from './joining';
 import type { Network } from './network';
@@ -17,8 +17,6 @@ export type CallbackHandler = (callback: VerifiedCallback) => Promise<void>;
 export type CallbackHandlers = Record<string, CallbackHandler>;
 
 const ENDPOINT_OPTIONS = {
-  ...FUNCTION_DEFAULTS,
-  invoker: 'public',
   // A cold start would use up much of a search's 8 s. One instance stays warm, and it accepts a
   // burst of callbacks without waiting for a second instance to start.
   minInstances: 1,
@@ -64,7 +62,7 @@ export const createEndpoint = (
   handlers: CallbackHandlers,
   secrets: PartnerAdapter['secrets'],
 ): HttpsFunction =>
-  onRequest({ ...ENDPOINT_OPTIONS, secrets }, async (request, response) => {
+  createCallbackFunction({ ...ENDPOINT_OPTIONS, secrets }, async (request, response) => {
     try {
       response.send(await handleRequest(network, handlers, request));
     } catch (error) {
