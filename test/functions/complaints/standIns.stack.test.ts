@@ -40,10 +40,10 @@ const raiseComplaint = async (partnerId: string, behaviour: Behaviour = {}) => {
   return { uid, call, complaintId, waitForStatus, syncNow };
 };
 
-describe.concurrent.each([
+describe.each([
   ['a direct partner', 'neem'],
   ['the strict ONDC seller', 'gharial'],
-])('with %s', { timeout: 180_000 }, (_name, partnerId) => {
+])('with %s', (_name, partnerId) => {
   it('a pushed refund reaches the complaint', async () => {
     const { uid, waitForStatus } = await raiseComplaint(partnerId);
     await waitForStatus('sent');

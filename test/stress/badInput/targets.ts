@@ -2,6 +2,7 @@ import { randomUUID } from 'node:crypto';
 import { DAY_MS, toIso, type CallableName, type Trip } from '@kitna/core';
 import { SHIKRA } from '../../../dev/ondc/sellers';
 import { createClaim } from '../../../functions/src/partners/ondc/storage/claims';
+import { storeOpenIssue } from '../../functions/complaints/storeOpenIssue';
 import {
   createCallback,
   createSignedRequest,
@@ -18,6 +19,7 @@ import {
   stopsWith,
   tagGroup,
 } from '../../ondc/fixtures';
+import { createRefundContent } from '../../ondc/issueFixtures';
 import { createComplaintRequest } from '../../support/complaints';
 import { createCallRequest, type HttpRequest } from '../../support/httpClient';
 import { answerConsent } from '../../support/partners';
@@ -115,6 +117,12 @@ const createRideCallbackTarget = (action: string, content: object): Target =>
     return createCallback(SHIKRA, transactionId, content, { action });
   });
 
+const createIssueCallbackTarget = (action: string): Target =>
+  createCallbackTarget(action, async ({ uid }) => {
+    const { issueId, transactionId } = await storeOpenIssue(uid, SHIKRA);
+    return createCallback(SHIKRA, transactionId, createRefundContent(issueId), { action });
+  });
+
 const ASSIGNED_ORDER = orderCallback('RIDE_ASSIGNED', {
   ...DRIVER,
   stops: stopsWith('4821'),
@@ -177,6 +185,8 @@ export const TARGETS: Target[] = [
   createRideCallbackTarget('on_status', ASSIGNED_ORDER),
   createRideCallbackTarget('on_cancel', CANCELLED_ORDER),
   createRideCallbackTarget('on_track', TRACKING),
+  markSingleUse(createIssueCallbackTarget('on_issue')),
+  markSingleUse(createIssueCallbackTarget('on_issue_status')),
   createCallbackTarget('on_subscribe', () => ({
     subscriber_id: CONFIG.subscriberId,
     challenge: 'AAAA',
