@@ -1,22 +1,14 @@
-import '../support/logEntries';
+import { deleteRiders } from './privateProject';
 import { toIso, type CallableName, type Replies, type RideUpdate } from '@kitna/core';
-import { initializeApp } from 'firebase-admin/app';
 import { randomUUID } from 'node:crypto';
 import { beforeAll } from 'vitest';
-import { adminOptions } from '../../../dev/functions/adminOptions';
-import { adminEnvironment } from '../../../dev/stack/environment';
 import { createFunctions } from '../../../functions/src/createFunctions';
 import { db, ridePositionsOf, ridesOf, userDoc } from '../../../functions/src/platform/firestore';
 import { findUnsettledReason } from '../../../functions/src/rides/unsettledRide';
-import { testStack } from '../../support/address';
 import { callDirectly } from '../support/callDirectly';
 import { COMMUTE, aCity, aPartner, anOffer } from '../support/samples';
 import { createManualTime } from './manualTime';
 import { scriptedPartner } from './scriptedPartner';
-
-// A project of this file's own, out of reach of the stack's sweep and its real clock.
-Object.assign(process.env, adminEnvironment(testStack));
-initializeApp(adminOptions(`demo-rides-${randomUUID().slice(0, 8)}`));
 
 /** 09:00 IST. */
 export const MORNING = Date.parse('2027-03-10T03:30:00Z');
@@ -41,8 +33,7 @@ export const startWorld = async () => {
   const partner = scriptedPartner();
   const time = createManualTime(MORNING, task => callDirectly(functions.followRide, task));
   const functions = createFunctions({ adapters: { scripted: partner.adapter }, scheduler: time });
-  // A new writer, because the shared one stalls when the clock goes back.
-  await db().recursiveDelete(db().collection('users'), db().bulkWriter());
+  await deleteRiders();
 
   const addRider = async (riderId: string = randomUUID()) => {
     await userDoc(riderId).set({ authId: riderId, name: 'Asha Rao', createdAt: toIso(MORNING) });
