@@ -2,6 +2,7 @@ import { EventEmitter } from 'node:events';
 import {
   isCancellable,
   isUnfinished,
+  MINUTE_MS,
   SECOND_MS,
   type Offer,
   type RideStatus,
@@ -42,6 +43,8 @@ const STAGES: Partial<Record<RideStatus, { lastsMs: number; next: RideStatus }>>
   arriving: { lastsMs: 25 * SECOND_MS, next: 'on_trip' },
   on_trip: { lastsMs: 65 * SECOND_MS, next: 'completed' },
 };
+
+const DEFAULT_RIDE_MS = Object.values(STAGES).reduce((sum, { lastsMs }) => sum + lastsMs, 0);
 
 const bookings = new Map<string, Booking>();
 
@@ -118,8 +121,11 @@ export const waitsForItsTime = ({ status, trip }: Booking): boolean =>
   Date.parse(trip.scheduledAt) > Date.now();
 
 /** How much of its present status the booking has been through, from 0 to 1. */
-export const stageProgress = ({ status, since }: Booking): number =>
-  Math.min(1, (Date.now() - since) / (STAGES[status]?.lastsMs ?? Infinity));
+export const stageProgress = ({ status, since, riderId, partnerId }: Booking): number => {
+  const { rideMinutes } = behaviourOf(riderId, partnerId);
+  const timeScale = rideMinutes ? (rideMinutes * MINUTE_MS) / DEFAULT_RIDE_MS : 1;
+  return Math.min(1, (Date.now() - since) / ((STAGES[status]?.lastsMs ?? Infinity) * timeScale));
+};
 
 /** Moves on every ride that plays by itself and has spent long enough in its status. */
 export const playBookings = (): void => {

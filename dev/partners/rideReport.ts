@@ -6,6 +6,7 @@ import { chance, wholeBetween } from './chance';
 import { getKmPerHour, roadKmOf } from './pricing';
 import { driverFor } from './drivers';
 import { createFinalBill } from './finalBill';
+import { behaviourOf } from './scenarios';
 import { pointAway, positionOn, streetsBetween, type Path } from './streets';
 
 const APPROACH_METRES = 1200;
@@ -60,10 +61,10 @@ export const reportOn = (booking: Booking): RideUpdate => {
     route,
     reportedAt: toIso(Date.now()),
   };
-  if (status === 'searching' || status === 'cancelled') return report;
-  return {
-    ...report,
-    ...driverFor(rideId, offer.vehicleKind, driversDropped),
-    ...stageNews(booking),
-  };
+  if (status === 'cancelled') return report;
+
+  const { driver, otp } = driverFor(rideId, offer.vehicleKind, driversDropped);
+  const { otpBeforeDriver } = behaviourOf(booking.riderId, booking.partnerId);
+  if (status === 'searching') return otpBeforeDriver ? { ...report, otp } : report;
+  return { ...report, driver, otp: otpBeforeDriver ? undefined : otp, ...stageNews(booking) };
 };

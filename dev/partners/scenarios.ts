@@ -13,6 +13,10 @@ const behaviourSchema = z
     /** Multiplies the fare at the moment of booking, after every earlier price check. */
     confirmPriceFactor: z.number().positive(),
     driver: z.enum(['auto', 'manual', 'never']),
+    /** How long a ride takes from booking to completion when the driver is `auto`. */
+    rideMinutes: z.number().positive(),
+    /** A driver's OTP is stated while the partner searches, and never with the driver. */
+    otpBeforeDriver: z.boolean(),
     /** Passed through unchecked, so that tests can send bad ones. */
     quotes: z.array(z.unknown()),
     /** Null: the partner will not say. */

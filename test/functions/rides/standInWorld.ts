@@ -1,5 +1,15 @@
 import { deleteRiders } from './privateProject';
-import { DAY_MS, HOUR_MS, POLL_INTERVAL_MS, SECOND_MS, toIso, type CallableName, type Replies, type Ride, type Trip } from '@kitna/core';
+import {
+  DAY_MS,
+  HOUR_MS,
+  POLL_INTERVAL_MS,
+  SECOND_MS,
+  toIso,
+  type CallableName,
+  type Replies,
+  type Ride,
+  type Trip,
+} from '@kitna/core';
 import express, { raw, type RequestHandler } from 'express';
 import { randomUUID } from 'node:crypto';
 import { once } from 'node:events';
@@ -28,11 +38,20 @@ export const PARTNERS = [
 ] as const;
 
 let functions: Record<string, unknown> = {};
+let callbackCount = 0;
 let startTime = Date.parse('2027-03-10T03:30:00Z');
 
 const callbackApp = express()
-  .use(raw({ type: '*/*', verify: (request, _response, rawBody) => Object.assign(request, { rawBody }) }))
-  .use((...args) => (functions.ondc as RequestHandler)(...args));
+  .use(
+    raw({
+      type: '*/*',
+      verify: (request, _response, rawBody) => Object.assign(request, { rawBody }),
+    }),
+  )
+  .use((...args) => {
+    callbackCount += 1;
+    return (functions.ondc as RequestHandler)(...args);
+  });
 
 beforeAll(async () => {
   const server = createServer().listen(0, '127.0.0.1');
@@ -46,7 +65,9 @@ beforeAll(async () => {
   );
 
   const enabledPartnerIds: string[] = PARTNERS.map(([, partnerId]) => partnerId);
-  await db().doc('cities/bengaluru').set(aCity({ enabledPartnerIds, stdCode: '080' }));
+  await db()
+    .doc('cities/bengaluru')
+    .set(aCity({ enabledPartnerIds, stdCode: '080' }));
   for (const partner of seedPartners().filter(({ id }) => enabledPartnerIds.includes(id)))
     await db().doc(`partners/${partner.id}`).set(partner);
   return () => once(server.close(), 'close');
@@ -55,17 +76,23 @@ beforeAll(async () => {
 /** Lets `signal` abort a booking call whose reply the stand-in is withholding. */
 const addBookingSignal = (adapter: PartnerAdapter, signal: AbortSignal): PartnerAdapter => ({
   ...adapter,
-  book: (call, order) => adapter.book({ ...call, signal: AbortSignal.any([call.signal, signal]) }, order),
+  book: (call, order) =>
+    adapter.book({ ...call, signal: AbortSignal.any([call.signal, signal]) }, order),
 });
 
 /** The real functions, adapters and stand-ins in this process, on a clock that the test moves. */
 export const startStandInWorld = async (partnerId: string, behaviour: Behaviour = {}) => {
+  // Caches that outlive a test must not see the clock go back.
   startTime += 3 * DAY_MS;
+  callbackCount = 0;
   const time = createManualTime(startTime, task => callDirectly(functions.followRide, task));
   const testEnd = new AbortController();
   onTestFinished(() => testEnd.abort());
   const adapters = {
-    [STAND_IN_ADAPTER]: addBookingSignal(standInAdapter(process.env.KITNA_PARTNERS_URL), testEnd.signal),
+    [STAND_IN_ADAPTER]: addBookingSignal(
+      standInAdapter(process.env.KITNA_PARTNERS_URL),
+      testEnd.signal,
+    ),
     ondc: addBookingSignal(ondcAdapter(standInOndcConfig(process.env)), testEnd.signal),
   };
   functions = createFunctions({ adapters, scheduler: time });
@@ -73,7 +100,8 @@ export const startStandInWorld = async (partnerId: string, behaviour: Behaviour 
   const riderId = randomUUID();
   await deleteRiders();
   await userDoc(riderId).set({ authId: riderId, name: 'Asha Rao', createdAt: toIso(startTime) });
-  const setBehaviour = (fields: Behaviour) => setScenario(riderId, { all: { driver: 'manual', delayMs: 0, ...fields } });
+  const setBehaviour = (fields: Behaviour) =>
+    setScenario(riderId, { all: { driver: 'manual', delayMs: 0, ...fields } });
   setBehaviour(behaviour);
 
   let rideId = '';
@@ -115,11 +143,24 @@ export const startStandInWorld = async (partnerId: string, behaviour: Behaviour 
       await waitForRide({ status: getPartnerBooking().status });
     }
   };
-  const renderSharedPage = async () => String(tripView(await readRide(), undefined, Date.now()).body);
+  const renderSharedPage = async () =>
+    String(tripView(await readRide(), undefined, Date.now()).body);
   const sweep = () => callDirectly(functions.sweepRides, {});
 
   return {
-    ...time, riderId, functions, call, setBehaviour, requestRide, bookRide, bookWithoutReply, readRide, waitForRide,
-    getPartnerBooking, moveBooking, advanceTo, renderSharedPage, sweep,
+    ...time,
+    getCallbackCount: () => callbackCount,
+    call,
+    setBehaviour,
+    requestRide,
+    bookRide,
+    bookWithoutReply,
+    readRide,
+    waitForRide,
+    getPartnerBooking,
+    moveBooking,
+    advanceTo,
+    renderSharedPage,
+    sweep,
   };
 };

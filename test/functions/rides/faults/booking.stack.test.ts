@@ -1,5 +1,13 @@
 import { PARTNERS, startStandInWorld } from '../standInWorld';
-import { HOUR_MS, MINUTE_MS, getEndingText, getRidePhase, getStaleSince, toIso, type Trip } from '@kitna/core';
+import {
+  HOUR_MS,
+  MINUTE_MS,
+  getEndingText,
+  getRidePhase,
+  getStaleSince,
+  toIso,
+  type Trip,
+} from '@kitna/core';
 import { describe, expect, it } from 'vitest';
 import { refusedFor } from '../../support/callDirectly';
 import { COMMUTE, northOf } from '../../support/samples';
@@ -49,7 +57,9 @@ describe.each(PARTNERS)('booking with %s', (_description, partnerId) => {
 
       await world.requestRide();
 
-      expect(getEndingText(await world.readRide()).message).toContain('could not send your booking');
+      expect(getEndingText(await world.readRide()).message).toContain(
+        'could not send your booking',
+      );
       expect(world.getPartnerBooking()).toBeUndefined();
     });
 
@@ -95,7 +105,9 @@ it('refuses a trip 2 hours after one from Bengaluru to Hyderabad', async () => {
   const world = await startStandInWorld('neem');
   await world.bookRide(createOutstationTrip(5));
 
-  await expect(world.requestRide(createOutstationTrip(7))).rejects.toMatchObject(refusedFor('ride_overlaps'));
+  await expect(world.requestRide(createOutstationTrip(7))).rejects.toMatchObject(
+    refusedFor('ride_overlaps'),
+  );
 });
 
 it('keeps a scheduled trip whose partner is silent past its start', async () => {

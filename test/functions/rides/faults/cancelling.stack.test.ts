@@ -125,7 +125,9 @@ describe.each(PARTNERS)('cancelling with %s', (_description, partnerId) => {
       const world = await startStandInWorld(partnerId, { failCancel: true });
       await world.bookRide();
       await world.advanceTo('assigned');
-      await expect(world.call('cancelRide')).rejects.toMatchObject(refusedFor('partner_unavailable'));
+      await expect(world.call('cancelRide')).rejects.toMatchObject(
+        refusedFor('partner_unavailable'),
+      );
       return world;
     };
 
@@ -163,7 +165,9 @@ describe.each(PARTNERS)('cancelling with %s', (_description, partnerId) => {
       const world = await startStandInWorld(partnerId);
       await world.bookRide();
       world.setBehaviour({ silent: true });
-      expect(await world.call('cancelRide', { acceptsUnknownFee: true })).toEqual({ outcome: 'cancelling' });
+      expect(await world.call('cancelRide', { acceptsUnknownFee: true })).toEqual({
+        outcome: 'cancelling',
+      });
       world.setBehaviour({});
       return world;
     };

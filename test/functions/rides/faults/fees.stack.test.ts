@@ -33,7 +33,10 @@ describe.each(PARTNERS)('fees and fares with %s', (_description, partnerId) => {
       await world.call('keepRide');
 
       const { noDriverFee, driverDeadline } = await world.readRide();
-      expect([noDriverFee, driverDeadline]).toEqual([undefined, toIso(Date.now() + DRIVER_SEARCH_MS)]);
+      expect([noDriverFee, driverDeadline]).toEqual([
+        undefined,
+        toIso(Date.now() + DRIVER_SEARCH_MS),
+      ]);
     });
 
     it('cancels if the rider accepts the fee', async () => {
@@ -53,20 +56,23 @@ describe.each(PARTNERS)('fees and fares with %s', (_description, partnerId) => {
     });
   });
 
-  it.each([0, 40])('keeps a driver assigned at 176 s during a 10 s outage, with a fee of %i', async cancelFee => {
-    const world = await startStandInWorld(partnerId, { cancelFee });
-    await world.bookRide();
-    await world.jump(175_000);
+  it.each([0, 40])(
+    'keeps a driver assigned at 176 s during a 10 s outage, with a fee of %i',
+    async cancelFee => {
+      const world = await startStandInWorld(partnerId, { cancelFee });
+      await world.bookRide();
+      await world.jump(175_000);
 
-    world.setBehaviour({ cancelFee, silent: true });
-    await world.moveBooking(advanceBooking);
-    await world.pass(5000);
-    world.setBehaviour({ cancelFee });
-    await world.pass(5000);
+      world.setBehaviour({ cancelFee, silent: true });
+      await world.moveBooking(advanceBooking);
+      await world.pass(5000);
+      world.setBehaviour({ cancelFee });
+      await world.pass(5000);
 
-    expect((await world.readRide()).status).toBe('assigned');
-    expect(world.getPartnerBooking().status).toBe('assigned');
-  });
+      expect((await world.readRide()).status).toBe('assigned');
+      expect(world.getPartnerBooking().status).toBe('assigned');
+    },
+  );
 
   describe('when the confirmation has a higher fare', () => {
     it('cancels a free booking and offers the new fare', async () => {
@@ -74,7 +80,10 @@ describe.each(PARTNERS)('fees and fares with %s', (_description, partnerId) => {
 
       await world.bookRide();
 
-      expect(await world.readRide()).toMatchObject({ endReason: 'price_changed', offeredFare: expect.any(Object) });
+      expect(await world.readRide()).toMatchObject({
+        endReason: 'price_changed',
+        offeredFare: expect.any(Object),
+      });
       expect(world.getPartnerBooking().status).toBe('cancelled');
     });
 
@@ -84,7 +93,10 @@ describe.each(PARTNERS)('fees and fares with %s', (_description, partnerId) => {
       await world.bookRide();
       await world.pass(10_000);
 
-      expect(await world.readRide()).toMatchObject({ status: 'searching', offeredFare: expect.any(Object) });
+      expect(await world.readRide()).toMatchObject({
+        status: 'searching',
+        offeredFare: expect.any(Object),
+      });
       expect(world.getPartnerBooking().status).toBe('searching');
     });
   });

@@ -1,5 +1,13 @@
 import { PARTNERS, startStandInWorld } from '../standInWorld';
-import { HOUR_MS, MINUTE_MS, getRideHeadline, getStageIndex, getStaleSince, isClosable, mayBeInVehicle } from '@kitna/core';
+import {
+  HOUR_MS,
+  MINUTE_MS,
+  getRideHeadline,
+  getStageIndex,
+  getStaleSince,
+  isClosable,
+  mayBeInVehicle,
+} from '@kitna/core';
 import { describe, expect, it } from 'vitest';
 import { advanceBooking, cancelBooking, dropDriver } from '../../../../dev/partners/bookings';
 import { driverFor } from '../../../../dev/partners/drivers';
@@ -21,7 +29,10 @@ describe.each(PARTNERS)('tracking with %s', (_description, partnerId) => {
       const ride = await (await startSilentTrip()).readRide();
 
       expect(ride.status).toBe('arriving');
-      expect([mayBeInVehicle(ride, Date.now()), isClosable(ride, Date.now())]).toEqual([true, true]);
+      expect([mayBeInVehicle(ride, Date.now()), isClosable(ride, Date.now())]).toEqual([
+        true,
+        true,
+      ]);
     });
 
     it('says so on the shared page', async () => {
