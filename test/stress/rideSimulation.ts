@@ -1,6 +1,7 @@
 import { setTimeout as sleep } from 'node:timers/promises';
-import { SECOND_MS, isUnfinished, type Ride } from '@kitna/core';
+import { SECOND_MS, isUnfinished, mayBeInVehicle, type CallableName, type Ride } from '@kitna/core';
 import { chance, pick, wholeBetween } from '../../dev/partners/chance';
+import type { BookingView } from '../../dev/partners/controlRoutes';
 import { RIDE_TASK_FUNCTION } from '../../functions/src/rides/scheduler';
 import { createBookingRequest } from '../functions/support/bookingRequest';
 import { db } from '../support/admin';
@@ -14,25 +15,46 @@ import {
   advanceRide,
   bookingsOf,
   cancelAsPartner,
+  doubleFare,
   setScenario,
   type Behaviour,
 } from '../support/partners';
 import type { TestRider } from '../support/rider';
 
 const STEP_INTERVAL_MS = 4 * SECOND_MS;
-const ONDC_PROBABILITY = 0.2;
+const ONDC_PROBABILITY = 0.3;
 const DUPLICATE_TASK_PROBABILITY = 0.25;
 const MAX_ASSIGNMENT_DELAY_MS = 60;
 
 const DIRECT_PARTNER_IDS = ['neem', 'gulmohar', 'banyan'];
-const ONDC_PARTNER_IDS = ['shikra', 'nilgai', 'gilhari'];
+const ONDC_PARTNER_IDS = ['shikra', 'nilgai', 'gilhari', 'gharial'];
 
 /** One is drawn for each ride. An empty entry is no fault. */
-const BOOKING_FAULTS: Behaviour[] = [{}, {}, { booking: 'lost_reply' }, { bookDelayMs: 3000 }];
+const BOOKING_FAULTS: Behaviour[] = [
+  {},
+  {},
+  { booking: 'lost_reply' },
+  { bookDelayMs: 3000 },
+  { confirmPriceFactor: 2 },
+];
+/** One is drawn for each ride. With null, the partner states no fee. */
+const CANCEL_FEES = [0, 50, 50, null];
 /** One is drawn for each step of a ride. */
 const TRANSIENT_FAULTS: Behaviour[] = [{}, {}, {}, {}, { silent: true }, { failCancel: true }];
 
-const SCRIPTS = ['complete', 'cancelImmediately', 'cancelAtAssignment', 'partnerCancels'] as const;
+const SCRIPTS = [
+  'complete',
+  'cancelImmediately',
+  'cancelAtAssignment',
+  'cancelOnlyIfFree',
+  'partnerCancels',
+  'partnerCancelsOnTrip',
+  'partnerDoublesFare',
+  'noDriver',
+] as const;
+
+/** A rule that was broken at some step, even if the ride was in order by its end. */
+export type Violation = 'falseCancellation' | 'lostSafety';
 
 export const readRides = async (riderId: string): Promise<Ride[]> =>
   (await db.collection(`users/${riderId}/rides`).get()).docs.map(doc => doc.data() as Ride);
@@ -40,6 +62,12 @@ export const readRides = async (riderId: string): Promise<Ride[]> =>
 /** Acts as both the rider and the partner of one ride. `seed` selects the faults and the script. */
 export class RideSimulation {
   readonly responses: HttpResponse[] = [];
+  readonly violations = new Set<Violation>();
+  /** The highest fee that the rider has sent as `acceptedFee`. */
+  acceptedFee = 0;
+  /** The last fee that the server asked the rider about. */
+  shownFee = 0;
+  hasBoarded = false;
 
   constructor(
     readonly rider: TestRider,
@@ -51,14 +79,16 @@ export class RideSimulation {
     await this.setFaults();
     await this.bookRide(deadline);
     for (let step = 0; Date.now() < deadline; step += 1) {
+      // The ride is read first, so that the partner's booking is at least as new as it.
       const [ride] = await readRides(this.rider.uid);
-      const hasOpenBooking = (await bookingsOf(this.rider.uid)).some(isUnfinished);
-      if (!ride || (!isUnfinished(ride) && !hasOpenBooking)) return;
+      const [booking] = await bookingsOf(this.rider.uid);
+      if (!ride) return;
+      this.checkRules(ride, booking);
+      const liveBooking = booking && isUnfinished(booking) ? booking : undefined;
+      if (!isUnfinished(ride) && !liveBooking) return;
 
       if (step > 0) await this.setFaults(pick(TRANSIENT_FAULTS, `${this.seed} fault ${step}`));
-      const actions: Promise<void>[] = [];
-      // Once the ride has ended, closing the partner's booking is left to the server under test.
-      if (isUnfinished(ride)) actions.push(this.runScriptStep(ride, hasOpenBooking));
+      const actions = [this.runScriptStep(ride, liveBooking)];
       if (chance(`${this.seed} duplicate ${step}`) < DUPLICATE_TASK_PROBABILITY) {
         actions.push(this.duplicateTask(ride));
       }
@@ -80,25 +110,64 @@ export class RideSimulation {
     }
   }
 
-  private async runScriptStep(ride: Ride, hasOpenBooking: boolean): Promise<void> {
+  private checkRules(ride: Ride, booking: BookingView | undefined): void {
+    if (!booking) return;
+    if (ride.status === 'cancelled' && isUnfinished(booking))
+      this.violations.add('falseCancellation');
+    const hasSafety = mayBeInVehicle(ride, Date.now()) && ride.driver?.plate;
+    if (this.hasBoarded && booking.status !== 'completed' && !hasSafety)
+      this.violations.add('lostSafety');
+  }
+
+  private async runScriptStep(ride: Ride, liveBooking: BookingView | undefined): Promise<void> {
     const { uid } = this.rider;
     const script = pick(SCRIPTS, `${this.seed} script`);
-    if (script === 'cancelImmediately') return this.cancelRide(ride);
-    if (!hasOpenBooking) return;
+    const dueFee =
+      ride.cancellation?.state === 'fee_due' ? ride.cancellation.fee : ride.noDriverFee;
+    this.shownFee = dueFee ?? this.shownFee;
 
-    if (script === 'cancelAtAssignment') {
+    if (!isUnfinished(ride) || script === 'noDriver') {
+      // A free cancellation is left to the server under test.
+      if (dueFee) await this.cancelRide(ride);
+    } else if (
+      script === 'cancelImmediately' ||
+      (script === 'cancelOnlyIfFree' && !this.shownFee)
+    ) {
+      await this.cancelRide(ride);
+    } else if (script === 'cancelOnlyIfFree' && ride.cancellation) {
+      await this.tryCall('keepRide', { rideId: ride.id });
+    } else if (!liveBooking) {
+      return;
+    } else if (script === 'cancelAtAssignment' && liveBooking.status === 'searching') {
       const delayMs = wholeBetween(0, MAX_ASSIGNMENT_DELAY_MS, `${this.seed} race`);
       await Promise.all([this.cancelRide(ride), sleep(delayMs).then(() => advanceRide(uid))]);
-    } else if (script === 'partnerCancels' && ride.driver) {
+    } else if (script === 'cancelAtAssignment') {
+      await this.cancelRide(ride);
+    } else if (script === 'partnerDoublesFare' && ride.driver) {
+      await (ride.offeredFare ? this.cancelRide(ride) : doubleFare(uid));
+    } else if (
+      (script === 'partnerCancels' && ride.driver) ||
+      (script === 'partnerCancelsOnTrip' && this.hasBoarded)
+    ) {
       await cancelAsPartner(uid);
-    } else {
-      await advanceRide(uid);
+    } else if (liveBooking.status !== 'arriving' || ride.driver) {
+      // A rider boards only a vehicle that the app shows.
+      const { status } = await advanceRide(uid);
+      this.hasBoarded ||= status === 'on_trip';
     }
   }
 
+  /** Accepts only a fee that the rider has been shown. */
   private async cancelRide(ride: Ride): Promise<void> {
-    const data = { rideId: ride.id, acceptedFee: 100, acceptsUnknownFee: true };
-    await this.trySend(createCallRequest('cancelRide', data, this.rider.idToken));
+    this.acceptedFee = Math.max(this.acceptedFee, this.shownFee);
+    const data = { rideId: ride.id, acceptedFee: this.shownFee, acceptsUnknownFee: true };
+    const response = await this.tryCall('cancelRide', data);
+    if (response?.status === 200)
+      this.shownFee = JSON.parse(response.body).result.fee ?? this.shownFee;
+  }
+
+  private tryCall(name: CallableName, data: object): Promise<HttpResponse | undefined> {
+    return this.trySend(createCallRequest(name, data, this.rider.idToken));
   }
 
   /** Cloud Tasks delivers at least once, so copies of one task may run concurrently. */

@@ -8,34 +8,47 @@ import { bookingsOf } from '../support/partners';
 import { signUpRider } from '../support/rider';
 import type { TestStack } from '../support/stack';
 import { checkNoFailures, checkNoLoggedErrors } from './checks';
-import { RideSimulation, readRides } from './rideSimulation';
+import { RideSimulation, readRides, type Violation } from './rideSimulation';
 
 const RIDE_COUNT = 200;
 const SETUP_CONCURRENCY = 8;
 const RAMP_UP_MS = 30 * SECOND_MS;
 /** Within the ramp-up, so that the restart interrupts rides at every stage. */
 const RESTART_DELAY_MS = 20 * SECOND_MS;
-/** A booking that the restart interrupts resumes only after its lease expires and a sweep runs. */
-const TIMEOUT_MS = 4 * MINUTE_MS;
+/** The driver search takes 3 minutes, and a ride that the restart interrupts waits for the sweep. */
+const TIMEOUT_MS = 6 * MINUTE_MS;
 
 interface Outcome {
   seed: number;
+  acceptedFee: number;
+  violations: Violation[];
   rides: Pick<Ride, 'id' | 'partnerId' | 'status' | 'endReason'>[];
-  partnerBookings: Pick<BookingView, 'status' | 'requests'>[];
+  partnerBookings: Pick<BookingView, 'status' | 'requests' | 'cancelFee'>[];
 }
 
 /** Keeps only the fields that are checked or that help to diagnose a failure. */
-const readOutcome = async ({ rider, seed }: RideSimulation): Promise<Outcome> => {
+const readOutcome = async ({
+  rider,
+  seed,
+  acceptedFee,
+  violations,
+}: RideSimulation): Promise<Outcome> => {
   const [rides, partnerBookings] = await Promise.all([readRides(rider.uid), bookingsOf(rider.uid)]);
   return {
     seed,
+    acceptedFee,
+    violations: [...violations],
     rides: rides.map(({ id, partnerId, status, endReason }) => ({
       id,
       partnerId,
       status,
       endReason,
     })),
-    partnerBookings: partnerBookings.map(({ status, requests }) => ({ status, requests })),
+    partnerBookings: partnerBookings.map(({ status, requests, cancelFee }) => ({
+      status,
+      requests,
+      cancelFee,
+    })),
   };
 };
 
@@ -46,6 +59,9 @@ const isBookedTwice = ({ rides, partnerBookings }: Outcome): boolean =>
   rides.length > 1 ||
   partnerBookings.length > 1 ||
   partnerBookings.some(({ requests }) => requests > 1);
+
+const isOvercharged = ({ partnerBookings, acceptedFee }: Outcome): boolean =>
+  partnerBookings.some(({ cancelFee = 0 }) => cancelFee > acceptedFee);
 
 const isStuck = ({ rides }: Outcome): boolean => rides.length === 0 || rides.some(isUnfinished);
 
@@ -77,12 +93,28 @@ export const stressRides = async ({ singleProcess }: TestStack): Promise<Figure[
 
   const outcomes = await mapConcurrently(simulations, SETUP_CONCURRENCY, readOutcome);
   const responses = simulations.flatMap(simulation => simulation.responses);
+  const findViolations = (violation: Violation): Outcome[] =>
+    outcomes.filter(({ violations }) => violations.includes(violation));
+  const feeCount = simulations.filter(({ shownFee }) => shownFee > 0).length;
+  const boardedCount = simulations.filter(({ hasBoarded }) => hasBoarded).length;
   return [
     {
-      what: `${RIDE_COUNT} rides with lost replies, duplicate requests, races and a restart`,
+      what: `${RIDE_COUNT} rides with fees, lost replies, duplicate requests, races and a restart`,
       figure: `${formatStatusCounts(outcomes)}, in ${elapsedSeconds} s`,
       target: '',
     },
+    checkNoFailures(
+      'Rides shown as cancelled over a live booking',
+      findViolations('falseCancellation'),
+    ),
+    checkNoFailures(
+      `Fees above the accepted one, with ${feeCount} riders asked`,
+      outcomes.filter(isOvercharged),
+    ),
+    checkNoFailures(
+      `Riders who lost SOS or the plate, of ${boardedCount} on board`,
+      findViolations('lostSafety'),
+    ),
     checkNoFailures('Rides booked twice', outcomes.filter(isBookedTwice)),
     checkNoFailures('Rides stuck', outcomes.filter(isStuck)),
     checkNoFailures('Partner bookings orphaned', outcomes.filter(hasOrphanedBooking)),

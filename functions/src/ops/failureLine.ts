@@ -1,6 +1,6 @@
 import { tidyLine } from '@kitna/core';
 import { GrpcStatus } from 'firebase-admin/firestore';
-import { DeadlinePassed } from '../platform/deadline';
+import { TimeoutError } from 'p-timeout';
 
 const SIGN_IN =
   'Run "gcloud auth application-default login", or point GOOGLE_APPLICATION_CREDENTIALS at a service account key.';
@@ -31,7 +31,7 @@ const BY_MESSAGE: [RegExp, string][] = [
 
 /** Any failure as one line that says what to do. */
 export const failureLine = (error: unknown): string => {
-  if (error instanceof DeadlinePassed) return NO_ANSWER;
+  if (error instanceof TimeoutError) return NO_ANSWER;
   if (!(error instanceof Error)) return tidyLine(String(error));
   return (
     BY_MESSAGE.find(([pattern]) => pattern.test(error.message))?.[1] ??

@@ -1,11 +1,11 @@
 import { SECOND_MS } from '@kitna/core';
 import { initializeApp } from 'firebase-admin/app';
-import { withDeadline } from '../platform/deadline';
+import pTimeout from 'p-timeout';
 import { db } from '../platform/firestore';
 import { applyChanges, readCatalog, type Plan, type StoredCatalog } from './catalogStore';
 
 /** Left alone, Firestore's client keeps trying for minutes. */
-const PATIENCE_MS = 30 * SECOND_MS;
+const FIRESTORE_TIMEOUT_MS = 30 * SECOND_MS;
 
 export interface ProjectOptions {
   project?: string;
@@ -28,7 +28,7 @@ export const openProject = async (options: ProjectOptions): Promise<StoredCatalo
   const projectId = projectIdFrom(options);
   console.log(`Project: ${projectId}`);
   initializeApp({ projectId });
-  const catalog = await withDeadline(PATIENCE_MS, () => readCatalog(db()));
+  const catalog = await pTimeout(readCatalog(db()), { milliseconds: FIRESTORE_TIMEOUT_MS });
   for (const [path, fields] of catalog.malformed)
     console.log(`Kitna ignores ${path} until these fields are mended: ${fields}`);
   return catalog;
@@ -40,6 +40,6 @@ export const changeProject = async (options: ProjectOptions, plan: Plan): Promis
   for (const { words } of changes) console.log(`  ${words}`);
   const total = counted(changes.length, 'change');
   if (options.dryRun) return console.log(`Dry run: ${total} not made.`);
-  await withDeadline(PATIENCE_MS, () => applyChanges(db(), changes));
+  await pTimeout(applyChanges(db(), changes), { milliseconds: FIRESTORE_TIMEOUT_MS });
   console.log(`Made ${total}. The functions follow within a minute.`);
 };

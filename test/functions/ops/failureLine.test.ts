@@ -1,6 +1,6 @@
+import { TimeoutError } from 'p-timeout';
 import { expect, it } from 'vitest';
 import { failureLine } from '../../../functions/src/ops/failureLine';
-import { DeadlinePassed } from '../../../functions/src/platform/deadline';
 
 const withCode = (code: number, message = 'details'): Error =>
   Object.assign(new Error(message), { code });
@@ -17,6 +17,6 @@ it.each([
   ['roles/datastore.user', withCode(7)],
   ['no Firestore database', withCode(5)],
   ['Firestore did not answer', withCode(14)],
-  ['Firestore did not answer', new DeadlinePassed()],
+  ['Firestore did not answer', new TimeoutError()],
   ['two lines', new Error('two\n  lines')],
 ])('says "%s"', (words, error) => expect(failureLine(error)).toContain(words));

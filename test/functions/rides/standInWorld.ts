@@ -25,6 +25,7 @@ import { seedPartners } from '../../../dev/seed/seedCatalog';
 import { createFunctions } from '../../../functions/src/createFunctions';
 import type { PartnerAdapter } from '../../../functions/src/partners/adapter';
 import { ondcAdapter } from '../../../functions/src/partners/ondc/ondcAdapter';
+import * as cityFile from '../../../functions/src/places/cityFile';
 import { db, ridesOf, userDoc } from '../../../functions/src/platform/firestore';
 import { tripView } from '../../../functions/src/sharing/tripView';
 import { callDirectly } from '../support/callDirectly';
@@ -58,6 +59,8 @@ beforeAll(async () => {
   await once(server, 'listening');
   const origin = `http://127.0.0.1:${(server.address() as AddressInfo).port}`;
   vi.stubEnv('KITNA_PARTNERS_URL', origin).stubEnv('KITNA_FUNCTIONS_URL', `${origin}/functions`);
+  // That file is beside the adapter only in the bundle.
+  vi.spyOn(cityFile, 'readStdAreaFile').mockReturnValue([]);
   // The stand-in sellers read both URLs as they load.
   const { handleRequest } = await import('../../../dev/partners/server');
   server.on('request', (request, response) =>
