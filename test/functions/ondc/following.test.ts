@@ -45,6 +45,18 @@ describe('polling the status', () => {
     expect(await followOrder(session)).toMatchObject({ status: 'on_trip' });
   });
 
+  it.each([
+    [10_000, []],
+    [15_000, ['status']],
+  ])('while searching, %i ms after the last status, sends %j', async (elapsedMs, expected) => {
+    const ride = { rideStatus: 'searching', statusHeardAt: Date.now() - elapsedMs } as const;
+    const session = createLiveSession(ride, STARTED_ORDER);
+
+    await followOrder(session);
+
+    expect(getSentActions(session)).toEqual(expected);
+  });
+
   it('sends status each time to a seller that does not push it', async () => {
     const session = createLiveSession({}, ACK, STARTED_ORDER);
     session.isPushingSeller = async () => false;

@@ -78,13 +78,13 @@ describe('following', () => {
     expect((await world.ride(rideId))?.fareFinal).toBeUndefined();
     for (const fareFinal of [142, 166]) {
       world.held.set(rideId, { status: 'completed', fareFinal });
-      await world.pass(15 * MINUTE_MS);
+      await world.pass(5 * MINUTE_MS);
       expect(await world.ride(rideId)).toMatchObject({ fareFinal, endedAt: toIso(MORNING) });
     }
     await world.pass(DAY_MS);
     await world.sweep();
     expect(world.queued).toEqual([]);
-    expect(world.adapter.follow).toHaveBeenCalledTimes(7);
+    expect(world.adapter.follow).toHaveBeenCalledTimes(6);
     const booking = (await bookingsOf(world.riderId).doc(rideId).get()).data();
     expect(booking?.expireAt?.toMillis()).toBe(MORNING + HOUR_MS + 30 * DAY_MS);
   });

@@ -13,7 +13,8 @@ import { mayPartnerHoldBooking, type RideState } from './state';
 
 const CLOSABLE_POLL_INTERVAL_MS = MINUTE_MS;
 const MAX_SCHEDULED_POLL_INTERVAL_MS = 30 * MINUTE_MS;
-const SETTLED_WATCH_MS = HOUR_MS;
+/** The times after its end at which a ride is polled if nothing about it is outstanding. */
+const SETTLED_POLL_OFFSETS_MS = [POLL_INTERVAL_MS, MINUTE_MS, 10 * MINUTE_MS, HOUR_MS];
 const UNSETTLED_WATCH_MS = DAY_MS;
 
 /** The delay grows with the time for which the ride has been unchanged. */
@@ -24,7 +25,10 @@ const getEndedPollTime = (ride: Ride, now: number): number | undefined => {
   const endedAt = Date.parse(ride.endedAt ?? ride.updatedAt);
   const mayHaveFare = ride.status === 'completed' || ride.status === 'failed' || ride.startedAt;
   const isUnsettled = (mayHaveFare && ride.fareFinal === undefined) || ride.cancellation;
-  const lastPollTime = endedAt + (isUnsettled ? UNSETTLED_WATCH_MS : SETTLED_WATCH_MS);
+  if (!isUnsettled)
+    return SETTLED_POLL_OFFSETS_MS.map(offsetMs => endedAt + offsetMs).find(time => time > now);
+
+  const lastPollTime = endedAt + UNSETTLED_WATCH_MS;
   return now < lastPollTime ? Math.min(lastPollTime, now + getBackoffMs(now - endedAt)) : undefined;
 };
 

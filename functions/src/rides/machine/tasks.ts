@@ -2,6 +2,7 @@ import {
   POLL_INTERVAL_MS,
   SECOND_MS,
   SILENCE_LIMIT_MS,
+  awaitsNewDriver,
   getOverrunTime,
   isScheduled,
   isUnfinished,
@@ -25,7 +26,6 @@ import { retryUnverifiedCancellation } from './cancelResults';
 import { PARTNER_SILENT, endRide } from './ending';
 import { createTransition, type RideEventOf, type Task, type Transition } from './events';
 import { applyPartnerUpdate, isUsableUpdate } from './partnerUpdate';
-import { hasVehicle } from './position';
 import { updateBooking, updateRide, type RideState } from './state';
 
 /** A missed answer or two is not worth alarming the rider. */
@@ -67,16 +67,21 @@ const enforceSilenceLimits = (state: RideState, now: number): RideState => {
 const enforceDeadlines = (state: RideState, now: number): RideState =>
   enforceSilenceLimits(enforceBookingDeadlines(releaseExpiredLease(state, now), now), now);
 
-const startPoll = (state: RideState, task: Task, now: number): Transition => {
-  const { ride, booking } = restoreProgress(state, task);
+/** Returns false only where a partner's pushes can be relied on between occasional polls. */
+const isStatusNeeded = ({ ride, booking }: RideState, now: number): boolean => {
+  if (booking.stage !== 'confirmed' || booking.cancellation) return true;
+  if (!isUnfinished(ride) || awaitsNewDriver(ride)) return true;
+  const isSearchExpired =
+    ride.driverDeadline !== undefined && now >= Date.parse(ride.driverDeadline);
   const hasMissedPoll = now - booking.heardAt >= 2 * POLL_INTERVAL_MS;
-  const needsStatus = !hasVehicle(ride) || booking.cancellation !== undefined || hasMissedPoll;
-  return createTransition(state, {
-    type: 'poll',
-    task,
-    needsStatus,
-    statusHeardAt: booking.statusHeardAt,
-  });
+  return isSearchExpired || hasMissedPoll;
+};
+
+const startPoll = (state: RideState, task: Task, now: number): Transition => {
+  const currentState = restoreProgress(state, task);
+  const { statusHeardAt } = currentState.booking;
+  const needsStatus = isStatusNeeded(currentState, now);
+  return createTransition(state, { type: 'poll', task, needsStatus, statusHeardAt });
 };
 
 /** A task makes at most one call: it cancels, books or polls. */

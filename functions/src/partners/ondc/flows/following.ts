@@ -16,6 +16,9 @@ const TRACKED_STATUS_INTERVAL_MS = 90 * SECOND_MS;
 /** Shorter, because without `track` only `status` shows that the seller is reachable. */
 const UNTRACKED_STATUS_INTERVAL_MS = 30 * SECOND_MS;
 
+/** Every seller must push a driver's assignment, so this only covers a lost callback. */
+const SEARCHING_STATUS_INTERVAL_MS = 15 * SECOND_MS;
+
 /** Kept in memory because `follow` stores nothing. Another instance only repeats a few probes. */
 const probeCounts = new LRUCache<string, number>({ max: 10_000, ttl: HOUR_MS });
 
@@ -51,7 +54,10 @@ const pollStatus = async (session: Session): Promise<RideUpdate | null> => {
 
 /** Changes neither the order nor the adapter's state. */
 export const followOrder = async (session: Session): Promise<RideUpdate | null> => {
-  const { rideStatus, tracking } = session.ride;
+  const { rideStatus, tracking, needsStatus, statusHeardAt = 0 } = session.ride;
+  const hasRecentStatus = Date.now() - statusHeardAt < SEARCHING_STATUS_INTERVAL_MS;
+  if (rideStatus === 'searching' && !needsStatus && hasRecentStatus) return {};
+
   const orderId = getKnownOrderId(session);
   if (!orderId || !TRACKED_STATUSES.includes(rideStatus)) return pollStatus(session);
 
