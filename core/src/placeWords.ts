@@ -10,12 +10,12 @@ export const stopDetail = (stop: Stop): string => {
   return `${stop.address}, `.startsWith(lead) ? stop.address.slice(lead.length) : stop.address;
 };
 
-/** "850 m", "4.5 km" or "128 km". */
+/** "850 m", "4.5 km" or "1,740 km". */
 export const formatDistance = (metres: number): string => {
   const tens = Math.round(metres / 10) * 10;
   if (tens < 1000) return `${tens} m`;
   const km = Math.round(metres / 100) / 10;
-  return `${km < 10 ? km.toFixed(1) : Math.round(metres / 1000)} km`;
+  return `${km < 10 ? km.toFixed(1) : Math.round(metres / 1000).toLocaleString('en-IN')} km`;
 };
 
 export interface NamePiece {

@@ -21,7 +21,10 @@ export const REFUSALS = {
   package_required: ['invalid-argument', 'Choose one of the rental packages.'],
   package_not_allowed: ['invalid-argument', 'Only rentals take a package.'],
   schedule_required: ['invalid-argument', 'Choose when you leave.'],
-  schedule_not_allowed: ['invalid-argument', 'Buses cannot be scheduled, and only outstation trips take a return.'],
+  schedule_not_allowed: [
+    'invalid-argument',
+    'Buses cannot be scheduled, and only outstation trips take a return.',
+  ],
   schedule_too_soon: ['invalid-argument', 'Leave at least an hour from now.'],
   schedule_too_late: ['invalid-argument', 'Trips can be booked up to 30 days ahead.'],
   return_before_start: ['invalid-argument', 'The return must be after you leave.'],

@@ -10,6 +10,7 @@ import {
 } from './support/compare';
 import { expect, test } from './support/fixtures';
 import { allowLocation, chooseDrop, choosePickup, chooseRideType } from './support/plan';
+import { selectDayAndTime } from './support/schedule';
 import { continueAs, signIn } from './support/signIn';
 
 const NO_VEHICLES = { delayMs: 0, quotes: [] };
@@ -99,9 +100,6 @@ test('a rental is compared on the package that the rider picks', async ({ page, 
   await allowLocation(page);
   await chooseRideType(page, 'Rental');
   await page.getByRole('button', { name: 'Compare rentals' }).click();
-  await comparisonEnds(page);
-
-  await page.getByRole('button', { name: 'Change', exact: true }).click();
   await page.getByRole('radio', { name: /^4 hours/ }).click();
   const asked = nextTripAsked(page);
   await page.getByRole('button', { name: 'Compare fares' }).click();
@@ -127,15 +125,12 @@ test.describe('on a phone set to New York', () => {
     await allowLocation(page);
     await chooseDrop(page, 'Mysuru');
     await page.getByRole('button', { name: 'See outstation fares' }).click();
-    await comparisonEnds(page);
 
     const leaves = inIst(Date.now() + 3 * DAY_MS)
       .startOf('day')
       .add(30, 'minutes');
-    await page.getByRole('button', { name: 'Change', exact: true }).click();
-    for (const name of [leaves.format('dddd, D MMMM'), 'Night', '00:30', 'Round trip']) {
-      await page.getByRole('radio', { name, exact: true }).click();
-    }
+    await selectDayAndTime(page, leaves.format('ddd, D MMM'), '00:30');
+    await page.getByRole('radio', { name: 'Round trip' }).click();
     const asked = nextTripAsked(page);
     await page.getByRole('button', { name: 'Compare fares' }).click();
 

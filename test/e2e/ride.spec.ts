@@ -49,7 +49,7 @@ test('Check 8: ride lifecycle', async ({ page, rider }) => {
   await chooseDrop(page);
   await confirmQuote(page);
   await page.getByRole('radio', { name: 'UPI' }).click();
-  await button(page, 'Book').click();
+  await button(page, /^Book for/).click();
   await page.getByRole('textbox', { name: 'Mobile number' }).fill('+91 98765 43210');
   await button(page, 'Save and book').click();
   await expect(heading(page, 'Finding your driver')).toBeVisible();
@@ -169,6 +169,7 @@ test('a rental with no drop goes through to Summary', async ({ page, rider }) =>
   await arriveHome(page, rider);
   await chooseRideType(page, 'Rental');
   await button(page, 'Compare rentals').click();
+  await button(page, 'Compare fares').click();
   await confirmQuote(page);
   await expectNoDropMarker();
   await book(page, rider);

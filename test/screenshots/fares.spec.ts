@@ -119,14 +119,14 @@ test.describe('Confirm', () => {
 
   test('a fare increase', async ({ page, rider, captureScreen }) => {
     await directPartners(rider, { priceFactor: 1.15 });
-    await pressButton(page, 'Book');
+    await pressButton(page, /^Book for/);
     await captureScreen('confirm-fare-increase', 'The fare has gone up');
   });
 
   test('a withdrawn offer', async ({ page, rider, captureScreen, allowConsoleError }) => {
     allowConsoleError(/bookRide/);
     await directPartners(rider, quoting(300, 300, { vehicleClass: 'SUV', vehicleKind: 'suv' }));
-    await pressButton(page, 'Book');
+    await pressButton(page, /^Book for/);
     await captureScreen('confirm-offer-withdrawn', 'Compare again');
   });
 

@@ -1,4 +1,4 @@
-import { DAY_MS, inIst, POLL_INTERVAL_MS, toIso, type Point, type Ride } from '@kitna/core';
+import { POLL_INTERVAL_MS, toIso, type Point, type Ride } from '@kitna/core';
 import type { Page } from '@playwright/test';
 import { advanceTo, book, confirmQuote, MOBILE, storedRides } from '../e2e/support/booking';
 import { comparisonEnds, openQuote } from '../e2e/support/compare';
@@ -10,6 +10,7 @@ import {
   chooseRideType,
   placeResults,
 } from '../e2e/support/plan';
+import { selectDayAndTime } from '../e2e/support/schedule';
 import { continueAs, openFromMenu, signIn } from '../e2e/support/signIn';
 import { aRide } from '../functions/support/samples';
 import { storeRide } from '../functions/support/storeRide';
@@ -62,7 +63,7 @@ test('a commute in Bengaluru', async ({ page, rider, captureScreen }) => {
   await captureScreen('commute-compare');
   await confirmQuote(page);
   await captureScreen('commute-confirm');
-  await pressButton(page, 'Book');
+  await pressButton(page, /^Book for/);
   await captureScreen('commute-mobile-number', 'Your mobile number');
   await fillField(page, 'Mobile number', MOBILE);
   await pressButton(page, 'Save and book');
@@ -119,7 +120,6 @@ test('a four-hour rental in Mumbai', async ({ page, rider, captureScreen }) => {
   await chooseRideType(page, 'Rental');
   await captureScreen('rental-home');
   await pressButton(page, 'Compare rentals');
-  await pressButton(page, 'Change');
   await selectRadio(page, /^4 hours/);
   await captureScreen('rental-package');
   await pressButton(page, 'Compare fares');
@@ -137,22 +137,19 @@ test('a four-hour rental in Mumbai', async ({ page, rider, captureScreen }) => {
 });
 
 test('Pune to Mumbai and back tomorrow', async ({ page, rider, captureScreen }) => {
-  const tomorrowLabel = inIst(Date.now() + DAY_MS).format('dddd, D MMMM');
   await openHomeAt(page, rider, PUNE);
   await chooseRideType(page, 'Outstation');
   await captureScreen('outstation-home');
   await chooseDrop(page, 'Mumbai');
 
-  await pressButton(page, 'Change');
-  await selectRadio(page, tomorrowLabel);
-  await selectRadio(page, 'Morning');
-  await selectRadio(page, '07:00');
+  await selectDayAndTime(page, 'Tomorrow', '07:00');
   await captureScreen('outstation-departure');
   await selectRadio(page, 'Round trip');
   await selectRadio(page, /^Return/);
   await captureScreen('outstation-return');
-  await selectRadio(page, 'Evening');
-  await selectRadio(page, tomorrowLabel);
+  await selectDayAndTime(page, 'Tomorrow', '07:30');
+  await captureScreen('outstation-return-too-soon', 'there and back');
+  await selectDayAndTime(page, 'Tomorrow', '18:00');
   await pressButton(page, 'Compare fares');
   await comparisonEnds(page);
   await captureScreen('outstation-compare');

@@ -30,7 +30,7 @@ test.describe('Firestore is unreachable', () => {
     await chooseDrop(page);
     await openCheapestQuote(page);
     await checkPins(page);
-    await pressButton(page, 'Book');
+    await pressButton(page, /^Book for/);
     await fillField(page, 'Mobile number', MOBILE);
     await pressButton(page, 'Save and book');
     await captureScreen('ride-load-failed', 'No connection');

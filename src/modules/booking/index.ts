@@ -1,3 +1,4 @@
 export * from './draft';
 export * from './useBooking';
 export * from './useDraft';
+export * from './useDriverNote';

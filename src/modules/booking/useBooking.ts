@@ -1,21 +1,44 @@
-import type { PricedQuote, RequestOf } from '@kitna/core';
+import { MINUTE_MS, type PricedQuote, type RequestOf, type Ride } from '@kitna/core';
 import { randomUUID } from 'expo-crypto';
-import { useRef, useState } from 'react';
-import { getFailureReason, type FailureReason } from '../../infrastructure/failures';
-import { useUnfinishedRides } from '../rides';
-import { bookRide } from './bookingApi';
+import { useEffect, useEffectEvent, useRef, useState } from 'react';
+import { getServerTime } from '../../infrastructure/clock';
+import {
+  getFailureReason,
+  isOutcomeUnknown,
+  type FailureReason,
+} from '../../infrastructure/failures';
+import type { Unsubscribe } from '../../infrastructure/subscriptions';
+import { useKnownRides } from '../rides';
+import { bookRide, subscribeToLatestRide } from './bookingApi';
+
+/** The timeout of the `bookRide` function, after which a request can no longer create a ride. */
+const SERVER_TIMEOUT_MS = MINUTE_MS;
+/** The maximum error of `getServerTime`. */
+const CLOCK_TOLERANCE_MS = MINUTE_MS;
+
+/** A retry that fails with one of these says nothing about the outcome of an earlier request. */
+const INCONCLUSIVE_FAILURES: FailureReason[] = ['offline', 'unreachable', 'rate_limited'];
 
 export type Order = Omit<RequestOf<'bookRide'>, 'bookingKey'>;
+
+/** `outcome_unknown`: a request got no response. `not_booked`: it turned out to create no ride. */
+export type BookingFailure = FailureReason | 'outcome_unknown' | 'not_booked';
 
 interface BookingState {
   busy?: boolean;
   rideId?: string;
-  failure?: FailureReason;
+  failure?: BookingFailure;
 }
 
 export interface Booking extends BookingState {
   book: (order: Order) => void;
   clearFailure: () => void;
+}
+
+interface FirstRequest {
+  /** Server time. */
+  sentAt: number;
+  previousRideIds: string[];
 }
 
 /**
@@ -25,37 +48,68 @@ export interface Booking extends BookingState {
 export const useBooking = (quoteId: string, onPriceRise: (quote: PricedQuote) => void): Booking => {
   const [bookingKey] = useState(() => randomUUID());
   const [outcome, setOutcome] = useState<BookingState>({});
+  const [firstRequest, setFirstRequest] = useState<FirstRequest>();
+  // The server time at which the latest request without a response was sent.
+  const [unansweredAt, setUnansweredAt] = useState<number>();
   // Taps can come faster than renders.
   const isSendingRef = useRef(false);
 
-  const rides = useUnfinishedRides();
-  const [previousRideIds, setPreviousRideIds] = useState<string[]>();
-  // The ride may show up before the reply does, or when the reply has been lost.
-  const bookedRide =
-    previousRideIds &&
-    rides.find(ride => ride.quoteId === quoteId && !previousRideIds.includes(ride.id));
+  const rides = useKnownRides();
+  const isBookedRide = (ride: Ride): boolean =>
+    firstRequest !== undefined &&
+    ride.quoteId === quoteId &&
+    Date.parse(ride.createdAt) > firstRequest.sentAt - CLOCK_TOLERANCE_MS &&
+    !firstRequest.previousRideIds.includes(ride.id);
+
+  const resolveUnknownOutcome = useEffectEvent((latestRides: Ride[]) => {
+    const rideId = latestRides.find(isBookedRide)?.id;
+    setUnansweredAt(undefined);
+    setOutcome(rideId ? { busy: true, rideId } : { failure: 'not_booked' });
+  });
+  useEffect(() => {
+    if (unansweredAt === undefined || outcome.busy) return;
+    let unsubscribe: Unsubscribe | undefined;
+    // An open listener is silent on a dead connection too, so only a new one proves an absence.
+    const checkLatestRide = (): void => {
+      unsubscribe = subscribeToLatestRide({
+        onResult: ({ status, data }) => status === 'live' && resolveUnknownOutcome(data),
+      });
+    };
+    const timer = setTimeout(checkLatestRide, unansweredAt + SERVER_TIMEOUT_MS - getServerTime());
+    return () => {
+      clearTimeout(timer);
+      unsubscribe?.();
+    };
+  }, [unansweredAt, outcome.busy]);
 
   const sendOrder = async (order: Order): Promise<BookingState> => {
+    const sentAt = getServerTime();
+    setFirstRequest(firstRequest ?? { sentAt, previousRideIds: rides.map(ride => ride.id) });
     try {
       const reply = await bookRide({ ...order, bookingKey });
+      setUnansweredAt(undefined);
       if (reply.outcome === 'booked') return { busy: true, rideId: reply.rideId };
       onPriceRise(reply.quote);
       return {};
     } catch (error) {
-      return { failure: getFailureReason(error) };
+      const failure = getFailureReason(error);
+      if (isOutcomeUnknown(error)) setUnansweredAt(sentAt);
+      else if (!INCONCLUSIVE_FAILURES.includes(failure)) setUnansweredAt(undefined);
+      return { failure };
     } finally {
       isSendingRef.current = false;
     }
   };
 
   return {
-    rideId: bookedRide?.id,
-    ...outcome,
+    busy: outcome.busy,
+    // The ride may arrive before the reply does, or when the reply has been lost.
+    rideId: outcome.rideId ?? rides.find(isBookedRide)?.id,
+    failure: unansweredAt === undefined ? outcome.failure : 'outcome_unknown',
     clearFailure: () => setOutcome({ ...outcome, failure: undefined }),
     book: order => {
       if (isSendingRef.current) return;
       isSendingRef.current = true;
-      setPreviousRideIds(previousRideIds ?? rides.map(ride => ride.id));
       setOutcome({ busy: true });
       void sendOrder(order).then(setOutcome);
     },

@@ -1,6 +1,6 @@
 import { resolveStopLabel, type SavedPlace, type Stop } from '@kitna/core';
 import type { LiveStatus } from '../../infrastructure/liveQuery';
-import { usePlacesStore } from './usePlacesStore';
+import { getNoteKey, usePlacesStore } from './usePlacesStore';
 
 /** Returns undefined until this phone has loaded the places once. */
 export const useSavedPlaces = (): SavedPlace[] | undefined =>
@@ -19,3 +19,7 @@ export const useRecentPicks = (): Stop[] => {
   const places = useSavedPlaces() ?? [];
   return usePlacesStore(state => state.recentPicks).map(pick => resolveStopLabel(pick, places));
 };
+
+/** Returns the note for the driver that the rider last saved with `place` as the pickup. */
+export const usePlaceNote = (place: SavedPlace | undefined): string | undefined =>
+  usePlacesStore(state => place && state.notes[getNoteKey(place)]);

@@ -11,4 +11,4 @@ export { createDeletePlaceWrite, watchSavedPlaces } from './savedPlaces';
 export * from './usePinnedStop';
 export * from './usePlaceForm';
 export * from './usePlaceSearch';
-export { addRecentPick, clearRecentPicks } from './usePlacesStore';
+export { addRecentPick, clearRecentPicks, setPlaceNote } from './usePlacesStore';

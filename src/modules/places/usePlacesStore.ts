@@ -2,6 +2,7 @@ import {
   MAX_SAVED_PLACES,
   SAME_PLACE_METRES,
   metresBetween,
+  type Point,
   type SavedPlace,
   type Stop,
 } from '@kitna/core';
@@ -10,6 +11,9 @@ import { createPersistedStore } from '../../infrastructure/stores';
 import { comparePlaces } from './placeRules';
 
 const MAX_RECENT_PICKS = 8;
+
+/** Unlike an id, a point survives a change of kind and is not reused by the next place. */
+export const getNoteKey = ({ lat, lng }: Point): string => `${lat},${lng}`;
 
 interface PlacesState {
   /** Home, Work, then the rest by label. Undefined until this phone has loaded them once. */
@@ -22,10 +26,14 @@ interface PlacesState {
   readLimit: number;
   /** Latest first. They are never sent to the server. */
   recentPicks: Stop[];
+  /** The note for the driver at each saved place, by `getNoteKey`. Kept only on the phone. */
+  notes: Record<string, string>;
   setStatus: (status: LiveStatus) => void;
+  /** Also removes the note of each place that has been moved or deleted. */
   setSavedPlaces: (places: SavedPlace[]) => void;
   /** Applies a committed write, because the listener can lag by seconds after a reconnect. */
   replaceSavedPlace: (previousId: string | undefined, place?: SavedPlace) => void;
+  setPlaceNote: (place: SavedPlace, note: string) => void;
   raiseReadLimit: () => void;
   addRecentPick: (pick: Stop) => void;
   clearRecentPicks: () => void;
@@ -41,14 +49,21 @@ export const usePlacesStore = createPersistedStore<PlacesState>(
     status: 'loading',
     readLimit: MAX_SAVED_PLACES + 1,
     recentPicks: [],
+    notes: {},
     setStatus: status => set({ status }),
-    setSavedPlaces: places => set({ savedPlaces: [...places].sort(comparePlaces) }),
+    setSavedPlaces: places => {
+      const noteKeys = new Set(places.map(getNoteKey));
+      const noteEntries = Object.entries(get().notes).filter(([key]) => noteKeys.has(key));
+      set({ savedPlaces: [...places].sort(comparePlaces), notes: Object.fromEntries(noteEntries) });
+    },
     replaceSavedPlace: (previousId, place) => {
       const otherPlaces = get().savedPlaces?.filter(
         ({ id }) => id !== previousId && id !== place?.id,
       );
       if (otherPlaces) get().setSavedPlaces(place ? [...otherPlaces, place] : otherPlaces);
     },
+    setPlaceNote: (place, note) =>
+      set(({ notes }) => ({ notes: { ...notes, [getNoteKey(place)]: note } })),
     raiseReadLimit: () => set(({ readLimit }) => ({ readLimit: readLimit + MAX_SAVED_PLACES })),
     addRecentPick: pick => {
       const otherPicks = get().recentPicks.filter(
@@ -66,8 +81,8 @@ export const usePlacesStore = createPersistedStore<PlacesState>(
       const { places, recentPicks } = storedState as Version1States;
       return { savedPlaces: places?.items, recentPicks: recentPicks?.picks ?? [] };
     },
-    partialize: ({ savedPlaces, recentPicks }) => ({ savedPlaces, recentPicks }),
+    partialize: ({ savedPlaces, recentPicks, notes }) => ({ savedPlaces, recentPicks, notes }),
   },
 );
 
-export const { addRecentPick, clearRecentPicks } = usePlacesStore.getState();
+export const { addRecentPick, clearRecentPicks, setPlaceNote } = usePlacesStore.getState();

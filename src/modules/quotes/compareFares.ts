@@ -1,8 +1,10 @@
 import {
+  findTripMismatch,
   getExtraRideTypes,
   getRecentPartnerFailures,
-  readyToCompare,
+  scheduleProblem,
   stopsProblem,
+  withApplicableTerms,
   type QuotesChunk,
   type Ride,
   type Trip,
@@ -47,7 +49,8 @@ const removeExpiredComparisons = (): void => {
 export const startComparison = (trip: Trip): void => {
   const key = getComparisonKey(trip);
   abortRequest(key);
-  let comparison: Comparison = { startTime: Date.now(), quotes: [], failure: stopsProblem(trip) };
+  const failure = stopsProblem(trip) ?? scheduleProblem(trip, getServerTime());
+  let comparison: Comparison = { startTime: Date.now(), quotes: [], failure };
   setComparison(key, comparison);
   removeExpiredComparisons();
   if (comparison.failure) return;
@@ -89,10 +92,11 @@ export const compareFares = (
   requestedTrip: Trip,
   { reusesComparison, setAsidePartnerIds = [] }: CompareOptions = {},
 ): void => {
-  const trip = readyToCompare(requestedTrip, getServerTime());
+  const trip = withApplicableTerms(requestedTrip);
   const comparison = useQuotesStore.getState().comparisons[getComparisonKey(trip)];
   const isReusable = getRefreshDelayMs(comparison) > 0 && !comparison?.failure;
-  if (!reusesComparison || !isReusable) startComparison(trip);
+  const needsRequest = !reusesComparison || !isReusable;
+  if (needsRequest && !findTripMismatch(trip)) startComparison(trip);
   setTarget({ trip, setAsidePartnerIds });
 };
 

@@ -1,6 +1,9 @@
+export * from './departure';
+export * from './formatMismatch';
 export * from './rideType';
 export { useFreshPickup, usePickup, useReturnToGps, useRiderArea, type Pickup } from './pickup';
 export * from './useLikelyTrip';
 export * from './useNearbyVehicles';
+export * from './useScheduleDraft';
 export * from './useStopsDraft';
-export { chooseRideType } from './useTripStore';
+export { chooseDeparture, chooseRideType } from './useTripStore';

@@ -1,4 +1,4 @@
-import { MINUTE_MS, type Point, type RideType, type Stop } from '@kitna/core';
+import { MINUTE_MS, type IsoTime, type Point, type RideType, type Stop } from '@kitna/core';
 import { getServerTime } from '../../infrastructure/clock';
 import { createPersistedStore } from '../../infrastructure/stores';
 
@@ -20,6 +20,8 @@ interface TripState {
   lastArea?: Point;
   /** Takes precedence over `fix`. `chosenAt` is server time. */
   chosenPickup?: { stop: Stop; chosenAt: number };
+  /** Undefined for now. `chosenAt` is server time. */
+  departure?: { scheduledAt: IsoTime; chosenAt: number };
   fix?: GpsFix;
   /** The GPS read failed or timed out, or there is no permission. */
   hasGpsFailed: boolean;
@@ -28,6 +30,7 @@ interface TripState {
   chooseRideType: (rideType: RideType) => void;
   choosePickup: (stop: Stop) => void;
   clearChosenPickup: () => void;
+  chooseDeparture: (scheduledAt: IsoTime | undefined) => void;
   startGpsRequest: (requestId: symbol) => void;
   failGpsRequest: (requestId: symbol) => void;
   setFix: (stop: Stop, hasAddress: boolean) => void;
@@ -48,6 +51,8 @@ export const useTripStore = createPersistedStore<TripState>(
     choosePickup: stop =>
       set({ chosenPickup: { stop, chosenAt: getServerTime() }, lastArea: toPoint(stop) }),
     clearChosenPickup: () => set({ chosenPickup: undefined }),
+    chooseDeparture: scheduledAt =>
+      set({ departure: scheduledAt ? { scheduledAt, chosenAt: getServerTime() } : undefined }),
     startGpsRequest: gpsRequestId =>
       set(({ fix }) => ({
         gpsRequestId,
@@ -73,4 +78,4 @@ export const useTripStore = createPersistedStore<TripState>(
   },
 );
 
-export const { choosePickup, chooseRideType } = useTripStore.getState();
+export const { chooseDeparture, choosePickup, chooseRideType } = useTripStore.getState();

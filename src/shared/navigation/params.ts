@@ -8,7 +8,10 @@ import type {
 } from '@kitna/core';
 import type { NavigatorScreenParams } from '@react-navigation/native';
 import type { StackNavigationProp, StackScreenProps } from '@react-navigation/stack';
+import type { CompareOptions } from '../../modules/quotes';
 import type { StopEnd } from '../../modules/trip';
+
+type PartialTrip = Partial<Trip> & Pick<Trip, 'rideType'>;
 
 export type MenuParams = {
   Home: undefined;
@@ -24,13 +27,14 @@ export type RootParams = {
   Permissions: undefined;
   Menu: NavigatorScreenParams<MenuParams> | undefined;
   /** `end` is the stop to begin with. A trip without a pickup starts from Home's. */
-  Search: { end: StopEnd; trip: Partial<Trip> & Pick<Trip, 'rideType'> };
+  Search: { end: StopEnd; trip: PartialTrip };
   /** Edits `place`, or adds one of `kind`. */
   SavedPlace: { place?: SavedPlace; kind?: SavedPlace['kind'] };
   /** The trip is the one given to `compareFares`. */
   Compare: undefined;
-  RentalPackage: { trip: Trip };
-  Schedule: { trip: Trip };
+  /** Both go on to Compare, with `options`. */
+  RentalPackage: { trip: PartialTrip; options?: CompareOptions };
+  Schedule: { trip: Trip; options?: CompareOptions };
   LinkPartner: {
     partnerId: string;
     partnerName: string;

@@ -1,9 +1,13 @@
 import { CommonActions, useNavigation, usePreventRemove } from '@react-navigation/native';
 import { useEffect } from 'react';
 import type { Booking } from '../../modules/booking';
+import { chooseDeparture } from '../../modules/trip';
 import { showToast } from '../components/ui';
 
-/** Once there is a ride, it replaces everything above Home, so that Back cannot book it again. */
+/**
+ * Once there is a ride, it replaces everything above Home, so that Back cannot book it again, and
+ * Home's pickup time returns to now.
+ */
 export const useOpenBookedRide = ({ busy = false, rideId }: Booking): void => {
   const navigation = useNavigation();
   // Leaving would look like calling the booking off, while it went ahead unseen.
@@ -12,6 +16,7 @@ export const useOpenBookedRide = ({ busy = false, rideId }: Booking): void => {
   );
   useEffect(() => {
     if (!rideId) return;
+    chooseDeparture(undefined);
     navigation.dispatch(({ routes: [home] }) =>
       CommonActions.reset({
         index: 1,

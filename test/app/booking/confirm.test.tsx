@@ -52,7 +52,7 @@ test.each([
     await skip(QUOTE_LIFETIME_MS);
     expect(screen.getByText(`₹${fare}`)).toBeOnTheScreen();
   }
-  await press('Book');
+  await press(/^Book for/);
 
   expect(wentTo('Ride')).toBe(outcome === 'books');
   if (outcome === 'asks') await press('Accept and book');
@@ -67,7 +67,7 @@ test.each([-7, 7])('a phone clock %i minutes off refreshes once, at 120 s', asyn
 
   await wait(5000);
   expect(getQuotes().mock.calls).toEqual([[{ ...COMMUTE, partnerId: 'neem' }]]);
-  expect(button('Book')).toBeEnabled();
+  expect(button(/^Book for/)).toBeEnabled();
 });
 
 test('a class that has gone is not swapped for another', async () => {
@@ -78,7 +78,7 @@ test('a class that has gone is not swapped for another', async () => {
   await skip(QUOTE_LIFETIME_MS);
 
   expect(screen.getByText('This ride is no longer on offer.')).toBeOnTheScreen();
-  expect(button('Book')).toBeDisabled();
+  expect(button(/^Book for/)).toBeDisabled();
   await press('Compare again');
   expect(wentTo('Compare')).toBe(true);
 });
@@ -87,23 +87,23 @@ test('a failed refresh keeps Book off until another succeeds', async () => {
   await openConfirm();
   getQuotes().mockResolvedValueOnce({ quotes: [{ status: 'unavailable', reason: 'timeout' }] });
   await skip(QUOTE_LIFETIME_MS);
-  expect(button('Book')).toBeDisabled();
+  expect(button(/^Book for/)).toBeDisabled();
 
   await press('Try again');
-  expect(button('Book')).toBeEnabled();
+  expect(button(/^Book for/)).toBeEnabled();
 });
 
 test('hammering Book sends one request, and a retry after a lost reply sends the same key', async () => {
   const { wentTo } = await openConfirm();
   bookRide().mockRejectedValueOnce(new Error('The line dropped.'));
-  const book = button('Book');
+  const book = button(/^Book for/);
   await act(async () => {
     for (let taps = 0; taps < 10; taps++) fireEvent.press(book);
   });
   expect(bookRide()).toHaveBeenCalledTimes(1);
 
-  expect(screen.getByText(/We couldn’t reach Kitna/)).toBeOnTheScreen();
-  await press('Book');
+  expect(screen.getByText(/We don’t know yet/)).toBeOnTheScreen();
+  await press(/^Book for/);
   const [[first], [second]] = bookRide().mock.calls;
   expect(first.bookingKey).toMatch(/^[\w-]{36}$/);
   expect(second).toEqual(first);
@@ -119,7 +119,7 @@ test.each([
   await storeRide({ id: 'earlier' });
   const { wentTo } = await openConfirm();
   bookRide().mockRejectedValue(refusal(reason));
-  await press('Book');
+  await press(/^Book for/);
   expect(wentTo(destination)).toBe(false);
 
   await press(wayOn);
@@ -129,18 +129,18 @@ test.each([
 test('Book is off while offline, and says why', async () => {
   await openConfirm();
   await setOnline(false);
-  expect(button('Book')).toBeDisabled();
+  expect(button(/^Book for/)).toBeDisabled();
   expect(screen.getByText(/Booking needs a connection/)).toBeOnTheScreen();
 
   await setOnline(true);
-  expect(button('Book')).toBeEnabled();
+  expect(button(/^Book for/)).toBeEnabled();
 });
 
 test('the mobile number is checked, kept while its popup is closed, and saved', async () => {
   const type = (text: string) =>
     act(async () => fireEvent.changeText(screen.getByLabelText('Mobile number'), text));
   await openConfirm({ prepare: async () => {} });
-  await press('Book');
+  await press(/^Book for/);
   await type('58765 43210');
   await press('Save and book');
   expect(screen.getByText(/start with 6, 7, 8 or 9/)).toBeOnTheScreen();
@@ -148,7 +148,7 @@ test('the mobile number is checked, kept while its popup is closed, and saved', 
   await type('098765-43210');
   await press('Not now');
   expect(bookRide()).not.toHaveBeenCalled();
-  await press('Book');
+  await press(/^Book for/);
   await press('Save and book');
   expect(bookRide()).toHaveBeenCalledWith(expect.objectContaining({ phone: MOBILE }));
   expect(backend.read(`users/${RIDER_ID}`)).toMatchObject({ phone: MOBILE });
@@ -166,17 +166,17 @@ test.each([
 
 test('an approximate stop is pinned first, and a moved pin meets the rules and a new fare', async () => {
   await openConfirm({ trip: { ...COMMUTE, drop: { ...KORAMANGALA, approx: true } } });
-  expect(screen.queryByRole('button', { name: 'Book' })).toBeNull();
+  expect(screen.queryByRole('button', { name: /^Book for/ })).toBeNull();
   await press('Check drop pin');
   await movePin('drop', northOf(INDIRANAGAR, 100));
   expect(screen.getByText('Pickup and drop are too close.')).toBeOnTheScreen();
-  expect(button('Book')).toBeDisabled();
+  expect(button(/^Book for/)).toBeDisabled();
 
   const drop = northOf(KORAMANGALA, 900);
   partnerAsks(180);
   await press('Move pin');
   await movePin('drop', drop);
-  await press('Book');
+  await press(/^Book for/);
   expect(bookRide().mock.calls).toMatchObject([
     [{ trip: { drop: { lat: drop.lat } }, quote: { fareMax: 180 } }],
   ]);
@@ -187,7 +187,7 @@ test('an approximate pickup is booked at its moved pin', async () => {
   await openConfirm({ trip: { ...COMMUTE, pickup: { ...INDIRANAGAR, approx: true } } });
   await press('Check pickup pin');
   await movePin('pickup', movedPickup);
-  await press('Book');
+  await press(/^Book for/);
   expect(bookRide().mock.calls).toMatchObject([[{ trip: { pickup: { lat: movedPickup.lat } } }]]);
 });
 
@@ -202,10 +202,10 @@ test('the map has a marker at each stop', async () => {
 test('dismissing the price prompt does not accept the higher fare', async () => {
   const { wentTo } = await openConfirm();
   partnerAsks(240);
-  await press('Book');
+  await press(/^Book for/);
   await act(async () => fireEvent(screen.getByText('The fare has gone up'), 'accessibilityEscape'));
 
-  await press('Book');
+  await press(/^Book for/);
   expect(screen.getByText('The fare has gone up')).toBeOnTheScreen();
   expect(wentTo('Ride')).toBe(false);
 });

@@ -1,6 +1,7 @@
 import { fireEvent, renderHook, screen } from '@testing-library/react-native';
 import { useComparison } from '../../../src/modules/quotes';
 import { aRide } from '../../functions/support/samples';
+import { BENGALURU } from '../plan/support';
 import { backend, refusal, RIDER_ID, setAppState, setOnline } from '../support';
 import {
   TRIP,
@@ -185,17 +186,15 @@ test('fares expire after 120 s by the server’s clock, and Refresh asks again',
 });
 
 test('a cab trip over 80 km offers Outstation in one tap', async () => {
-  await renderCompare({ drop: MYSURU });
+  await backend.put('cities/bengaluru', BENGALURU);
+  const { navigated } = await renderCompare({ drop: MYSURU });
   expect(backend.callable('getQuotes')).not.toHaveBeenCalled();
 
   await press('See outstation fares');
-  expect(backend.callable('getQuotes')).toHaveBeenCalledWith({
-    pickup: TRIP.pickup,
-    drop: MYSURU,
-    extraRideTypes: [],
-    rideType: 'outstation',
-    scheduledAt: expect.any(String),
-  });
+  const trip = { pickup: TRIP.pickup, drop: MYSURU, rideType: 'outstation' };
+  expect(navigated.mock.lastCall).toMatchObject([
+    { payload: { name: 'Schedule', params: { trip } } },
+  ]);
 });
 
 test.each([

@@ -165,6 +165,7 @@ describe('the pickup', () => {
     await renderApp();
     await press('Rental', 'radio');
     await press('Compare rentals');
+    await press('Compare fares');
     expect(comparedTrip()).toEqual({
       rideType: 'rental',
       extraRideTypes: [],

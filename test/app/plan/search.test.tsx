@@ -126,6 +126,7 @@ test('a rental with no drop can be compared again from the current location', as
   await pass(1000);
   await press('Rental', 'radio');
   await press('Compare rentals');
+  await press('Compare fares');
 
   await press(/Change stops$/);
   await press(/Use current location/);

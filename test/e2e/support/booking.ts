@@ -42,7 +42,7 @@ export const arriveHome = async (page: Page, rider: BrowserRider): Promise<void>
 /** On Confirm, accepts the pin of each approximate stop. */
 export const checkPins = async (page: Page): Promise<void> => {
   const check = button(page, /^Check (pickup|drop) pin$/);
-  await check.or(button(page, 'Book')).waitFor();
+  await check.or(button(page, /^Book for/)).waitFor();
   if (!(await check.isVisible())) return;
   await check.click();
   await button(page, /^Confirm (pickup|drop)$/).click();
@@ -63,7 +63,7 @@ const waitForBooking = async (page: Page, rider: BrowserRider, bookingCount: num
 /** From Confirm to the ride's screen, once the partner holds the booking. */
 export const book = async (page: Page, rider: BrowserRider): Promise<void> => {
   const before = (await bookingsOf(rider.uid)).length;
-  await button(page, 'Book').click();
+  await button(page, /^Book for/).click();
   await waitForBooking(page, rider, before + 1);
 };
 

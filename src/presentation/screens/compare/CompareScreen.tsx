@@ -1,6 +1,8 @@
-import { isPriced, withStopsSwapped } from '@kitna/core';
+import { findTripMismatch, isPriced, isScheduleOptional, withStopsSwapped } from '@kitna/core';
 import { useEffect, type ReactElement } from 'react';
+import { StyleSheet, View } from 'react-native';
 import { useOnline } from '../../../infrastructure/connectivity';
+import { useCoverage } from '../../../modules/catalog';
 import {
   isComparisonLoading,
   refreshFares,
@@ -8,11 +10,13 @@ import {
   useComparison,
   type CompareTarget,
 } from '../../../modules/quotes';
+import { DepartureButton } from '../../../shared/components/trip/DepartureButton';
 import { IconButton, Screen } from '../../../shared/components/ui';
 import { BackButton } from '../../../shared/navigation/HeaderButtons';
 import type { RootScreenProps } from '../../../shared/navigation/params';
 import { Fares } from './Fares';
 import { NoFares } from './NoFares';
+import { MismatchNotice, UnservedPickupNotice } from './TripNotices';
 import { TripTermsBanner } from './TripTermsBanner';
 import { TripTitle } from './TripTitle';
 
@@ -20,11 +24,17 @@ import { TripTitle } from './TripTitle';
 const ComparisonResults = ({ target }: { target: CompareTarget }): ReactElement | null => {
   const { trip } = target;
   const comparison = useComparison(trip);
+  const { isUnserved } = useCoverage(trip.pickup);
   const canResend = useOnline() && comparison?.failure === 'offline';
   useEffect(() => {
     if (canResend) refreshFares();
   }, [canResend]);
 
+  const mismatch = findTripMismatch(trip);
+  // No other ride type can be booked from an unserved pickup, so none is offered.
+  if (isUnserved && (mismatch || comparison?.failure === 'too_far'))
+    return <UnservedPickupNotice trip={trip} />;
+  if (mismatch) return <MismatchNotice trip={trip} mismatch={mismatch} />;
   if (!comparison) return null;
   if (isComparisonLoading(comparison) || comparison.quotes.some(isPriced))
     return <Fares target={target} comparison={comparison} />;
@@ -48,17 +58,27 @@ export const CompareScreen = ({ navigation }: RootScreenProps<'Compare'>): React
       title={<TripTitle trip={trip} onPress={changeStops} />}
       leading={<BackButton />}
       trailing={
-        trip.drop && (
-          <IconButton
-            icon="arrow-right-arrow-left"
-            label="Swap pickup and drop"
-            color="secondary"
-            onPress={swapStops}
-          />
-        )
+        <View style={styles.headerButtons}>
+          {isScheduleOptional(trip.rideType) && !trip.scheduledAt && (
+            <DepartureButton
+              isCompact
+              onChange={scheduledAt => refreshFares({ ...trip, scheduledAt })}
+            />
+          )}
+          {trip.drop && (
+            <IconButton
+              icon="arrow-right-arrow-left"
+              label="Swap pickup and drop"
+              color="secondary"
+              onPress={swapStops}
+            />
+          )}
+        </View>
       }
     >
       <ComparisonResults target={target} />
     </Screen>
   );
 };
+
+const styles = StyleSheet.create({ headerButtons: { flexDirection: 'row' } });

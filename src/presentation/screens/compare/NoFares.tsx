@@ -1,15 +1,15 @@
-import { RIDE_TYPE_NAMES, type Trip } from '@kitna/core';
+import { RIDE_TYPE_NAMES, isScheduleOptional, type Trip } from '@kitna/core';
 import { useNavigation } from '@react-navigation/native';
 import type { ReactElement } from 'react';
 import { getFailureMessage, type FailureReason } from '../../../infrastructure/failures';
 import { refreshFares, type Comparison } from '../../../modules/quotes';
 import { Button, EmptyState, type NoticeProps } from '../../../shared/components/ui';
 import type { RootNavigation } from '../../../shared/navigation/params';
+import { NoScheduledRidesNotice, TooSoonNotice, UnservedPickupNotice } from './TripNotices';
 
 const WAYS_ON = {
   retry: 'Try again',
   back: 'Choose another ride type',
-  pickup: 'Change pickup',
   drop: 'Change drop',
   outstation: 'See outstation fares',
 };
@@ -32,13 +32,6 @@ const explainFailure = (failure: FailureReason): Explanation => {
         title: 'That’s an outstation trip',
         message: words,
         wayOn: 'outstation',
-      };
-    case 'city_unsupported':
-      return {
-        icon: 'map-location-dot',
-        title: 'Not yet in your city',
-        message: words,
-        wayOn: 'pickup',
       };
     case 'bus_disabled':
       return {
@@ -95,13 +88,20 @@ export const NoFares = ({
   comparison: Comparison;
 }): ReactElement => {
   const navigation = useNavigation<RootNavigation>();
+  const { failure, askedPartners } = comparison;
+  if (failure === 'city_unsupported') return <UnservedPickupNotice trip={trip} />;
+  if (trip.scheduledAt && failure === 'schedule_too_soon')
+    return <TooSoonNotice trip={trip} scheduledAt={trip.scheduledAt} />;
+  if (trip.scheduledAt && isScheduleOptional(trip.rideType) && askedPartners?.length === 0)
+    return <NoScheduledRidesNotice trip={trip} />;
+
   const { wayOn, ...notice } = explain(trip, comparison);
   const actions = {
     retry: () => refreshFares(),
     back: () => navigation.goBack(),
-    pickup: () => navigation.navigate('Search', { end: 'pickup', trip }),
     drop: () => navigation.navigate('Search', { end: 'drop', trip }),
-    outstation: () => refreshFares({ ...trip, rideType: 'outstation' }),
+    outstation: () =>
+      navigation.navigate('Schedule', { trip: { ...trip, rideType: 'outstation' } }),
   };
   return (
     <EmptyState {...notice}>

@@ -6,6 +6,7 @@ import { getServerTime } from '../../../infrastructure/clock';
 import { Banner } from '../../../shared/components/ui';
 import { space } from '../../../shared/theme';
 import type { RootNavigation } from '../../../shared/navigation/params';
+import { useTimeEditor } from './useTimeEditor';
 
 /** Shows the rental package or the schedule of `trip`, if it has one, with a button to change it. */
 export const TripTermsBanner = memo(function TripTermsBanner({
@@ -14,9 +15,10 @@ export const TripTermsBanner = memo(function TripTermsBanner({
   trip: Trip;
 }): ReactElement | null {
   const navigation = useNavigation<RootNavigation>();
+  const { openTimeEditor, timeEditor } = useTimeEditor(trip);
   if (!trip.rentalPackage && !trip.scheduledAt) return null;
   const changeTerms = (): void =>
-    navigation.navigate(trip.rentalPackage ? 'RentalPackage' : 'Schedule', { trip });
+    trip.rentalPackage ? navigation.navigate('RentalPackage', { trip }) : openTimeEditor();
   return (
     <View style={styles.container}>
       <Banner
@@ -25,6 +27,7 @@ export const TripTermsBanner = memo(function TripTermsBanner({
         message={formatTripTerms(trip, getServerTime())}
         action={{ label: 'Change', onPress: changeTerms }}
       />
+      {timeEditor}
     </View>
   );
 });

@@ -15,15 +15,14 @@ import { getComparedRideTypes, useComparison } from '../../../modules/quotes';
 import { Icon, Text, Touchable } from '../../../shared/components/ui';
 import { size } from '../../../shared/theme';
 
-/** "Now · 19 km · about 55 min". It starts with the ride type where no tab names that. */
+/** "19 km · about 55 min". It has the ride type if no tab names it, or nothing is stated. */
 const formatSubtitle = (trip: Trip, quotes: Quote[]): string => {
   const { distanceKm, durationMin } = estimateRoute(
     quotes.filter(isPriced).filter(quote => quote.rideType === trip.rideType),
   );
   const hasTabs = getComparedRideTypes(trip).length > 1;
-  const departure = trip.scheduledAt ? 'Scheduled' : 'Now';
   return [
-    hasTabs ? departure : RIDE_TYPE_NAMES[trip.rideType],
+    (!hasTabs || !(distanceKm || durationMin)) && RIDE_TYPE_NAMES[trip.rideType],
     distanceKm && formatDistance(distanceKm * 1000),
     durationMin && `about ${formatDuration(durationMin)}`,
   ]

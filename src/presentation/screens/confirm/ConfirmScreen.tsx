@@ -1,4 +1,4 @@
-import type { Fare } from '@kitna/core';
+import { formatFare, type Fare } from '@kitna/core';
 import { useState, type ReactElement } from 'react';
 import { useOnline } from '../../../infrastructure/connectivity';
 import {
@@ -6,6 +6,7 @@ import {
   findUncheckedEnd,
   useBooking,
   useDraft,
+  useDriverNote,
   applyQuote,
   applyStop,
 } from '../../../modules/booking';
@@ -15,12 +16,16 @@ import { useMobileNumber } from '../../../shared/components/booking/useMobileNum
 import { getTripMapProps } from '../../../shared/components/map/getTripMapProps';
 import { ThemedMap } from '../../../shared/components/map/ThemedMap';
 import { PinPicker } from '../../../shared/components/places/PinPicker';
+import { FareDetailsCard } from '../../../shared/components/quote/FareDetailsCard';
 import { TripTerms } from '../../../shared/components/trip/TripTerms';
 import { Button, MapSheetLayout } from '../../../shared/components/ui';
+import { useLargeText } from '../../../shared/hooks/useLargeText';
+import { useShortScreen } from '../../../shared/hooks/useShortScreen';
 import { BackButton } from '../../../shared/navigation/HeaderButtons';
 import type { RootScreenProps } from '../../../shared/navigation/params';
 import { useOpenBookedRide } from '../../../shared/navigation/useOpenBookedRide';
 import { AdjustableStops } from './AdjustableStops';
+import { DriverNoteCard } from './DriverNoteCard';
 import { OfferHeader } from './OfferHeader';
 import { PaymentPicker, usePaymentChoice } from './PaymentPicker';
 import { PriceRisePopup } from './PriceRisePopup';
@@ -31,6 +36,9 @@ export const ConfirmScreen = ({ route: { params } }: RootScreenProps<'Confirm'>)
   const { trip, quote } = draft;
   const online = useOnline();
   const [paymentMethod, choosePayment] = usePaymentChoice(quote);
+  const [note, saveNote] = useDriverNote(trip.pickup);
+  const isLargeText = useLargeText();
+  const isShortScreen = useShortScreen();
   const { withMobile, mobilePopup } = useMobileNumber(quote.partnerName);
   const [pinning, setPinning] = useState<StopEnd>();
   const [askingRise, setAskingRise] = useState(false);
@@ -42,8 +50,9 @@ export const ConfirmScreen = ({ route: { params } }: RootScreenProps<'Confirm'>)
   useOpenBookedRide(booking);
   useCompareOnBack(trip === params.trip ? undefined : trip);
 
+  const order = { trip, paymentMethod, note: quote.acceptsNote && note ? note : undefined };
   const bookAt = (fare: Fare): void =>
-    withMobile(phone => booking.book({ trip, quote: { ...quote, ...fare }, paymentMethod, phone }));
+    withMobile(phone => booking.book({ ...order, quote: { ...quote, ...fare }, phone }));
   const book = (): void => bookAt(draft.accepted);
   const acceptRise = (): void => {
     const agreed = createDraft(trip, quote);
@@ -68,12 +77,24 @@ export const ConfirmScreen = ({ route: { params } }: RootScreenProps<'Confirm'>)
     );
   }
 
-  const problem = draft.problem ?? (stale ? undefined : booking.failure);
+  const isOutcomeUnknown = booking.failure === 'outcome_unknown';
+  // A ride that already exists would not get any later change.
+  const isLocked = booking.busy || isOutcomeUnknown;
+  const knownProblem = draft.problem ?? (stale ? undefined : booking.failure);
   const unchecked = findUncheckedEnd(trip);
+  const paymentPicker = (
+    <PaymentPicker
+      quote={quote}
+      value={paymentMethod}
+      disabled={isLocked}
+      onChange={choosePayment}
+    />
+  );
   const footer = (
     <>
+      {!isLargeText && paymentPicker}
       <BookingProblem
-        reason={problem}
+        reason={isOutcomeUnknown ? booking.failure : knownProblem}
         trip={trip}
         partner={quote}
         onRetry={draft.problem && (() => setDraft({ ...draft, problem: undefined }))}
@@ -83,7 +104,12 @@ export const ConfirmScreen = ({ route: { params } }: RootScreenProps<'Confirm'>)
       {unchecked ? (
         <Button label={`Check ${unchecked} pin`} onPress={() => setPinning(unchecked)} />
       ) : (
-        <Button label="Book" busy={booking.busy} disabled={!online || stale} onPress={book} />
+        <Button
+          label={`Book for ${formatFare(quote)}`}
+          busy={booking.busy}
+          disabled={!online || stale}
+          onPress={book}
+        />
       )}
     </>
   );
@@ -96,13 +122,10 @@ export const ConfirmScreen = ({ route: { params } }: RootScreenProps<'Confirm'>)
       >
         <OfferHeader draft={draft} stale={stale} />
         <TripTerms trip={trip} />
-        <AdjustableStops trip={trip} disabled={booking.busy} onAdjust={setPinning} />
-        <PaymentPicker
-          quote={quote}
-          value={paymentMethod}
-          disabled={booking.busy}
-          onChange={choosePayment}
-        />
+        <AdjustableStops trip={trip} disabled={isLocked} onAdjust={setPinning} />
+        {quote.acceptsNote && <DriverNoteCard note={note} disabled={isLocked} onSave={saveNote} />}
+        <FareDetailsCard offer={quote} isInitiallyExpanded={!isShortScreen} />
+        {isLargeText && paymentPicker}
       </MapSheetLayout>
       {mobilePopup}
       {askingRise && (

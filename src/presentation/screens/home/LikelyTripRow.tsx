@@ -1,4 +1,4 @@
-import { RIDE_TYPE_NAMES, stopTitle, type LikelyTrip } from '@kitna/core';
+import { RIDE_TYPE_NAMES, stopTitle, type LikelyTrip, type Trip } from '@kitna/core';
 import type { ReactElement } from 'react';
 import { useLikelyTrip } from '../../../modules/trip';
 import { Icon, ListRow } from '../../../shared/components/ui';
@@ -9,7 +9,7 @@ const LOOKS: Record<LikelyTrip['reason'], { icon: string; offer: string }> = {
   last_trip: { icon: 'clock-rotate-left', offer: 'Compare this trip again' },
 };
 
-export const LikelyTripRow = (): ReactElement | null => {
+export const LikelyTripRow = ({ scheduledAt }: Pick<Trip, 'scheduledAt'>): ReactElement | null => {
   const likely = useLikelyTrip();
   const openCompare = useOpenCompare();
   if (!likely) return null;
@@ -22,7 +22,7 @@ export const LikelyTripRow = (): ReactElement | null => {
       title={drop ? `${stopTitle(pickup)} to ${stopTitle(drop)}` : stopTitle(pickup)}
       subtitle={`${offer} · ${RIDE_TYPE_NAMES[rideType]}`}
       trailing={<Icon name="chevron-right" size={13} color="secondary" />}
-      onPress={() => openCompare(likely.trip)}
+      onPress={() => openCompare(scheduledAt ? { ...likely.trip, scheduledAt } : likely.trip)}
     />
   );
 };

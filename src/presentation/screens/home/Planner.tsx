@@ -1,92 +1,71 @@
-import type { City, RideType, Stop } from '@kitna/core';
+import { isScheduleOptional, type City, type RideType, type Stop } from '@kitna/core';
 import { useNavigation } from '@react-navigation/native';
 import type { ReactElement } from 'react';
-import { View } from 'react-native';
-import { useOnline } from '../../../infrastructure/connectivity';
-import {
-  canAddCustomPlace,
-  getUnsavedKinds,
-  PLACE_KIND_NAMES,
-  useSavedPlaces,
-} from '../../../modules/places';
-import { usePickup, type StopEnd } from '../../../modules/trip';
-import { SAVED_ICONS } from '../../../shared/components/places/placeIcons';
-import { SavedPlaceChips } from '../../../shared/components/places/SavedPlaceChips';
+import { StyleSheet, View } from 'react-native';
+import { chooseDeparture, useDeparture, usePickup, type StopEnd } from '../../../modules/trip';
+import { DepartureButton } from '../../../shared/components/trip/DepartureButton';
 import { STOP_END_TEXT, StopButton } from '../../../shared/components/trip/StopButton';
-import { Button, Chip, ChipRow, StopLine, StopsCard, Text } from '../../../shared/components/ui';
+import { Button, StopLine, StopsCard, Text } from '../../../shared/components/ui';
 import type { RootNavigation } from '../../../shared/navigation/params';
+import { useIsScreenVisible } from '../../../shared/navigation/useIsScreenVisible';
 import { useOpenCompare } from '../../../shared/navigation/useOpenCompare';
+import { space } from '../../../shared/theme';
 import { LikelyTripRow } from './LikelyTripRow';
+import { PlaceShortcuts } from './PlaceShortcuts';
 import { RideTypeTabs } from './RideTypeTabs';
-
-const PlaceShortcuts = ({ onChoose }: { onChoose: (drop: Stop) => void }): ReactElement => {
-  const navigation = useNavigation<RootNavigation>();
-  const places = useSavedPlaces();
-  const isOnline = useOnline();
-  return (
-    <ChipRow>
-      <SavedPlaceChips onChoose={onChoose} />
-      {isOnline &&
-        places &&
-        getUnsavedKinds(places).map(kind => (
-          <Chip
-            key={kind}
-            icon={SAVED_ICONS[kind]}
-            label={`Add ${PLACE_KIND_NAMES[kind]}`}
-            onPress={() => navigation.navigate('SavedPlace', { kind })}
-          />
-        ))}
-      {isOnline && canAddCustomPlace(places ?? []) && (
-        <Chip
-          icon="plus"
-          aria-label="Add a place"
-          onPress={() => navigation.navigate('SavedPlace', {})}
-        />
-      )}
-    </ChipRow>
-  );
-};
 
 export const Planner = ({ rideType, city }: { rideType: RideType; city?: City }): ReactElement => {
   const navigation = useNavigation<RootNavigation>();
   const openCompare = useOpenCompare();
   const pickup = usePickup();
-  const rental = rideType === 'rental';
+  const departure = useDeparture(useIsScreenVisible());
+  const canSchedule = isScheduleOptional(rideType);
+  const scheduledAt = canSchedule ? departure : undefined;
+  const terms = { rideType, scheduledAt };
+  const isRental = rideType === 'rental';
 
-  const search = (end: StopEnd, drop?: Stop): void =>
-    navigation.navigate('Search', { end, trip: { rideType, drop } });
-  const goTo = (drop?: Stop): void =>
-    pickup.stop ? openCompare({ rideType, pickup: pickup.stop, drop }) : search('pickup', drop);
+  const openSearch = (end: StopEnd, drop?: Stop): void =>
+    navigation.navigate('Search', { end, trip: { ...terms, drop } });
+  const compareTripTo = (drop: Stop): void =>
+    pickup.stop ? openCompare({ ...terms, pickup: pickup.stop, drop }) : openSearch('pickup', drop);
+  const openPackages = (): void =>
+    navigation.navigate('RentalPackage', { trip: { ...terms, pickup: pickup.stop } });
 
+  const dropRow = (
+    <View style={styles.dropRow}>
+      <View style={styles.dropLine}>
+        <StopLine end="drop" onPress={() => openSearch('drop')}>
+          <Text variant="heading">{STOP_END_TEXT.drop.prompt}</Text>
+          {isRental && (
+            <Text variant="caption" color="secondary">
+              Optional
+            </Text>
+          )}
+        </StopLine>
+      </View>
+      {canSchedule && <DepartureButton scheduledAt={scheduledAt} onChange={chooseDeparture} />}
+    </View>
+  );
   return (
     <>
       <RideTypeTabs value={rideType} city={city} />
       <StopsCard
-        pickup={<StopButton end="pickup" {...pickup} onPress={() => search('pickup')} />}
-        drop={
-          <StopLine
-            end="drop"
-            onPress={() => search('drop')}
-            trailing={
-              rental && (
-                <Text variant="small" color="secondary" maxFontSizeMultiplier={1.3}>
-                  Optional
-                </Text>
-              )
-            }
-          >
-            <Text variant="heading">{STOP_END_TEXT.drop.prompt}</Text>
-          </StopLine>
-        }
+        pickup={<StopButton end="pickup" {...pickup} onPress={() => openSearch('pickup')} />}
+        drop={dropRow}
       />
-      {rental ? (
-        <Button label="Compare rentals" onPress={() => goTo()} />
+      {isRental ? (
+        <Button label="Compare rentals" onPress={openPackages} />
       ) : (
         <View>
-          <PlaceShortcuts onChoose={goTo} />
-          <LikelyTripRow />
+          <PlaceShortcuts onChoose={compareTripTo} />
+          <LikelyTripRow scheduledAt={scheduledAt} />
         </View>
       )}
     </>
   );
 };
+
+const styles = StyleSheet.create({
+  dropRow: { flexDirection: 'row', alignItems: 'center', minHeight: 56, paddingRight: space.md },
+  dropLine: { flex: 1 },
+});

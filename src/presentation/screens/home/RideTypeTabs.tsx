@@ -1,52 +1,75 @@
-import { RIDE_TYPES, RIDE_TYPE_NAMES, type City, type RideType } from '@kitna/core';
+import {
+  RIDE_TYPES,
+  RIDE_TYPE_NAMES,
+  type City,
+  type RideType,
+  type VehicleKind,
+} from '@kitna/core';
 import type { ReactElement } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet, View, useWindowDimensions } from 'react-native';
 import { chooseRideType, isOffered } from '../../../modules/trip';
 import { Icon, Text, Touchable, VehiclePicture } from '../../../shared/components/ui';
-import { radius, space, useTheme, type ColorName } from '../../../shared/theme';
+import { useNarrowScreen } from '../../../shared/hooks/useNarrowScreen';
+import { radius, space, useTheme } from '../../../shared/theme';
 
-const PICTURE_WIDTH = 42;
-const ICONS = { rental: 'clock', outstation: 'road', bus: 'bus' };
+const PICTURES: Record<RideType, { kind: VehicleKind; badgeIcon?: string }> = {
+  cab: { kind: 'sedan' },
+  auto: { kind: 'auto' },
+  rental: { kind: 'mini', badgeIcon: 'clock' },
+  outstation: { kind: 'suv', badgeIcon: 'road' },
+  bus: { kind: 'bus' },
+};
 
-const TabPicture = ({ rideType, color }: { rideType: RideType; color: ColorName }): ReactElement =>
-  rideType === 'cab' || rideType === 'auto' ? (
-    <VehiclePicture kind={rideType === 'cab' ? 'sedan' : 'auto'} width={PICTURE_WIDTH} />
-  ) : (
-    <Icon name={ICONS[rideType]} size={20} color={color} />
-  );
+/** The width of the longest label, "Outstation", at a font scale of 1. */
+const MIN_TAB_WIDTH = 66;
+const MIN_NARROW_TAB_WIDTH = 60;
 
 interface TabProps {
   rideType: RideType;
-  selected: boolean;
-  offered: boolean;
+  columnCount: number;
+  isSelected: boolean;
+  isEnabled: boolean;
 }
 
-const Tab = ({ rideType, selected, offered }: TabProps): ReactElement => {
+const Tab = ({ rideType, columnCount, isSelected, isEnabled }: TabProps): ReactElement => {
   const { colors } = useTheme();
+  const isNarrow = useNarrowScreen();
+  const { kind, badgeIcon } = PICTURES[rideType];
   const name = RIDE_TYPE_NAMES[rideType];
-  const [textColor, iconColor]: [ColorName, ColorName] = offered
-    ? ['text', 'secondary']
-    : ['secondary', 'disabled'];
+  const unselectedColor = isEnabled ? 'text' : 'secondary';
+  const highlightColors = { borderColor: colors.primary, backgroundColor: colors.primaryTint };
   return (
     <Touchable
       role="radio"
-      aria-checked={selected}
-      aria-label={offered ? name : `${name}, coming soon`}
-      disabled={!offered}
+      aria-checked={isSelected}
+      aria-label={isEnabled ? name : `${name}, coming soon`}
+      disabled={!isEnabled}
       onPress={() => chooseRideType(rideType)}
-      style={[
-        styles.tab,
-        selected && { borderColor: colors.primary, backgroundColor: colors.primaryTint },
-      ]}
+      style={[styles.tab, { width: `${99.9 / columnCount}%` }]}
     >
-      <View style={styles.picture}>
-        <TabPicture rideType={rideType} color={selected ? 'primary' : iconColor} />
+      {isSelected && <View style={[StyleSheet.absoluteFill, styles.highlight, highlightColors]} />}
+      <View style={!isEnabled && styles.disabledPicture}>
+        <VehiclePicture kind={kind} width={isNarrow ? 42 : 48} />
+        {badgeIcon && (
+          <View style={styles.badge}>
+            <Icon name={badgeIcon} size={11} color="primary" />
+          </View>
+        )}
       </View>
-      <Text variant="captionStrong" color={selected ? 'primary' : textColor} style={styles.name}>
+      <Text
+        variant="captionStrong"
+        color={isSelected ? 'primary' : unselectedColor}
+        style={isNarrow && styles.narrowName}
+      >
         {name}
       </Text>
-      {!offered && (
-        <Text variant="tabCaption" color="secondary">
+      {!isEnabled && (
+        <Text
+          variant="tabCaption"
+          color="secondary"
+          centred
+          style={isNarrow && styles.narrowCaption}
+        >
           Coming soon
         </Text>
       )}
@@ -54,33 +77,34 @@ const Tab = ({ rideType, selected, offered }: TabProps): ReactElement => {
   );
 };
 
-export const RideTypeTabs = ({ value, city }: { value: RideType; city?: City }): ReactElement => (
-  <View role="radiogroup" aria-label="Ride type" style={styles.tabs}>
-    {RIDE_TYPES.map(rideType => (
-      <Tab
-        key={rideType}
-        rideType={rideType}
-        selected={rideType === value}
-        offered={isOffered(rideType, city)}
-      />
-    ))}
-  </View>
-);
+/** Five tabs of equal width, which wrap onto more rows when large text needs it. */
+export const RideTypeTabs = ({ value, city }: { value: RideType; city?: City }): ReactElement => {
+  const { width: screenWidth, fontScale } = useWindowDimensions();
+  const minTabWidth = (useNarrowScreen() ? MIN_NARROW_TAB_WIDTH : MIN_TAB_WIDTH) * fontScale;
+  const columnCount = [5, 3].find(count => count * minTabWidth <= screenWidth - 2 * space.sm) ?? 2;
+  // The row extends into the screen's side padding only as far as its labels need.
+  const marginHorizontal = Math.min(0, (screenWidth - columnCount * minTabWidth) / 2 - space.edge);
+  return (
+    <View role="radiogroup" aria-label="Ride type" style={[styles.tabs, { marginHorizontal }]}>
+      {RIDE_TYPES.map(rideType => (
+        <Tab
+          key={rideType}
+          rideType={rideType}
+          columnCount={columnCount}
+          isSelected={rideType === value}
+          isEnabled={isOffered(rideType, city)}
+        />
+      ))}
+    </View>
+  );
+};
 
 const styles = StyleSheet.create({
-  // At large font scales the tabs wrap onto a second row.
-  tabs: { flexDirection: 'row', flexWrap: 'wrap', marginHorizontal: -space.sm },
-  tab: {
-    flexGrow: 1,
-    alignItems: 'center',
-    // The largest share at which five tabs, including the two with long labels, fit 320 points.
-    minWidth: '17%',
-    minHeight: 70,
-    paddingTop: 10,
-    borderWidth: 1,
-    borderColor: 'transparent',
-    borderRadius: radius.control,
-  },
-  picture: { height: 28, justifyContent: 'center' },
-  name: { paddingHorizontal: space.xs },
+  tabs: { flexDirection: 'row', flexWrap: 'wrap' },
+  tab: { alignItems: 'center', minHeight: 66, paddingTop: 10, paddingBottom: 2 },
+  highlight: { borderWidth: 1, borderRadius: radius.control },
+  badge: { position: 'absolute', top: -5, right: -5 },
+  disabledPicture: { opacity: 0.4, filter: 'grayscale(1)' },
+  narrowName: { fontSize: 11 },
+  narrowCaption: { letterSpacing: -0.4 },
 });

@@ -17,12 +17,17 @@ import { DeletePlaceButton } from './DeletePlaceButton';
 import { LocationChooser } from './LocationChooser';
 import { LocationField } from './LocationField';
 
-export const SavedPlaceScreen = ({ route }: RootScreenProps<'SavedPlace'>): ReactElement => {
+export const SavedPlaceScreen = ({
+  navigation,
+  route,
+}: RootScreenProps<'SavedPlace'>): ReactElement => {
   const { place } = route.params;
   const { form, kinds, setKind, setLocation, save } = usePlaceForm(place, route.params.kind);
   const { errors, isDirty, isSubmitting, isSubmitSuccessful } = form.formState;
   const values = useWatch({ control: form.control });
-  const [choosing, setChoosing] = useState(false);
+  // A new Home or Work already has its kind and label, so only its location is missing.
+  const startsWithSearch = route.params.kind === 'home' || route.params.kind === 'work';
+  const [choosing, setChoosing] = useState(startsWithSearch);
   const [deleted, setDeleted] = useState(false);
   const location = stopSchema.safeParse(values).data;
 
@@ -33,7 +38,7 @@ export const SavedPlaceScreen = ({ route }: RootScreenProps<'SavedPlace'>): Reac
         setLocation(stop);
         setChoosing(false);
       }}
-      onCancel={() => setChoosing(false)}
+      onCancel={startsWithSearch && !location ? navigation.goBack : () => setChoosing(false)}
     />
   ) : (
     <Screen

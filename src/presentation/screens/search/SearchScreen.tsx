@@ -105,6 +105,14 @@ export const SearchScreen = ({ navigation, route }: RootScreenProps<'Search'>): 
             onPress={() => void selectCurrentLocation()}
           />
         )}
+        {end === 'drop' && isDropOptional && stops.drop && !list.typed && (
+          <ListRow
+            divided
+            icon="xmark"
+            title="Clear drop"
+            onPress={() => submitStops({ pickup: stops.pickup })}
+          />
+        )}
         <MatchingSavedPlaces {...list} onChoose={choose} />
         <RecentPicks {...list} onChoose={chooseAndRemember} />
         <PlaceResults

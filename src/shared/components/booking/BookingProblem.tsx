@@ -4,6 +4,7 @@ import type { ReactElement } from 'react';
 import { getServerTime } from '../../../infrastructure/clock';
 import { useOnline } from '../../../infrastructure/connectivity';
 import { getFailureMessage, type FailureReason } from '../../../infrastructure/failures';
+import type { BookingFailure } from '../../../modules/booking';
 import { useUnfinishedRides } from '../../../modules/rides';
 import { Banner } from '../ui';
 import type { RootNavigation } from '../../navigation/params';
@@ -25,8 +26,12 @@ const RECOVERY_ACTIONS: Partial<Record<FailureReason, RecoveryAction>> = {
 
 const PIN_PROBLEMS: FailureReason[] = ['too_close', 'too_far', 'city_unsupported'];
 
+const UNKNOWN_OUTCOME_MESSAGE =
+  'We don’t know yet whether your ride was booked, as the connection dropped. We’ll tell you here. Trying again won’t book it twice.';
+const NOT_BOOKED_MESSAGE = 'Your ride was not booked. You can book it again.';
+
 interface BookingProblemProps {
-  reason?: FailureReason;
+  reason?: BookingFailure;
   trip: Trip;
   partner: Pick<PricedQuote, 'partnerId' | 'partnerName'>;
   /** Omit it when the rider can retry with the button that failed. */
@@ -43,8 +48,13 @@ export const BookingProblem = (props: BookingProblemProps): ReactElement | null 
   const navigation = useNavigation<RootNavigation>();
   const openCompare = useOpenCompare();
   const rides = useUnfinishedRides();
-  if (!useOnline()) return <OfflineBanner consequence="Booking needs a connection." />;
+  const isOnline = useOnline();
+  if (reason === 'outcome_unknown')
+    return <Banner icon="hourglass-half" message={UNKNOWN_OUTCOME_MESSAGE} />;
+  if (!isOnline) return <OfflineBanner consequence="Booking needs a connection." />;
   if (!reason || reason === 'offline') return null;
+  if (reason === 'not_booked')
+    return <Banner icon="circle-exclamation" accent="danger" message={NOT_BOOKED_MESSAGE} />;
 
   const actions: Record<RecoveryAction, (() => void) | undefined> = {
     'Try again': onRetry,

@@ -1,5 +1,7 @@
 import { DAY_MS, MINUTE_MS, clampToSlot, formatDay, inIst, type TimeRange } from '@kitna/core';
 import type { ReactElement } from 'react';
+import { View } from 'react-native';
+import { Text } from '../ui';
 import { TimeWheels } from './TimeOfDayPicker';
 import { Wheel, WheelGroup, type WheelOption } from './Wheel';
 
@@ -35,20 +37,25 @@ export const DayTimePicker = ({
   const toMinuteOfDay = (time: number): number => (time - dayStart) / MINUTE_MS;
   const selectTime = (time: number): void => onChange(clampToSlot(time, range));
   return (
-    <WheelGroup>
-      <Wheel
-        label="Day"
-        flex={2.4}
-        options={listDays(range, now)}
-        value={dayStart}
-        onChange={day => selectTime(day + value - dayStart)}
-      />
-      <TimeWheels
-        value={toMinuteOfDay(value)}
-        min={toMinuteOfDay(range.earliest)}
-        max={toMinuteOfDay(range.latest)}
-        onChange={minuteOfDay => selectTime(dayStart + minuteOfDay * MINUTE_MS)}
-      />
-    </WheelGroup>
+    <View>
+      <WheelGroup>
+        <Wheel
+          label="Day"
+          flex={2.4}
+          options={listDays(range, now)}
+          value={dayStart}
+          onChange={day => selectTime(day + value - dayStart)}
+        />
+        <TimeWheels
+          value={toMinuteOfDay(value)}
+          min={toMinuteOfDay(range.earliest)}
+          max={toMinuteOfDay(range.latest)}
+          onChange={minuteOfDay => selectTime(dayStart + minuteOfDay * MINUTE_MS)}
+        />
+      </WheelGroup>
+      <Text variant="caption" color="secondary" centred>
+        India time, from 1 hour to 30 days ahead
+      </Text>
+    </View>
   );
 };

@@ -54,7 +54,12 @@ export const Wheel = ({ label, options, value, flex = 1, onChange }: WheelProps)
       aria-valuetext={options[selectedIndex]?.label}
       style={{ flex }}
     >
-      <WheelScroller {...{ selectedIndex, minIndex, maxIndex }} onSelect={selectIndex}>
+      <WheelScroller
+        selectedIndex={selectedIndex}
+        minIndex={minIndex}
+        maxIndex={maxIndex}
+        onSelect={selectIndex}
+      >
         {options.map((option, index) => {
           const isSelected = index === selectedIndex;
           const unselectedColor = option.isDisabled ? 'disabled' : 'secondary';

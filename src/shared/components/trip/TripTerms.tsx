@@ -3,7 +3,7 @@ import type { ReactElement } from 'react';
 import { useServerTime } from '../../../infrastructure/clock';
 import { Banner } from '../ui';
 
-/** A rental's package or an outstation trip's times. Other trips have no terms to show. */
+/** A rental's package and a scheduled trip's times. Other trips have no terms to show. */
 export const TripTerms = ({ trip }: { trip: Trip }): ReactElement | null => {
   const now = useServerTime(MINUTE_MS);
   if (!trip.scheduledAt && !trip.rentalPackage) return null;

@@ -1,0 +1,40 @@
+import { screen, within } from '@testing-library/react-native';
+import { Image, StyleSheet } from 'react-native';
+import { backend, renderApp } from '../support';
+import { openBengaluru, pass, placePath, press, type } from './support';
+
+beforeEach(async () => {
+  await openBengaluru();
+  await renderApp();
+});
+
+describe('the ride type tabs', () => {
+  const getTabs = () => within(screen.getByLabelText('Ride type')).getAllByRole('radio');
+
+  test('are five of equal width', () => {
+    const widths = getTabs().map(tab => StyleSheet.flatten(tab.props.style).width);
+    expect(widths[0]).toMatch(/%$/);
+    expect(widths).toEqual(Array(5).fill(widths[0]));
+  });
+
+  test('each have a picture', () => {
+    expect(getTabs().map(tab => tab.findAllByType(Image).length)).toEqual([1, 1, 1, 1, 1]);
+  });
+});
+
+describe('Add Home', () => {
+  test('opens search directly, and saves the result as Home', async () => {
+    await press('Add Home');
+    await type('Search for a place', 'Koramangala');
+    await press(/^Koramangala/);
+    await press('Save place');
+    expect(backend.read(placePath('home'))).toMatchObject({ label: 'Home', lat: 12.9352 });
+  });
+
+  test('returns to Home on Back', async () => {
+    await press('Add Home');
+    await press('Back');
+    await pass(1000);
+    expect(screen.getByRole('button', { name: 'Where to?' })).toBeOnTheScreen();
+  });
+});

@@ -1,0 +1,61 @@
+import { arriveHome, confirmQuote } from '../e2e/support/booking';
+import { comparisonEnds } from '../e2e/support/compare';
+import { chooseDrop, chooseRideType } from '../e2e/support/plan';
+import { selectDayAndTime } from '../e2e/support/schedule';
+import { setScenario } from '../support/partners';
+import { fillField, pressButton } from './support/actions';
+import { test } from './support/fixtures';
+import { seedCommuter } from './support/seedCommuter';
+
+test.beforeEach(async ({ page, rider }) => {
+  await setScenario(rider.uid, { all: { delayMs: 0 } });
+  await arriveHome(page, rider);
+  await seedCommuter(rider.uid);
+});
+
+test('a cab for tomorrow', async ({ page, captureScreen }) => {
+  await captureScreen('later-home-now', 'Gym');
+  await pressButton(page, 'Pickup time: Now');
+  await captureScreen('later-picker', 'Leave now');
+  await selectDayAndTime(page, 'Tomorrow', '05:00');
+  await pressButton(page, /^Set for/);
+  await captureScreen('later-home');
+  await pressButton(page, 'Work');
+  await comparisonEnds(page);
+  await captureScreen('later-compare');
+  await confirmQuote(page);
+  await captureScreen('later-confirm');
+});
+
+test('Confirm with a note, and a lost response', async ({
+  page,
+  captureScreen,
+  allowConsoleError,
+}) => {
+  allowConsoleError(/bookRide/);
+  await pressButton(page, /^Home to Work/);
+  await comparisonEnds(page);
+  await captureScreen('compare-commute');
+  await confirmQuote(page);
+  await pressButton(page, 'Add a note for the driver');
+  await fillField(page, 'Where to find you', 'Gate 3, by the ATM');
+  await captureScreen('confirm-note-form');
+  await pressButton(page, 'Save');
+  await captureScreen('confirm-note');
+  await page.route('**/bookRide', route => route.abort());
+  await pressButton(page, /^Book for/);
+  await captureScreen('confirm-outcome-unknown', 'We don’t know yet');
+});
+
+test('rides that do not fit their stops', async ({ page, captureScreen }) => {
+  await chooseRideType(page, 'Outstation');
+  await pressButton(page, 'Gym');
+  await captureScreen('outstation-too-near', 'That’s a city trip');
+  await pressButton(page, 'Back');
+  await chooseRideType(page, 'Rental');
+  await chooseDrop(page, 'Chennai');
+  await captureScreen('rental-too-far', 'Too far for a rental');
+  await pressButton(page, 'Back');
+  await chooseDrop(page, 'Whitefield');
+  await captureScreen('rental-package-with-drop', 'Your package must cover');
+});
