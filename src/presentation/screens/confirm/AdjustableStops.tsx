@@ -17,6 +17,7 @@ export const AdjustableStops = ({
   const renderStopLine = (end: StopEnd): ReactNode => {
     const stop = trip[end];
     if (!stop) return null;
+    const stopText = [stopTitle(stop), stopDetail(stop)].filter(Boolean).join(', ');
     const hint = stop.approx ? (
       <Badge label="Approximate" accent="warning" />
     ) : (
@@ -29,9 +30,8 @@ export const AdjustableStops = ({
         end={end}
         text={stopTitle(stop)}
         detail={stopDetail(stop)}
-        accessibilityHint={stopDetail(stop)}
         note={hint}
-        aria-label={`${stopTitle(stop)}. ${stop.approx ? 'Approximate' : 'Adjust'} ${end} pin`}
+        aria-label={`${stopText}. ${stop.approx ? 'Approximate' : 'Adjust'} ${end} pin`}
         disabled={disabled}
         onPress={() => onAdjust(end)}
       />
