@@ -10,7 +10,7 @@ const TOP_LEVEL_COLLECTIONS = ['shareLinks', 'linkStates'];
 export const eraseRider = async (riderId: string, adapters: Adapters): Promise<void> => {
   await Promise.all([
     db().recursiveDelete(userDoc(riderId)),
-    ...TOP_LEVEL_COLLECTIONS.map(collection => deleteOwnedIn(collection, riderId)),
+    ...TOP_LEVEL_COLLECTIONS.map(collection => deleteOwnedIn(db().collection(collection), riderId)),
     ...Object.values(adapters).map(adapter => adapter.forgetRider?.(riderId)),
   ]);
   await deleteAuthUser(riderId);
