@@ -29,6 +29,7 @@ beforeAll(async () => {
     'Hosur,town,12.736,77.83,66,Tamil Nadu',
     'Mysuru,city,12.3,76.65,93,Karnataka,Mysore',
     'Thane,city,19.197,72.964,94,Maharashtra',
+    'Thane Railway Station,rail_station,19.186,72.976,80,Maharashtra',
     'Bandra West,locality,19.06,72.83,80,Maharashtra',
     'Mulund West,locality,19.175,72.945,70,Maharashtra',
     'Fort,locality,26.46,80.35,49,Uttar Pradesh',
@@ -54,6 +55,8 @@ describe('a place outside the rider’s city', () => {
     ['a name that many cities have', 'sindhi colony', BENGALURU],
     ['a later word of its name', 'gandhi international', MUMBAI],
     ['a road named after it', 'Zxqv Towers, Mysore Road', BENGALURU],
+    ['a main road that leads to it', 'Zxqv Towers, Hosur Main Road', BENGALURU],
+    ['a remote namesake in an address', 'Zxqv Towers, Mahilpur', BENGALURU],
     ['a shop named after it', 'Mysore Silks', BENGALURU],
   ])('is not found by %s: %s', (_, text, near) => {
     expect(findNames(text, near)).toEqual([]);
@@ -81,6 +84,7 @@ describe('an unknown place', () => {
   });
 
   it.each([
+    ['Zxqv Towers, Thane Public Library', MUMBAI],
     ['zxqv west', MUMBAI],
     ['zxqv 2nd stage', BENGALURU],
     ['zxqv sector 14', DELHI],

@@ -17,6 +17,7 @@ const PINCODE_TO_CITY_KM = 80;
 const MIN_UNMISTAKABLE_LENGTH = 6;
 const MIN_UNMISTAKABLE_IMPORTANCE = 60;
 const LESSER_CITY_RADIUS_KM = 18;
+const REMOTE_TOWN_KM = 300;
 const SAME_STATE_POINTS = 100;
 
 /** These may follow a city's name, as may a postal zone: "Bengaluru Urban", "Chennai 20". */
@@ -91,15 +92,22 @@ function chooseRegionMention(
       isInCircle(mention.place, homeRegion) &&
       isInState(mention),
   );
+  const isPlausible = (candidate: Mention): boolean => {
+    const { place, quality } = candidate;
+    const localNamesakes = localMentions.filter(local => containsSpan(local, candidate));
+    if (place.kind === 'city') {
+      return (
+        isInCircle(place, homeRegion) || localNamesakes.every(local => local.quality < quality)
+      );
+    }
+    // A remote small town is more often the namesake of a neighbourhood that the data lacks.
+    const isRemote = near !== undefined && kmBetween(place, near) > REMOTE_TOWN_KM;
+    const isDoubtful = isRemote && !isWellKnown(place) && address.state === undefined;
+    return localNamesakes.length === 0 && !isDoubtful;
+  };
   const candidates = keepLongest(
     mentions.filter(mention => canNameRegion(mention, address)),
-  ).filter(
-    candidate =>
-      (candidate.place.kind === 'city' && isInCircle(candidate.place, homeRegion)) ||
-      !localMentions.some(
-        local => containsSpan(local, candidate) && local.quality >= candidate.quality,
-      ),
-  );
+  ).filter(isPlausible);
   const last =
     candidates.findLast(({ place, part }) => place.kind === 'city' && part !== address.parts[0]) ??
     candidates.findLast(mention => mention.place.kind === 'city' || isInState(mention));

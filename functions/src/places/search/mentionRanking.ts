@@ -94,8 +94,9 @@ export function rankMentions(
   scope: AddressScope,
 ): Mention[] {
   const { cityMentions, pincodePlace } = scope;
+  const citySpans = [...cityMentions, ...mentions.filter(({ place }) => place.kind === 'city')];
   const isBelowCity = (mention: Mention): boolean =>
-    mention.place.kind !== 'city' && !cityMentions.some(city => containsSpan(city, mention));
+    !citySpans.some(city => containsSpan(city, mention));
   // Riders get a PIN code wrong more often than a well-known locality.
   const isCompatibleWithPincode = (mention: Mention): boolean =>
     !pincodePlace ||
