@@ -21,6 +21,7 @@ export const browserServices: Services = {
     compose: async (numbers, text) => record({ kind: 'sms', numbers, text }),
   },
   share: async text => record({ kind: 'share', text }),
+  shareFile: async file => record({ kind: 'file', file }),
   // The preview has no sheets or keyboard of the phone's to colour.
   setAppearance: () => undefined,
 };

@@ -32,6 +32,12 @@ export interface ConsentPageProps {
   onError: () => void;
 }
 
+export interface TextFile {
+  name: string;
+  mimeType: string;
+  text: string;
+}
+
 export interface FirebaseHandles {
   auth: Auth;
   firestore: Firestore;
@@ -51,6 +57,8 @@ export interface Services extends FirebaseHandles {
     compose: (numbers: string[], text: string) => Promise<void>;
   };
   share: (text: string) => Promise<void>;
+  /** Opens the share sheet with `file`, encoded as UTF-8. */
+  shareFile: (file: TextFile) => Promise<void>;
   /** Colours what the phone draws for the app: sheets, menus, scroll bars and the keyboard. */
   setAppearance: (choice: 'light' | 'dark' | 'system') => void;
 }

@@ -1,11 +1,11 @@
 import type { ReactNode } from 'react';
 import { useOutbox } from '../phone/outbox';
 
-const VERBS = { dial: 'Dialled', sms: 'Text to', share: 'Shared' };
+const VERBS = { dial: 'Dialled', sms: 'Text to', share: 'Shared', file: 'Shared a file' };
 
 export function OutboxLog(): ReactNode {
   const { entries } = useOutbox();
-  const items = entries.map(({ kind, numbers = [], text }, index) => {
+  const items = entries.map(({ kind, numbers = [], text, file }, index) => {
     const link = text?.match(/https?:\/\/\S+/)?.[0];
     return (
       <li key={index}>
@@ -16,6 +16,11 @@ export function OutboxLog(): ReactNode {
         {link && (
           <a href={link} target="_blank" rel="noreferrer">
             Open the link
+          </a>
+        )}
+        {file && (
+          <a href={`data:${file.mimeType},${encodeURIComponent(file.text)}`} download={file.name}>
+            Download {file.name}
           </a>
         )}
       </li>

@@ -1,9 +1,11 @@
 import { create } from 'zustand';
+import type { TextFile } from '../../../src/infrastructure/services';
 
 export interface OutboxEntry {
-  kind: 'dial' | 'sms' | 'share';
+  kind: 'dial' | 'sms' | 'share' | 'file';
   numbers?: string[];
   text?: string;
+  file?: TextFile;
 }
 
 /** What the app dialled, texted or shared since the page loaded, oldest first. */

@@ -5,6 +5,7 @@ import type { FirebaseHandles, Services } from '../services';
 import { ConsentWebView } from './ConsentWebView';
 import { location } from './location';
 import { GoogleMap } from './map/GoogleMap';
+import { shareFile } from './shareFile';
 
 /** Keeps the commas that pause before a masked number’s PIN, and no service code. */
 const NOT_PART_OF_A_NUMBER = /[^\d+,]/g;
@@ -26,5 +27,6 @@ export const deviceServices: Omit<Services, keyof FirebaseHandles | 'providerCre
   share: async message => {
     await Share.share({ message });
   },
+  shareFile,
   setAppearance: choice => Appearance.setColorScheme(choice === 'system' ? 'unspecified' : choice),
 };

@@ -32,5 +32,6 @@ export const testServices = (): TestServices =>
     dial: jest.fn(async () => {}),
     sms: { isAvailable: jest.fn(async () => true), compose: jest.fn(async () => {}) },
     share: jest.fn(async () => {}),
+    shareFile: jest.fn(async () => {}),
     setAppearance: jest.fn(),
   });

@@ -9,6 +9,7 @@ import {
   nativeBrowser,
   nativeLinking,
   nativeNetInfo,
+  nativeSharing,
   nativeSms,
   nativeWebView,
 } from './system';
@@ -27,6 +28,7 @@ const LIBRARY_MODULES = {
   '@react-native-async-storage/async-storage': AsyncStorage,
   'expo-crypto/build/ExpoCrypto': nativeCrypto,
   'expo-location/build/ExpoLocation': nativeLocation,
+  'expo-sharing/build/SharingNativeModule': nativeSharing,
   'expo-sms/build/ExpoSMS': nativeSms,
   'expo-web-browser/build/ExpoWebBrowser': nativeBrowser,
   'expo/src/winter/fetch/ExpoFetchModule': { ExpoFetchModule },

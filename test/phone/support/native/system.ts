@@ -20,6 +20,8 @@ export const nativeLinking = {
 
 export const nativeSms = { isAvailableAsync: async () => true, sendSMSAsync: jest.fn() };
 
+export const nativeSharing = { shareAsync: jest.fn() };
+
 export const nativeWebView = { shouldStartLoadWithLockIdentifier: jest.fn() };
 
 /** Only iOS has a native auth session. On Android, expo-web-browser builds one in JavaScript. */
