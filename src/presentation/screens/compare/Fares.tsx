@@ -15,6 +15,7 @@ import {
   type CompareTarget,
   type Comparison,
 } from '../../../modules/quotes';
+import { useNarrowScreen } from '../../../shared/hooks/useNarrowScreen';
 import { useOpenQuote } from '../../../shared/navigation/useOpenQuote';
 import { space } from '../../../shared/theme';
 import { FreshnessBanner, RideConflictBanner } from './ComparisonBanners';
@@ -37,6 +38,7 @@ export const Fares = ({ target, comparison }: FaresProps): ReactElement => {
   const { quotes } = comparison;
   const [order, setOrder] = useState<SortOrder>('cheapest');
   const [isSheetOpen, setIsSheetOpen] = useState(false);
+  const isNarrow = useNarrowScreen();
   const filters = useQuoteFilters();
   const ranking = useMemo(
     () => rankQuotes(quotes, order, { rideType, filters, setAsidePartnerIds }),
@@ -57,7 +59,7 @@ export const Fares = ({ target, comparison }: FaresProps): ReactElement => {
     <>
       <ScrollView style={styles.header} alwaysBounceVertical={false}>
         <TripTermsBanner trip={trip} />
-        <View style={styles.controls}>
+        <View style={[styles.controls, isNarrow && styles.narrowControls]}>
           <RideTypeTabs target={target} comparison={comparison} />
           <ListControls
             order={order}
@@ -99,4 +101,5 @@ const styles = StyleSheet.create({
   // With large text the controls scroll, so that the list keeps part of the screen.
   header: { flexGrow: 0, flexShrink: 0, maxHeight: '55%' },
   controls: { gap: space.xs, paddingTop: space.xs, paddingHorizontal: space.edge },
+  narrowControls: { paddingHorizontal: space.md },
 });
