@@ -78,6 +78,9 @@ test('the shared trip page', async ({ page, rider, captureScreen, allowConsoleEr
   const { url } = await rider.call('createShareLink', { rideId });
   await page.goto(url);
   await captureScreen('trip-page-live', 'On the trip');
+  await storeRide(rider.uid, LONG_NAMES);
+  await page.reload();
+  await captureScreen('trip-page-long-names', 'Krantivira');
 
   await storeRide(rider.uid, { status: 'completed', endedAt: toIso(Date.now() - 2 * HOUR_MS) });
   await page.reload();

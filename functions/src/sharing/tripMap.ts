@@ -4,6 +4,7 @@ import {
   type Ride,
   type RidePosition,
   type Route,
+  type Stop,
   type VehicleKind,
 } from '@kitna/core';
 import { html } from 'hono/html';
@@ -14,9 +15,20 @@ const HEIGHT = 290;
 const MARGIN = 44;
 /** About 500 m, so that a few metres do not fill the picture. */
 const MIN_SPAN_DEGREES = 0.005;
+/** With its prefix, a label of this length fits two thirds of `WIDTH`. */
+const MAX_LABEL_LENGTH = 22;
+/** The offsets of a label's baseline from its stop. They clear a vehicle that is at the stop. */
+const LABEL_OFFSET_Y = { above: -26, below: 36 };
+const LABEL_OFFSET_X = { start: -16, middle: 0, end: 16 };
 
-/** Gives a point's "x,y" in the picture. */
-type Projection = (point: Point) => string;
+interface Pixel {
+  x: number;
+  y: number;
+}
+
+type Projection = (point: Point) => Pixel;
+
+const formatPixel = ({ x, y }: Pixel): string => `${x.toFixed(1)},${y.toFixed(1)}`;
 
 const extentOf = (degrees: number[]): { middle: number; span: number } => {
   const [low, high] = [Math.min(...degrees), Math.max(...degrees)];
@@ -31,11 +43,10 @@ const projectionFitting = (points: Point[]): Projection => {
     (WIDTH - 2 * MARGIN) / (lngs.span * narrowing),
     (HEIGHT - 2 * MARGIN) / lats.span,
   );
-  return ({ lat, lng }) => {
-    const x = WIDTH / 2 + (lng - lngs.middle) * narrowing * scale;
-    const y = HEIGHT / 2 - (lat - lats.middle) * scale;
-    return `${x.toFixed(1)},${y.toFixed(1)}`;
-  };
+  return ({ lat, lng }) => ({
+    x: WIDTH / 2 + (lng - lngs.middle) * narrowing * scale,
+    y: HEIGHT / 2 - (lat - lats.middle) * scale,
+  });
 };
 
 const PICKUP = html`<circle class="glow" r="18" /><circle class="pickup" r="8" />`;
@@ -63,8 +74,8 @@ const AUTO = html`<rect x="18.8" y="6.5" width="2.4" height="5" rx="1.2" fill="#
   <path d="M14.8 16h10.4l.8 4v8.5a2 2 0 0 1-2 2h-8a2 2 0 0 1-2-2V20z" fill="#FFC933" />
   <path d="M15.5 21h9M15.5 26h9" stroke="#DDA514" stroke-linecap="round" />`;
 
-const placed = (shape: Markup, at: string): Markup =>
-  html`<g transform="translate(${at})">${shape}</g>`;
+const placed = (shape: Markup, at: Pixel): Markup =>
+  html`<g transform="translate(${formatPixel(at)})">${shape}</g>`;
 
 const vehicleShape = (kind: VehicleKind, heading: number): Markup =>
   html`<circle class="glow pulse" r="26" />
@@ -75,8 +86,39 @@ const vehicleShape = (kind: VehicleKind, heading: number): Markup =>
 const routeLine = ({ points, dashed }: Route, project: Projection): Markup =>
   html`<polyline
     class="${dashed ? 'route dashed' : 'route'}"
-    points="${points.map(project).join(' ')}"
+    points="${points.map(project).map(formatPixel).join(' ')}"
   />`;
+
+/** Returns the address up to its first comma. The stop's `name` can be a private label. */
+const formatShortAddress = ({ address }: Stop): string => {
+  const characters = [...address.replace(/,.*/, '')];
+  if (characters.length <= MAX_LABEL_LENGTH) return characters.join('');
+  return `${characters
+    .slice(0, MAX_LABEL_LENGTH - 1)
+    .join('')
+    .trimEnd()}…`;
+};
+
+/** A label near an edge extends towards the centre. */
+const getTextAnchor = ({ x }: Pixel): keyof typeof LABEL_OFFSET_X => {
+  if (x < WIDTH / 3) return 'start';
+  return x > (2 * WIDTH) / 3 ? 'end' : 'middle';
+};
+
+/** The northern stop's label is above it and the other's is below, so the two never overlap. */
+const renderStopLabels = ({ pickup, drop }: Ride['trip'], project: Projection): Markup => {
+  const northernStop = drop && drop.lat > pickup.lat ? drop : pickup;
+  const renderLabel = (prefix: string, stop: Stop): Markup => {
+    const pixel = project(stop);
+    const anchor = getTextAnchor(pixel);
+    const offsetY = LABEL_OFFSET_Y[stop === northernStop ? 'above' : 'below'];
+    const label = html`<text x="${LABEL_OFFSET_X[anchor]}" y="${offsetY}" text-anchor="${anchor}">
+      <tspan>${prefix}</tspan> · ${formatShortAddress(stop)}
+    </text>`;
+    return placed(label, pixel);
+  };
+  return html`${renderLabel('Pickup', pickup)} ${drop && renderLabel('Drop', drop)}`;
+};
 
 /** The route, stops and vehicle to scale, with north up. No tiles, so no outside server is asked. */
 export const tripMap = (ride: Ride, position: RidePosition | undefined): Markup => {
@@ -88,5 +130,6 @@ export const tripMap = (ride: Ride, position: RidePosition | undefined): Markup 
     ${route && routeLine(route, project)} ${placed(PICKUP, project(pickup))}
     ${drop && placed(DROP, project(drop))}
     ${position && placed(vehicleShape(ride.vehicleKind, position.heading), project(position))}
+    ${renderStopLabels(ride.trip, project)}
   </svg>`;
 };

@@ -1,4 +1,4 @@
-import { ridePositionsOf, ridesOf } from '../platform/firestore';
+import { ridePositionsOf, ridesOf, userDoc } from '../platform/firestore';
 import { noticePage, pageFunction } from '../platform/page';
 import { isShareable, shareLinks, tokenSchema } from './shareLinks';
 import { tripView } from './tripView';
@@ -23,12 +23,15 @@ export const tripPage = pageFunction({ timeoutSeconds: 15 }, async ({ query }) =
   const link = token && (await shareLinks().doc(token).get()).data();
   if (!link) return UNKNOWN_LINK;
 
-  const [rideDoc, positionDoc] = await Promise.all([
+  const [rideDoc, positionDoc, riderDoc] = await Promise.all([
     ridesOf(link.userId).doc(link.rideId).get(),
     ridePositionsOf(link.userId).doc(link.rideId).get(),
+    userDoc(link.userId).get(),
   ]);
   const ride = rideDoc.data();
-  if (!ride) return UNKNOWN_LINK;
+  const rider = riderDoc.data();
+  if (!ride || !rider) return UNKNOWN_LINK;
   const now = Date.now();
-  return isShareable(ride, now) ? tripView(ride, positionDoc.data(), now) : EXPIRED_LINK;
+  if (!isShareable(ride, now)) return EXPIRED_LINK;
+  return tripView({ ride, position: positionDoc.data(), riderName: rider.name }, now);
 });

@@ -1,9 +1,14 @@
 export const TRIP_STYLE = `
 .map {
-  position: relative; flex: 1; min-height: 260px; margin-bottom: -20px;
+  position: relative; flex: 1; min-height: 290px; margin-bottom: -20px;
   background: radial-gradient(var(--line) 1.5px, transparent 2px) center / 18px 18px var(--raised);
 }
-.map svg { position: absolute; top: 24px; width: 100%; height: calc(100% - 44px); }
+.map svg { position: absolute; top: 40px; width: 100%; height: calc(100% - 64px); }
+.map text {
+  fill: var(--text); stroke: var(--raised); stroke-width: 6; stroke-linejoin: round;
+  paint-order: stroke; font-size: 14px;
+}
+.map tspan { font-weight: 700; }
 .route {
   fill: none; stroke: var(--primary); stroke-width: 5;
   stroke-linecap: round; stroke-linejoin: round;
@@ -25,6 +30,7 @@ svg .pickup, svg .drop { fill: var(--mark); stroke: var(--background); stroke-wi
   position: relative; display: grid; gap: 12px; padding: 20px; border-radius: 20px 20px 0 0;
   background: var(--background); box-shadow: 0 -8px 12px -6px #0002;
 }
+.rider { color: var(--primary); font-weight: 600; }
 .stages {
   display: flex; flex-wrap: wrap; gap: 4px; margin: 4px 0; color: var(--secondary); font-size: 0.75rem;
 }

@@ -1,6 +1,7 @@
 import {
   RIDE_STAGES,
   formatDayAndClock,
+  getFirstName,
   getStageIndex,
   getViewerHeadline,
   isUnfinished,
@@ -63,13 +64,20 @@ const LIVE_FOOTNOTE = html`This page updates by itself. In an emergency,
   <a href="tel:112">call 112</a>.`;
 const ENDED_FOOTNOTE = 'This link works for an hour after the ride’s end.';
 
-/** Anyone with the link sees this, so it holds no OTP, phone number or fare. */
-export const tripView = (ride: Ride, position: RidePosition | undefined, now: number): Page => {
+interface SharedTrip {
+  ride: Ride;
+  position?: RidePosition;
+  riderName: string;
+}
+
+/** Anyone with the link sees this, so it holds no surname, OTP, phone number or fare. */
+export const tripView = ({ ride, position, riderName }: SharedTrip, now: number): Page => {
+  const riderLabel = `${getFirstName(riderName)}’s ride`;
   const headline = getViewerHeadline(ride, now);
   const isLive = isUnfinished(ride) || mayBeInVehicle(ride, now);
   return {
     status: 200,
-    title: headline,
+    title: `${riderLabel}: ${headline}`,
     style: TRIP_STYLE,
     refreshSeconds: isLive ? LIVE_REFRESH_SECONDS : ENDED_REFRESH_SECONDS,
     body: html`<div class="${isUnfinished(ride) ? 'map live' : 'map'}">
@@ -77,6 +85,7 @@ export const tripView = (ride: Ride, position: RidePosition | undefined, now: nu
       </div>
       <div class="sheet">
         <hgroup>
+          <p class="rider">${riderLabel}</p>
           <h1>${headline}</h1>
           <p><small>${getTripDetail(ride, now)}</small></p>
         </hgroup>

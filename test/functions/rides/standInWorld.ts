@@ -147,7 +147,7 @@ export const startStandInWorld = async (partnerId: string, behaviour: Behaviour 
     }
   };
   const renderSharedPage = async () =>
-    String(tripView(await readRide(), undefined, Date.now()).body);
+    String(tripView({ ride: await readRide(), riderName: 'Asha Rao' }, Date.now()).body);
   const sweep = () => callDirectly(functions.sweepRides, {});
 
   return {

@@ -47,6 +47,13 @@ it('opens with no sign-in, refreshes itself, and is neither stored nor indexed',
   });
 });
 
+it('shows the first name from the rider’s profile, and not the surname', async () => {
+  const page = await fetch(await linkTo(await storeRide(rider.uid)));
+  const text = await page.text();
+  expect(text).toContain('Asha’s ride');
+  expect(text).not.toMatch(/\bRao\b/);
+});
+
 it('stays open through a long ride and 59 minutes after its end, and not 61', async () => {
   const longAgo = toIso(Date.now() - 2 * DAY_MS);
   const ride = await storeRide(rider.uid, { createdAt: longAgo, updatedAt: longAgo });

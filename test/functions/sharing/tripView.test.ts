@@ -8,8 +8,13 @@ const AT = '2027-01-07T04:00:00.000Z';
 const NOW = Date.parse(AT);
 const POSITION: RidePosition = { rideId: 'ride1', lat: 12.95, lng: 77.63, heading: 200, at: AT };
 
-const pageOf = (fields: Partial<Ride>, position?: RidePosition): string =>
-  String(tripView(aRide({ updatedAt: AT, ...fields }), position, NOW).body);
+const pageOf = (fields: Partial<Ride>, position?: RidePosition, riderName = 'Asha Rao'): string =>
+  String(tripView({ ride: aRide({ updatedAt: AT, ...fields }), position, riderName }, NOW).body);
+
+const getMapLabels = (page: string): string[] =>
+  [...page.matchAll(/<tspan>(.+?)<\/tspan>([^<]+)/g)].map(
+    ([, prefix, text]) => `${prefix} ${text.trim()}`,
+  );
 
 it('shows the status, driver, vehicle, plate, stops and last position', () => {
   const page = pageOf({}, POSITION);
@@ -24,6 +29,28 @@ it('shows the status, driver, vehicle, plate, stops and last position', () => {
   for (const text of [...texts, 'Today, 09:30 IST', 'query=12.95%2C77.63', 'rotate(200)']) {
     expect(page).toContain(text);
   }
+});
+
+it('names the rider by first name only', () => {
+  const page = pageOf({}, POSITION, 'K. S. Tara Menon');
+
+  expect(page).toContain('Tara’s ride');
+  expect(page).not.toContain('Menon');
+});
+
+it('labels both ends of the route', () => {
+  expect(getMapLabels(pageOf({}))).toEqual([
+    'Pickup · 100 Feet Road',
+    'Drop · Koramangala 6th Block',
+  ]);
+});
+
+it('truncates a label that would overflow the map', () => {
+  const pickup = { ...INDIRANAGAR, address: 'Krantivira Sangolli Rayanna Railway Station' };
+
+  expect(getMapLabels(pageOf({ trip: { pickup, rideType: 'rental' } }))).toEqual([
+    'Pickup · Krantivira Sangolli R…',
+  ]);
 });
 
 it('holds no OTP, phone, fare, id or private label', () => {
@@ -44,14 +71,18 @@ it('holds no OTP, phone, fare, id or private label', () => {
 it('shows every rider’s and partner’s text as text', () => {
   const text = '"><script>alert(1)</script>';
   const stop = { ...INDIRANAGAR, address: text };
-  const page = pageOf({
-    partnerName: text,
-    silentSince: AT,
-    driver: { name: text, vehicle: text, plate: text },
-    trip: { ...COMMUTE, pickup: stop, drop: stop },
-  });
+  const page = pageOf(
+    {
+      partnerName: text,
+      silentSince: AT,
+      driver: { name: text, vehicle: text, plate: text },
+      trip: { ...COMMUTE, pickup: stop, drop: stop },
+    },
+    undefined,
+    text,
+  );
   expect(page).not.toContain('<script');
-  expect(page.match(/&quot;&gt;&lt;script&gt;alert/g)).toHaveLength(7);
+  expect(page.match(/&quot;&gt;&lt;script&gt;alert/g)).toHaveLength(10);
 });
 
 it('draws the partner’s route, else a dashed line', () => {

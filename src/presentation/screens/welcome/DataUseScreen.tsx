@@ -27,13 +27,13 @@ const USES = [
     icon: 'taxi',
     title: 'When you book',
     words:
-      'That partner alone also gets your name, your mobile number and any complaint that you make. You pay them directly, so Kitna holds no card or wallet details.',
+      'That partner alone also gets your name, your mobile number, your note for the driver and any complaint that you make. You pay them directly, so Kitna holds no card or wallet details.',
   },
   {
     icon: 'user-shield',
     title: 'When you share a trip',
     words:
-      'Anyone with the link sees the route, driver, vehicle and its position until an hour after the ride. Texts to your trusted contacts go from your own phone.',
+      'Anyone with the link sees your first name, the route, the driver, the vehicle and its position until an hour after the ride. Texts to your trusted contacts go from your own phone.',
   },
   {
     icon: 'trash-can',
