@@ -13,6 +13,15 @@ export const getMonth = (at: IsoTime | number): Month => inIst(at).format(MONTH_
 export const addMonths = (month: Month, count: number): Month =>
   inIst(getMonthStart(month)).add(count, 'months').format(MONTH_FORMAT);
 
+/** Returns every month from that of the latest of `times` back to that of the earliest. */
+export const listMonthsSpanning = (times: readonly (IsoTime | number)[]): Month[] => {
+  const timestamps = times.map(time => new Date(time).getTime());
+  const firstMonth = getMonth(Math.min(...timestamps));
+  const lastMonth = getMonth(Math.max(...timestamps));
+  const monthSpan = inIst(getMonthStart(lastMonth)).diff(getMonthStart(firstMonth), 'months');
+  return Array.from({ length: monthSpan + 1 }, (_, index) => addMonths(lastMonth, -index));
+};
+
 /** `start` is inclusive and `end` is exclusive. */
 export const getMonthRange = (month: Month): { start: IsoTime; end: IsoTime } => ({
   start: toIso(getMonthStart(month)),

@@ -1,4 +1,11 @@
-import { addMonths, formatMonth, getMonth, getMonthRange, toIso } from '@kitna/core';
+import {
+  addMonths,
+  formatMonth,
+  getMonth,
+  getMonthRange,
+  listMonthsSpanning,
+  toIso,
+} from '@kitna/core';
 import fc from 'fast-check';
 import { expect, it } from 'vitest';
 
@@ -25,4 +32,24 @@ it.each([
   ['2026-12', 'December 2026'],
 ])('formats %s as "%s" just after New Year in IST', (month, expected) => {
   expect(formatMonth(month, Date.parse('2026-12-31T18:30:00Z'))).toBe(expected);
+});
+
+it('lists the months between the latest and the earliest time, in IST', () => {
+  const times = [
+    '2026-12-15T00:00:00.000Z',
+    '2026-10-31T18:30:00.000Z',
+    '2026-12-31T18:30:00.000Z',
+  ];
+
+  expect(listMonthsSpanning(times)).toEqual(['2027-01', '2026-12', '2026-11']);
+});
+
+it('lists both end months of any span', () => {
+  const timeArbitrary = fc.integer({ min: Date.UTC(2024, 0), max: Date.UTC(2029, 0) });
+  fc.assert(
+    fc.property(timeArbitrary, timeArbitrary, (first, second) => {
+      const months = listMonthsSpanning([first, second]);
+      expect([months.at(-1), months[0]]).toEqual([getMonth(first), getMonth(second)].sort());
+    }),
+  );
 });
