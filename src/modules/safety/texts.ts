@@ -60,6 +60,13 @@ export const formatTripText = ({ ride, link, vehiclePosition }: TripFacts): stri
     formatRideLines(ride),
   ]);
 
+export const formatArrivalText = ({ trip, endedAt, updatedAt }: Ride): string => {
+  // A round trip ends at its pickup, and a rental can end anywhere.
+  const destination = trip.returnAt || trip.rentalPackage ? undefined : trip.drop?.address;
+  const endTime = formatClock(endedAt ?? updatedAt);
+  return `${joinDefined(' ', ["I've reached", destination])}. My ride ended at ${endTime}.`;
+};
+
 /** "Amma, Dev and Zoya". */
 export const formatContactNames = (contacts: readonly TrustedContact[]): string => {
   const names = contacts.map(contact => contact.name);

@@ -12,17 +12,30 @@ export interface EmergencyState {
   wasTextOpened: boolean;
 }
 
+/** A text to the trusted contacts, or the phone's share sheet. */
+export type ShareChannel = 'contacts' | 'shareSheet';
+
+interface RideSharing {
+  /** `at` is the server time at which the channel was opened. The rider may not have sent it. */
+  lastShare?: { channel: ShareChannel; at: number };
+  isShareOfferClosed?: boolean;
+  isArrivalOfferClosed?: boolean;
+}
+
+type ByRideId<Value> = Record<string, Value | undefined>;
+
 interface SafetyState {
   /** By name. Undefined until this phone has loaded them once. */
   contacts?: TrustedContact[];
   contactsStatus: LiveStatus;
-  shareUrlByRideId: Record<string, string | undefined>;
+  shareUrlByRideId: ByRideId<string>;
+  sharingByRideId: ByRideId<RideSharing>;
   /** Set from the call to 112 until the rider closes Emergency. */
   emergency?: EmergencyState;
   setContacts: (contacts: TrustedContact[]) => void;
   setContactsStatus: (status: LiveStatus) => void;
-  /** Keeps the URLs of followed rides only, which also drops one that arrives after a sign-out. */
   setShareUrl: (rideId: string, url: string) => void;
+  updateSharing: (rideId: string, changes: RideSharing) => void;
   recordEmergencyCall: (ride: Ride) => void;
   markEmergencyTextOpened: () => void;
   endEmergency: () => void;
@@ -33,18 +46,27 @@ interface Version1States {
   shareLinks?: { byRide: SafetyState['shareUrlByRideId'] };
 }
 
+/** Keeps the entries of followed rides only, which also drops one that arrives after a sign-out. */
+const pickFollowed = <Value>(values: ByRideId<Value>): ByRideId<Value> =>
+  Object.fromEntries(getFollowedRides().map(({ id }) => [id, values[id]]));
+
 export const useSafetyStore = createPersistedStore<SafetyState>(
-  (set, get) => ({
+  set => ({
     contactsStatus: 'loading',
     shareUrlByRideId: {},
+    sharingByRideId: {},
     setContacts: contacts =>
       set({ contacts: [...contacts].sort((a, b) => a.name.localeCompare(b.name)) }),
     setContactsStatus: contactsStatus => set({ contactsStatus }),
-    setShareUrl: (rideId, url) => {
-      const urls = { ...get().shareUrlByRideId, [rideId]: url };
-      const entries = getFollowedRides().map(({ id }) => [id, urls[id]]);
-      set({ shareUrlByRideId: Object.fromEntries(entries) });
-    },
+    setShareUrl: (rideId, url) =>
+      set(({ shareUrlByRideId }) => ({
+        shareUrlByRideId: pickFollowed({ ...shareUrlByRideId, [rideId]: url }),
+      })),
+    updateSharing: (rideId, changes) =>
+      set(({ sharingByRideId }) => {
+        const sharing = { ...sharingByRideId[rideId], ...changes };
+        return { sharingByRideId: pickFollowed({ ...sharingByRideId, [rideId]: sharing }) };
+      }),
     recordEmergencyCall: ride =>
       set(({ emergency }) => ({
         emergency: { ride, wasTextOpened: false, ...emergency, calledAt: getServerTime() },
@@ -61,9 +83,10 @@ export const useSafetyStore = createPersistedStore<SafetyState>(
       const { contacts, shareLinks } = storedState as Version1States;
       return { contacts: contacts?.items, shareUrlByRideId: shareLinks?.byRide ?? {} };
     },
-    partialize: ({ contacts, shareUrlByRideId, emergency }) => ({
+    partialize: ({ contacts, shareUrlByRideId, sharingByRideId, emergency }) => ({
       contacts,
       shareUrlByRideId,
+      sharingByRideId,
       emergency,
     }),
   },

@@ -5,8 +5,8 @@ import type { Unsubscribe } from '../../infrastructure/subscriptions';
 import { EMERGENCY_NUMBER } from './emergency';
 import { useContacts } from './hooks';
 import { onReturnFromCall } from './onReturnFromCall';
-import { shareText, textContacts } from './sendText';
 import { formatSosText, type TripFacts } from './texts';
+import { shareTrip } from './tripSharing';
 import { useSafetyStore } from './useSafetyStore';
 import { useSosFacts } from './useSosFacts';
 
@@ -38,9 +38,8 @@ export const useSos = (ride: Ride, isVisible: boolean): Sos => {
 
   const composeText = (): void => {
     if (contacts.length > 0) markEmergencyTextOpened();
-    const text = formatSosText(facts);
-    const request = contacts.length > 0 ? textContacts(contacts, text) : shareText(text);
-    request.catch(() => setFailedAction('text'));
+    const channel = contacts.length > 0 ? 'contacts' : 'shareSheet';
+    shareTrip(ride.id, channel, formatSosText(facts)).catch(() => setFailedAction('text'));
   };
 
   const isTextDue =

@@ -6,6 +6,7 @@ import { isAssigned } from '../../../modules/rides';
 import { useRidePosition } from '../../../modules/tracking';
 import { HelpButton } from '../../../shared/components/help/HelpButton';
 import { ThemedMap } from '../../../shared/components/map/ThemedMap';
+import { NightShareOffer } from '../../../shared/components/safety/NightShareOffer';
 import { SosButton } from '../../../shared/components/safety/SosButton';
 import { IconButton, MapSheetLayout } from '../../../shared/components/ui';
 import { CancelPopup } from './CancelPopup';
@@ -68,6 +69,7 @@ export const UnfinishedRide = ({ ride, onMinimise }: UnfinishedRideProps): React
         }
       >
         <RideNotices ride={ride} position={position} now={now} />
+        <NightShareOffer ride={ride} position={position} now={now} />
         {isLive ? (
           <LivePanel
             ride={ride}

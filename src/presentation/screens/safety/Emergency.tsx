@@ -20,6 +20,7 @@ import {
 } from '../../../shared/components/ui';
 import { space } from '../../../shared/theme';
 import { DriverCard } from '../ride/live/DriverCard';
+import { SosTextButton } from './SosTextButton';
 
 const FAILURE_BANNERS = {
   // iOS also rejects when the rider declines its "Call?" prompt, so this is not shown as an error.
@@ -88,12 +89,7 @@ export const Emergency = ({ sos, onAddContact, onClose }: EmergencyProps): React
             label={`Call ${EMERGENCY_NUMBER}`}
             onPress={sos.startCall}
           />
-          <Button
-            variant="outline"
-            icon={hasContacts ? 'message' : 'share-nodes'}
-            label={hasContacts ? 'Text my contacts' : 'Message someone'}
-            onPress={sos.openText}
-          />
+          <SosTextButton sos={sos} />
         </>
       }
     >

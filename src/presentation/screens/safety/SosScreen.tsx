@@ -1,9 +1,10 @@
 import type { ReactElement } from 'react';
 import { EMERGENCY_NUMBER, useSos } from '../../../modules/safety';
-import { Button, Popup, Text } from '../../../shared/components/ui';
+import { Button, FieldError, Popup, Text } from '../../../shared/components/ui';
 import type { RootScreenProps } from '../../../shared/navigation/params';
 import { useIsScreenVisible } from '../../../shared/navigation/useIsScreenVisible';
 import { Emergency } from './Emergency';
+import { SosTextButton } from './SosTextButton';
 
 /** A route of its own over the ride, question included, so that the ride's ending cannot close it. */
 export const SosScreen = ({ navigation, route }: RootScreenProps<'Sos'>): ReactElement => {
@@ -35,6 +36,8 @@ export const SosScreen = ({ navigation, route }: RootScreenProps<'Sos'>): ReactE
           When you come back, a text to your trusted contacts opens.
         </Text>
       )}
+      <SosTextButton sos={sos} />
+      {sos.failedAction === 'text' && <FieldError>The message didn’t open. Try again.</FieldError>}
       <Button variant="ghost" label="Not now" onPress={navigation.goBack} />
     </Popup>
   );

@@ -1,16 +1,16 @@
 import type { Ride, RidePosition } from '@kitna/core';
-import { useNavigation } from '@react-navigation/native';
 import { useState, type ReactElement } from 'react';
 import {
   formatContactNames,
-  obtainShareLink,
-  shareText,
-  textContacts,
   formatTripText,
+  shareTrip,
   useContacts,
   useShareLink,
+  type ShareChannel,
 } from '../../../modules/safety';
-import { Button, Popup, Text, showToast, type ButtonProps } from '../ui';
+import { showShareFailure } from '../sharing/showShareFailure';
+import { Button, Popup, Text, type ButtonProps } from '../ui';
+import { useShareLinkRequest } from './useShareLinkRequest';
 
 const WITH_LINK = 'Anyone with the link can follow this ride until an hour after it ends.';
 const WITHOUT_LINK =
@@ -22,25 +22,20 @@ interface ShareTripButtonProps extends Pick<ButtonProps, 'style'> {
 }
 
 export const ShareTripButton = ({ ride, position, style }: ShareTripButtonProps): ReactElement => {
-  const navigation = useNavigation();
   const contacts = useContacts() ?? [];
   const link = useShareLink(ride.id);
-  const [step, setStep] = useState<'linking' | 'choosing'>();
-  const text = formatTripText({ ride, link, vehiclePosition: position });
+  const [isPopupOpen, setIsPopupOpen] = useState(false);
 
-  const closePopup = (): void => setStep(undefined);
-  const handleShareRequest = (request: Promise<void>): void => {
+  const closePopup = (): void => setIsPopupOpen(false);
+  const shareOnChannel = (channel: ShareChannel, sharedLink: string | undefined): void => {
     closePopup();
-    request.catch(() => showToast('Sharing didn’t open. Try again.'));
+    const text = formatTripText({ ride, link: sharedLink, vehiclePosition: position });
+    shareTrip(ride.id, channel, text).catch(showShareFailure);
   };
-  const startSharing = async (): Promise<void> => {
-    setStep('linking');
-    const obtainedLink = await obtainShareLink(ride.id);
-    // The rider may have gone on to SOS meanwhile, and nothing may cover that.
-    if (!navigation.isFocused()) return closePopup();
-    if (!obtainedLink || contacts.length > 0) return setStep('choosing');
-    handleShareRequest(shareText(formatTripText({ ride, link: obtainedLink })));
-  };
+  const { requestLink, isRequesting } = useShareLinkRequest(ride.id, obtainedLink => {
+    if (obtainedLink && contacts.length === 0) shareOnChannel('shareSheet', obtainedLink);
+    else setIsPopupOpen(true);
+  });
 
   return (
     <>
@@ -49,11 +44,11 @@ export const ShareTripButton = ({ ride, position, style }: ShareTripButtonProps)
         variant="outline"
         icon="share-nodes"
         label="Share trip"
-        busy={step === 'linking'}
-        onPress={() => void startSharing()}
+        busy={isRequesting}
+        onPress={requestLink}
         style={style}
       />
-      {step === 'choosing' && (
+      {isPopupOpen && (
         <Popup
           icon="share-nodes"
           accent={link ? 'primary' : 'warning'}
@@ -63,10 +58,7 @@ export const ShareTripButton = ({ ride, position, style }: ShareTripButtonProps)
         >
           {contacts.length > 0 && (
             <>
-              <Button
-                label="Text my contacts"
-                onPress={() => handleShareRequest(textContacts(contacts, text))}
-              />
+              <Button label="Text my contacts" onPress={() => shareOnChannel('contacts', link)} />
               <Text variant="small" color="secondary" centred>
                 {formatContactNames(contacts)}
               </Text>
@@ -75,7 +67,7 @@ export const ShareTripButton = ({ ride, position, style }: ShareTripButtonProps)
           <Button
             variant="outline"
             label="Choose an app"
-            onPress={() => handleShareRequest(shareText(text))}
+            onPress={() => shareOnChannel('shareSheet', link)}
           />
           <Button variant="ghost" label="Not now" onPress={closePopup} />
         </Popup>

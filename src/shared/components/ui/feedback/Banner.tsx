@@ -2,6 +2,7 @@ import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { radius, size, space, useTheme, type Accent } from '../../../theme';
 import { useLargeText } from '../../../hooks/useLargeText';
+import { IconButton } from '../button/IconButton';
 import { Touchable } from '../button/Touchable';
 import { Icon } from '../display/Icon';
 import { Text } from '../display/Text';
@@ -11,6 +12,8 @@ interface BannerProps {
   message: string;
   accent?: Accent;
   action?: { label: string; onPress: () => void };
+  /** Adds a close button. */
+  onDismiss?: () => void;
 }
 
 /** Shows a lasting state, such as being offline. For a transient message, use `showToast`. */
@@ -19,6 +22,7 @@ export const Banner = ({
   message,
   accent = 'warning',
   action,
+  onDismiss,
 }: BannerProps): ReactElement => {
   const { colors } = useTheme();
   const largeText = useLargeText();
@@ -40,6 +44,11 @@ export const Banner = ({
           </Touchable>
         )}
       </View>
+      {onDismiss && (
+        <View style={styles.dismiss}>
+          <IconButton icon="xmark" label="Dismiss" color="secondary" onPress={onDismiss} />
+        </View>
+      )}
     </View>
   );
 };
@@ -59,6 +68,7 @@ const styles = StyleSheet.create({
   message: { marginVertical: MESSAGE_MARGIN },
   inlineMessage: { flex: 1 },
   action: { minHeight: size.touch, minWidth: size.touch, justifyContent: 'center' },
+  dismiss: { marginHorizontal: -space.md },
   inlineAction: { maxWidth: '40%' },
   stackedAction: { alignSelf: 'flex-start', marginTop: -MESSAGE_MARGIN },
 });
