@@ -22,7 +22,8 @@ test('history with 2,000 rides reads one page, and the next only when scrolled t
   page,
   rider,
 }) => {
-  await storePastRides(rider.uid, 2000);
+  // The latest month's rides, which its total reads, are all on the first page.
+  await storePastRides(rider.uid, 2000, Date.parse('2026-03-03T06:00:00Z'));
   const ridesRead = await countRidesRead(page);
   await arriveHome(page, rider);
   await openFromMenu(page, 'Your rides');

@@ -4,6 +4,7 @@ import {
   formatFare,
   formatPackage,
   formatRupees,
+  getDistinctStopTitles,
   getEndingText,
   getRideHeadline,
   isUnfinished,
@@ -35,6 +36,9 @@ export const groupRidesByDay = (rides: readonly Ride[], now: number): DaySection
   return [...byDay].map(([key, data]) => ({ key, data }));
 };
 
+const formatStops = ({ pickup, drop }: Trip): string =>
+  drop ? getDistinctStopTitles(pickup, drop).join(' → ') : `Rental from ${stopTitle(pickup)}`;
+
 const formatTerms = ({ rentalPackage, scheduledAt, returnAt }: Trip): string | undefined => {
   if (rentalPackage) return formatPackage(rentalPackage);
   return scheduledAt && (returnAt ? 'Round trip' : 'One way');
@@ -64,7 +68,7 @@ export interface RideRowText {
 export const getRideRowText = (ride: Ride, now: number): RideRowText => {
   const { trip, partnerName } = ride;
   return {
-    title: trip.drop ? stopTitle(trip.drop) : `Rental from ${stopTitle(trip.pickup)}`,
+    title: formatStops(trip),
     detail: [formatClock(getListedTime(ride)), partnerName, formatTerms(trip)]
       .filter(Boolean)
       .join(' · '),

@@ -4,6 +4,7 @@ export * from './rideText';
 export * from './rideWrites';
 export type { RideListName } from './types';
 export * from './useCancellation';
+export * from './useMonthRides';
 export * from './useRideLists';
 export * from './useRidesStore';
 export { watchRides } from './watchRides';

@@ -1,4 +1,4 @@
-import { startOf, type Ride } from '@kitna/core';
+import { getMonth, startOf, type Month, type Ride } from '@kitna/core';
 import isEqual from 'fast-deep-equal';
 import { PAGE_SIZE, type PastFilter, type PastRideList, type RideCache } from './types';
 
@@ -10,6 +10,17 @@ export const selectRides = ({ ridesById }: RideCache, ids: readonly string[]): R
 /** Returns the followed rides, earliest first. */
 export const selectFollowedRides = (cache: RideCache): Ride[] =>
   selectRides(cache, cache.followedIds ?? []).sort((a, b) => startOf(a) - startOf(b));
+
+const getEndMonth = (ride: Ride): Month => getMonth(ride.endedAt ?? ride.updatedAt);
+
+/** Returns the completed rides of `month`, or undefined if some may be on a page that is not loaded. */
+export const selectListedMonth = (cache: RideCache, month: Month): Ride[] | undefined => {
+  const list = cache.pastLists.completed;
+  if (!list) return undefined;
+  const rides = selectRides(cache, list.ids);
+  const isMonthLoaded = !list.hasMore || rides.some(ride => getEndMonth(ride) < month);
+  return isMonthLoaded ? rides.filter(ride => getEndMonth(ride) === month) : undefined;
+};
 
 /** Keeps the identity of each unchanged ride, and of `ridesById` if no ride has changed. */
 export const mergeRides = (

@@ -2,6 +2,8 @@ import {
   MINUTE_MS,
   UNFINISHED_STATUSES,
   UNRIDDEN_STATUSES,
+  getMonthRange,
+  type Month,
   type Replies,
   type RequestOf,
   type Ride,
@@ -59,6 +61,20 @@ export const subscribeToPastRides = (
     ],
     observer,
   );
+
+/** Reads only the rides that were completed in `month`, however many older ones there are. */
+export const subscribeToMonthRides = (month: Month, observer: RidesObserver): Unsubscribe => {
+  const { start, end } = getMonthRange(month);
+  return subscribeToRides(
+    [
+      where('status', '==', 'completed'),
+      where('endedAt', '>=', start),
+      where('endedAt', '<', end),
+      orderBy('endedAt', 'desc'),
+    ],
+    observer,
+  );
+};
 
 export const subscribeToLatestPartnerRide = (
   partnerId: string,

@@ -12,6 +12,7 @@ import { ConfirmScreen } from '../screens/confirm/ConfirmScreen';
 import { ContactScreen } from '../screens/contacts/ContactScreen';
 import { ComplaintScreen } from '../screens/help/ComplaintScreen';
 import { HelpScreen } from '../screens/help/HelpScreen';
+import { ReceiptScreen } from '../screens/history/ReceiptScreen';
 import { RideDetailScreen } from '../screens/history/RideDetailScreen';
 import { LinkPartnerScreen } from '../screens/link/LinkPartnerScreen';
 import { PermissionsScreen } from '../screens/permissions/PermissionsScreen';
@@ -73,6 +74,7 @@ export const RootStack = (): ReactElement => {
             options={{ presentation: 'transparentModal', animation: 'none', gestureEnabled: false }}
           />
           <Stack.Screen name="RideDetail" component={RideDetailScreen} />
+          <Stack.Screen name="Receipt" component={ReceiptScreen} />
           <Stack.Screen name="Help" component={HelpScreen} />
           <Stack.Screen name="Complaint" component={ComplaintScreen} />
           {/* Opened from SOS, it would otherwise become a modal too. */}

@@ -45,6 +45,7 @@ export type RootParams = {
   /** Searching, live, summary or an ending, as the ride's status has it. */
   Ride: { rideId: string };
   RideDetail: { rideId: string };
+  Receipt: { rideId: string };
   Help: { rideId: string };
   /** The complaint form. Once sent, it gives way to the ride's Help. */
   Complaint: { rideId: string; category: ComplaintCategory };

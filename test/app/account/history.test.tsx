@@ -49,8 +49,8 @@ test('each chip holds its rides under their days in IST, and no estimate passes 
   await startAt('Your rides');
   expectShown('Today', 'Yesterday');
   expect(rows()).toEqual([
-    'Koramangala 6th Block, 00:00 · Neem Cabs, ₹3,240',
-    'Koramangala 6th Block, 23:00 · Neem Cabs, No final fare yet',
+    '100 Feet Road, Indiranagar → Koramangala 6th Block, 00:00 · Neem Cabs, ₹3,240',
+    '100 Feet Road, Indiranagar → Koramangala 6th Block, 23:00 · Neem Cabs, No final fare yet',
   ]);
 
   await press('Upcoming', 'radio');
@@ -90,7 +90,7 @@ test('a ride’s detail has its facts, takes a late rating, and compares it agai
   backend.callable('rateRide').mockResolvedValue({});
   await storePast(72, { fareFinal: 162, partnerRideId: 'NEEM-4821' });
   await startAt('Your rides');
-  await go(/₹162/);
+  await go(/Neem Cabs, ₹162/);
   expect(screen.getByRole('heading', { name: 'Tue, 5 Jan, 09:00' })).toBeOnTheScreen();
   expectShown('₹162', '₹150–170', 'Ravi K.', 'KA 01 AB 1234', 'NEEM-4821');
   await press('4 stars', 'radio');
@@ -99,7 +99,7 @@ test('a ride’s detail has its facts, takes a late rating, and compares it agai
   await go('Book again');
   expect(comparedTrip()).toEqual(COMMUTE);
   await go('Back');
-  await go(/₹162/);
+  await go(/Neem Cabs, ₹162/);
   await go('Return trip');
   expect(comparedTrip()).toEqual({ ...COMMUTE, pickup: COMMUTE.drop, drop: COMMUTE.pickup });
 });
@@ -129,7 +129,7 @@ test('three cached rides outlast an empty snapshot from the SDK’s cache, and o
   expectShown('We can’t reach Kitna. Showing the rides saved on this phone.');
 
   await setOnline(false);
-  await go(/₹162/);
+  await go(/Neem Cabs, ₹162/);
   expectShown('KA 01 AB 1234', /You’re offline. Rating and booking are off/);
   expect(button('Book again')).toBeDisabled();
 });

@@ -5,14 +5,17 @@ import { db } from '../../support/admin';
 
 export const rideRows = (page: Page): Locator => page.getByTestId('ride');
 
-/** Fares count up from ₹100 into the past. Threes end at the same instant, so a tie spans pages. */
-export const storePastRides = async (uid: string, count: number): Promise<void> => {
+/** Fares count up from ₹100, back from `now`. Threes end at the same instant, so a tie spans pages. */
+export const storePastRides = async (
+  uid: string,
+  count: number,
+  now = Date.now(),
+): Promise<void> => {
   const batch = db.batch();
-  const now = Date.now();
   for (let index = 0; index < count; index += 1) {
     const start = now - HOUR_MS - Math.floor(index / 3) * 24 * HOUR_MS;
     const ride = aRide({
-      id: `past${9999 - index}`,
+      id: `past${now - index}`,
       userId: uid,
       status: 'completed',
       fareFinal: 100 + index,

@@ -1,4 +1,4 @@
-import { formatDayAndClock, getDistinctStopTitles, isUnfinished, type Ride } from '@kitna/core';
+import { formatDayAndClock, isUnfinished, type Ride } from '@kitna/core';
 import { Layout } from '@ui-kitten/components';
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
@@ -14,7 +14,6 @@ export const RideCard = ({ ride, now }: { ride: Ride; now: number }): ReactEleme
   const { colors } = useTheme();
   const isLargeText = useLargeText();
   const isNarrowScreen = useNarrowScreen();
-  const { pickup, drop } = ride.trip;
   const { title, amount } = getRideRowText(ride, now);
   return (
     <Layout level="2" style={styles.card}>
@@ -22,7 +21,7 @@ export const RideCard = ({ ride, now }: { ride: Ride; now: number }): ReactEleme
         {!isLargeText && !isNarrowScreen && <PartnerVehicle offer={ride} />}
         <View style={!isLargeText && styles.fill}>
           <Text variant="strong" numberOfLines={2}>
-            {drop ? getDistinctStopTitles(pickup, drop).join(' → ') : title}
+            {title}
           </Text>
           <Text variant="small" color="secondary" numberOfLines={2}>
             {formatDayAndClock(getListedTime(ride), now)} · {ride.partnerName}

@@ -4,6 +4,7 @@ import { Linking, StyleSheet, View } from 'react-native';
 import { getServices } from '../../../infrastructure/services';
 import { usePartner } from '../../../modules/catalog';
 import { Text, showToast } from '../../../shared/components/ui';
+import { openWebPage } from '../../../shared/navigation/openWebPage';
 import { space, useTheme } from '../../../shared/theme';
 import { HelpRow } from './HelpRow';
 
@@ -18,9 +19,6 @@ const emailSupport = (email: string, { partnerRideId }: Ride): void => {
     showToast(`We couldn’t open your mail app. Write to ${email}.`),
   );
 };
-
-const openSupportPage = (url: string): void =>
-  void Linking.openURL(url).catch(() => showToast('We couldn’t open your browser.'));
 
 export const SupportContacts = ({ ride }: { ride: Ride }): ReactElement | null => {
   const { colors } = useTheme();
@@ -54,7 +52,7 @@ export const SupportContacts = ({ ride }: { ride: Ride }): ReactElement | null =
           icon="globe"
           title="Open their help page"
           subtitle={new URL(url).hostname}
-          onPress={() => openSupportPage(url)}
+          onPress={() => openWebPage(url)}
         />
       ) : null}
     </View>

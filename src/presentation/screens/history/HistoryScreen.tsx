@@ -8,6 +8,7 @@ import { Button, Chip, ChipRow, EmptyState, Screen } from '../../../shared/compo
 import { MenuButton } from '../../../shared/navigation/HeaderButtons';
 import type { RootNavigation } from '../../../shared/navigation/params';
 import { space } from '../../../shared/theme';
+import { MonthCard } from './MonthCard';
 import { RideList } from './RideList';
 
 const LABELS = { upcoming: 'Upcoming', completed: 'Completed', cancelled: 'Cancelled' };
@@ -76,7 +77,13 @@ export const HistoryScreen = (): ReactElement => {
       )}
       {rides?.length === 0 && <NoRides among={neverRode ? 'ever' : filter} />}
       {rides?.length ? (
-        <RideList key={filter} rides={rides} status={status} loadMore={loadMore} />
+        <RideList
+          key={filter}
+          rides={rides}
+          status={status}
+          loadMore={loadMore}
+          header={filter === 'completed' ? <MonthCard listedRides={rides} /> : undefined}
+        />
       ) : null}
     </Screen>
   );

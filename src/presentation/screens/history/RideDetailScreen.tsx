@@ -7,19 +7,31 @@ import { getListedTime, getReturnTrip } from '../../../modules/history';
 import { formatCharge, markRideSeen, useRide } from '../../../modules/rides';
 import { OfflineBanner } from '../../../shared/components/connection/OfflineBanner';
 import { HelpButton } from '../../../shared/components/help/HelpButton';
+import { OverchargeOffer } from '../../../shared/components/help/OverchargeOffer';
+import { FareDetailsCard } from '../../../shared/components/quote/FareDetailsCard';
+import { FareBreakup } from '../../../shared/components/ride/FareBreakup';
 import { FinalFare } from '../../../shared/components/ride/FinalFare';
+import { ReceiptAndHelp } from '../../../shared/components/ride/ReceiptAndHelp';
 import { RideRating } from '../../../shared/components/ride/RideRating';
 import { RideRouteMap } from '../../../shared/components/ride/RideRouteMap';
 import { RideStops } from '../../../shared/components/ride/RideStops';
 import { TripTerms } from '../../../shared/components/trip/TripTerms';
-import { Button, Notice, Screen, Text } from '../../../shared/components/ui';
+import { Button, DetailsCard, Notice, Screen, Text } from '../../../shared/components/ui';
 import { BackButton } from '../../../shared/navigation/HeaderButtons';
 import type { RootScreenProps } from '../../../shared/navigation/params';
 import { useOpenCompare } from '../../../shared/navigation/useOpenCompare';
 import { space } from '../../../shared/theme';
 import { DriverCard } from '../ride/live/DriverCard';
 import { RideNotLoaded } from '../ride/RideNotLoaded';
-import { RideFacts } from './RideFacts';
+import { getBookingRows } from './rideFacts';
+
+const CompletedFare = ({ ride }: { ride: Ride }): ReactElement => (
+  <>
+    <FinalFare ride={ride} />
+    <OverchargeOffer ride={ride} />
+    <FareBreakup ride={ride} />
+  </>
+);
 
 const WhyItEnded = ({ ride }: { ride: Ride }): ReactElement => {
   const charge = formatCharge(ride);
@@ -70,14 +82,21 @@ export const RideDetailScreen = ({
       <OfflineBanner
         consequence={`${completed ? 'Rating and booking are' : 'Booking is'} off until you reconnect.`}
       />
-      {completed ? <FinalFare ride={ride} /> : <WhyItEnded ride={ride} />}
+      {completed ? <CompletedFare ride={ride} /> : <WhyItEnded ride={ride} />}
+      {completed ? <ReceiptAndHelp ride={ride} /> : <HelpButton ride={ride} />}
       <RideRouteMap ride={ride} />
       <TripTerms trip={ride.trip} />
       <RideStops ride={ride} />
       {completed && <RideRating ride={ride} />}
-      <HelpButton ride={ride} />
       {ride.driver && <DriverCard ride={ride} driver={ride.driver} />}
-      <RideFacts ride={ride} when={when} />
+      <DetailsCard title="What you booked" rows={getBookingRows(ride)} />
+      {ride.details && (
+        <FareDetailsCard
+          offer={ride}
+          title="Fare details when booked"
+          isInitiallyExpanded={false}
+        />
+      )}
     </Screen>
   );
 };

@@ -37,9 +37,11 @@ interface RideListProps {
   rides: Ride[];
   status: LiveStatus;
   loadMore?: () => void;
+  /** Scrolls with the list. */
+  header?: ReactElement;
 }
 
-export const RideList = ({ rides, status, loadMore }: RideListProps): ReactElement => {
+export const RideList = ({ rides, status, loadMore, header }: RideListProps): ReactElement => {
   const now = useServerTime(MINUTE_MS);
   const sections = useMemo(() => groupRidesByDay(rides, now), [rides, now]);
   return (
@@ -49,6 +51,7 @@ export const RideList = ({ rides, status, loadMore }: RideListProps): ReactEleme
       renderSectionHeader={({ section }) => <DayHeading day={section.key} />}
       renderItem={({ item }) => <RideRow ride={item} now={now} />}
       ItemSeparatorComponent={RowDivider}
+      ListHeaderComponent={header}
       ListFooterComponent={loadMore && <NextPagePlaceholder status={status} />}
       stickySectionHeadersEnabled
       // A day's band and its unseen footer count too, so this is about one tall screen.

@@ -1,11 +1,17 @@
-import { isComplaintOpen, isUnfinished, type Ride } from '@kitna/core';
+import {
+  getDistinctStopTitles,
+  isComplaintOpen,
+  isUnfinished,
+  type Ride,
+  type Stop,
+} from '@kitna/core';
 import { useNavigation } from '@react-navigation/native';
 import { Layout } from '@ui-kitten/components';
 import { memo, type ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { useRideComplaints } from '../../../modules/complaints';
 import { getRideRowText } from '../../../modules/history';
-import { Badge, Icon, Text, Touchable, VehiclePicture } from '../../../shared/components/ui';
+import { Badge, Text, Touchable, VehiclePicture } from '../../../shared/components/ui';
 import { useLargeText } from '../../../shared/hooks/useLargeText';
 import { useNarrowScreen } from '../../../shared/hooks/useNarrowScreen';
 import type { RootNavigation } from '../../../shared/navigation/params';
@@ -16,10 +22,26 @@ const COMPLAINT_LABEL = 'Complaint open';
 
 export const RowDivider = (): ReactElement => <Layout level="3" style={styles.divider} />;
 
+/** The drop wraps to a line of its own, so that a long pickup cannot truncate it away. */
+const StopTitles = ({ pickup, drop }: { pickup: Stop; drop: Stop }): ReactElement => {
+  const [pickupTitle, dropTitle] = getDistinctStopTitles(pickup, drop);
+  return (
+    <View style={styles.stopTitles}>
+      <Text variant="strong" numberOfLines={1} style={styles.stopTitle}>
+        {pickupTitle}
+      </Text>
+      <Text variant="strong" numberOfLines={1} style={styles.stopTitle}>
+        {`→ ${dropTitle}`}
+      </Text>
+    </View>
+  );
+};
+
 const Row = ({ ride, now }: { ride: Ride; now: number }): ReactElement => {
   const navigation = useNavigation<RootNavigation>();
   const largeText = useLargeText();
   const narrowScreen = useNarrowScreen();
+  const { pickup, drop } = ride.trip;
   const unfinished = isUnfinished(ride);
   const { title, detail, statusLabel, amount } = getRideRowText(ride, now);
   const hasOpenComplaint = useRideComplaints(ride.id).some(isComplaintOpen);
@@ -42,9 +64,13 @@ const Row = ({ ride, now }: { ride: Ride; now: number }): ReactElement => {
     >
       {!largeText && <VehiclePicture kind={ride.vehicleKind} width={PICTURE_WIDTH} />}
       <View style={styles.textColumn}>
-        <Text variant="strong" numberOfLines={2}>
-          {title}
-        </Text>
+        {drop ? (
+          <StopTitles pickup={pickup} drop={drop} />
+        ) : (
+          <Text variant="strong" numberOfLines={2}>
+            {title}
+          </Text>
+        )}
         <Text variant="small" color="secondary" numberOfLines={2}>
           {detail}
         </Text>
@@ -56,7 +82,6 @@ const Row = ({ ride, now }: { ride: Ride; now: number }): ReactElement => {
         {stacksAmount && amountColumn}
       </View>
       {!stacksAmount && amountColumn}
-      <Icon name="chevron-right" size={12} color="disabled" />
     </Touchable>
   );
 };
@@ -73,6 +98,8 @@ const styles = StyleSheet.create({
     paddingVertical: space.md,
   },
   textColumn: { flex: 1 },
+  stopTitles: { flexDirection: 'row', flexWrap: 'wrap', columnGap: space.xs },
+  stopTitle: { maxWidth: '100%' },
   amount: { alignItems: 'flex-end', gap: 2 },
   stackedAmount: { alignItems: 'flex-start', gap: 2 },
   statusLabel: { alignSelf: 'flex-start', maxWidth: '100%', marginTop: space.xs },

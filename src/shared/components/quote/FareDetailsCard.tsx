@@ -1,9 +1,8 @@
 import type { OfferFacts } from '@kitna/core';
 import { useState, type ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
-import { useLargeText } from '../../hooks/useLargeText';
 import { radius, size, space, useTheme } from '../../theme';
-import { Icon, Text, Touchable } from '../ui';
+import { DetailRows, Icon, Text, Touchable } from '../ui';
 import { getFareDetailRows } from './fareDetailRows';
 
 interface FareDetailsCardProps {
@@ -20,7 +19,6 @@ export const FareDetailsCard = ({
   isInitiallyExpanded = true,
 }: FareDetailsCardProps): ReactElement => {
   const { colors } = useTheme();
-  const isStacked = useLargeText();
   const [isExpanded, setIsExpanded] = useState(isInitiallyExpanded);
   return (
     <View style={[styles.card, { borderColor: colors.line }]}>
@@ -37,22 +35,7 @@ export const FareDetailsCard = ({
       </Touchable>
       {isExpanded && (
         <View style={styles.rows}>
-          {getFareDetailRows(offer.details).map(({ label, value }, index) => (
-            <View
-              key={index}
-              accessible
-              role="group"
-              aria-label={`${label}: ${value}`}
-              style={!isStacked && styles.row}
-            >
-              <Text variant="small" color="secondary" style={!isStacked && styles.label}>
-                {label}
-              </Text>
-              <Text variant="smallStrong" style={!isStacked && styles.value}>
-                {value}
-              </Text>
-            </View>
-          ))}
+          <DetailRows rows={getFareDetailRows(offer.details)} />
         </View>
       )}
     </View>
@@ -63,8 +46,5 @@ const styles = StyleSheet.create({
   card: { paddingHorizontal: 14, borderWidth: 1, borderRadius: radius.control },
   header: { flexDirection: 'row', alignItems: 'center', gap: space.md, minHeight: size.touch },
   title: { flex: 1 },
-  rows: { gap: 6, marginTop: -space.xs, paddingBottom: space.md },
-  row: { flexDirection: 'row', gap: space.md },
-  label: { maxWidth: '60%' },
-  value: { flex: 1, textAlign: 'right' },
+  rows: { marginTop: -space.xs, paddingBottom: space.md },
 });

@@ -1,9 +1,5 @@
 import { formatFare, formatRate, formatRupees, type FareDetails, type FareLine } from '@kitna/core';
-
-export interface FareDetailRow {
-  label: string;
-  value: string;
-}
+import { toDetailRows, type DetailRow } from '../ui';
 
 const TOLL_TEXT = { included: 'Included', extra: 'Extra' };
 
@@ -14,6 +10,9 @@ const formatLineAmount = ({ amount, amountMax = amount }: FareLine): string => {
   if (amount >= 0) return formatFare({ fareMin: amount, fareMax: amountMax });
   return [...new Set([amount, amountMax])].map(formatSignedRupees).join(' to ');
 };
+
+export const getFareLineRows = (lines: readonly FareLine[]): DetailRow[] =>
+  lines.map(line => ({ label: line.label, value: formatLineAmount(line) }));
 
 /** Formats a charge that starts after `freeMin` minutes. The partner may state either or both. */
 const formatDelayedCharge = (
@@ -32,7 +31,7 @@ const formatUnitRate = (rupees: number | undefined, unit: string): string | unde
   rupees === undefined ? undefined : `${formatRate(rupees)}/${unit}`;
 
 /** Returns a row for each detail that the partner states, and always one for tolls. */
-export const getFareDetailRows = (details: FareDetails = {}): FareDetailRow[] => {
+export const getFareDetailRows = (details: FareDetails = {}): DetailRow[] => {
   const { breakup = [], includedKm, tolls, waiting, cancellation } = details;
   const valuesByLabel = {
     'Included distance': includedKm === undefined ? undefined : `${includedKm} km`,
@@ -51,8 +50,5 @@ export const getFareDetailRows = (details: FareDetails = {}): FareDetailRow[] =>
       fee => `Up to ${formatRupees(fee)}`,
     ),
   };
-  return [
-    ...breakup.map(line => ({ label: line.label, value: formatLineAmount(line) })),
-    ...Object.entries(valuesByLabel).flatMap(([label, value]) => (value ? { label, value } : [])),
-  ];
+  return [...getFareLineRows(breakup), ...toDetailRows(valuesByLabel)];
 };

@@ -5,12 +5,23 @@ import { formatEstimateComparison } from '../../../modules/rides';
 import { space } from '../../theme';
 import { Badge, Text } from '../ui';
 
+interface FinalFareProps {
+  ride: Ride;
+  /** A line above the fare. */
+  caption?: string;
+}
+
 /** A completed ride's fare beside its estimate, which never takes the fare's place. */
-export const FinalFare = ({ ride }: { ride: Ride }): ReactElement => (
+export const FinalFare = ({ ride, caption }: FinalFareProps): ReactElement => (
   <View aria-live="polite" style={styles.fare}>
-    <Text color="secondary" role="heading" centred>
-      Ride completed · {ride.paymentMethod}
+    <Text variant="small" color="secondary" role="heading" centred>
+      Ride completed
     </Text>
+    {caption ? (
+      <Text variant="heading" centred>
+        {caption}
+      </Text>
+    ) : null}
     {ride.fareFinal === undefined ? (
       <>
         <Text variant="title" centred>

@@ -5,6 +5,7 @@ export * from './button/SegmentedControl';
 export * from './button/Touchable';
 export * from './display/Avatar';
 export * from './display/Badge';
+export * from './display/DetailRows';
 export * from './display/Halo';
 export * from './display/Icon';
 export * from './display/ListRow';

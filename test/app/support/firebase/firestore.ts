@@ -39,6 +39,8 @@ const compare = (a: unknown, b: unknown): number =>
 
 const OPERATORS = {
   '==': (value, wanted) => value === wanted,
+  '>=': (value, bound) => value !== undefined && compare(value, bound) >= 0,
+  '<': (value, bound) => value !== undefined && compare(value, bound) < 0,
   in: (value, wanted) => (wanted as unknown[]).includes(value),
 } satisfies Record<string, (value: unknown, wanted: unknown) => boolean>;
 

@@ -1,34 +1,58 @@
-import type { Ride } from '@kitna/core';
+import { formatPaymentInstruction, type Ride } from '@kitna/core';
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
-import { HelpButton } from '../../../../shared/components/help/HelpButton';
-import { Button, Halo, Screen } from '../../../../shared/components/ui';
-import { space } from '../../../../shared/theme';
-import { useShortScreen } from '../../../../shared/hooks/useShortScreen';
-import { FinalFare } from '../../../../shared/components/ride/FinalFare';
 import { OfflineBanner } from '../../../../shared/components/connection/OfflineBanner';
+import { OverchargeOffer } from '../../../../shared/components/help/OverchargeOffer';
+import { FareBreakup } from '../../../../shared/components/ride/FareBreakup';
+import { FinalFare } from '../../../../shared/components/ride/FinalFare';
+import { ReceiptAndHelp } from '../../../../shared/components/ride/ReceiptAndHelp';
 import { RideRating } from '../../../../shared/components/ride/RideRating';
 import { RideRouteMap } from '../../../../shared/components/ride/RideRouteMap';
 import { RideStops } from '../../../../shared/components/ride/RideStops';
+import { ArrivalOffer } from '../../../../shared/components/safety/ArrivalOffer';
+import { Button, Halo, Screen } from '../../../../shared/components/ui';
+import { useLargeText } from '../../../../shared/hooks/useLargeText';
+import { useShortScreen } from '../../../../shared/hooks/useShortScreen';
+import { space } from '../../../../shared/theme';
+
+const MAP_HEIGHT = 112;
 
 export const Summary = ({ ride, onDone }: { ride: Ride; onDone: () => void }): ReactElement => {
-  const shortScreen = useShortScreen();
+  const isShortScreen = useShortScreen();
+  const isLargeText = useLargeText();
+  // A footer of two rows would leave too little height for the fare.
+  const isFooterCompact = isShortScreen || isLargeText;
   return (
-    <Screen scrolls footer={<Button label="Done" onPress={onDone} />}>
-      <View style={[styles.outcome, !shortScreen && styles.topPadding]}>
-        {shortScreen ? null : <Halo icon="check" accent="primary" size={64} />}
-        <FinalFare ride={ride} />
+    <Screen
+      scrolls
+      footer={
+        <>
+          {!isFooterCompact && <ReceiptAndHelp ride={ride} />}
+          <Button label="Done" onPress={onDone} />
+        </>
+      }
+    >
+      <View style={styles.outcome}>
+        {!isShortScreen && (
+          <Halo icon={ride.isPaid ? 'check' : 'flag-checkered'} accent="primary" size={52} />
+        )}
+        <FinalFare ride={ride} caption={formatPaymentInstruction(ride)} />
       </View>
-      <RideRouteMap ride={ride} height={shortScreen ? 112 : undefined} />
-      <RideStops ride={ride} />
+      <ArrivalOffer ride={ride} />
+      <OverchargeOffer ride={ride} />
+      <View style={styles.cards}>
+        <FareBreakup ride={ride} />
+        <RideRouteMap ride={ride} height={MAP_HEIGHT} />
+        <RideStops ride={ride} />
+      </View>
       <RideRating ride={ride} />
       <OfflineBanner consequence="You can rate this ride later, in Your rides." />
-      <HelpButton ride={ride} />
+      {isFooterCompact && <ReceiptAndHelp ride={ride} />}
     </Screen>
   );
 };
 
 const styles = StyleSheet.create({
-  outcome: { alignItems: 'center', gap: space.md },
-  topPadding: { paddingTop: space.lg },
+  outcome: { alignItems: 'center', gap: space.sm },
+  cards: { gap: space.sm },
 });
