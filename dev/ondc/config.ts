@@ -8,7 +8,7 @@ export const REGISTRY_ID = 'registry.example';
 /** Points the real adapter at the stand-in network. */
 export const standInOndcConfig = (environment: Record<string, string | undefined>): OndcConfig => ({
   subscriberId: BUYER_ID,
-  subscriberUrl: `${environment.KITNA_FUNCTIONS_URL}/${ADAPTER_NAME}`,
+  subscriberUrl: environment.KITNA_ONDC_URL ?? `${environment.KITNA_FUNCTIONS_URL}/${ADAPTER_NAME}`,
   keyId: KEY_ID,
   gatewayUrl: `${environment.KITNA_PARTNERS_URL}/ondc/gateway/search`,
   registryUrl: `${environment.KITNA_PARTNERS_URL}/ondc/registry/lookup`,

@@ -1,10 +1,13 @@
 import type { Partner } from '@kitna/core';
 import type { SellerActivity, SellerOptions } from '../../dev/ondc/network';
-import { plainSeller } from '../../dev/ondc/sellers';
+import { plainSeller, sellers } from '../../dev/ondc/sellers';
 import { ADAPTER_NAME } from '../../functions/src/partners/ondc/protocol';
 import { aPartner } from '../functions/support/samples';
 import { db } from '../support/admin';
 import { control } from '../support/partners';
+
+/** A real seller posts its callbacks concurrently. */
+const CONNECTIONS_PER_SELLER = 32;
 
 export const getSellerActivity = (uid: string): Promise<SellerActivity> =>
   control('GET', `/ondc/activity/${uid}`);
@@ -18,4 +21,13 @@ export const addSeller = async (
   const externalId = options.subscriberId ?? plainSeller(id).subscriberId;
   const partner = aPartner(id, { adapter: ADAPTER_NAME, externalId, ...partnerFields });
   await db.doc(`partners/${id}`).set(partner);
+};
+
+/** Makes these sellers the city's only partners. They replace the usual stand-in sellers. */
+export const staffBengaluruWithSellers = async (sellerCount: number): Promise<string[]> => {
+  const usualIds = [...sellers.keys()];
+  const ids = Array.from({ length: sellerCount }, (_, index) => usualIds[index] ?? `seller-${index}`);
+  await Promise.all(ids.map(id => addSeller({ id }, { connectionCount: CONNECTIONS_PER_SELLER })));
+  await db.doc('cities/bengaluru').update({ enabledPartnerIds: ids });
+  return ids;
 };

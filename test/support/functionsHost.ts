@@ -57,8 +57,10 @@ const taskQueue = express().post(
 const { host, ports } = testStack;
 // Only clients close idle connections. A busy client would reuse one that the server had closed.
 const serverOptions = { keepAliveTimeout: 0 };
-createServer(serverOptions, taskQueue).listen(ports.tasks, host, () =>
-  createServer(serverOptions, functions).listen(ports.functions, host, () =>
-    console.log('Functions listening'),
-  ),
-);
+const port = Number(process.argv[2]);
+const serveFunctions = (): unknown =>
+  createServer(serverOptions, functions).listen(port, host, () => console.log('Functions listening'));
+
+// A second instance, on another port, shares the first one's task queue.
+if (port !== ports.functions) serveFunctions();
+else createServer(serverOptions, taskQueue).listen(ports.tasks, host, serveFunctions);

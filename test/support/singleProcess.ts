@@ -1,4 +1,3 @@
-import { urlOf } from '../../dev/stack/address';
 import type { Child } from '../../dev/stack/child';
 import { adminEnvironment, backendEnvironment, SECRETS } from '../../dev/stack/environment';
 import { typeScript, type Program } from '../../dev/stack/program';
@@ -43,15 +42,15 @@ const HOST: Program = {
  * The dev functions in one process, as one busy instance runs them in production. The Functions
  * emulator forks a process for each concurrent call, so it cannot be put under load.
  */
-export const createSingleProcess = (supervisor: Supervisor): SingleProcess => {
+export const createSingleProcess = (supervisor: Supervisor, port = testStack.ports.functions): SingleProcess => {
   let running: Child | undefined;
   return {
     restart: async () => {
       await running?.stop('SIGKILL');
-      running = await supervisor.run(HOST);
+      running = await supervisor.run({ ...HOST, command: [...HOST.command, String(port)] });
     },
     usage: async () => {
-      const response = await fetch(`${urlOf(testStack, 'functions')}/usage`);
+      const response = await fetch(`http://${testStack.host}:${port}/usage`);
       return (await response.json()) as Usage;
     },
   };
