@@ -7,7 +7,7 @@ import { db } from '../support/admin';
 import { control } from '../support/partners';
 
 /** A real seller posts its callbacks concurrently. */
-const CONNECTIONS_PER_SELLER = 32;
+const CONNECTIONS_PER_SELLER = 48;
 
 export const getSellerActivity = (uid: string): Promise<SellerActivity> =>
   control('GET', `/ondc/activity/${uid}`);

@@ -11,7 +11,7 @@ import { db } from '../../../platform/firestore';
 import { ignoreCode } from '../../../platform/ignoreCode';
 import type { Answer } from '../mapping/callback';
 import { createRiderRecord } from './records';
-import { storedAnswerSchema } from './storedAnswer';
+import { answerSchema, jsonText } from './storedAnswer';
 
 /** One document for each request whose callback an instance waits for. */
 export const REQUESTS = 'ondcRequests';
@@ -27,14 +27,15 @@ export interface RequestKey {
 }
 
 /** The id includes the seller, so that no other can answer. Any seller may answer a search. */
-export const getRequestReference = (key: RequestKey): DocumentReference => {
+export const getRequestId = (key: RequestKey): string => {
   const sellerId = key.action === 'search' ? null : key.bpp_id;
-  const id = hash(
-    'sha256',
-    JSON.stringify([key.action, key.transaction_id, key.message_id, sellerId]),
-  );
-  return db().collection(REQUESTS).doc(id);
+  return hash('sha256', JSON.stringify([key.action, key.transaction_id, key.message_id, sellerId]));
 };
+
+export const getRequestReference = (key: RequestKey): DocumentReference =>
+  db().collection(REQUESTS).doc(getRequestId(key));
+
+const storedAnswerSchema = jsonText.pipe(answerSchema).optional();
 
 const requestRecordSchema = z.object({
   userId: z.string(),
@@ -77,7 +78,7 @@ export interface AnswerListener<Item> {
 /** Returns the function that stops the listener. */
 export const watchAnswer = (key: RequestKey, listener: AnswerListener<Answer>): (() => void) =>
   getRequestReference(key).onSnapshot(snapshot => {
-    const { data: answer, error } = storedAnswerSchema.optional().safeParse(snapshot.get('answer'));
+    const { data: answer, error } = storedAnswerSchema.safeParse(snapshot.get('answer'));
     if (error) listener.onError(error);
     else listener.onAnswers(answer ? [answer] : []);
   }, listener.onError);

@@ -5,7 +5,7 @@ import { parseJson } from '../mapping/fields';
 import { orderIdsSchema, statedFareSchema, tagValuesSchema, vehicleSchema } from '../protocol';
 
 // Kitna validates the other fields of an offer or an update when the adapter returns it.
-const answerSchema: z.ZodType<Answer> = z
+export const answerSchema: z.ZodType<Answer> = z
   .object({
     offers: z.array(
       z.looseObject({
@@ -32,4 +32,4 @@ const answerSchema: z.ZodType<Answer> = z
   .partial();
 
 /** An answer is stored as one JSON string, which Firestore's client encodes faster than a map. */
-export const storedAnswerSchema = z.string().transform(parseJson).pipe(answerSchema);
+export const jsonText = z.string().transform(parseJson);
