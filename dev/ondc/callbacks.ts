@@ -1,5 +1,5 @@
 import { randomUUID } from 'node:crypto';
-import { toIso } from '@kitna/core';
+import { MINUTE_MS, toIso } from '@kitna/core';
 import { Agent, request } from 'undici';
 import { authorizationFor, type Signer } from '../../functions/src/partners/ondc/network/signing';
 import { replyDelayMs } from '../partners/actions';
@@ -25,7 +25,7 @@ const clientsBySeller = new Map<Seller, Client>();
 
 const getClient = (seller: Seller): Client => {
   const client = clientsBySeller.get(seller) ?? {
-    agent: new Agent({ connections: seller.connectionCount ?? 1 }),
+    agent: new Agent({ connections: seller.connectionCount ?? 1, keepAliveTimeout: MINUTE_MS }),
     signer: signerOf(seller.subscriberId),
   };
   clientsBySeller.set(seller, client);
