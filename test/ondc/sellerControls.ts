@@ -6,8 +6,8 @@ import { aPartner } from '../functions/support/samples';
 import { db } from '../support/admin';
 import { control } from '../support/partners';
 
-/** A real seller posts its callbacks concurrently. */
-const CONNECTIONS_PER_SELLER = 48;
+/** Shared by all sellers. It is the concurrency of one deployed `ondc` instance. */
+const CONNECTION_COUNT = 1000;
 
 export const getSellerActivity = (uid: string): Promise<SellerActivity> =>
   control('GET', `/ondc/activity/${uid}`);
@@ -26,8 +26,12 @@ export const addSeller = async (
 /** Makes these sellers the city's only partners. They replace the usual stand-in sellers. */
 export const staffBengaluruWithSellers = async (sellerCount: number): Promise<string[]> => {
   const usualIds = [...sellers.keys()];
-  const ids = Array.from({ length: sellerCount }, (_, index) => usualIds[index] ?? `seller-${index}`);
-  await Promise.all(ids.map(id => addSeller({ id }, { connectionCount: CONNECTIONS_PER_SELLER })));
+  const ids = Array.from(
+    { length: sellerCount },
+    (_, index) => usualIds[index] ?? `seller-${index}`,
+  );
+  const connectionCount = Math.floor(CONNECTION_COUNT / sellerCount);
+  await Promise.all(ids.map(id => addSeller({ id }, { connectionCount })));
   await db.doc('cities/bengaluru').update({ enabledPartnerIds: ids });
   return ids;
 };

@@ -59,7 +59,9 @@ const { host, ports } = testStack;
 const serverOptions = { keepAliveTimeout: 0 };
 const port = Number(process.argv[2]);
 const serveFunctions = (): unknown =>
-  createServer(serverOptions, functions).listen(port, host, () => console.log('Functions listening'));
+  createServer(serverOptions, functions).listen(port, host, () =>
+    console.log('Functions listening'),
+  );
 
 // A second instance, on another port, shares the first one's task queue.
 if (port !== ports.functions) serveFunctions();

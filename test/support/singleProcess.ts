@@ -42,7 +42,10 @@ const HOST: Program = {
  * The dev functions in one process, as one busy instance runs them in production. The Functions
  * emulator forks a process for each concurrent call, so it cannot be put under load.
  */
-export const createSingleProcess = (supervisor: Supervisor, port = testStack.ports.functions): SingleProcess => {
+export const createSingleProcess = (
+  supervisor: Supervisor,
+  port = testStack.ports.functions,
+): SingleProcess => {
   let running: Child | undefined;
   return {
     restart: async () => {

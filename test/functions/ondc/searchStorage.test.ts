@@ -8,7 +8,7 @@ const answerLists = fc
 
 const getLengths = (answers: string[]) => answers.map(answer => answer.length);
 
-it("keeps every answer of a batch, in order, when it splits them into documents", () => {
+it('keeps every answer of a batch, in order, when it splits them into documents', () => {
   fc.assert(
     fc.property(answerLists, answers => {
       expect(getLengths(splitIntoDocuments(answers).flat())).toEqual(getLengths(answers));

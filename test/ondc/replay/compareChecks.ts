@@ -25,7 +25,9 @@ const findClippedTexts = (page: Page): Promise<(string | null)[]> =>
 
 /** The viewport must be tall enough for the virtualized list to mount every row. */
 export const checkQuoteList = async (page: Page, expectedRows: ExpectedRow[]): Promise<void> => {
-  const sortedRows = expectedRows.toSorted((a, b) => a.fareMin - b.fareMin || a.fareMax - b.fareMax);
+  const sortedRows = expectedRows.toSorted(
+    (a, b) => a.fareMin - b.fareMin || a.fareMax - b.fareMax,
+  );
   await expect(quoteRows(page)).toHaveCount(sortedRows.length);
   await expect(quoteRows(page), 'cheapest first').toContainText(sortedRows.map(formatFare));
 

@@ -1,5 +1,5 @@
-import { EventEmitter, once } from 'node:events';
 import * as logger from 'firebase-functions/logger';
+import pTimeout from 'p-timeout';
 import type { Envelope } from '../mapping/envelope';
 import type { OndcConfig } from '../settings';
 import type { AnswerListener } from '../storage/requests';
@@ -26,27 +26,32 @@ export const postAndListen = async <Item>(
   { url, envelope, watch, signal }: Posting<Item>,
 ): Promise<Inbox<Item>> => {
   const answers: Item[] = [];
-  const changes = new EventEmitter().setMaxListeners(Infinity);
+  const waiters = new Set<() => void>();
   let isListening = false;
   let failure: unknown;
 
   const onAnswers = (newAnswers: Item[]): void => {
     isListening = true;
     answers.push(...newAnswers);
-    changes.emit('change');
+    for (const check of waiters) check();
   };
   const onError = (error: unknown): void => {
     if (signal.aborted) return;
     const { action, bpp_id: sellerId } = envelope.context;
     logger.warn('An ONDC request failed', { action, sellerId, cause: String(error) });
     failure = error;
-    changes.emit('change');
+    for (const check of waiters) check();
   };
-  const waitUntil: Inbox<Item>['waitUntil'] = async (isDone, waitSignal) => {
-    while (!isDone()) {
-      if (failure) throw failure;
-      await once(changes, 'change', { signal: waitSignal });
-    }
+  const waitUntil: Inbox<Item>['waitUntil'] = (isDone, waitSignal) => {
+    const outcome = new Promise<void>((resolve, reject) => {
+      const check = (): void => {
+        if (isDone()) resolve();
+        else if (failure) reject(failure);
+      };
+      waiters.add(check);
+      check();
+    });
+    return pTimeout(outcome, { milliseconds: Infinity, signal: waitSignal });
   };
 
   signal.throwIfAborted();

@@ -19,7 +19,7 @@ import { answerSchema, jsonText } from './storedAnswer';
 export const SEARCH_ANSWERS = 'ondcAnswers';
 
 const MIN_BATCH_WINDOW_MS = 10;
-const MAX_BATCH_WINDOW_MS = 400;
+const MAX_BATCH_WINDOW_MS = 750;
 const BATCH_WINDOW_MS_PER_ANSWER = 5;
 const MAX_BATCH_SIZE = 500;
 /** A character takes up to 3 bytes, and a document holds up to 1 MiB. */
@@ -64,7 +64,9 @@ const writeAnswers = (
   const ownAnswers = batch.filter(({ requestId }) => requestId === searchSnapshot.id);
   for (const answers of splitIntoDocuments(ownAnswers.map(({ json }) => json))) {
     // The same content gets the same id, so the listener does not receive a repeat.
-    const reference = searchSnapshot.ref.collection(SEARCH_ANSWERS).doc(hash('sha256', answers.join()));
+    const reference = searchSnapshot.ref
+      .collection(SEARCH_ANSWERS)
+      .doc(hash('sha256', answers.join()));
     transaction.set(reference, { userId: search.userId, expireAt: search.expireAt, answers });
   }
   return 'stored';
@@ -74,8 +76,12 @@ const writeAnswers = (
 const storeBatch = (batch: readonly PendingAnswer[]): Promise<StoreOutcome[]> =>
   db().runTransaction(async transaction => {
     const requestIds = [...new Set(batch.map(({ requestId }) => requestId))];
-    const searches = await transaction.getAll(...requestIds.map(id => db().collection(REQUESTS).doc(id)));
-    const outcomes = new Map(searches.map(search => [search.id, writeAnswers(transaction, search, batch)]));
+    const searches = await transaction.getAll(
+      ...requestIds.map(id => db().collection(REQUESTS).doc(id)),
+    );
+    const outcomes = new Map(
+      searches.map(search => [search.id, writeAnswers(transaction, search, batch)]),
+    );
     return batch.map(({ requestId }) => outcomes.get(requestId) ?? 'search_unknown');
   });
 
@@ -96,7 +102,10 @@ const answerBatcher = new DataLoader(storeBatch, {
 });
 
 export const storeSearchAnswer = (key: RequestKey, answer: SearchAnswer): Promise<StoreOutcome> => {
-  const outcome = answerBatcher.load({ requestId: getRequestId(key), json: JSON.stringify(answer) });
+  const outcome = answerBatcher.load({
+    requestId: getRequestId(key),
+    json: JSON.stringify(answer),
+  });
   batchSize += 1;
   return outcome;
 };
@@ -110,5 +119,7 @@ export const watchSearchAnswers = (
     .collection(SEARCH_ANSWERS)
     .onSnapshot(snapshot => {
       const additions = snapshot.docChanges().filter(({ type }) => type === 'added');
-      listener.onAnswers(additions.flatMap(({ doc }) => storedAnswersSchema.parse(doc.get('answers'))));
+      listener.onAnswers(
+        additions.flatMap(({ doc }) => storedAnswersSchema.parse(doc.get('answers'))),
+      );
     }, listener.onError);
