@@ -1,4 +1,5 @@
 export * from './account';
+export * from './alternatives';
 export * from './catalog';
 export * from './complaint';
 export * from './contract';
