@@ -39,7 +39,7 @@ test('Check 9: no driver', { tag: '@slow' }, async ({ page, rider }) => {
   await directPartners(rider, { priceFactor: 2 });
   await button(page, 'Try another partner').click();
   await comparisonEnds(page);
-  await expect(quoteRows(page).first()).toContainText('₹300–340');
+  await expect(quoteRows(page).filter({ hasText: 'Cheapest' })).toContainText('₹300–340');
 });
 
 test('Check 8: ride lifecycle', async ({ page, rider }) => {
@@ -112,6 +112,25 @@ test('a new driver replaces one who drops out, and a failed cancel keeps the rid
   await expect(page.getByText('Cancellation fee: ₹50')).toBeVisible();
   await button(page, 'Done').click();
   await expect(whereTo(page)).toBeVisible();
+});
+
+test('a cancellation that never reaches the server is unknown until the ride is read', async ({
+  page,
+  rider,
+  allowConsoleError,
+}) => {
+  allowConsoleError(UNREACHABLE);
+  await page.clock.install();
+  await startRide(page, rider, { cancelFee: 30 });
+  await button(page, 'Cancel request').click();
+  await button(page, 'Cancel and pay ₹30').waitFor();
+
+  await page.route('**/cancelRide', route => route.abort());
+  await button(page, 'Cancel and pay ₹30').click();
+  await expect(page.getByRole('dialog', { name: 'We don’t know yet' })).toBeVisible();
+
+  await page.clock.fastForward('01:00');
+  await expect(page.getByRole('dialog', { name: 'Your ride is still on' })).toBeVisible();
 });
 
 test('a ride outlasts a lost connection and a restart with no backend', async ({

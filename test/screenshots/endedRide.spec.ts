@@ -1,4 +1,5 @@
-import { toIso, type Ride } from '@kitna/core';
+import { HOUR_MS, toIso, type Ride } from '@kitna/core';
+import { offerAlternatives } from '../e2e/support/booking';
 import { storeRide } from '../functions/support/storeRide';
 import { openStoredRide } from './support/actions';
 import { test } from './support/fixtures';
@@ -19,6 +20,26 @@ const END_STATES: Record<string, EndState> = {
     expectedText: 'Cabs cancelled',
     status: 'cancelled',
     cancelledBy: 'partner',
+    safetyUntil: toIso(Date.now() + HOUR_MS),
+  },
+  early: {
+    expectedText: 'The trip ended early',
+    status: 'cancelled',
+    cancelledBy: 'partner',
+    startedAt: toIso(Date.now()),
+    safetyUntil: toIso(Date.now() + HOUR_MS),
+  },
+  'not-sent': {
+    expectedText: 'could not send',
+    status: 'failed',
+    endReason: 'not_sent',
+    driver: undefined,
+  },
+  'driver-may-come': {
+    expectedText: 'A driver may still come',
+    status: 'failed',
+    endReason: 'closed_while_cancelling',
+    cancellation: { state: 'fee_due', fee: 30 },
   },
   'no-driver': { expectedText: 'No driver found', status: 'no_driver' },
   'driver-dropped': {
@@ -47,6 +68,7 @@ const END_STATES: Record<string, EndState> = {
 };
 
 test('each end state of a ride', async ({ page, rider, captureScreen }) => {
+  await offerAlternatives(rider);
   await openStoredRide(page, rider);
   for (const [stateName, { expectedText, ...overrides }] of Object.entries(END_STATES)) {
     await storeRide(rider.uid, { ...overrides, endedAt: toIso(Date.now()) });

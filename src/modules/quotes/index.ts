@@ -2,6 +2,7 @@ export {
   compareFares,
   getSetAsidePartnerIds,
   refreshFares,
+  startComparison,
   type CompareOptions,
 } from './compareFares';
 export {

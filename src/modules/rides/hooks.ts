@@ -1,4 +1,4 @@
-import { SECOND_MS, activeRideOf, isUnfinished, type Ride } from '@kitna/core';
+import { SECOND_MS, activeRideOf, isUnfinished, mayBeInVehicle, type Ride } from '@kitna/core';
 import { useEffect, useState } from 'react';
 import { useServerTime } from '../../infrastructure/clock';
 import type { LiveStatus } from '../../infrastructure/liveQuery';
@@ -20,6 +20,17 @@ export const useUnfinishedRides = (): Ride[] =>
 
 export const useActiveRide = (): Ride | undefined =>
   activeRideOf(useUnfinishedRides(), useServerTime(SCHEDULE_CHECK_INTERVAL_MS));
+
+/** Returns an ended ride that still has SOS, unless the rider has started another trip since. */
+export const useEndedRideWithSos = (): Ride | undefined => {
+  const now = useServerTime(SCHEDULE_CHECK_INTERVAL_MS);
+  const rides = useKnownRides();
+  const hasLaterTrip = (endedAt: string): boolean =>
+    rides.some(({ startedAt }) => startedAt !== undefined && startedAt > endedAt);
+  return rides.find(
+    ride => ride.endedAt && mayBeInVehicle(ride, now) && !hasLaterTrip(ride.endedAt),
+  );
+};
 
 /** Returns the completed ride with the latest `endedAt`. */
 export const useLastRide = (): Ride | undefined =>

@@ -1,10 +1,12 @@
+export * from './cancelHooks';
+export { submitCancellation } from './cancellation';
+export * from './cancelText';
 export * from './hooks';
 export * from './ridePredicates';
 export * from './rideText';
 export * from './rideWrites';
-export type { RideListName } from './types';
-export * from './useCancellation';
 export * from './useMonthRides';
+export type { CancelFee, CancelStatus, RideListName } from './types';
 export * from './useRideLists';
 export * from './useRidesStore';
 export { watchRides } from './watchRides';

@@ -6,3 +6,7 @@ export const isAssigned = (ride: Ride): boolean =>
 
 export const wasEndedByRider = ({ cancelledBy, endReason }: Ride): boolean =>
   cancelledBy === 'rider' || endReason === 'closed_by_rider';
+
+/** Returns true if the partner holds the booking. A driver can be reported before the confirmation. */
+export const isConfirmed = (ride: Ride): boolean =>
+  ride.confirmedAt !== undefined || isAssigned(ride);

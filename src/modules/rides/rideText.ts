@@ -6,6 +6,7 @@ import {
   type Ride,
   type Trip,
 } from '@kitna/core';
+import { isConfirmed } from './ridePredicates';
 
 export const formatDestination = ({ drop, rentalPackage }: Trip): string =>
   [rentalPackage && `Rental · ${formatPackage(rentalPackage)}`, drop && `To ${stopTitle(drop)}`]
@@ -32,4 +33,9 @@ export const formatCharge = (ride: Ride): string | undefined => {
   return cancelledBy === 'rider' || driver
     ? `${partnerName} has not said whether there is a fee`
     : undefined;
+};
+
+export const formatScheduleStatus = (ride: Ride): string => {
+  if (!isConfirmed(ride)) return 'Not confirmed yet';
+  return ride.driver ? 'Confirmed, driver assigned' : 'Confirmed, no driver yet';
 };

@@ -28,8 +28,8 @@ import type { Unsubscribe } from '../../infrastructure/subscriptions';
 import { getRiderCollection } from '../auth';
 import { PAGE_SIZE, type PastFilter } from './types';
 
-/** The server may call the partner twice: for the fee, and then to cancel. */
-const CANCEL_TIMEOUT_MS = MINUTE_MS;
+/** The timeout of the `cancelRide` function, which may call the partner for the fee and to cancel. */
+export const CANCEL_TIMEOUT_MS = MINUTE_MS;
 
 const STATUSES_BY_FILTER = { completed: ['completed'], cancelled: UNRIDDEN_STATUSES };
 
@@ -42,6 +42,13 @@ export const subscribeToRide = (
   rideId: string,
   observer: LiveObserver<Ride | undefined>,
 ): Unsubscribe => subscribeToDocument(doc(getRiderCollection('rides'), rideId), observer);
+
+/**
+ * Reads one ride through a query. `subscribeToRide` would share an open listener, which is also
+ * silent on a dead connection, so its result would not prove that the ride is unchanged.
+ */
+export const subscribeToRideQuery = (rideId: string, observer: RidesObserver): Unsubscribe =>
+  subscribeToRides([where('id', '==', rideId)], observer);
 
 export const subscribeToUnfinishedRides = (observer: RidesObserver): Unsubscribe =>
   subscribeToRides([where('status', 'in', UNFINISHED_STATUSES)], observer);
@@ -88,7 +95,11 @@ export const subscribeToLatestPartnerRide = (
 export const cancelRide = (request: RequestOf<'cancelRide'>): Promise<Replies['cancelRide']> =>
   callFunction('cancelRide', request, CANCEL_TIMEOUT_MS);
 
-/** Ends a trip that is long overdue, or whose partner has stopped responding. */
+export const keepRide = async (request: RequestOf<'keepRide'>): Promise<void> => {
+  await callFunction('keepRide', request);
+};
+
+/** Ends a ride for which `isClosable` is true, or removes SOS and sharing from an ended one. */
 export const closeRide = async (rideId: string): Promise<void> => {
   await callFunction('closeRide', { rideId });
 };

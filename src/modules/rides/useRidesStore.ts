@@ -11,7 +11,7 @@ import {
   replaceFirstPage,
   selectFollowedRides,
 } from './rideCache';
-import type { PastFilter, RideCache, RideListName } from './types';
+import type { CancelRequest, PastFilter, RideCache, RideListName } from './types';
 
 interface RidesState extends RideCache {
   statuses: Record<RideListName, LiveStatus>;
@@ -19,6 +19,10 @@ interface RidesState extends RideCache {
   minimisedId?: string;
   /** Ended rides that the rider has closed, which stay followed because they still have SOS. */
   dismissedIds: string[];
+  /** By ride id. */
+  cancelRequests: Record<string, CancelRequest | undefined>;
+  setCancelRequest: (rideId: string, request: CancelRequest) => void;
+  clearCancelRequest: (rideId: string) => void;
   setStatus: (listName: RideListName, status: LiveStatus) => void;
   /** Stores `rides`, and follows the unfinished ones. */
   upsertRides: (rides: Ride[]) => void;
@@ -37,6 +41,13 @@ export const useRidesStore = createPersistedStore<RidesState, RideCache>(
     pastLists: {},
     statuses: { upcoming: 'loading', completed: 'loading', cancelled: 'loading' },
     dismissedIds: [],
+    cancelRequests: {},
+
+    setCancelRequest: (rideId, request) =>
+      set(({ cancelRequests }) => ({ cancelRequests: { ...cancelRequests, [rideId]: request } })),
+
+    clearCancelRequest: rideId =>
+      set(({ cancelRequests }) => ({ cancelRequests: { ...cancelRequests, [rideId]: undefined } })),
 
     setStatus: (listName, status) =>
       set(({ statuses }) => ({ statuses: { ...statuses, [listName]: status } })),
@@ -102,7 +113,7 @@ export const useRidesStore = createPersistedStore<RidesState, RideCache>(
   },
 );
 
-export const { markRideSeen } = useRidesStore.getState();
+export const { clearCancelRequest, markRideSeen } = useRidesStore.getState();
 
 export const getStoredRide = (rideId: string): Ride | undefined =>
   useRidesStore.getState().ridesById[rideId];

@@ -5,6 +5,7 @@ import {
   createSubscriptionSet,
   type Unsubscribe,
 } from '../../infrastructure/subscriptions';
+import { watchUnknownCancellations } from './cancellation';
 import { getIds, selectRides } from './rideCache';
 import { subscribeToPastRides, subscribeToRide, subscribeToUnfinishedRides } from './ridesApi';
 import { PAST_FILTERS, type PastFilter } from './types';
@@ -79,4 +80,8 @@ export const watchNextPage = (filter: PastFilter, lastId: string): Unsubscribe =
 
 /** Keeps the unfinished rides and the first page of each past list in the store. */
 export const watchRides = (): Unsubscribe =>
-  combineUnsubscribes([watchUnfinishedRides(), ...PAST_FILTERS.map(watchFirstPage)]);
+  combineUnsubscribes([
+    watchUnfinishedRides(),
+    watchUnknownCancellations(),
+    ...PAST_FILTERS.map(watchFirstPage),
+  ]);

@@ -8,6 +8,7 @@ import { PopupHost, ToastHost } from '../../shared/components/ui';
 import { WriteFailureNotice } from '../../shared/components/writes/WriteFailureNotice';
 import { useTheme, useThemeChoice } from '../../shared/theme';
 import { useRiderWatchers } from '../providers/useRiderWatchers';
+import { CancellationNotices } from './CancellationNotices';
 import { navigationRef } from './navigationRef';
 import { RootStack } from './RootStack';
 
@@ -46,6 +47,7 @@ export const Navigation = (): ReactElement => {
       <PopupHost>
         <RootStack />
         <WriteFailureNotice />
+        <CancellationNotices />
       </PopupHost>
       <ToastHost />
     </NavigationContainer>

@@ -74,7 +74,7 @@ test('an unknown fee is not called free, before cancelling or after', async () =
   expectShown('Neem Cabs has not said whether there is a fee');
 });
 
-test('a fee that becomes unknown is not announced as changed', async () => {
+test('a fee that becomes unknown is asked again', async () => {
   backend
     .callable('cancelRide')
     .mockResolvedValueOnce({ outcome: 'fee_due', fee: 30 })
@@ -84,7 +84,7 @@ test('a fee that becomes unknown is not announced as changed', async () => {
   await press('Cancel and pay ₹30');
 
   expectShown(/They may charge one/);
-  expectShown('Cancel this ride?');
+  expect(button('Cancel ride')).toBeOnTheScreen();
 });
 
 test('a trip that starts while the rider is deciding can no longer be cancelled', async () => {

@@ -1,4 +1,4 @@
-import { isUnfinished, type Ride } from '@kitna/core';
+import { ALTERNATIVES_DELAY_MS, isUnfinished, toIso, type Ride } from '@kitna/core';
 import { expect as baseExpect, type Locator, type Page } from '@playwright/test';
 import { createBookingRequest } from '../../functions/support/bookingRequest';
 import { anOffer } from '../../functions/support/samples';
@@ -30,6 +30,30 @@ export const directPartners = (rider: { uid: string }, behaviour: Behaviour = {}
 export const storedRides = async (rider: { uid: string }): Promise<Ride[]> => {
   const { docs } = await db.collection(`users/${rider.uid}/rides`).orderBy('createdAt').get();
   return docs.map(doc => doc.data() as Ride);
+};
+
+/** Besides Neem Cabs, only these quote: the cheapest cab, the cheapest auto and the soonest. */
+export const offerAlternatives = (rider: { uid: string }, neemBehaviour: Behaviour = {}) =>
+  setScenario(rider.uid, {
+    all: { delayMs: 0, quotes: [], driver: 'manual' },
+    partners: {
+      neem: { ...quoting(150, 170), ...neemBehaviour },
+      jamun: quoting(180, 204, { vehicleClass: 'Hatchback', etaMin: 5 }),
+      tulsi: quoting(126, 126, { vehicleClass: 'Auto', vehicleKind: 'auto', seats: 3, etaMin: 6 }),
+      champa: quoting(214, 240, {
+        vehicleClass: 'Sedan',
+        vehicleKind: 'sedan',
+        seats: 4,
+        etaMin: 2,
+      }),
+    },
+  });
+
+/** Makes the rider's only ride old enough for Searching to offer other partners' fares. */
+export const backdateSearch = async (rider: { uid: string }): Promise<void> => {
+  const [{ id }] = await storedRides(rider);
+  const createdAt = toIso(Date.now() - ALTERNATIVES_DELAY_MS);
+  await db.doc(`users/${rider.uid}/rides/${id}`).update({ createdAt });
 };
 
 /** From a fresh install to Home, as a rider whose mobile number is already known. */

@@ -18,7 +18,7 @@ import { QUOTE_ROW_HEIGHT, QuoteRow } from '../../../shared/components/quote/Quo
 import { Banner, SkeletonRows, Text } from '../../../shared/components/ui';
 import { space } from '../../../shared/theme';
 import { UnavailableRow } from './UnavailableRow';
-import { useHeldWhileTouched } from './useHeldWhileTouched';
+import { useHeldWhileTouched } from '../../../shared/hooks/useHeldWhileTouched';
 
 const VIEWPORT_ROW_COUNT = 8;
 

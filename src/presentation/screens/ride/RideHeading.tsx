@@ -1,23 +1,24 @@
-import { getRideHeadline, isScheduled, type Ride } from '@kitna/core';
+import { getRideHeadline, getStaleSince, isScheduled, type Ride } from '@kitna/core';
 import type { ReactElement } from 'react';
 import { ActivityIndicator, StyleSheet, View } from 'react-native';
+import { getCancelText, useCancelStatus } from '../../../modules/rides';
 import { useIsDisconnected } from '../../../modules/tracking';
 import { Countdown } from '../../../shared/components/ride/Countdown';
 import { Text } from '../../../shared/components/ui';
 import { useLargeText } from '../../../shared/hooks/useLargeText';
 import { radius, space, useTheme } from '../../../shared/theme';
 
-const Otp = ({ code }: { code: string }): ReactElement => {
+const Otp = ({ label, code }: { label: string; code: string }): ReactElement => {
   const { colors } = useTheme();
   return (
     <View
       accessible
       role="group"
-      aria-label={`OTP ${[...code].join(' ')}`}
+      aria-label={`${label} ${[...code].join(' ')}`}
       style={[styles.otp, { backgroundColor: colors.primaryTint }]}
     >
       <Text variant="captionStrong" color="primary">
-        OTP
+        {label}
       </Text>
       <Text variant="title" color="primary" style={styles.code}>
         {code}
@@ -35,25 +36,40 @@ interface RideHeadingProps {
 export const RideHeading = ({ ride, now, detail }: RideHeadingProps): ReactElement => {
   const { colors } = useTheme();
   const largeText = useLargeText();
-  const deadline = isScheduled(ride, now) ? undefined : ride.driverDeadline;
-  const otp = ride.driverDeadline || ride.status === 'on_trip' ? undefined : ride.otp;
+  const isDisconnected = useIsDisconnected();
+  const cancelStatus = useCancelStatus(ride);
+  const isCancelling = cancelStatus?.state === 'pending';
+  const headline = isCancelling
+    ? getCancelText(ride, cancelStatus).title
+    : getRideHeadline(ride, now, isDisconnected);
+  const deadline = isCancelling || isScheduled(ride, now) ? undefined : ride.driverDeadline;
+  // The search outlasts its deadline while it waits for the rider's choice or for news.
+  const hasCountdown = ride.noDriverFee === undefined && !getStaleSince(ride, now);
+  const isOnTrip = ride.status === 'on_trip';
+  const startOtp = ride.driverDeadline ? undefined : ride.otp;
+  const otp = isOnTrip ? ride.endOtp : startOtp;
   return (
     <View style={[styles.row, largeText && styles.stacked]}>
       <View style={[styles.words, !largeText && styles.grow]}>
         <Text variant="title" role="heading" aria-live="polite">
-          {getRideHeadline(ride, now, useIsDisconnected())}
+          {headline}
         </Text>
         <Text variant="small" color="secondary" numberOfLines={3}>
           {detail}
         </Text>
-        {deadline ? (
+        {isOnTrip && otp ? (
+          <Text variant="caption" color="secondary">
+            Give the end OTP only when you get out.
+          </Text>
+        ) : null}
+        {deadline && hasCountdown ? (
           <Countdown until={deadline} label="We’ll keep looking for" overLabel="One last check…" />
         ) : null}
       </View>
       {deadline ? (
         <ActivityIndicator size="large" color={colors.primary} aria-label="Searching" />
       ) : null}
-      {otp ? <Otp code={otp} /> : null}
+      {otp ? <Otp label={isOnTrip ? 'End OTP' : 'OTP'} code={otp} /> : null}
     </View>
   );
 };

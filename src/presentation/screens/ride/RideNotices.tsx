@@ -1,6 +1,9 @@
 import {
   awaitsNewDriver,
   formatClock,
+  getStaleSince,
+  getTrackingNotice,
+  isCancelling,
   isClosable,
   type Ride,
   type RidePosition,
@@ -8,11 +11,11 @@ import {
 import { useNavigation } from '@react-navigation/native';
 import type { ReactElement } from 'react';
 import { usePartnerLink } from '../../../modules/partners';
-import { createCloseRideWrite } from '../../../modules/rides';
 import { useIsDisconnected } from '../../../modules/tracking';
 import { Banner } from '../../../shared/components/ui';
-import { useConfirmDialog } from '../../../shared/hooks/useConfirmDialog';
+import { openWebPage } from '../../../shared/navigation/openWebPage';
 import type { RootNavigation } from '../../../shared/navigation/params';
+import { useCloseRideDialog } from './useCloseRideDialog';
 
 interface RideNoticesProps {
   ride: Ride;
@@ -20,17 +23,34 @@ interface RideNoticesProps {
   now: number;
 }
 
-/** Why the screen may be behind: the phone has lost Kitna, or Kitna has lost the partner. */
+/** Returns what Kitna is waiting to hear from the partner, if anything. */
+const getDelayNotice = (ride: Ride, now: number): { icon: string; message: string } | undefined => {
+  const { partnerName } = ride;
+  if (isCancelling(ride)) {
+    const message = `${partnerName} has not confirmed the cancellation yet, so a driver may still come.`;
+    return { icon: 'hourglass-half', message };
+  }
+  const staleSince = getStaleSince(ride, now);
+  if (staleSince) {
+    // Without `silentSince`, it is the server that has stopped polling.
+    const advice = ride.silentSince ? 'We’re still asking.' : 'This may be out of date.';
+    return {
+      icon: 'satellite-dish',
+      message: `No news since ${formatClock(staleSince)}. ${advice}`,
+    };
+  }
+  if (ride.isOutcomeUnknown) {
+    const message = `We don’t know yet whether ${partnerName} took your booking. We’re asking them.`;
+    return { icon: 'hourglass-half', message };
+  }
+  return isClosable(ride, now)
+    ? { icon: 'satellite-dish', message: `${partnerName} has still not ended this ride.` }
+    : undefined;
+};
+
+/** Why the screen may be behind: the phone has lost Kitna, or Kitna is waiting for the partner. */
 const Staleness = ({ ride, position, now }: RideNoticesProps): ReactElement | null => {
-  const { openDialog, dialog } = useConfirmDialog({
-    icon: 'flag-checkered',
-    accent: 'warning',
-    title: 'Close this ride?',
-    message: `Do this only once you are out of the vehicle: tracking and SOS end here. Settle the fare with ${ride.partnerName}.`,
-    confirmLabel: 'Close ride',
-    cancelLabel: 'I’m still riding',
-    write: createCloseRideWrite(ride.id),
-  });
+  const { openDialog, dialog } = useCloseRideDialog(ride);
   if (useIsDisconnected()) {
     const latest = position && position.at > ride.updatedAt ? position.at : ride.updatedAt;
     return (
@@ -40,18 +60,25 @@ const Staleness = ({ ride, position, now }: RideNoticesProps): ReactElement | nu
       />
     );
   }
-  const canClose = isClosable(ride, now);
-  if (!ride.silentSince && !canClose) return null;
-  const message = ride.silentSince
-    ? `No news since ${formatClock(ride.silentSince)}. We’re still asking.`
-    : `${ride.partnerName} has still not ended this ride.`;
-  const close = { label: 'Close ride', onPress: openDialog };
+  const notice = getDelayNotice(ride, now);
+  if (!notice) return null;
+  const closeAction = { label: 'Close ride', onPress: openDialog };
   return (
     <>
-      <Banner icon="satellite-dish" message={message} action={canClose ? close : undefined} />
+      <Banner {...notice} action={isClosable(ride, now) ? closeAction : undefined} />
       {dialog}
     </>
   );
+};
+
+const TrackingLimit = ({ ride }: { ride: Ride }): ReactElement | null => {
+  const { trackingUrl } = ride;
+  const message = getTrackingNotice(ride);
+  if (!message) return null;
+  const action = trackingUrl
+    ? { label: 'Open page', onPress: () => openWebPage(trackingUrl) }
+    : undefined;
+  return <Banner icon="location-dot" accent="primary" message={message} action={action} />;
 };
 
 const DriverChange = ({ ride }: { ride: Ride }): ReactElement | null => {
@@ -81,5 +108,6 @@ export const RideNotices = (props: RideNoticesProps): ReactElement => (
     <Staleness {...props} />
     <ExpiredLink ride={props.ride} />
     <DriverChange ride={props.ride} />
+    <TrackingLimit ride={props.ride} />
   </>
 );

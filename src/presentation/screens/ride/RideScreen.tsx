@@ -1,11 +1,27 @@
-import { isUnfinished } from '@kitna/core';
+import { isUnfinished, type Ride } from '@kitna/core';
 import type { ReactElement } from 'react';
 import { useRide } from '../../../modules/rides';
 import type { RootScreenProps } from '../../../shared/navigation/params';
+import { useCancelFlow } from './cancel/useCancelFlow';
 import { Ending } from './ended/Ending';
 import { Summary } from './ended/Summary';
 import { RideNotLoaded } from './RideNotLoaded';
 import { UnfinishedRide } from './UnfinishedRide';
+
+interface LoadedRideProps {
+  ride: Ride;
+  onMinimise: () => void;
+  onDone: () => void;
+}
+
+const LoadedRide = ({ ride, onMinimise, onDone }: LoadedRideProps): ReactElement => {
+  // It is held here because a switch to another partner continues after the ride has ended.
+  const cancelFlow = useCancelFlow(ride);
+  if (isUnfinished(ride))
+    return <UnfinishedRide ride={ride} cancelFlow={cancelFlow} onMinimise={onMinimise} />;
+  if (ride.status === 'completed') return <Summary ride={ride} onDone={onDone} />;
+  return <Ending ride={ride} cancelFlow={cancelFlow} onDone={onDone} />;
+};
 
 export const RideScreen = ({ navigation, route }: RootScreenProps<'Ride'>): ReactElement => {
   const { rideId } = route.params;
@@ -13,7 +29,5 @@ export const RideScreen = ({ navigation, route }: RootScreenProps<'Ride'>): Reac
   const goHome = (): void => navigation.popTo('Menu', { screen: 'Home' });
 
   if (!ride) return <RideNotLoaded failure={failure} onBack={navigation.goBack} />;
-  if (isUnfinished(ride)) return <UnfinishedRide ride={ride} onMinimise={navigation.goBack} />;
-  const Ended = ride.status === 'completed' ? Summary : Ending;
-  return <Ended ride={ride} onDone={goHome} />;
+  return <LoadedRide key={rideId} ride={ride} onMinimise={navigation.goBack} onDone={goHome} />;
 };

@@ -1,5 +1,5 @@
 import { SECOND_MS, isCancellable, isScheduled, type Ride } from '@kitna/core';
-import { useState, type ReactElement } from 'react';
+import type { ReactElement } from 'react';
 import { useServerTime } from '../../../infrastructure/clock';
 import type { MapViewProps } from '../../../infrastructure/mapView';
 import { isAssigned } from '../../../modules/rides';
@@ -8,16 +8,18 @@ import { HelpButton } from '../../../shared/components/help/HelpButton';
 import { ThemedMap } from '../../../shared/components/map/ThemedMap';
 import { NightShareOffer } from '../../../shared/components/safety/NightShareOffer';
 import { SosButton } from '../../../shared/components/safety/SosButton';
-import { IconButton, MapSheetLayout } from '../../../shared/components/ui';
-import { CancelPopup } from './CancelPopup';
+import { Button, IconButton, MapSheetLayout } from '../../../shared/components/ui';
+import type { CancelFlow } from './cancel/useCancelFlow';
 import { LivePanel } from './live/LivePanel';
 import { useLiveMap } from './live/useLiveMap';
+import { RideDecisions } from './RideDecisions';
 import { RideNotices } from './RideNotices';
 import { SearchRings } from './waiting/SearchRings';
 import { WaitingPanel } from './waiting/WaitingPanel';
 
 interface UnfinishedRideProps {
   ride: Ride;
+  cancelFlow: CancelFlow;
   onMinimise: () => void;
 }
 
@@ -30,23 +32,29 @@ const getPickupView = ({
 });
 
 /** Scheduled, searching or live. The map, the sheet and an open popup persist across a status change. */
-export const UnfinishedRide = ({ ride, onMinimise }: UnfinishedRideProps): ReactElement => {
+export const UnfinishedRide = ({
+  ride,
+  cancelFlow,
+  onMinimise,
+}: UnfinishedRideProps): ReactElement => {
   const now = useServerTime(5 * SECOND_MS);
   const position = useRidePosition(ride.id);
-  const [cancelling, setCancelling] = useState(false);
   const scheduled = isScheduled(ride, now);
   const { view, followAgain } = useLiveMap(ride, scheduled ? undefined : position);
 
   const isLive = isAssigned(ride);
   const isSearching = !isLive && !scheduled;
-  const cancel = (): void => setCancelling(true);
+  const isCancelling = cancelFlow.status?.state === 'pending';
+  // `RideDecisions` then has the button that cancels.
+  const hasDecision = Boolean(cancelFlow.status ?? ride.offeredFare ?? ride.noDriverFee);
+  const onCancel = isCancellable(ride) && !hasDecision ? cancelFlow.openPopup : undefined;
   return (
     <>
       <MapSheetLayout
         map={padding => (
           <>
             <ThemedMap {...(isSearching ? getPickupView(ride) : view)} padding={padding} />
-            {isSearching && <SearchRings padding={padding} />}
+            {isSearching && !isCancelling && <SearchRings padding={padding} />}
           </>
         )}
         isFixed={isSearching}
@@ -55,6 +63,16 @@ export const UnfinishedRide = ({ ride, onMinimise }: UnfinishedRideProps): React
             <IconButton floating icon="chevron-down" label="Minimise" onPress={onMinimise} />
             <HelpButton floating ride={ride} />
           </>
+        }
+        footer={
+          !isLive &&
+          onCancel && (
+            <Button
+              variant="dangerOutline"
+              label={scheduled ? 'Cancel ride' : 'Cancel request'}
+              onPress={onCancel}
+            />
+          )
         }
         topRight={isLive && <SosButton ride={ride} />}
         aboveSheet={
@@ -68,20 +86,20 @@ export const UnfinishedRide = ({ ride, onMinimise }: UnfinishedRideProps): React
           )
         }
       >
+        <RideDecisions ride={ride} cancelFlow={cancelFlow} />
         <RideNotices ride={ride} position={position} now={now} />
         <NightShareOffer ride={ride} position={position} now={now} />
         {isLive ? (
-          <LivePanel
-            ride={ride}
-            position={position}
-            now={now}
-            onCancel={isCancellable(ride) ? cancel : undefined}
-          />
+          <LivePanel ride={ride} position={position} now={now} onCancel={onCancel} />
         ) : (
-          <WaitingPanel ride={ride} now={now} onCancel={cancel} />
+          <WaitingPanel
+            ride={ride}
+            now={now}
+            onSwitch={cancelFlow.status ? undefined : cancelFlow.openPopup}
+          />
         )}
       </MapSheetLayout>
-      {cancelling && <CancelPopup ride={ride} onClose={() => setCancelling(false)} />}
+      {cancelFlow.popup}
     </>
   );
 };

@@ -13,6 +13,7 @@ export * from './display/StopsCard';
 export * from './display/Text';
 export * from './display/VehiclePicture';
 export * from './feedback/Banner';
+export * from './feedback/FloatingNotice';
 export * from './feedback/Popup';
 export * from './feedback/Sheet';
 export * from './feedback/SkeletonRows';

@@ -1,89 +1,118 @@
-import { getEndingText, type Ride } from '@kitna/core';
+import {
+  SECOND_MS,
+  getEndingText,
+  getRebookableTrip,
+  mayBeInVehicle,
+  type Ride,
+} from '@kitna/core';
 import { useNavigation } from '@react-navigation/native';
-import type { ReactElement } from 'react';
+import { useEffect, useEffectEvent, type ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
-import { getSetAsidePartnerIds } from '../../../../modules/quotes';
-import { formatCharge, wasEndedByRider } from '../../../../modules/rides';
+import { useServerTime } from '../../../../infrastructure/clock';
+import { runWrite } from '../../../../infrastructure/writes';
+import { createCloseRideWrite, formatCharge, wasEndedByRider } from '../../../../modules/rides';
 import { HelpButton } from '../../../../shared/components/help/HelpButton';
 import { RideStops } from '../../../../shared/components/ride/RideStops';
+import { SosButton } from '../../../../shared/components/safety/SosButton';
 import { TripTerms } from '../../../../shared/components/trip/TripTerms';
-import { Button, IconButton, Notice, Screen, Text } from '../../../../shared/components/ui';
-import type { RootNavigation } from '../../../../shared/navigation/params';
-import { useOpenCompare } from '../../../../shared/navigation/useOpenCompare';
+import { IconButton, Notice, Screen, Text } from '../../../../shared/components/ui';
+import { useShortScreen } from '../../../../shared/hooks/useShortScreen';
+import { useOpenQuote } from '../../../../shared/navigation/useOpenQuote';
 import { space } from '../../../../shared/theme';
-import { LateFareOffer } from './LateFareOffer';
+import { AlternativeFares } from '../AlternativeFares';
+import { CancelStatusCard } from '../cancel/CancelStatusCard';
+import type { CancelFlow } from '../cancel/useCancelFlow';
+import { RebookActions, DoneActions } from './EndingActions';
+import { VehicleSafety } from './VehicleSafety';
 
-const iconOf = ({ status, endReason }: Ride): string => {
+const getIcon = ({ status, endReason, startedAt }: Ride): string => {
   if (endReason === 'price_changed') return 'arrow-trend-up';
   if (endReason === 'link_expired') return 'link-slash';
-  if (endReason === 'closed_by_rider') return 'flag-checkered';
+  if (endReason === 'closed_by_rider' || endReason === 'closed_while_cancelling')
+    return 'flag-checkered';
   if (status === 'no_driver' || endReason === 'driver_dropped') return 'user-slash';
-  return status === 'cancelled' ? 'xmark' : 'triangle-exclamation';
+  return status === 'cancelled' && !startedAt ? 'xmark' : 'triangle-exclamation';
 };
 
 interface EndingProps {
   ride: Ride;
+  cancelFlow: CancelFlow;
   onDone: () => void;
 }
 
-const WaysOn = ({ ride, onDone }: EndingProps): ReactElement => {
-  const { partnerId, partnerName, offeredFare } = ride;
-  const navigation = useNavigation<RootNavigation>();
-  const openCompare = useOpenCompare();
-  const compare = (): void => openCompare(ride.trip);
-  // Compare goes underneath, so that fresh fares are waiting when the consent page closes.
-  const relink = (): void => {
-    compare();
-    navigation.navigate('LinkPartner', { partnerId, partnerName });
-  };
+/** A ride that ended without being completed: why, what it cost, and how to book another. */
+export const Ending = ({ ride, cancelFlow, onDone }: EndingProps): ReactElement => {
+  const { switchQuote } = cancelFlow;
+  const navigation = useNavigation();
+  const openQuote = useOpenQuote();
+  const isShortScreen = useShortScreen();
+  const now = useServerTime(15 * SECOND_MS);
+  const trip = getRebookableTrip(ride.trip, now);
 
-  if (wasEndedByRider(ride)) {
-    return (
-      <>
-        <Button label="Done" onPress={onDone} />
-        {ride.startedAt ? null : <Button variant="ghost" label="Compare again" onPress={compare} />}
-      </>
-    );
-  }
-  return (
-    <>
-      {offeredFare && <LateFareOffer ride={ride} fare={offeredFare} />}
-      <Button
-        variant={offeredFare ? 'ghost' : 'primary'}
-        label="Try another partner"
-        onPress={() => openCompare(ride.trip, { setAsidePartnerIds: getSetAsidePartnerIds(ride) })}
-      />
-      {ride.endReason === 'link_expired' && (
-        <Button variant="ghost" label={`Link ${partnerName} again`} onPress={relink} />
-      )}
-    </>
-  );
-};
+  // Only `cancelled` proves that the partner holds no booking.
+  const isCancelledByRider = ride.status === 'cancelled' && ride.cancelledBy === 'rider';
+  const continueSwitch = useEffectEvent(() => {
+    if (trip && switchQuote && navigation.isFocused()) openQuote(trip, switchQuote);
+  });
+  useEffect(() => {
+    if (isCancelledByRider) continueSwitch();
+  }, [isCancelledByRider]);
 
-/** A ride that ended without being completed: why, what it cost, and the ways on. */
-export const Ending = ({ ride, onDone }: EndingProps): ReactElement => {
+  const hasSos = mayBeInVehicle(ride, now);
+  const needsNewRide = !wasEndedByRider(ride) || switchQuote !== undefined;
+  const hasHalo = !hasSos && !(needsNewRide && (isShortScreen || ride.offeredFare));
   const charge = formatCharge(ride);
+  const closeRide = (): void => {
+    if (hasSos) void runWrite(createCloseRideWrite(ride.id));
+    onDone();
+  };
   return (
     <Screen
       scrolls
-      leading={<IconButton icon="xmark" label="Close" onPress={onDone} />}
-      footer={<WaysOn ride={ride} onDone={onDone} />}
+      leading={
+        // After a trip has started, closing needs the confirmation in `VehicleSafety`.
+        hasSos && ride.startedAt ? (
+          <IconButton icon="chevron-down" label="Minimise" onPress={onDone} />
+        ) : (
+          <IconButton icon="xmark" label="Close" onPress={closeRide} />
+        )
+      }
+      trailing={
+        <View style={styles.headerButtons}>
+          <HelpButton compact variant="ghost" floating={hasSos} ride={ride} />
+          {hasSos && <SosButton ride={ride} />}
+        </View>
+      }
+      footer={
+        needsNewRide ? <RebookActions ride={ride} /> : <DoneActions ride={ride} onDone={onDone} />
+      }
     >
-      <View style={styles.story}>
-        <Notice icon={iconOf(ride)} accent="warning" haloSize={88} {...getEndingText(ride)} />
+      <View style={[styles.outcome, !needsNewRide && styles.centred]}>
+        <Notice
+          icon={hasHalo ? getIcon(ride) : undefined}
+          accent="warning"
+          haloSize={88}
+          {...getEndingText(ride)}
+        />
         {charge ? (
           <Text variant="strong" centred aria-live="polite">
             {charge}
           </Text>
         ) : null}
       </View>
+      <CancelStatusCard ride={ride} cancelFlow={cancelFlow} />
+      {hasSos && <VehicleSafety ride={ride} onClosed={onDone} />}
+      {needsNewRide && trip && (
+        <AlternativeFares ride={ride} trip={trip} onSelect={quote => openQuote(trip, quote)} />
+      )}
       <TripTerms trip={ride.trip} />
       <RideStops ride={ride} />
-      <HelpButton ride={ride} />
     </Screen>
   );
 };
 
 const styles = StyleSheet.create({
-  story: { flexGrow: 1, justifyContent: 'center', gap: space.lg },
+  headerButtons: { flexDirection: 'row', gap: space.sm, marginRight: space.md },
+  outcome: { gap: space.sm },
+  centred: { flexGrow: 1, justifyContent: 'center' },
 });

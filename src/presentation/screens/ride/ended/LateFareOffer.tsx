@@ -13,7 +13,7 @@ import { useOpenBookedRide } from '../../../../shared/navigation/useOpenBookedRi
  * would bring back the lower price that the partner quotes but does not honour.
  */
 export const LateFareOffer = ({ ride, fare }: { ride: Ride; fare: Fare }): ReactElement => {
-  const { trip, partnerId, vehicleClass, vehicleKind, paymentMethod } = ride;
+  const { trip, partnerId, vehicleClass, vehicleKind, paymentMethod, note } = ride;
   const [offered, setOffered] = useState(fare);
   const online = useOnline();
   const { withMobile, mobilePopup } = useMobileNumber(ride.partnerName);
@@ -25,7 +25,7 @@ export const LateFareOffer = ({ ride, fare }: { ride: Ride; fare: Fare }): React
   const fareMax = Math.max(ride.fareMax, offered.fareMax);
   const quote = { partnerId, vehicleClass, vehicleKind, fareMin, fareMax };
   const accept = (): void =>
-    withMobile(phone => booking.book({ trip, quote, paymentMethod, phone }));
+    withMobile(phone => booking.book({ trip, quote, paymentMethod, note, phone }));
   return (
     <>
       <FareRise from={ride} to={quote} />

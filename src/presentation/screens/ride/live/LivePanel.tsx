@@ -7,6 +7,7 @@ import { ShareTripButton } from '../../../../shared/components/safety/ShareTripB
 import { TripTerms } from '../../../../shared/components/trip/TripTerms';
 import { Button, Text, showToast } from '../../../../shared/components/ui';
 import { space } from '../../../../shared/theme';
+import { PickupFacts } from '../PickupFacts';
 import { RideHeading } from '../RideHeading';
 import { DriverCard } from './DriverCard';
 import { StageBar } from './StageBar';
@@ -33,7 +34,7 @@ export const LivePanel = ({ ride, position, now, onCancel }: LivePanelProps): Re
     <>
       <RideHeading ride={ride} now={now} detail={isOnTrip ? destinationLabel : pickupLabel} />
       {trip.scheduledAt && !isOnTrip ? <TripTerms trip={trip} /> : null}
-      <StageBar status={ride.status} />
+      <StageBar ride={ride} />
       {driver && <DriverCard ride={ride} driver={driver} />}
       <View style={styles.row}>
         {driverPhone ? (
@@ -59,6 +60,7 @@ export const LivePanel = ({ ride, position, now, onCancel }: LivePanelProps): Re
           />
         )}
       </View>
+      <PickupFacts ride={ride} now={now} />
       <View style={styles.row}>
         <Text variant="small" color="secondary" style={styles.shrink}>
           {isOnTrip ? pickupLabel : destinationLabel}

@@ -1,12 +1,12 @@
-import { RIDE_STAGES, type RideStatus } from '@kitna/core';
+import { RIDE_STAGES, getStageIndex, type Ride } from '@kitna/core';
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { Text } from '../../../../shared/components/ui';
 import { space, useTheme } from '../../../../shared/theme';
 
-export const StageBar = ({ status }: { status: RideStatus }): ReactElement => {
+export const StageBar = ({ ride }: { ride: Ride }): ReactElement => {
   const { colors } = useTheme();
-  const reached = RIDE_STAGES.findIndex(stage => stage.status === status);
+  const reached = getStageIndex(ride);
   return (
     <View
       accessible
@@ -15,7 +15,7 @@ export const StageBar = ({ status }: { status: RideStatus }): ReactElement => {
       aria-valuemin={0}
       aria-valuemax={RIDE_STAGES.length}
       aria-valuenow={reached + 1}
-      aria-valuetext={RIDE_STAGES[reached]?.label}
+      aria-valuetext={RIDE_STAGES[reached]?.label ?? 'No driver'}
       style={styles.bar}
     >
       {RIDE_STAGES.map(({ label }, index) => (

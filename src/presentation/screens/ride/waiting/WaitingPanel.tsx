@@ -1,35 +1,50 @@
-import { formatFare, isScheduled, type Ride } from '@kitna/core';
+import {
+  formatFare,
+  getRebookableTrip,
+  isScheduled,
+  isSearchSlow,
+  type PricedQuote,
+  type Ride,
+} from '@kitna/core';
 import type { ReactElement } from 'react';
-import { Button, Text } from '../../../../shared/components/ui';
 import { RideStops } from '../../../../shared/components/ride/RideStops';
 import { TripTerms } from '../../../../shared/components/trip/TripTerms';
+import { Text } from '../../../../shared/components/ui';
+import { AlternativeFares } from '../AlternativeFares';
+import { PickupFacts } from '../PickupFacts';
 import { RideHeading } from '../RideHeading';
 
 interface WaitingPanelProps {
   ride: Ride;
   now: number;
-  onCancel: () => void;
+  /** Omit it while the rider cannot switch to another partner's quote. */
+  onSwitch?: (quote: PricedQuote) => void;
 }
 
-/** A ride that has had no driver yet. */
-export const WaitingPanel = ({ ride, now, onCancel }: WaitingPanelProps): ReactElement => (
-  <>
-    <RideHeading
-      ride={ride}
-      now={now}
-      detail={`${ride.partnerName} · ${ride.vehicleClass} · ${formatFare(ride)}`}
-    />
-    <TripTerms trip={ride.trip} />
-    <RideStops ride={ride} />
-    {isScheduled(ride, now) && (
-      <Text variant="caption" color="secondary">
-        Times are in IST. Your driver will show here once {ride.partnerName} assigns one.
-      </Text>
-    )}
-    <Button
-      variant="dangerOutline"
-      label={isScheduled(ride, now) ? 'Cancel ride' : 'Cancel request'}
-      onPress={onCancel}
-    />
-  </>
-);
+/** A ride that has had no driver yet. In a slow search, other partners' fares replace its stops. */
+export const WaitingPanel = ({ ride, now, onSwitch }: WaitingPanelProps): ReactElement => {
+  const switchTrip = isSearchSlow(ride, now) ? getRebookableTrip(ride.trip, now) : undefined;
+  return (
+    <>
+      <RideHeading
+        ride={ride}
+        now={now}
+        detail={`${ride.partnerName} · ${ride.vehicleClass} · ${formatFare(ride)}`}
+      />
+      <TripTerms trip={ride.trip} />
+      {switchTrip && onSwitch ? (
+        <AlternativeFares ride={ride} trip={switchTrip} onSelect={onSwitch} />
+      ) : (
+        <>
+          <PickupFacts ride={ride} now={now} />
+          <RideStops ride={ride} />
+        </>
+      )}
+      {isScheduled(ride, now) && (
+        <Text variant="caption" color="secondary">
+          Times are in IST.
+        </Text>
+      )}
+    </>
+  );
+};
