@@ -21,3 +21,12 @@ export const pinnedWithin = (place: Stop, { lat, lng }: Point): Stop | undefined
   const address = place.address.replace(coordinatesOf(place), coordinatesOf({ lat, lng }));
   return { ...place, lat, lng, address, approx: false };
 };
+
+/** Returns the nearest of `places` within `SAME_PLACE_METRES` of `point`. */
+export const findPlaceAt = <Place extends Point>(
+  point: Point,
+  places: readonly Place[],
+): Place | undefined =>
+  places
+    .filter(place => metresBetween(place, point) <= SAME_PLACE_METRES)
+    .sort((a, b) => metresBetween(a, point) - metresBetween(b, point))[0];

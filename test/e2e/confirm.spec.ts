@@ -43,7 +43,7 @@ test('the cheaper of cab and auto is booked in four taps from Home', async ({ pa
 test('a note for the driver reaches the partner', async ({ page, rider }) => {
   await button(page, 'Work').click();
   await confirmQuote(page);
-  await button(page, 'Add a note for the driver').click();
+  await button(page, 'Note for the driver. Add').click();
   await page.getByRole('textbox', { name: 'Where to find you' }).fill(NOTE);
   await button(page, 'Save').click();
   await book(page, rider);

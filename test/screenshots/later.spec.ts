@@ -37,7 +37,7 @@ test('Confirm with a note, and a lost response', async ({
   await comparisonEnds(page);
   await captureScreen('compare-commute');
   await confirmQuote(page);
-  await pressButton(page, 'Add a note for the driver');
+  await pressButton(page, 'Note for the driver. Add');
   await fillField(page, 'Where to find you', 'Gate 3, by the ATM');
   await captureScreen('confirm-note-form');
   await pressButton(page, 'Save');

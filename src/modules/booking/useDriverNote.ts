@@ -1,12 +1,7 @@
-import { SAME_PLACE_METRES, metresBetween, type Point } from '@kitna/core';
+import { findPlaceAt, type Point } from '@kitna/core';
 import { useState } from 'react';
 import { setPlaceNote, usePlaceNote, useSavedPlaces } from '../places';
 import { useBookingStore } from './useBookingStore';
-
-const findPlaceAt = <Place extends Point>(point: Point, places: Place[]): Place | undefined =>
-  places
-    .filter(place => metresBetween(place, point) <= SAME_PLACE_METRES)
-    .sort((a, b) => metresBetween(a, point) - metresBetween(b, point))[0];
 
 /**
  * Returns the note for the driver and a function that saves it. The note starts as the one last

@@ -1,4 +1,13 @@
-import { HOUR_MS, resolveStopLabel, type Point, type Stop } from '@kitna/core';
+import {
+  HOUR_MS,
+  findPlaceAt,
+  pinnedWithin,
+  resolveStopLabel,
+  stopAtSavedPlace,
+  type Point,
+  type SavedPlace,
+  type Stop,
+} from '@kitna/core';
 import { useEffect, useMemo } from 'react';
 import { getServerTime } from '../../infrastructure/clock';
 import { useOnline } from '../../infrastructure/connectivity';
@@ -19,17 +28,22 @@ export interface Pickup {
   locating: boolean;
 }
 
+/** Gives a precise `gpsStop` the label and address of the saved place that it is at, if any. */
+const withSavedPlaceLabel = (gpsStop: Stop, places: readonly SavedPlace[]): Stop => {
+  const place = gpsStop.approx ? undefined : findPlaceAt(gpsStop, places);
+  return (place && pinnedWithin(stopAtSavedPlace(place), gpsStop)) ?? gpsStop;
+};
+
 /** Returns the pickup that the rider chose, or else the phone's position. */
 export const usePickup = (): Pickup => {
   const storedStop = useTripStore(state => state.chosenPickup?.stop);
   const gpsStop = useTripStore(state => state.fix?.stop);
   const hasGpsFailed = useTripStore(state => state.hasGpsFailed);
   const places = useSavedPlaces();
-  const chosenStop = useMemo(
-    () => storedStop && resolveStopLabel(storedStop, places ?? []),
-    [storedStop, places],
-  );
-  const stop = chosenStop ?? gpsStop;
+  const stop = useMemo(() => {
+    if (storedStop) return resolveStopLabel(storedStop, places ?? []);
+    return gpsStop && withSavedPlaceLabel(gpsStop, places ?? []);
+  }, [storedStop, gpsStop, places]);
   return { stop, locating: !stop && !hasGpsFailed };
 };
 

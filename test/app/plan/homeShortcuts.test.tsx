@@ -1,6 +1,7 @@
 import { screen, within } from '@testing-library/react-native';
 import { Image, StyleSheet } from 'react-native';
-import { backend, renderApp } from '../support';
+import { northOf } from '../../functions/support/samples';
+import { backend, INDIRANAGAR, renderApp } from '../support';
 import { openBengaluru, pass, placePath, press, type } from './support';
 
 beforeEach(async () => {
@@ -37,4 +38,18 @@ describe('Add Home', () => {
     await pass(1000);
     expect(screen.getByRole('button', { name: 'Where to?' })).toBeOnTheScreen();
   });
+});
+
+test.each([
+  [100, 'Pickup: Home'],
+  [200, 'Pickup: Near Indiranagar, Bengaluru'],
+])('a GPS position %i m from Home reads "%s"', async (metres, name) => {
+  const point = northOf(INDIRANAGAR, metres);
+  await backend.put(placePath('home'), {
+    ...point,
+    kind: 'home',
+    label: 'Home',
+    address: 'Flat 4',
+  });
+  expect(screen.getByRole('button', { name })).toBeOnTheScreen();
 });

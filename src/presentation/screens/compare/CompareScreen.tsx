@@ -14,6 +14,7 @@ import { DepartureButton } from '../../../shared/components/trip/DepartureButton
 import { IconButton, Screen } from '../../../shared/components/ui';
 import { BackButton } from '../../../shared/navigation/HeaderButtons';
 import type { RootScreenProps } from '../../../shared/navigation/params';
+import { space } from '../../../shared/theme';
 import { Fares } from './Fares';
 import { NoFares } from './NoFares';
 import { MismatchNotice, UnservedPickupNotice } from './TripNotices';
@@ -81,4 +82,4 @@ export const CompareScreen = ({ navigation }: RootScreenProps<'Compare'>): React
   );
 };
 
-const styles = StyleSheet.create({ headerButtons: { flexDirection: 'row' } });
+const styles = StyleSheet.create({ headerButtons: { flexDirection: 'row', marginLeft: space.xs } });

@@ -33,7 +33,7 @@ export const DriverNoteCard = ({ note, disabled, onSave }: DriverNoteCardProps):
   return (
     <>
       <Touchable
-        aria-label={note ? `${TITLE}: ${note}. Edit` : 'Add a note for the driver'}
+        aria-label={note ? `${note}. ${TITLE}. Edit` : `${TITLE}. Add`}
         disabled={disabled}
         onPress={() => setIsEditing(true)}
         style={[styles.card, { borderColor: colors.line }]}

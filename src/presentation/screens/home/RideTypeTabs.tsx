@@ -103,7 +103,7 @@ const styles = StyleSheet.create({
   tabs: { flexDirection: 'row', flexWrap: 'wrap' },
   tab: { alignItems: 'center', minHeight: 66, paddingTop: 10, paddingBottom: 2 },
   highlight: { borderWidth: 1, borderRadius: radius.control },
-  badge: { position: 'absolute', top: -5, right: -5 },
+  badge: { position: 'absolute', top: -7, right: -1 },
   disabledPicture: { opacity: 0.4, filter: 'grayscale(1)' },
   narrowName: { fontSize: 11 },
   narrowCaption: { letterSpacing: -0.4 },

@@ -27,13 +27,13 @@ const RECOVERY_ACTIONS: Partial<Record<FailureReason, RecoveryAction>> = {
 const PIN_PROBLEMS: FailureReason[] = ['too_close', 'too_far', 'city_unsupported'];
 
 const UNKNOWN_OUTCOME_MESSAGE =
-  'We don’t know yet whether your ride was booked, as the connection dropped. We’ll tell you here. Trying again won’t book it twice.';
+  'We don’t know yet whether your ride was booked. We’re checking, and it’s safe to try again.';
 const NOT_BOOKED_MESSAGE = 'Your ride was not booked. You can book it again.';
 
 interface BookingProblemProps {
   reason?: BookingFailure;
   trip: Trip;
-  partner: Pick<PricedQuote, 'partnerId' | 'partnerName'>;
+  partner: Pick<PricedQuote, 'partnerId' | 'partnerName' | 'durationMin'>;
   /** Omit it when the rider can retry with the button that failed. */
   onRetry?: () => void;
   /** Called after an action has navigated to another screen. */
@@ -66,7 +66,7 @@ export const BookingProblem = (props: BookingProblemProps): ReactElement | null 
       onLeave();
     },
     'View ride': () => {
-      const clash = findRideConflict(trip, rides, getServerTime());
+      const clash = findRideConflict(trip, rides, getServerTime(), partner.durationMin);
       if (clash) navigation.push('Ride', { rideId: clash.rideId });
       onLeave();
     },
