@@ -1,7 +1,7 @@
 import { arriveHome, confirmQuote } from '../e2e/support/booking';
 import { comparisonEnds } from '../e2e/support/compare';
 import { chooseDrop, chooseRideType } from '../e2e/support/plan';
-import { selectDayAndTime } from '../e2e/support/schedule';
+import { scheduleRide, selectDayAndTime } from '../e2e/support/schedule';
 import { setScenario } from '../support/partners';
 import { fillField, pressButton } from './support/actions';
 import { test } from './support/fixtures';
@@ -33,9 +33,7 @@ test('Confirm with a note, and a lost response', async ({
   allowConsoleError,
 }) => {
   allowConsoleError(/bookRide/);
-  await pressButton(page, /^Home to Work/);
-  await comparisonEnds(page);
-  await captureScreen('compare-commute');
+  await pressButton(page, 'Work');
   await confirmQuote(page);
   await pressButton(page, 'Note for the driver. Add');
   await fillField(page, 'Where to find you', 'Gate 3, by the ATM');
@@ -58,4 +56,17 @@ test('rides that do not fit their stops', async ({ page, captureScreen }) => {
   await pressButton(page, 'Back');
   await chooseDrop(page, 'Whitefield');
   await captureScreen('rental-package-with-drop', 'Your package must cover');
+});
+
+test('no partner takes scheduled rides', async ({ page, captureScreen }) => {
+  const opening = { asking: [], serverTime: new Date().toISOString() };
+  await page.route('**/getQuotes', route =>
+    route.fulfill({
+      contentType: 'text/event-stream',
+      body: `data: ${JSON.stringify({ message: opening })}\n\ndata: {"result":{"quotes":[]}}\n\n`,
+    }),
+  );
+  await scheduleRide(page, 'Tomorrow', '05:00');
+  await pressButton(page, 'Work');
+  await captureScreen('later-no-partner', 'No scheduled rides here yet');
 });

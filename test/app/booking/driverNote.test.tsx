@@ -1,4 +1,5 @@
-import { screen } from '@testing-library/react-native';
+import { act, renderHook, screen } from '@testing-library/react-native';
+import { useDriverNote } from '../../../src/modules/booking';
 import { COMMUTE, INDIRANAGAR, northOf } from '../../functions/support/samples';
 import { openBengaluru, placePath, type } from '../plan/support';
 import { backend } from '../support';
@@ -91,4 +92,14 @@ test.each([
   await backend.put(placePath('home'), HOME);
   await reopenConfirm();
   expect(await bookAndGetNote()).toBeUndefined();
+});
+
+test.each([
+  [100, NOTE],
+  [200, ''],
+])('for a pickup that is not saved, the next Confirm %i m away has "%s"', (metres, expectedNote) => {
+  const [, saveFirstNote] = renderHook(() => useDriverNote(COMMUTE.drop)).result.current;
+  act(() => saveFirstNote(NOTE));
+  const [note] = renderHook(() => useDriverNote(northOf(COMMUTE.drop, metres))).result.current;
+  expect(note).toBe(expectedNote);
 });
