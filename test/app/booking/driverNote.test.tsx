@@ -97,9 +97,12 @@ test.each([
 test.each([
   [100, NOTE],
   [200, ''],
-])('for a pickup that is not saved, the next Confirm %i m away has "%s"', (metres, expectedNote) => {
-  const [, saveFirstNote] = renderHook(() => useDriverNote(COMMUTE.drop)).result.current;
-  act(() => saveFirstNote(NOTE));
-  const [note] = renderHook(() => useDriverNote(northOf(COMMUTE.drop, metres))).result.current;
-  expect(note).toBe(expectedNote);
-});
+])(
+  'for a pickup that is not saved, the next Confirm %i m away has "%s"',
+  (metres, expectedNote) => {
+    const [, saveFirstNote] = renderHook(() => useDriverNote(COMMUTE.drop)).result.current;
+    act(() => saveFirstNote(NOTE));
+    const [note] = renderHook(() => useDriverNote(northOf(COMMUTE.drop, metres))).result.current;
+    expect(note).toBe(expectedNote);
+  },
+);

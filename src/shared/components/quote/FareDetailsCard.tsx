@@ -20,6 +20,7 @@ export const FareDetailsCard = ({
 }: FareDetailsCardProps): ReactElement => {
   const { colors } = useTheme();
   const [isExpanded, setIsExpanded] = useState(isInitiallyExpanded);
+  const breakupLineCount = offer.details?.breakup?.length;
   return (
     <View style={[styles.card, { borderColor: colors.line }]}>
       <Touchable
