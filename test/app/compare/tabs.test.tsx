@@ -83,5 +83,5 @@ test('the header shows the median of the stated distances and durations', async 
     Imli: createFare(390, { distanceKm: 400 }),
     Jamun: createFare(380),
   });
-  expect(screen.getByText('19 km · about 55 min')).toBeOnTheScreen();
+  expect(screen.getByText('· 19 km · about 55 min')).toBeOnTheScreen();
 });

@@ -56,7 +56,7 @@ describe('the time chosen on Home', () => {
 test('Now on Compare compares the same trip for a later time', async () => {
   await renderApp();
   await press('Work');
-  await press('Pickup time: Now');
+  await press(/^Pickup time: Now/);
   await submitTomorrowAtFive();
   expect(comparedTrip()).toMatchObject({ drop: { name: 'Work' }, scheduledAt: TOMORROW_AT_FIVE });
   expect(screen.getByText('Tomorrow, 05:00')).toBeOnTheScreen();

@@ -20,7 +20,7 @@ export const selectDayAndTime = async (page: Page, day: string, time: string): P
 
 /** On Home, Compare or a rental's packages, replaces "Now" with a time. */
 export const scheduleRide = async (page: Page, day: string, time: string): Promise<void> => {
-  await page.getByRole('button', { name: 'Pickup time: Now' }).click();
+  await page.getByRole('button', { name: /^Pickup time: Now/ }).click();
   await selectDayAndTime(page, day, time);
   await page.getByRole('button', { name: /^Set for/ }).click();
 };

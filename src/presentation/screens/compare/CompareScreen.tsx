@@ -1,6 +1,5 @@
-import { findTripMismatch, isPriced, isScheduleOptional, withStopsSwapped } from '@kitna/core';
+import { findTripMismatch, isPriced, withStopsSwapped } from '@kitna/core';
 import { useEffect, type ReactElement } from 'react';
-import { StyleSheet, View } from 'react-native';
 import { useOnline } from '../../../infrastructure/connectivity';
 import { useCoverage } from '../../../modules/catalog';
 import {
@@ -10,11 +9,9 @@ import {
   useComparison,
   type CompareTarget,
 } from '../../../modules/quotes';
-import { DepartureButton } from '../../../shared/components/trip/DepartureButton';
 import { IconButton, Screen } from '../../../shared/components/ui';
 import { BackButton } from '../../../shared/navigation/HeaderButtons';
 import type { RootScreenProps } from '../../../shared/navigation/params';
-import { space } from '../../../shared/theme';
 import { Fares } from './Fares';
 import { NoFares } from './NoFares';
 import { MismatchNotice, UnservedPickupNotice } from './TripNotices';
@@ -59,27 +56,17 @@ export const CompareScreen = ({ navigation }: RootScreenProps<'Compare'>): React
       title={<TripTitle trip={trip} onPress={changeStops} />}
       leading={<BackButton />}
       trailing={
-        <View style={styles.headerButtons}>
-          {isScheduleOptional(trip.rideType) && !trip.scheduledAt && (
-            <DepartureButton
-              isCompact
-              onChange={scheduledAt => refreshFares({ ...trip, scheduledAt })}
-            />
-          )}
-          {trip.drop && (
-            <IconButton
-              icon="arrow-right-arrow-left"
-              label="Swap pickup and drop"
-              color="secondary"
-              onPress={swapStops}
-            />
-          )}
-        </View>
+        trip.drop && (
+          <IconButton
+            icon="arrow-right-arrow-left"
+            label="Swap pickup and drop"
+            color="secondary"
+            onPress={swapStops}
+          />
+        )
       }
     >
       <ComparisonResults target={target} />
     </Screen>
   );
 };
-
-const styles = StyleSheet.create({ headerButtons: { flexDirection: 'row', marginLeft: space.xs } });

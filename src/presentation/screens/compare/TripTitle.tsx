@@ -5,44 +5,81 @@ import {
   formatDuration,
   getDistinctStopTitles,
   isPriced,
+  isScheduleOptional,
   stopTitle,
   type Quote,
   type Trip,
 } from '@kitna/core';
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
-import { getComparedRideTypes, useComparison } from '../../../modules/quotes';
+import { useComparison } from '../../../modules/quotes';
 import { Icon, Text, Touchable } from '../../../shared/components/ui';
-import { size } from '../../../shared/theme';
+import { size, space } from '../../../shared/theme';
+import { useTimeEditor } from './useTimeEditor';
 
-/** "19 km · about 55 min". It has the ride type if no tab names it, or nothing is stated. */
+/** Each of the two lines reaches a full touch target with a `hitSlop` away from the other. */
+const LINE_HEIGHT = size.touch / 2;
+
+/** "19 km · about 55 min", or the ride type while no quote states either. */
 const formatSubtitle = (trip: Trip, quotes: Quote[]): string => {
   const { distanceKm, durationMin } = estimateRoute(
     quotes.filter(isPriced).filter(quote => quote.rideType === trip.rideType),
   );
-  const hasTabs = getComparedRideTypes(trip).length > 1;
-  return [
-    (!hasTabs || !(distanceKm || durationMin)) && RIDE_TYPE_NAMES[trip.rideType],
+  const parts = [
     distanceKm && formatDistance(distanceKm * 1000),
     durationMin && `about ${formatDuration(durationMin)}`,
-  ]
-    .filter(Boolean)
-    .join(' · ');
+  ].filter(Boolean);
+  return parts.length > 0 ? parts.join(' · ') : RIDE_TYPE_NAMES[trip.rideType];
+};
+
+/** For a city ride, it starts with "Now" or "Later" and opens the time picker. */
+const TripSubtitle = ({ trip }: { trip: Trip }): ReactElement => {
+  const subtitle = formatSubtitle(trip, useComparison(trip)?.quotes ?? []);
+  const { openTimeEditor, timeEditor } = useTimeEditor(trip);
+  if (!isScheduleOptional(trip.rideType)) {
+    return (
+      <Text variant="small" color="secondary" style={styles.line}>
+        {subtitle}
+      </Text>
+    );
+  }
+  const departure = trip.scheduledAt ? 'Later' : 'Now';
+  return (
+    <>
+      <Touchable
+        aria-label={`Pickup time: ${departure}, ${subtitle}`}
+        hitSlop={{ bottom: LINE_HEIGHT }}
+        onPress={openTimeEditor}
+        style={[styles.line, styles.subtitle]}
+      >
+        <View style={styles.departure}>
+          <Text variant="smallStrong" color="primary">
+            {departure}
+          </Text>
+          <Icon name="chevron-down" size={10} color="primary" />
+        </View>
+        <Text variant="small" color="secondary" style={styles.route}>
+          {`· ${subtitle}`}
+        </Text>
+      </Touchable>
+      {timeEditor}
+    </>
+  );
 };
 
 export const TripTitle = ({ trip, onPress }: { trip: Trip; onPress: () => void }): ReactElement => {
-  const subtitle = formatSubtitle(trip, useComparison(trip)?.quotes ?? []);
   const [from, to] = trip.drop
     ? getDistinctStopTitles(trip.pickup, trip.drop)
     : [stopTitle(trip.pickup)];
   const stops = to ? `${from} → ${to}` : `From ${from}`;
   return (
-    <Touchable
-      aria-label={`${stops}, ${subtitle}. Change stops`}
-      onPress={onPress}
-      style={styles.title}
-    >
-      <View style={styles.stops}>
+    <>
+      <Touchable
+        aria-label={`${stops}. Change stops`}
+        hitSlop={{ top: LINE_HEIGHT }}
+        onPress={onPress}
+        style={[styles.line, styles.stops]}
+      >
         <Text variant="button" numberOfLines={1} style={styles.pickup}>
           {from}
         </Text>
@@ -50,17 +87,18 @@ export const TripTitle = ({ trip, onPress }: { trip: Trip; onPress: () => void }
         <Text variant="button" numberOfLines={1} style={styles.drop}>
           {to}
         </Text>
-      </View>
-      <Text variant="small" color="secondary">
-        {subtitle}
-      </Text>
-    </Touchable>
+      </Touchable>
+      <TripSubtitle trip={trip} />
+    </>
   );
 };
 
 const styles = StyleSheet.create({
-  title: { minHeight: size.touch, justifyContent: 'center' },
-  stops: { flexDirection: 'row', alignItems: 'center', gap: 6 },
+  line: { minHeight: LINE_HEIGHT },
+  stops: { flexDirection: 'row', alignItems: 'center', gap: 6, paddingTop: space.xs },
+  subtitle: { flexDirection: 'row', alignItems: 'flex-start', gap: space.xs },
+  departure: { flexDirection: 'row', alignItems: 'center', gap: space.xs },
+  route: { flexShrink: 1 },
   pickup: { flexShrink: 1 },
   // The pickup truncates first, so that a short drop name stays complete.
   drop: { flexShrink: 0, maxWidth: '55%' },

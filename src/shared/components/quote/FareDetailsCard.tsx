@@ -20,7 +20,8 @@ export const FareDetailsCard = ({
 }: FareDetailsCardProps): ReactElement => {
   const { colors } = useTheme();
   const [isExpanded, setIsExpanded] = useState(isInitiallyExpanded);
-  const breakupLineCount = offer.details?.breakup?.length;
+  const rows = getFareDetailRows(offer.details);
+  const breakupRowCount = offer.details?.breakup?.length ?? 0;
   return (
     <View style={[styles.card, { borderColor: colors.line }]}>
       <Touchable
@@ -36,7 +37,12 @@ export const FareDetailsCard = ({
       </Touchable>
       {isExpanded && (
         <View style={styles.rows}>
-          <DetailRows rows={getFareDetailRows(offer.details)} />
+          {breakupRowCount > 0 && (
+            <View style={[styles.breakup, { borderColor: colors.line }]}>
+              <DetailRows rows={rows.slice(0, breakupRowCount)} />
+            </View>
+          )}
+          <DetailRows rows={rows.slice(breakupRowCount)} />
         </View>
       )}
     </View>
@@ -47,5 +53,6 @@ const styles = StyleSheet.create({
   card: { paddingHorizontal: 14, borderWidth: 1, borderRadius: radius.control },
   header: { flexDirection: 'row', alignItems: 'center', gap: space.md, minHeight: size.touch },
   title: { flex: 1 },
+  breakup: { marginBottom: space.sm, paddingBottom: space.sm, borderBottomWidth: 1 },
   rows: { marginTop: -space.xs, paddingBottom: space.md },
 });

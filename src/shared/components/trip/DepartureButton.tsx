@@ -9,17 +9,8 @@ import { DepartureSheet, type DepartureProps } from './DepartureSheet';
 /** The button shares its row with a stop's name. */
 const MAX_FONT_SCALE = 1.3;
 
-interface DepartureButtonProps extends DepartureProps {
-  /** Without the clock icon, for a header. */
-  isCompact?: boolean;
-}
-
 /** Shows "Now" or the scheduled time, and opens a `DepartureSheet`. */
-export const DepartureButton = ({
-  scheduledAt,
-  isCompact,
-  onChange,
-}: DepartureButtonProps): ReactElement => {
+export const DepartureButton = ({ scheduledAt, onChange }: DepartureProps): ReactElement => {
   const { colors } = useTheme();
   const now = useServerTime(MINUTE_MS);
   const [isSheetOpen, setIsSheetOpen] = useState(false);
@@ -35,8 +26,8 @@ export const DepartureButton = ({
         onPress={() => setIsSheetOpen(true)}
         style={styles.target}
       >
-        <View style={[styles.pill, isCompact && styles.compactPill, pillColors]}>
-          {!isCompact && <Icon name="clock" size={13} color={color} />}
+        <View style={[styles.pill, pillColors]}>
+          <Icon name="clock" size={13} color={color} />
           {scheduledAt ? (
             <View>
               <Text variant="caption" {...textProps}>
@@ -77,5 +68,4 @@ const styles = StyleSheet.create({
     borderWidth: 1,
     borderRadius: radius.round,
   },
-  compactPill: { gap: space.xs, minHeight: 32, paddingHorizontal: space.sm },
 });
