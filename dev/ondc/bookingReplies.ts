@@ -3,35 +3,47 @@ import { isDeepStrictEqual } from 'node:util';
 import type { Offer } from '@kitna/core';
 import { advanceBooking, findBooking } from '../partners/bookings';
 import { driverFor } from '../partners/drivers';
+import { PAYMENT_ID } from './bill';
 import { catalogFulfillmentId, catalogOf, createListings, getVariant, offersIn } from './catalog';
-import { getBehaviour, tieToRide, type Deal, type Reply } from './deals';
+import { getBehaviour, getTrip, isRental, tieToRide, type Deal, type Reply } from './deals';
 import { createNack, simulateOrThrow } from './failures';
-import { bookedOrder, orderOf, PAYMENT_ID, SELLER_TERMS } from './orders';
+import { bookedOrder, orderOf, SELLER_TERMS } from './orders';
+import { addToFare, areValidAddOns, getAddOnPrice } from './rentals';
 import { confirmSchema, selectionSchema, variantSchema } from './requests';
 import { rideIdOf } from './riders';
 
 /** Bengaluru, Delhi, Chennai, Hyderabad and Kolkata. */
 const ADMITTED_CITY_CODES = ['std:080', 'std:011', 'std:044', 'std:040', 'std:033'];
+/** Bengaluru and Chennai. */
+const SCHEDULING_CITY_CODES = ['std:080', 'std:044'];
 
 const getCurrentOffers = (deal: Deal): Offer[] => {
-  simulateOrThrow(deal, 'quote', { trip: { ...deal.stops, rideType: 'cab' } });
+  simulateOrThrow(deal, 'quote', { trip: getTrip(deal, 'cab') });
   return offersIn(deal);
 };
 
 export const replyToSearch: Reply = deal => {
-  const { seller, context } = deal;
+  const { seller, context, stops } = deal;
   if (seller.loggedMessage) return { message: seller.loggedMessage };
-  const isAdmitted = ADMITTED_CITY_CODES.includes(context.location.city.code);
+  if (!stops.drop && !isRental(deal)) throw createNack(seller, 'badRequest');
+  const cityCodes = stops.scheduledAt ? SCHEDULING_CITY_CODES : ADMITTED_CITY_CODES;
+  const isAdmitted = cityCodes.includes(context.location.city.code);
   if (seller.habits.has('admitsBuyerByCity') && !isAdmitted) throw createNack(seller, 'notServed');
-  return { message: { catalog: catalogOf(seller, getCurrentOffers(deal)) } };
+  return { message: { catalog: catalogOf(deal, getCurrentOffers(deal)) } };
 };
 
-/** Checks that the buyer echoes the latest fulfillment id, and records the selected item. */
+/** Checks that the buyer echoes the latest fulfillment id and its earlier choices, and records them. */
 const acceptSelection = (deal: Deal, message: unknown): void => {
   const { items: item, fulfillments: fulfillment } = selectionSchema.parse(message).order;
-  if (fulfillment.id !== (deal.fulfillmentId ?? catalogFulfillmentId(item.id))) {
+  if (
+    fulfillment.id !== (deal.fulfillmentId ?? catalogFulfillmentId(item.id)) ||
+    fulfillment.stops.scheduledAt !== deal.stops.scheduledAt ||
+    !areValidAddOns(item.add_ons) ||
+    !isDeepStrictEqual(item.add_ons, deal.addOnCounts ?? item.add_ons)
+  ) {
     throw createNack(deal.seller, 'badRequest');
   }
+  deal.addOnCounts = item.add_ons;
   deal.itemId = item.id;
   deal.fulfillmentId = deal.seller.habits.has('changesFulfillmentIds')
     ? randomUUID()
@@ -42,8 +54,9 @@ const acceptSelection = (deal: Deal, message: unknown): void => {
 const priceSelection = (deal: Deal, message: unknown): Offer => {
   const listings = createListings(deal.seller, getCurrentOffers(deal));
   acceptSelection(deal, message);
-  deal.offer = listings[Number(deal.itemId)]?.offer;
-  if (!deal.offer) throw createNack(deal.seller, 'noSuchItem');
+  const offer = listings[Number(deal.itemId)]?.offer;
+  if (!offer) throw createNack(deal.seller, 'noSuchItem');
+  deal.offer = addToFare(offer, getAddOnPrice(offer.vehicleKind, deal.addOnCounts ?? {}));
   return deal.offer;
 };
 
@@ -72,9 +85,10 @@ export const replyToInit: Reply = (deal, message) => {
 
 export const replyToConfirm: Reply = async (deal, message) => {
   const { fulfillments: fulfillment, payments: payment, tags } = confirmSchema.parse(message).order;
-  const { seller, offer, stops, context } = deal;
+  const { seller, offer, context } = deal;
   const isUnbookable =
-    seller.habits.has('listsUnbookableItems') && Number(deal.itemId) >= offersIn(deal).length;
+    seller.habits.has('listsUnbookableItems') &&
+    (isRental(deal) || Number(deal.itemId) >= offersIn(deal).length);
   const lacksTerms =
     seller.version === '2.1.0' && !tags.some(group => isDeepStrictEqual(group, SELLER_TERMS));
   if (!offer || payment.id !== PAYMENT_ID || isUnbookable || lacksTerms) {
@@ -87,7 +101,7 @@ export const replyToConfirm: Reply = async (deal, message) => {
   const rideId = await rideIdOf(context);
   tieToRide(deal, rideId);
   simulateOrThrow(deal, 'book', {
-    trip: { ...stops, rideType: offer.vehicleKind === 'auto' ? 'auto' : 'cab' },
+    trip: getTrip(deal, offer.vehicleKind === 'auto' ? 'auto' : 'cab'),
     offer,
     rider: { ...fulfillment.customer.person, ...fulfillment.customer.contact },
   });

@@ -6,10 +6,11 @@ import { replyDelayMs } from '../partners/actions';
 import type { Booking } from '../partners/bookings';
 import { preciseNow, type LoggedCall } from '../partners/callLog';
 import { behaviourOf } from '../partners/scenarios';
+import { LATE_FARE_MS } from './bill';
 import { standInOndcConfig } from './config';
 import { dealOfRide, type Deal } from './deals';
 import { signerOf } from './keys';
-import { bookedOrder, LATE_FARE_MS } from './orders';
+import { bookedOrder } from './orders';
 import type { Context } from './requests';
 import { sellerUrl, type Seller } from './sellers';
 

@@ -2,7 +2,10 @@ import type { Offer, VehicleKind } from '@kitna/core';
 import { profileOf } from '../partners/roster';
 import { behaviourOf } from '../partners/scenarios';
 import { offersFor } from '../partners/tariffs';
-import type { Deal } from './deals';
+import { createItemDetails, createRouteEstimate, getCapacity } from './catalogDetails';
+import { getTrip, isRental, type Deal } from './deals';
+import { formatMoney } from './fields';
+import type { Category } from './requests';
 import type { Seller } from './sellers';
 
 const VARIANTS: Partial<Record<VehicleKind, string>> = {
@@ -20,20 +23,18 @@ const OWN_VARIANTS: Partial<Record<VehicleKind, string>> = {
   suv: 'SUV_PLUS',
 };
 
-const CATEGORIES = [
-  { id: 'trips', descriptor: { code: 'ON_DEMAND_TRIP' } },
-  { id: 'rentals', descriptor: { code: 'ON_DEMAND_RENTAL' } },
-];
-
 export const PROVIDER_ID = 'fleet-1';
 
 /** A search names no ride type, so a seller lists all that it has. A scenario's may be anything. */
-export const offersIn = ({ seller: { partnerId }, riderId, stops }: Deal): Offer[] => {
-  const behaviour = behaviourOf(riderId, partnerId);
-  const rideTypes = behaviour.quotes ? (['cab'] as const) : profileOf(partnerId).rideTypes;
+export const offersIn = (deal: Deal): Offer[] => {
+  const { partnerId } = deal.seller;
+  const behaviour = behaviourOf(deal.riderId, partnerId);
+  const hasOneList = behaviour.quotes !== undefined || isRental(deal);
+  const rideTypes = hasOneList ? (['cab'] as const) : profileOf(partnerId).rideTypes;
+  const dealWithoutAddOns = { ...deal, addOnCounts: {} };
   return rideTypes
     .filter(rideType => rideType === 'cab' || rideType === 'auto')
-    .flatMap(rideType => offersFor(partnerId, { ...stops, rideType }, behaviour))
+    .flatMap(rideType => offersFor(partnerId, getTrip(dealWithoutAddOns, rideType), behaviour))
     .map(offer => ({ ...offer }));
 };
 
@@ -48,9 +49,6 @@ export const vehicleOf = (seller: Seller, kind: VehicleKind): object => {
   return variant ? { category: kind === 'auto' ? auto : cab, variant } : { category: 'OTHER' };
 };
 
-export const money = (rupees: unknown): string =>
-  typeof rupees === 'number' ? rupees.toFixed(2) : 'N/A';
-
 export const itemOf = (
   id: string,
   fulfillmentId: string,
@@ -61,9 +59,9 @@ export const itemOf = (
   fulfillment_ids: [fulfillmentId],
   price: {
     currency: 'INR',
-    value: money(fareMin),
-    minimum_value: money(fareMin),
-    maximum_value: money(fareMax),
+    value: formatMoney(fareMin),
+    minimum_value: formatMoney(fareMin),
+    maximum_value: formatMoney(fareMax),
   },
 });
 
@@ -72,7 +70,7 @@ export const catalogFulfillmentId = (itemId: string): string => `for-${itemId}`;
 interface Listing {
   offer: Offer;
   fulfillment?: object;
-  categoryId?: string;
+  category?: Category;
 }
 
 /** Listings that the rider must never be shown. */
@@ -85,7 +83,7 @@ const decoysOf = ({ habits }: Seller, offer: Offer | undefined): Listing[] => {
     return [
       { offer: cheap, fulfillment: { type: 'RIDE_OTP' } },
       { offer: cheap, fulfillment: { type: 'INTER_CITY' } },
-      { offer: cheap, categoryId: 'rentals' },
+      { offer: cheap, category: 'ON_DEMAND_RENTAL' },
     ];
   }
   if (!habits.has('listsBikesAndRanks')) return [];
@@ -104,20 +102,28 @@ export const createListings = (seller: Seller, offers: Offer[]): Listing[] => [
   ...decoysOf(seller, offers[0]),
 ];
 
-export const catalogOf = (seller: Seller, offers: Offer[]): object => {
+export const catalogOf = (deal: Deal, offers: Offer[]): object => {
+  const { seller } = deal;
   const listings = createListings(seller, offers);
   const hasCategories = seller.version === '2.1.0';
+  const categoryCodes = new Set(listings.map(({ category = deal.category }) => category));
+  const categories = [...categoryCodes].map(code => ({
+    id: code.toLowerCase(),
+    descriptor: { code },
+  }));
   const provider = {
     id: PROVIDER_ID,
-    categories: hasCategories ? CATEGORIES : undefined,
-    items: listings.map(({ offer, categoryId = 'trips' }, index) => ({
+    categories: hasCategories ? categories : undefined,
+    items: listings.map(({ offer, category = deal.category }, index) => ({
       ...itemOf(`${index}`, catalogFulfillmentId(`${index}`), offer),
-      category_ids: hasCategories ? [categoryId] : undefined,
+      ...createItemDetails(deal, offer),
+      category_ids: hasCategories ? [category.toLowerCase()] : undefined,
     })),
     fulfillments: listings.map(({ offer, fulfillment }, index) => ({
       id: catalogFulfillmentId(`${index}`),
       type: 'DELIVERY',
-      vehicle: vehicleOf(seller, offer.vehicleKind),
+      vehicle: { ...vehicleOf(seller, offer.vehicleKind), capacity: getCapacity(seller, offer) },
+      tags: createRouteEstimate(seller, offer),
       ...fulfillment,
     })),
   };

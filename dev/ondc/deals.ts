@@ -3,7 +3,8 @@ import { perform, type Outcome } from '../partners/actions';
 import { logCall, type LoggedCall } from '../partners/callLog';
 import type { Action } from '../partners/protocol';
 import { behaviourOf, type Behaviour } from '../partners/scenarios';
-import type { Context } from './requests';
+import { getExtendedPackage } from './rentals';
+import type { AddOnCounts, Category, Context, Stops } from './requests';
 import type { Seller } from './sellers';
 
 /** What one seller remembers of one transaction. */
@@ -12,7 +13,9 @@ export interface Deal {
   /** Of the search. */
   context: Context;
   riderId: string;
-  stops: Required<Pick<Trip, 'pickup' | 'drop'>>;
+  category: Category;
+  stops: Stops;
+  addOnCounts?: AddOnCounts;
   /** The id that the buyer's next request has to echo. */
   fulfillmentId?: string;
   itemId?: string;
@@ -61,6 +64,18 @@ export const tieToRide = (deal: Deal, rideId: string): void => {
 };
 
 export const dealOfRide = (rideId: string): Deal | undefined => bookedByRide.get(rideId);
+
+export const isRental = ({ category }: Deal): boolean => category.endsWith('RENTAL');
+
+/** `rideType` applies unless the deal is a rental. */
+export const getTrip = (deal: Deal, rideType: 'cab' | 'auto'): Trip =>
+  isRental(deal)
+    ? {
+        ...deal.stops,
+        rideType: 'rental',
+        rentalPackage: getExtendedPackage(deal.addOnCounts ?? {}),
+      }
+    : { ...deal.stops, rideType };
 
 export const getBehaviour = ({ riderId, seller }: Deal): Behaviour =>
   behaviourOf(riderId, seller.partnerId);

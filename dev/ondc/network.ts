@@ -72,11 +72,21 @@ const createSearchCallback = async (deal: Deal): Promise<object> => {
 
 const broadcastSearch: RequestHandler = async ({ body }, response) => {
   const { context, message } = envelopeSchema.parse(body);
-  const [pickup, drop] = searchSchema.parse(message).intent.fulfillment.stops;
+  const search = searchSchema.parse(message);
+  // Before 2.1.0, sellers read neither the category nor the time.
+  const legacySearch = {
+    category: 'ON_DEMAND_TRIP',
+    stops: { ...search.stops, scheduledAt: undefined },
+  } as const;
   const riderId = (await riderWhoSearched(context)) ?? 'unknown';
   response.json(ACK);
   for (const seller of sellers.values()) {
-    const deal = openDeal({ seller, context, riderId, stops: { pickup, drop } });
+    const deal = openDeal({
+      seller,
+      context,
+      riderId,
+      ...(seller.version === '2.1.0' ? search : legacySearch),
+    });
     callBack(deal, context, await createSearchCallback(deal), logFor(deal, 'quote'));
   }
 };

@@ -1,17 +1,16 @@
 import { encode } from '@googlemaps/polyline-codec';
-import type { Offer, Point, RideStatus, RideUpdate } from '@kitna/core';
+import type { Offer, RideStatus, RideUpdate } from '@kitna/core';
 import { feeOf, type Booking } from '../partners/bookings';
 import { driverFor } from '../partners/drivers';
 import { reportOn } from '../partners/rideReport';
 import { streetsBetween } from '../partners/streets';
-import { itemOf, money, PROVIDER_ID, vehicleOf } from './catalog';
-import type { Deal } from './deals';
+import { createBill, createPayments } from './bill';
+import { itemOf, PROVIDER_ID, vehicleOf } from './catalog';
+import { isRental, type Deal } from './deals';
+import { createQuote, createTags, formatGps, formatMoney } from './fields';
+import { addToFare, createOrderAddOns, getAddOnPrice } from './rentals';
 import type { Seller } from './sellers';
 
-export const PAYMENT_ID = 'payment-1';
-/** How long after the end a seller that `changesFareAfterEnd` adds its waiting charge. */
-export const LATE_FARE_MS = 2000;
-const WAITING_CHARGE = 12;
 /** Owed for an earlier ride, and listed as CANCELLATION_CHARGES by a seller that `statesFeeInTerms`. */
 const EARLIER_DUES = 75;
 
@@ -34,29 +33,21 @@ const STATES: Partial<Record<RideStatus, string>> = {
   cancelled: 'RIDE_CANCELLED',
 };
 
-export const gpsOf = ({ lat, lng }: Point): string => `${lat.toFixed(6)},${lng.toFixed(6)}`;
-
-const tagsOf = ({ habits }: Seller, code: string, values: Record<string, unknown>): unknown => {
-  const list = Object.entries(values).map(([name, value]) => ({
-    descriptor: { code: name },
-    value: value?.toString(),
-  }));
-  const group = { descriptor: { code }, list };
-  return habits.has('nestsTags') ? [null, [group]] : [group];
-};
-
-const routeTags = ({ seller, stops }: Deal): unknown => {
-  const path = streetsBetween(stops.pickup, stops.drop);
-  return tagsOf(seller, 'ROUTE_INFO', {
-    ENCODED_POLYLINE: seller.habits.has('sendsDummyPolyline') ? DUMMY_POLYLINE : encode(path),
-    WAYPOINTS: JSON.stringify(path.map(point => ({ gps: gpsOf(point) }))),
+const routeTags = ({ seller, stops: { pickup, drop } }: Deal): unknown => {
+  if (!drop) return undefined;
+  const path = streetsBetween(pickup, drop);
+  return createTags(seller, {
+    ROUTE_INFO: {
+      ENCODED_POLYLINE: seller.habits.has('sendsDummyPolyline') ? DUMMY_POLYLINE : encode(path),
+      WAYPOINTS: JSON.stringify(path.map(point => ({ gps: formatGps(point) }))),
+    },
   });
 };
 
 const fulfillmentOf = (
   deal: Deal,
   offer: Offer,
-  { driver, otp }: RideUpdate,
+  { driver, otp, endOtp }: RideUpdate,
   state?: string,
 ): object => ({
   id: deal.fulfillmentId,
@@ -71,21 +62,17 @@ const fulfillmentOf = (
   stops: [
     {
       type: 'START',
-      location: { gps: gpsOf(deal.stops.pickup) },
+      location: { gps: formatGps(deal.stops.pickup) },
+      time: deal.stops.scheduledAt && { timestamp: deal.stops.scheduledAt },
       authorization: otp && { type: 'OTP', token: otp },
     },
-    { type: 'END', location: { gps: gpsOf(deal.stops.drop) } },
+    {
+      type: 'END',
+      location: deal.stops.drop && { gps: formatGps(deal.stops.drop) },
+      authorization: endOtp && { type: 'OTP', token: endOtp },
+    },
   ],
   tags: routeTags(deal),
-});
-
-const quoteOf = ({ quoteTtl }: Seller, total: unknown, lines: Record<string, unknown>): object => ({
-  price: { currency: 'INR', value: money(total) },
-  breakup: Object.entries(lines).map(([title, rupees]) => ({
-    title,
-    price: { currency: 'INR', value: money(rupees) },
-  })),
-  ttl: quoteTtl,
 });
 
 /** The order before it is confirmed, or with what `report` knows of the ride since. */
@@ -95,23 +82,32 @@ export const orderOf = (
   report: RideUpdate = offer,
   state?: string,
 ): object => {
-  const { seller, itemId = '', fulfillmentId = '' } = deal;
-  const total = report.fareFinal ?? Math.round((offer.fareMin + offer.fareMax) / 2);
-  const tags = tagsOf(seller, 'INFO', { ETA_TO_NEAREST_DRIVER_MIN: report.etaMin });
+  const { seller, itemId = '', fulfillmentId = '', addOnCounts = {} } = deal;
+  const total = Math.round((offer.fareMin + offer.fareMax) / 2);
+  const addOnPrice = getAddOnPrice(offer.vehicleKind, addOnCounts);
+  // After `on_search`, ONDC's own test seller states a rental's package as 0.
+  const packageTags = isRental(deal) && { TOTAL_HOURS: 0, TOTAL_DISTANCE: 0 };
+  const item = {
+    ...itemOf(itemId, fulfillmentId, addToFare(offer, -addOnPrice)),
+    add_ons: isRental(deal) ? createOrderAddOns(offer.vehicleKind, addOnCounts) : undefined,
+    tags: createTags(seller, {
+      INFO: { ETA_TO_NEAREST_DRIVER_MIN: report.etaMin, ...packageTags },
+    }),
+  };
   return {
     id: deal.orderId,
     tags: seller.version === '2.1.0' ? [SELLER_TERMS] : undefined,
     provider: { id: PROVIDER_ID },
-    items: [{ ...itemOf(itemId, fulfillmentId, offer), tags }],
+    items: [item],
     fulfillments: [fulfillmentOf(deal, offer, report, state)],
-    payments: [{ id: PAYMENT_ID, collected_by: 'BPP', type: 'ON-FULFILLMENT' }],
-    quote: quoteOf(seller, total, { BASE_FARE: total }),
+    payments: createPayments('NOT-PAID'),
+    quote: createQuote(seller, total, { BASE_FARE: total }),
   };
 };
 
 const reportBy = ({ habits }: Seller, booking: Booking): RideUpdate => {
   const report = reportOn(booking);
-  const { status, rideId, offer, driversDropped, since } = booking;
+  const { status, rideId, offer, driversDropped } = booking;
   if (status === 'searching') {
     if (habits.has('assignsBeforeDriver')) report.status = 'assigned';
     if (habits.has('sendsOtpBeforeDriver'))
@@ -119,13 +115,6 @@ const reportBy = ({ habits }: Seller, booking: Booking): RideUpdate => {
   } else if (habits.has('sendsOtpBeforeDriver') && driversDropped > 0) {
     // A replacement's OTP is not repeated once the driver is assigned.
     report.otp = undefined;
-  }
-  if (
-    report.fareFinal &&
-    habits.has('changesFareAfterEnd') &&
-    Date.now() - since < LATE_FARE_MS / 2
-  ) {
-    report.fareFinal -= WAITING_CHARGE;
   }
   return report;
 };
@@ -143,17 +132,17 @@ const orderStatusOf = (
 const createFeeFields = (seller: Seller, { offer, status }: Booking, fee: unknown): object => {
   const total = seller.habits.has('leavesFareInCancelledQuote') ? offer.fareMin : fee;
   if (!seller.habits.has('statesFeeInTerms')) {
-    return { quote: quoteOf(seller, total, { CANCELLATION_CHARGES: fee }) };
+    return { quote: createQuote(seller, total, { CANCELLATION_CHARGES: fee }) };
   }
   const term = {
     fulfillment_state: { descriptor: { code: 'RIDE_CANCELLED' } },
-    cancellation_fee: { amount: { currency: 'INR', value: money(fee) } },
+    cancellation_fee: { amount: { currency: 'INR', value: formatMoney(fee) } },
   };
   const lines = {
     CANCELLATION_CHARGES: EARLIER_DUES,
     ...(status === 'cancelled' && { RIDE_CANCELLATION_CHARGES: fee }),
   };
-  return { cancellation_terms: [term], quote: quoteOf(seller, total, lines) };
+  return { cancellation_terms: [term], quote: createQuote(seller, total, lines) };
 };
 
 export const getOrderId = (deal: Deal, booking: Booking): string =>
@@ -168,6 +157,7 @@ export const bookedOrder = (deal: Deal, booking: Booking): object => {
     ...orderOf(deal, booking.offer, report, deal.lastState),
     id: getOrderId(deal, booking),
     status: orderStatusOf(deal, booking),
+    ...(booking.status === 'completed' && createBill(deal, booking)),
     ...(booking.cancelledBy && {
       cancellation: { cancelled_by: booking.cancelledBy === 'rider' ? 'CONSUMER' : 'PROVIDER' },
       ...createFeeFields(seller, booking, booking.cancelFee),

@@ -4,8 +4,9 @@ import { reportOn } from '../partners/rideReport';
 import { replyToConfirm, replyToInit, replyToSearch, replyToSelect } from './bookingReplies';
 import { getBehaviour, type Deal, type Reply } from './deals';
 import { createNack, simulateOrThrow } from './failures';
+import { formatGps } from './fields';
 import { replyToIssue, replyToIssueStatus } from './issueReplies';
-import { bookedOrder, getOrderId, gpsOf, softCancelledOrder } from './orders';
+import { bookedOrder, getOrderId, softCancelledOrder } from './orders';
 import { aboutOrderSchema, cancelSchema, ratingSchema, type Context } from './requests';
 
 const requireBooking = (deal: Deal, orderId?: string, transactionId?: string): Booking => {
@@ -41,7 +42,7 @@ const replyToTrack: Reply = (deal, message) => {
     return { message: { tracking: { url: `https://${seller.partnerId}.example/track` } } };
   }
   if (!position) throw createNack(seller, 'noTracking');
-  const location = { gps: gpsOf(position), updated_at: toIso(Date.now()) };
+  const location = { gps: formatGps(position), updated_at: toIso(Date.now()) };
   return { message: { tracking: { location } } };
 };
 

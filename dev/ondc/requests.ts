@@ -28,23 +28,78 @@ export type Context = z.infer<typeof contextSchema>;
 
 export const envelopeSchema = z.object({ context: contextSchema, message: z.unknown() });
 
-const stopSchema = z
-  .object({
-    location: z.object({ gps: z.string().regex(/^\d+\.\d{6}, \d+\.\d{6}$/), address: z.string() }),
-  })
-  .transform(({ location: { gps, address } }) => {
+const described = z.object({ descriptor: z.object({ code: z.string() }) });
+
+const locationSchema = z
+  .object({ gps: z.string().regex(/^\d+\.\d{6}, \d+\.\d{6}$/), address: z.string() })
+  .transform(({ gps, address }) => {
     const [lat = 0, lng = 0] = gps.split(',').map(Number);
     return { lat, lng, address };
   });
 
-export const searchSchema = z.object({
-  intent: z.object({ fulfillment: z.object({ stops: z.tuple([stopSchema, stopSchema]) }) }),
-});
+const stopsSchema = z
+  .tuple([
+    z.object({
+      type: z.literal('START'),
+      location: locationSchema,
+      time: z.object({ timestamp: z.iso.datetime() }).optional(),
+    }),
+    z.object({ type: z.literal('END'), location: locationSchema }).optional(),
+  ])
+  .transform(([start, end]) => ({
+    pickup: start.location,
+    drop: end?.location,
+    scheduledAt: start.time?.timestamp,
+  }));
+export type Stops = z.infer<typeof stopsSchema>;
+
+const categorySchema = z.enum([
+  'ON_DEMAND_TRIP',
+  'SCHEDULED_TRIP',
+  'ON_DEMAND_RENTAL',
+  'SCHEDULED_RENTAL',
+]);
+export type Category = z.infer<typeof categorySchema>;
+
+export const searchSchema = z
+  .object({
+    intent: z.object({
+      category: z.object({ descriptor: z.object({ code: categorySchema }) }),
+      fulfillment: z.object({ stops: stopsSchema }),
+    }),
+  })
+  .transform(({ intent }) => ({
+    category: intent.category.descriptor.code,
+    stops: intent.fulfillment.stops,
+  }))
+  .refine(
+    ({ category, stops }) => category.startsWith('SCHEDULED') === (stops.scheduledAt !== undefined),
+    'START must have a time exactly if the category is scheduled',
+  )
+  .refine(
+    ({ category, stops }) => category.endsWith('TRIP') === (stops.drop !== undefined),
+    'END must be present exactly if the category is a trip',
+  );
 
 const identified = z.object({ id: z.string() });
 
+/** By the add-on's id. */
+export type AddOnCounts = Record<string, number>;
+
+const addOnCountsSchema = z
+  .array(
+    identified.extend({ quantity: z.object({ selected: z.object({ count: z.int().min(1) }) }) }),
+  )
+  .default([])
+  .transform((addOns): AddOnCounts =>
+    Object.fromEntries(addOns.map(({ id, quantity }) => [id, quantity.selected.count])),
+  );
+
 export const selectionSchema = z.object({
-  order: z.object({ items: first(identified), fulfillments: first(identified) }),
+  order: z.object({
+    items: first(identified.extend({ add_ons: addOnCountsSchema })),
+    fulfillments: first(identified.extend({ stops: stopsSchema })),
+  }),
 });
 
 export const variantSchema = z
@@ -54,8 +109,6 @@ export const variantSchema = z
     }),
   })
   .transform(({ order }) => order.fulfillments.vehicle.variant);
-
-const described = z.object({ descriptor: z.object({ code: z.string() }) });
 
 const tagGroupSchema = described.extend({ list: z.array(described.extend({ value: z.string() })) });
 

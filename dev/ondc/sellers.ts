@@ -1,4 +1,4 @@
-/** Ways of bending the protocol, each seen in a real seller's certification logs or source. */
+/** Ways of bending the protocol, nearly all seen in a real seller's certification logs or source. */
 export type Habit =
   | 'changesFulfillmentIds'
   | 'assignsBeforeDriver'
@@ -22,7 +22,11 @@ export type Habit =
   | 'statesFeeInTerms'
   | 'alertsDriversOnSelect'
   | 'usesWordErrorCodes'
-  | 'admitsBuyerByCity';
+  | 'admitsBuyerByCity'
+  | 'statesStandardTerms'
+  | 'sendsOwnRateCard'
+  | 'estimatesRoute'
+  | 'sendsInvalidDetails';
 
 export interface Seller {
   /** Its id in Firestore, in scenarios and on the roster, which has its name and tariffs. */
@@ -61,12 +65,15 @@ export const SHIKRA: Seller = {
 
 export const NILGAI: Seller = {
   ...plainSeller('nilgai'),
+  version: '2.1.0',
   habits: new Set([
     'repeatsClasses',
     'sendsOtpBeforeDriver',
     'changesFareAfterEnd',
     'staysSoftCancelled',
     'leavesStateOnCancel',
+    'statesStandardTerms',
+    'estimatesRoute',
   ]),
 };
 
@@ -79,6 +86,8 @@ export const GILHARI: Seller = {
     'nestsTags',
     'sendsDummyPolyline',
     'omitsOrderStatus',
+    'estimatesRoute',
+    'sendsInvalidDetails',
   ]),
 };
 
@@ -95,6 +104,7 @@ export const GHARIAL: Seller = {
     'alertsDriversOnSelect',
     'usesWordErrorCodes',
     'admitsBuyerByCity',
+    'sendsOwnRateCard',
     'changesFulfillmentIds',
     'pushesByUpdate',
     'leavesFareInCancelledQuote',

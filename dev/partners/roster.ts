@@ -147,9 +147,14 @@ export const ROSTER: readonly PartnerProfile[] = [...NATIONWIDE, ...REGIONAL];
 /** Reached through the real ONDC adapter and the network in dev/ondc. */
 const ONDC_SELLERS = [
   partner('shikra', 'Shikra Rides', CITY, 700, 1.01, { cars: { mini: 'Hatchback', suv: 'SUV' } }),
-  partner('nilgai', 'Nilgai Cabs', CAB, 1150, 0.98, { cars: { sedan: 'Sedan' }, spread: 0 }),
+  partner('nilgai', 'Nilgai Cabs', ['cab', 'rental'], 1150, 0.98, {
+    takesScheduledRides: true,
+    cars: { sedan: 'Sedan' },
+    spread: 0,
+  }),
   partner('gilhari', 'Gilhari Go', CITY, 1650, 1.03, { cars: { mini: 'Economy' } }),
   partner('gharial', 'Gharial Yatra', CITY, 950, 1.05, {
+    takesScheduledRides: true,
     cars: { mini: 'Non-AC Mini', suv: 'XL Plus' },
     spread: 0,
   }),

@@ -14,6 +14,14 @@ export const TRIP = {
   rideType: 'cab',
 } satisfies Trip;
 
+export const SCHEDULED_AT = '2027-03-01T23:30:00.000Z';
+
+export const RENTAL = {
+  pickup: TRIP.pickup,
+  rideType: 'rental',
+  rentalPackage: { hours: 4, km: 40 },
+} satisfies Trip;
+
 export const DRAFT: OrderDraft = {
   ids: { providerId: 'fleet', itemId: 'sedan', fulfillmentId: 'as-searched' },
   vehicle: { category: 'CAB', variant: 'SEDAN' },
@@ -75,21 +83,28 @@ export interface Listing {
   type?: string;
   vehicle?: object;
   categoryId?: string;
+  /** Further fields of the item and of its fulfillment. */
+  item?: object;
+  fulfillment?: object;
 }
 
 export const providerOf = (listings: Listing[], id = 'fleet'): object => ({
   id,
-  items: listings.map(({ name = 'City Cab', price = { value: '200' }, categoryId }, index) => ({
-    id: `item-${index}`,
-    descriptor: { name },
-    price,
-    category_ids: categoryId && [categoryId],
-    fulfillment_ids: [`way-${index}`],
-  })),
-  fulfillments: listings.map(({ type, vehicle = DRAFT.vehicle }, index) => ({
+  items: listings.map(
+    ({ name = 'City Cab', price = { value: '200' }, categoryId, item }, index) => ({
+      id: `item-${index}`,
+      descriptor: { name },
+      price,
+      category_ids: categoryId && [categoryId],
+      fulfillment_ids: [`way-${index}`],
+      ...item,
+    }),
+  ),
+  fulfillments: listings.map(({ type, vehicle = DRAFT.vehicle, fulfillment }, index) => ({
     id: `way-${index}`,
     type,
     vehicle,
+    ...fulfillment,
   })),
 });
 

@@ -1,10 +1,21 @@
-// Compares the adapter's reading with the raw message. It shares no code with the adapter's mapping.
+// Compares the adapter's reading with the raw message. Expected values use none of its code.
 import type { Answer } from '../../functions/src/partners/ondc/mapping/callback';
-import type { CatalogOffer } from '../../functions/src/partners/ondc/mapping/catalog';
+import {
+  getTripOffers,
+  type TripOffer,
+} from '../../functions/src/partners/ondc/mapping/tripOffers';
+import { compareSearchCases } from './itemMisreads';
 import { selectValues } from './jsonPath';
-
-/** A field, the value that the adapter read, and the expected one. Undefined expects nothing. */
-type Comparison = [field: string, actual: unknown, expected: unknown];
+import {
+  findByCode,
+  findByIds,
+  getCategoryCodes,
+  getNumber,
+  getRupees,
+  getText,
+  hasPickup,
+  type Comparison,
+} from './rawValues';
 
 const KIND_PATTERNS = { suv: /suv/i, sedan: /sedan/i, mini: /hatchback/i };
 const STATUS_PATTERNS = {
@@ -12,6 +23,7 @@ const STATUS_PATTERNS = {
   completed: /ENDED|COMPLETED/,
   on_trip: /STARTED/,
   arriving: /PICKUP/,
+  searching: /CONFIRMED/,
 };
 const PARTY_PATTERNS = { rider: /CONSUMER/, partner: /PROVIDER/ };
 const OTHER_SERVICE = /SELF_PICKUP|RIDE_OTP|INTER_CITY|RENTAL|SCHEDULED/;
@@ -19,25 +31,13 @@ const OTHER_SERVICE = /SELF_PICKUP|RIDE_OTP|INTER_CITY|RENTAL|SCHEDULED/;
 const findMatchingKey = (patterns: Record<string, RegExp>, text: string): string | undefined =>
   Object.keys(patterns).find(key => patterns[key]?.test(text));
 
-const getText = (root: unknown, jsonPath: string): string =>
-  String(selectValues(root, jsonPath)[0] ?? '');
-
-/** Undefined for a missing or zero amount. */
-const getRupees = (root: unknown, jsonPath: string): number | undefined =>
-  Math.round(Number(getText(root, jsonPath))) || undefined;
-
-const findByIds = (root: unknown, jsonPath: string, ids: unknown[]): unknown[] =>
-  selectValues(root, jsonPath).filter(entry => ids.map(String).includes(getText(entry, '$.id')));
-
-const compareOffer = (item: unknown, fulfillment: unknown, offer: CatalogOffer): Comparison[] => {
+const compareOffer = (item: unknown, fulfillment: unknown, offer: TripOffer): Comparison[] => {
   const variant = getText(fulfillment, '$.vehicle.variant');
   const size =
     findMatchingKey(KIND_PATTERNS, variant) ??
     findMatchingKey(KIND_PATTERNS, getText(item, '$.descriptor.name'));
-  const price = getRupees(item, '$.price.value');
   return [
-    ['fareMin', offer.fareMin, getRupees(item, '$.price.minimum_value') ?? price],
-    ['fareMax', offer.fareMax, getRupees(item, '$.price.maximum_value') ?? price],
+    ['seats', offer.seats, getNumber(fulfillment, '$.vehicle.capacity') || undefined],
     ['vehicleKind', offer.vehicleKind, offer.rideType === 'auto' ? 'auto' : size],
     ['the variant to echo', offer.vehicle.variant, variant || undefined],
     ['vehicleClass is a code', /_|\b(CABS?|[A-Z]{4,})\b/.test(offer.vehicleClass), false],
@@ -45,9 +45,8 @@ const compareOffer = (item: unknown, fulfillment: unknown, offer: CatalogOffer):
   ];
 };
 
-const compareItem = (provider: unknown, item: unknown, offer?: CatalogOffer): Comparison[] => {
-  const categories = findByIds(provider, '$.categories', selectValues(item, '$.category_ids'));
-  const categoryCodes = categories.map(category => getText(category, '$.descriptor.code'));
+const compareItem = (provider: unknown, item: unknown, offer?: TripOffer): Comparison[] => {
+  const categoryCodes = getCategoryCodes(provider, item);
   const isOnDemandTrip = categoryCodes.includes('ON_DEMAND_TRIP');
   if (offer) {
     const [fulfillment] = findByIds(provider, '$.fulfillments', [offer.ids.fulfillmentId]);
@@ -57,17 +56,11 @@ const compareItem = (provider: unknown, item: unknown, offer?: CatalogOffer): Co
       ...compareOffer(item, fulfillment, offer),
     ];
   }
-  const fulfillmentIds = selectValues(item, '$.fulfillment_ids');
-  const hasPickup = findByIds(provider, '$.fulfillments', fulfillmentIds).some(
-    fulfillment =>
-      /^(DELIVERY)?$/.test(getText(fulfillment, '$.type')) &&
-      /CAB|AUTO/i.test(getText(fulfillment, '$.vehicle.category')),
-  );
   const hasNoCategory = !getText(provider, '$.categories') && !getText(item, '$.category_ids');
   const labels = ['code', 'name'].map(field => getText(item, `$.descriptor.${field}`));
   const isTrip =
     (isOnDemandTrip || hasNoCategory) && !/rental|scheduled|inter.?city/i.test(labels.join());
-  return [['a bookable item is left out', hasPickup && isTrip, false]];
+  return [['a bookable item is left out', hasPickup(provider, item) && isTrip, false]];
 };
 
 const compareCatalog = (message: unknown, { offers }: Answer): Comparison[] => [
@@ -80,7 +73,11 @@ const compareCatalog = (message: unknown, { offers }: Answer): Comparison[] => [
       );
       // Offers that share an id cannot be matched to their items.
       if (findByIds(provider, '$.items', [itemId]).length > 1) return [];
-      return compareItem(provider, item, candidates[0]).map(([field, ...values]): Comparison => [
+      const comparisons = [
+        ...compareItem(provider, item, getTripOffers(candidates, {})[0]),
+        ...compareSearchCases(provider, item, candidates),
+      ];
+      return comparisons.map(([field, ...values]): Comparison => [
         `item ${itemId}: ${field}`,
         ...values,
       ]);
@@ -105,6 +102,29 @@ const getMinimumFee = (order: unknown, state: string): number => {
   return Math.max(0, ...lineFees, ...termFees);
 };
 
+const getOtp = (fulfillment: unknown, stopType: string): string | undefined => {
+  const stop = selectValues(fulfillment, '$.stops').find(
+    entry => getText(entry, '$.type') === stopType,
+  );
+  return getText(stop, '$.authorization.token').trim() || undefined;
+};
+
+const compareBill = (order: unknown, { update = {} }: Answer): Comparison[] => {
+  const { fareBreakup = [], isPaid = false, invoiceUrl } = update;
+  const statedSum = selectValues(order, '$.quote.breakup')
+    .filter(line => !/^(TOTAL.FARE)?$/i.test(getText(line, '$.title')))
+    .reduce((sum: number, line) => sum + getNumber(line, '$.price.value'), 0);
+  const breakupSum = fareBreakup.reduce((sum, { amount }) => sum + amount, 0);
+  const paymentStatuses = new Set(selectValues(order, '$.payments.status'));
+  const statedUrl = getText(findByCode(order, '$.documents', 'INVOICE'), '$.url');
+  return [
+    [`update.fareBreakup sums to ${statedSum}`, Math.abs(breakupSum - statedSum) < 1, true],
+    ['a breakup label is a code', fareBreakup.some(({ label }) => /_|[A-Z]{5}/.test(label)), false],
+    ['update.isPaid', isPaid, paymentStatuses.size === 1 && paymentStatuses.has('PAID')],
+    ['update.invoiceUrl', invoiceUrl, statedUrl.startsWith('https://') ? statedUrl : undefined],
+  ];
+};
+
 const compareOrder = (action: string, order: unknown, answer: Answer): Comparison[] => {
   const total = getRupees(order, '$.quote.price.value') ?? getRupees(order, '$.quote.value');
   const common: Comparison[] = [
@@ -115,7 +135,7 @@ const compareOrder = (action: string, order: unknown, answer: Answer): Compariso
   const isFareRevision = action === 'on_update' && !fulfillment && total !== undefined;
   if (action === 'on_select' || action === 'on_init' || isFareRevision) return common;
 
-  const { status, cancelledBy, driver, fareFinal } = answer.update ?? {};
+  const { status, cancelledBy, driver, fareFinal, otp, endOtp } = answer.update ?? {};
   const state = getText(fulfillment, '$.state.descriptor.code');
   const expectedStatus =
     getText(order, '$.status') === 'CANCELLED'
@@ -131,6 +151,9 @@ const compareOrder = (action: string, order: unknown, answer: Answer): Compariso
     ['update.status', status === 'no_driver' ? 'cancelled' : status, expectedStatus],
     ['update.cancelledBy', cancelledBy, status === 'cancelled' ? party : undefined],
     ['the driver is missing', showsDriver && namesDriver && !driver, false],
+    ['update.otp', otp, showsDriver ? getOtp(fulfillment, 'START') : undefined],
+    ['update.endOtp', endOtp, showsDriver ? getOtp(fulfillment, 'END') : undefined],
+    ...(status === 'completed' ? compareBill(order, answer) : []),
     ['update.fareFinal', fareFinal, status === 'completed' ? total : undefined],
     [`order.cancelFee is below ${minimumFee}`, (answer.order?.cancelFee ?? 0) < minimumFee, false],
   ];

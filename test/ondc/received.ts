@@ -1,5 +1,8 @@
 import { parseAnswer } from '../../functions/src/partners/ondc/mapping/callback';
+import type { CatalogOffer } from '../../functions/src/partners/ondc/mapping/catalog';
+import { getTripOffers } from '../../functions/src/partners/ondc/mapping/tripOffers';
 import { usableOffers } from '../../functions/src/quotes/usableOffers';
+import { SEARCH_CASES } from './itemMisreads';
 import { isSupportedVersion, type LoggedCallback } from './logs';
 import { findMisreads } from './misreads';
 
@@ -8,6 +11,19 @@ export interface Reading {
   problem?: string;
   [field: string]: unknown;
 }
+
+/** `quotes` are for an ordinary trip. `otherSearches` has each other search that gets a quote. */
+const createCatalogReading = (offers: CatalogOffer[]): object => {
+  const [ordinarySearch, ...otherSearches] = SEARCH_CASES.map(searchCase => ({
+    category: searchCase.category,
+    rentalPackage: searchCase.rentalPackage,
+    quotes: usableOffers(getTripOffers(offers, searchCase)),
+  }));
+  return {
+    quotes: ordinarySearch?.quotes,
+    otherSearches: otherSearches.filter(({ quotes }) => quotes.length > 0),
+  };
+};
 
 /** Returns what the adapter reads from a logged callback, with anything that is wrong about it. */
 export const createReading = ({ file, action, version, payload }: LoggedCallback): Reading => {
@@ -18,6 +34,6 @@ export const createReading = ({ file, action, version, payload }: LoggedCallback
   const answer = parseAnswer(payload);
   const problem = findMisreads(action, payload, answer).join('; ') || undefined;
   const { offers = [], ...fields } = answer;
-  const quotes = action === 'on_search' ? usableOffers(offers) : undefined;
-  return { file, action, quotes, ...fields, problem };
+  const catalog = action === 'on_search' && createCatalogReading(offers);
+  return { file, action, ...catalog, ...fields, problem };
 };

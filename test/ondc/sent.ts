@@ -23,7 +23,7 @@ import {
   type OrderDraft,
 } from '../../functions/src/partners/ondc/mapping/requests';
 import { VERSION } from '../../functions/src/partners/ondc/protocol';
-import { CONFIG, DRAFT, TRIP } from './fixtures';
+import { CONFIG, DRAFT, RENTAL, SCHEDULED_AT, TRIP } from './fixtures';
 import { ISSUE_REQUESTS, selectIssueRules } from './issues';
 import { brokenRules, type Rule } from './rules';
 
@@ -39,10 +39,25 @@ const createBookingRequests = (draft: OrderDraft): Request[] => [
   createConfirmRequest(CONFIG, draft),
 ];
 
+const ADD_ONS = [
+  { id: 'hour', count: 2 },
+  { id: 'km', count: 2 },
+];
+
+const DRAFTS: OrderDraft[] = [
+  DRAFT,
+  { ...DRAFT, trip: { ...TRIP, scheduledAt: SCHEDULED_AT } },
+  { ...DRAFT, trip: RENTAL },
+  { ...DRAFT, trip: RENTAL, addOns: ADD_ONS },
+  { ...DRAFT, trip: { ...RENTAL, scheduledAt: SCHEDULED_AT }, addOns: ADD_ONS },
+];
+
 /** Every kind of standard message that the adapter sends, in each of its forms. */
 const STANDARD_REQUESTS: Request[] = [
-  createSearchRequest(CONFIG, TRIP),
-  ...createBookingRequests(DRAFT),
+  ...DRAFTS.flatMap(draft => [
+    createSearchRequest(CONFIG, draft.trip),
+    ...createBookingRequests(draft),
+  ]),
   ...createBookingRequests({
     ...DRAFT,
     vehicle: { category: 'AUTO_RICKSHAW' },

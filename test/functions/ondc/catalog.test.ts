@@ -1,5 +1,6 @@
 import { describe, expect, it } from 'vitest';
 import { parseAnswer } from '../../../functions/src/partners/ondc/mapping/callback';
+import { getTripOffers } from '../../../functions/src/partners/ondc/mapping/tripOffers';
 import { usableOffers } from '../../../functions/src/quotes/usableOffers';
 import { catalogCallback, providerOf, type Listing } from '../../ondc/fixtures';
 
@@ -107,7 +108,8 @@ describe('a cheaper item of another service', () => {
   const createCategory = (code: string) => ({ id: code.toLowerCase(), descriptor: { code } });
   const readFares = (categoryCodes: string[], listings: Listing[]) => {
     const provider = { ...providerOf(listings), categories: categoryCodes.map(createCategory) };
-    return parseAnswer(catalogCallback(provider)).offers?.map(offer => offer.fareMin);
+    const { offers } = parseAnswer(catalogCallback(provider));
+    return getTripOffers(offers, {}).map(offer => offer.fareMin);
   };
 
   it.each(['RIDE_OTP', 'INTER_CITY', 'RENTAL'])('is left out for the fulfillment type %s', type => {

@@ -1,5 +1,5 @@
 import { randomUUID } from 'node:crypto';
-import type { Ride } from '@kitna/core';
+import type { Ride, Trip } from '@kitna/core';
 import { expect, vi } from 'vitest';
 import type { Seller } from '../../../dev/ondc/sellers';
 import { functionUrl } from '../../../dev/stack/address';
@@ -32,19 +32,20 @@ export const ondcRider = async (behaviour: Behaviour = {}) => {
     const { docs } = await db.collection('ondcRides').where('userId', '==', rider.uid).get();
     return docs[0].id;
   };
-  const order = async ({ partnerId }: Seller) => {
-    const [quote] = (await rider.call('getQuotes', { ...TRIP, partnerId })).quotes;
+  const order = async ({ partnerId }: Seller, trip: Trip = TRIP) => {
+    const [quote] = (await rider.call('getQuotes', { ...trip, partnerId })).quotes;
     return {
-      trip: TRIP,
+      trip,
       quote,
       paymentMethod: 'Cash',
       phone: '98765 43210',
       bookingKey: randomUUID(),
     };
   };
-  const book = async (seller: Seller) => rider.call('bookRide', await order(seller));
-  const bookAndWait = async (seller: Seller) => {
-    await book(seller);
+  const book = async (seller: Seller, trip?: Trip) =>
+    rider.call('bookRide', await order(seller, trip));
+  const bookAndWait = async (seller: Seller, trip?: Trip) => {
+    await book(seller, trip);
     await rideComesTo({ partnerRideId: expect.any(String) });
   };
   return {

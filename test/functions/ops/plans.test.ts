@@ -109,6 +109,11 @@ describe('a new partner', () => {
     { payments: ['CASH and Upi; cash,'] },
   ])('is the same with %j', typed => expect(newPartner({ ...TYPED, ...typed })).toEqual(METRO));
 
+  it('can offer rentals over ONDC', () => {
+    const { rideTypes } = newPartner({ ...TYPED, rideTypes: ['cab, rentals'] });
+    expect(rideTypes).toEqual(['cab', 'rental']);
+  });
+
   it('keeps the name of a wallet of its own', () => {
     const { paymentMethods } = newPartner({ ...TYPED, payments: ['phone pe,', 'Metro', 'Cash'] });
     expect(paymentMethods).toEqual(['PhonePe', 'Metro Cash']);
@@ -120,7 +125,7 @@ describe('a new partner', () => {
     [{ rideTypes: ['cab, bike'] }, 'No ride type is called "bike". Choose from cab, auto,'],
     [{ payments: [','] }, 'Name at least one payment method.'],
     [{ adapter: 'ondcc' }, 'No adapter is called "ondcc". Choose from ondc.'],
-    [{ rideTypes: ['Out Station'] }, 'The ondc adapter serves only cab, auto.'],
+    [{ rideTypes: ['Out Station'] }, 'The ondc adapter serves only cab, auto, rental.'],
     [{ needsLink: true }, 'The ondc adapter cannot link accounts.'],
     [{ externalId: undefined }, "Give the partner's bpp_id"],
   ])('is refused with %j', (typed, message) => {

@@ -3,7 +3,7 @@ import { ADAPTER_NAME } from './protocol';
 
 export const ONDC_NEEDS: AdapterNeeds = {
   name: ADAPTER_NAME,
-  rideTypes: ['cab', 'auto'],
+  rideTypes: ['cab', 'auto', 'rental'],
   links: false,
   externalId: 'bpp_id',
 };

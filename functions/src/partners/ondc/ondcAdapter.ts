@@ -14,7 +14,7 @@ import { ADAPTER_NAME } from './protocol';
 import type { OndcConfig } from './settings';
 import { deleteRiderRecords } from './storage/deleteRiderRecords';
 
-/** Every seller of cabs and autos on ONDC. A partner's `externalId` is its `bpp_id`. */
+/** Every seller of cabs, autos and rentals on ONDC. A partner's `externalId` is its `bpp_id`. */
 export const ondcAdapter = (
   config: OndcConfig,
   secrets: PartnerAdapter['secrets'] = [],

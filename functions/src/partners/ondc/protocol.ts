@@ -44,6 +44,10 @@ export const vehicleSchema = z.object({
 });
 export type Vehicle = z.infer<typeof vehicleSchema>;
 
+/** How many of one add-on extend a rental's package. */
+export const selectedAddOnSchema = z.object({ id: z.string(), count: z.number() });
+export type SelectedAddOn = z.infer<typeof selectedAddOnSchema>;
+
 /** In rupees, as the seller stated it. Kitna checks the amounts outside the adapter. */
 export const statedFareSchema = z.object({ fareMin: z.number(), fareMax: z.number() });
 

@@ -29,6 +29,16 @@ const mergeDraft = (draft: OrderDraft, order: SellerOrder): OrderDraft => ({
   sellerTerms: order.sellerTerms ?? draft.sellerTerms,
 });
 
+/** Throws if the seller left out an add-on, which would book a smaller package than was quoted. */
+const requireAddOns = ({ addOns: selected = [] }: OrderDraft, { addOns }: SellerOrder): void => {
+  if (!addOns) return;
+  for (const { id, count } of selected) {
+    if (addOns.find(addOn => addOn.id === id)?.count !== count) {
+      throw new PartnerRefusal(`The order does not have add-on ${id} with count ${count}`);
+    }
+  }
+};
+
 const sendStep = async (
   session: Session,
   request: Request,
@@ -37,6 +47,8 @@ const sendStep = async (
   const { order, update } = await session.fetchAnswer(request);
   if (update?.status === 'no_driver') throw new SellerRefusal(ERROR_CODES.noDriver);
   if (!order || !update) throw new Error(`The on_${request.action} callback has no message.order`);
+  // After `confirm` the order exists, so it must be followed whatever it holds.
+  if (request.action !== 'confirm') requireAddOns(before.draft, order);
   return {
     draft: mergeDraft(before.draft, order),
     fare: getBindingFare(order, before.fare) ?? before.fare,
@@ -50,9 +62,9 @@ const placeOrder = async (
   session: Session,
   { offer, rider, acceptsFare }: Order,
 ): Promise<BookingResult> => {
-  const { ids, vehicle } = session.state;
+  const { ids, vehicle, addOns } = session.state;
   const quoted: Progress = {
-    draft: { ids, vehicle, trip: session.ride.trip, rider },
+    draft: { ids, vehicle, addOns, trip: session.ride.trip, rider },
     fare: { fareMin: offer.fareMin, fareMax: offer.fareMax },
     update: {},
   };

@@ -1,5 +1,11 @@
 import * as z from 'zod';
-import { orderIdsSchema, statedFareSchema, transactionSchema, vehicleSchema } from '../protocol';
+import {
+  orderIdsSchema,
+  selectedAddOnSchema,
+  statedFareSchema,
+  transactionSchema,
+  vehicleSchema,
+} from '../protocol';
 
 /** The adapter's stored state for one ride. It starts as the booked offer's `ref`. */
 export const rideStateSchema = z.object({
@@ -7,6 +13,7 @@ export const rideStateSchema = z.object({
   /** From the seller's latest answer. */
   ids: orderIdsSchema,
   vehicle: vehicleSchema,
+  addOns: z.array(selectedAddOnSchema).optional(),
   /** The fare in `on_search`. Absent for a ride that release 1.1.0 booked. */
   quotedFare: statedFareSchema.optional(),
   /** If true, the seller may be alerting drivers. */

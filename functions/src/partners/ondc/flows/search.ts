@@ -1,15 +1,15 @@
 import { randomUUID } from 'node:crypto';
 import { join } from 'node:path';
-import { PARTNER_TIMEOUT_MS, SECOND_MS, type RideType } from '@kitna/core';
+import { PARTNER_TIMEOUT_MS, SECOND_MS, type RideType, type Trip } from '@kitna/core';
 import * as logger from 'firebase-functions/logger';
 import type { StdArea } from '../../../places/cityFile';
 import { getServedRideTypes } from '../../../quotes/search';
 import type { PartnerCall, PartnerOffer, Search } from '../../adapter';
 import type { Answer } from '../mapping/callback';
-import type { CatalogOffer } from '../mapping/catalog';
 import { cityCodeAt } from '../mapping/cityCode';
 import { createEnvelope } from '../mapping/envelope';
 import { createSearchRequest } from '../mapping/requests';
+import { getTripOffers, type TripOffer } from '../mapping/tripOffers';
 import { ONDC_NEEDS } from '../needs';
 import { postAndListen, type Inbox } from '../network/inbox';
 import type { Network } from '../network/network';
@@ -22,6 +22,7 @@ import type { RideState } from './rideState';
 const NEXT_CATALOG_TIMEOUT_MS = SECOND_MS / 2;
 
 interface GatewaySearch {
+  trip: Trip;
   transaction: Transaction;
   inbox: Inbox<SearchAnswer>;
   closesAt: number;
@@ -65,21 +66,21 @@ const searchGateway = async (
     watch: watchSearchAnswers,
     signal: closeOnAbort(envelope.context, signal),
   };
-  return { transaction, closesAt, inbox: await postAndListen(config, posting) };
+  return { trip, transaction, closesAt, inbox: await postAndListen(config, posting) };
 };
 
 const waitForOffers = async (
-  { inbox, closesAt }: GatewaySearch,
+  { trip, inbox, closesAt }: GatewaySearch,
   { partner, signal }: PartnerCall,
   rideTypes: RideType[],
-): Promise<CatalogOffer[]> => {
+): Promise<TripOffer[]> => {
   const getAnswers = (): Answer[] =>
     inbox.answers
       .filter(({ sellerId }) => sellerId === partner.externalId)
       .map(item => item.answer);
-  const getOffers = (): CatalogOffer[] =>
+  const getOffers = (): TripOffer[] =>
     getAnswers()
-      .flatMap(({ offers = [] }) => offers)
+      .flatMap(({ offers = [] }) => getTripOffers(offers, trip))
       .filter(offer => rideTypes.includes(offer.rideType));
   const hasEveryRideType = (): boolean =>
     new Set(getOffers().map(offer => offer.rideType)).size === rideTypes.length;
@@ -110,15 +111,16 @@ export const fetchOffers = async (
   const rideTypes = getServedRideTypes(call.partner, search).filter(rideType =>
     ONDC_NEEDS.rideTypes.includes(rideType),
   );
-  if (rideTypes.length === 0 || search.trip.scheduledAt) return [];
+  if (rideTypes.length === 0) return [];
   const pendingSearch = gatewaySearches.get(search) ?? searchGateway(network, call.riderId, search);
   gatewaySearches.set(search, pendingSearch);
 
   const gatewaySearch = await pendingSearch;
   const { transaction } = gatewaySearch;
   const offers = await waitForOffers(gatewaySearch, call, rideTypes);
-  return offers.map(({ ids, vehicle, ...offer }) => {
+  return offers.map(({ ids, vehicle, addOns, ...offer }) => {
     const quotedFare = { fareMin: offer.fareMin, fareMax: offer.fareMax };
-    return { ...offer, ref: { transaction, ids, vehicle, quotedFare } satisfies RideState };
+    const ref: RideState = { transaction, ids, vehicle, quotedFare, ...(addOns && { addOns }) };
+    return { ...offer, ref };
   });
 };

@@ -1,7 +1,6 @@
+import type { CancellationTerm } from './cancellationTerms';
 import { getCancellingParty, getState, getStatedStatus } from './orderStatus';
 import type { RawOrder } from './rawOrder';
-
-type Term = RawOrder['cancellation_terms'][number];
 
 /** An amount is undefined where the seller has a field for the fee but no number in it. */
 type StatedFees = (number | undefined)[];
@@ -10,7 +9,9 @@ type StatedFees = (number | undefined)[];
  * Namma Yatri sends one term, for the state RIDE_CANCELLED, with the fee for cancelling now. Its
  * CANCELLATION_CHARGES line holds dues from an earlier ride.
  */
-const findCurrentFeeTerm = ({ cancellation_terms: terms }: RawOrder): Term | undefined =>
+const findCurrentFeeTerm = ({
+  cancellation_terms: terms,
+}: RawOrder): CancellationTerm | undefined =>
   terms.length === 1 ? terms.find(term => term.fulfillment_state === 'RIDE_CANCELLED') : undefined;
 
 const getLineFees = (order: RawOrder): StatedFees => {

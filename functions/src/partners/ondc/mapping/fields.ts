@@ -36,11 +36,17 @@ export const described = z
   .object({ descriptor: z.object({ code }) })
   .transform(({ descriptor }) => descriptor.code);
 
+/** Older sellers put a state's code beside its descriptor. */
+export const stateCode = z.union([described, z.object({ code }).transform(state => state.code)]);
+
 export const errorCode = z.object({ code }).transform(error => normalizeErrorCode(error.code));
 
 export const decimal = text.pipe(z.string().regex(/^-?\d+(\.\d+)?$/)).transform(Number);
 
 export const rupees = decimal.transform(Math.round);
+
+/** Not rounded, so that a sum or a percentage is rounded only once. */
+export const amount = z.object({ value: decimal }).transform(({ value }) => value);
 
 export const gps = z
   .string()
@@ -67,6 +73,13 @@ const tagEntries = listOf(
 export const tags = listOf(z.object({ list: tagEntries })).transform(
   groups => new Map(groups.flatMap(({ list }) => list)),
 );
+export type Tags = z.infer<typeof tags>;
+
+/** Returns undefined if the tag is absent, negative or not a number. */
+export const getTagNumber = (values: Tags, tagCode: string): number | undefined => {
+  const value = values.get(tagCode)?.trim() ?? '';
+  return /^\d{1,9}(\.\d+)?$/.test(value) ? Number(value) : undefined;
+};
 
 /** Each group's values, by the group's code. */
 export const tagGroups = listOf(

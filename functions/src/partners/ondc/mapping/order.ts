@@ -1,9 +1,10 @@
-import type { Driver, Fare, RideStatus, RideUpdate } from '@kitna/core';
-import type { OrderIds, TagValues } from '../protocol';
+import { MINUTE_MS, type Driver, type Fare, type RideStatus, type RideUpdate } from '@kitna/core';
+import type { OrderIds, SelectedAddOn, TagValues } from '../protocol';
+import { getBill } from './bill';
 import { getCancelFee } from './cancellationFee';
 import { decimal } from './fields';
 import { getCancellingParty, getState, getStatedStatus, isAtPickup } from './orderStatus';
-import type { Fulfillment, RawOrder } from './rawOrder';
+import type { Fulfillment, OrderItem, RawOrder } from './rawOrder';
 import { readRoute } from './route';
 
 /** What the flows need of an order, besides its `RideUpdate`. */
@@ -12,6 +13,8 @@ export interface SellerOrder {
   /** The quote's total, and the range that the item gives around it. */
   total?: number;
   range?: Fare;
+  /** Absent if the order does not list its add-ons. */
+  addOns?: SelectedAddOn[];
   cancelFee?: number;
   /** The quote is that of a cancellation which has not been confirmed. */
   isSoftCancel?: boolean;
@@ -19,6 +22,8 @@ export interface SellerOrder {
 }
 
 const NO_DRIVERS_REASON = 11;
+/** How long before a scheduled pickup a driver can be expected to arrive. */
+const MAX_EARLY_ARRIVAL_MINUTES = 15;
 
 const getVehicleName = ({ make = '', model = '' }: Fulfillment['vehicle'] = {}):
   string | undefined =>
@@ -53,14 +58,18 @@ const getStatus = (order: RawOrder): RideStatus | undefined => {
   return status;
 };
 
+const findStop = (order: RawOrder, type: string): Fulfillment['stops'][number] | undefined =>
+  order.fulfillments[0]?.stops.find(stop => stop.type === type);
+
+/** Sellers also state the nearest driver's ETA for a pickup that is days away, which is ignored. */
 const getPickupEta = (order: RawOrder): number | undefined => {
   if (isAtPickup(order)) return 0;
   const minutes = decimal.safeParse(order.items[0]?.tags.get('ETA_TO_NEAREST_DRIVER_MIN')).data;
-  return minutes && Math.ceil(minutes);
+  if (minutes === undefined) return undefined;
+  const pickupTime = findStop(order, 'START')?.time?.timestamp;
+  const minutesToPickup = pickupTime ? (Date.parse(pickupTime) - Date.now()) / MINUTE_MS : 0;
+  return minutesToPickup > minutes + MAX_EARLY_ARRIVAL_MINUTES ? undefined : Math.ceil(minutes);
 };
-
-const findStop = (order: RawOrder, type: string): Fulfillment['stops'][number] | undefined =>
-  order.fulfillments[0]?.stops.find(stop => stop.type === type);
 
 const getRoute = (order: RawOrder): string | undefined => {
   const [fulfillment] = order.fulfillments;
@@ -82,7 +91,7 @@ export const getRideUpdate = (order: RawOrder): RideUpdate => {
   if (status === 'cancelled') {
     return { ...update, cancelledBy: getCancellingParty(order), cancelFee: getCancelFee(order) };
   }
-  // An order with only a quote revises the fare. Kitna ignores `fareFinal` until the ride ends.
+  // An order with no fulfillment revises the bill. Kitna ignores `fareFinal` until the ride ends.
   const hasFinalFare = status === 'completed' || order.fulfillments.length === 0;
   const hasStarted = status === 'on_trip' || status === 'completed';
   return {
@@ -90,9 +99,10 @@ export const getRideUpdate = (order: RawOrder): RideUpdate => {
     // A driver named before the ride is assigned has only been offered it.
     driver: status && status !== 'searching' ? getDriver(order) : undefined,
     otp: findStop(order, 'START')?.authorization?.token,
+    endOtp: findStop(order, 'END')?.authorization?.token,
     etaMin: hasStarted ? undefined : getPickupEta(order),
     route: getRoute(order),
-    fareFinal: (hasFinalFare && order.quote?.total) || undefined,
+    ...(hasFinalFare && getBill(order)),
   };
 };
 
@@ -102,6 +112,14 @@ export const correctNoDriver = (update: RideUpdate, rideStatus?: RideStatus): Ri
     ? { ...update, status: 'cancelled' }
     : update;
 
+const getFareRange = ({ price, add_ons: addOns = [] }: OrderItem): Fare | undefined => {
+  if (!price?.fareMin) return price;
+  const addOnPrice = Math.round(
+    addOns.reduce((sum, addOn) => sum + (addOn.price ?? 0) * addOn.count, 0),
+  );
+  return { fareMin: price.fareMin + addOnPrice, fareMax: price.fareMax + addOnPrice };
+};
+
 export const getSellerOrder = (order: RawOrder): SellerOrder => {
   const [item] = order.items;
   return {
@@ -110,10 +128,11 @@ export const getSellerOrder = (order: RawOrder): SellerOrder => {
       providerId: order.provider?.id,
       itemId: item?.id,
       fulfillmentId: order.fulfillments[0]?.id,
-      paymentId: order.payments[0]?.id,
+      paymentId: order.payments.find(payment => payment.id)?.id,
     },
     total: order.quote?.total,
-    range: item?.price,
+    range: item && getFareRange(item),
+    addOns: item?.add_ons?.map(({ id, count }) => ({ id, count })),
     cancelFee: getCancelFee(order),
     isSoftCancel: order.status === 'SOFT_CANCEL' || undefined,
     sellerTerms: order.tags.get('BPP_TERMS'),

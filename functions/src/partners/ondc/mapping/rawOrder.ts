@@ -1,5 +1,8 @@
+import { isoTimeSchema } from '@kitna/core';
 import * as z from 'zod';
+import { cancellationTerms } from './cancellationTerms';
 import {
+  amount,
   code,
   decimal,
   described,
@@ -9,16 +12,11 @@ import {
   listOf,
   maybe,
   rupees,
+  stateCode,
   tagGroups,
   tags,
   text,
 } from './fields';
-
-/** Not rounded, so that a sum or a percentage is rounded only once. */
-const amount = z.object({ value: decimal }).transform(({ value }) => value);
-
-/** Older sellers put a state's code beside its descriptor. */
-const stateCode = z.union([described, z.object({ code }).transform(state => state.code)]);
 
 const fulfillmentSchema = z.object({
   id: maybe(id),
@@ -35,6 +33,7 @@ const fulfillmentSchema = z.object({
     z.object({
       type: code,
       location: maybe(z.object({ gps })),
+      time: maybe(z.object({ timestamp: isoTimeSchema })),
       authorization: maybe(z.object({ token: text })),
     }),
   ),
@@ -51,31 +50,34 @@ const quoteSchema = z
   })
   .transform(({ price, value, breakup }) => ({ total: price?.value ?? value, breakup }));
 
-const cancellationTermList = listOf(
-  z.object({
-    fulfillment_state: stateCode,
-    cancellation_fee: maybe(z.object({ amount: maybe(amount), percentage: maybe(decimal) })),
-  }),
-);
+const addOnSchema = z
+  .object({
+    id,
+    price: maybe(amount),
+    quantity: z.object({ selected: z.object({ count: decimal }) }),
+  })
+  .transform(({ quantity, ...addOn }) => ({ ...addOn, count: quantity.selected.count }));
 
-/** Some sellers wrap the list in an object of the same name. */
-const cancellationTerms = z
-  .union([
-    z
-      .object({ cancellation_terms: z.array(z.unknown()) })
-      .transform(wrapper => cancellationTermList.parse(wrapper.cancellation_terms)),
-    cancellationTermList,
-  ])
-  .prefault([]);
+const itemSchema = z.object({
+  id: maybe(id),
+  /** Excludes the add-ons. */
+  price: maybe(fare),
+  add_ons: maybe(z.array(addOnSchema)),
+  tags,
+});
+export type OrderItem = z.infer<typeof itemSchema>;
 
 /** The fields of `message.order` that Kitna reads. */
 export const rawOrderSchema = z.object({
   id: maybe(id),
   status: maybe(code),
   provider: maybe(z.object({ id })),
-  items: listOf(z.object({ id: maybe(id), price: maybe(fare), tags })),
+  items: listOf(itemSchema),
   fulfillments: listOf(fulfillmentSchema),
-  payments: listOf(z.object({ id })),
+  payments: listOf(z.object({ id: maybe(id), status: maybe(code) })),
+  documents: listOf(
+    z.object({ descriptor: z.object({ code }), url: z.url({ protocol: /^https$/ }) }),
+  ),
   quote: maybe(quoteSchema),
   cancellation: maybe(z.object({ cancelled_by: maybe(code), reason: maybe(described) })),
   cancellation_terms: cancellationTerms,

@@ -1,14 +1,16 @@
 import { randomUUID } from 'node:crypto';
 import type { Stop, Trip } from '@kitna/core';
 import type { CancelCause, Order } from '../../adapter';
-import type { OrderIds, TagValues, Vehicle } from '../protocol';
+import type { OrderIds, SelectedAddOn, TagValues, Vehicle } from '../protocol';
 import type { OndcSettings } from '../settings';
 import type { Request } from './envelope';
+import { getService } from './service';
 import { createOrderTerms, createSearchTerms, createTagGroup } from './terms';
 
 export interface OrderDraft {
   ids: OrderIds;
   vehicle: Vehicle;
+  addOns?: SelectedAddOn[];
   trip: Trip;
   rider: Order['rider'];
   /** The BPP_TERMS of `on_init`, which `confirm` repeats. */
@@ -29,16 +31,22 @@ const createStop = (type: 'START' | 'END', { lat, lng, address }: Stop): object 
   location: { gps: `${lat.toFixed(6)}, ${lng.toFixed(6)}`, address },
 });
 
-const createStops = ({ pickup, drop }: Trip): object[] => [
-  createStop('START', pickup),
-  ...(drop ? [createStop('END', drop)] : []),
+/** A rental has no END stop, which would ask for a one-way trip. */
+const createStops = ({ pickup, drop, scheduledAt, rentalPackage }: Trip): object[] => [
+  { ...createStop('START', pickup), ...(scheduledAt && { time: { timestamp: scheduledAt } }) },
+  ...(drop && !rentalPackage ? [createStop('END', drop)] : []),
 ];
+
+const createItem = (itemId: string, addOns?: SelectedAddOn[]): object => ({
+  id: itemId,
+  add_ons: addOns?.map(({ id, count }) => ({ id, quantity: { selected: { count } } })),
+});
 
 export const createSearchRequest = (settings: OndcSettings, trip: Trip): Request => ({
   action: 'search',
   message: {
     intent: {
-      category: { descriptor: { code: 'ON_DEMAND_TRIP' } },
+      category: { descriptor: { code: getService(trip) } },
       fulfillment: { stops: createStops(trip) },
       payment: { collected_by: PAYMENT.collected_by },
       tags: [createSearchTerms(settings)],
@@ -46,20 +54,20 @@ export const createSearchRequest = (settings: OndcSettings, trip: Trip): Request
   },
 });
 
-export const createSelectRequest = ({ ids, vehicle, trip }: OrderDraft): Request => ({
+export const createSelectRequest = ({ ids, vehicle, addOns, trip }: OrderDraft): Request => ({
   action: 'select',
   message: {
     order: {
       provider: { id: ids.providerId },
-      items: [{ id: ids.itemId }],
+      items: [createItem(ids.itemId, addOns)],
       fulfillments: [{ id: ids.fulfillmentId, stops: createStops(trip), vehicle }],
     },
   },
 });
 
-const createCommonOrderFields = ({ ids, vehicle, trip, rider }: OrderDraft): object => ({
+const createCommonOrderFields = ({ ids, vehicle, addOns, trip, rider }: OrderDraft): object => ({
   provider: { id: ids.providerId },
-  items: [{ id: ids.itemId, fulfillment_ids: [ids.fulfillmentId] }],
+  items: [{ ...createItem(ids.itemId, addOns), fulfillment_ids: [ids.fulfillmentId] }],
   fulfillments: [
     {
       id: ids.fulfillmentId,
