@@ -180,8 +180,9 @@ export class RideSimulation {
 
   private async setFaults(transientFault: Behaviour = {}): Promise<void> {
     const bookingFault = pick(BOOKING_FAULTS, `${this.seed} booking`);
+    const cancelFee = pick(CANCEL_FEES, `${this.seed} fee`);
     await setScenario(this.rider.uid, {
-      all: { driver: 'manual', delayMs: 100, ...bookingFault, ...transientFault },
+      all: { driver: 'manual', delayMs: 100, cancelFee, ...bookingFault, ...transientFault },
     });
   }
 
