@@ -6,6 +6,7 @@ import {
   isScheduled,
   isUnfinished,
   startOf,
+  type EndReason,
   type Ride,
   type RideStatus,
 } from './ride';
@@ -90,12 +91,18 @@ export type RidePhase =
   /** Kitna stopped following a ride that had a driver, so its outcome is unknown. */
   | 'tracking_stopped';
 
+const UNTRACKED_END_REASONS: EndReason[] = [
+  'closed_by_rider',
+  'closed_while_cancelling',
+  'partner_silent',
+];
+
 /** Returns the one state that screens and the shared page present. */
 export const getRidePhase = (ride: Ride, now: number): RidePhase => {
   const { status, endReason, startedAt, driver } = ride;
   if (status === 'completed') return status;
   if (!isUnfinished(ride)) {
-    const isUntracked = endReason === 'closed_by_rider' || endReason === 'partner_silent';
+    const isUntracked = endReason && UNTRACKED_END_REASONS.includes(endReason);
     if (isUntracked && (startedAt || driver)) return 'tracking_stopped';
     return startedAt ? 'ended_early' : status;
   }

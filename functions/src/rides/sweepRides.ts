@@ -10,7 +10,7 @@ import { RIDE_CALL_TIMEOUT_MS } from './machine/cancellation';
 import { BOOKINGS, readRide } from './rideStore';
 
 /** A task that is merely waiting for its partner is not overdue. */
-export const OVERDUE_AFTER_MS = RIDE_CALL_TIMEOUT_MS + 5 * SECOND_MS;
+const OVERDUE_AFTER_MS = RIDE_CALL_TIMEOUT_MS + 5 * SECOND_MS;
 const CONCURRENCY = 50;
 
 const resumeRide = async (booking: QueryDocumentSnapshot, backend: Backend): Promise<void> => {

@@ -45,11 +45,11 @@ describe.concurrent('through the functions and the stand-in partners', { timeout
     const [rider, stranger] = await Promise.all([riderWith(), signUpRider()]);
     const rentalPackage = { hours: 2, km: 20 };
     const trip = { pickup: INDIRANAGAR, rideType: 'rental', rentalPackage } as const;
-    const rideId = await rider.book(await rider.order('neem', trip));
+    const rideId = await rider.book({ ...(await rider.order('neem', trip)), note: 'Gate 3' });
     await rider.confirmed(rideId);
 
     const { driver, otp } = await advanceRide(rider.uid);
-    for (const name of ['cancelRide', 'closeRide', 'rateRide'] as const) {
+    for (const name of ['cancelRide', 'keepRide', 'closeRide', 'rateRide'] as const) {
       const attempt = stranger.call(name, { rideId, rating: 1 });
       await expect(attempt).rejects.toMatchObject(refusedFor('ride_not_found'));
     }
@@ -64,7 +64,7 @@ describe.concurrent('through the functions and the stand-in partners', { timeout
     const { fareFinal } = await advanceRide(rider.uid);
     await rider.rideComesTo(rideId, { status: 'completed', fareFinal, trip });
     await rider.call('rateRide', { rideId, rating: 5 });
-    expect(await bookingsOf(rider.uid)).toMatchObject([{ rating: 5, requests: 1 }]);
+    expect(await bookingsOf(rider.uid)).toMatchObject([{ rating: 5, requests: 1, note: 'Gate 3' }]);
   });
 
   it('follows a booking whose reply was lost, and cancels it for its fee', async () => {

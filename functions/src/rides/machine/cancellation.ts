@@ -21,7 +21,7 @@ import {
 export const RIDE_CALL_TIMEOUT_MS = 15 * SECOND_MS;
 const CANCEL_LEASE_MS = RIDE_CALL_TIMEOUT_MS + 5 * SECOND_MS;
 /** How long after it was sent an unanswered booking call may still take effect. */
-export const LATE_BOOKING_WINDOW_MS = 3 * MINUTE_MS;
+const LATE_BOOKING_WINDOW_MS = 3 * MINUTE_MS;
 
 type CancellationTerms = Pick<Cancellation, 'cause' | 'maxFee' | 'isRetried' | 'quotedFee'>;
 

@@ -126,6 +126,18 @@ const getUpdateRecency = (
   return getRecency({ heardAt: askedAt, reportedAt: update.reportedAt }, booking);
 };
 
+/** Returns false if the update may have been overtaken by the one that ended the ride. */
+const postdatesEnding = (
+  { ride, booking }: RideState,
+  { askedAt, isBookingReply }: ReceivedUpdate,
+  recency: Recency,
+): boolean => {
+  if (booking.stage !== 'confirmed') return true;
+  return (
+    recency !== 'older' && !isBookingReply && askedAt >= Date.parse(ride.endedAt ?? ride.updatedAt)
+  );
+};
+
 /** Applies what a partner says of a ride. Any usable update confirms the booking. */
 export const applyPartnerUpdate = (
   state: RideState,
@@ -133,23 +145,15 @@ export const applyPartnerUpdate = (
   now: number,
 ): RideState => {
   const { ride, booking } = state;
-  const { update, askedAt, isBookingReply } = received;
+  const { update, isBookingReply } = received;
   if (!isUsableUpdate(state, update)) return state;
 
   const isFirstUpdate = booking.stage !== 'confirmed';
   const recency = getUpdateRecency(state, received);
-  let nextState = confirmBooking(state, now);
-  if (isUnfinished(ride)) {
-    nextState = applyToUnfinishedRide(nextState, received, recency, now);
-  } else {
-    const isAfterEnd = recency !== 'older' && askedAt >= Date.parse(ride.endedAt ?? ride.updatedAt);
-    nextState = applyToEndedRide(
-      nextState,
-      update,
-      isFirstUpdate || (isAfterEnd && !isBookingReply),
-      now,
-    );
-  }
+  const confirmedState = confirmBooking(state, now);
+  let nextState = isUnfinished(ride)
+    ? applyToUnfinishedRide(confirmedState, received, recency, now)
+    : applyToEndedRide(confirmedState, update, postdatesEnding(state, received, recency), now);
   nextState = updateRide(applyDetails(nextState, update, recency), { silentSince: undefined });
   nextState = updateBooking(nextState, {
     heardAt: now,
