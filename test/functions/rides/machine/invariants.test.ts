@@ -20,7 +20,9 @@ import { PARTNER_MOVES } from './modelPartner';
 import { FAULTS, Simulation, type Observer } from './simulation';
 import { NOW } from './states';
 
-const RUN_COUNT = Number(process.env.KITNA_RIDE_RUNS || 100);
+const RUN_COUNT = Number(process.env.KITNA_RIDE_RUNS || 150);
+
+const ADVANCE_STEP = { delayMs: 10 * SECOND_MS, action: { move: 'advance' } };
 
 const arbitraryAction = fc.oneof(
   {
@@ -37,6 +39,8 @@ const arbitraryAction = fc.oneof(
 
 const arbitraryScenario = fc.record({
   isScheduled: fc.constantFrom(false, false, false, true),
+  /** Takes the ride some way first, since random steps alone rarely reach the trip. */
+  initialAdvanceCount: fc.constantFrom(0, 0, 1, 3, 3),
   initialFee: fc.constantFrom(0, 50, undefined),
   faults: fc.array(fc.oneof(fc.constant('none'), fc.constantFrom(...FAULTS)), {
     maxLength: 60,
@@ -76,19 +80,25 @@ interface Check extends Partial<Observer> {
 /** Asserts the check that `createCheck` returns over the seeded scenarios. */
 const assertInvariant = (createCheck: (simulation: Simulation) => Check): void =>
   fc.assert(
-    fc.property(arbitraryScenario, ({ isScheduled, initialFee, faults, steps }) => {
-      const scheduledAt = isScheduled ? toIso(NOW + 2 * DAY_MS) : undefined;
-      const simulation = new Simulation({ ...COMMUTE, scheduledAt }, faults);
-      const check = createCheck(simulation);
-      simulation.partner.fee = initialFee;
-      simulation.observer = { onTransition: () => {}, onPartnerCall: () => {}, ...check };
-      for (const { delayMs, action } of steps) {
-        simulation.advance(delayMs);
-        applyAction(simulation, action);
-      }
-      simulation.advance(4 * MINUTE_MS);
-      check.onFinish?.();
-    }),
+    fc.property(
+      arbitraryScenario,
+      ({ isScheduled, initialAdvanceCount, initialFee, faults, steps }) => {
+        const scheduledAt = isScheduled ? toIso(NOW + 2 * DAY_MS) : undefined;
+        const simulation = new Simulation({ ...COMMUTE, scheduledAt }, faults);
+        const check = createCheck(simulation);
+        simulation.partner.fee = initialFee;
+        simulation.observer = { onTransition: () => {}, onPartnerCall: () => {}, ...check };
+        for (const { delayMs, action } of [
+          ...Array(initialAdvanceCount).fill(ADVANCE_STEP),
+          ...steps,
+        ]) {
+          simulation.advance(delayMs);
+          applyAction(simulation, action);
+        }
+        simulation.advance(4 * MINUTE_MS);
+        check.onFinish?.();
+      },
+    ),
     { numRuns: RUN_COUNT },
   );
 
