@@ -1,5 +1,10 @@
 import type { ExpoConfig } from 'expo/config';
-import { withAndroidManifest, withInfoPlist, withXcodeProject } from 'expo/config-plugins';
+import {
+  withAndroidManifest,
+  withEntitlementsPlist,
+  withInfoPlist,
+  withXcodeProject,
+} from 'expo/config-plugins';
 
 const GREEN = '#0B7A4B';
 
@@ -33,6 +38,13 @@ const withIosSourceMap = (config: ExpoConfig): ExpoConfig =>
     return mod;
   });
 
+/** The expo-notifications plugin adds the push entitlement, which local notifications do not need. */
+const withoutPushEntitlement = (config: ExpoConfig): ExpoConfig =>
+  withEntitlementsPlist(config, mod => {
+    delete mod.modResults['aps-environment'];
+    return mod;
+  });
+
 const plugins = (assets: string): ExpoConfig['plugins'] => [
   // An app built with the iOS 27 SDK terminates at launch without the UIScene life cycle.
   ['expo-build-properties', { ios: { enableSceneSupport: true } }],
@@ -46,6 +58,7 @@ const plugins = (assets: string): ExpoConfig['plugins'] => [
       motionUsagePermission: false,
     },
   ],
+  ['expo-notifications', { icon: `${assets}/notification-icon.png`, color: GREEN }],
   [
     'expo-splash-screen',
     { image: `${assets}/splash.png`, imageWidth: 180, backgroundColor: GREEN },
@@ -81,16 +94,22 @@ export const createExpoConfig = ({ name, appId, schemes, assets, needs }: Build)
         monochromeImage: `${assets}/monochrome-icon.png`,
         backgroundColor: GREEN,
       },
+      // Makes reminders punctual where Android grants it. They are inexact without it.
+      permissions: ['android.permission.SCHEDULE_EXACT_ALARM'],
       blockedPermissions: [
         'android.permission.READ_EXTERNAL_STORAGE',
         'android.permission.WRITE_EXTERNAL_STORAGE',
         'android.permission.SYSTEM_ALERT_WINDOW',
+        'com.google.android.c2dm.permission.RECEIVE',
       ],
     },
     plugins: plugins(assets),
   };
   return withAndroidManifest(
-    withInfoPlist(withIosSourceMap(config), requiring([...needs, 'GOOGLE_MAPS_IOS_API_KEY'])),
+    withInfoPlist(
+      withIosSourceMap(withoutPushEntitlement(config)),
+      requiring([...needs, 'GOOGLE_MAPS_IOS_API_KEY']),
+    ),
     requiring([...needs, 'GOOGLE_MAPS_ANDROID_API_KEY']),
   );
 };

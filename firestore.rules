@@ -1,7 +1,7 @@
 rules_version = '2';
 
 // Whatever is not allowed here is the server's alone: share links, tokens, link and adapter state.
-// The shapes mirror the schemas in core/src/account.ts and core/src/place.ts.
+// The shapes mirror the schemas in core/src/account.ts, place.ts and commute.ts.
 service cloud.firestore {
   match /databases/{database}/documents {
     function isSignedIn() {
@@ -96,6 +96,61 @@ service cloud.firestore {
 
         allow read: if isOwner();
         allow create, update: if isOwnerWithAccount() && isContact(request.resource.data);
+        allow delete: if isOwnerWithAccount();
+      }
+
+      match /commutes/{commuteId} {
+        // Looks at the state after the write, which can also change the place's id.
+        function isSavedPlace(placeId) {
+          return placeId is string
+            && placeId.matches('[A-Za-z0-9_-]{1,128}')
+            && existsAfter(/databases/$(database)/documents/users/$(uid)/places/$(placeId));
+        }
+
+        function isWeekdays(days) {
+          return days is list
+            && days.size() > 0
+            && days.size() == days.toSet().size()
+            && days.hasOnly([1, 2, 3, 4, 5, 6, 7]);
+        }
+
+        function isMinuteOfDay(minute) {
+          return minute is int && minute >= 0 && minute < 1440 && minute % 5 == 0;
+        }
+
+        function isIsoTime(time) {
+          return time is string
+            && time.matches('[0-9]{4}(-[0-9]{2}){2}T[0-9]{2}(:[0-9]{2}){2}[.][0-9]{3}Z');
+        }
+
+        function isSkip(skip) {
+          return skip is map
+            && skip.keys().hasOnly(['from', 'until'])
+            && isIsoTime(skip['from'])
+            && isIsoTime(skip.until);
+        }
+
+        // Ten ids, so ten commutes.
+        function isCommute(commute) {
+          return commuteId.matches('[1-9]|10')
+            && commute.keys().hasOnly([
+              'fromPlaceId', 'toPlaceId', 'days', 'leaveMinute', 'returnMinute',
+              'reminderLeadMin', 'skip', 'createdAt'
+            ])
+            && commute.fromPlaceId != commute.toPlaceId
+            && isWeekdays(commute.days)
+            && isMinuteOfDay(commute.leaveMinute)
+            && (commute.returnMinute == null || isMinuteOfDay(commute.returnMinute))
+            && commute.returnMinute != commute.leaveMinute
+            && commute.reminderLeadMin in [null, 5, 10, 20]
+            && (commute.skip == null || isSkip(commute.skip))
+            && isIsoTime(commute.createdAt)
+            && isSavedPlace(commute.fromPlaceId)
+            && isSavedPlace(commute.toPlaceId);
+        }
+
+        allow read: if isOwner();
+        allow create, update: if isOwnerWithAccount() && isCommute(request.resource.data);
         allow delete: if isOwnerWithAccount();
       }
 

@@ -41,6 +41,7 @@ const renderLogos = (): void => {
   // Android may crop these to the middle 61%.
   render('adaptive-icon', inSquare(140, pin + rupee), 1024);
   render('monochrome-icon', inSquare(140, stencil), 1024);
+  render('notification-icon', inSquare(72, stencil), 96);
   render('splash', inSquare(112, pin + rupee), 1024);
 };
 

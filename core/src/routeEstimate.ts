@@ -1,14 +1,7 @@
+import { getMedian } from './median';
 import type { OfferFacts } from './offerFacts';
 
 export type RouteEstimate = Pick<OfferFacts, 'distanceKm' | 'durationMin'>;
-
-const getMedian = (values: (number | undefined)[]): number | undefined => {
-  const sortedValues = values.filter(value => value !== undefined).sort((a, b) => a - b);
-  const lowerMiddle = sortedValues[Math.ceil(sortedValues.length / 2) - 1];
-  const upperMiddle = sortedValues[Math.floor(sortedValues.length / 2)];
-  if (lowerMiddle === undefined || upperMiddle === undefined) return undefined;
-  return (lowerMiddle + upperMiddle) / 2;
-};
 
 /** The medians of the distances and durations that `offers` state. */
 export const estimateRoute = (offers: readonly RouteEstimate[]): RouteEstimate => ({

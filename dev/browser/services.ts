@@ -6,6 +6,7 @@ import { PreviewMap } from './map/PreviewMap';
 import { ConsentFrame } from './phone/ConsentFrame';
 import { dial } from './phone/dialler';
 import { location } from './phone/location';
+import { notifications } from './phone/notifications';
 import { record } from './phone/outbox';
 import { extraRider } from './query';
 
@@ -15,6 +16,7 @@ export const browserServices: Services = {
   ConsentPage: ConsentFrame,
   providerCredential: testRiderCredential(extraRider()),
   location,
+  notifications,
   dial,
   sms: {
     isAvailable: async () => true,

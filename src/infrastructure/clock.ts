@@ -1,7 +1,7 @@
 import type { IsoTime } from '@kitna/core';
 import AsyncStorage from '@react-native-async-storage/async-storage';
 import { useEffect, useState } from 'react';
-import { createStore } from 'zustand';
+import { createStore, useStore } from 'zustand';
 import { createJSONStorage, persist } from 'zustand/middleware';
 
 /** Kept on the phone, so that a start with no network knows it too. */
@@ -17,6 +17,9 @@ let isSynced = false;
 
 /** The server's time, which deadlines are set in. A phone's own clock may be minutes off. */
 export const getServerTime = (): number => Date.now() + clockStore.getState().offsetMs;
+
+/** Returns the server's time minus the phone's. */
+export const useClockOffsetMs = (): number => useStore(clockStore, state => state.offsetMs);
 
 /** Since the app started. */
 export const isClockSynced = (): boolean => isSynced;

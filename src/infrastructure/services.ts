@@ -4,6 +4,7 @@ import type { Firestore } from 'firebase/firestore';
 import type { Functions } from 'firebase/functions';
 import type { ComponentType } from 'react';
 import type { MapViewProps } from './mapView';
+import type { Unsubscribe } from './subscriptions';
 
 export type SignInProvider = 'google' | 'facebook';
 
@@ -23,6 +24,29 @@ export interface LocationService {
   /** May reject, or never settle. */
   position: () => Promise<Fix>;
   openSettings: () => Promise<void>;
+}
+
+/** After `blocked`, only the phone's settings can grant it. */
+export type NotificationPermission = 'granted' | 'requestable' | 'blocked';
+
+export interface LocalNotification {
+  id: string;
+  /** Epoch milliseconds by the phone's own clock, which may differ from the server's. */
+  deviceTime: number;
+  title: string;
+  body: string;
+  data: Record<string, unknown>;
+}
+
+export interface NotificationService {
+  getPermission: () => Promise<NotificationPermission>;
+  requestPermission: () => Promise<NotificationPermission>;
+  openSettings: () => Promise<void>;
+  /** Cancels every other notification. One whose time has passed is kept, but never added. */
+  setPending: (notifications: LocalNotification[]) => Promise<void>;
+  dismissDelivered: () => Promise<void>;
+  /** Passes the `data` of each tapped notification, including the one that launched the app. */
+  subscribeToTaps: (onTap: (data: unknown) => void) => Unsubscribe;
 }
 
 /** The page fills its parent. */
@@ -51,6 +75,7 @@ export interface Services extends FirebaseHandles {
   /** Null when the rider backs out. */
   providerCredential: (provider: SignInProvider) => Promise<AuthCredential | null>;
   location: LocationService;
+  notifications: NotificationService;
   dial: (number: string) => Promise<void>;
   sms: {
     isAvailable: () => Promise<boolean>;

@@ -53,6 +53,11 @@ describe('iOS', () => {
     ]);
   });
 
+  test('there is no push entitlement or background mode', () => {
+    expect(modResults.ios.entitlements).toEqual({});
+    expect(modResults.ios.infoPlist.UIBackgroundModes).toBeUndefined();
+  });
+
   test('Info.plist adopts the UIScene life cycle', () => {
     const { UISceneConfigurations } = modResults.ios.infoPlist.UIApplicationSceneManifest;
 
@@ -94,6 +99,7 @@ describe('Android', () => {
       'ACCESS_COARSE_LOCATION',
       'ACCESS_FINE_LOCATION',
       'INTERNET',
+      'SCHEDULE_EXACT_ALARM',
       'VIBRATE',
     ]);
     expect(schemes).toEqual(['com.example.kitna', 'fb4242']);

@@ -1,56 +1,63 @@
-import { likeliestTrip, stopsProblem } from '@kitna/core';
-import fc from 'fast-check';
-import { expect, test } from 'vitest';
+import { applyPlaceIdChanges, createRideSample, getCommuteStats } from '@kitna/core';
+import { describe, expect, test } from 'vitest';
+import {
+  COMMUTE_DOCUMENT,
+  GYM,
+  HOME,
+  WORK,
+  createCommute,
+  createCompletedRide,
+  createTrip,
+  parseIst,
+} from './commuteSamples';
 
-const north = metres => ({ lat: 12.9 + metres / 111_195, lng: 77.6 });
-const saved = (kind, metres) => ({ ...north(metres), id: kind, kind, label: kind, address: kind });
-const standing = metres => ({ ...north(metres), name: 'here', address: 'here' });
-
-const lastTrip = { rideType: 'cab', pickup: standing(0), drop: standing(30_000) };
-const places = [saved('home', 0), saved('work', 8000), saved('custom', 4000)];
-
-const likeliest = situation => likeliestTrip({ places, lastTrip, rideType: 'auto', ...situation });
-
-test.each([
-  [20, 'home', 'work'],
-  [1000, 'here', 'work'],
-  [7990, 'work', 'home'],
-  [8900, 'here', 'home'],
-])('%i m along the way, the trip is from %s to %s', (metres, from, to) => {
-  expect(likeliest({ pickup: standing(metres) })).toMatchObject({
-    reason: 'commute',
-    trip: { rideType: 'auto', pickup: { ...north(metres), name: from }, drop: { name: to } },
+describe('applyPlaceIdChanges', () => {
+  test.each([
+    ['follows a new id', ['work', '3'], { ...COMMUTE_DOCUMENT, toPlaceId: '3' }],
+    ['ignores another place', ['3', undefined], COMMUTE_DOCUMENT],
+    ['drops a commute whose place is deleted', ['home', undefined], undefined],
+    ['drops a commute whose two places become one', ['work', 'home'], undefined],
+  ])('%s', (_, change, expected) => {
+    expect(applyPlaceIdChanges(COMMUTE_DOCUMENT, new Map([change]))).toEqual(expected);
   });
 });
 
-test.each([
-  ['just beyond Home', { pickup: standing(1001) }],
-  ['at another saved place', { pickup: standing(4000) }],
-  ['with no pickup', {}],
-  ['at Home with no Work', { pickup: standing(0), places: [places[0], places[2]] }],
-  ['working next door', { pickup: standing(0), places: [places[0], saved('work', 150)] }],
-])('%s, it is the last trip, if there is one', (_, situation) => {
-  expect(likeliest(situation)).toEqual({ reason: 'last_trip', trip: lastTrip });
-  expect(likeliest({ ...situation, lastTrip: undefined })).toBeUndefined();
-});
+describe('getCommuteStats', () => {
+  const twoRides = [
+    createCompletedRide(parseIst('Mon 08:30'), 276, 48),
+    createCompletedRide(parseIst('Tue 08:30'), 290, 52),
+  ];
+  const createThirdRide = fields => createCompletedRide(parseIst('Wed 08:30'), 900, 140, fields);
+  const computeStats = (...extraRides) => {
+    const samples = [...twoRides, ...extraRides].flatMap(ride => createRideSample(ride) ?? []);
+    return getCommuteStats(createCommute(), samples, parseIst('Fri 12:00'));
+  };
 
-test('near both, it leads away from the nearer', () => {
-  const close = [saved('home', 0), saved('work', 900)];
-  expect(likeliest({ places: close, pickup: standing(600) }).trip.drop.name).toBe('home');
-});
+  test('two rides give no usual fare or time', () => {
+    expect(computeStats()).toEqual({ monthRupees: 566 });
+  });
 
-test('an approximate pickup beside Home still has its pin checked', () => {
-  expect(likeliest({ pickup: { ...standing(20), approx: true } }).trip.pickup.approx).toBe(true);
-});
+  test('the third ride gives the medians', () => {
+    expect(computeStats(createThirdRide())).toMatchObject({ usualFare: 290, usualDurationMin: 52 });
+  });
 
-test('a commute of any length is offered as a trip that passes the distance rules', () => {
-  fc.assert(
-    fc.property(fc.integer({ min: 1300, max: 200_000 }), fc.nat(1000), (toWork, walked) => {
-      const { reason, trip } = likeliest({
-        places: [saved('home', 0), saved('work', toWork)],
-        pickup: standing(walked),
-      });
-      expect([reason, stopsProblem(trip)]).toEqual(['commute', undefined]);
-    }),
-  );
+  test('a ride back counts', () => {
+    expect(computeStats(createThirdRide({ trip: createTrip(WORK, HOME) })).usualFare).toBe(290);
+  });
+
+  test.each([
+    ['a ride to another place', { trip: createTrip(HOME, GYM) }],
+    ['a cancelled ride', { status: 'cancelled' }],
+    ['a rental', { trip: createTrip(HOME, WORK, { rentalPackage: { hours: 4, km: 40 } }) }],
+    ['a ride without a final fare', { fareFinal: undefined }],
+  ])('%s does not count towards the fare', (_, fields) => {
+    expect(computeStats(createThirdRide(fields)).usualFare).toBeUndefined();
+  });
+
+  test.each([
+    ['2026-12-31T18:29:59.000Z', 566],
+    ['2026-12-31T18:30:00.000Z', 1466],
+  ])('with a ride that ended at %s, January’s total is %i', (endedAt, expected) => {
+    expect(computeStats(createThirdRide({ endedAt })).monthRupees).toBe(expected);
+  });
 });

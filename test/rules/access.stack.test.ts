@@ -10,6 +10,7 @@ import {
 } from 'firebase/firestore';
 import { dirname } from 'node:path/posix';
 import { expect, it, onTestFinished } from 'vitest';
+import { COMMUTE_DOCUMENT, storeCommutePlaces } from '../support/commutes';
 import { aCity, aPartner } from '../functions/support/samples';
 import { db } from '../support/admin';
 import { CONTACT, PLACE, isAllowed, newActors } from './actors';
@@ -40,6 +41,7 @@ it.each<[string, string[], string[], object]>([
   ['{user}', ['get', 'update'], NOTHING, { name: 'Asha' }],
   ['{user}/places/1', EVERYTHING, NOTHING, PLACE],
   ['{user}/contacts/1', EVERYTHING, NOTHING, CONTACT],
+  ['{user}/commutes/1', EVERYTHING, NOTHING, COMMUTE_DOCUMENT],
   ['{user}/rides/ride1', READ, NOTHING, { status: 'completed' }],
   ['{user}/ridePositions/ride1', READ, NOTHING, { lat: 12, lng: 77 }],
   ['{user}/partnerLinks/koel', READ, NOTHING, { status: 'linked' }],
@@ -61,6 +63,7 @@ it.each<[string, string[], string[], object]>([
   '%s: the owner may %j, a stranger %j, a guest nothing',
   async (pattern, ofOwner, ofStranger, data) => {
     const { userPath, owner, stranger, guest } = await newActors();
+    await storeCommutePlaces(userPath);
     const path = pattern.replace('{user}', userPath);
     onTestFinished(async () => void (await db.doc(path).delete()));
     expect(await rightsOf(owner, path, data)).toEqual(ofOwner);
@@ -74,6 +77,7 @@ it('lets nobody query across riders', async () => {
   for (const name of [
     'places',
     'contacts',
+    'commutes',
     'rides',
     'ridePositions',
     'partnerLinks',
@@ -88,4 +92,6 @@ it('allows no write once the User record is gone', async () => {
   await db.doc(userPath).delete();
   expect(await rightsOf(owner, `${userPath}/places/1`, PLACE)).toEqual(READ);
   expect(await rightsOf(owner, `${userPath}/contacts/1`, CONTACT)).toEqual(READ);
+  await storeCommutePlaces(userPath);
+  expect(await rightsOf(owner, `${userPath}/commutes/1`, COMMUTE_DOCUMENT)).toEqual(READ);
 });

@@ -6,6 +6,7 @@ import { ComplaintControls } from './ComplaintControls';
 import { OutboxLog } from './OutboxLog';
 import './panel.css';
 import { PartnerControls } from './PartnerControls';
+import { ReminderList } from './ReminderList';
 
 export function Panel(): ReactNode {
   const [uid, setUid] = useState<string>();
@@ -27,6 +28,7 @@ export function Panel(): ReactNode {
           <ComplaintControls uid={uid} />
         </>
       )}
+      <ReminderList />
       <OutboxLog />
     </aside>
   );

@@ -5,6 +5,7 @@ import type { FirebaseHandles, Services } from '../services';
 import { ConsentWebView } from './ConsentWebView';
 import { location } from './location';
 import { GoogleMap } from './map/GoogleMap';
+import { notifications } from './notifications';
 import { shareFile } from './shareFile';
 
 /** Keeps the commas that pause before a masked number’s PIN, and no service code. */
@@ -14,6 +15,7 @@ export const deviceServices: Omit<Services, keyof FirebaseHandles | 'providerCre
   MapView: GoogleMap,
   ConsentPage: ConsentWebView,
   location,
+  notifications,
   // No canOpenURL first: it can say no on phones that dial perfectly well.
   dial: async number => {
     await openURL(`tel:${number.replace(NOT_PART_OF_A_NUMBER, '')}`);

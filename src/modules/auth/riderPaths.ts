@@ -8,7 +8,7 @@ import { getServices } from '../../infrastructure/services';
 import { useSessionStore } from './useSessionStore';
 
 type RiderCollectionName =
-  'places' | 'contacts' | 'rides' | 'ridePositions' | 'partnerLinks' | 'complaints' | 'complaints';
+  'places' | 'contacts' | 'rides' | 'ridePositions' | 'partnerLinks' | 'complaints' | 'commutes';
 
 export const getRiderDocument = (): DocumentReference => {
   const { riderId } = useSessionStore.getState();

@@ -2,8 +2,10 @@ export * from './hooks';
 export {
   canAddCustomPlace,
   getUnsavedKinds,
+  isSamePlace,
   PLACE_KIND_NAMES,
   PLACE_LIMIT_MESSAGE,
+  type PlaceFields,
   type PlaceKind,
 } from './placeRules';
 export { describePoint } from './placesApi';

@@ -21,6 +21,7 @@ import {
   mergePlaceEdit,
   type PlaceFields,
 } from './placeRules';
+import { planCommuteChanges } from './planCommuteChanges';
 
 const SEARCH_TIMEOUT_MS = 12 * SECOND_MS;
 const LOOKUP_TIMEOUT_MS = 10 * SECOND_MS;
@@ -94,27 +95,37 @@ export const savePlace = (edit: PlaceEdit): Promise<SavedPlace> => {
         source?.stored?.kind === fields.kind && isSamePlace(source.stored, fields);
       const { id, stored } = isAlreadySaved ? source : await findTargetDocument(readPlace, edit);
       const change = { reference: doc(places, id), before: stored, after: fields };
-      return { changes: [change], result: { ...fields, id } };
+      // Version 1.1.0 deletes a place without its commutes, which must not adopt this one.
+      const commuteChanges = stored
+        ? []
+        : await planCommuteChanges(readDocument, new Map([[id, undefined]]));
+      return { changes: [change, ...commuteChanges], result: { ...fields, id } };
     }
 
     const after = mergePlaceEdit(source.stored, original, fields);
     const target =
       fields.kind === original.kind ? source : await findTargetDocument(readPlace, edit);
     const save = { reference: doc(places, target.id), before: target.stored, after };
+    const result = { ...after, id: target.id };
+    if (target === source) return { changes: [save], result };
+
     const deletion = { reference: doc(places, source.id), before: source.stored, after: undefined };
-    return {
-      changes: target === source ? [save] : [save, deletion],
-      result: { ...after, id: target.id },
-    };
+    const idChanges = new Map<string, string | undefined>([[source.id, target.id]]);
+    if (!target.stored) idChanges.set(target.id, undefined);
+    const commuteChanges = await planCommuteChanges(readDocument, idChanges);
+    return { changes: [save, deletion, ...commuteChanges], result };
   });
 };
 
+/** Also deletes the commutes that use `place`. */
 export const deletePlace = (place: SavedPlace): Promise<void> => {
   const reference = doc(getRiderCollection('places'), place.id);
   return commitChanges(async readDocument => {
     const before = await readDocument<PlaceFields>(reference);
     if (before && !isSamePlace(before, place))
       throw new ValidationError('It has changed on another phone. Go back and open it again.');
-    return { changes: [{ reference, before, after: undefined }], result: undefined };
+    const deletion = { reference, before, after: undefined };
+    const commuteChanges = await planCommuteChanges(readDocument, new Map([[place.id, undefined]]));
+    return { changes: [deletion, ...commuteChanges], result: undefined };
   });
 };

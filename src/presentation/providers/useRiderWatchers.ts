@@ -3,6 +3,7 @@ import { watchReconnection } from '../../infrastructure/reconnect';
 import { combineUnsubscribes, type Unsubscribe } from '../../infrastructure/subscriptions';
 import { useRiderId } from '../../modules/auth';
 import { watchCatalog } from '../../modules/catalog';
+import { watchCommutes } from '../../modules/commutes';
 import { watchComplaints } from '../../modules/complaints';
 import { watchPartnerLinks } from '../../modules/partners';
 import { watchSavedPlaces } from '../../modules/places';
@@ -18,6 +19,7 @@ const WATCHERS: (() => Unsubscribe)[] = [
   watchCatalog,
   watchSavedPlaces,
   watchRides,
+  watchCommutes,
   watchQuotes,
   watchRidePositions,
   watchPartnerLinks,

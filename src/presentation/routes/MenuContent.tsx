@@ -11,6 +11,7 @@ import { space, useTheme } from '../../shared/theme';
 
 const ENTRIES: { name: keyof MenuParams; label: string; icon: string }[] = [
   { name: 'Home', label: 'Book a ride', icon: 'map' },
+  { name: 'Commutes', label: 'Commutes', icon: 'route' },
   { name: 'History', label: 'Your rides', icon: 'clock-rotate-left' },
   { name: 'SavedPlaces', label: 'Saved places', icon: 'bookmark' },
   { name: 'Contacts', label: 'Trusted contacts', icon: 'user-shield' },

@@ -7,6 +7,7 @@ import { restoreEmergency } from '../../modules/safety';
 import { PopupHost, ToastHost } from '../../shared/components/ui';
 import { WriteFailureNotice } from '../../shared/components/writes/WriteFailureNotice';
 import { useTheme, useThemeChoice } from '../../shared/theme';
+import { ReminderScheduler } from '../providers/ReminderScheduler';
 import { useRiderWatchers } from '../providers/useRiderWatchers';
 import { CancellationNotices } from './CancellationNotices';
 import { navigationRef } from './navigationRef';
@@ -50,6 +51,7 @@ export const Navigation = (): ReactElement => {
         <CancellationNotices />
       </PopupHost>
       <ToastHost />
+      <ReminderScheduler />
     </NavigationContainer>
   );
 };

@@ -7,6 +7,7 @@ import { markRideSeen } from '../../modules/rides';
 import { endEmergency } from '../../modules/safety';
 import { BackButton } from '../../shared/navigation/HeaderButtons';
 import type { RootParams } from '../../shared/navigation/params';
+import { CommuteScreen } from '../screens/commutes/CommuteScreen';
 import { CompareScreen } from '../screens/compare/CompareScreen';
 import { ConfirmScreen } from '../screens/confirm/ConfirmScreen';
 import { ContactScreen } from '../screens/contacts/ContactScreen';
@@ -56,6 +57,7 @@ export const RootStack = (): ReactElement => {
           <Stack.Screen name="Menu" component={MenuDrawer} />
           <Stack.Screen name="Search" component={SearchScreen} />
           <Stack.Screen name="SavedPlace" component={SavedPlaceScreen} />
+          <Stack.Screen name="Commute" component={CommuteScreen} />
           <Stack.Screen name="Compare" component={CompareScreen} />
           <Stack.Screen name="RentalPackage" component={RentalPackageScreen} />
           <Stack.Screen name="Schedule" component={ScheduleScreen} />

@@ -1,4 +1,5 @@
 import type {
+  Commute,
   ComplaintCategory,
   PricedQuote,
   Ride,
@@ -15,6 +16,7 @@ type PartialTrip = Partial<Trip> & Pick<Trip, 'rideType'>;
 
 export type MenuParams = {
   Home: undefined;
+  Commutes: undefined;
   History: undefined;
   SavedPlaces: undefined;
   Contacts: undefined;
@@ -28,8 +30,10 @@ export type RootParams = {
   Menu: NavigatorScreenParams<MenuParams> | undefined;
   /** `end` is the stop to begin with. A trip without a pickup starts from Home's. */
   Search: { end: StopEnd; trip: PartialTrip };
-  /** Edits `place`, or adds one of `kind`. */
-  SavedPlace: { place?: SavedPlace; kind?: SavedPlace['kind'] };
+  /** Edits `place`, or adds one of `kind`. `isForCommute` is set by a commute's form. */
+  SavedPlace: { place?: SavedPlace; kind?: SavedPlace['kind']; isForCommute?: boolean };
+  /** Edits `commute`, or adds one. */
+  Commute: { commute?: Commute };
   /** The trip is the one given to `compareFares`. */
   Compare: undefined;
   /** Both go on to Compare, with `options`. */

@@ -4,6 +4,7 @@ import { expect, it, vi } from 'vitest';
 import { deleteAccount } from '../../../functions/src/account/deleteAccount';
 import { CONTACT, isAllowed } from '../../rules/actors';
 import { auth, db } from '../../support/admin';
+import { COMMUTE_DOCUMENT } from '../../support/commutes';
 import {
   answerConsent,
   bookingsOf,
@@ -74,6 +75,14 @@ it(
     expect((await fetch(other.shareUrl)).status).toBe(200);
   },
 );
+
+it('deletes the commutes', async () => {
+  const rider = await signUpRider();
+  const commute = db.doc(`users/${rider.uid}/commutes/1`);
+  await commute.set(COMMUTE_DOCUMENT);
+  await rider.call('deleteAccount');
+  expect((await commute.get()).exists).toBe(false);
+});
 
 it('deletes the lock document that a booking has created', async () => {
   const rider = await signUpRider();

@@ -18,6 +18,7 @@ import { Button, IconButton, MapSheetLayout, Notice } from '../../../shared/comp
 import { MenuButton } from '../../../shared/navigation/HeaderButtons';
 import type { RootNavigation } from '../../../shared/navigation/params';
 import { useIsScreenVisible } from '../../../shared/navigation/useIsScreenVisible';
+import { DueCommuteCard } from './DueCommuteCard';
 import { homeMarkers } from './homeMarkers';
 import { LocationBanner } from './LocationBanner';
 import { Planner } from './Planner';
@@ -65,6 +66,7 @@ export const HomeScreen = (): ReactElement => {
       >
         <ActiveRideBanner />
         <OfflineBanner consequence="Fares and booking are off." />
+        <DueCommuteCard />
         <LocationBanner />
         {pickup && isUnserved ? (
           <Notice

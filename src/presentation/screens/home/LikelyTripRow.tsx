@@ -1,5 +1,6 @@
 import { RIDE_TYPE_NAMES, stopTitle, type LikelyTrip, type Trip } from '@kitna/core';
 import type { ReactElement } from 'react';
+import { useDueDeparture } from '../../../modules/commutes';
 import { useLikelyTrip } from '../../../modules/trip';
 import { Icon, ListRow } from '../../../shared/components/ui';
 import { useOpenCompare } from '../../../shared/navigation/useOpenCompare';
@@ -12,7 +13,10 @@ const LOOKS: Record<LikelyTrip['reason'], { icon: string; offer: string }> = {
 export const LikelyTripRow = ({ scheduledAt }: Pick<Trip, 'scheduledAt'>): ReactElement | null => {
   const likely = useLikelyTrip();
   const openCompare = useOpenCompare();
+  const dueDropName = useDueDeparture()?.leg.to.label;
   if (!likely) return null;
+  // The due commute's card already offers this trip.
+  if (!scheduledAt && dueDropName && dueDropName === likely.trip.drop?.name) return null;
 
   const { pickup, drop, rideType } = likely.trip;
   const { icon, offer } = LOOKS[likely.reason];

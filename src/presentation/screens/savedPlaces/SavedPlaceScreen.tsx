@@ -1,6 +1,7 @@
 import { stopSchema } from '@kitna/core';
 import { useState, type ReactElement } from 'react';
 import { useWatch } from 'react-hook-form';
+import { useShouldOfferCommute } from '../../../modules/commutes';
 import { usePlaceForm } from '../../../modules/places';
 import { OfflineBanner } from '../../../shared/components/connection/OfflineBanner';
 import {
@@ -13,6 +14,7 @@ import {
 import { DiscardGuard } from '../../../shared/navigation/DiscardGuard';
 import { BackButton } from '../../../shared/navigation/HeaderButtons';
 import type { RootScreenProps } from '../../../shared/navigation/params';
+import { CommuteOffer } from './CommuteOffer';
 import { DeletePlaceButton } from './DeletePlaceButton';
 import { LocationChooser } from './LocationChooser';
 import { LocationField } from './LocationField';
@@ -30,6 +32,7 @@ export const SavedPlaceScreen = ({
   const [choosing, setChoosing] = useState(startsWithSearch);
   const [deleted, setDeleted] = useState(false);
   const location = stopSchema.safeParse(values).data;
+  const offersCommute = useShouldOfferCommute() && isSubmitSuccessful && !route.params.isForCommute;
 
   const page = choosing ? (
     <LocationChooser
@@ -80,7 +83,14 @@ export const SavedPlaceScreen = ({
   return (
     <>
       {page}
-      <DiscardGuard isDirty={isDirty && !isSubmitting} isFinished={isSubmitSuccessful || deleted} />
+      {offersCommute ? (
+        <CommuteOffer />
+      ) : (
+        <DiscardGuard
+          isDirty={isDirty && !isSubmitting}
+          isFinished={isSubmitSuccessful || deleted}
+        />
+      )}
     </>
   );
 };

@@ -11,7 +11,7 @@ export const DeleteAccountButton = (): ReactElement => {
   const { openDialog, dialog } = useConfirmDialog({
     title: 'Delete your account?',
     message:
-      'Your profile, rides, complaints, saved places, trusted contacts, partner links and shared trips will be removed. This can’t be undone.',
+      'Your profile, rides, complaints, saved places, commutes, trusted contacts, partner links and shared trips will be removed. This can’t be undone.',
     warning: formatDeletionWarning(useOpenComplaints()),
     confirmLabel: 'Delete everything',
     cancelLabel: 'Keep my account',

@@ -24,6 +24,12 @@ const USES = [
       'Partners get your pickup and drop so that they can quote, but not your name or number. A partner whose account you have linked can tell that it is you.',
   },
   {
+    icon: 'route',
+    title: 'Your commutes',
+    words:
+      'When one is due and Kitna is open, we compare its fares for you. Partners never get your weekly schedule. Reminders are set on your own phone, and may show your places’ names on its lock screen.',
+  },
+  {
     icon: 'taxi',
     title: 'When you book',
     words:
@@ -39,7 +45,7 @@ const USES = [
     icon: 'trash-can',
     title: 'When you leave',
     words:
-      'We keep your rides, complaints, saved places and contacts until you delete your account in Settings, which removes them all. Partners keep their own records of your rides.',
+      'We keep your rides, complaints, saved places, commutes and contacts until you delete your account in Settings, which removes them all. Partners keep their own records of your rides.',
   },
 ];
 

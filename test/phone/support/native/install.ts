@@ -4,6 +4,7 @@ import { nativeCrypto } from './crypto';
 import { ExpoFetchModule } from './expoFetch';
 import { nativeLocation } from './location';
 import { nativeNetworking } from './networking';
+import { NOTIFICATION_MODULES } from './notifications';
 import {
   nativeAppState,
   nativeBrowser,
@@ -29,6 +30,7 @@ const LIBRARY_MODULES = {
   'expo-crypto/build/ExpoCrypto': nativeCrypto,
   'expo-location/build/ExpoLocation': nativeLocation,
   'expo-sharing/build/SharingNativeModule': nativeSharing,
+  ...NOTIFICATION_MODULES,
   'expo-sms/build/ExpoSMS': nativeSms,
   'expo-web-browser/build/ExpoWebBrowser': nativeBrowser,
   'expo/src/winter/fetch/ExpoFetchModule': { ExpoFetchModule },

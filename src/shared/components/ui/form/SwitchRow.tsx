@@ -2,24 +2,28 @@ import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { radius, size, space, useTheme } from '../../../theme';
 import { Touchable } from '../button/Touchable';
+import { Icon } from '../display/Icon';
 import { Text } from '../display/Text';
 
 interface SwitchRowProps {
+  icon?: string;
   label: string;
   value: boolean;
   onChange: (value: boolean) => void;
 }
 
 /** The whole row is the control, because React Native's `Switch` is under the minimum touch size. */
-export const SwitchRow = ({ label, value, onChange }: SwitchRowProps): ReactElement => {
+export const SwitchRow = ({ icon, label, value, onChange }: SwitchRowProps): ReactElement => {
   const { colors } = useTheme();
   return (
     <Touchable
       role="switch"
+      aria-label={label}
       aria-checked={value}
       onPress={() => onChange(!value)}
       style={styles.row}
     >
+      {icon ? <Icon name={icon} color="primary" /> : null}
       <Text variant="strong" style={styles.label}>
         {label}
       </Text>

@@ -1,9 +1,9 @@
-import type { RideType } from './catalog';
-import { metresBetween } from './geo';
-import { pinnedWithin } from './pin';
-import type { SavedPlace } from './place';
-import type { Stop, Trip } from './trip';
-import { stopsProblem } from './tripRules';
+import type { RideType } from '../catalog';
+import { metresBetween } from '../geo';
+import { pinnedWithin } from '../pin';
+import type { SavedPlace } from '../place';
+import type { Stop, Trip } from '../trip';
+import { stopsProblem } from '../tripRules';
 
 const NEAR_PLACE_METRES = 1000;
 

@@ -1,0 +1,5 @@
+export * from './commute';
+export * from './likelyTrip';
+export * from './reminders';
+export * from './schedule';
+export * from './stats';

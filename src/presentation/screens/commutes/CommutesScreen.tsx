@@ -1,0 +1,63 @@
+import { MAX_COMMUTES } from '@kitna/core';
+import { useNavigation } from '@react-navigation/native';
+import type { ReactElement, ReactNode } from 'react';
+import { useOnline } from '../../../infrastructure/connectivity';
+import { COMMUTE_LIMIT_MESSAGE, useCommutes, useCommutesStatus } from '../../../modules/commutes';
+import { useSavedPlaces, useSavedPlacesStatus } from '../../../modules/places';
+import { NotLoaded } from '../../../shared/components/connection/NotLoaded';
+import { OfflineBanner } from '../../../shared/components/connection/OfflineBanner';
+import { RemindersOffBanner } from '../../../shared/components/reminders/RemindersOffBanner';
+import { Button, InlineEmptyState, Screen, Text } from '../../../shared/components/ui';
+import { MenuButton } from '../../../shared/navigation/HeaderButtons';
+import type { RootNavigation } from '../../../shared/navigation/params';
+import { CommuteCard } from './CommuteCard';
+
+const CommuteList = (): ReactNode => {
+  const commutes = useCommutes();
+  const places = useSavedPlaces();
+  const commutesStatus = useCommutesStatus();
+  const placesStatus = useSavedPlacesStatus();
+  if (!commutes || !places)
+    return <NotLoaded what="your commutes" status={commutes ? placesStatus : commutesStatus} />;
+  if (commutes.length === 0) {
+    return (
+      <InlineEmptyState
+        icon="route"
+        title="No commutes yet"
+        message="Add a trip that you make every week. Kitna reminds you before it, with the lowest fares ready."
+      />
+    );
+  }
+  return commutes.map(commute => (
+    <CommuteCard key={commute.id} commute={commute} places={places} />
+  ));
+};
+
+export const CommutesScreen = (): ReactElement => {
+  const navigation = useNavigation<RootNavigation>();
+  const commutes = useCommutes() ?? [];
+  const status = useCommutesStatus();
+  const isOnline = useOnline();
+  const footer =
+    commutes.length < MAX_COMMUTES ? (
+      <Button
+        label="Add a commute"
+        disabled={!isOnline}
+        onPress={() => navigation.navigate('Commute', {})}
+      />
+    ) : (
+      <Text variant="small" color="secondary" centred>
+        {COMMUTE_LIMIT_MESSAGE}
+      </Text>
+    );
+  return (
+    <Screen scrolls title="Commutes" leading={<MenuButton />} footer={footer}>
+      <OfflineBanner
+        status={status}
+        consequence="You can see your commutes, but not change them."
+      />
+      {commutes.some(({ reminderLeadMin }) => reminderLeadMin !== null) && <RemindersOffBanner />}
+      <CommuteList />
+    </Screen>
+  );
+};

@@ -1,0 +1,74 @@
+import { WEEKDAYS, type Weekday } from '@kitna/core';
+import type { ReactElement } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { WEEKDAY_NAMES } from '../../../modules/commutes';
+import { FieldError, Text, Touchable } from '../../../shared/components/ui';
+import { useNarrowScreen } from '../../../shared/hooks/useNarrowScreen';
+import { radius, size, space, useTheme } from '../../../shared/theme';
+
+/** The largest scale at which a letter fits its circle. */
+const MAX_LETTER_FONT_SCALE = 1.5;
+
+interface DaysFieldProps {
+  value: Weekday[];
+  error?: string;
+  onChange: (days: Weekday[]) => void;
+}
+
+export const DaysField = ({ value, error, onChange }: DaysFieldProps): ReactElement => {
+  const { colors } = useTheme();
+  const isNarrow = useNarrowScreen();
+  const setDaySelected = (changedDay: Weekday, isSelected: boolean): void =>
+    onChange(WEEKDAYS.filter(day => (day === changedDay ? isSelected : value.includes(day))));
+
+  return (
+    <View style={styles.field}>
+      <Text variant="smallStrong" color="secondary">
+        Days
+      </Text>
+      <View style={[styles.days, isNarrow && styles.narrowDays]}>
+        {WEEKDAYS.map(day => {
+          const isSelected = value.includes(day);
+          const backgroundColor = isSelected ? colors.primary : colors.raised;
+          return (
+            <Touchable
+              key={day}
+              role="checkbox"
+              aria-label={WEEKDAY_NAMES[day]}
+              aria-checked={isSelected}
+              onPress={() => setDaySelected(day, !isSelected)}
+              style={styles.target}
+            >
+              <View style={[styles.circle, isNarrow && styles.narrowCircle, { backgroundColor }]}>
+                <Text
+                  variant="strong"
+                  color={isSelected ? 'onPrimary' : 'text'}
+                  maxFontSizeMultiplier={MAX_LETTER_FONT_SCALE}
+                >
+                  {WEEKDAY_NAMES[day].charAt(0)}
+                </Text>
+              </View>
+            </Touchable>
+          );
+        })}
+      </View>
+      <FieldError>{error}</FieldError>
+    </View>
+  );
+};
+
+const styles = StyleSheet.create({
+  field: { gap: space.xs },
+  days: { flexDirection: 'row', marginHorizontal: -space.xs },
+  // Extends into the screen's padding, so that each target is 44 points wide at a width of 320.
+  narrowDays: { marginHorizontal: -14 },
+  target: { flex: 1, minHeight: size.touch, alignItems: 'center', justifyContent: 'center' },
+  circle: {
+    width: 42,
+    aspectRatio: 1,
+    alignItems: 'center',
+    justifyContent: 'center',
+    borderRadius: radius.round,
+  },
+  narrowCircle: { width: 36 },
+});
