@@ -80,7 +80,7 @@ test('the mobile number given for a booking is reported if it cannot be saved', 
   };
   delayReads();
   await renderScreen(BookButton);
-  await press(/^Book for/);
+  await press('Book');
   await type('Mobile number', MOBILE);
   await press('Save and book');
   await pass(8000);
