@@ -77,7 +77,7 @@ export const createExpoConfig = ({ name, appId, schemes, assets, needs }: Build)
   const config: ExpoConfig = {
     name,
     slug: 'kitna',
-    version: '1.1.0',
+    version: '1.2.0',
     platforms: ['ios', 'android'],
     orientation: 'portrait',
     userInterfaceStyle: 'automatic',
