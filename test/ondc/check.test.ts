@@ -85,6 +85,21 @@ it('prints the refund in an IGM 1.0.0 callback', () => {
   expect(JSON.parse(stdout)).toMatchObject({ issueId: 'issue1', reply: { refund: 65 } });
 });
 
+it("passes an IGM callback that lists the seller's actions newest first", () => {
+  const actions = [
+    { respondent_action: 'RESOLVED', updated_at: '2026-05-02T10:30:00.000Z' },
+    { respondent_action: 'PROCESSING', updated_at: '2026-05-02T10:00:00.000Z' },
+  ];
+  const { status, stdout } = runCheck({
+    'a.json': {
+      context: { action: 'on_issue_status', version: '1.0.0' },
+      message: { issue: { id: 'issue1', issue_actions: { respondent_actions: actions } } },
+    },
+  });
+  expect(JSON.parse(stdout).reply.type).toBe('answer');
+  expect(status).toBe(0);
+});
+
 it('applies the rules for a closed issue to our two closes only', () => {
   const rule = { _NAME_: 'HAS_PET', attr: '$.message.issue.pet', _RETURN_: 'attr are present' };
   const issue = [{ _NAME_: 'ISSUE_VALIDATION_CLOSED', _RETURN_: [rule] }];

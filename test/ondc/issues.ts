@@ -5,6 +5,7 @@ import { parseIssueReport } from '../../functions/src/partners/ondc/complaints/i
 import { ACCEPTED, CLOSED, ESCALATED, createSampleIssueRequest } from './issueFixtures';
 import { selectValues } from './jsonPath';
 import { readCallbacks } from './logs';
+import { getText } from './rawValues';
 import type { Reading } from './received';
 import type { Rule } from './rules';
 
@@ -34,9 +35,16 @@ export const selectIssueRules = (rules: Rule[], envelope: unknown): Rule[] => {
     );
 };
 
+/** Some sellers list their actions newest first. Of two with the same time, the later one counts. */
+const getLatestAction = (payload: unknown): string => {
+  const actions = selectValues(payload, '$.message.issue.issue_actions.respondent_actions');
+  const times = actions.map(action => Date.parse(getText(action, '$.updated_at')) || 0);
+  return getText(actions[times.lastIndexOf(Math.max(...times))], '$.respondent_action');
+};
+
 const findMisread = (payload: unknown, reply?: ComplaintReply): string | undefined => {
   const getLastValue = (path: string) => selectValues(payload, `$.message.issue.${path}`).at(-1);
-  const action = getLastValue('issue_actions.respondent_actions[*].respondent_action');
+  const action = getLatestAction(payload);
   if ((action === 'RESOLVED') !== (reply?.type === 'answer')) {
     return `the action "${action}" was read as ${reply?.type ?? 'no reply'}`;
   }
