@@ -45,3 +45,7 @@ export const loadCatalog = createRefreshingCache(readCatalog, {
   refreshTimeoutMs: SECOND_MS,
   onError: error => logger.error('Could not read the catalog', error),
 });
+
+/** Finds an inactive partner too. */
+export const findPartner = async (partnerId: string): Promise<Partner | undefined> =>
+  (await loadCatalog()).partners.find(({ id }) => id === partnerId);

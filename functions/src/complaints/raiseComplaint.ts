@@ -9,14 +9,14 @@ import {
 import type { HttpsFunction } from 'firebase-functions/https';
 import { createHash } from 'node:crypto';
 import type { Backend } from '../backend';
-import { secretsOf, type Adapters } from '../partners/adapter';
+import { findPartner } from '../catalog/loadCatalog';
+import { secretsOf, takesComplaints, type Adapters } from '../partners/adapter';
 import { callable } from '../platform/callable';
 import { db, readDocument, requireUser, ridesOf } from '../platform/firestore';
 import { refusal } from '../platform/refusal';
 import { unpackState } from '../rides/adapterState';
 import { readRide } from '../rides/rideStore';
 import { getComplaintCollection, readComplaint, writeComplaintState } from './complaintStore';
-import { findRecipient } from './findRecipient';
 import { MIN_SYNC_DELAY_MS, type ComplaintState } from './reduceComplaint';
 import { FIRST_ATTEMPT_TIMEOUT_MS, syncComplaint } from './syncComplaint';
 
@@ -29,13 +29,11 @@ const getComplaintId = (riderId: string, complaintKey: string): string =>
 const requireEligibleRide = async (
   riderId: string,
   rideId: string,
-  adapters: Adapters,
 ): Promise<Ride> => {
   const ride = (await ridesOf(riderId).doc(rideId).get()).data();
   if (!ride) throw refusal('ride_not_found');
   if (!hasReachedPartner(ride)) throw refusal('ride_not_booked');
   if (!isInComplaintWindow(ride, Date.now())) throw refusal('complaint_too_late');
-  if (!(await findRecipient(ride.partnerId, adapters))) throw refusal('complaint_unsupported');
 
   const rideComplaints = getComplaintCollection(riderId).where('rideId', '==', rideId);
   const { count } = (await rideComplaints.count().get()).data();
@@ -65,15 +63,19 @@ const createComplaint = (
 };
 
 /** Undefined, with nothing written, if a concurrent request has stored the same complaint. */
-const storeComplaint = async (complaint: Complaint): Promise<ComplaintState | undefined> => {
-  const { id, userId, rideId } = complaint;
+const storeComplaint = async (complaint: Complaint, adapters: Adapters): Promise<ComplaintState | undefined> => {
+  const { id, userId, rideId, partnerId } = complaint;
   const booking = (await readRide({ riderId: userId, rideId }))?.state.booking;
+  const partner = booking?.partner ?? (await findPartner(partnerId));
+  if (!partner || !takesComplaints(partner, adapters)) throw refusal('complaint_unsupported');
+
   return db().runTransaction(async transaction => {
     const { name, phone = booking?.order.rider.phone } = await requireUser(transaction, userId);
     if (await readDocument(transaction, getComplaintCollection(userId).doc(id))) return undefined;
     const state: ComplaintState = {
       complaint,
       sync: {
+        partner,
         rider: { name, phone },
         rideStateJson: JSON.stringify(unpackState(booking?.state ?? {})),
         pendingAction: 'open',
@@ -91,8 +93,8 @@ export const raiseComplaint = ({ adapters }: Backend): HttpsFunction =>
     // First, because a retry must give the same complaint even after the 30 days have ended.
     if (await readComplaint({ riderId, complaintId })) return { complaintId };
 
-    const ride = await requireEligibleRide(riderId, request.rideId, adapters);
-    const state = await storeComplaint(createComplaint(complaintId, ride, request));
+    const ride = await requireEligibleRide(riderId, request.rideId);
+    const state = await storeComplaint(createComplaint(complaintId, ride, request), adapters);
     if (state) await syncComplaint(state, adapters, FIRST_ATTEMPT_TIMEOUT_MS);
     return { complaintId };
   });

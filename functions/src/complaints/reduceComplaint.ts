@@ -10,10 +10,11 @@ import {
   type ComplaintEntry,
   type ComplaintStatus,
   type IsoTime,
+  type Partner,
 } from '@kitna/core';
 import type { ComplaintAction, ComplaintCall, ComplaintReply } from '../partners/complaintAdapter';
 
-export const ANSWER_TIMEOUT_MS = DAY_MS;
+const ANSWER_TIMEOUT_MS = DAY_MS;
 /** A complaint expires after this long without a change. */
 export const IDLE_TIMEOUT_MS = 30 * DAY_MS;
 /** Longer than a partner call, so that two calls about one action never overlap. */
@@ -24,6 +25,8 @@ const MAX_TIMELINE_LENGTH = 40;
 
 /** `users/{uid}/complaintSyncs/{id}`: the server-only half of a complaint. */
 export interface ComplaintSync {
+  /** As it was when the ride was booked, so that a later `externalId` gets none of the rider's data. */
+  partner: Partner;
   rider: ComplaintCall['rider'];
   /** The adapter's ride state as JSON. It is copied, because a complaint can outlive the booking. */
   rideStateJson: string;

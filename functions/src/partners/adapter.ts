@@ -181,6 +181,9 @@ export const getAdapter = (partner: Partner, adapters: Adapters): PartnerAdapter
   throw new UnknownAdapterError(`Partner "${partner.id}" has unknown adapter "${partner.adapter}"`);
 };
 
+export const takesComplaints = (partner: Partner, adapters: Adapters): boolean =>
+  adapters[partner.adapter]?.complaints !== undefined;
+
 export const secretsOf = (adapters: Adapters): HttpsOptions['secrets'] =>
   Object.values(adapters).flatMap(adapter => adapter.secrets ?? []);
 

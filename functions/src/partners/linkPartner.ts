@@ -1,7 +1,7 @@
 import type { Partner } from '@kitna/core';
 import type { HttpsFunction } from 'firebase-functions/https';
 import type { Backend } from '../backend';
-import { loadCatalog } from '../catalog/loadCatalog';
+import { findPartner } from '../catalog/loadCatalog';
 import { callable } from '../platform/callable';
 import { functionUrl } from '../platform/functionUrl';
 import { refusal } from '../platform/refusal';
@@ -17,7 +17,7 @@ export const findLinkablePartner = async (
   partnerId: string,
   adapters: Adapters,
 ): Promise<LinkablePartner | undefined> => {
-  const partner = (await loadCatalog()).partners.find(({ id }) => id === partnerId);
+  const partner = await findPartner(partnerId);
   // Also when not `active`, because a booked ride needs a valid token to be followed or cancelled.
   if (!partner?.needsLink) return undefined;
   const linking = adapters[partner.adapter]?.link;

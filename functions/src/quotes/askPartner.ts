@@ -22,7 +22,7 @@ import {
   type Search,
 } from '../partners/adapter';
 import { expireLink } from '../partners/linkStore';
-import { partnerCall } from '../partners/partnerCall';
+import { createPartnerCall } from '../partners/partnerCall';
 import { getServedRideTypes } from './search';
 import { MAX_OFFERS_PER_PARTNER, usableOffers } from './usableOffers';
 
@@ -118,7 +118,7 @@ const fetchOffers = async (
   }
 };
 
-/** One partner's checked offers, or why it has none, within the timeout whatever it does. */
+/** Returns `partner`'s valid offers, or why it has none. Resolves by the search's timeout. */
 export const askPartner = async (
   partner: Partner,
   search: Search,
@@ -127,7 +127,8 @@ export const askPartner = async (
   const { signal } = search;
   try {
     const adapter = getAdapter(partner, adapters);
-    const pendingOffers = fetchOffers(adapter, partnerCall({ partner, riderId, signal }), search);
+    const call = createPartnerCall({ partner, riderId, signal });
+    const pendingOffers = fetchOffers(adapter, call, search);
     // `signal` carries the search's timeout, which must hold even if the adapter ignores it.
     const sentOffers = await pTimeout(pendingOffers, { milliseconds: Infinity, signal });
     return createAnswer(sentOffers, { partner, adapter, search });

@@ -15,8 +15,9 @@ import {
   type Order,
   type RideCall,
 } from '../partners/adapter';
+import type { Reply } from '../partners/partnerCall';
 import { ridesOf } from '../platform/firestore';
-import { callPartner, type Reply } from './callPartner';
+import { callPartner } from './callPartner';
 import type { Ending } from './machine/ending';
 import type { CancelAttempt, PartnerEffect, RideEvent, Task } from './machine/events';
 import type { Booking, RideState } from './machine/state';

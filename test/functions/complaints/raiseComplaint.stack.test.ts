@@ -4,7 +4,9 @@ import { join } from 'node:path';
 import { expect, it, vi } from 'vitest';
 import { MAX_COMPLAINTS_PER_RIDE } from '../../../functions/src/complaints/raiseComplaint';
 import { userDoc } from '../../../functions/src/platform/firestore';
+import { createNewState } from '../rides/machine/states';
 import { refusedFor } from '../support/callDirectly';
+import { aPartner } from '../support/samples';
 import { createHarness } from './harness';
 
 it('stores the complaint, and marks it sent once the partner has it', async () => {
@@ -93,6 +95,15 @@ it('sends a complaint about a ride that release 1.1.0 stored', async () => {
     ride: { partnerRideId: ride.partnerRideId },
     rider: { name: 'Asha Rao', phone: '9876543210' },
   });
+});
+
+it('sends a complaint to the partner as it was when the ride was booked', async () => {
+  const { raiseComplaint, adapter, riderId } = await createHarness();
+  const partner = aPartner('neem', { externalId: 'booked.example' });
+  const booking = { ...createNewState().booking, partner };
+  await userDoc(riderId).collection('bookings').doc('ride1').set(booking);
+  await raiseComplaint();
+  expect(adapter.send.mock.lastCall?.[0].partner).toEqual(partner);
 });
 
 it('limits the complaints about one ride', async () => {

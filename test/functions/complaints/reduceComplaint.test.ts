@@ -21,6 +21,7 @@ import type {
   ComplaintReply,
 } from '../../../functions/src/partners/complaintAdapter';
 import { createSampleComplaint } from '../support/sampleComplaint';
+import { aPartner } from '../support/samples';
 
 const SYNC: ComplaintEvent = { type: 'sync_started' };
 const deliver = (action: ComplaintAction): ComplaintEvent => ({ type: 'action_delivered', action });
@@ -38,7 +39,7 @@ const reduceEvents = (state: ComplaintState, events: ComplaintEvent[], now = 0) 
 
 const SENDING: ComplaintState = {
   complaint: createSampleComplaint({ createdAt: toIso(0), updatedAt: toIso(0) }),
-  sync: { rider: { name: 'Asha' }, rideStateJson: '{}', pendingAction: 'open', nextSyncAt: 20_000 },
+  sync: { partner: aPartner('neem'), rider: { name: 'Asha' }, rideStateJson: '{}', pendingAction: 'open', nextSyncAt: 20_000 },
 };
 const SENT = reduceEvents(SENDING, [deliver('open')]);
 const ANSWERED = reduceEvents(SENT, [report(5, { refund: 65 })]);

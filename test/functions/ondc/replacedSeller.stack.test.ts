@@ -7,6 +7,9 @@ import { createRegistry } from '../../../functions/src/partners/ondc/network/reg
 import { verifyCallback } from '../../../functions/src/partners/ondc/network/trust';
 import { orderCallback } from '../../ondc/fixtures';
 import { testStack } from '../../support/address';
+import { control } from '../../support/partners';
+import { signUpRider } from '../../support/rider';
+import { storeOpenIssue } from '../complaints/storeOpenIssue';
 import { createSignedCallback } from './callbacks';
 import { ondcRider } from './ondcRider';
 
@@ -36,6 +39,16 @@ it('trusts the seller that a ride was booked with after its partner gets another
   const { address } = await verifyCancellation(GILHARI, await rider.getTransactionId());
 
   expect(address.bpp_id).toBe(GILHARI.subscriberId);
+});
+
+it('trusts a former seller that has only a complaint to answer', async () => {
+  const seller = plainSeller(`former-${randomUUID()}`);
+  await control('PUT', `/ondc/registry/sellers/${seller.partnerId}`, {});
+  const { transactionId } = await storeOpenIssue((await signUpRider()).uid, seller);
+
+  const { address } = await verifyCancellation(seller, transactionId);
+
+  expect(address.bpp_id).toBe(seller.subscriberId);
 });
 
 it('does not trust a former seller that has no ride', async () => {

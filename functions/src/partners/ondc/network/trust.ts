@@ -2,7 +2,7 @@ import { loadCatalog } from '../../../catalog/loadCatalog';
 import { addressSchema, type Address } from '../mapping/envelope';
 import { id, parseJson } from '../mapping/fields';
 import { ADAPTER_NAME, DOMAIN } from '../protocol';
-import { hasAnyClaim } from '../storage/claims';
+import { hasAnyClaim } from '../storage/hasAnyClaim';
 import type { Network } from './network';
 import { Rejection } from './rejection';
 import { isCurrent, isSignedBy, readSignature } from './signing';
@@ -21,7 +21,7 @@ export interface VerifiedCallback {
   body: Buffer;
 }
 
-/** A seller whose partner was switched off, or given another `externalId`, has rides to finish. */
+/** A partner that was switched off, or given another `externalId`, keeps its rides and complaints. */
 const isKnownSeller = async (sellerId: string): Promise<boolean> => {
   const { partners } = await loadCatalog();
   const isPartner = partners.some(

@@ -64,8 +64,3 @@ export const markApplied = async (
     })
     .catch(ignoreCode(GrpcStatus.NOT_FOUND));
 };
-
-export const hasAnyClaim = async (sellerId: string): Promise<boolean> => {
-  const query = db().collection(CLAIMS).where('sellerId', '==', sellerId).limit(1);
-  return !(await query.select().get()).empty;
-};
