@@ -1,5 +1,7 @@
 import type { HttpsFunction } from 'firebase-functions/https';
 import type { Backend } from '../backend';
+import { secretsOf } from '../partners/adapter';
+import { revokeAllTokens } from '../partners/revokeTokens';
 import { callable } from '../platform/callable';
 import { db, userDoc } from '../platform/firestore';
 import { refusal } from '../platform/refusal';
@@ -13,16 +15,17 @@ import { eraseRider } from './eraseRider';
  */
 const closeAccount = (riderId: string): Promise<void> =>
   db().runTransaction(async transaction => {
-    const obstacle = await findUnsettledReason(riderId, transaction);
-    if (obstacle) throw refusal(obstacle);
+    const reason = await findUnsettledReason(riderId, transaction);
+    if (reason) throw refusal(reason);
     // Harmless if the transaction then fails: the mark counts only while the record is missing.
     await markLeaving(riderId);
     transaction.delete(userDoc(riderId));
   });
 
 export const deleteAccount = ({ adapters }: Backend): HttpsFunction =>
-  callable('deleteAccount', { timeoutSeconds: 300 }, async (_request, { riderId }) => {
+  callable('deleteAccount', { secrets: secretsOf(adapters), timeoutSeconds: 300 }, async (_request, { riderId }) => {
     await closeAccount(riderId);
+    await revokeAllTokens(riderId, adapters);
     await eraseRider(riderId, adapters);
     return {};
   });

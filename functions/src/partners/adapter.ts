@@ -107,7 +107,7 @@ export interface AccountLinking {
   /** The partner's page, which ends at `callbackUrl` with `state`, and `code` or `error`. */
   consentUrl: (partner: Partner, link: { state: string; callbackUrl: string }) => string;
   exchangeCode: (call: PartnerCall, code: string) => Promise<string>;
-  /** Called when the rider unlinks, after Kitna has deleted its copy of `token`. */
+  /** Called when the rider unlinks or deletes their account. A failure is not retried. */
   revokeToken?: (call: PartnerCall, token: string) => Promise<void>;
 }
 

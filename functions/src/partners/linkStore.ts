@@ -1,11 +1,12 @@
 import { toIso } from '@kitna/core';
-import { GrpcStatus, type DocumentReference, type Transaction } from 'firebase-admin/firestore';
+import { GrpcStatus, type Transaction } from 'firebase-admin/firestore';
 import {
   db,
   partnerLinksOf,
   readDocument,
   riderCollection,
   userDoc,
+  type Collection,
   type DocumentReader,
 } from '../platform/firestore';
 import { ignoreCode } from '../platform/ignoreCode';
@@ -15,14 +16,21 @@ interface PartnerToken {
   token: string;
 }
 
-const tokenDoc = (
-  riderId: string,
-  partnerId: string,
-): DocumentReference<PartnerToken, PartnerToken> =>
-  riderCollection<PartnerToken>(riderId, 'partnerTokens').doc(partnerId);
+export interface RiderToken extends PartnerToken {
+  riderId: string;
+  partnerId: string;
+}
+
+const getTokenCollection = (riderId: string): Collection<PartnerToken> =>
+  riderCollection(riderId, 'partnerTokens');
 
 export const readToken = async (riderId: string, partnerId: string): Promise<string | undefined> =>
-  (await tokenDoc(riderId, partnerId).get()).data()?.token;
+  (await getTokenCollection(riderId).doc(partnerId).get()).data()?.token;
+
+export const listTokens = async (riderId: string): Promise<RiderToken[]> => {
+  const { docs } = await getTokenCollection(riderId).get();
+  return docs.map(doc => ({ riderId, partnerId: doc.id, ...doc.data() }));
+};
 
 export const requireLink = async (
   reader: DocumentReader,
@@ -38,7 +46,7 @@ export const requireLink = async (
 export const saveLink = (riderId: string, partnerId: string, token: string): Promise<boolean> =>
   db().runTransaction(async transaction => {
     if (!(await transaction.get(userDoc(riderId))).exists) return false;
-    const tokenRef = tokenDoc(riderId, partnerId);
+    const tokenRef = getTokenCollection(riderId).doc(partnerId);
     transaction.set(tokenRef, { token });
     transaction.set(partnerLinksOf(riderId).doc(partnerId), {
       partnerId,
@@ -73,8 +81,9 @@ export const revokeLink = async (
 ): Promise<string | undefined> => {
   const linkDoc = partnerLinksOf(riderId).doc(partnerId);
   if (!(await transaction.get(linkDoc)).exists) return undefined;
-  const storedToken = await readDocument(transaction, tokenDoc(riderId, partnerId));
+  const tokenRef = getTokenCollection(riderId).doc(partnerId);
+  const storedToken = await readDocument(transaction, tokenRef);
   transaction.update(linkDoc, { status: 'revoked' });
-  transaction.delete(tokenDoc(riderId, partnerId));
+  transaction.delete(tokenRef);
   return storedToken?.token;
 };
