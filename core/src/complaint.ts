@@ -1,5 +1,5 @@
 import * as z from 'zod';
-import type { Ride } from './ride';
+import type { EndReason, Ride } from './ride';
 import { tidyLine } from './text';
 import { DAY_MS, type IsoTime } from './time';
 
@@ -24,7 +24,7 @@ export const COMPLAINT_TITLES: Record<ComplaintCategory, string> = {
 };
 
 export const MAX_COMPLAINT_LENGTH = 1000;
-export const COMPLAINT_WINDOW_MS = 30 * DAY_MS;
+const COMPLAINT_WINDOW_MS = 30 * DAY_MS;
 
 /** Tidies each line of `text`, and keeps at most one empty line between paragraphs. */
 export const tidyParagraphs = (text: string): string =>
@@ -49,7 +49,7 @@ export const COMPLAINT_DECISIONS = ['accept', 'escalate', 'close'] as const;
 export type ComplaintDecision = (typeof COMPLAINT_DECISIONS)[number];
 
 /** An escalated complaint passes through `sending`, `sent` and `answered` a second time. */
-export const OPEN_COMPLAINT_STATUSES = ['sending', 'sent', 'answered'] as const;
+const OPEN_COMPLAINT_STATUSES = ['sending', 'sent', 'answered'] as const;
 export type ComplaintStatus = (typeof OPEN_COMPLAINT_STATUSES)[number] | 'resolved' | 'closed';
 
 export interface ComplaintEntry {
@@ -78,8 +78,14 @@ export interface Complaint extends z.infer<typeof complaintFormSchema> {
   updatedAt: IsoTime;
 }
 
+/** These end a ride whose booking was sent, and which its partner may hold without having said so. */
+const UNANSWERED_END_REASONS: EndReason[] = ['partner_silent', 'closed_while_cancelling'];
+
 export const hasReachedPartner = (ride: Ride): boolean =>
-  ride.status === 'completed' || (ride.partnerRideId ?? ride.driver) !== undefined;
+  ride.status === 'completed' ||
+  // Rides stored by 1.1.0 have no `confirmedAt`.
+  (ride.confirmedAt ?? ride.partnerRideId ?? ride.driver) !== undefined ||
+  UNANSWERED_END_REASONS.some(reason => reason === ride.endReason);
 
 export const isInComplaintWindow = ({ endedAt }: Ride, now: number): boolean =>
   endedAt === undefined || now - Date.parse(endedAt) <= COMPLAINT_WINDOW_MS;

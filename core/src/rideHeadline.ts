@@ -1,5 +1,6 @@
 import { isUnfinished, type EndReason, type Ride } from './ride';
 import { getRidePhase, getStaleSince, type RidePhase } from './rideSelectors';
+import { formatDuration } from './routeEstimate';
 
 /** `rider` is shown in the app, and `viewer` on the shared trip page. */
 const HEADLINES: Record<RidePhase, { rider: string; viewer?: string }> = {
@@ -63,10 +64,7 @@ export const getEndingText = (ride: Ride): EndingText => {
 };
 
 /** A no-break space keeps each number on the same line as its unit. */
-const formatEta = (etaMin: number): string => {
-  const [hours, minutes] = [Math.floor(etaMin / 60), etaMin % 60];
-  return [hours && `${hours}\u00a0h`, minutes && `${minutes}\u00a0min`].filter(Boolean).join(' ');
-};
+const formatEta = (etaMin: number): string => formatDuration(etaMin).replace(/(\d) /g, '$1\u00a0');
 
 /** Returns `etaMin` if a driver is on the way or on the trip, and the ride is not stale. */
 export const getCurrentEta = (ride: Ride, now: number): number | undefined => {

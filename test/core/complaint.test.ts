@@ -44,6 +44,10 @@ it.each([
   [{ status: 'failed', driver: undefined }, false],
   [{ status: 'searching', driver: undefined }, false],
   [{ status: 'no_driver', driver: undefined, partnerRideId: 'P-1' }, true],
+  [{ status: 'no_driver', driver: undefined, confirmedAt: toIso(0) }, true],
+  [{ status: 'failed', driver: undefined, endReason: 'not_sent' }, false],
+  [{ status: 'failed', driver: undefined, endReason: 'partner_silent' }, true],
+  [{ status: 'failed', driver: undefined, endReason: 'closed_while_cancelling' }, true],
   [{ status: 'arriving' }, true],
   [{ status: 'completed', driver: undefined }, true],
 ] as const)('hasReachedPartner(%j) is %s', (fields, expected) => {

@@ -1,6 +1,7 @@
 import {
   formatClock,
   formatDayAndClock,
+  formatDuration,
   getCurrentEta,
   getStaleSince,
   getTrackingNotice,
@@ -14,8 +15,8 @@ const getTimingText = (ride: Ride, now: number): string | undefined => {
   if (isScheduled(ride, now)) return `${formatDayAndClock(startOf(ride), now)} IST`;
   const etaMin = getCurrentEta(ride, now);
   if (etaMin === undefined || !ride.driver) return undefined;
-  const minutes = etaMin === 0 ? 'Under a minute' : `About ${etaMin} min`;
-  return `${minutes} to the ${ride.status === 'on_trip' ? 'drop' : 'pickup'}`;
+  const duration = etaMin === 0 ? 'Under a minute' : `About ${formatDuration(etaMin)}`;
+  return `${duration} to the ${ride.status === 'on_trip' ? 'drop' : 'pickup'}`;
 };
 
 /** Returns the line under the shared page's headline. */

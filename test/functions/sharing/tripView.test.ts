@@ -108,6 +108,7 @@ it.each<[string, string, Partial<Ride>]>([
     { status: 'arriving', etaMin: 0 },
   ],
   ['On the trip', 'About 12 min to the drop · Neem Cabs', { etaMin: 12 }],
+  ['On the trip', 'About 9 h 35 min to the drop · Neem Cabs', { etaMin: 575 }],
   ['On the trip', 'Neem Cabs', { etaMin: 12, silentSince: AT }],
   [
     'Finding a new driver',

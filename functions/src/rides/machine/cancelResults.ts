@@ -42,8 +42,9 @@ const completeCancellation = (
   now: number,
 ): RideState => {
   const { ride, booking } = state;
-  // A repeated cancellation may cost nothing where the first had a fee.
-  const cancelFee = ride.cancelFee ?? fee ?? booking.cancellation?.quotedFee;
+  const latestFee = fee ?? booking.cancellation?.quotedFee ?? ride.cancelFee;
+  // A booking can be cancelled twice, and a free cancellation must not hide the other's fee.
+  const cancelFee = ride.cancelFee || latestFee;
   if (!isUnfinished(ride)) {
     return updateRide(stopCancellation(state), ride.status === 'completed' ? {} : { cancelFee });
   }

@@ -10,12 +10,18 @@ import {
 import { startCancellation } from './cancellation';
 import { updateRide, type RideState } from './state';
 
+/** Replaces the ride's fare. A range is not a fixed fare, whatever the booked offer stated. */
+export const setFare = (state: RideState, fare: Fare): RideState => {
+  const isFixedFare = fare.fareMin === fare.fareMax ? state.ride.isFixedFare : undefined;
+  return updateRide(state, { ...fare, isFixedFare, offeredFare: undefined });
+};
+
 /** A fare that needs consent is stored as `offeredFare`, and never as the ride's fare. */
 export const applyFare = (state: RideState, fare: Fare | undefined): RideState => {
   const { ride, booking } = state;
   if (!fare || !isUnfinished(ride)) return state;
   if (riseNeedsConsent(booking.acceptedFare, fare)) return updateRide(state, { offeredFare: fare });
-  return updateRide(state, { ...(isCancellable(ride) && fare), offeredFare: undefined });
+  return isCancellable(ride) ? setFare(state, fare) : updateRide(state, { offeredFare: undefined });
 };
 
 /** Applies the fare that the partner confirmed. One that needs consent is cancelled if that is free. */

@@ -8,6 +8,7 @@ import {
 } from '@kitna/core';
 import { isDeepStrictEqual } from 'node:util';
 import { abandonRide, sendCancellation, startCancellation, stopCancellation } from './cancellation';
+import { setFare } from './charges';
 import { getDriverDeadline } from './driverProgress';
 import { CANCELLED_BY_RIDER, endRide, type Ending } from './ending';
 import { createTransition, type RideEventOf, type Transition } from './events';
@@ -36,7 +37,7 @@ export const handleCancelRequest = (
 /** Ignores `fare` unless it is the one on offer, which may have changed since the rider saw it. */
 const acceptFare = (state: RideState, fare: Fare | undefined): RideState =>
   fare && isDeepStrictEqual(fare, state.ride.offeredFare)
-    ? updateRide(updateBooking(state, { acceptedFare: fare }), { ...fare, offeredFare: undefined })
+    ? setFare(updateBooking(state, { acceptedFare: fare }), fare)
     : state;
 
 const extendDriverSearch = (state: RideState, now: number): RideState => {
