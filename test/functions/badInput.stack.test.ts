@@ -1,6 +1,9 @@
 // A small sample of `npm run stress -- badInput`.
 import { expect, it } from 'vitest';
 import { createFunctions } from '../../functions/src/createFunctions';
+import type { AdapterHost } from '../../functions/src/partners/adapter';
+import { createIssueHandlers } from '../../functions/src/partners/ondc/complaints/issueHandlers';
+import { createCallbackHandlers } from '../../functions/src/partners/ondc/flows/receiving';
 import { ondcAdapter } from '../../functions/src/partners/ondc/ondcAdapter';
 import { CONFIG } from '../ondc/fixtures';
 import { sendMutatedRequests } from '../stress/badInput/fuzzer';
@@ -17,6 +20,13 @@ it('has a bad-input target for every deployed function', () => {
   const deployedNames = Object.keys(createFunctions(backendWith({ ondc: ondcAdapter(CONFIG) })));
   const targetNames = TARGETS.map(({ path }) => getFunctionName(path));
   expect(new Set(targetNames)).toEqual(new Set(deployedNames));
+});
+
+it('has a bad-input target for every ONDC callback', () => {
+  const host = {} as AdapterHost;
+  const actions = Object.keys({ ...createCallbackHandlers(host), ...createIssueHandlers(host) });
+  const targetPaths = TARGETS.map(({ path }) => path);
+  expect(actions.filter(action => !targetPaths.includes(`ondc/${action}`))).toEqual([]);
 });
 
 it.each(TARGETS)('$path accepts or clearly refuses mutated input', async target => {

@@ -143,6 +143,7 @@ export const TARGETS: Target[] = [
   createCallTarget('ensureUser', () => ({ unknownField: 'value' })),
   createCallTarget('getQuotes', () => ({ ...COMMUTE, partnerId: SHIKRA.partnerId })),
   createCallTarget('getQuotes', () => ({ ...RENTAL, partnerId: 'neem' })),
+  createCallTarget('getQuotes', () => ({ ...COMMUTE, partnerId: 'neem', extraRideTypes: ['auto'], scheduledAt: toIso(Date.now() + DAY_MS) })),
   createCallTarget('placeSearch', () => ({ text: 'Indiranagar metro' })),
   createCallTarget('placeSearch', () => ({ text: 'airport', near: POINT })),
   createCallTarget('placeSearch', () => ({ text: 'XHFV+M9 Bengaluru', near: POINT })),
@@ -151,7 +152,7 @@ export const TARGETS: Target[] = [
   createCallTarget('linkPartner', () => LINKABLE_PARTNER),
   createCallTarget('unlinkPartner', () => LINKABLE_PARTNER),
   markSingleUse(
-    createCallTarget('bookRide', () => createBookingRequest('neem', createRoundTrip())),
+    createCallTarget('bookRide', () => ({ ...createBookingRequest('neem', createRoundTrip()), note: 'Gate 2' })),
   ),
   markSingleUse(createCallTarget('bookRide', () => createBookingRequest(SHIKRA.partnerId))),
   createCallTarget('cancelRide', async rider => ({ ...(await bookRide(rider)), ...FEE_OPTIONS })),
@@ -178,13 +179,22 @@ export const TARGETS: Target[] = [
     riderId: rider.uid,
     turn: 2,
   })),
+  createCallTarget('followRide', async rider => {
+    const { rideId } = await bookRide(rider);
+    const position = { ...POINT, rideId, heading: 90, at: toIso(Date.now()) };
+    const progress = { heardAt: Date.now(), statusHeardAt: Date.now(), position };
+    return { riderId: rider.uid, rideId, sequenceNumber: 2, progress };
+  }),
   createCallTarget('sweepRides-0', () => ({})),
   createPageTarget('tripPage', prepareShareUrl),
   markSingleUse(createPageTarget('linkCallback', prepareLinkCallbackUrl)),
   createCallbackTarget('on_search', ({ uid }) => prepareSearchCallback(SHIKRA, uid)),
-  createRideCallbackTarget('on_status', ASSIGNED_ORDER),
+  ...['on_select', 'on_init', 'on_confirm', 'on_status', 'on_update'].map(action =>
+    createRideCallbackTarget(action, ASSIGNED_ORDER),
+  ),
   createRideCallbackTarget('on_cancel', CANCELLED_ORDER),
   createRideCallbackTarget('on_track', TRACKING),
+  createRideCallbackTarget('on_rating', { message: { feedback_form: { required: false } } }),
   markSingleUse(createIssueCallbackTarget('on_issue')),
   markSingleUse(createIssueCallbackTarget('on_issue_status')),
   createCallbackTarget('on_subscribe', () => ({
