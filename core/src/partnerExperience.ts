@@ -1,7 +1,7 @@
 import type { Ride } from './ride';
 import { MINUTE_MS, type IsoTime } from './time';
 
-export const PARTNER_FAILURE_WINDOW_MS = 30 * MINUTE_MS;
+const PARTNER_FAILURE_WINDOW_MS = 30 * MINUTE_MS;
 
 export interface PartnerFailure {
   status: 'no_driver' | 'cancelled';

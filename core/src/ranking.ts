@@ -23,7 +23,7 @@ export interface Ranking {
   cheaperHidden: PricedQuote | undefined;
 }
 
-type Comparer = (a: PricedQuote, b: PricedQuote) => number;
+type Comparator = (a: PricedQuote, b: PricedQuote) => number;
 
 // Not `localeCompare`, whose order differs between phones.
 const ascending = <Key extends string | number>(a: Key, b: Key): number =>
@@ -32,37 +32,37 @@ const ascending = <Key extends string | number>(a: Key, b: Key): number =>
 const byPartner = (a: Quote, b: Quote): number =>
   ascending(a.partnerName, b.partnerName) || ascending(a.partnerId, b.partnerId);
 
-const byEta: Comparer = (a, b) => ascending(a.etaMin ?? Infinity, b.etaMin ?? Infinity);
+const byEta: Comparator = (a, b) => ascending(a.etaMin ?? Infinity, b.etaMin ?? Infinity);
 
 /** Total, so that no order depends on who answered first. */
-const breakTie: Comparer = (a, b) =>
+const breakTie: Comparator = (a, b) =>
   a.fareMin - b.fareMin ||
   a.fareMax - b.fareMax ||
   byPartner(a, b) ||
   ascending(a.vehicleClass, b.vehicleClass) ||
   ascending(a.id, b.id);
 
-const byFare: Comparer = (a, b) => a.fareMin - b.fareMin || byEta(a, b) || breakTie(a, b);
+const byFare: Comparator = (a, b) => a.fareMin - b.fareMin || byEta(a, b) || breakTie(a, b);
 
 /**
  * Scores 0.7·(fare ÷ lowest fare) + 0.3·(ETA ÷ lowest ETA) within a list; lower is better.
  * An unknown ETA counts as the list's worst, and any ETA as at least a minute.
  */
-export const valueScorer = (quotes: readonly PricedQuote[]): ((quote: PricedQuote) => number) => {
+export const createValueScorer = (quotes: readonly PricedQuote[]): ((quote: PricedQuote) => number) => {
   const worstEta = Math.max(1, ...quotes.map(quote => quote.etaMin ?? 0));
-  const etaOf = (quote: PricedQuote): number => Math.max(1, quote.etaMin ?? worstEta);
-  const lowestEta = Math.min(...quotes.map(etaOf));
+  const getEta = (quote: PricedQuote): number => Math.max(1, quote.etaMin ?? worstEta);
+  const lowestEta = Math.min(...quotes.map(getEta));
   const lowestFare = Math.min(...quotes.map(quote => quote.fareMin));
   // One division of integers, so that equal scores are exactly equal and reach the tie-break.
   return quote =>
-    (7 * quote.fareMin * lowestEta + 3 * etaOf(quote) * lowestFare) / (10 * lowestFare * lowestEta);
+    (7 * quote.fareMin * lowestEta + 3 * getEta(quote) * lowestFare) / (10 * lowestFare * lowestEta);
 };
 
-const comparerFor = (order: SortOrder, quotes: readonly PricedQuote[]): Comparer => {
+const createComparator = (order: SortOrder, quotes: readonly PricedQuote[]): Comparator => {
   if (order === 'cheapest') return byFare;
   if (order === 'fastest') return (a, b) => byEta(a, b) || breakTie(a, b);
-  const scoreOf = valueScorer(quotes);
-  return (a, b) => scoreOf(a) - scoreOf(b) || breakTie(a, b);
+  const getScore = createValueScorer(quotes);
+  return (a, b) => getScore(a) - getScore(b) || breakTie(a, b);
 };
 
 const findCheapest = (quotes: readonly PricedQuote[]): PricedQuote | undefined =>
@@ -72,7 +72,7 @@ const findCheapest = (quotes: readonly PricedQuote[]): PricedQuote | undefined =
   );
 
 const sortQuotes = (quotes: PricedQuote[], order: SortOrder): PricedQuote[] =>
-  quotes.sort(comparerFor(order, quotes));
+  quotes.sort(createComparator(order, quotes));
 
 interface QuoteGroups extends Pick<Ranking, 'priced' | 'setAside' | 'unavailable'> {
   hidden: PricedQuote[];

@@ -1,8 +1,7 @@
 import * as z from 'zod';
-import type { Fare } from './fare';
+import { MAX_RUPEES, type Fare } from './fare';
 import { pointSchema, type Point } from './geo';
 import { withoutUndefined } from './json';
-import { MAX_RUPEES } from './fare';
 import { fareBreakupSchema, omitIfInvalid, type FareLine } from './offerFacts';
 import {
   RIDE_STATUSES,
@@ -18,7 +17,7 @@ import { MAX_ETA_MINUTES, MINUTE_MS, isoTimeSchema, type IsoTime } from './time'
 export interface RideUpdate {
   /** `searching` after a driver was assigned means that the driver dropped out. */
   status?: RideStatus;
-  /** The partner's own time for this news, so that a late copy cannot undo a newer one. */
+  /** The partner's own time for this update, so that a late copy cannot undo a newer one. */
   reportedAt?: IsoTime;
   partnerRideId?: string;
   driver?: Driver;
@@ -46,19 +45,19 @@ export interface RideUpdate {
 
 const MAX_URL_LENGTH = 2000;
 const MAX_ROUTE_CHARACTERS = 100_000;
-/** News dated further ahead would make everything that follows it look old. */
+/** A `reportedAt` further ahead would make every later update count as older. */
 const MAX_CLOCK_LEAD_MS = 5 * MINUTE_MS;
 
-const wholeNumber = (min: number, max: number): z.ZodType<number> =>
+const createIntegerSchema = (min: number, max: number): z.ZodType<number> =>
   z.number().nonnegative().transform(Math.round).pipe(z.int().min(min).max(max));
 
-const priceSchema = wholeNumber(1, MAX_RUPEES);
+export const reportedPriceSchema = createIntegerSchema(1, MAX_RUPEES);
 
-export const reportedFeeSchema = omitIfInvalid(wholeNumber(0, MAX_RUPEES));
+export const reportedFeeSchema = omitIfInvalid(createIntegerSchema(0, MAX_RUPEES));
 
 export const reportedFareSchema = omitIfInvalid(
   z
-    .object({ fareMin: priceSchema, fareMax: priceSchema })
+    .object({ fareMin: reportedPriceSchema, fareMax: reportedPriceSchema })
     .refine(({ fareMin, fareMax }) => fareMin <= fareMax),
 );
 
@@ -77,7 +76,7 @@ const driverSchema = z
   .transform(({ name = FALLBACK_DRIVER_NAME, ...rest }) => ({ name, ...rest }));
 
 const positionSchema = pointSchema
-  .extend({ heading: omitIfInvalid(wholeNumber(0, 360)) })
+  .extend({ heading: omitIfInvalid(createIntegerSchema(0, 360)) })
   // A tracker with no fix reports 0,0.
   .refine(({ lat, lng }) => lat !== 0 || lng !== 0);
 
@@ -90,7 +89,7 @@ const updateSchema = z.object({
   driver: omitIfInvalid(driverSchema),
   otp: omitIfInvalid(lineSchema(12)),
   endOtp: omitIfInvalid(lineSchema(12)),
-  etaMin: omitIfInvalid(wholeNumber(0, MAX_ETA_MINUTES)),
+  etaMin: omitIfInvalid(createIntegerSchema(0, MAX_ETA_MINUTES)),
   position: omitIfInvalid(positionSchema),
   tracking: omitIfInvalid(z.enum(TRACKING_MODES)),
   trackingUrl: omitIfInvalid(httpsUrlSchema),
@@ -101,7 +100,7 @@ const updateSchema = z.object({
       .regex(/^[?-~]+$/),
   ),
   fare: reportedFareSchema,
-  fareFinal: omitIfInvalid(priceSchema),
+  fareFinal: omitIfInvalid(reportedPriceSchema),
   fareBreakup: omitIfInvalid(fareBreakupSchema),
   isPaid: omitIfInvalid(z.boolean()),
   invoiceUrl: omitIfInvalid(httpsUrlSchema),
@@ -114,11 +113,11 @@ export const readRideUpdate = (sent: unknown, now: number): RideUpdate | undefin
   const { data: update } = updateSchema.safeParse(sent);
   if (!update) return undefined;
   const { reportedAt, ...undated } = update;
-  const fromTheFuture = reportedAt && Date.parse(reportedAt) > now + MAX_CLOCK_LEAD_MS;
-  return withoutUndefined(fromTheFuture ? undated : update);
+  const isInFuture = reportedAt && Date.parse(reportedAt) > now + MAX_CLOCK_LEAD_MS;
+  return withoutUndefined(isInFuture ? undated : update);
 };
 
-/** How an update stands to the latest one applied. */
+/** An update's order relative to the latest one applied. */
 export type Recency = 'newer' | 'repeated' | 'older';
 
 interface UpdateTimes {
@@ -127,7 +126,7 @@ interface UpdateTimes {
   reportedAt?: IsoTime;
 }
 
-/** Goes by the partner's clock where both have it, else by Kitna's, and never mixes the two. */
+/** Compares `reportedAt` if both have it, and otherwise `heardAt`. It never mixes the two clocks. */
 export const getRecency = (update: UpdateTimes, latest: UpdateTimes): Recency => {
   if (!update.reportedAt || !latest.reportedAt)
     return update.heardAt < latest.heardAt ? 'older' : 'newer';

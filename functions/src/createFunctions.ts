@@ -11,7 +11,7 @@ import { unlinkPartner } from './partners/unlinkPartner';
 import { placeSearch } from './places/placeSearch';
 import { getQuotes } from './quotes/getQuotes';
 import { nearbyVehicles } from './quotes/nearbyVehicles';
-import { adapterEndpoints } from './rides/adapterEndpoints';
+import { createAdapterEndpoints } from './rides/adapterEndpoints';
 import { bookRide } from './rides/bookRide';
 import { cancelRide } from './rides/cancelRide';
 import { closeRide } from './rides/closeRide';
@@ -45,5 +45,5 @@ export const createFunctions = (backend: Backend): Record<string, unknown> => ({
   decideComplaint: decideComplaint(backend),
   sweepComplaints: sweepComplaints(backend),
   deleteAccount: deleteAccount(backend),
-  ...adapterEndpoints(backend),
+  ...createAdapterEndpoints(backend),
 });

@@ -1,4 +1,4 @@
-import { findCheapestQuote, isPriced, rankQuotes, SORT_ORDERS, valueScorer } from '@kitna/core';
+import { findCheapestQuote, isPriced, rankQuotes, SORT_ORDERS, createValueScorer } from '@kitna/core';
 import fc from 'fast-check';
 import { describe, expect, test } from 'vitest';
 import { priced, quoteLists, rankingOptions, unavailable } from './arbitraries';
@@ -28,7 +28,7 @@ describe('sorting', () => {
 
   test('Best value weighs fare 0.7 and ETA 0.3', () => {
     const quotes = [priced('slow', 100, { etaMin: 10 }), priced('quick', 120, { etaMin: 2 })];
-    expect(quotes.map(valueScorer(quotes))).toEqual([2.2, 1.14]);
+    expect(quotes.map(createValueScorer(quotes))).toEqual([2.2, 1.14]);
     expect(order(quotes, 'bestValue')).toEqual(['quick', 'slow']);
   });
 
@@ -38,7 +38,7 @@ describe('sorting', () => {
       priced('b', 100, { etaMin: 5 }),
       priced('c', 100),
     ];
-    expect(quotes.map(valueScorer(quotes))).toEqual([1, 2.2, 2.2]);
+    expect(quotes.map(createValueScorer(quotes))).toEqual([1, 2.2, 2.2]);
   });
 
   test('remaining ties go by fareMax, partner and class', () => {
@@ -161,7 +161,7 @@ describe('for any quotes', () => {
     fc.assert(
       fc.property(quoteLists, quotes => {
         const shown = quotes.filter(isPriced);
-        const scores = shown.map(valueScorer(shown));
+        const scores = shown.map(createValueScorer(shown));
         expect(scores.filter(score => !(score >= 1 && score < Infinity))).toEqual([]);
       }),
     );

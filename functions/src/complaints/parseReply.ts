@@ -1,8 +1,8 @@
 import {
   MAX_COMPLAINT_LENGTH,
-  MAX_RUPEES,
   isoTimeSchema,
   omitIfInvalid,
+  reportedPriceSchema,
   tidyParagraphs,
 } from '@kitna/core';
 import * as z from 'zod';
@@ -12,13 +12,12 @@ const truncateMessage = (message: string): string =>
   message.length > MAX_COMPLAINT_LENGTH ? `${message.slice(0, MAX_COMPLAINT_LENGTH)}…` : message;
 
 const messageSchema = z.string().overwrite(truncateMessage).overwrite(tidyParagraphs).min(1);
-const amountSchema = z.number().transform(Math.round).pipe(z.int().min(1).max(MAX_RUPEES));
 
 const replySchema = z.object({
   type: z.enum(['answer', 'question']),
   repliedAt: isoTimeSchema,
   message: omitIfInvalid(messageSchema),
-  refund: omitIfInvalid(amountSchema.nullable()),
+  refund: omitIfInvalid(reportedPriceSchema.nullable()),
 });
 
 /** Validates what an adapter returned. An invalid `message` or `refund` is dropped from the reply. */

@@ -7,11 +7,11 @@ import {
   type Ride,
 } from '@kitna/core';
 import type { HttpsFunction } from 'firebase-functions/https';
-import { createHash } from 'node:crypto';
 import type { Backend } from '../backend';
 import { findPartner } from '../catalog/loadCatalog';
 import { secretsOf, takesComplaints, type Adapters } from '../partners/adapter';
 import { callable } from '../platform/callable';
+import { deriveId } from '../platform/deriveId';
 import { db, readDocument, requireUser, ridesOf } from '../platform/firestore';
 import { refusal } from '../platform/refusal';
 import { unpackState } from '../rides/adapterState';
@@ -21,10 +21,6 @@ import { MIN_SYNC_DELAY_MS, type ComplaintState } from './reduceComplaint';
 import { FIRST_ATTEMPT_TIMEOUT_MS, syncComplaint } from './syncComplaint';
 
 export const MAX_COMPLAINTS_PER_RIDE = 12;
-
-/** Includes `riderId`, because partners use the id as an idempotency key across riders. */
-const getComplaintId = (riderId: string, complaintKey: string): string =>
-  createHash('sha256').update(`${riderId}/complaints/${complaintKey}`).digest('hex').slice(0, 32);
 
 const requireEligibleRide = async (
   riderId: string,
@@ -89,7 +85,7 @@ const storeComplaint = async (complaint: Complaint, adapters: Adapters): Promise
 
 export const raiseComplaint = ({ adapters }: Backend): HttpsFunction =>
   callable('raiseComplaint', { secrets: secretsOf(adapters) }, async (request, { riderId }) => {
-    const complaintId = getComplaintId(riderId, request.complaintKey);
+    const complaintId = deriveId(riderId, `complaints/${request.complaintKey}`);
     // First, because a retry must give the same complaint even after the 30 days have ended.
     if (await readComplaint({ riderId, complaintId })) return { complaintId };
 

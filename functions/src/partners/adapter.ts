@@ -15,7 +15,7 @@ import type {
 import type { HttpsFunction, HttpsOptions } from 'firebase-functions/https';
 import type { ComplaintAdapter, ComplaintHost } from './complaintAdapter';
 
-/** Anything that survives JSON. */
+/** Must be serializable as JSON. */
 export type AdapterData = Record<string, unknown>;
 
 export interface PartnerCall {
@@ -60,7 +60,7 @@ export interface RideCall extends PartnerCall {
   /** The `tracking` of the latest update that had one. */
   tracking?: TrackingMode;
   trip: Trip;
-  /** The adapter's server-only notes on this ride, starting as the booked offer's `ref`. */
+  /** The adapter's server-only state for this ride, starting as the booked offer's `ref`. */
   state: AdapterData;
   /**
    * Stores these top-level fields of `state`. Record each step before sending it. During `book` it
@@ -75,7 +75,7 @@ export interface Order {
   rider: { name: string; phone: string };
   /** The rider's note for the driver. Only an adapter with `acceptsNote` gets one. */
   note?: string;
-  /** To be asked before confirming, by an adapter whose partner names its price late. */
+  /** To be asked before confirming, by an adapter whose partner states its fare only while booking. */
   acceptsFare: (fare: Fare) => boolean;
 }
 
@@ -119,7 +119,7 @@ export interface PushTarget {
 
 /** What Kitna offers an adapter whose partners call back. */
 export interface AdapterHost extends ComplaintHost {
-  /** Applies news at once. It is ignored unless the ride exists and is that partner's. */
+  /** Applies `update` at once. It is ignored unless the ride exists and is that partner's. */
   pushUpdate: (ride: PushTarget, update: RideUpdate) => Promise<void>;
   /** Costs a read. Undefined unless the ride exists and is that partner's. */
   getRideStatus: (ride: PushTarget) => Promise<RideStatus | undefined>;

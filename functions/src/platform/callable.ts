@@ -44,7 +44,7 @@ export const CALLS_PER_MINUTE: Record<CallableName, number> = {
 export interface Caller {
   riderId: string;
   isStreaming: boolean;
-  /** Streams part of the answer without waiting for the line. A plain caller gets none. */
+  /** Streams `chunk` without waiting for the write. It does nothing unless `isStreaming`. */
   sendChunk: (chunk: object) => void;
 }
 
@@ -86,7 +86,7 @@ export const callable = <Name extends CallableName>(
     const reply = await handle(readRequest(name, data), {
       riderId: auth.uid,
       isStreaming: acceptsStreaming,
-      // A write fails only when the rider has gone, and then there is nobody to tell.
+      // A write fails only if the client has disconnected.
       sendChunk: chunk => void response?.sendChunk(chunk).catch(() => false),
     });
     return withoutUndefined(reply);

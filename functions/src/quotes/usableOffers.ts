@@ -14,7 +14,7 @@ export const MAX_OFFERS_PER_PARTNER = 50;
 
 const rupees = z.number().transform(Math.round);
 
-/** A bad fare or class spoils an offer; a bad ETA or surge flag is only left out. */
+/** An invalid fare or class drops the offer. An invalid `etaMin` or `surge` is only omitted. */
 const sentOfferSchema = z.looseObject({
   fareMin: rupees,
   fareMax: rupees,

@@ -5,7 +5,7 @@ import type { AdapterHost } from '../partners/adapter';
 import { createRideHost } from './rideHost';
 
 /** The HTTP functions of adapters whose partners call back, by name. */
-export const adapterEndpoints = (backend: Backend): Record<string, HttpsFunction> => {
+export const createAdapterEndpoints = (backend: Backend): Record<string, HttpsFunction> => {
   const host: AdapterHost = { ...complaintHost, ...createRideHost(backend) };
   return Object.fromEntries(
     Object.values(backend.adapters).flatMap(adapter =>

@@ -10,11 +10,11 @@ import {
 } from '@kitna/core';
 import { GrpcStatus, type DocumentSnapshot } from 'firebase-admin/firestore';
 import type { HttpsFunction } from 'firebase-functions/https';
-import { createHash } from 'node:crypto';
 import type { Backend } from '../backend';
 import { TokenRefusal, secretsOf, type Adapters } from '../partners/adapter';
 import { requireLink } from '../partners/linkStore';
 import { callable } from '../platform/callable';
+import { deriveId } from '../platform/deriveId';
 import { db, requireUser, ridesOf, type DocumentReader } from '../platform/firestore';
 import { ignoreCode } from '../platform/ignoreCode';
 import { refusal } from '../platform/refusal';
@@ -24,10 +24,6 @@ import { packState } from './adapterState';
 import { scheduleTask } from './dispatchRideEvent';
 import { FIRST_SEQUENCE_NUMBER, createRideState, type RideRequest } from './machine/initialState';
 import { createRide, getRideCreationLock, readUnfinishedRides } from './rideStore';
-
-/** Partners use it as their idempotency key, so two riders' equal keys must not meet. */
-const rideIdFor = (riderId: string, bookingKey: string): string =>
-  createHash('sha256').update(`${riderId}/${bookingKey}`).digest('hex').slice(0, 32);
 
 const requireEligibleRider = async (
   reader: DocumentReader,
@@ -45,7 +41,7 @@ const refuseConflict = (conflict: RideConflict | undefined): void => {
   if (conflict) throw refusal(conflict.reason, { rideId: conflict.rideId });
 };
 
-const freshOffer = async (
+const fetchFreshOffer = async (
   { riderId, partner, quote }: RideRequest,
   plan: SearchPlan,
   adapters: Adapters,
@@ -55,9 +51,9 @@ const freshOffer = async (
   );
   if (error instanceof TokenRefusal) throw refusal('link_expired');
   if (unavailable && unavailable !== 'no_vehicles') throw refusal('partner_unavailable');
-  const same = offers.find(offer => offer.quote.id === offerId(partner.id, quote));
-  if (!same) throw refusal('offer_gone');
-  return same;
+  const freshOffer = offers.find(offer => offer.quote.id === offerId(partner.id, quote));
+  if (!freshOffer) throw refusal('offer_gone');
+  return freshOffer;
 };
 
 /** Returns false, with nothing written, if another ride was created since `lock` was read. */
@@ -83,7 +79,7 @@ const handleBooking = async (
   riderId: string,
   adapters: Adapters,
 ): Promise<Replies['bookRide']> => {
-  const rideId = rideIdFor(riderId, input.bookingKey);
+  const rideId = deriveId(riderId, input.bookingKey);
   // `lock` is read before the rider's rides, so that `commitRide` detects any ride created later.
   const [existingRide, lock] = (await db().getAll(
     ridesOf(riderId).doc(rideId),
@@ -104,7 +100,7 @@ const handleBooking = async (
   const conflict = findRideConflict(input.trip, otherRides, Date.now());
   if (conflict?.reason === 'ride_active') refuseConflict(conflict);
 
-  const offer = await freshOffer(request, plan, adapters);
+  const offer = await fetchFreshOffer(request, plan, adapters);
   // An overlap depends on the duration, which only the fresh offer states.
   refuseConflict(findRideConflict(input.trip, otherRides, Date.now(), offer.quote.durationMin));
   if (riseNeedsConsent(input.quote, offer.quote))
