@@ -48,14 +48,17 @@ const byFare: Comparator = (a, b) => a.fareMin - b.fareMin || byEta(a, b) || bre
  * Scores 0.7·(fare ÷ lowest fare) + 0.3·(ETA ÷ lowest ETA) within a list; lower is better.
  * An unknown ETA counts as the list's worst, and any ETA as at least a minute.
  */
-export const createValueScorer = (quotes: readonly PricedQuote[]): ((quote: PricedQuote) => number) => {
+export const createValueScorer = (
+  quotes: readonly PricedQuote[],
+): ((quote: PricedQuote) => number) => {
   const worstEta = Math.max(1, ...quotes.map(quote => quote.etaMin ?? 0));
   const getEta = (quote: PricedQuote): number => Math.max(1, quote.etaMin ?? worstEta);
   const lowestEta = Math.min(...quotes.map(getEta));
   const lowestFare = Math.min(...quotes.map(quote => quote.fareMin));
   // One division of integers, so that equal scores are exactly equal and reach the tie-break.
   return quote =>
-    (7 * quote.fareMin * lowestEta + 3 * getEta(quote) * lowestFare) / (10 * lowestFare * lowestEta);
+    (7 * quote.fareMin * lowestEta + 3 * getEta(quote) * lowestFare) /
+    (10 * lowestFare * lowestEta);
 };
 
 const createComparator = (order: SortOrder, quotes: readonly PricedQuote[]): Comparator => {

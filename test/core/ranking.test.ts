@@ -1,4 +1,10 @@
-import { findCheapestQuote, isPriced, rankQuotes, SORT_ORDERS, createValueScorer } from '@kitna/core';
+import {
+  findCheapestQuote,
+  isPriced,
+  rankQuotes,
+  SORT_ORDERS,
+  createValueScorer,
+} from '@kitna/core';
 import fc from 'fast-check';
 import { describe, expect, test } from 'vitest';
 import { priced, quoteLists, rankingOptions, unavailable } from './arbitraries';

@@ -23,9 +23,13 @@ const closeAccount = (riderId: string): Promise<void> =>
   });
 
 export const deleteAccount = ({ adapters }: Backend): HttpsFunction =>
-  callable('deleteAccount', { secrets: secretsOf(adapters), timeoutSeconds: 300 }, async (_request, { riderId }) => {
-    await closeAccount(riderId);
-    await revokeAllTokens(riderId, adapters);
-    await eraseRider(riderId, adapters);
-    return {};
-  });
+  callable(
+    'deleteAccount',
+    { secrets: secretsOf(adapters), timeoutSeconds: 300 },
+    async (_request, { riderId }) => {
+      await closeAccount(riderId);
+      await revokeAllTokens(riderId, adapters);
+      await eraseRider(riderId, adapters);
+      return {};
+    },
+  );

@@ -22,10 +22,7 @@ import { FIRST_ATTEMPT_TIMEOUT_MS, syncComplaint } from './syncComplaint';
 
 export const MAX_COMPLAINTS_PER_RIDE = 12;
 
-const requireEligibleRide = async (
-  riderId: string,
-  rideId: string,
-): Promise<Ride> => {
+const requireEligibleRide = async (riderId: string, rideId: string): Promise<Ride> => {
   const ride = (await ridesOf(riderId).doc(rideId).get()).data();
   if (!ride) throw refusal('ride_not_found');
   if (!hasReachedPartner(ride)) throw refusal('ride_not_booked');
@@ -59,7 +56,10 @@ const createComplaint = (
 };
 
 /** Undefined, with nothing written, if a concurrent request has stored the same complaint. */
-const storeComplaint = async (complaint: Complaint, adapters: Adapters): Promise<ComplaintState | undefined> => {
+const storeComplaint = async (
+  complaint: Complaint,
+  adapters: Adapters,
+): Promise<ComplaintState | undefined> => {
   const { id, userId, rideId, partnerId } = complaint;
   const booking = (await readRide({ riderId: userId, rideId }))?.state.booking;
   const partner = booking?.partner ?? (await findPartner(partnerId));

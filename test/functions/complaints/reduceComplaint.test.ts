@@ -39,7 +39,13 @@ const reduceEvents = (state: ComplaintState, events: ComplaintEvent[], now = 0) 
 
 const SENDING: ComplaintState = {
   complaint: createSampleComplaint({ createdAt: toIso(0), updatedAt: toIso(0) }),
-  sync: { partner: aPartner('neem'), rider: { name: 'Asha' }, rideStateJson: '{}', pendingAction: 'open', nextSyncAt: 20_000 },
+  sync: {
+    partner: aPartner('neem'),
+    rider: { name: 'Asha' },
+    rideStateJson: '{}',
+    pendingAction: 'open',
+    nextSyncAt: 20_000,
+  },
 };
 const SENT = reduceEvents(SENDING, [deliver('open')]);
 const ANSWERED = reduceEvents(SENT, [report(5, { refund: 65 })]);

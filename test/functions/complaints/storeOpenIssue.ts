@@ -13,7 +13,12 @@ export const storeOpenIssue = async (userId: string, { partnerId, subscriberId }
   await db.runTransaction(async transaction =>
     writeComplaintState(transaction, {
       complaint: createSampleComplaint({ id: issueId, userId, partnerId, status: 'sent' }),
-      sync: { partner: aPartner(partnerId, { adapter: 'ondc', externalId: subscriberId }), rider: { name: 'Asha Rao' }, rideStateJson: '{}', nextSyncAt: Date.now() + DAY_MS },
+      sync: {
+        partner: aPartner(partnerId, { adapter: 'ondc', externalId: subscriberId }),
+        rider: { name: 'Asha Rao' },
+        rideStateJson: '{}',
+        nextSyncAt: Date.now() + DAY_MS,
+      },
     }),
   );
   await writeIssueClaim(issueId, { userId, partnerId, sellerId: subscriberId, transactionId });

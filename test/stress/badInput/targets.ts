@@ -143,7 +143,12 @@ export const TARGETS: Target[] = [
   createCallTarget('ensureUser', () => ({ unknownField: 'value' })),
   createCallTarget('getQuotes', () => ({ ...COMMUTE, partnerId: SHIKRA.partnerId })),
   createCallTarget('getQuotes', () => ({ ...RENTAL, partnerId: 'neem' })),
-  createCallTarget('getQuotes', () => ({ ...COMMUTE, partnerId: 'neem', extraRideTypes: ['auto'], scheduledAt: toIso(Date.now() + DAY_MS) })),
+  createCallTarget('getQuotes', () => ({
+    ...COMMUTE,
+    partnerId: 'neem',
+    extraRideTypes: ['auto'],
+    scheduledAt: toIso(Date.now() + DAY_MS),
+  })),
   createCallTarget('placeSearch', () => ({ text: 'Indiranagar metro' })),
   createCallTarget('placeSearch', () => ({ text: 'airport', near: POINT })),
   createCallTarget('placeSearch', () => ({ text: 'XHFV+M9 Bengaluru', near: POINT })),
@@ -152,7 +157,10 @@ export const TARGETS: Target[] = [
   createCallTarget('linkPartner', () => LINKABLE_PARTNER),
   createCallTarget('unlinkPartner', () => LINKABLE_PARTNER),
   markSingleUse(
-    createCallTarget('bookRide', () => ({ ...createBookingRequest('neem', createRoundTrip()), note: 'Gate 2' })),
+    createCallTarget('bookRide', () => ({
+      ...createBookingRequest('neem', createRoundTrip()),
+      note: 'Gate 2',
+    })),
   ),
   markSingleUse(createCallTarget('bookRide', () => createBookingRequest(SHIKRA.partnerId))),
   createCallTarget('cancelRide', async rider => ({ ...(await bookRide(rider)), ...FEE_OPTIONS })),
