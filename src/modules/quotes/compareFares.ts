@@ -34,15 +34,30 @@ const abortRequest = (key: string): void => {
 
 export const abortComparisons = (): void => [...controllersByKey.keys()].forEach(abortRequest);
 
+const discardComparison = (key: string): void => {
+  abortRequest(key);
+  removeComparison(key);
+};
+
+const getTargetKey = (): string | undefined => {
+  const { target } = useQuotesStore.getState();
+  return target && getComparisonKey(target.trip);
+};
+
 /** Compare keeps its own expired quotes, with a notice, until the rider refreshes them. */
 const removeExpiredComparisons = (): void => {
-  const { comparisons, target } = useQuotesStore.getState();
-  const targetKey = target && getComparisonKey(target.trip);
+  const { comparisons } = useQuotesStore.getState();
   for (const [key, comparison] of Object.entries(comparisons)) {
-    if (key === targetKey || getRemainingLifetimeMs(comparison) > 0) continue;
-    abortRequest(key);
-    removeComparison(key);
+    if (key !== getTargetKey() && getRemainingLifetimeMs(comparison) <= 0) discardComparison(key);
   }
+};
+
+/** Stops the download of quotes for Compare's trip when `nextTrip` is another one. */
+const discardReplacedComparison = (nextTrip: Trip): void => {
+  const key = getTargetKey();
+  if (!key || key === getComparisonKey(nextTrip)) return;
+  const comparison = useQuotesStore.getState().comparisons[key];
+  if (comparison && isComparisonLoading(comparison)) discardComparison(key);
 };
 
 /** Sends a new request for `trip`, which replaces any earlier comparison with the same key. */
@@ -97,6 +112,7 @@ export const compareFares = (
   const isReusable = getRefreshDelayMs(comparison) > 0 && !comparison?.failure;
   const needsRequest = !reusesComparison || !isReusable;
   if (needsRequest && !findTripMismatch(trip)) startComparison(trip);
+  discardReplacedComparison(trip);
   setTarget({ trip, setAsidePartnerIds });
 };
 

@@ -1,9 +1,17 @@
 import { QUOTE_LIFETIME_MS } from '@kitna/core';
 import { renderHook } from '@testing-library/react-native';
 import { useOnline } from '../../../src/infrastructure/connectivity';
-import { compareFares, useLiveComparison } from '../../../src/modules/quotes';
+import { compareFares, useComparison, useLiveComparison } from '../../../src/modules/quotes';
 import { renderScreen } from '../support';
-import { TRIP, advanceTime, createFare, runAndFlush, sendComparison, streams } from './support';
+import {
+  TRIP,
+  advanceTime,
+  createChunk,
+  createFare,
+  runAndFlush,
+  sendComparison,
+  streams,
+} from './support';
 
 let hook;
 
@@ -45,6 +53,14 @@ test('keeps its quotes while Compare shows another trip', async () => {
 test('Compare opens on the same comparison, on either tab', async () => {
   await runAndFlush(() => compareFares({ ...TRIP, rideType: 'auto' }, { reusesComparison: true }));
   expect(streams).toHaveLength(1);
+});
+
+test('a request is dropped when Compare moves to another trip', async () => {
+  await runAndFlush(() => compareFares(TRIP));
+  await runAndFlush(() => compareFares({ ...TRIP, pickup: TRIP.drop, drop: TRIP.pickup }));
+  hook.unmount();
+  await runAndFlush(() => streams[1].write(createChunk('Neem', createFare(99))));
+  expect(renderHook(() => useComparison(TRIP)).result.current?.quotes ?? []).toEqual([]);
 });
 
 test('Compare does not reuse an expired comparison', async () => {

@@ -51,7 +51,7 @@ export const Fares = ({ target, comparison }: FaresProps): ReactElement => {
   );
   const openSheet = useCallback(() => setIsSheetOpen(true), []);
 
-  const applicableFilters = getApplicableFilters(filters, rideType);
+  const filterCount = countFilters(getApplicableFilters(filters, rideType));
   const progress = getProgress(comparison, rideType);
   const matchCount = ranking.priced.length + ranking.setAside.length;
 
@@ -63,7 +63,7 @@ export const Fares = ({ target, comparison }: FaresProps): ReactElement => {
           <RideTypeTabs target={target} comparison={comparison} />
           <ListControls
             order={order}
-            filterCount={countFilters(applicableFilters)}
+            filterCount={filterCount}
             onChangeOrder={setOrder}
             onOpenFilters={openSheet}
           />
@@ -88,7 +88,7 @@ export const Fares = ({ target, comparison }: FaresProps): ReactElement => {
         <FilterSheet
           rideType={rideType}
           quotes={quotes}
-          filters={applicableFilters}
+          filterCount={filterCount}
           matchCount={matchCount}
           onClose={() => setIsSheetOpen(false)}
         />

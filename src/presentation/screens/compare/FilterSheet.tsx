@@ -1,6 +1,6 @@
 import {
   VEHICLE_KINDS_BY_RIDE_TYPE,
-  countFilters,
+  getApplicableFilters,
   isPriced,
   type Quote,
   type QuoteFilters,
@@ -8,7 +8,12 @@ import {
 } from '@kitna/core';
 import { memo, useMemo, type ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
-import { VEHICLE_KIND_NAMES, clearFilters, updateFilters } from '../../../modules/quotes';
+import {
+  VEHICLE_KIND_NAMES,
+  clearFilters,
+  updateFilters,
+  useQuoteFilters,
+} from '../../../modules/quotes';
 import { Button, Chip, Sheet, SwitchRow, Text } from '../../../shared/components/ui';
 import { space } from '../../../shared/theme';
 
@@ -71,27 +76,17 @@ const FilterGroup = memo(function FilterGroup({
   );
 });
 
-const formatShowLabel = (matchCount: number): string => {
-  if (matchCount === 0) return 'No fares match';
-  return matchCount === 1 ? 'Show 1 fare' : `Show ${matchCount} fares`;
-};
-
-interface FilterSheetProps {
+interface FilterControlsProps {
   rideType: RideType;
   quotes: Quote[];
-  filters: QuoteFilters;
-  matchCount: number;
-  onClose: () => void;
 }
 
-/** Each choice applies at once, so closing the sheet in any way keeps it. */
-export const FilterSheet = ({
+/** Reads the filters itself, because props reach a sheet's portal one render late. */
+const FilterControls = memo(function FilterControls({
   rideType,
   quotes,
-  filters,
-  matchCount,
-  onClose,
-}: FilterSheetProps): ReactElement => {
+}: FilterControlsProps): ReactElement {
+  const filters = getApplicableFilters(useQuoteFilters(), rideType);
   const paymentOptions = useMemo(() => listPaymentOptions(quotes, rideType), [quotes, rideType]);
   const vehicleOptions = useMemo(
     () =>
@@ -102,16 +97,7 @@ export const FilterSheet = ({
     [rideType],
   );
   return (
-    <Sheet
-      title="Filters"
-      action={
-        countFilters(filters) > 0 && (
-          <Button variant="ghost" compact label="Clear" onPress={clearFilters} />
-        )
-      }
-      footer={<Button label={formatShowLabel(matchCount)} onPress={onClose} />}
-      onDismiss={onClose}
-    >
+    <>
       {vehicleOptions.length > 1 && (
         <FilterGroup
           label="Vehicle"
@@ -132,9 +118,40 @@ export const FilterSheet = ({
         value={filters.hidesSurge ?? false}
         onChange={hidesSurge => updateFilters({ hidesSurge })}
       />
-    </Sheet>
+    </>
   );
+});
+
+const formatShowLabel = (matchCount: number): string => {
+  if (matchCount === 0) return 'No fares match';
+  return matchCount === 1 ? 'Show 1 fare' : `Show ${matchCount} fares`;
 };
+
+interface FilterSheetProps extends FilterControlsProps {
+  filterCount: number;
+  matchCount: number;
+  onClose: () => void;
+}
+
+/** Each choice applies at once, so closing the sheet in any way keeps it. */
+export const FilterSheet = ({
+  rideType,
+  quotes,
+  filterCount,
+  matchCount,
+  onClose,
+}: FilterSheetProps): ReactElement => (
+  <Sheet
+    title="Filters"
+    action={
+      filterCount > 0 && <Button variant="ghost" compact label="Clear" onPress={clearFilters} />
+    }
+    footer={<Button label={formatShowLabel(matchCount)} onPress={onClose} />}
+    onDismiss={onClose}
+  >
+    <FilterControls rideType={rideType} quotes={quotes} />
+  </Sheet>
+);
 
 const styles = StyleSheet.create({
   chips: { flexDirection: 'row', flexWrap: 'wrap', columnGap: space.sm },
