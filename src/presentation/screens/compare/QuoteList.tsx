@@ -5,7 +5,7 @@ import {
   type Ranking,
   type SortOrder,
 } from '@kitna/core';
-import { memo, useMemo, type ReactElement } from 'react';
+import { memo, useDeferredValue, useMemo, type ReactElement } from 'react';
 import { FlatList, StyleSheet, View, type CellRendererProps } from 'react-native';
 import Animated, { FadeIn, LayoutAnimationConfig, LinearTransition } from 'react-native-reanimated';
 import {
@@ -85,6 +85,8 @@ export const QuoteList = ({
   const content = useMemo(() => ({ ...ranking, isLoading }), [ranking, isLoading]);
   const { shown, touchHandlers, scrollHandlers } = useHeldWhileTouched(content);
   const { priced, setAside, cheapest, cheaperHidden } = shown;
+  // Deferred, so that a new cheapest row is drawn before every other row is relabelled.
+  const baseline = useDeferredValue(cheapest);
   const getRiderFacts = useRiderQuoteFacts();
   const rows = useMemo(() => [...shown.priced, ...shown.setAside, ...shown.unavailable], [shown]);
   const skeletonRowCount = Math.max(1, VIEWPORT_ROW_COUNT - rows.length);
@@ -102,7 +104,7 @@ export const QuoteList = ({
           {...getRiderFacts(quote)}
           quote={quote}
           isCheapest={quote === cheapest}
-          fareCaption={cheapest && formatFareDifference(quote, cheapest)}
+          fareCaption={baseline && formatFareDifference(quote, baseline)}
           rankReason={quote === priced[0] ? explainFirstRow(shown, order) : undefined}
           onPress={onOpenQuote}
         />
