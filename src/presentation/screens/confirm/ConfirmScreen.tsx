@@ -105,7 +105,8 @@ export const ConfirmScreen = ({ route: { params } }: RootScreenProps<'Confirm'>)
         <Button label={`Check ${unchecked} pin`} onPress={() => setPinning(unchecked)} />
       ) : (
         <Button
-          label={`Book for ${formatFare(quote)}`}
+          // Large text would otherwise wrap inside the fare, at its dash.
+          label={`Book for${isLargeText ? '\n' : ' '}${formatFare(quote)}`}
           busy={booking.busy}
           disabled={!online || stale}
           onPress={book}

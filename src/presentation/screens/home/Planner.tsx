@@ -6,6 +6,7 @@ import { chooseDeparture, useDeparture, usePickup, type StopEnd } from '../../..
 import { DepartureButton } from '../../../shared/components/trip/DepartureButton';
 import { STOP_END_TEXT, StopButton } from '../../../shared/components/trip/StopButton';
 import { Button, StopLine, StopsCard, Text } from '../../../shared/components/ui';
+import { useLargeText } from '../../../shared/hooks/useLargeText';
 import type { RootNavigation } from '../../../shared/navigation/params';
 import { useIsScreenVisible } from '../../../shared/navigation/useIsScreenVisible';
 import { useOpenCompare } from '../../../shared/navigation/useOpenCompare';
@@ -22,6 +23,7 @@ export const Planner = ({ rideType, city }: { rideType: RideType; city?: City })
   const canSchedule = isScheduleOptional(rideType);
   const scheduledAt = canSchedule ? departure : undefined;
   const terms = { rideType, scheduledAt };
+  const isStacked = useLargeText();
   const isRental = rideType === 'rental';
 
   const openSearch = (end: StopEnd, drop?: Stop): void =>
@@ -32,8 +34,8 @@ export const Planner = ({ rideType, city }: { rideType: RideType; city?: City })
     navigation.navigate('RentalPackage', { trip: { ...terms, pickup: pickup.stop } });
 
   const dropRow = (
-    <View style={styles.dropRow}>
-      <View style={styles.dropLine}>
+    <View style={isStacked ? styles.stackedDropRow : styles.dropRow}>
+      <View style={isStacked ? styles.stackedDropLine : styles.dropLine}>
         <StopLine end="drop" onPress={() => openSearch('drop')}>
           <Text variant="heading">{STOP_END_TEXT.drop.prompt}</Text>
           {isRental && (
@@ -68,4 +70,6 @@ export const Planner = ({ rideType, city }: { rideType: RideType; city?: City })
 const styles = StyleSheet.create({
   dropRow: { flexDirection: 'row', alignItems: 'center', minHeight: 56, paddingRight: space.md },
   dropLine: { flex: 1 },
+  stackedDropRow: { alignItems: 'flex-end', paddingRight: space.md, paddingBottom: space.xs },
+  stackedDropLine: { alignSelf: 'stretch' },
 });

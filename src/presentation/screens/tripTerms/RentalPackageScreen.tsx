@@ -36,7 +36,7 @@ export const RentalPackageScreen = ({
     <StopLine
       end="pickup"
       text={pickup ? stopTitle(pickup) : 'Pickup'}
-      trailing={
+      note={
         <DepartureButton
           scheduledAt={trip.scheduledAt}
           onChange={scheduledAt => setTrip({ ...trip, scheduledAt })}
@@ -49,7 +49,7 @@ export const RentalPackageScreen = ({
       end="drop"
       text={stopTitle(drop)}
       detail={`Your package must cover ${formatDistance(dropMetres)}`}
-      trailing={
+      note={
         <Button
           compact
           variant="ghost"

@@ -8,6 +8,9 @@ import { Overlay } from './Popup';
 
 const ENTERING_ANIMATION = SlideInDown.duration(220);
 
+/** The title shares its row with `action`. */
+const MAX_TITLE_FONT_SCALE = 1.5;
+
 interface SheetProps {
   title: string;
   /** A compact button beside the title. */
@@ -42,7 +45,12 @@ export const Sheet = ({ title, action, footer, onDismiss, children }: SheetProps
         ]}
       >
         <View style={styles.header}>
-          <Text variant="title" role="heading" style={styles.title}>
+          <Text
+            variant="title"
+            role="heading"
+            maxFontSizeMultiplier={MAX_TITLE_FONT_SCALE}
+            style={styles.title}
+          >
             {title}
           </Text>
           {action}
