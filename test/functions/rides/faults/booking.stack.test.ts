@@ -21,6 +21,11 @@ const createOutstationTrip = (hoursAhead: number): Trip => ({
   scheduledAt: toIso(Date.now() + hoursAhead * HOUR_MS),
 });
 
+const createScheduledCab = (hoursAhead: number): Trip => ({
+  ...COMMUTE,
+  scheduledAt: toIso(Date.now() + hoursAhead * HOUR_MS),
+});
+
 describe.each(PARTNERS)('booking with %s', (_description, partnerId) => {
   it('shows a lost reply as unknown, and then the partner’s answer', async () => {
     const world = await startStandInWorld(partnerId, { booking: 'lost_reply' });
@@ -110,16 +115,22 @@ it('refuses a trip 2 hours after one from Bengaluru to Hyderabad', async () => {
   );
 });
 
-it('keeps a scheduled trip whose partner is silent past its start', async () => {
-  const world = await startStandInWorld('neem');
-  await world.bookRide(createOutstationTrip(2));
-  await world.advanceTo('assigned');
+it.each([
+  ['neem', createOutstationTrip],
+  ['gharial', createScheduledCab],
+])(
+  'keeps a scheduled trip whose partner %s is silent past its start',
+  async (partnerId, createTrip) => {
+    const world = await startStandInWorld(partnerId);
+    await world.bookRide(createTrip(2));
+    await world.advanceTo('assigned');
 
-  world.setBehaviour({ silent: true });
-  await world.jump(2 * HOUR_MS + 20 * MINUTE_MS);
-  world.setBehaviour({});
-  await world.pass(MINUTE_MS);
+    world.setBehaviour({ silent: true });
+    await world.jump(2 * HOUR_MS + 20 * MINUTE_MS);
+    world.setBehaviour({});
+    await world.pass(MINUTE_MS);
 
-  expect((await world.readRide()).status).toBe('assigned');
-  expect(world.getPartnerBooking().status).toBe('assigned');
-});
+    expect((await world.readRide()).status).toBe('assigned');
+    expect(world.getPartnerBooking().status).toBe('assigned');
+  },
+);
