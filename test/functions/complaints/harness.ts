@@ -32,7 +32,9 @@ export const createHarness = async (rideFields: Partial<Ride> = {}) => {
     send: vi.fn<ComplaintAdapter['send']>(async () => {}),
     fetchReply: vi.fn<ComplaintAdapter['fetchReply']>(async () => null),
   };
-  const functions = createFunctions(backendWith({ neem: { complaints: adapter }, koel: {} }));
+  const neem = { complaints: adapter };
+  // `scripted` is the adapter that the bookings captured from 1.1.0 name.
+  const functions = createFunctions(backendWith({ neem, scripted: neem, koel: {} }));
   const riderId = randomUUID();
   const endedAt = toIso(Date.now());
   const ride = aRide({ userId: riderId, status: 'completed', endedAt, ...rideFields });
