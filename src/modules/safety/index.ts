@@ -4,7 +4,7 @@ export * from './emergency';
 export * from './hooks';
 export { shareText } from './sendText';
 export * from './shareLinks';
-export { formatContactNames, formatTripText, type TimedPosition } from './texts';
+export { formatContactNames, formatRecipients, formatTripText, type TimedPosition } from './texts';
 export * from './tripSharing';
 export * from './useContactForm';
 export { endEmergency, type ShareChannel } from './useSafetyStore';

@@ -73,3 +73,7 @@ export const formatContactNames = (contacts: readonly TrustedContact[]): string 
   const last = names.pop();
   return joinDefined(' and ', [names.join(', '), last]);
 };
+
+/** Names a single contact only, for a banner that has no room for five names. */
+export const formatRecipients = (contacts: readonly TrustedContact[]): string =>
+  contacts.length === 1 ? formatContactNames(contacts) : 'your contacts';

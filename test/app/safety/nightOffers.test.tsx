@@ -2,7 +2,7 @@ import { DAY_MS, toIso } from '@kitna/core';
 import { screen } from '@testing-library/react-native';
 import { syncClock } from '../../../src/infrastructure/clock';
 import { COMMUTE } from '../../functions/support/samples';
-import { restartWithoutBackend } from '../account/support';
+import { expectShown, restartWithoutBackend } from '../account/support';
 import { button, storeRide } from '../booking/support';
 import { holdNext, press } from '../plan/support';
 import { backend, setOnline } from '../support';
@@ -10,8 +10,15 @@ import { launchOnRide, parseIstTime, prepareNight, setIstTime, SHARE_LINK } from
 
 beforeEach(prepareNight);
 
-const isShareOffered = () => screen.queryByText(/^Riding at night\?/) !== null;
-const isArrivalOffered = () => screen.queryByText(/^Send “I’ve reached”/) !== null;
+const isShareOffered = () => {
+  expect(button('Minimise')).toBeOnTheScreen();
+  return screen.queryByText(/^Riding at night\?/) !== null;
+};
+
+const isArrivalOffered = () => {
+  expect(button('Done')).toBeOnTheScreen();
+  return screen.queryByText(/^Send “I’ve reached”/) !== null;
+};
 
 const completeRide = () => storeRide({ status: 'completed', endedAt: toIso(Date.now()) });
 
@@ -37,6 +44,14 @@ describe('the offer to share the trip', () => {
     expect(isShareOffered()).toBe(false);
     await storeRide({ status: 'assigned' });
     expect(isShareOffered()).toBe(true);
+  });
+
+  test.each([
+    ['Amma', ['Amma']],
+    ['your contacts', ['Amma', 'Dev']],
+  ])('calls the recipients "%s"', async (expected, contactNames) => {
+    await launchOnRide({}, contactNames);
+    expectShown(`Riding at night? Let ${expected} follow this trip.`);
   });
 
   test('is not shown to a rider without contacts', async () => {
@@ -89,7 +104,6 @@ describe('the offer to share the trip', () => {
     await launchOnRide();
     await press('Dismiss');
     await restartWithoutBackend();
-    expect(button('SOS')).toBeOnTheScreen();
     expect(isShareOffered()).toBe(false);
   });
 
@@ -97,7 +111,6 @@ describe('the offer to share the trip', () => {
     const serverTime = toIso(parseIstTime('22:00'));
     setIstTime('10:00');
     syncClock(serverTime);
-    backend.callable('ensureUser').mockResolvedValue({ serverTime });
     await launchOnRide({ createdAt: serverTime, updatedAt: serverTime });
     expect(isShareOffered()).toBe(true);
   });

@@ -1,8 +1,10 @@
 import type { ReactElement } from 'react';
+import { StyleSheet } from 'react-native';
 import { EMERGENCY_NUMBER, useSos } from '../../../modules/safety';
 import { Button, FieldError, Popup, Text } from '../../../shared/components/ui';
 import type { RootScreenProps } from '../../../shared/navigation/params';
 import { useIsScreenVisible } from '../../../shared/navigation/useIsScreenVisible';
+import { space } from '../../../shared/theme';
 import { Emergency } from './Emergency';
 import { SosTextButton } from './SosTextButton';
 
@@ -32,8 +34,8 @@ export const SosScreen = ({ navigation, route }: RootScreenProps<'Sos'>): ReactE
         onPress={sos.startCall}
       />
       {sos.contacts.length > 0 && (
-        <Text variant="small" color="secondary" centred>
-          When you come back, a text to your trusted contacts opens.
+        <Text variant="small" color="secondary" centred style={styles.callNote}>
+          After the call, a text to your trusted contacts opens.
         </Text>
       )}
       <SosTextButton sos={sos} />
@@ -42,3 +44,5 @@ export const SosScreen = ({ navigation, route }: RootScreenProps<'Sos'>): ReactE
     </Popup>
   );
 };
+
+const styles = StyleSheet.create({ callNote: { marginBottom: space.sm } });

@@ -2,7 +2,7 @@ import type { Ride } from '@kitna/core';
 import type { ReactElement } from 'react';
 import {
   closeArrivalOffer,
-  formatContactNames,
+  formatRecipients,
   shareArrival,
   useArrivalOfferChannel,
   useContacts,
@@ -16,7 +16,7 @@ export const ArrivalOffer = ({ ride }: { ride: Ride }): ReactElement | null => {
   const channel = useArrivalOfferChannel(ride);
   if (!channel) return null;
   const recipients =
-    channel === 'contacts' ? formatContactNames(contacts) : 'whoever followed this trip';
+    channel === 'contacts' ? formatRecipients(contacts) : 'whoever followed this trip';
   return (
     <Banner
       icon="moon"

@@ -2,7 +2,7 @@ import type { Ride, RidePosition } from '@kitna/core';
 import type { ReactElement } from 'react';
 import {
   closeShareOffer,
-  formatContactNames,
+  formatRecipients,
   formatTripText,
   shareTrip,
   useContacts,
@@ -38,7 +38,7 @@ export const NightShareOffer = ({
     <Banner
       icon="moon"
       accent="primary"
-      message={`Riding at night? Let ${formatContactNames(contacts)} follow this trip.`}
+      message={`Riding at night? Let ${formatRecipients(contacts)} follow this trip.`}
       action={{ label: 'Share', onPress: requestLink }}
       onDismiss={() => closeShareOffer(ride.id)}
     />

@@ -20,14 +20,20 @@ const MAP_HEIGHT = 112;
 export const Summary = ({ ride, onDone }: { ride: Ride; onDone: () => void }): ReactElement => {
   const isShortScreen = useShortScreen();
   const isLargeText = useLargeText();
-  // A footer of two rows would leave too little height for the fare.
-  const isFooterCompact = isShortScreen || isLargeText;
+  // The compact layout has only Done in its footer, and its other actions above the route.
+  const isCompact = isShortScreen || isLargeText;
+  const rating = (
+    <>
+      <RideRating ride={ride} />
+      <OfflineBanner consequence="You can rate this ride later, in Your rides." />
+    </>
+  );
   return (
     <Screen
       scrolls
       footer={
         <>
-          {!isFooterCompact && <ReceiptAndHelp ride={ride} />}
+          {!isCompact && <ReceiptAndHelp ride={ride} />}
           <Button label="Done" onPress={onDone} />
         </>
       }
@@ -42,12 +48,12 @@ export const Summary = ({ ride, onDone }: { ride: Ride; onDone: () => void }): R
       <OverchargeOffer ride={ride} />
       <View style={styles.cards}>
         <FareBreakup ride={ride} />
+        {isCompact && rating}
+        {isCompact && <ReceiptAndHelp ride={ride} />}
         <RideRouteMap ride={ride} height={MAP_HEIGHT} />
         <RideStops ride={ride} />
       </View>
-      <RideRating ride={ride} />
-      <OfflineBanner consequence="You can rate this ride later, in Your rides." />
-      {isFooterCompact && <ReceiptAndHelp ride={ride} />}
+      {!isCompact && rating}
     </Screen>
   );
 };
