@@ -39,7 +39,7 @@ export const useIsShareOfferDue = (ride: Ride, now: number): boolean =>
   });
 
 /**
- * Returns the channel for "I've reached" if the completed `ride` was shared, and either that share
+ * Returns the channel for "I've reached" if the ended `ride` was shared, and either that share
  * or the ride's end was at night. Returns undefined once the rider has answered the offer.
  */
 export const useArrivalOfferChannel = (ride: Ride): ShareChannel | undefined =>

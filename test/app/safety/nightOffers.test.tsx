@@ -16,7 +16,7 @@ const isShareOffered = () => {
 };
 
 const isArrivalOffered = () => {
-  expect(button('Done')).toBeOnTheScreen();
+  expect(button('Get help')).toBeOnTheScreen();
   return screen.queryByText(/^Send “I’ve reached”/) !== null;
 };
 
@@ -132,6 +132,16 @@ describe('the offer to send “I’ve reached”', () => {
       expect(isArrivalOffered()).toBe(expected);
     },
   );
+
+  test.each([
+    ['closed_by_rider', true],
+    ['partner_silent', false],
+  ] as const)('after a ride that ends as %s is shown: %s', async (endReason, expected) => {
+    await launchOnRide();
+    await press('Share');
+    await storeRide({ status: 'failed', endReason, endedAt: toIso(Date.now()) });
+    expect(isArrivalOffered()).toBe(expected);
+  });
 
   test('is not shown after a ride that was not shared', async () => {
     await launchOnRide();

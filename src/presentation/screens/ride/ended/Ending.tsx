@@ -13,6 +13,7 @@ import { runWrite } from '../../../../infrastructure/writes';
 import { createCloseRideWrite, formatCharge, wasEndedByRider } from '../../../../modules/rides';
 import { HelpButton } from '../../../../shared/components/help/HelpButton';
 import { RideStops } from '../../../../shared/components/ride/RideStops';
+import { ArrivalOffer } from '../../../../shared/components/safety/ArrivalOffer';
 import { SosButton } from '../../../../shared/components/safety/SosButton';
 import { TripTerms } from '../../../../shared/components/trip/TripTerms';
 import { IconButton, Notice, Screen, Text } from '../../../../shared/components/ui';
@@ -100,6 +101,7 @@ export const Ending = ({ ride, cancelFlow, onDone }: EndingProps): ReactElement 
           </Text>
         ) : null}
       </View>
+      {ride.endReason === 'closed_by_rider' && <ArrivalOffer ride={ride} />}
       <CancelStatusCard ride={ride} cancelFlow={cancelFlow} />
       {hasSos && <VehicleSafety ride={ride} onClosed={onDone} />}
       {needsNewRide && trip && (
