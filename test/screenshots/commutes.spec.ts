@@ -34,7 +34,7 @@ test('commutes', async ({ page, rider, captureScreen }) => {
   await db.doc(`${userPath}/commutes/2`).set(GYM_COMMUTE);
   await storeRide(rider.uid, { status: 'searching', trip: createTrip(HOME, GYM, { scheduledAt }) });
   await captureScreen('commutes', /Booked for/);
-  await pressButton(page, /^Edit Home to Work/);
+  await pressButton(page, /^Edit commute: Home, Work/);
   await captureScreen('commute-edit', 'Remind me before');
   await pressButton(page, /^Leave at/);
   await captureScreen('commute-time');
@@ -56,6 +56,6 @@ test('a night shift with a long name and reminders off', async ({ page, rider, c
     .set({ ...GYM_COMMUTE, days: [1, 3, 4, 6], leaveMinute: 1260, returnMinute: 360 });
   await pressButton(page, 'Skip');
   await captureScreen('commutes-reminders-off', /Skipping/);
-  await pressButton(page, /^Edit Home to/);
+  await pressButton(page, /^Edit commute/);
   await captureScreen('commute-night-shift', 'Remind me before');
 });

@@ -45,10 +45,6 @@ export const formatSchedule = (commute: CommuteFields): string => {
   return `${outwardText}, back at ${formatMinuteOfDay(returnMinute)}${daySuffix}`;
 };
 
-/** "Home to Work" */
-export const formatCommuteName = ({ from, to }: ResolvedCommute): string =>
-  `${from.label} to ${to.label}`;
-
 /** "Leave for Work at 08:30" */
 export const formatDepartureTitle = ({ leg, time }: CommuteDeparture): string =>
   `Leave for ${leg.to.label} at ${formatClock(time)}`;
@@ -73,7 +69,7 @@ export const formatUsualRide = (stats: CommuteStats): string | undefined => {
 /** Returns the warning for deleting a place that `commutes` use. Undefined if there are none. */
 export const formatPlaceInUse = (commutes: readonly ResolvedCommute[]): string | undefined => {
   if (commutes.length === 0) return undefined;
-  const names = commutes.map(formatCommuteName).join(', ');
+  const names = commutes.map(({ from, to }) => `${from.label} to ${to.label}`).join(', ');
   return commutes.length === 1
     ? `Your commute from ${names} uses this place, and will be deleted too.`
     : `${commutes.length} commutes use this place, and will be deleted too: ${names}.`;

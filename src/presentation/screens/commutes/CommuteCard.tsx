@@ -2,7 +2,7 @@ import { resolveCommute, type Commute, type ResolvedCommute, type SavedPlace } f
 import { useNavigation } from '@react-navigation/native';
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
-import { formatCommuteName, formatSchedule } from '../../../modules/commutes';
+import { formatSchedule } from '../../../modules/commutes';
 import { SAVED_ICONS } from '../../../shared/components/places/placeIcons';
 import { Icon, Text, Touchable } from '../../../shared/components/ui';
 import type { RootNavigation } from '../../../shared/navigation/params';
@@ -33,7 +33,9 @@ export const CommuteCard = ({ commute, places }: CommuteCardProps): ReactElement
   const { colors } = useTheme();
   const resolved = resolveCommute(commute, places);
   const schedule = formatSchedule(commute);
-  const label = resolved ? `Edit ${formatCommuteName(resolved)}` : MISSING_PLACE_TITLE;
+  const label = resolved
+    ? `Edit commute: ${resolved.from.label}, ${resolved.to.label}`
+    : MISSING_PLACE_TITLE;
   return (
     <View testID="commute" style={[styles.card, { borderColor: colors.line }]}>
       <Touchable

@@ -24,6 +24,8 @@ export const PlacesField = ({ placeIds, error, onChange }: PlacesFieldProps): Re
   const renderLine = (name: PlaceFieldName): ReactElement => {
     const { end, label, prompt } = FIELDS[name];
     const place = places.find(({ id }) => id === placeIds[name]);
+    const action = place ? 'Change' : 'Choose';
+    const placeText = place ? `${place.label}, ${place.address}.` : prompt;
     return (
       <StopLine
         end={end}
@@ -31,10 +33,10 @@ export const PlacesField = ({ placeIds, error, onChange }: PlacesFieldProps): Re
         detail={place?.address}
         note={
           <Text variant="smallStrong" color="primary">
-            {place ? 'Change' : 'Choose'}
+            {action}
           </Text>
         }
-        aria-label={`${label}: ${place?.label ?? prompt}`}
+        aria-label={`${label}: ${placeText} ${action}`}
         onPress={() => setOpenName(name)}
       />
     );

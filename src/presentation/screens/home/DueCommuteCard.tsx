@@ -95,5 +95,5 @@ const styles = StyleSheet.create({
     borderWidth: 1,
     borderRadius: radius.control,
   },
-  content: { flex: 1, gap: 1, marginLeft: space.md },
+  content: { flex: 1, gap: 1, marginLeft: 10, marginRight: 2 },
 });
