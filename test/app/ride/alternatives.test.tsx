@@ -89,7 +89,13 @@ describe('on an ending', () => {
     expect(backend.callable('getQuotes').mock.calls).toMatchObject([[trip]]);
   });
 
-  test('no other partner having a fare is said', async () => {
+  test('after a trip has started, the list names the pickup that it prices', async () => {
+    await openRideWithQuotes({ status: 'failed', startedAt: toIso(NINE_IST) });
+
+    expectShown(`Available from ${COMMUTE.pickup.address}`);
+  });
+
+  test('an empty list says that no other partner has a fare', async () => {
     mockQuotes(() => [createQuote('Neem', 100)]);
     await openRideWithQuotes(NO_DRIVER);
 

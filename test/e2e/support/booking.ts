@@ -35,9 +35,9 @@ export const storedRides = async (rider: { uid: string }): Promise<Ride[]> => {
 /** Besides Neem Cabs, only these quote: the cheapest cab, the cheapest auto and the soonest. */
 export const offerAlternatives = (rider: { uid: string }, neemBehaviour: Behaviour = {}) =>
   setScenario(rider.uid, {
-    all: { delayMs: 0, quotes: [], driver: 'manual' },
+    all: { delayMs: 0, quotes: [] },
     partners: {
-      neem: { ...quoting(150, 170), ...neemBehaviour },
+      neem: { ...quoting(150, 170), driver: 'manual', ...neemBehaviour },
       jamun: quoting(180, 204, { vehicleClass: 'Hatchback', etaMin: 5 }),
       tulsi: quoting(126, 126, { vehicleClass: 'Auto', vehicleKind: 'auto', seats: 3, etaMin: 6 }),
       champa: quoting(214, 240, {

@@ -2,6 +2,7 @@ import {
   MAX_ALTERNATIVES,
   RIDE_TYPE_NAMES,
   selectAlternatives,
+  stopTitle,
   type Alternative,
   type PricedQuote,
   type Ride,
@@ -23,11 +24,19 @@ import { OfflineBanner } from '../../../shared/components/connection/OfflineBann
 import { QUOTE_ROW_HEIGHT, QuoteRow } from '../../../shared/components/quote/QuoteRow';
 import { Banner, SectionLabel, SkeletonRows } from '../../../shared/components/ui';
 import { useHeldWhileTouched } from '../../../shared/hooks/useHeldWhileTouched';
+import { useNarrowScreen } from '../../../shared/hooks/useNarrowScreen';
 import { useIsScreenVisible } from '../../../shared/navigation/useIsScreenVisible';
 
-const formatReason = ({ quote, reason }: Alternative): string | undefined => {
-  if (reason === 'cheapest') return `Lowest ${RIDE_TYPE_NAMES[quote.rideType].toLowerCase()} fare`;
-  return reason && 'Soonest';
+const formatReason = ({ quote, reason }: Alternative, isNarrow: boolean): string | undefined => {
+  if (reason !== 'cheapest') return reason && 'Soonest';
+  const shortText = `Lowest ${RIDE_TYPE_NAMES[quote.rideType].toLowerCase()}`;
+  return isNarrow ? shortText : `${shortText} fare`;
+};
+
+const formatHeading = (ride: Ride, trip: Trip): string => {
+  // The rider has left the pickup, so the heading says where these fares start.
+  if (ride.startedAt) return `Available from ${stopTitle(trip.pickup)}`;
+  return trip.scheduledAt ? 'Available for the same time' : 'Available now';
 };
 
 interface AlternativeFaresProps {
@@ -39,11 +48,13 @@ interface AlternativeFaresProps {
 
 /** Live fares for `trip` from partners other than that of `ride`. */
 export const AlternativeFares = ({
-  ride: { partnerId },
+  ride,
   trip,
   onSelect,
 }: AlternativeFaresProps): ReactElement => {
+  const { partnerId } = ride;
   const { rideType } = trip;
+  const isNarrow = useNarrowScreen();
   const isOnline = useOnline();
   const filters = useQuoteFilters();
   const getRiderFacts = useRiderQuoteFacts();
@@ -86,7 +97,7 @@ export const AlternativeFares = ({
   return (
     <View {...touchHandlers}>
       <SectionLabel>
-        {trip.scheduledAt ? 'Available for the same time' : 'Available now'}
+        {formatHeading(ride, trip)}
       </SectionLabel>
       <View style={styles.rows}>
         {alternatives.map(alternative => (
@@ -94,7 +105,7 @@ export const AlternativeFares = ({
             key={alternative.quote.id}
             {...getRiderFacts(alternative.quote)}
             quote={alternative.quote}
-            fareCaption={formatReason(alternative)}
+            fareCaption={formatReason(alternative, isNarrow)}
             onPress={onSelect}
           />
         ))}

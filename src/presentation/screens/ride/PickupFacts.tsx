@@ -29,7 +29,7 @@ const getScheduleFacts = (ride: Ride): Fact[] => [
         icon: 'user-clock',
         color: 'secondary',
         title: 'No driver yet',
-        caption: 'Your driver will show here once assigned.',
+        caption: 'They will show here once assigned.',
       },
 ];
 
@@ -52,7 +52,7 @@ export const PickupFacts = ({ ride, now }: { ride: Ride; now: number }): ReactEl
     <View aria-live="polite" style={[styles.card, { borderColor: colors.line }]}>
       {facts.map(({ icon, color, title, caption }, index) => (
         <View key={index} style={styles.row}>
-          <Icon name={icon} size={14} color={color} />
+          <View style={styles.icon}><Icon name={icon} size={14} color={color} /></View>
           <View style={styles.text}>
             <Text variant="label">{title}</Text>
             {caption && (
@@ -70,11 +70,12 @@ export const PickupFacts = ({ ride, now }: { ride: Ride; now: number }): ReactEl
 const styles = StyleSheet.create({
   card: {
     gap: space.sm,
-    paddingHorizontal: 11,
+    paddingHorizontal: 10,
     paddingVertical: 10,
     borderWidth: 1,
     borderRadius: radius.control,
   },
-  row: { flexDirection: 'row', alignItems: 'center', gap: space.md },
+  row: { flexDirection: 'row', alignItems: 'center', gap: 10 },
+  icon: { width: 18, alignItems: 'center' },
   text: { flex: 1 },
 });

@@ -27,7 +27,7 @@ interface RideNoticesProps {
 const getDelayNotice = (ride: Ride, now: number): { icon: string; message: string } | undefined => {
   const { partnerName } = ride;
   if (isCancelling(ride)) {
-    const message = `${partnerName} has not confirmed the cancellation yet, so a driver may still come.`;
+    const message = `${partnerName} has not agreed yet, so a driver may still come.`;
     return { icon: 'hourglass-half', message };
   }
   const staleSince = getStaleSince(ride, now);

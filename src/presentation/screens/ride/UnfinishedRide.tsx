@@ -8,7 +8,7 @@ import { HelpButton } from '../../../shared/components/help/HelpButton';
 import { ThemedMap } from '../../../shared/components/map/ThemedMap';
 import { NightShareOffer } from '../../../shared/components/safety/NightShareOffer';
 import { SosButton } from '../../../shared/components/safety/SosButton';
-import { Button, IconButton, MapSheetLayout } from '../../../shared/components/ui';
+import { IconButton, MapSheetLayout } from '../../../shared/components/ui';
 import type { CancelFlow } from './cancel/useCancelFlow';
 import { LivePanel } from './live/LivePanel';
 import { useLiveMap } from './live/useLiveMap';
@@ -64,16 +64,6 @@ export const UnfinishedRide = ({
             <HelpButton floating ride={ride} />
           </>
         }
-        footer={
-          !isLive &&
-          onCancel && (
-            <Button
-              variant="dangerOutline"
-              label={scheduled ? 'Cancel ride' : 'Cancel request'}
-              onPress={onCancel}
-            />
-          )
-        }
         topRight={isLive && <SosButton ride={ride} />}
         aboveSheet={
           followAgain && (
@@ -95,7 +85,7 @@ export const UnfinishedRide = ({
           <WaitingPanel
             ride={ride}
             now={now}
-            onSwitch={cancelFlow.status ? undefined : cancelFlow.openPopup}
+            onCancel={onCancel} onSwitch={cancelFlow.status ? undefined : cancelFlow.openPopup}
           />
         )}
       </MapSheetLayout>

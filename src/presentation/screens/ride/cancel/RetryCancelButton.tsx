@@ -30,7 +30,7 @@ export const RetryCancelButton = ({
   const isFeeDue = status.state === 'fee_due';
   return (
     <Button
-      variant="danger"
+      variant={relinkProps.compact ? 'dangerOutline' : 'danger'}
       compact={relinkProps.compact}
       label={isFeeDue ? formatCancelLabel(status.fee) : 'Try again'}
       onPress={() => onCancel(isFeeDue ? status.fee : status.acceptedFee)}

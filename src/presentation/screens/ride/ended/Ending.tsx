@@ -61,7 +61,9 @@ export const Ending = ({ ride, cancelFlow, onDone }: EndingProps): ReactElement 
 
   const hasSos = mayBeInVehicle(ride, now);
   const needsNewRide = !wasEndedByRider(ride) || switchQuote !== undefined;
-  const hasHalo = !hasSos && !(needsNewRide && (isShortScreen || ride.offeredFare));
+  // The halo is decoration, so it is omitted where it would push the fares out of the viewport.
+  const isCrowded = isShortScreen || hasSos || Boolean(ride.offeredFare ?? ride.cancellation);
+  const hasHalo = !needsNewRide || !isCrowded;
   const charge = formatCharge(ride);
   const closeRide = (): void => {
     if (hasSos) void runWrite(createCloseRideWrite(ride.id));
@@ -88,7 +90,7 @@ export const Ending = ({ ride, cancelFlow, onDone }: EndingProps): ReactElement 
         needsNewRide ? <RebookActions ride={ride} /> : <DoneActions ride={ride} onDone={onDone} />
       }
     >
-      <View style={[styles.outcome, !needsNewRide && styles.centred]}>
+      <View style={[styles.outcome, !isShortScreen && styles.spaced, !needsNewRide && styles.centred]}>
         <Notice
           icon={hasHalo ? getIcon(ride) : undefined}
           accent="warning"
@@ -96,7 +98,7 @@ export const Ending = ({ ride, cancelFlow, onDone }: EndingProps): ReactElement 
           {...getEndingText(ride)}
         />
         {charge ? (
-          <Text variant="strong" centred aria-live="polite">
+          <Text variant={needsNewRide ? 'smallStrong' : 'strong'} centred aria-live="polite">
             {charge}
           </Text>
         ) : null}
@@ -116,5 +118,6 @@ export const Ending = ({ ride, cancelFlow, onDone }: EndingProps): ReactElement 
 const styles = StyleSheet.create({
   headerButtons: { flexDirection: 'row', gap: space.sm, marginRight: space.md },
   outcome: { gap: space.sm },
+  spaced: { paddingVertical: space.sm },
   centred: { flexGrow: 1, justifyContent: 'center' },
 });

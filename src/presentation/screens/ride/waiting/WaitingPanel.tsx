@@ -9,7 +9,7 @@ import {
 import type { ReactElement } from 'react';
 import { RideStops } from '../../../../shared/components/ride/RideStops';
 import { TripTerms } from '../../../../shared/components/trip/TripTerms';
-import { Text } from '../../../../shared/components/ui';
+import { Button, Text } from '../../../../shared/components/ui';
 import { AlternativeFares } from '../AlternativeFares';
 import { PickupFacts } from '../PickupFacts';
 import { RideHeading } from '../RideHeading';
@@ -17,12 +17,13 @@ import { RideHeading } from '../RideHeading';
 interface WaitingPanelProps {
   ride: Ride;
   now: number;
+  onCancel?: () => void;
   /** Omit it while the rider cannot switch to another partner's quote. */
   onSwitch?: (quote: PricedQuote) => void;
 }
 
 /** A ride that has had no driver yet. In a slow search, other partners' fares replace its stops. */
-export const WaitingPanel = ({ ride, now, onSwitch }: WaitingPanelProps): ReactElement => {
+export const WaitingPanel = ({ ride, now, onCancel, onSwitch }: WaitingPanelProps): ReactElement => {
   const switchTrip = isSearchSlow(ride, now) ? getRebookableTrip(ride.trip, now) : undefined;
   return (
     <>
@@ -45,6 +46,7 @@ export const WaitingPanel = ({ ride, now, onSwitch }: WaitingPanelProps): ReactE
           Times are in IST.
         </Text>
       )}
+      {onCancel && (<Button variant="dangerOutline" label={isScheduled(ride, now) ? 'Cancel ride' : 'Cancel request'} onPress={onCancel} />)}
     </>
   );
 };
