@@ -1,6 +1,6 @@
 import { DAY_MS, HOUR_MS, toIso } from '@kitna/core';
 import { COMMUTE } from '../../functions/support/samples';
-import { backend } from '../support';
+import { backend, renderApp, testServices } from '../support';
 import {
   ASSIGNED,
   button,
@@ -71,6 +71,16 @@ test('Home’s banner says whether the next ride is confirmed', async () => {
 
   await storeRide({ ...scheduledRide, confirmedAt: toIso(NINE_IST) });
   expect(button(/^Next ride: .* Confirmed, no driver yet/)).toBeOnTheScreen();
+});
+
+test('a scheduled ride says when its reminder cannot be shown', async () => {
+  const services = testServices();
+  services.notifications.getPermission.mockResolvedValue('blocked');
+  await storeRide({ ...SEARCHING, trip: { ...COMMUTE, scheduledAt: toIso(NINE_IST + DAY_MS) } });
+  await renderApp({ services });
+  await pressAndNavigate(/^Next ride/);
+
+  expectShown(/^Reminders are off/);
 });
 
 test('a minimised trip that ended early stays on Home, with SOS one tap away', async () => {

@@ -47,11 +47,7 @@ interface AlternativeFaresProps {
 }
 
 /** Live fares for `trip` from partners other than that of `ride`. */
-export const AlternativeFares = ({
-  ride,
-  trip,
-  onSelect,
-}: AlternativeFaresProps): ReactElement => {
+export const AlternativeFares = ({ ride, trip, onSelect }: AlternativeFaresProps): ReactElement => {
   const { partnerId } = ride;
   const { rideType } = trip;
   const isNarrow = useNarrowScreen();
@@ -96,9 +92,7 @@ export const AlternativeFares = ({
   const missingCount = MAX_ALTERNATIVES - alternatives.length;
   return (
     <View {...touchHandlers}>
-      <SectionLabel>
-        {formatHeading(ride, trip)}
-      </SectionLabel>
+      <SectionLabel>{formatHeading(ride, trip)}</SectionLabel>
       <View style={styles.rows}>
         {alternatives.map(alternative => (
           <QuoteRow

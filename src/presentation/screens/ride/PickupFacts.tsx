@@ -52,7 +52,9 @@ export const PickupFacts = ({ ride, now }: { ride: Ride; now: number }): ReactEl
     <View aria-live="polite" style={[styles.card, { borderColor: colors.line }]}>
       {facts.map(({ icon, color, title, caption }, index) => (
         <View key={index} style={styles.row}>
-          <View style={styles.icon}><Icon name={icon} size={14} color={color} /></View>
+          <View style={styles.icon}>
+            <Icon name={icon} size={14} color={color} />
+          </View>
           <View style={styles.text}>
             <Text variant="label">{title}</Text>
             {caption && (

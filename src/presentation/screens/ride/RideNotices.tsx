@@ -5,6 +5,7 @@ import {
   getTrackingNotice,
   isCancelling,
   isClosable,
+  isScheduled,
   type Ride,
   type RidePosition,
 } from '@kitna/core';
@@ -12,6 +13,7 @@ import { useNavigation } from '@react-navigation/native';
 import type { ReactElement } from 'react';
 import { usePartnerLink } from '../../../modules/partners';
 import { useIsDisconnected } from '../../../modules/tracking';
+import { RemindersOffBanner } from '../../../shared/components/reminders/RemindersOffBanner';
 import { Banner } from '../../../shared/components/ui';
 import { openWebPage } from '../../../shared/navigation/openWebPage';
 import type { RootNavigation } from '../../../shared/navigation/params';
@@ -109,5 +111,6 @@ export const RideNotices = (props: RideNoticesProps): ReactElement => (
     <ExpiredLink ride={props.ride} />
     <DriverChange ride={props.ride} />
     <TrackingLimit ride={props.ride} />
+    {isScheduled(props.ride, props.now) && <RemindersOffBanner />}
   </>
 );

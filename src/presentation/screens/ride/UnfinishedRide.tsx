@@ -85,7 +85,8 @@ export const UnfinishedRide = ({
           <WaitingPanel
             ride={ride}
             now={now}
-            onCancel={onCancel} onSwitch={cancelFlow.status ? undefined : cancelFlow.openPopup}
+            onCancel={onCancel}
+            onSwitch={cancelFlow.status ? undefined : cancelFlow.openPopup}
           />
         )}
       </MapSheetLayout>

@@ -90,7 +90,9 @@ export const Ending = ({ ride, cancelFlow, onDone }: EndingProps): ReactElement 
         needsNewRide ? <RebookActions ride={ride} /> : <DoneActions ride={ride} onDone={onDone} />
       }
     >
-      <View style={[styles.outcome, !isShortScreen && styles.spaced, !needsNewRide && styles.centred]}>
+      <View
+        style={[styles.outcome, !isShortScreen && styles.spaced, !needsNewRide && styles.centred]}
+      >
         <Notice
           icon={hasHalo ? getIcon(ride) : undefined}
           accent="warning"

@@ -23,7 +23,12 @@ interface WaitingPanelProps {
 }
 
 /** A ride that has had no driver yet. In a slow search, other partners' fares replace its stops. */
-export const WaitingPanel = ({ ride, now, onCancel, onSwitch }: WaitingPanelProps): ReactElement => {
+export const WaitingPanel = ({
+  ride,
+  now,
+  onCancel,
+  onSwitch,
+}: WaitingPanelProps): ReactElement => {
   const switchTrip = isSearchSlow(ride, now) ? getRebookableTrip(ride.trip, now) : undefined;
   return (
     <>
@@ -46,7 +51,13 @@ export const WaitingPanel = ({ ride, now, onCancel, onSwitch }: WaitingPanelProp
           Times are in IST.
         </Text>
       )}
-      {onCancel && (<Button variant="dangerOutline" label={isScheduled(ride, now) ? 'Cancel ride' : 'Cancel request'} onPress={onCancel} />)}
+      {onCancel && (
+        <Button
+          variant="dangerOutline"
+          label={isScheduled(ride, now) ? 'Cancel ride' : 'Cancel request'}
+          onPress={onCancel}
+        />
+      )}
     </>
   );
 };
