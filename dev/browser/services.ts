@@ -24,6 +24,7 @@ export const browserServices: Services = {
   },
   share: async text => record({ kind: 'share', text }),
   shareFile: async file => record({ kind: 'file', file }),
+  deleteSharedFiles: async () => undefined,
   // The preview has no sheets or keyboard of the phone's to colour.
   setAppearance: () => undefined,
 };

@@ -84,6 +84,8 @@ export interface Services extends FirebaseHandles {
   share: (text: string) => Promise<void>;
   /** Opens the share sheet with `file`, encoded as UTF-8. */
   shareFile: (file: TextFile) => Promise<void>;
+  /** Deletes the copies that `shareFile` left on the phone. */
+  deleteSharedFiles: () => Promise<void>;
   /** Colours what the phone draws for the app: sheets, menus, scroll bars and the keyboard. */
   setAppearance: (choice: 'light' | 'dark' | 'system') => void;
 }

@@ -6,7 +6,7 @@ import { ConsentWebView } from './ConsentWebView';
 import { location } from './location';
 import { GoogleMap } from './map/GoogleMap';
 import { notifications } from './notifications';
-import { shareFile } from './shareFile';
+import { deleteSharedFiles, shareFile } from './shareFile';
 
 /** Keeps the commas that pause before a masked number’s PIN, and no service code. */
 const NOT_PART_OF_A_NUMBER = /[^\d+,]/g;
@@ -30,5 +30,6 @@ export const deviceServices: Omit<Services, keyof FirebaseHandles | 'providerCre
     await Share.share({ message });
   },
   shareFile,
+  deleteSharedFiles,
   setAppearance: choice => Appearance.setColorScheme(choice === 'system' ? 'unspecified' : choice),
 };

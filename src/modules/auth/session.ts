@@ -1,4 +1,5 @@
 import AsyncStorage from '@react-native-async-storage/async-storage';
+import { getServices } from '../../infrastructure/services';
 import { readStoredOwnerId, switchStoreOwner } from '../../infrastructure/stores';
 import type { Unsubscribe } from '../../infrastructure/subscriptions';
 import { endAuthSession, subscribeToAuthUser } from './authApi';
@@ -26,6 +27,7 @@ const switchRider = async (riderId: string | null): Promise<void> => {
   if (previousRiderId) setRiderId(null);
   // If storage is full or broken, the session continues without persisted state.
   await switchStoreOwner(riderId).catch(console.warn);
+  if (previousRiderId) await getServices().deleteSharedFiles().catch(console.warn);
   setRiderId(riderId);
 };
 

@@ -44,6 +44,15 @@ describe('signing out while Firebase Auth is waiting for the network', () => {
   });
 });
 
+test('signing out deletes the statements that were shared', async () => {
+  await openBengaluru();
+  const { services } = await renderApp();
+  await openFromMenu('Settings');
+  await press('Sign out');
+  await press('Sign out');
+  expect(services.deleteSharedFiles).toHaveBeenCalledTimes(1);
+});
+
 test('a call that is waiting for its ID token is not sent after a sign-out', async () => {
   await openBengaluru();
   const { services } = await renderApp();

@@ -1,6 +1,6 @@
 import { File } from 'expo-file-system';
 import { shareAsync } from 'expo-sharing';
-import { shareFile } from '../../../src/infrastructure/device/shareFile';
+import { deleteSharedFiles, shareFile } from '../../../src/infrastructure/device/shareFile';
 
 jest.mock('expo-sharing', () => ({ shareAsync: jest.fn() }));
 
@@ -21,4 +21,11 @@ test('the file is UTF-8 and keeps its byte-order mark', async () => {
   const { bytes } = await shareCsv('\uFEFFಮ');
 
   expect(bytes).toEqual([0xef, 0xbb, 0xbf, 0xe0, 0xb2, 0xae]);
+});
+
+test('deleteSharedFiles deletes a file that was shared', async () => {
+  const { uri } = await shareCsv('a');
+  await deleteSharedFiles();
+
+  expect(new File(uri).exists).toBe(false);
 });

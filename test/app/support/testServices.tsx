@@ -41,5 +41,6 @@ export const testServices = (): TestServices =>
     sms: { isAvailable: jest.fn(async () => true), compose: jest.fn(async () => {}) },
     share: jest.fn(async () => {}),
     shareFile: jest.fn(async () => {}),
+    deleteSharedFiles: jest.fn(async () => {}),
     setAppearance: jest.fn(),
   });
