@@ -1,17 +1,21 @@
 import type { PricedQuote } from '@kitna/core';
 import { useState, type ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
+import { useQuoteFilters } from '../../../modules/quotes';
 import { useLastPaymentMethod } from '../../../modules/rides';
 import { Chip, SectionLabel } from '../../../shared/components/ui';
 import { space } from '../../../shared/theme';
 
-/** The rider's choice, else the last one with this partner, while the partner still takes it. */
+/** Returns the first that `quote` takes of: the selected method, the last used and the filter's. */
 export const usePaymentChoice = (quote: PricedQuote): [string, (method: string) => void] => {
-  const [chosen, choose] = useState<string>();
-  const lastUsed = useLastPaymentMethod(quote.partnerId);
-  const offered = quote.paymentMethods;
-  const preferred = [chosen, lastUsed].find(method => method && offered.includes(method));
-  return [preferred ?? offered[0] ?? '', choose];
+  const { partnerId, paymentMethods } = quote;
+  const [selectedMethod, selectMethod] = useState<string>();
+  const lastUsedMethod = useLastPaymentMethod(partnerId);
+  const filterMethod = useQuoteFilters().paymentMethod;
+  const preferredMethod = [selectedMethod, lastUsedMethod, filterMethod].find(
+    method => method && paymentMethods.includes(method),
+  );
+  return [preferredMethod ?? paymentMethods[0] ?? '', selectMethod];
 };
 
 interface PaymentPickerProps {

@@ -24,7 +24,11 @@ interface QuoteRowProps extends RiderQuoteFacts {
 }
 
 const formatPaymentLine = ({ quote, isUnlinked, rating }: QuoteRowProps): string =>
-  [isUnlinked && 'Link account', ...quote.paymentMethods, rating && `You rated ★ ${rating}`]
+  [
+    isUnlinked && 'Link account',
+    ...quote.paymentMethods,
+    rating && `You rated\u00A0★\u00A0${rating}`,
+  ]
     .filter(Boolean)
     .join(' · ');
 
