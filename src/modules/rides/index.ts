@@ -2,6 +2,7 @@ export * from './cancelHooks';
 export { submitCancellation } from './cancellation';
 export * from './cancelText';
 export * from './hooks';
+export * from './preserveUnseenEndings';
 export * from './ridePredicates';
 export * from './rideText';
 export * from './rideWrites';

@@ -33,6 +33,7 @@ interface RidesState extends RideCache {
   addNextPage: (filter: PastFilter, previousId: string, page: Ride[]) => void;
   /** Records that the rider has seen the ride, so it opens by itself again only if it then ends. */
   markRideSeen: (rideId: string) => void;
+  followRides: (rideIds: string[]) => void;
 }
 
 export const useRidesStore = createPersistedStore<RidesState, RideCache>(
@@ -86,6 +87,11 @@ export const useRidesStore = createPersistedStore<RidesState, RideCache>(
         ridesById: mergeRides(ridesById, page),
         pastLists: { ...pastLists, [filter]: appendPage(list, page) },
       });
+    },
+
+    followRides: rideIds => {
+      const { followedIds = [] } = get();
+      if (rideIds.length > 0) set({ followedIds: [...new Set([...followedIds, ...rideIds])] });
     },
 
     markRideSeen: rideId => {

@@ -6,6 +6,7 @@ import {
   useReminderDestination,
   type ReminderDestination,
 } from '../../modules/reminders';
+import { preserveUnseenEndings } from '../../modules/rides';
 import { useUsualRideType } from '../../modules/trip';
 import { showToast } from '../../shared/components/ui';
 import type { RootNavigation } from '../../shared/navigation/params';
@@ -33,7 +34,7 @@ export const ReminderTapHandler = (): null => {
   useEffect(() => {
     if (!tappedDestination) return;
     clearReminderTap();
-    openDestination(tappedDestination);
+    preserveUnseenEndings(() => openDestination(tappedDestination));
   }, [tappedDestination]);
   return null;
 };

@@ -50,6 +50,27 @@ describe('in a running app, a reminder', () => {
     expect([getRouteName(), comparedTrip()]).toEqual(['Ride', undefined]);
   });
 
+  test('is not covered by a sheet that was open on Home', async () => {
+    await go('Pickup time: Now');
+    await tapReminder(services);
+    expect(getRouteName()).toBe('Compare');
+    expect(screen.queryByText('Leave now')).toBeNull();
+  });
+
+  test('does not hide that a partner has cancelled a scheduled ride', async () => {
+    const ride = createScheduledRide(parseIst('Tue 05:00'));
+    await storeRide(ride);
+    await storeRide({
+      ...ride,
+      status: 'cancelled',
+      cancelledBy: 'partner',
+      endedAt: toIso(Date.now()),
+    });
+    await tapReminder(services);
+    await go('Back');
+    expect(getRouteName()).toBe('Ride');
+  });
+
   test('leaves SOS open', async () => {
     await storeRide(aRide());
     await go(/SOS/);

@@ -1,3 +1,4 @@
+import { NavigationContainer } from '@react-navigation/native';
 import { fireEvent, render, screen } from '@testing-library/react-native';
 import type { PropsWithChildren } from 'react';
 import { AccessibilityInfo, DeviceEventEmitter, Keyboard, Platform } from 'react-native';
@@ -12,7 +13,9 @@ import { ThemeProvider } from '../../../src/shared/theme';
 
 const wrapper = ({ children }: PropsWithChildren) => (
   <ThemeProvider>
-    <PopupHost>{children}</PopupHost>
+    <NavigationContainer>
+      <PopupHost>{children}</PopupHost>
+    </NavigationContainer>
   </ThemeProvider>
 );
 

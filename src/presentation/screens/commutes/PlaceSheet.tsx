@@ -1,5 +1,5 @@
 import type { SavedPlace } from '@kitna/core';
-import { useIsFocused, useNavigation } from '@react-navigation/native';
+import { useNavigation } from '@react-navigation/native';
 import type { ReactElement } from 'react';
 import { View } from 'react-native';
 import { PLACE_KIND_NAMES, canAddCustomPlace, getUnsavedKinds } from '../../../modules/places';
@@ -22,10 +22,8 @@ export const PlaceSheet = ({
   selectedId,
   onSelect,
   onClose,
-}: PlaceSheetProps): ReactElement | null => {
+}: PlaceSheetProps): ReactElement => {
   const navigation = useNavigation<RootNavigation>();
-  if (!useIsFocused()) return null;
-
   const addPlace = (kind?: SavedPlace['kind']): void =>
     navigation.navigate('SavedPlace', { kind, isForCommute: true });
   const selectPlace = (placeId: string): void => {

@@ -6,7 +6,7 @@ import type { RootNavigation } from '../../../../shared/navigation/params';
 
 export interface RelinkButtonProps extends Pick<ButtonProps, 'compact' | 'style'> {
   ride: Ride;
-  /** Called before the consent page opens, which a popup would otherwise cover. */
+  /** Called before the consent page opens, so that a popup can close. */
   onNavigate?: () => void;
 }
 

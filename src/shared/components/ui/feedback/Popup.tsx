@@ -1,4 +1,5 @@
 import { Portal, PortalProvider } from '@gorhom/portal';
+import { useIsFocused } from '@react-navigation/native';
 import { Layout } from '@ui-kitten/components';
 import { useEffect, type PropsWithChildren, type ReactElement } from 'react';
 import { Keyboard, KeyboardAvoidingView, ScrollView, StyleSheet, View } from 'react-native';
@@ -28,11 +29,7 @@ interface OverlayProps extends PropsWithChildren {
   onDismiss: () => void;
 }
 
-/**
- * A modal layer over a scrim. It is not a native modal, because iOS cannot open the
- * share sheet or a text while one of those is closing.
- */
-export const Overlay = ({ label, onDismiss, children }: OverlayProps): ReactElement => {
+const OverlayPortal = ({ label, onDismiss, children }: OverlayProps): ReactElement => {
   const { colors } = useTheme();
 
   useEffect(() => {
@@ -60,9 +57,16 @@ export const Overlay = ({ label, onDismiss, children }: OverlayProps): ReactElem
   );
 };
 
+/**
+ * A modal layer over a scrim, which is hidden while another screen has the focus. It is not a
+ * native modal, because iOS cannot open the share sheet or a text while one of those is closing.
+ */
+export const Overlay = (props: OverlayProps): ReactElement | null =>
+  useIsFocused() ? <OverlayPortal {...props} /> : null;
+
 type PopupProps = NoticeProps & Pick<OverlayProps, 'onDismiss'>;
 
-/** Shows for as long as it is rendered. */
+/** Shows for as long as the focused screen renders it. */
 export const Popup = ({ onDismiss, ...notice }: PopupProps): ReactElement => {
   const { colors } = useTheme();
   const insets = useSafeAreaInsets();
