@@ -23,11 +23,15 @@ export const ASSIGNED_ORDER = orderCallback('RIDE_ASSIGNED', {
   tags: [tagGroup('ROUTE_INFO', { ENCODED_POLYLINE: 'kqdnAoi{xMzdFjgB' })],
 });
 
-export const COMPLETED_ORDER = orderCallback('RIDE_ENDED', { stops: [] }, {
-  quote: quoteOf('200', { BASE_FARE: '190', CGST: '10' }),
-  payments: [{ status: 'PAID' }],
-  documents: [{ descriptor: { code: 'INVOICE' }, url: 'https://seller.example/1.pdf' }],
-});
+export const COMPLETED_ORDER = orderCallback(
+  'RIDE_ENDED',
+  { stops: [] },
+  {
+    quote: quoteOf('200', { BASE_FARE: '190', CGST: '10' }),
+    payments: [{ status: 'PAID' }],
+    documents: [{ descriptor: { code: 'INVOICE' }, url: 'https://seller.example/1.pdf' }],
+  },
+);
 
 export const CANCELLED_ORDER = orderCallback('RIDE_CANCELLED', DRIVER, {
   status: 'CANCELLED',
