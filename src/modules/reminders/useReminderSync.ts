@@ -1,4 +1,4 @@
-import { planReminders } from '@kitna/core';
+import { activeRideOf, planReminders } from '@kitna/core';
 import isEqual from 'fast-deep-equal';
 import { useEffect, useState } from 'react';
 import { getServerTime, useClockOffsetMs } from '../../infrastructure/clock';
@@ -58,6 +58,8 @@ export const useReminderSync = (): void => {
       deviceTime: reminder.time - clockOffsetMs,
     }));
     setPending(permission === 'granted' ? notifications : []);
+    // The system prompt would cover an active ride's OTP and SOS.
+    if (activeRideOf(rides, getServerTime())) return;
     if (notifications.length > 0 && canPrompt && inForeground) enableReminders();
   }, [riderId, commutes, rides, clockOffsetMs, inForeground, permission, canPrompt, setPending]);
 };

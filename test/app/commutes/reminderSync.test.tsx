@@ -2,6 +2,7 @@ import { HOUR_MS, toIso } from '@kitna/core';
 import { act, screen } from '@testing-library/react-native';
 import { ensureUser, signOut } from '../../../src/modules/auth';
 import { createScheduledRide, parseIst } from '../../core/commuteSamples';
+import { aRide } from '../../functions/support/samples';
 import { expectShown, go, openFromMenu } from '../account/support';
 import { press } from '../plan/support';
 import { RIDER_ID, backend, renderApp, setAppState, testServices } from '../support';
@@ -124,6 +125,16 @@ describe('the permission', () => {
     await storeCommute();
     const { notifications } = await renderUnprompted('requestable');
     await storeCommute({ toPlaceId: '1' }, '2');
+    expect(notifications.requestPermission).toHaveBeenCalledTimes(1);
+  });
+
+  test('is requested only once the active ride has ended', async () => {
+    const { notifications } = await renderUnprompted('granted');
+    await storeRide(aRide());
+    await storeCommute();
+    expect(notifications.requestPermission).not.toHaveBeenCalled();
+
+    await storeRide(aRide({ status: 'completed', endedAt: toIso(Date.now()) }));
     expect(notifications.requestPermission).toHaveBeenCalledTimes(1);
   });
 
