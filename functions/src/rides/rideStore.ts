@@ -77,17 +77,20 @@ export const readRide = async ({ riderId, rideId }: RideKey): Promise<StoredRide
   return parseStoredRide(rideSnapshot.data(), bookingSnapshot);
 };
 
-/** Like `readRide`, with one read instead of two while the booking holds a copy of the ride. */
-export const readRideFromBooking = async ({
-  riderId,
-  rideId,
-}: RideKey): Promise<StoredRide | undefined> => {
-  const bookingSnapshot = await bookingsOf(riderId).doc(rideId).get();
+/** Reads the ride document only if `bookingSnapshot` holds no copy of it. */
+export const readRideFromSnapshot = async (
+  { riderId, rideId }: RideKey,
+  bookingSnapshot: DocumentSnapshot,
+): Promise<StoredRide | undefined> => {
   if (!bookingSnapshot.exists) return undefined;
-  const ride =
-    bookingSnapshot.data()?.rideCopy ?? (await ridesOf(riderId).doc(rideId).get()).data();
+  const rideCopy = bookingSnapshot.get('rideCopy') as Ride | undefined;
+  const ride = rideCopy ?? (await ridesOf(riderId).doc(rideId).get()).data();
   return parseStoredRide(ride, bookingSnapshot);
 };
+
+/** Like `readRide`, with one read instead of two while the booking holds a copy of the ride. */
+export const readRideFromBooking = async (key: RideKey): Promise<StoredRide | undefined> =>
+  readRideFromSnapshot(key, await bookingsOf(key.riderId).doc(key.rideId).get());
 
 /** `createRide` writes this document, so no ride is created while a transaction that read it is open. */
 export const getRideCreationLock = (riderId: string): DocumentReference =>
