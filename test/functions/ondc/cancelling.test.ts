@@ -58,6 +58,16 @@ describe('the fee limit', () => {
     await expect(cancelOrder(session, ACCEPTING_29)).rejects.toThrow('Connection reset');
     expect(session.sent).toMatchObject([SOFT_CANCEL]);
   });
+
+  it.each(['no_driver', 'abandoned'] as const)(
+    'sends no CONFIRM_CANCEL for cause %s when the soft cancel gets no callback',
+    async cause => {
+      const session = stubSession(CONFIRMED, new TimeoutError(), CANCELLED_ORDER);
+
+      await expect(cancelOrder(session, { cause, maxFee: 0 })).rejects.toThrow(TimeoutError);
+      expect(session.sent).toMatchObject([SOFT_CANCEL]);
+    },
+  );
 });
 
 describe('cancelling an order', () => {

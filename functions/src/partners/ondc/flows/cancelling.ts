@@ -57,11 +57,12 @@ export const getCancellationFee = async (session: Session): Promise<number | nul
   return session.state.softCancelFee ?? null;
 };
 
-/** A seller that refuses or ignores SOFT_CANCEL may still accept CONFIRM_CANCEL. */
-const ignoreUnansweredSoftCancel = (error: unknown): undefined => {
-  if (error instanceof PartnerRefusal || error instanceof TimeoutError) return undefined;
-  throw error;
-};
+/**
+ * A seller that refuses SOFT_CANCEL states no fee. A lost callback may have stated one, so only the
+ * rider, who is asked about an unknown fee, can cancel without it.
+ */
+const canConfirmAfterError = (error: unknown, cause: CancelCause): boolean =>
+  error instanceof PartnerRefusal || (error instanceof TimeoutError && cause === 'rider');
 
 /** Sends SOFT_CANCEL, and then CONFIRM_CANCEL unless the last stated fee is above `maxFee`. */
 const cancelWithinLimit = async (
@@ -70,7 +71,10 @@ const cancelWithinLimit = async (
   { cause, maxFee }: CancelRequest,
 ): Promise<CancelResult> => {
   const current = await sendSoftCancel(session, orderId, cause, SOFT_CANCEL_TIMEOUT_MS).catch(
-    ignoreUnansweredSoftCancel,
+    (error: unknown) => {
+      if (canConfirmAfterError(error, cause)) return undefined;
+      throw error;
+    },
   );
   if (current?.status === 'on_trip' || current?.status === 'completed') {
     throw new PartnerRefusal(`Order ${orderId} cannot be cancelled in status ${current.status}`);
