@@ -22,18 +22,20 @@ export interface VerifiedCallback {
 }
 
 /** A partner that was switched off, or given another `externalId`, keeps its rides and complaints. */
-const isKnownSeller = async (sellerId: string): Promise<boolean> => {
+const isKnownSeller = async (sellerId: string, action: string): Promise<boolean> => {
   const { partners } = await loadCatalog();
   const isPartner = partners.some(
     ({ adapter, externalId }) => adapter === ADAPTER_NAME && externalId === sellerId,
   );
-  return isPartner || (id.safeParse(sellerId).success && hasAnyClaim(sellerId));
+  // Every seller on the network answers a search, and those answers must not cost a query.
+  if (isPartner || action === 'on_search') return isPartner;
+  return id.safeParse(sellerId).success && hasAnyClaim(sellerId);
 };
 
 /** Returns the signer's subscriber id. */
 const verifySignature = async (
   { registry }: Network,
-  { authorization, body }: Delivery,
+  { action, authorization, body }: Delivery,
 ): Promise<string> => {
   const signature = readSignature(authorization);
   if (!signature) throw new Rejection(401, 'The request is not signed');
@@ -42,7 +44,7 @@ const verifySignature = async (
 
   const { subscriberId, keyId } = signature;
   // Before the registry lookup, so that an unknown signer causes none.
-  if (!(await isKnownSeller(subscriberId))) {
+  if (!(await isKnownSeller(subscriberId, action))) {
     throw new Rejection(403, 'The signer is not one of our partners');
   }
   const key = await registry.keyOf(subscriberId, keyId);
