@@ -51,15 +51,14 @@ const createVitestProjectRunner = (project: 'unit' | 'stack', workerCount: numbe
     ...PATH_FILTERS,
   ]);
 
-const createJestRunner = (name: string, projects: string[]): Program => ({
+const createJestRunner = (name: string, projects: string[], maxWorkers: string): Program => ({
   name,
   command: packageCommand(
     'jest',
     ...PATH_FILTERS,
     '--ci',
     '--passWithNoTests',
-    // A second worker would transform React Native a second time.
-    '--runInBand',
+    `--maxWorkers=${maxWorkers}`,
     '--json',
     `--outputFile=${getReportPath(name)}`,
     '--selectProjects',
@@ -69,7 +68,7 @@ const createJestRunner = (name: string, projects: string[]): Program => ({
 
 /** These are CPU-bound, so they finish before the tests that run against real timeouts start. */
 const IN_MEMORY_QUEUES = [
-  [createJestRunner('jest-app', ['ios', 'android'])],
+  [createJestRunner('jest-app', ['ios', 'android'], '75%')],
   [createVitestProjectRunner('unit', 1)],
 ];
 
@@ -77,7 +76,7 @@ const STACK_QUEUES = [
   // These tests are idle until their deadlines.
   [createPlaywrightRunner('slow')],
   [
-    createJestRunner('jest-phone', ['phone-ios', 'phone-android']),
+    createJestRunner('jest-phone', ['phone-ios', 'phone-android'], '1'),
     createVitestProjectRunner('stack', 3),
     createPlaywrightRunner('quick'),
   ],
