@@ -23,7 +23,7 @@ export interface Comparison {
 }
 
 /** The ride types that one comparison of `trip` covers, in the order of their tabs. */
-export const getComparedRideTypes = ({ rideType }: Trip): RideType[] =>
+export const getComparedRideTypes = ({ rideType }: Pick<Trip, 'rideType'>): RideType[] =>
   RIDE_TYPES.filter(other => other === rideType || getExtraRideTypes(rideType).includes(other));
 
 /** Equal for trips that one comparison answers, such as a cab and an auto between the same points. */

@@ -45,7 +45,8 @@ export type RootParams = {
     /** The booking to confirm once linked. Without it the screen closes. */
     booking?: RootParams['Confirm'];
   };
-  Confirm: { trip: Trip; quote: PricedQuote };
+  /** "Compare again" opens Compare with `options`. */
+  Confirm: { trip: Trip; quote: PricedQuote; options?: CompareOptions };
   /** Searching, live, summary or an ending, as the ride's status has it. */
   Ride: { rideId: string };
   RideDetail: { rideId: string };

@@ -46,8 +46,8 @@ export const Fares = ({ target, comparison }: FaresProps): ReactElement => {
   );
   const openQuote = useOpenQuote();
   const handleOpenQuote = useCallback(
-    (quote: PricedQuote) => openQuote(trip, quote),
-    [openQuote, trip],
+    (quote: PricedQuote) => openQuote(trip, quote, { setAsidePartnerIds }),
+    [openQuote, trip, setAsidePartnerIds],
   );
   const openSheet = useCallback(() => setIsSheetOpen(true), []);
 

@@ -1,19 +1,9 @@
-import {
-  formatRupees,
-  type PricedQuote,
-  type Quote,
-  type Ranking,
-  type SortOrder,
-} from '@kitna/core';
+import { type PricedQuote, type Quote, type Ranking, type SortOrder } from '@kitna/core';
 import { memo, useDeferredValue, useMemo, type ReactElement } from 'react';
 import { FlatList, StyleSheet, View, type CellRendererProps } from 'react-native';
 import Animated, { FadeIn, LayoutAnimationConfig, LinearTransition } from 'react-native-reanimated';
-import {
-  clearFilters,
-  explainFirstRow,
-  formatFareDifference,
-  useRiderQuoteFacts,
-} from '../../../modules/quotes';
+import { explainFirstRow, formatFareDifference, useRiderQuoteFacts } from '../../../modules/quotes';
+import { HiddenFareBanner } from '../../../shared/components/quote/HiddenFareBanner';
 import { QUOTE_ROW_HEIGHT, QuoteRow } from '../../../shared/components/quote/QuoteRow';
 import { Banner, SkeletonRows, Text } from '../../../shared/components/ui';
 import { space } from '../../../shared/theme';
@@ -57,16 +47,6 @@ const QuoteSkeletons = memo(function QuoteSkeletons({
     </View>
   );
 });
-
-const HiddenFareBanner = ({ quote }: { quote: PricedQuote }): ReactElement => (
-  <View style={styles.banner}>
-    <Banner
-      icon="sliders"
-      message={`Filters hide a ${formatRupees(quote.fareMin)} fare.`}
-      action={{ label: 'Clear filters', onPress: clearFilters }}
-    />
-  </View>
-);
 
 interface QuoteListProps {
   ranking: Ranking;
@@ -125,7 +105,13 @@ export const QuoteList = ({
           removeClippedSubviews={false}
           initialNumToRender={VIEWPORT_ROW_COUNT}
           windowSize={3}
-          ListHeaderComponent={cheaperHidden && <HiddenFareBanner quote={cheaperHidden} />}
+          ListHeaderComponent={
+            cheaperHidden && (
+              <View style={styles.banner}>
+                <HiddenFareBanner quote={cheaperHidden} />
+              </View>
+            )
+          }
           ListFooterComponent={
             shown.isLoading ? <QuoteSkeletons rowCount={skeletonRowCount} /> : null
           }

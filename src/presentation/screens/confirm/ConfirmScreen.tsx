@@ -24,6 +24,7 @@ import { useShortScreen } from '../../../shared/hooks/useShortScreen';
 import { BackButton } from '../../../shared/navigation/HeaderButtons';
 import type { RootScreenProps } from '../../../shared/navigation/params';
 import { useOpenBookedRide } from '../../../shared/navigation/useOpenBookedRide';
+import { useOpenCompare } from '../../../shared/navigation/useOpenCompare';
 import { AdjustableStops } from './AdjustableStops';
 import { DriverNoteCard } from './DriverNoteCard';
 import { OfferHeader } from './OfferHeader';
@@ -34,18 +35,19 @@ import { useCompareOnBack } from './useCompareOnBack';
 export const ConfirmScreen = ({ route: { params } }: RootScreenProps<'Confirm'>): ReactElement => {
   const { draft, setDraft, stale } = useDraft(params.trip, params.quote);
   const { trip, quote } = draft;
-  const online = useOnline();
+  const isOnline = useOnline();
+  const openCompare = useOpenCompare();
   const [paymentMethod, choosePayment] = usePaymentChoice(quote);
   const [note, saveNote] = useDriverNote(trip.pickup);
   const isLargeText = useLargeText();
   const isShortScreen = useShortScreen();
   const { withMobile, mobilePopup } = useMobileNumber(quote.partnerName);
-  const [pinning, setPinning] = useState<StopEnd>();
-  const [askingRise, setAskingRise] = useState(false);
+  const [editedEnd, setEditedEnd] = useState<StopEnd>();
+  const [isRisePopupOpen, setIsRisePopupOpen] = useState(false);
 
-  const booking = useBooking(quote.id, dearer => {
-    setDraft(before => applyQuote(before, dearer));
-    setAskingRise(true);
+  const booking = useBooking(quote.id, raisedQuote => {
+    setDraft(before => applyQuote(before, raisedQuote));
+    setIsRisePopupOpen(true);
   });
   useOpenBookedRide(booking);
   useCompareOnBack(trip === params.trip ? undefined : trip);
@@ -55,23 +57,24 @@ export const ConfirmScreen = ({ route: { params } }: RootScreenProps<'Confirm'>)
     withMobile(phone => booking.book({ ...order, quote: { ...quote, ...fare }, phone }));
   const book = (): void => bookAt(draft.accepted);
   const acceptRise = (): void => {
-    const agreed = createDraft(trip, quote);
-    setDraft(agreed);
-    setAskingRise(false);
-    bookAt(agreed.accepted);
+    const acceptedDraft = createDraft(trip, quote);
+    setDraft(acceptedDraft);
+    setIsRisePopupOpen(false);
+    bookAt(acceptedDraft.accepted);
   };
+  const compareAgain = (): void => openCompare(trip, params.options);
 
-  if (pinning) {
+  if (editedEnd) {
     return (
       <PinPicker
-        title={`Check your ${pinning}`}
-        start={trip[pinning]}
-        confirmLabel={`Confirm ${pinning}`}
-        onCancel={() => setPinning(undefined)}
+        title={`Check your ${editedEnd}`}
+        start={trip[editedEnd]}
+        confirmLabel={`Confirm ${editedEnd}`}
+        onCancel={() => setEditedEnd(undefined)}
         onConfirm={stop => {
-          setDraft(before => applyStop(before, pinning, stop));
+          setDraft(before => applyStop(before, editedEnd, stop));
           booking.clearFailure();
-          setPinning(undefined);
+          setEditedEnd(undefined);
         }}
       />
     );
@@ -81,7 +84,7 @@ export const ConfirmScreen = ({ route: { params } }: RootScreenProps<'Confirm'>)
   // A ride that already exists would not get any later change.
   const isLocked = booking.busy || isOutcomeUnknown;
   const knownProblem = draft.problem ?? (stale ? undefined : booking.failure);
-  const unchecked = findUncheckedEnd(trip);
+  const uncheckedEnd = findUncheckedEnd(trip);
   const paymentPicker = (
     <PaymentPicker
       quote={quote}
@@ -98,17 +101,18 @@ export const ConfirmScreen = ({ route: { params } }: RootScreenProps<'Confirm'>)
         trip={trip}
         partner={quote}
         onRetry={draft.problem && (() => setDraft({ ...draft, problem: undefined }))}
+        onCompareAgain={compareAgain}
         onLeave={booking.clearFailure}
-        onMovePin={draft.moved && (() => setPinning(draft.moved))}
+        onMovePin={draft.moved && (() => setEditedEnd(draft.moved))}
       />
-      {unchecked ? (
-        <Button label={`Check ${unchecked} pin`} onPress={() => setPinning(unchecked)} />
+      {uncheckedEnd ? (
+        <Button label={`Check ${uncheckedEnd} pin`} onPress={() => setEditedEnd(uncheckedEnd)} />
       ) : (
         <Button
           // Large text would otherwise wrap inside the fare, at its dash.
           label={`Book for${isLargeText ? '\n' : ' '}${formatFare(quote)}`}
           busy={booking.busy}
-          disabled={!online || stale}
+          disabled={!isOnline || stale}
           onPress={book}
         />
       )}
@@ -123,14 +127,19 @@ export const ConfirmScreen = ({ route: { params } }: RootScreenProps<'Confirm'>)
       >
         <OfferHeader draft={draft} stale={stale} />
         <TripTerms trip={trip} />
-        <AdjustableStops trip={trip} disabled={isLocked} onAdjust={setPinning} />
+        <AdjustableStops trip={trip} disabled={isLocked} onAdjust={setEditedEnd} />
         {quote.acceptsNote && <DriverNoteCard note={note} disabled={isLocked} onSave={saveNote} />}
         <FareDetailsCard offer={quote} isInitiallyExpanded={!isShortScreen} />
         {isLargeText && paymentPicker}
       </MapSheetLayout>
       {mobilePopup}
-      {askingRise && (
-        <PriceRisePopup draft={draft} onAccept={acceptRise} onClose={() => setAskingRise(false)} />
+      {isRisePopupOpen && (
+        <PriceRisePopup
+          draft={draft}
+          onAccept={acceptRise}
+          onCompareAgain={compareAgain}
+          onClose={() => setIsRisePopupOpen(false)}
+        />
       )}
     </>
   );

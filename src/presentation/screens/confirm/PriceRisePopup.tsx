@@ -3,20 +3,24 @@ import { useEffect, type ReactElement } from 'react';
 import type { Draft } from '../../../modules/booking';
 import { Button, Popup } from '../../../shared/components/ui';
 import { FareRise } from '../../../shared/components/booking/FareRise';
-import { useOpenCompare } from '../../../shared/navigation/useOpenCompare';
 
 interface PriceRisePopupProps {
   draft: Draft;
   onAccept: () => void;
+  onCompareAgain: () => void;
   onClose: () => void;
 }
 
-export const PriceRisePopup = ({ draft, onAccept, onClose }: PriceRisePopupProps): ReactElement => {
-  const { trip, quote, accepted } = draft;
-  const openCompare = useOpenCompare();
+export const PriceRisePopup = ({
+  draft,
+  onAccept,
+  onCompareAgain,
+  onClose,
+}: PriceRisePopupProps): ReactElement => {
+  const { quote, accepted } = draft;
   const compareAgain = (): void => {
     onClose();
-    openCompare(trip);
+    onCompareAgain();
   };
 
   // A refresh may bring the fare down again while the rider is deciding.

@@ -1,6 +1,8 @@
 import {
   MAX_ALTERNATIVES,
   RIDE_TYPE_NAMES,
+  findCheapestQuote,
+  rankQuotes,
   selectAlternatives,
   stopTitle,
   type Alternative,
@@ -12,7 +14,7 @@ import { useMemo, type ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { useOnline } from '../../../infrastructure/connectivity';
 import {
-  clearFilters,
+  getComparedRideTypes,
   getSetAsidePartnerIds,
   isComparisonLoading,
   startComparison,
@@ -21,11 +23,13 @@ import {
   useRiderQuoteFacts,
 } from '../../../modules/quotes';
 import { OfflineBanner } from '../../../shared/components/connection/OfflineBanner';
+import { HiddenFareBanner } from '../../../shared/components/quote/HiddenFareBanner';
 import { QUOTE_ROW_HEIGHT, QuoteRow } from '../../../shared/components/quote/QuoteRow';
 import { Banner, SectionLabel, SkeletonRows } from '../../../shared/components/ui';
 import { useHeldWhileTouched } from '../../../shared/hooks/useHeldWhileTouched';
 import { useNarrowScreen } from '../../../shared/hooks/useNarrowScreen';
 import { useIsScreenVisible } from '../../../shared/navigation/useIsScreenVisible';
+import { space } from '../../../shared/theme';
 
 const formatReason = ({ quote, reason }: Alternative, isNarrow: boolean): string | undefined => {
   if (reason !== 'cheapest') return reason && 'Soonest';
@@ -57,37 +61,37 @@ export const AlternativeFares = ({ ride, trip, onSelect }: AlternativeFaresProps
   const latestComparison = useLiveComparison(trip, useIsScreenVisible());
   const { shown: comparison, touchHandlers } = useHeldWhileTouched(latestComparison);
 
-  const { alternatives, hasUnfilteredFares } = useMemo(() => {
+  const { alternatives, hiddenQuote } = useMemo(() => {
     const quotes = comparison?.quotes ?? [];
-    const options = { rideType, setAsidePartnerIds: getSetAsidePartnerIds({ partnerId }) };
+    const options = { filters, setAsidePartnerIds: getSetAsidePartnerIds({ partnerId }) };
+    const hiddenQuotes = getComparedRideTypes({ rideType }).flatMap(
+      comparedType =>
+        rankQuotes(quotes, 'cheapest', { ...options, rideType: comparedType }).cheaperHidden ?? [],
+    );
     return {
-      alternatives: selectAlternatives(quotes, { ...options, filters }),
-      hasUnfilteredFares: selectAlternatives(quotes, options).length > 0,
+      alternatives: selectAlternatives(quotes, { ...options, rideType }),
+      hiddenQuote: findCheapestQuote(hiddenQuotes, {}),
     };
   }, [comparison, filters, partnerId, rideType]);
 
   if (!isOnline) return <OfflineBanner consequence="Other partners’ fares need a connection." />;
 
   const isLoading = !comparison || isComparisonLoading(comparison);
-  if (!isLoading && alternatives.length === 0) {
-    if (comparison.failure) {
-      const action = { label: 'Refresh', onPress: () => startComparison(trip) };
-      return (
-        <Banner
-          icon="circle-exclamation"
-          message="We couldn’t get other partners’ fares."
-          action={action}
-        />
-      );
-    }
-    const message = hasUnfilteredFares
-      ? 'No other partner’s fare matches your filters.'
-      : 'No other partner has a fare right now.';
-    const action = hasUnfilteredFares
-      ? { label: 'Clear filters', onPress: clearFilters }
-      : undefined;
-    return <Banner icon="circle-info" message={message} action={action} />;
-  }
+  const notice = comparison?.failure ? (
+    <Banner
+      icon="circle-exclamation"
+      message={
+        alternatives.length > 0
+          ? 'The connection dropped, so some partners are missing.'
+          : 'We couldn’t get other partners’ fares.'
+      }
+      action={{ label: 'Refresh', onPress: () => startComparison(trip) }}
+    />
+  ) : (
+    hiddenQuote && <HiddenFareBanner quote={hiddenQuote} />
+  );
+  if (!isLoading && alternatives.length === 0)
+    return notice ?? <Banner icon="circle-info" message="No other partner has a fare right now." />;
 
   const missingCount = MAX_ALTERNATIVES - alternatives.length;
   return (
@@ -111,6 +115,7 @@ export const AlternativeFares = ({ ride, trip, onSelect }: AlternativeFaresProps
           rowHeight={QUOTE_ROW_HEIGHT}
         />
       )}
+      {notice && <View style={styles.notice}>{notice}</View>}
     </View>
   );
 };
@@ -118,4 +123,5 @@ export const AlternativeFares = ({ ride, trip, onSelect }: AlternativeFaresProps
 const styles = StyleSheet.create({
   // Offsets a row's own padding, so that its content lines up with the screen's.
   rows: { marginHorizontal: -10 },
+  notice: { marginTop: space.sm },
 });

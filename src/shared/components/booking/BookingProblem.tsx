@@ -8,7 +8,6 @@ import type { BookingFailure } from '../../../modules/booking';
 import { useUnfinishedRides } from '../../../modules/rides';
 import { Banner } from '../ui';
 import type { RootNavigation } from '../../navigation/params';
-import { useOpenCompare } from '../../navigation/useOpenCompare';
 import { OfflineBanner } from '../connection/OfflineBanner';
 
 type RecoveryAction = 'Try again' | 'Move pin' | 'Link account' | 'View ride' | 'Compare again';
@@ -36,6 +35,7 @@ interface BookingProblemProps {
   partner: Pick<PricedQuote, 'partnerId' | 'partnerName' | 'durationMin'>;
   /** Omit it when the rider can retry with the button that failed. */
   onRetry?: () => void;
+  onCompareAgain: () => void;
   /** Called after an action has navigated to another screen. */
   onLeave: () => void;
   /** Given when a pin has been moved. */
@@ -44,9 +44,8 @@ interface BookingProblemProps {
 
 /** Shows why an offer cannot be booked, with a recovery action. Renders nothing without `reason`. */
 export const BookingProblem = (props: BookingProblemProps): ReactElement | null => {
-  const { reason, trip, partner, onRetry, onLeave, onMovePin } = props;
+  const { reason, trip, partner, onRetry, onCompareAgain, onLeave, onMovePin } = props;
   const navigation = useNavigation<RootNavigation>();
-  const openCompare = useOpenCompare();
   const rides = useUnfinishedRides();
   const isOnline = useOnline();
   if (reason === 'outcome_unknown')
@@ -59,15 +58,15 @@ export const BookingProblem = (props: BookingProblemProps): ReactElement | null 
   const actions: Record<RecoveryAction, (() => void) | undefined> = {
     'Try again': onRetry,
     'Move pin': onMovePin,
-    'Compare again': () => openCompare(trip),
+    'Compare again': onCompareAgain,
     'Link account': () => {
       const { partnerId, partnerName } = partner;
       navigation.navigate('LinkPartner', { partnerId, partnerName });
       onLeave();
     },
     'View ride': () => {
-      const clash = findRideConflict(trip, rides, getServerTime(), partner.durationMin);
-      if (clash) navigation.push('Ride', { rideId: clash.rideId });
+      const conflict = findRideConflict(trip, rides, getServerTime(), partner.durationMin);
+      if (conflict) navigation.push('Ride', { rideId: conflict.rideId });
       onLeave();
     },
   };

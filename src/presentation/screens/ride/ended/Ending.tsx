@@ -3,6 +3,7 @@ import {
   getEndingText,
   getRebookableTrip,
   mayBeInVehicle,
+  type PricedQuote,
   type Ride,
 } from '@kitna/core';
 import { useNavigation } from '@react-navigation/native';
@@ -10,6 +11,7 @@ import { useEffect, useEffectEvent, type ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { useServerTime } from '../../../../infrastructure/clock';
 import { runWrite } from '../../../../infrastructure/writes';
+import { getSetAsidePartnerIds } from '../../../../modules/quotes';
 import { createCloseRideWrite, formatCharge, wasEndedByRider } from '../../../../modules/rides';
 import { HelpButton } from '../../../../shared/components/help/HelpButton';
 import { RideStops } from '../../../../shared/components/ride/RideStops';
@@ -49,11 +51,13 @@ export const Ending = ({ ride, cancelFlow, onDone }: EndingProps): ReactElement 
   const isShortScreen = useShortScreen();
   const now = useServerTime(15 * SECOND_MS);
   const trip = getRebookableTrip(ride.trip, now);
+  const openAlternative = (quote: PricedQuote): void =>
+    trip && openQuote(trip, quote, { setAsidePartnerIds: getSetAsidePartnerIds(ride) });
 
   // Only `cancelled` proves that the partner holds no booking.
   const isCancelledByRider = ride.status === 'cancelled' && ride.cancelledBy === 'rider';
   const continueSwitch = useEffectEvent(() => {
-    if (trip && switchQuote && navigation.isFocused()) openQuote(trip, switchQuote);
+    if (switchQuote && navigation.isFocused()) openAlternative(switchQuote);
   });
   useEffect(() => {
     if (isCancelledByRider) continueSwitch();
@@ -109,7 +113,7 @@ export const Ending = ({ ride, cancelFlow, onDone }: EndingProps): ReactElement 
       <CancelStatusCard ride={ride} cancelFlow={cancelFlow} />
       {hasSos && <VehicleSafety ride={ride} onClosed={onDone} />}
       {needsNewRide && trip && (
-        <AlternativeFares ride={ride} trip={trip} onSelect={quote => openQuote(trip, quote)} />
+        <AlternativeFares ride={ride} trip={trip} onSelect={openAlternative} />
       )}
       <TripTerms trip={ride.trip} />
       <RideStops ride={ride} />

@@ -25,6 +25,8 @@ export const RebookActions = ({ ride }: { ride: Ride }): ReactElement => {
   const { partnerId, partnerName, offeredFare, trip } = ride;
   const navigation = useNavigation<RootNavigation>();
   const openCompare = useOpenCompare();
+  const compareOtherPartners = (): void =>
+    openCompare(trip, { setAsidePartnerIds: getSetAsidePartnerIds(ride) });
   // Compare goes underneath, so that fresh fares are waiting when the consent page closes.
   const relinkPartner = (): void => {
     openCompare(trip);
@@ -32,11 +34,13 @@ export const RebookActions = ({ ride }: { ride: Ride }): ReactElement => {
   };
   return (
     <>
-      {offeredFare && <LateFareOffer ride={ride} fare={offeredFare} />}
+      {offeredFare && (
+        <LateFareOffer ride={ride} fare={offeredFare} onCompareAgain={compareOtherPartners} />
+      )}
       <Button
         variant={offeredFare ? 'ghost' : 'primary'}
         label="Try another partner"
-        onPress={() => openCompare(trip, { setAsidePartnerIds: getSetAsidePartnerIds(ride) })}
+        onPress={compareOtherPartners}
       />
       {ride.endReason === 'link_expired' && (
         <Button variant="ghost" label={`Link ${partnerName} again`} onPress={relinkPartner} />

@@ -8,11 +8,17 @@ import { FareRise } from '../../../../shared/components/booking/FareRise';
 import { useMobileNumber } from '../../../../shared/components/booking/useMobileNumber';
 import { useOpenBookedRide } from '../../../../shared/navigation/useOpenBookedRide';
 
+interface LateFareOfferProps {
+  ride: Ride;
+  fare: Fare;
+  onCompareAgain: () => void;
+}
+
 /**
  * Books the same offer at the price that its partner named late. It skips Confirm, whose refresh
  * would bring back the lower price that the partner quotes but does not honour.
  */
-export const LateFareOffer = ({ ride, fare }: { ride: Ride; fare: Fare }): ReactElement => {
+export const LateFareOffer = ({ ride, fare, onCompareAgain }: LateFareOfferProps): ReactElement => {
   const { trip, partnerId, vehicleClass, vehicleKind, paymentMethod, note } = ride;
   const [offered, setOffered] = useState(fare);
   const online = useOnline();
@@ -33,6 +39,7 @@ export const LateFareOffer = ({ ride, fare }: { ride: Ride; fare: Fare }): React
         reason={booking.failure}
         trip={trip}
         partner={ride}
+        onCompareAgain={onCompareAgain}
         onLeave={booking.clearFailure}
       />
       <Button label="Accept and book" busy={booking.busy} disabled={!online} onPress={accept} />

@@ -1,0 +1,63 @@
+import { toIso } from '@kitna/core';
+import { act } from '@testing-library/react-native';
+import { updateFilters } from '../../../src/modules/quotes';
+import { backend, refusal } from '../support';
+import {
+  createQuote,
+  expectShown,
+  getListedPartners,
+  launchOnRide,
+  mockQuotes,
+  NINE_IST,
+  openRide,
+  pressAndNavigate,
+  SEARCHING,
+  storeRide,
+  wait,
+} from './support';
+
+const NO_DRIVER = { status: 'no_driver', driver: undefined } as const;
+
+const waitForQuotes = () => wait(100);
+
+beforeEach(() => void mockQuotes());
+
+describe('other partners’ fares', () => {
+  test('say when the filters hide a lower one', async () => {
+    mockQuotes(() => [createQuote('Jamun', 380, { surge: true }), createQuote('Koel', 400)]);
+    await openRide(NO_DRIVER);
+    await waitForQuotes();
+    await act(async () => updateFilters({ hidesSurge: true }));
+
+    expect(getListedPartners()).toEqual(['Koel']);
+    expectShown('Filters hide a ₹380 fare.');
+  });
+
+  test('say when the stream ended before every partner had answered', async () => {
+    const asking = ['jamun', 'koel'].map(id => ({ id, name: id, rideTypes: ['cab'] }));
+    backend
+      .callable('getQuotes')
+      .mockResolvedValue([
+        { asking, serverTime: toIso(NINE_IST) },
+        { quotes: [createQuote('Koel', 400)] },
+      ]);
+    await openRide(NO_DRIVER);
+    await waitForQuotes();
+
+    expect(getListedPartners()).toEqual(['Koel']);
+    expectShown(/some partners are missing/);
+  });
+});
+
+test.each([
+  ['the ending', [/Jamun/]],
+  ['Compare', ['Try another partner', /Jamun/]],
+])('Compare again keeps the failed partner last, for a fare from %s', async (_, buttonNames) => {
+  backend.callable('bookRide').mockRejectedValue(refusal('offer_gone'));
+  await launchOnRide(SEARCHING);
+  await storeRide(NO_DRIVER);
+  await waitForQuotes();
+  for (const name of [...buttonNames, /^Book for/, 'Compare again']) await pressAndNavigate(name);
+
+  expect(getListedPartners()).toEqual(['Jamun', 'Koel', 'Champa', 'Neem']);
+});
