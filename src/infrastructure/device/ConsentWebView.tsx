@@ -7,7 +7,7 @@ import { CLEAR_WEB_STORAGE_SCRIPT } from './clearWebStorageScript';
 /** On iOS, `incognito` already gives each WebView an empty data store. */
 const INJECTED_SCRIPT = Platform.select({ android: CLEAR_WEB_STORAGE_SCRIPT });
 
-const schemeOf = (url: string): string => url.slice(0, url.indexOf(':')).toLowerCase();
+const getScheme = (url: string): string => url.slice(0, url.indexOf(':')).toLowerCase();
 
 export const ConsentWebView = ({ url, onLoad, onError }: ConsentPageProps): ReactElement => {
   // A server's error page goes on to report that it has loaded.
@@ -16,7 +16,7 @@ export const ConsentWebView = ({ url, onLoad, onError }: ConsentPageProps): Reac
     failedUrl.current = url;
     onError();
   };
-  const allowedSchemes = ['https', 'about', schemeOf(url)];
+  const allowedSchemes = ['https', 'about', getScheme(url)];
   return (
     <WebView
       source={{ uri: url }}
@@ -29,7 +29,7 @@ export const ConsentWebView = ({ url, onLoad, onError }: ConsentPageProps): Reac
       setSupportMultipleWindows={false}
       // WebView hands whatever is off this list to other apps, so the handler does the refusing.
       originWhitelist={['*']}
-      onShouldStartLoadWithRequest={request => allowedSchemes.includes(schemeOf(request.url))}
+      onShouldStartLoadWithRequest={request => allowedSchemes.includes(getScheme(request.url))}
       onLoad={() => failedUrl.current !== url && onLoad()}
       onError={fail}
       // Below 500 the page explains itself: a wrong password, a link that has expired.

@@ -24,13 +24,13 @@ export type Order = Omit<RequestOf<'bookRide'>, 'bookingKey'>;
 /** `outcome_unknown`: a request got no response. `not_booked`: it turned out to create no ride. */
 export type BookingFailure = FailureReason | 'outcome_unknown' | 'not_booked';
 
-interface BookingState {
+interface BookingOutcome {
   busy?: boolean;
   rideId?: string;
   failure?: BookingFailure;
 }
 
-export interface Booking extends BookingState {
+export interface Booking extends BookingOutcome {
   book: (order: Order) => void;
   clearFailure: () => void;
 }
@@ -47,7 +47,7 @@ interface FirstRequest {
  */
 export const useBooking = (quoteId: string, onPriceRise: (quote: PricedQuote) => void): Booking => {
   const [bookingKey] = useState(() => randomUUID());
-  const [outcome, setOutcome] = useState<BookingState>({});
+  const [outcome, setOutcome] = useState<BookingOutcome>({});
   const [firstRequest, setFirstRequest] = useState<FirstRequest>();
   // The server time at which the latest request without a response was sent.
   const [unansweredAt, setUnansweredAt] = useState<number>();
@@ -82,7 +82,7 @@ export const useBooking = (quoteId: string, onPriceRise: (quote: PricedQuote) =>
     };
   }, [unansweredAt, outcome.busy]);
 
-  const sendOrder = async (order: Order): Promise<BookingState> => {
+  const sendOrder = async (order: Order): Promise<BookingOutcome> => {
     const sentAt = getServerTime();
     setFirstRequest(firstRequest ?? { sentAt, previousRideIds: rides.map(ride => ride.id) });
     try {

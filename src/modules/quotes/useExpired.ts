@@ -2,7 +2,7 @@ import type { IsoTime } from '@kitna/core';
 import { useCallback, useSyncExternalStore } from 'react';
 import { getServerTime } from '../../infrastructure/clock';
 
-const everySecond = (tick: () => void): (() => void) => {
+const subscribeToClock = (tick: () => void): (() => void) => {
   const timer = setInterval(tick, 1000);
   return () => clearInterval(timer);
 };
@@ -10,7 +10,7 @@ const everySecond = (tick: () => void): (() => void) => {
 /** Renders again only when the answer changes, which a long list needs. */
 export const useExpired = (expiresAt: IsoTime | undefined): boolean =>
   useSyncExternalStore(
-    everySecond,
+    subscribeToClock,
     useCallback(
       () => expiresAt !== undefined && Date.parse(expiresAt) <= getServerTime(),
       [expiresAt],

@@ -12,7 +12,7 @@ import type { TimedPosition, TripFacts } from './texts';
 const LOCATE_INTERVAL_MS = 15 * SECOND_MS;
 
 /** It never asks for permission, because the question could cover the dialler. */
-const locatePhone = async (onPosition: (seen: TimedPosition) => void): Promise<void> => {
+const locatePhone = async (onPosition: (position: TimedPosition) => void): Promise<void> => {
   const { location } = getServices();
   if ((await location.permission()) !== 'granted') return;
   const { approx, ...point } = await location.position();

@@ -11,13 +11,13 @@ interface Held<Value> {
 /** Keeps `latest` as it was for as long as a finger is down, so no row slides from under it. */
 export const useHeldWhileTouched = <Value>(latest: Value): Held<Value> => {
   // Android cancels the touch when it turns into a scroll, so the drag is tracked apart.
-  const [grips, setGrips] = useState({ touch: false, pointer: false, drag: false });
+  const [gestures, setGestures] = useState({ touch: false, pointer: false, drag: false });
   const [shown, setShown] = useState(latest);
-  if (shown !== latest && !Object.values(grips).includes(true)) setShown(latest);
+  if (shown !== latest && !Object.values(gestures).includes(true)) setShown(latest);
 
   const handlers = useMemo(() => {
-    const set = (change: Partial<typeof grips>) => (): void =>
-      setGrips(old => ({ ...old, ...change }));
+    const set = (change: Partial<typeof gestures>) => (): void =>
+      setGestures(old => ({ ...old, ...change }));
     return {
       touchHandlers: {
         onTouchStart: set({ touch: true }),

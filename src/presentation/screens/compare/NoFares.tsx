@@ -7,38 +7,38 @@ import { Button, EmptyState, type NoticeProps } from '../../../shared/components
 import type { RootNavigation } from '../../../shared/navigation/params';
 import { NoScheduledRidesNotice, TooSoonNotice, UnservedPickupNotice } from './TripNotices';
 
-const WAYS_ON = {
+const ACTION_LABELS = {
   retry: 'Try again',
   back: 'Choose another ride type',
   drop: 'Change drop',
   outstation: 'See outstation fares',
 };
 
-type Explanation = NoticeProps & { wayOn: keyof typeof WAYS_ON };
+type Explanation = NoticeProps & { actionName: keyof typeof ACTION_LABELS };
 
 const explainFailure = (failure: FailureReason): Explanation => {
-  const words = getFailureMessage(failure);
+  const failureMessage = getFailureMessage(failure);
   switch (failure) {
     case 'too_close':
       return {
         icon: 'person-walking',
-        title: words,
+        title: failureMessage,
         message: 'They need to be at least 200 m apart.',
-        wayOn: 'drop',
+        actionName: 'drop',
       };
     case 'too_far':
       return {
         icon: 'road',
         title: 'That’s an outstation trip',
-        message: words,
-        wayOn: 'outstation',
+        message: failureMessage,
+        actionName: 'outstation',
       };
     case 'bus_disabled':
       return {
         vehicle: 'bus',
         title: 'Coming soon',
         message: 'Buses cannot be booked from this city yet.',
-        wayOn: 'back',
+        actionName: 'back',
       };
     case 'offline':
       return {
@@ -46,37 +46,37 @@ const explainFailure = (failure: FailureReason): Explanation => {
         accent: 'warning',
         title: 'You’re offline',
         message: 'Connect to see today’s fares.',
-        wayOn: 'retry',
+        actionName: 'retry',
       };
     default:
       return {
         icon: 'triangle-exclamation',
         accent: 'warning',
         title: 'We couldn’t get fares',
-        message: words,
-        wayOn: 'retry',
+        message: failureMessage,
+        actionName: 'retry',
       };
   }
 };
 
-const nobodyServes = ({ rideType }: Trip): Explanation => ({
+const explainNoPartners = ({ rideType }: Trip): Explanation => ({
   icon: 'ban',
   title: 'Nobody serves this yet',
   message: `No partner offers ${RIDE_TYPE_NAMES[rideType].toLowerCase()} rides from this pickup.`,
-  wayOn: 'back',
+  actionName: 'back',
 });
 
-const EVERYBODY_FAILED: Explanation = {
+const ALL_UNAVAILABLE: Explanation = {
   icon: 'hourglass-half',
   accent: 'warning',
   title: 'No fares right now',
   message: 'Every partner we asked is unavailable. That often passes in a minute.',
-  wayOn: 'retry',
+  actionName: 'retry',
 };
 
-const explain = (trip: Trip, { failure, askedPartners }: Comparison): Explanation => {
+const explainComparison = (trip: Trip, { failure, askedPartners }: Comparison): Explanation => {
   if (failure) return explainFailure(failure);
-  return askedPartners?.length === 0 ? nobodyServes(trip) : EVERYBODY_FAILED;
+  return askedPartners?.length === 0 ? explainNoPartners(trip) : ALL_UNAVAILABLE;
 };
 
 /** A comparison that ended without a single fare: why, and what to do about it. */
@@ -95,7 +95,7 @@ export const NoFares = ({
   if (trip.scheduledAt && isScheduleOptional(trip.rideType) && askedPartners?.length === 0)
     return <NoScheduledRidesNotice trip={trip} />;
 
-  const { wayOn, ...notice } = explain(trip, comparison);
+  const { actionName, ...notice } = explainComparison(trip, comparison);
   const actions = {
     retry: () => refreshFares(),
     back: () => navigation.goBack(),
@@ -105,7 +105,7 @@ export const NoFares = ({
   };
   return (
     <EmptyState {...notice}>
-      <Button label={WAYS_ON[wayOn]} onPress={actions[wayOn]} />
+      <Button label={ACTION_LABELS[actionName]} onPress={actions[actionName]} />
     </EmptyState>
   );
 };

@@ -25,7 +25,7 @@ export const Progress = (progress: ComparisonProgress): ReactElement => {
         variant="small"
         color="secondary"
         aria-live={isLoading ? 'off' : 'polite'}
-        style={styles.words}
+        style={styles.text}
       >
         {formatProgress(progress)}
       </Text>
@@ -56,7 +56,7 @@ const styles = StyleSheet.create({
     minHeight: size.touch,
     marginTop: -space.xs,
   },
-  words: { flex: 1 },
+  text: { flex: 1 },
   refresh: { marginRight: -space.sm },
   track: { position: 'absolute', left: 0, right: 0, bottom: 6, borderRadius: radius.round },
   bar: { height: 3, borderRadius: radius.round },

@@ -17,7 +17,7 @@ export const UnavailableRow = memo(function UnavailableRow({
       <View style={[styles.icon, { width: useVehicleWidth() }]}>
         <Icon name="ban" color="secondary" />
       </View>
-      <View style={styles.words}>
+      <View style={styles.text}>
         <Text variant="label" color="secondary" numberOfLines={2}>
           {quote.partnerName}
         </Text>
@@ -41,5 +41,5 @@ const styles = StyleSheet.create({
     borderBottomWidth: 1,
   },
   icon: { alignItems: 'center' },
-  words: { flex: 1 },
+  text: { flex: 1 },
 });

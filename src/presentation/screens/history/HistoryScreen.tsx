@@ -13,8 +13,8 @@ import { RideList } from './RideList';
 
 const LABELS = { upcoming: 'Upcoming', completed: 'Completed', cancelled: 'Cancelled' };
 
-const NOTHING = {
-  ever: {
+const EMPTY_STATES = {
+  all: {
     title: 'No rides yet',
     message: 'Rides you book will show up here, whichever partner they are with.',
   },
@@ -29,10 +29,10 @@ const NOTHING = {
   },
 };
 
-const NoRides = ({ among }: { among: keyof typeof NOTHING }): ReactElement => {
+const NoRides = ({ listName }: { listName: keyof typeof EMPTY_STATES }): ReactElement => {
   const navigation = useNavigation<RootNavigation>();
   return (
-    <EmptyState vehicle="auto" {...NOTHING[among]}>
+    <EmptyState vehicle="auto" {...EMPTY_STATES[listName]}>
       <Button label="Book a ride" onPress={() => navigation.navigate('Menu', { screen: 'Home' })} />
     </EmptyState>
   );
@@ -60,22 +60,25 @@ const Filters = ({ value, onChange }: FiltersProps): ReactElement => (
 
 export const HistoryScreen = (): ReactElement => {
   const history = useRideLists();
-  const [chosen, setChosen] = useState<RideListName>();
-  const neverRode = RIDE_LIST_NAMES.every(each => history[each].rides?.length === 0);
-  const filter = chosen ?? RIDE_LIST_NAMES.find(each => history[each].rides?.length) ?? 'completed';
+  const [selectedFilter, setSelectedFilter] = useState<RideListName>();
+  const hasNoRides = RIDE_LIST_NAMES.every(listName => history[listName].rides?.length === 0);
+  const filter =
+    selectedFilter ??
+    RIDE_LIST_NAMES.find(listName => history[listName].rides?.length) ??
+    'completed';
   const { rides, status, loadMore } = history[filter];
   return (
     <Screen title="Your rides" leading={<MenuButton />}>
       <View style={styles.top}>
         <OfflineBanner status={status} consequence="Showing the rides saved on this phone." />
-        {!neverRode && <Filters value={filter} onChange={setChosen} />}
+        {!hasNoRides && <Filters value={filter} onChange={setSelectedFilter} />}
       </View>
       {!rides && (
         <View style={styles.waiting}>
           <NotLoaded what="your rides" status={status} />
         </View>
       )}
-      {rides?.length === 0 && <NoRides among={neverRode ? 'ever' : filter} />}
+      {rides?.length === 0 && <NoRides listName={hasNoRides ? 'all' : filter} />}
       {rides?.length ? (
         <RideList
           key={filter}

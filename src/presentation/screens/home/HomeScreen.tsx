@@ -33,12 +33,12 @@ export const HomeScreen = (): ReactElement => {
   const rideType = useRideType(city);
   const vehicles = useNearbyVehicles(isUnserved ? undefined : pickup, rideType, isVisible);
   const returnToGps = useReturnToGps();
-  const [recentres, setRecentres] = useState(0);
+  const [recentreCount, setRecentreCount] = useState(0);
 
   useFreshPickup(isVisible);
 
   const recentre = (): void => {
-    setRecentres(recentres + 1);
+    setRecentreCount(recentreCount + 1);
     void returnToGps();
   };
 
@@ -49,7 +49,7 @@ export const HomeScreen = (): ReactElement => {
         map={padding => (
           <ThemedMap
             focus={area ? [area] : INDIA_BOUNDS}
-            focusKey={recentres}
+            focusKey={recentreCount}
             padding={padding}
             markers={homeMarkers(pickup, vehicles)}
           />

@@ -5,7 +5,7 @@ import { useLikelyTrip } from '../../../modules/trip';
 import { Icon, ListRow } from '../../../shared/components/ui';
 import { useOpenCompare } from '../../../shared/navigation/useOpenCompare';
 
-const LOOKS: Record<LikelyTrip['reason'], { icon: string; offer: string }> = {
+const CONTENT_BY_REASON: Record<LikelyTrip['reason'], { icon: string; offer: string }> = {
   commute: { icon: 'route', offer: 'Compare your commute' },
   last_trip: { icon: 'clock-rotate-left', offer: 'Compare this trip again' },
 };
@@ -19,7 +19,7 @@ export const LikelyTripRow = ({ scheduledAt }: Pick<Trip, 'scheduledAt'>): React
   if (!scheduledAt && dueDropName && dueDropName === likely.trip.drop?.name) return null;
 
   const { pickup, drop, rideType } = likely.trip;
-  const { icon, offer } = LOOKS[likely.reason];
+  const { icon, offer } = CONTENT_BY_REASON[likely.reason];
   return (
     <ListRow
       icon={icon}

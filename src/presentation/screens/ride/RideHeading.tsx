@@ -50,7 +50,7 @@ export const RideHeading = ({ ride, now, detail }: RideHeadingProps): ReactEleme
   const otp = isOnTrip ? ride.endOtp : startOtp;
   return (
     <View style={[styles.row, largeText && styles.stacked]}>
-      <View style={[styles.words, !largeText && styles.grow]}>
+      <View style={[styles.text, !largeText && styles.grow]}>
         <Text variant="title" role="heading" aria-live="polite">
           {headline}
         </Text>
@@ -77,7 +77,7 @@ export const RideHeading = ({ ride, now, detail }: RideHeadingProps): ReactEleme
 const styles = StyleSheet.create({
   row: { flexDirection: 'row', alignItems: 'center', gap: space.md },
   stacked: { flexDirection: 'column', alignItems: 'stretch' },
-  words: { gap: 2 },
+  text: { gap: 2 },
   grow: { flex: 1 },
   otp: {
     alignItems: 'center',

@@ -14,10 +14,10 @@ import { useConfirmDialog } from '../../../shared/hooks/useConfirmDialog';
 import type { RootNavigation } from '../../../shared/navigation/params';
 import { useUnfinishedRideActions } from './useUnfinishedRideActions';
 
-const LOOKS = {
-  linked: { words: 'Linked', icon: 'link', accent: 'primary' },
-  expired: { words: 'Link expired', icon: 'link-slash', accent: 'warning' },
-  revoked: { words: 'Not linked', icon: 'link-slash', accent: undefined },
+const CONTENT_BY_STATUS = {
+  linked: { subtitle: 'Linked', icon: 'link', accent: 'primary' },
+  expired: { subtitle: 'Link expired', icon: 'link-slash', accent: 'warning' },
+  revoked: { subtitle: 'Not linked', icon: 'link-slash', accent: undefined },
 } as const;
 
 const LinkRow = ({ link }: { link: PartnerLink }): ReactElement => {
@@ -26,7 +26,7 @@ const LinkRow = ({ link }: { link: PartnerLink }): ReactElement => {
   const { partnerId } = link;
   const partner = usePartner(partnerId);
   const partnerName = partner?.name ?? 'Ride partner';
-  const { words, ...halo } = LOOKS[link.status];
+  const { subtitle, ...halo } = CONTENT_BY_STATUS[link.status];
   const { openDialog, dialog } = useConfirmDialog({
     icon: 'link-slash',
     title: `Unlink ${partnerName}?`,
@@ -66,7 +66,7 @@ const LinkRow = ({ link }: { link: PartnerLink }): ReactElement => {
       <ListRow
         leading={<Halo {...halo} />}
         title={partnerName}
-        subtitle={words}
+        subtitle={subtitle}
         trailing={action}
       />
       {dialog}

@@ -21,22 +21,22 @@ export const useLiveMap = (ride: Ride, position?: RidePosition): LiveMap => {
   const [{ held, focusKey }, setCamera] = useState<{ held?: Point[]; focusKey: number }>({
     focusKey: 0,
   });
-  const whole = useMemo(() => getTripMapProps(ride), [ride]);
+  const tripView = useMemo(() => getTripMapProps(ride), [ride]);
   const glideMs = useReducedMotion() ? undefined : POLL_INTERVAL_MS;
   const kind = ride.vehicleKind === 'auto' ? 'auto' : 'car';
   const vehicle: MapMarker[] =
     position && !awaitsNewDriver(ride) ? [{ ...position, id: 'vehicle', kind, glideMs }] : [];
-  const aboard = ride.status === 'on_trip';
-  const nextStop = aboard ? ride.trip.drop : ride.trip.pickup;
+  const isOnTrip = ride.status === 'on_trip';
+  const nextStop = isOnTrip ? ride.trip.drop : ride.trip.pickup;
   const leg = vehicle.flatMap<Point>(at => (nextStop ? [at, nextStop] : [at]));
-  const focus = held ?? (leg.length > 0 ? leg : whole.focus);
+  const focus = held ?? (leg.length > 0 ? leg : tripView.focus);
   return {
     view: {
       focus,
       focusKey,
-      markers: [...whole.markers, ...vehicle],
+      markers: [...tripView.markers, ...vehicle],
       // Partners send no road for the driver's approach.
-      route: leg.length > 0 && !aboard ? { points: leg, dashed: true } : whole.route,
+      route: leg.length > 0 && !isOnTrip ? { points: leg, dashed: true } : tripView.route,
       onDragStart: () => setCamera({ held: focus, focusKey }),
     },
     followAgain: held && (() => setCamera({ focusKey: focusKey + 1 })),
