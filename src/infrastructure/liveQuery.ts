@@ -122,6 +122,21 @@ export const subscribeToQuery = <Item extends object>(
     observer,
   );
 
+/** Reads `query` from the server once. Unlike `getDocs`, it waits for a connection. */
+export const readQueryOnce = <Item extends object>(
+  query: Query,
+  onItems: (items: Item[]) => void,
+): Unsubscribe => {
+  const unsubscribe = subscribeToQuery<Item>(query, {
+    onResult: ({ status, data }) => {
+      if (status !== 'live') return;
+      unsubscribe();
+      onItems(data);
+    },
+  });
+  return unsubscribe;
+};
+
 /** A `live` result whose `data` is undefined means that the document does not exist. */
 export const subscribeToDocument = <Item extends object>(
   reference: DocumentReference,

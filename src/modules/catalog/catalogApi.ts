@@ -7,24 +7,15 @@ import {
 } from '@kitna/core';
 import { collection, doc } from 'firebase/firestore';
 import type * as z from 'zod';
-import { subscribeToDocument, subscribeToQuery } from '../../infrastructure/liveQuery';
+import { readQueryOnce, subscribeToDocument } from '../../infrastructure/liveQuery';
 import { getServices } from '../../infrastructure/services';
 import type { Unsubscribe } from '../../infrastructure/subscriptions';
 
-/** Reads the valid cities once. It uses a listener, which waits for a connection. */
-export const fetchCities = (onCities: (cities: City[]) => void): Unsubscribe => {
-  const unsubscribe = subscribeToQuery<{ id: string }>(
-    collection(getServices().firestore, 'cities'),
-    {
-      onResult: ({ status, data }) => {
-        if (status !== 'live') return;
-        unsubscribe();
-        onCities(parseCatalogDocuments(citySchema, data));
-      },
-    },
+/** Reads the valid cities once. */
+export const fetchCities = (onCities: (cities: City[]) => void): Unsubscribe =>
+  readQueryOnce<{ id: string }>(collection(getServices().firestore, 'cities'), documents =>
+    onCities(parseCatalogDocuments(citySchema, documents)),
   );
-  return unsubscribe;
-};
 
 /** `onItem` receives undefined if the document is deleted or invalid. */
 const createItemSubscriber =

@@ -13,7 +13,7 @@ import { syncClock } from '../../infrastructure/clock';
 import { useOnline } from '../../infrastructure/connectivity';
 import { requireOnline } from '../../infrastructure/failures';
 import { isInForeground, onReturnToForeground } from '../../infrastructure/foreground';
-import { subscribeToQuery, type LiveObserver } from '../../infrastructure/liveQuery';
+import { readQueryOnce } from '../../infrastructure/liveQuery';
 import { getServices } from '../../infrastructure/services';
 import { combineUnsubscribes, type Unsubscribe } from '../../infrastructure/subscriptions';
 import { getRiderCollection } from '../auth';
@@ -82,13 +82,13 @@ export const streamQuotes = async (
   }
 };
 
-export const subscribeToRatedRides = (observer: LiveObserver<RatedRide[]>): Unsubscribe =>
-  subscribeToQuery(
+export const fetchRatedRides = (onRides: (rides: RatedRide[]) => void): Unsubscribe =>
+  readQueryOnce(
     query(
       getRiderCollection('rides'),
       where('rating', 'in', [1, 2, 3, 4, 5]),
       orderBy('createdAt', 'desc'),
       limit(MAX_RATED_RIDES),
     ),
-    observer,
+    onRides,
   );

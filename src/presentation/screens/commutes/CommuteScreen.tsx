@@ -1,16 +1,16 @@
 import { returnsNextDay } from '@kitna/core';
 import { useState, type ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
-import { useCommuteForm } from '../../../modules/commutes';
+import { createDeleteCommuteWrite, useCommuteForm } from '../../../modules/commutes';
 import { OfflineBanner } from '../../../shared/components/connection/OfflineBanner';
 import { RemindersOffBanner } from '../../../shared/components/reminders/RemindersOffBanner';
 import { Button, FieldError, Screen, SwitchRow } from '../../../shared/components/ui';
+import { DeleteButton } from '../../../shared/components/writes/DeleteButton';
 import { DiscardGuard } from '../../../shared/navigation/DiscardGuard';
 import { BackButton } from '../../../shared/navigation/HeaderButtons';
 import type { RootScreenProps } from '../../../shared/navigation/params';
 import { space } from '../../../shared/theme';
 import { DaysField } from './DaysField';
-import { DeleteCommuteButton } from './DeleteCommuteButton';
 import { PlacesField } from './PlacesField';
 import { ReminderField } from './ReminderField';
 import { TimeField } from './TimeField';
@@ -27,7 +27,15 @@ export const CommuteScreen = ({ route }: RootScreenProps<'Commute'>): ReactEleme
       title={commute ? 'Edit commute' : 'New commute'}
       leading={<BackButton />}
       trailing={
-        commute && <DeleteCommuteButton commute={commute} onDeleted={() => setIsDeleted(true)} />
+        commute && (
+          <DeleteButton
+            itemName="commute"
+            title="Delete this commute?"
+            message="Its reminders stop. Your saved places and any ride that you have booked stay."
+            write={createDeleteCommuteWrite(commute)}
+            onDeleted={() => setIsDeleted(true)}
+          />
+        )
       }
       footer={
         <>

@@ -1,8 +1,8 @@
 import { useState, type ReactElement } from 'react';
-import { useContactForm } from '../../../modules/safety';
+import { createDeleteContactWrite, useContactForm } from '../../../modules/safety';
 import { PersonForm } from '../../../shared/components/account/PersonForm';
+import { DeleteButton } from '../../../shared/components/writes/DeleteButton';
 import type { RootScreenProps } from '../../../shared/navigation/params';
-import { DeleteContactButton } from './DeleteContactButton';
 
 export const ContactScreen = ({ route }: RootScreenProps<'Contact'>): ReactElement => {
   const { contact } = route.params;
@@ -16,7 +16,15 @@ export const ContactScreen = ({ route }: RootScreenProps<'Contact'>): ReactEleme
       phoneHint="Kitna never messages them. Texts go from your phone, when you send them."
       isDeleted={isDeleted}
       trailing={
-        contact && <DeleteContactButton contact={contact} onDeleted={() => setIsDeleted(true)} />
+        contact && (
+          <DeleteButton
+            itemName="contact"
+            title={`Delete ${contact.name}?`}
+            message="Your SOS and trip texts will no longer be addressed to them."
+            write={createDeleteContactWrite(contact)}
+            onDeleted={() => setIsDeleted(true)}
+          />
+        )
       }
     />
   );

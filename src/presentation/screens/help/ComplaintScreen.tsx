@@ -17,7 +17,7 @@ import { useShortScreen } from '../../../shared/hooks/useShortScreen';
 import { DiscardGuard } from '../../../shared/navigation/DiscardGuard';
 import { BackButton } from '../../../shared/navigation/HeaderButtons';
 import type { RootNavigation, RootScreenProps } from '../../../shared/navigation/params';
-import { RideNotLoaded } from '../ride/RideNotLoaded';
+import { RideNotLoaded } from '../../../shared/components/ride/RideNotLoaded';
 import { CATEGORY_CONTENT } from './categories';
 import { HeaderSos } from './HeaderSos';
 import { RideCard } from './RideCard';

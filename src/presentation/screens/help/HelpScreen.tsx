@@ -7,7 +7,7 @@ import { OfflineBanner } from '../../../shared/components/connection/OfflineBann
 import { Screen } from '../../../shared/components/ui';
 import { BackButton } from '../../../shared/navigation/HeaderButtons';
 import type { RootScreenProps } from '../../../shared/navigation/params';
-import { RideNotLoaded } from '../ride/RideNotLoaded';
+import { RideNotLoaded } from '../../../shared/components/ride/RideNotLoaded';
 import { CategoryList } from './CategoryList';
 import { ComplaintCard } from './ComplaintCard';
 import { HeaderSos } from './HeaderSos';

@@ -1,17 +1,12 @@
 import type { Ride } from '@kitna/core';
 import type { ReactElement } from 'react';
 import { Linking, StyleSheet, View } from 'react-native';
-import { getServices } from '../../../infrastructure/services';
 import { usePartner } from '../../../modules/catalog';
 import { Text, showToast } from '../../../shared/components/ui';
+import { openDialler } from '../../../shared/navigation/openDialler';
 import { openWebPage } from '../../../shared/navigation/openWebPage';
 import { space, useTheme } from '../../../shared/theme';
 import { HelpRow } from './HelpRow';
-
-const callSupport = (phone: string): void =>
-  void getServices()
-    .dial(phone)
-    .catch(() => showToast(`We couldn’t start the call. Dial ${phone}.`));
 
 const emailSupport = (email: string, { partnerRideId }: Ride): void => {
   const subject = partnerRideId ? `Help with booking ${partnerRideId}` : 'Help with a ride';
@@ -36,7 +31,7 @@ export const SupportContacts = ({ ride }: { ride: Ride }): ReactElement | null =
           icon="phone"
           title={`Call ${partner.name}`}
           subtitle="Their support line"
-          onPress={() => callSupport(phone)}
+          onPress={() => openDialler(phone)}
         />
       ) : null}
       {email ? (

@@ -11,7 +11,7 @@ import { BackButton } from '../../../shared/navigation/HeaderButtons';
 import { openWebPage } from '../../../shared/navigation/openWebPage';
 import type { RootScreenProps } from '../../../shared/navigation/params';
 import { radius, space } from '../../../shared/theme';
-import { RideNotLoaded } from '../ride/RideNotLoaded';
+import { RideNotLoaded } from '../../../shared/components/ride/RideNotLoaded';
 import { formatTripRecord, getTripRecordSections } from './rideFacts';
 
 const FareHeader = ({ ride }: { ride: Ride }): ReactElement => (

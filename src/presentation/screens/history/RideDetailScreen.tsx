@@ -21,8 +21,8 @@ import { BackButton } from '../../../shared/navigation/HeaderButtons';
 import type { RootScreenProps } from '../../../shared/navigation/params';
 import { useOpenCompare } from '../../../shared/navigation/useOpenCompare';
 import { space } from '../../../shared/theme';
-import { DriverCard } from '../ride/live/DriverCard';
-import { RideNotLoaded } from '../ride/RideNotLoaded';
+import { DriverCard } from '../../../shared/components/ride/DriverCard';
+import { RideNotLoaded } from '../../../shared/components/ride/RideNotLoaded';
 import { getBookingRows } from './rideFacts';
 
 const CompletedFare = ({ ride }: { ride: Ride }): ReactElement => (
@@ -33,7 +33,7 @@ const CompletedFare = ({ ride }: { ride: Ride }): ReactElement => (
   </>
 );
 
-const WhyItEnded = ({ ride }: { ride: Ride }): ReactElement => {
+const EndingNotice = ({ ride }: { ride: Ride }): ReactElement => {
   const charge = formatCharge(ride);
   return (
     <Notice {...getEndingText(ride)}>
@@ -46,7 +46,7 @@ const WhyItEnded = ({ ride }: { ride: Ride }): ReactElement => {
   );
 };
 
-const RideAgain = ({ trip }: { trip: Trip }): ReactElement => {
+const RebookButtons = ({ trip }: { trip: Trip }): ReactElement => {
   const openCompare = useOpenCompare();
   const returnTrip = getReturnTrip(trip);
   const shared = { disabled: !useOnline(), style: styles.action };
@@ -78,11 +78,16 @@ export const RideDetailScreen = ({
   const when = formatDayAndClock(getListedTime(ride), now);
   const completed = ride.status === 'completed';
   return (
-    <Screen scrolls title={when} leading={<BackButton />} footer={<RideAgain trip={ride.trip} />}>
+    <Screen
+      scrolls
+      title={when}
+      leading={<BackButton />}
+      footer={<RebookButtons trip={ride.trip} />}
+    >
       <OfflineBanner
         consequence={`${completed ? 'Rating and booking are' : 'Booking is'} off until you reconnect.`}
       />
-      {completed ? <CompletedFare ride={ride} /> : <WhyItEnded ride={ride} />}
+      {completed ? <CompletedFare ride={ride} /> : <EndingNotice ride={ride} />}
       {completed ? <ReceiptAndHelp ride={ride} /> : <HelpButton ride={ride} />}
       <RideRouteMap ride={ride} />
       <TripTerms trip={ride.trip} />

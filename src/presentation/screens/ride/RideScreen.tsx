@@ -5,7 +5,7 @@ import type { RootScreenProps } from '../../../shared/navigation/params';
 import { useCancelFlow } from './cancel/useCancelFlow';
 import { Ending } from './ended/Ending';
 import { Summary } from './ended/Summary';
-import { RideNotLoaded } from './RideNotLoaded';
+import { RideNotLoaded } from '../../../shared/components/ride/RideNotLoaded';
 import { UnfinishedRide } from './UnfinishedRide';
 
 interface LoadedRideProps {
@@ -26,7 +26,10 @@ const LoadedRide = ({ ride, onMinimise, onDone }: LoadedRideProps): ReactElement
 export const RideScreen = ({ navigation, route }: RootScreenProps<'Ride'>): ReactElement => {
   const { rideId } = route.params;
   const { ride, failure } = useRide(rideId);
-  const goHome = (): void => navigation.popTo('Menu', { screen: 'Home' });
+  // A slow `closeRide` call can finish after the rider has opened SOS, which must stay open.
+  const goHome = (): void => {
+    if (navigation.isFocused()) navigation.popTo('Menu', { screen: 'Home' });
+  };
 
   if (!ride) return <RideNotLoaded failure={failure} onBack={navigation.goBack} />;
   return <LoadedRide key={rideId} ride={ride} onMinimise={navigation.goBack} onDone={goHome} />;

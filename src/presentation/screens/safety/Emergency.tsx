@@ -19,7 +19,7 @@ import {
   StopsCard,
 } from '../../../shared/components/ui';
 import { space } from '../../../shared/theme';
-import { DriverCard } from '../ride/live/DriverCard';
+import { DriverCard } from '../../../shared/components/ride/DriverCard';
 import { SosTextButton } from './SosTextButton';
 
 const FAILURE_BANNERS = {
@@ -51,11 +51,11 @@ const PositionRow = ({
 );
 
 /** What an emergency operator asks for. */
-const Particulars = ({ facts }: Pick<Sos, 'facts'>): ReactElement => {
+const OperatorDetails = ({ facts }: Pick<Sos, 'facts'>): ReactElement => {
   const { ride, phonePosition, vehiclePosition } = facts;
   const { pickup, drop } = ride.trip;
   return (
-    <View style={styles.particulars}>
+    <View style={styles.details}>
       <SectionLabel>Tell the operator</SectionLabel>
       {ride.driver && <DriverCard ride={ride} driver={ride.driver} />}
       <StopsCard
@@ -110,9 +110,9 @@ export const Emergency = ({ sos, onAddContact, onClose }: EmergencyProps): React
         </>
       )}
       <OfflineBanner consequence="Calls and texts need no internet." />
-      <Particulars facts={sos.facts} />
+      <OperatorDetails facts={sos.facts} />
     </Screen>
   );
 };
 
-const styles = StyleSheet.create({ particulars: { gap: space.sm } });
+const styles = StyleSheet.create({ details: { gap: space.sm } });

@@ -1,8 +1,12 @@
-import { stopSchema } from '@kitna/core';
+import { stopSchema, usesPlace } from '@kitna/core';
 import { useState, type ReactElement } from 'react';
 import { useWatch } from 'react-hook-form';
-import { useShouldOfferCommute } from '../../../modules/commutes';
-import { usePlaceForm } from '../../../modules/places';
+import {
+  formatPlaceInUse,
+  useResolvedCommutes,
+  useShouldOfferCommute,
+} from '../../../modules/commutes';
+import { createDeletePlaceWrite, usePlaceForm } from '../../../modules/places';
 import { OfflineBanner } from '../../../shared/components/connection/OfflineBanner';
 import {
   Button,
@@ -11,11 +15,11 @@ import {
   Screen,
   SegmentedControl,
 } from '../../../shared/components/ui';
+import { DeleteButton } from '../../../shared/components/writes/DeleteButton';
 import { DiscardGuard } from '../../../shared/navigation/DiscardGuard';
 import { BackButton } from '../../../shared/navigation/HeaderButtons';
 import type { RootScreenProps } from '../../../shared/navigation/params';
 import { CommuteOffer } from './CommuteOffer';
-import { DeletePlaceButton } from './DeletePlaceButton';
 import { LocationChooser } from './LocationChooser';
 import { LocationField } from './LocationField';
 
@@ -32,8 +36,19 @@ export const SavedPlaceScreen = ({
   const [choosing, setChoosing] = useState(startsWithSearch);
   const [deleted, setDeleted] = useState(false);
   const location = stopSchema.safeParse(values).data;
+  const commutes = useResolvedCommutes();
   const offersCommute = useShouldOfferCommute() && isSubmitSuccessful && !route.params.isForCommute;
 
+  const deleteButton = place && (
+    <DeleteButton
+      itemName="place"
+      title={`Delete ${place.label}?`}
+      message={place.address}
+      warning={formatPlaceInUse(commutes.filter(commute => usesPlace(commute, place.id)))}
+      write={createDeletePlaceWrite(place)}
+      onDeleted={() => setDeleted(true)}
+    />
+  );
   const page = choosing ? (
     <LocationChooser
       current={location}
@@ -48,7 +63,7 @@ export const SavedPlaceScreen = ({
       scrolls
       title={place ? 'Edit place' : 'Add a place'}
       leading={<BackButton />}
-      trailing={place && <DeletePlaceButton place={place} onDeleted={() => setDeleted(true)} />}
+      trailing={deleteButton}
       footer={
         <>
           <FieldError>{errors.root?.message}</FieldError>

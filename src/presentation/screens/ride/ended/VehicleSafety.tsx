@@ -5,7 +5,7 @@ import { useRidePosition } from '../../../../modules/tracking';
 import { ShareTripButton } from '../../../../shared/components/safety/ShareTripButton';
 import { Button } from '../../../../shared/components/ui';
 import { space } from '../../../../shared/theme';
-import { DriverCard } from '../live/DriverCard';
+import { DriverCard } from '../../../../shared/components/ride/DriverCard';
 import { useCloseRideDialog } from '../useCloseRideDialog';
 
 interface VehicleSafetyProps {

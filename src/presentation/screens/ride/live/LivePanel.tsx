@@ -1,21 +1,16 @@
 import { formatFare, stopTitle, type Ride, type RidePosition } from '@kitna/core';
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
-import { getServices } from '../../../../infrastructure/services';
 import { formatDestination } from '../../../../modules/rides';
 import { ShareTripButton } from '../../../../shared/components/safety/ShareTripButton';
 import { TripTerms } from '../../../../shared/components/trip/TripTerms';
-import { Button, Text, showToast } from '../../../../shared/components/ui';
+import { Button, Text } from '../../../../shared/components/ui';
+import { openDialler } from '../../../../shared/navigation/openDialler';
 import { space } from '../../../../shared/theme';
 import { PickupFacts } from '../PickupFacts';
 import { RideHeading } from '../RideHeading';
-import { DriverCard } from './DriverCard';
+import { DriverCard } from '../../../../shared/components/ride/DriverCard';
 import { StageBar } from './StageBar';
-
-const callDriver = (number: string): void =>
-  void getServices()
-    .dial(number)
-    .catch(() => showToast(`The call wasn’t started. You can dial ${number}.`));
 
 interface LivePanelProps {
   ride: Ride;
@@ -44,7 +39,7 @@ export const LivePanel = ({ ride, position, now, onCancel }: LivePanelProps): Re
             icon="phone"
             label="Call"
             aria-label="Call driver"
-            onPress={() => callDriver(driverPhone)}
+            onPress={() => openDialler(driverPhone)}
             style={styles.action}
           />
         ) : null}

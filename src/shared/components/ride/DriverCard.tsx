@@ -2,10 +2,10 @@ import type { Driver, Ride } from '@kitna/core';
 import { Layout } from '@ui-kitten/components';
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
-import { Icon, Text, VehiclePicture } from '../../../../shared/components/ui';
-import { brand, radius, space } from '../../../../shared/theme';
-import { useLargeText } from '../../../../shared/hooks/useLargeText';
-import { useNarrowScreen } from '../../../../shared/hooks/useNarrowScreen';
+import { Icon, Text, VehiclePicture } from '../ui';
+import { brand, radius, space } from '../../theme';
+import { useLargeText } from '../../hooks/useLargeText';
+import { useNarrowScreen } from '../../hooks/useNarrowScreen';
 
 /** The largest scale at which a number plate fits one line on a 320-point screen. */
 const MAX_PLATE_FONT_SCALE = 1.6;

@@ -1,8 +1,8 @@
 import type { ReactElement } from 'react';
 import { getFailureMessage } from '../../../infrastructure/failures';
 import type { RideResult } from '../../../modules/rides';
-import { Button, EmptyState, Screen, SkeletonRows } from '../../../shared/components/ui';
-import { BackButton } from '../../../shared/navigation/HeaderButtons';
+import { Button, EmptyState, Screen, SkeletonRows } from '../ui';
+import { BackButton } from '../../navigation/HeaderButtons';
 
 const NOTICES = {
   ride_not_found: {
