@@ -47,8 +47,7 @@ describe('signing out while Firebase Auth is waiting for the network', () => {
 test('signing out deletes the statements that were shared', async () => {
   await openBengaluru();
   const { services } = await renderApp();
-  await openFromMenu('Settings');
-  await press('Sign out');
+  await openFromMenu('Sign out');
   await press('Sign out');
   expect(services.deleteSharedFiles).toHaveBeenCalledTimes(1);
 });

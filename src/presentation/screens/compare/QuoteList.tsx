@@ -5,7 +5,7 @@ import Animated, { FadeIn, LayoutAnimationConfig, LinearTransition } from 'react
 import { explainFirstRow, formatFareDifference, useRiderQuoteFacts } from '../../../modules/quotes';
 import { HiddenFareBanner } from '../../../shared/components/quote/HiddenFareBanner';
 import { QUOTE_ROW_HEIGHT, QuoteRow } from '../../../shared/components/quote/QuoteRow';
-import { Banner, SkeletonRows, Text } from '../../../shared/components/ui';
+import { SkeletonRows, Text } from '../../../shared/components/ui';
 import { space } from '../../../shared/theme';
 import { UnavailableRow } from './UnavailableRow';
 import { useHeldWhileTouched } from '../../../shared/hooks/useHeldWhileTouched';
