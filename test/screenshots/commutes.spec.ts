@@ -4,19 +4,11 @@ import { arriveHome } from '../e2e/support/booking';
 import { openFromMenu, setNotificationPermission } from '../e2e/support/signIn';
 import { storeRide } from '../functions/support/storeRide';
 import { db } from '../support/admin';
-import { COMMUTE_DOCUMENT, storeDailyCommute } from '../support/commutes';
+import { storeDailyCommute } from '../support/commutes';
 import { setScenario } from '../support/partners';
 import { pressButton } from './support/actions';
 import { test } from './support/fixtures';
-
-const GYM_COMMUTE = {
-  ...COMMUTE_DOCUMENT,
-  toPlaceId: '1',
-  days: [6, 7],
-  leaveMinute: 420,
-  returnMinute: null,
-  createdAt: '2027-01-02T00:00:00.000Z',
-};
+import { GYM_COMMUTE, seedGymCommute } from './support/seedCommuter';
 
 test.beforeEach(async ({ page, rider }) => {
   await setScenario(rider.uid, { all: { delayMs: 0 } });
@@ -26,21 +18,20 @@ test.beforeEach(async ({ page, rider }) => {
 test('commutes', async ({ page, rider, captureScreen }) => {
   const userPath = `users/${rider.uid}`;
   await storeDailyCommute(userPath, 30);
-  await captureScreen('commute-home', /Auto from.*Cab from/);
+  await captureScreen('commutes-due', /Auto from.*Cab from/);
 
   const scheduledAt = toIso(findNextDeparture(createCommute(GYM_COMMUTE), [], Date.now()).time);
   await openFromMenu(page, 'Commutes');
-  await db.doc(`${userPath}/places/1`).set(GYM);
-  await db.doc(`${userPath}/commutes/2`).set(GYM_COMMUTE);
+  await seedGymCommute(rider.uid);
   await storeRide(rider.uid, { status: 'searching', trip: createTrip(HOME, GYM, { scheduledAt }) });
   await captureScreen('commutes', /Booked for/);
   await pressButton(page, /^Edit commute: Home, Work/);
-  await captureScreen('commute-edit', 'Remind me before');
+  await captureScreen('commutes-edit', 'Remind me before');
   await pressButton(page, /^Leave at/);
-  await captureScreen('commute-time');
+  await captureScreen('commutes-time');
   await pressButton(page, /^Set /);
   await pressButton(page, /^To:/);
-  await captureScreen('commute-place', 'Add a place');
+  await captureScreen('commutes-place', 'Add a place');
 });
 
 test('a night shift with a long name and reminders off', async ({ page, rider, captureScreen }) => {
@@ -57,5 +48,5 @@ test('a night shift with a long name and reminders off', async ({ page, rider, c
   await pressButton(page, 'Skip');
   await captureScreen('commutes-reminders-off', /Skipping/);
   await pressButton(page, /^Edit commute/);
-  await captureScreen('commute-night-shift', 'Remind me before');
+  await captureScreen('commutes-night-shift', 'Remind me before');
 });

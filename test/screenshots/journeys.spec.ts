@@ -1,5 +1,6 @@
 import { POLL_INTERVAL_MS, toIso, type Point, type Ride } from '@kitna/core';
 import type { Page } from '@playwright/test';
+import { HOME } from '../core/commuteSamples';
 import { advanceTo, book, confirmQuote, MOBILE, storedRides } from '../e2e/support/booking';
 import { comparisonEnds, openQuote } from '../e2e/support/compare';
 import { rideRows } from '../e2e/support/history';
@@ -16,10 +17,11 @@ import { aRide } from '../functions/support/samples';
 import { storeRide } from '../functions/support/storeRide';
 import { db } from '../support/admin';
 import type { BrowserRider } from '../support/browserRider';
+import { storeDailyCommute } from '../support/commutes';
 import { advanceRide, setScenario } from '../support/partners';
 import { fillField, pressButton, selectRadio } from './support/actions';
 import { test } from './support/fixtures';
-import { seedCommuter } from './support/seedCommuter';
+import { seedCommuter, seedGymCommute } from './support/seedCommuter';
 
 const DELHI_AIRPORT: Point = { lat: 28.5562, lng: 77.1 };
 const MUMBAI: Point = { lat: 19.0596, lng: 72.8295 };
@@ -46,13 +48,15 @@ test.beforeEach(async ({ rider }) => {
 
 test('a commute in Bengaluru', async ({ page, rider, captureScreen }) => {
   await seedCommuter(rider.uid);
-  await page.goto(rider.url);
+  await storeDailyCommute(`users/${rider.uid}`, 15);
+  await seedGymCommute(rider.uid);
+  await page.goto(`${rider.url}&at=${HOME.lat},${HOME.lng}`);
   await captureScreen('commute-welcome', 'Compare cabs and autos');
   await continueAs(page, rider.name);
   await captureScreen('commute-permissions', 'Find rides near you');
   await allowLocation(page);
   await page.locator('[data-marker=car]').first().waitFor({ state: 'attached' });
-  await captureScreen('commute-home');
+  await captureScreen('commute-home', /Auto from.*Cab from/);
 
   await pressButton(page, 'Where to?');
   await fillField(page, 'Drop', 'koram');
@@ -80,6 +84,8 @@ test('a commute in Bengaluru', async ({ page, rider, captureScreen }) => {
   await pressButton(page, 'Done');
   await openFromMenu(page, 'Your rides');
   await captureScreen('commute-history', 'Yesterday');
+  await openFromMenu(page, 'Commutes');
+  await captureScreen('commute-commutes', 'usual fare');
 });
 
 test('Delhi airport to Gurugram, with a partner that requires a linked account', async ({

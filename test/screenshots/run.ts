@@ -12,22 +12,34 @@ import { writeReadmeImages } from './support/readmeImages';
 const PROGRAM_NAME = 'screenshots';
 
 /**
- * Usage: `npm run screenshots -- [--readme] [FILTER…]`.
- * A filter selects spec files by path. `--readme` also regenerates the images in docs/images.
+ * Usage: `npm run screenshots -- [--readme] [--project=NAME…] [FILTER…]`.
+ * A filter selects spec files by path, and `--project` a screen setup in playwright.config.ts.
+ * `--readme` also regenerates the images in docs/images.
  */
 const main = async (): Promise<void> => {
   const { values: options, positionals: fileFilters } = parseArgs({
-    options: { readme: { type: 'boolean' } },
+    options: {
+      readme: { type: 'boolean' },
+      project: { type: 'string', multiple: true, default: [] },
+    },
     allowPositionals: true,
   });
   console.log('Starting the test stack and exporting the browser entry…');
   const stack = await startTestStack({ functions: 'single', web: 'export' });
-  if (fileFilters.length === 0) await rm(OUTPUT_DIRECTORY, { recursive: true, force: true });
+  const isFullRun = fileFilters.length === 0 && options.project.length === 0;
+  if (isFullRun) await rm(OUTPUT_DIRECTORY, { recursive: true, force: true });
 
   console.log(`Writing screenshots to ${path.relative(process.cwd(), OUTPUT_DIRECTORY)}…`);
   const logPath = logFileOf(testStack, PROGRAM_NAME);
   console.log(`Progress is logged to ${path.relative(process.cwd(), logPath)}.`);
-  const command = packageCommand('playwright', 'test', `--config=${__dirname}`, ...fileFilters);
+  const projectOptions = options.project.map(projectName => `--project=${projectName}`);
+  const command = packageCommand(
+    'playwright',
+    'test',
+    `--config=${__dirname}`,
+    ...fileFilters,
+    ...projectOptions,
+  );
   try {
     await stack.supervisor.run({ name: PROGRAM_NAME, command });
   } finally {

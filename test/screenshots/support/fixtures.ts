@@ -2,9 +2,8 @@ import type { Page } from '@playwright/test';
 import axe from 'axe-core';
 import { test as baseTest, expect } from '../../e2e/support/fixtures';
 import { findSeriousViolations } from './accessibility';
+import { emulateFontScale } from './fontScale';
 import { getScreenshotPath, type ColorScheme } from './paths';
-
-const COLOR_SCHEMES: ColorScheme[] = ['light', 'dark'];
 
 /** Upper bound on the sheet, drawer and map camera animations. */
 const ANIMATION_DURATION_MS = 700;
@@ -28,6 +27,9 @@ const resetHiddenOverflowScroll = (page: Page): Promise<void> =>
 export interface ScreenshotOptions {
   /** Heights of the status bar and the home indicator, in CSS pixels. */
   safeAreaInsets: { top: number; bottom: number };
+  /** The phone's text size setting, where 2 is 200%. */
+  fontScale: number;
+  colorSchemes: ColorScheme[];
 }
 
 interface ScreenshotFixtures {
@@ -37,22 +39,25 @@ interface ScreenshotFixtures {
 
 export const test = baseTest.extend<ScreenshotOptions & ScreenshotFixtures>({
   safeAreaInsets: [{ top: 0, bottom: 0 }, { option: true }],
+  fontScale: [1, { option: true }],
+  colorSchemes: [['light', 'dark'], { option: true }],
 
-  page: async ({ page, context, safeAreaInsets }, provideFixture) => {
+  page: async ({ page, context, safeAreaInsets, fontScale }, provideFixture) => {
     const cdpSession = await context.newCDPSession(page);
     await cdpSession.send('Emulation.setSafeAreaInsetsOverride', { insets: safeAreaInsets });
+    if (fontScale !== 1) await emulateFontScale(page, fontScale);
     await page.addInitScript(axe.source);
     await provideFixture(page);
   },
 
-  captureScreen: async ({ page }, provideFixture, { project }) => {
+  captureScreen: async ({ page, colorSchemes }, provideFixture, { project }) => {
     await provideFixture(async (screenName, expectedText) => {
       if (expectedText) {
         await page.getByText(expectedText).filter({ visible: true }).first().waitFor();
       }
       await resetHiddenOverflowScroll(page);
       await page.waitForTimeout(ANIMATION_DURATION_MS);
-      for (const colorScheme of COLOR_SCHEMES) {
+      for (const colorScheme of colorSchemes) {
         await page.emulateMedia({ colorScheme });
         await waitForPaint(page);
         await page.screenshot({ path: getScreenshotPath(project.name, colorScheme, screenName) });

@@ -20,7 +20,7 @@ const README_IMAGES: ReadmeImage[] = [
   {
     fileName: 'kitna-dark.png',
     colorScheme: 'dark',
-    screenNames: ['welcome', 'search', 'compare', 'on-trip', 'history'],
+    screenNames: ['welcome', 'search', 'compare', 'on-trip', 'commutes'],
   },
 ];
 

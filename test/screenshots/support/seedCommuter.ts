@@ -1,4 +1,5 @@
 import { inIst, MINUTE_MS, toIso, type Ride } from '@kitna/core';
+import { COMMUTE_DOCUMENT, GYM } from '../../core/commuteSamples';
 import { INDIRANAGAR, KORAMANGALA } from '../../functions/support/samples';
 import { storeRide } from '../../functions/support/storeRide';
 import { db } from '../../support/admin';
@@ -6,7 +7,16 @@ import { db } from '../../support/admin';
 const SAVED_PLACES = {
   home: { kind: 'home', label: 'Home', ...INDIRANAGAR },
   work: { kind: 'work', label: 'Work', ...KORAMANGALA },
-  gym: { kind: 'custom', label: 'Gym', lat: 12.9609, lng: 77.6387, address: 'Domlur' },
+  1: GYM,
+};
+
+export const GYM_COMMUTE = {
+  ...COMMUTE_DOCUMENT,
+  toPlaceId: '1',
+  days: [6, 7],
+  leaveMinute: 420,
+  returnMinute: null,
+  createdAt: '2027-01-02T00:00:00.000Z',
 };
 
 const AUTO: Partial<Ride> = {
@@ -64,6 +74,11 @@ const seedPastRide = async (uid: string, pastRide: PastRide): Promise<void> => {
 
 export const seedContact = async (uid: string): Promise<void> => {
   await db.doc(`users/${uid}/contacts/1`).set({ name: 'Amma', phone: '9123456789' });
+};
+
+export const seedGymCommute = async (uid: string): Promise<void> => {
+  await db.doc(`users/${uid}/places/1`).set(GYM);
+  await db.doc(`users/${uid}/commutes/2`).set(GYM_COMMUTE);
 };
 
 /** Stores a trusted contact, saved places and past rides in Bengaluru for the user `uid`. */
