@@ -105,3 +105,12 @@ export const typography = {
 };
 
 export type TextVariant = keyof typeof typography;
+
+/** The most that the phone's text size setting can enlarge text. */
+export const maxFontScale = {
+  content: 2,
+  /** A header, which does not scroll. */
+  header: 1.5,
+  /** Controls that share one row. */
+  controlRow: 1.3,
+};

@@ -10,7 +10,7 @@ import {
 } from '@kitna/core';
 import { useNavigation } from '@react-navigation/native';
 import type { ReactElement, ReactNode } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet, View, useWindowDimensions } from 'react-native';
 import { useServerTime } from '../../../infrastructure/clock';
 import { useOnline } from '../../../infrastructure/connectivity';
 import { useWrite } from '../../../infrastructure/useWrite';
@@ -29,6 +29,9 @@ import type { RootNavigation } from '../../../shared/navigation/params';
 import { useOpenCompare } from '../../../shared/navigation/useOpenCompare';
 import { space, type ColorName } from '../../../shared/theme';
 
+/** At a font scale of 1. */
+const MIN_STATUS_WIDTH = 110;
+
 interface StatusRowProps {
   icon: string;
   iconColor?: ColorName;
@@ -37,19 +40,22 @@ interface StatusRowProps {
   children: ReactNode;
 }
 
-const StatusRow = ({ icon, iconColor, text, children }: StatusRowProps): ReactElement => (
-  <View style={styles.row}>
-    <View style={styles.status}>
-      <View style={styles.icon}>
-        <Icon name={icon} size={13} color={iconColor ?? 'secondary'} />
+const StatusRow = ({ icon, iconColor, text, children }: StatusRowProps): ReactElement => {
+  const { fontScale } = useWindowDimensions();
+  return (
+    <View style={styles.row}>
+      <View style={[styles.status, { flexBasis: MIN_STATUS_WIDTH * fontScale }]}>
+        <View style={styles.icon}>
+          <Icon name={icon} size={13} color={iconColor ?? 'secondary'} />
+        </View>
+        <Text variant="small" color="secondary" aria-live="polite" style={styles.text}>
+          {text}
+        </Text>
       </View>
-      <Text variant="small" color="secondary" aria-live="polite" style={styles.text}>
-        {text}
-      </Text>
+      <View style={styles.actions}>{children}</View>
     </View>
-    <View style={styles.actions}>{children}</View>
-  </View>
-);
+  );
+};
 
 /** Compares for now if the departure is too near to be scheduled. */
 const BookButton = (props: { departure: CommuteDeparture; now: number }): ReactElement => {
@@ -132,13 +138,11 @@ export const NextDeparture = ({ commute }: { commute: ResolvedCommute }): ReactE
   );
 };
 
-const MIN_STATUS_WIDTH = 110;
-
 const styles = StyleSheet.create({
   row: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'center' },
   status: {
     flexGrow: 1,
-    flexBasis: MIN_STATUS_WIDTH,
+    flexShrink: 1,
     flexDirection: 'row',
     alignItems: 'center',
     gap: space.md,

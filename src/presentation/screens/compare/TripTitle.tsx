@@ -14,11 +14,22 @@ import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { useComparison } from '../../../modules/quotes';
 import { Icon, Text, Touchable } from '../../../shared/components/ui';
-import { size, space } from '../../../shared/theme';
+import { maxFontScale, size, space } from '../../../shared/theme';
 import { useTimeEditor } from './useTimeEditor';
 
 /** Each of the two lines reaches a full touch target with a `hitSlop` away from the other. */
 const LINE_HEIGHT = size.touch / 2;
+
+const STOP_TEXT_PROPS = {
+  variant: 'button',
+  numberOfLines: 1,
+  maxFontSizeMultiplier: maxFontScale.controlRow,
+} as const;
+const SUBTITLE_TEXT_PROPS = {
+  variant: 'small',
+  color: 'secondary',
+  maxFontSizeMultiplier: maxFontScale.controlRow,
+} as const;
 
 /** "19 km · about 55 min", or the ride type while no quote states either. */
 const formatSubtitle = (trip: Trip, quotes: Quote[]): string => {
@@ -38,7 +49,7 @@ const TripSubtitle = ({ trip }: { trip: Trip }): ReactElement => {
   const { openTimeEditor, timeEditor } = useTimeEditor(trip);
   if (!isScheduleOptional(trip.rideType)) {
     return (
-      <Text variant="small" color="secondary" style={styles.line}>
+      <Text {...SUBTITLE_TEXT_PROPS} style={styles.line}>
         {subtitle}
       </Text>
     );
@@ -53,12 +64,12 @@ const TripSubtitle = ({ trip }: { trip: Trip }): ReactElement => {
         style={[styles.line, styles.subtitle]}
       >
         <View style={styles.departure}>
-          <Text variant="smallStrong" color="primary">
+          <Text {...SUBTITLE_TEXT_PROPS} variant="smallStrong" color="primary">
             {departure}
           </Text>
           <Icon name="chevron-down" size={10} color="primary" />
         </View>
-        <Text variant="small" color="secondary" style={styles.route}>
+        <Text {...SUBTITLE_TEXT_PROPS} style={styles.route}>
           {`· ${subtitle}`}
         </Text>
       </Touchable>
@@ -80,11 +91,11 @@ export const TripTitle = ({ trip, onPress }: { trip: Trip; onPress: () => void }
         onPress={onPress}
         style={[styles.line, styles.stops]}
       >
-        <Text variant="button" numberOfLines={1} style={styles.pickup}>
+        <Text {...STOP_TEXT_PROPS} style={styles.pickup}>
           {from}
         </Text>
         {to && <Icon name="arrow-right" size={11} color="secondary" />}
-        <Text variant="button" numberOfLines={1} style={styles.drop}>
+        <Text {...STOP_TEXT_PROPS} style={styles.drop}>
           {to}
         </Text>
       </Touchable>

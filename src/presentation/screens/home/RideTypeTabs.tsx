@@ -24,6 +24,9 @@ const PICTURES: Record<RideType, { kind: VehicleKind; badgeIcon?: string }> = {
 const MIN_TAB_WIDTH = 66;
 const MIN_NARROW_TAB_WIDTH = 60;
 
+/** The largest font scale at which three tabs fit a row of the narrowest screen. */
+const MAX_FONT_SCALE = 1.6;
+
 interface TabProps {
   rideType: RideType;
   columnCount: number;
@@ -59,6 +62,7 @@ const Tab = ({ rideType, columnCount, isSelected, isEnabled }: TabProps): ReactE
       <Text
         variant="captionStrong"
         color={isSelected ? 'primary' : unselectedColor}
+        maxFontSizeMultiplier={MAX_FONT_SCALE}
         style={isNarrow && styles.narrowName}
       >
         {name}
@@ -68,6 +72,7 @@ const Tab = ({ rideType, columnCount, isSelected, isEnabled }: TabProps): ReactE
           variant="tabCaption"
           color="secondary"
           centred
+          maxFontSizeMultiplier={MAX_FONT_SCALE}
           style={isNarrow && styles.narrowCaption}
         >
           Coming soon
@@ -77,11 +82,12 @@ const Tab = ({ rideType, columnCount, isSelected, isEnabled }: TabProps): ReactE
   );
 };
 
-/** Five tabs of equal width, which wrap onto more rows when large text needs it. */
+/** Five tabs of equal width, which wrap onto a second row when large text needs it. */
 export const RideTypeTabs = ({ value, city }: { value: RideType; city?: City }): ReactElement => {
   const { width: screenWidth, fontScale } = useWindowDimensions();
-  const minTabWidth = (useNarrowScreen() ? MIN_NARROW_TAB_WIDTH : MIN_TAB_WIDTH) * fontScale;
-  const columnCount = [5, 3].find(count => count * minTabWidth <= screenWidth - 2 * space.sm) ?? 2;
+  const labelScale = Math.min(fontScale, MAX_FONT_SCALE);
+  const minTabWidth = (useNarrowScreen() ? MIN_NARROW_TAB_WIDTH : MIN_TAB_WIDTH) * labelScale;
+  const columnCount = 5 * minTabWidth <= screenWidth - 2 * space.sm ? 5 : 3;
   // The row extends into the screen's side padding only as far as its labels need.
   const marginHorizontal = Math.min(0, (screenWidth - columnCount * minTabWidth) / 2 - space.edge);
   return (

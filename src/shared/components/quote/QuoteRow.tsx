@@ -46,7 +46,7 @@ export const QuoteRow = memo(function QuoteRow(props: QuoteRowProps): ReactEleme
   return (
     // No `aria-label`: the accessible name is the row's visible text, as WCAG 2.5.3 requires.
     <Touchable testID="quote" onPress={() => onPress(quote)} style={[styles.row, variantStyle]}>
-      <PartnerVehicle offer={quote} width={vehicleWidth} />
+      {!isStacked && <PartnerVehicle offer={quote} width={vehicleWidth} />}
       <View style={styles.fill}>
         <View style={[styles.body, !isStacked && styles.sideBySide]}>
           <View style={!isStacked && styles.fill}>
@@ -58,7 +58,7 @@ export const QuoteRow = memo(function QuoteRow(props: QuoteRowProps): ReactEleme
               {formatPaymentLine(props)}
             </Text>
           </View>
-          <View style={[styles.fare, { alignItems: isStacked ? 'flex-start' : 'flex-end' }]}>
+          <View style={isStacked ? styles.stackedFare : styles.fare}>
             <Text variant={isNarrow ? 'strong' : 'fare'}>{formatFare(quote)}</Text>
             {isCheapest && <Badge label="Cheapest" accent="yellow" />}
             {quote.surge && <Badge label="Surge" accent="warning" icon="bolt" />}
@@ -101,5 +101,12 @@ const styles = StyleSheet.create({
   fill: { flex: 1 },
   body: { gap: space.xs },
   sideBySide: { flexDirection: 'row', alignItems: 'center' },
-  fare: { gap: 2 },
+  fare: { alignItems: 'flex-end', gap: 2 },
+  stackedFare: {
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    alignItems: 'center',
+    columnGap: space.sm,
+    rowGap: 2,
+  },
 });

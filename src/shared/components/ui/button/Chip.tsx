@@ -1,7 +1,7 @@
 import type { PropsWithChildren, ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { ScrollView } from 'react-native-gesture-handler';
-import { radius, size, space, useTheme } from '../../../theme';
+import { maxFontScale, radius, size, space, useTheme } from '../../../theme';
 import { useNarrowScreen } from '../../../hooks/useNarrowScreen';
 import { Icon } from '../display/Icon';
 import { Text } from '../display/Text';
@@ -13,7 +13,7 @@ interface ChipProps extends Omit<TouchableProps, 'children' | 'style'> {
   icon?: string;
   /** Given, true or false, the chip is one of a set of choices. */
   selected?: boolean;
-  /** Takes a share of its row's free width in place of its padding. */
+  /** Fits a row of chips to the screen: it shares the free width, and limits its font scale. */
   grows?: boolean;
 }
 
@@ -42,7 +42,12 @@ export const Chip = ({ label, icon, selected, grows, ...props }: ChipProps): Rea
       >
         {icon ? <Icon name={icon} size={13} color={label ? 'primary' : textColor} /> : null}
         {label ? (
-          <Text variant="chip" color={textColor} numberOfLines={1}>
+          <Text
+            variant="chip"
+            color={textColor}
+            numberOfLines={1}
+            maxFontSizeMultiplier={grows ? maxFontScale.controlRow : maxFontScale.content}
+          >
             {label}
           </Text>
         ) : null}

@@ -17,7 +17,7 @@ export const Badge = ({ label, accent, icon }: BadgeProps): ReactElement => {
   return (
     <View style={[styles.badge, { backgroundColor }]}>
       {icon ? <Icon name={icon} size={10} color={color} /> : null}
-      <Text variant="captionStrong" color={color} style={styles.label}>
+      <Text variant="captionStrong" color={color} centred style={styles.label}>
         {label}
       </Text>
     </View>

@@ -13,9 +13,9 @@ export interface DetailRow {
 export const toDetailRows = (valuesByLabel: Record<string, string | undefined>): DetailRow[] =>
   Object.entries(valuesByLabel).flatMap(([label, value]) => (value ? { label, value } : []));
 
-/** Each value is beside its label, or below it at large font scales. */
+/** Each value is beside its label. At large font scales, a value that does not fit moves below it. */
 export const DetailRows = ({ rows }: { rows: DetailRow[] }): ReactElement => {
-  const isStacked = useLargeText();
+  const canWrap = useLargeText();
   return (
     <View style={styles.rows}>
       {rows.map(({ label, value }, index) => (
@@ -24,12 +24,12 @@ export const DetailRows = ({ rows }: { rows: DetailRow[] }): ReactElement => {
           accessible
           role="group"
           aria-label={`${label}: ${value}`}
-          style={!isStacked && styles.row}
+          style={[styles.row, canWrap && styles.wrappingRow]}
         >
-          <Text variant="small" color="secondary" style={!isStacked && styles.label}>
+          <Text variant="small" color="secondary" style={!canWrap && styles.label}>
             {label}
           </Text>
-          <Text variant="smallStrong" selectable style={!isStacked && styles.value}>
+          <Text variant="smallStrong" selectable style={!canWrap && styles.value}>
             {value}
           </Text>
         </View>
@@ -67,7 +67,8 @@ const styles = StyleSheet.create({
     borderRadius: radius.control,
   },
   rows: { gap: 6 },
-  row: { flexDirection: 'row', gap: space.md },
+  row: { flexDirection: 'row', columnGap: space.md },
+  wrappingRow: { flexWrap: 'wrap', justifyContent: 'space-between' },
   label: { maxWidth: '60%' },
   value: { flex: 1, textAlign: 'right' },
 });

@@ -1,7 +1,13 @@
 import { Text as KittenText } from '@ui-kitten/components';
 import { memo, type ReactElement } from 'react';
 import type { TextProps as NativeTextProps } from 'react-native';
-import { typography, useTheme, type ColorName, type TextVariant } from '../../../theme';
+import {
+  maxFontScale,
+  typography,
+  useTheme,
+  type ColorName,
+  type TextVariant,
+} from '../../../theme';
 
 interface TextProps extends NativeTextProps {
   variant?: TextVariant;
@@ -22,7 +28,7 @@ export const Text = memo(function Text({
   const { colors } = useTheme();
   return (
     <KittenText
-      maxFontSizeMultiplier={2}
+      maxFontSizeMultiplier={maxFontScale.content}
       // React Native reads `aria-live` on a view, and not on text.
       accessibilityLiveRegion={live === 'off' ? 'none' : live}
       {...props}

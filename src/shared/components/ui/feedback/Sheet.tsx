@@ -2,14 +2,11 @@ import type { ReactElement, ReactNode } from 'react';
 import { Pressable, ScrollView, StyleSheet, View } from 'react-native';
 import Animated, { SlideInDown } from 'react-native-reanimated';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
-import { radius, size, space, useTheme } from '../../../theme';
+import { maxFontScale, radius, size, space, useTheme } from '../../../theme';
 import { Text } from '../display/Text';
 import { Overlay } from './Popup';
 
 const ENTERING_ANIMATION = SlideInDown.duration(220);
-
-/** The title shares its row with `action`. */
-const MAX_TITLE_FONT_SCALE = 1.5;
 
 interface SheetProps {
   title: string;
@@ -48,7 +45,7 @@ export const Sheet = ({ title, action, footer, onDismiss, children }: SheetProps
           <Text
             variant="title"
             role="heading"
-            maxFontSizeMultiplier={MAX_TITLE_FONT_SCALE}
+            maxFontSizeMultiplier={maxFontScale.header}
             style={styles.title}
           >
             {title}

@@ -2,11 +2,8 @@ import { Layout } from '@ui-kitten/components';
 import type { ReactElement, ReactNode } from 'react';
 import { KeyboardAvoidingView, ScrollView, StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
-import { size, space } from '../../../theme';
+import { maxFontScale, size, space } from '../../../theme';
 import { Text } from '../display/Text';
-
-/** The header does not scroll, so a larger title would take the content's height. */
-const MAX_TITLE_FONT_SCALE = 1.5;
 
 interface ScreenProps {
   /** A string is centred. An element fills the space between the two buttons. */
@@ -42,7 +39,7 @@ export const Screen = ({
                   role="heading"
                   centred
                   numberOfLines={2}
-                  maxFontSizeMultiplier={MAX_TITLE_FONT_SCALE}
+                  maxFontSizeMultiplier={maxFontScale.header}
                 >
                   {title}
                 </Text>
