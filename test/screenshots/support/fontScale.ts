@@ -26,11 +26,11 @@ const scaleRenderedText = (fontScale: number): void => {
     return fontScale;
   };
 
-  // The `important` priority marks a scaled value. React clears it when it sets a new value.
+  // A scaled value is a `calc()` expression, and a value that React has set is a plain length.
   const scaleProperty = (element: HTMLElement, property: string): void => {
-    if (element.style.getPropertyPriority(property)) return;
+    if (element.style.getPropertyValue(property).startsWith('calc(')) return;
     const value = getComputedStyle(element).getPropertyValue(property);
-    element.style.setProperty(property, `calc(${value} * ${getMultiplier(element)})`, 'important');
+    element.style.setProperty(property, `calc(${value} * ${getMultiplier(element)})`);
   };
 
   new MutationObserver(() => {
