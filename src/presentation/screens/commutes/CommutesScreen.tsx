@@ -1,6 +1,6 @@
 import { MAX_COMMUTES } from '@kitna/core';
 import { useNavigation } from '@react-navigation/native';
-import type { ReactElement, ReactNode } from 'react';
+import { useDeferredValue, type ReactElement, type ReactNode } from 'react';
 import { useOnline } from '../../../infrastructure/connectivity';
 import { COMMUTE_LIMIT_MESSAGE, useCommutes, useCommutesStatus } from '../../../modules/commutes';
 import { useSavedPlaces, useSavedPlacesStatus } from '../../../modules/places';
@@ -12,11 +12,15 @@ import { MenuButton } from '../../../shared/navigation/HeaderButtons';
 import type { RootNavigation } from '../../../shared/navigation/params';
 import { CommuteCard } from './CommuteCard';
 
+/** About one screen of cards. The others render in the background, after the first frame. */
+const INITIAL_CARD_COUNT = 3;
+
 const CommuteList = (): ReactNode => {
   const commutes = useCommutes();
   const places = useSavedPlaces();
   const commutesStatus = useCommutesStatus();
   const placesStatus = useSavedPlacesStatus();
+  const cardCount = useDeferredValue(MAX_COMMUTES, INITIAL_CARD_COUNT);
   if (!commutes || !places)
     return <NotLoaded what="your commutes" status={commutes ? placesStatus : commutesStatus} />;
   if (commutes.length === 0) {
@@ -28,9 +32,9 @@ const CommuteList = (): ReactNode => {
       />
     );
   }
-  return commutes.map(commute => (
-    <CommuteCard key={commute.id} commute={commute} places={places} />
-  ));
+  return commutes
+    .slice(0, cardCount)
+    .map(commute => <CommuteCard key={commute.id} commute={commute} places={places} />);
 };
 
 export const CommutesScreen = (): ReactElement => {
