@@ -4,7 +4,7 @@ import { useEffect, useMemo, type ReactElement } from 'react';
 import { getServices } from '../../infrastructure/services';
 import { watchLocationPermission } from '../../modules/permissions';
 import { restoreEmergency } from '../../modules/safety';
-import { PopupHost, ToastHost } from '../../shared/components/ui';
+import { FloatingNoticeStack, PopupHost, ToastHost } from '../../shared/components/ui';
 import { WriteFailureNotice } from '../../shared/components/writes/WriteFailureNotice';
 import { useTheme, useThemeChoice } from '../../shared/theme';
 import { ReminderScheduler } from '../providers/ReminderScheduler';
@@ -47,8 +47,10 @@ export const Navigation = (): ReactElement => {
     >
       <PopupHost>
         <RootStack />
-        <WriteFailureNotice />
-        <CancellationNotices />
+        <FloatingNoticeStack>
+          <WriteFailureNotice />
+          <CancellationNotices />
+        </FloatingNoticeStack>
       </PopupHost>
       <ToastHost />
       <ReminderScheduler />

@@ -14,6 +14,7 @@ export * from './display/Text';
 export * from './display/VehiclePicture';
 export * from './feedback/Banner';
 export * from './feedback/FloatingNotice';
+export * from './feedback/FloatingNoticeStack';
 export * from './feedback/Popup';
 export * from './feedback/Sheet';
 export * from './feedback/SkeletonRows';

@@ -1,8 +1,7 @@
 import { Layout } from '@ui-kitten/components';
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
-import { useSafeAreaInsets } from 'react-native-safe-area-context';
-import { floatingShadow, radius, size, space, useTheme, type Accent } from '../../../theme';
+import { floatingShadow, radius, space, useTheme, type Accent } from '../../../theme';
 import { Button, type ButtonProps } from '../button/Button';
 import { Icon } from '../display/Icon';
 import { Text } from '../display/Text';
@@ -15,7 +14,7 @@ interface FloatingNoticeProps {
   onDismiss: () => void;
 }
 
-/** A notice over any screen. It lies under the header, where it covers neither SOS nor a main button. */
+/** One notice in a `FloatingNoticeStack`. */
 export const FloatingNotice = ({
   accent,
   message,
@@ -23,10 +22,9 @@ export const FloatingNotice = ({
   onDismiss,
 }: FloatingNoticeProps): ReactElement => {
   const { colors } = useTheme();
-  const top = useSafeAreaInsets().top + size.touch + space.edge;
   useAnnouncement(message);
   return (
-    <Layout role="alert" style={[styles.card, { top, borderColor: colors[accent] }]}>
+    <Layout role="alert" style={[styles.card, { borderColor: colors[accent] }]}>
       <View style={styles.row}>
         <Icon name="circle-exclamation" size={16} color={accent} />
         <Text variant="label" maxFontSizeMultiplier={1.3} style={styles.message}>
@@ -43,9 +41,6 @@ export const FloatingNotice = ({
 
 const styles = StyleSheet.create({
   card: {
-    position: 'absolute',
-    left: space.lg,
-    right: space.lg,
     gap: space.sm,
     padding: space.lg,
     borderWidth: 1,
