@@ -1,7 +1,7 @@
 import type { Page } from '@playwright/test';
 import { parse } from 'csv-parse/sync';
 import type { OutboxEntry } from '../../dev/browser/phone/outbox';
-import { COMMUTE, INDIRANAGAR, KORAMANGALA } from '../functions/support/samples';
+import { COMMUTE, INDIRANAGAR, KORAMANGALA, northOf } from '../functions/support/samples';
 import { storeRide } from '../functions/support/storeRide';
 import { db } from '../support/admin';
 import { arriveHome, button } from './support/booking';
@@ -21,10 +21,10 @@ test('Statement shares an IST month as a CSV file, with Kannada intact and a for
   page,
   rider,
 }) => {
-  await db
-    .doc(`users/${rider.uid}/places/1`)
-    .set({ kind: 'custom', label: '=1+1', ...INDIRANAGAR });
-  const pickup = { ...INDIRANAGAR, name: '=1+1' };
+  // Away from the phone's position, whose pickup would take this label.
+  const savedStop = northOf(INDIRANAGAR, 2000);
+  await db.doc(`users/${rider.uid}/places/1`).set({ kind: 'custom', label: '=1+1', ...savedStop });
+  const pickup = { ...savedStop, name: '=1+1' };
   const drop = { ...KORAMANGALA, address: 'ಕೋರಮಂಗಲ, ಬೆಂಗಳೂರು' };
   const rides = [
     {
