@@ -12,7 +12,7 @@ import {
   placeResults,
 } from '../e2e/support/plan';
 import { selectDayAndTime } from '../e2e/support/schedule';
-import { continueAs, openFromMenu, signIn } from '../e2e/support/signIn';
+import { continueAs, openFromMenu, setNotificationPermission, signIn } from '../e2e/support/signIn';
 import { aRide } from '../functions/support/samples';
 import { storeRide } from '../functions/support/storeRide';
 import { db } from '../support/admin';
@@ -52,6 +52,7 @@ test('a commute in Bengaluru', async ({ page, rider, captureScreen }) => {
   await seedGymCommute(rider.uid);
   await page.goto(`${rider.url}&at=${HOME.lat},${HOME.lng}`);
   await captureScreen('commute-welcome', 'Compare cabs and autos');
+  await setNotificationPermission(page, 'granted');
   await continueAs(page, rider.name);
   await captureScreen('commute-permissions', 'Find rides near you');
   await allowLocation(page);

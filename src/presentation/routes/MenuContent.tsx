@@ -6,6 +6,7 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { useUser } from '../../modules/profile';
 import { SignOutButton } from '../../shared/components/account/SignOutButton';
 import { Avatar, Icon, Text, Touchable } from '../../shared/components/ui';
+import { useShortScreen } from '../../shared/hooks/useShortScreen';
 import type { MenuParams } from '../../shared/navigation/params';
 import { space, useTheme } from '../../shared/theme';
 
@@ -22,6 +23,7 @@ export const MenuContent = ({ state, navigation }: DrawerContentComponentProps):
   const { colors } = useTheme();
   const insets = useSafeAreaInsets();
   const closed = useDrawerStatus() === 'closed';
+  const isShortScreen = useShortScreen();
   const user = useUser();
   const firstName = user && getFirstName(user.name);
   const currentEntryStyle = { backgroundColor: colors.primaryTint, borderColor: colors.primary };
@@ -39,7 +41,7 @@ export const MenuContent = ({ state, navigation }: DrawerContentComponentProps):
         onPress={() => navigation.navigate('Settings')}
         style={styles.profile}
       >
-        <Avatar name={user?.name ?? ''} photoUrl={user?.photoUrl} />
+        {!isShortScreen && <Avatar name={user?.name ?? ''} photoUrl={user?.photoUrl} />}
         <Text variant="title" numberOfLines={1} style={styles.greeting}>
           {firstName ? `Hi, ${firstName}` : 'Hi'}
         </Text>

@@ -4,7 +4,7 @@ import { StyleSheet, View } from 'react-native';
 import { useOnline } from '../../../infrastructure/connectivity';
 import { refreshFares, type ComparisonProgress } from '../../../modules/quotes';
 import { Button, Text } from '../../../shared/components/ui';
-import { radius, size, space, useTheme } from '../../../shared/theme';
+import { maxFontScale, radius, size, space, useTheme } from '../../../shared/theme';
 
 const formatProgress = ({ askedCount, answeredCount, isLoading }: ComparisonProgress): string => {
   if (askedCount === undefined) return 'Asking partners…';
@@ -24,6 +24,7 @@ export const Progress = (progress: ComparisonProgress): ReactElement => {
       <Text
         variant="small"
         color="secondary"
+        maxFontSizeMultiplier={maxFontScale.controlRow}
         aria-live={isLoading ? 'off' : 'polite'}
         style={styles.text}
       >

@@ -4,6 +4,7 @@ import { StyleSheet, View } from 'react-native';
 import { UNAVAILABLE_MESSAGES } from '../../../modules/quotes';
 import { useVehicleWidth } from '../../../shared/components/quote/QuoteRow';
 import { Icon, Text } from '../../../shared/components/ui';
+import { useLargeText } from '../../../shared/hooks/useLargeText';
 import { useTheme } from '../../../shared/theme';
 
 export const UnavailableRow = memo(function UnavailableRow({
@@ -12,11 +13,15 @@ export const UnavailableRow = memo(function UnavailableRow({
   quote: UnavailableQuote;
 }): ReactElement {
   const { colors } = useTheme();
+  const vehicleWidth = useVehicleWidth();
+  const isLargeText = useLargeText();
   return (
     <View accessible testID="unavailable" style={[styles.row, { borderColor: colors.line }]}>
-      <View style={[styles.icon, { width: useVehicleWidth() }]}>
-        <Icon name="ban" color="secondary" />
-      </View>
+      {!isLargeText && (
+        <View style={[styles.icon, { width: vehicleWidth }]}>
+          <Icon name="ban" color="secondary" />
+        </View>
+      )}
       <View style={styles.text}>
         <Text variant="label" color="secondary" numberOfLines={2}>
           {quote.partnerName}

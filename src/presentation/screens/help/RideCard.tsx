@@ -20,10 +20,8 @@ export const RideCard = ({ ride, now }: { ride: Ride; now: number }): ReactEleme
       <View style={!isLargeText && styles.row}>
         {!isLargeText && !isNarrowScreen && <PartnerVehicle offer={ride} />}
         <View style={!isLargeText && styles.fill}>
-          <Text variant="strong" numberOfLines={2}>
-            {title}
-          </Text>
-          <Text variant="small" color="secondary" numberOfLines={2}>
+          <Text variant="strong">{title}</Text>
+          <Text variant="small" color="secondary">
             {formatDayAndClock(getListedTime(ride), now)} · {ride.partnerName}
           </Text>
         </View>

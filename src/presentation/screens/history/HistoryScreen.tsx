@@ -4,7 +4,7 @@ import { StyleSheet, View } from 'react-native';
 import { RIDE_LIST_NAMES, useRideLists, type RideListName } from '../../../modules/rides';
 import { NotLoaded } from '../../../shared/components/connection/NotLoaded';
 import { OfflineBanner } from '../../../shared/components/connection/OfflineBanner';
-import { Button, Chip, ChipRow, EmptyState, Screen } from '../../../shared/components/ui';
+import { Button, Chip, EmptyState, Screen } from '../../../shared/components/ui';
 import { MenuButton } from '../../../shared/navigation/HeaderButtons';
 import type { RootNavigation } from '../../../shared/navigation/params';
 import { space } from '../../../shared/theme';
@@ -44,17 +44,16 @@ interface FiltersProps {
 }
 
 const Filters = ({ value, onChange }: FiltersProps): ReactElement => (
-  <View role="radiogroup" aria-label="Which rides">
-    <ChipRow>
-      {RIDE_LIST_NAMES.map(filter => (
-        <Chip
-          key={filter}
-          label={LABELS[filter]}
-          selected={filter === value}
-          onPress={() => onChange(filter)}
-        />
-      ))}
-    </ChipRow>
+  <View role="radiogroup" aria-label="Which rides" style={styles.filters}>
+    {RIDE_LIST_NAMES.map(filter => (
+      <Chip
+        key={filter}
+        grows
+        label={LABELS[filter]}
+        selected={filter === value}
+        onPress={() => onChange(filter)}
+      />
+    ))}
   </View>
 );
 
@@ -93,6 +92,7 @@ export const HistoryScreen = (): ReactElement => {
 };
 
 const styles = StyleSheet.create({
+  filters: { flexDirection: 'row', flexWrap: 'wrap', columnGap: space.sm },
   top: { gap: space.xs, paddingHorizontal: space.edge, paddingBottom: space.sm },
   waiting: { flex: 1, paddingHorizontal: space.edge },
 });

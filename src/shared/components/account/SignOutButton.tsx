@@ -10,7 +10,7 @@ export const SignOutButton = (
     icon: 'arrow-right-from-bracket',
     title: 'Sign out?',
     message:
-      'Your rides, places and contacts are removed from this phone but stay in your account. A booked ride is not cancelled.',
+      'Your rides, places, commutes and contacts are removed from this phone but stay in your account. A booked ride is not cancelled.',
     confirmLabel: 'Sign out',
     cancelLabel: 'Stay signed in',
     onConfirmed: () => void signOut(),
