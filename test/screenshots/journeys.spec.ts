@@ -167,6 +167,8 @@ test('Pune to Mumbai and back tomorrow', async ({ page, rider, captureScreen }) 
   await captureScreen('outstation-scheduled');
   await pressButton(page, 'Minimise');
   await captureScreen('outstation-minimised');
+  // This press fails if the sheet covers the button after Home has been inactive.
+  await pressButton(page, 'Go to my location');
   await openFromMenu(page, 'Your rides');
   await captureScreen('outstation-upcoming', 'Upcoming');
 

@@ -58,8 +58,10 @@ export const MapSheetLayout = ({
   // An inactive screen reports height 0, at which the snap points coincide and the sheet collapses.
   const updateContainerHeight = (height: number): void => {
     setHidden(height === 0);
-    if (height === 0) setCollapsed(false);
-    else setContainerHeight(height);
+    if (height === 0) return;
+    setContainerHeight(height);
+    // The sheet remounts expanded, and does not call `onChange` for that.
+    if (hidden) setCollapsed(false);
   };
 
   const topBarHeight = insets.top + space.md + size.touch + space.md;
