@@ -9,16 +9,25 @@ const DEFAULT_FONT_SCALE_SOURCE = 'fontScale:1,';
 interface Fiber {
   memoizedProps: TextProps | null;
   return: Fiber | null;
+  alternate: Fiber | null;
 }
 
 /** Runs in the page. Scales each text element as it renders, within the limits in its props. */
 const scaleRenderedText = (fontScale: number): void => {
   const textSelector = '[dir="auto"], [dir="auto"] [style*="font-size"]';
 
+  // React alternates between two fibers, and the element always refers to the first.
+  const getCurrentFiber = (element: Element): Fiber | null => {
+    const getReactField = (prefix: string) =>
+      Object.entries(element).find(([key]) => key.startsWith(prefix))?.[1];
+    const fiber: Fiber | undefined = getReactField('__reactFiber');
+    if (!fiber) return null;
+    return fiber.memoizedProps === getReactField('__reactProps') ? fiber : fiber.alternate;
+  };
+
   // react-native-web does not forward the two limiting props to the DOM, so they come from React.
   const getMultiplier = (element: Element): number => {
-    const fiberEntry = Object.entries(element).find(([key]) => key.startsWith('__reactFiber'));
-    for (let fiber: Fiber | null = fiberEntry?.[1]; fiber; fiber = fiber.return) {
+    for (let fiber = getCurrentFiber(element); fiber; fiber = fiber.return) {
       const { allowFontScaling, maxFontSizeMultiplier } = fiber.memoizedProps ?? {};
       if (allowFontScaling === false) return 1;
       if (maxFontSizeMultiplier) return Math.min(fontScale, maxFontSizeMultiplier);
