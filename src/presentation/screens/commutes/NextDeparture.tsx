@@ -30,7 +30,7 @@ import { useOpenCompare } from '../../../shared/navigation/useOpenCompare';
 import { space, type ColorName } from '../../../shared/theme';
 
 /** At a font scale of 1. */
-const MIN_STATUS_WIDTH = 110;
+const MIN_STATUS_WIDTH = 150;
 
 interface StatusRowProps {
   icon: string;

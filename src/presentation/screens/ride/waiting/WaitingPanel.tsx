@@ -10,6 +10,7 @@ import type { ReactElement } from 'react';
 import { RideStops } from '../../../../shared/components/ride/RideStops';
 import { TripTerms } from '../../../../shared/components/trip/TripTerms';
 import { Button, Text } from '../../../../shared/components/ui';
+import { useLargeText } from '../../../../shared/hooks/useLargeText';
 import { AlternativeFares } from '../AlternativeFares';
 import { PickupFacts } from '../PickupFacts';
 import { RideHeading } from '../RideHeading';
@@ -30,12 +31,14 @@ export const WaitingPanel = ({
   onSwitch,
 }: WaitingPanelProps): ReactElement => {
   const switchTrip = isSearchSlow(ride, now) ? getRebookableTrip(ride.trip, now) : undefined;
+  // Large text would otherwise wrap inside the fare, at its dash.
+  const fareSeparator = useLargeText() ? '\n' : ' · ';
   return (
     <>
       <RideHeading
         ride={ride}
         now={now}
-        detail={`${ride.partnerName} · ${ride.vehicleClass} · ${formatFare(ride)}`}
+        detail={`${ride.partnerName} · ${ride.vehicleClass}${fareSeparator}${formatFare(ride)}`}
       />
       <TripTerms trip={ride.trip} />
       {switchTrip && onSwitch ? (
