@@ -83,6 +83,14 @@ test('a class that has gone is not swapped for another', async () => {
   expect(wentTo('Compare')).toBe(true);
 });
 
+test('Book is off once the server has said that the offer has gone', async () => {
+  await openConfirm();
+  backend.callable('bookRide').mockRejectedValueOnce(refusal('offer_gone'));
+  await press(/^Book for/);
+
+  expect(button(/^Book for/)).toBeDisabled();
+});
+
 test('a failed refresh keeps Book off until another succeeds', async () => {
   await openConfirm();
   getQuotes().mockResolvedValueOnce({ quotes: [{ status: 'unavailable', reason: 'timeout' }] });

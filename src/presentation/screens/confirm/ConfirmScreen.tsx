@@ -112,7 +112,7 @@ export const ConfirmScreen = ({ route: { params } }: RootScreenProps<'Confirm'>)
           // Large text would otherwise wrap inside the fare, at its dash.
           label={`Book for${isLargeText ? '\n' : ' '}${formatFare(quote)}`}
           busy={booking.busy}
-          disabled={!isOnline || stale}
+          disabled={!isOnline || stale || booking.failure === 'offer_gone'}
           onPress={book}
         />
       )}

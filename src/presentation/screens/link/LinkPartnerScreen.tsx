@@ -17,13 +17,17 @@ export const LinkPartnerScreen = ({
 
   useEffect(() => {
     if (!outcome || !navigation.isFocused()) return;
+    // A toast would cover the fare on Confirm.
+    if (outcome === 'linked' && booking) {
+      navigation.replace('Confirm', booking);
+      return;
+    }
     showToast(
       outcome === 'linked'
         ? `Your ${partnerName} account is linked.`
         : `${partnerName} was not linked.`,
     );
-    if (outcome === 'linked' && booking) navigation.replace('Confirm', booking);
-    else navigation.goBack();
+    navigation.goBack();
   }, [outcome, navigation, partnerName, booking]);
 
   const explanation = isRenewal
