@@ -43,7 +43,7 @@ const requestRecordSchema = z.object({
   closesAt: z.number(),
   expireAt: z.custom<Timestamp>(value => value instanceof Timestamp),
 });
-type RequestRecord = z.infer<typeof requestRecordSchema>;
+export type RequestRecord = z.infer<typeof requestRecordSchema>;
 
 export const parseRequestRecord = (snapshot?: DocumentSnapshot): RequestRecord | undefined =>
   requestRecordSchema.safeParse(snapshot?.data()).data;

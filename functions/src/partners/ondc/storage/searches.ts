@@ -1,8 +1,8 @@
 import { hash } from 'node:crypto';
 import DataLoader from 'dataloader';
-import type { DocumentSnapshot, Transaction } from 'firebase-admin/firestore';
+import type { DocumentReference, Transaction } from 'firebase-admin/firestore';
 import * as z from 'zod';
-import { db } from '../../../platform/firestore';
+import { db, userDoc } from '../../../platform/firestore';
 import { listOf } from '../mapping/fields';
 import {
   getRequestId,
@@ -12,6 +12,7 @@ import {
   REQUESTS,
   type AnswerListener,
   type RequestKey,
+  type RequestRecord,
 } from './requests';
 import { answerSchema, jsonText } from './storedAnswer';
 
@@ -30,7 +31,12 @@ export type SearchAnswer = z.infer<typeof searchAnswerSchema>;
 
 const storedAnswersSchema = listOf(jsonText.pipe(searchAnswerSchema));
 
-type StoreOutcome = 'stored' | 'search_closed' | 'search_unknown';
+/** An answer to a search that has ended is accepted, and not stored. */
+type StoreOutcome = 'accepted' | 'search_unknown';
+
+interface OpenSearch extends RequestRecord {
+  reference: DocumentReference;
+}
 
 interface PendingAnswer {
   requestId: string;
@@ -54,36 +60,42 @@ export const splitIntoDocuments = (answers: string[]): string[][] => {
 
 const writeAnswers = (
   transaction: Transaction,
-  searchSnapshot: DocumentSnapshot,
+  { reference, userId, expireAt }: OpenSearch,
   batch: readonly PendingAnswer[],
-): StoreOutcome => {
-  const search = parseRequestRecord(searchSnapshot);
-  if (!search) return 'search_unknown';
-  if (!isOpen(search)) return 'search_closed';
-
-  const ownAnswers = batch.filter(({ requestId }) => requestId === searchSnapshot.id);
+): void => {
+  const ownAnswers = batch.filter(({ requestId }) => requestId === reference.id);
   for (const answers of splitIntoDocuments(ownAnswers.map(({ json }) => json))) {
     // The same content gets the same id, so the listener does not receive a repeat.
-    const reference = searchSnapshot.ref
-      .collection(SEARCH_ANSWERS)
-      .doc(hash('sha256', answers.join()));
-    transaction.set(reference, { userId: search.userId, expireAt: search.expireAt, answers });
+    const document = reference.collection(SEARCH_ANSWERS).doc(hash('sha256', answers.join()));
+    transaction.set(document, { userId, expireAt, answers });
   }
-  return 'stored';
 };
 
-/** The transaction keeps an answer from being written after its search is closed or deleted. */
-const storeBatch = (batch: readonly PendingAnswer[]): Promise<StoreOutcome[]> =>
+/**
+ * The transaction reads the riders, so that no answer is written after an account's deletion. It
+ * does not read the searches, because its locks would block the writes that close them.
+ */
+const writeBatch = (searches: OpenSearch[], batch: readonly PendingAnswer[]): Promise<void> =>
   db().runTransaction(async transaction => {
-    const requestIds = [...new Set(batch.map(({ requestId }) => requestId))];
-    const searches = await transaction.getAll(
-      ...requestIds.map(id => db().collection(REQUESTS).doc(id)),
-    );
-    const outcomes = new Map(
-      searches.map(search => [search.id, writeAnswers(transaction, search, batch)]),
-    );
-    return batch.map(({ requestId }) => outcomes.get(requestId) ?? 'search_unknown');
+    const users = await transaction.getAll(...searches.map(({ userId }) => userDoc(userId)));
+    for (const [index, search] of searches.entries()) {
+      if (users[index]?.exists && isOpen(search)) writeAnswers(transaction, search, batch);
+    }
   });
+
+const storeBatch = async (batch: readonly PendingAnswer[]): Promise<StoreOutcome[]> => {
+  const requestIds = [...new Set(batch.map(({ requestId }) => requestId))];
+  const snapshots = await db().getAll(...requestIds.map(id => db().collection(REQUESTS).doc(id)));
+  const searches = snapshots.flatMap(snapshot => {
+    const record = parseRequestRecord(snapshot);
+    return record ? [{ ...record, reference: snapshot.ref }] : [];
+  });
+  const openSearches = searches.filter(isOpen);
+  if (openSearches.length > 0) await writeBatch(openSearches, batch);
+
+  const knownIds = new Set(searches.map(({ reference }) => reference.id));
+  return batch.map(({ requestId }) => (knownIds.has(requestId) ? 'accepted' : 'search_unknown'));
+};
 
 let batchSize = 0;
 
