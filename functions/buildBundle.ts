@@ -2,7 +2,7 @@ import { copyFile, mkdir, writeFile } from 'node:fs/promises';
 import path from 'node:path';
 import { build, type BuildOptions, type Metafile, type Plugin } from 'esbuild';
 import { buildManifest, EXTERNAL_PACKAGES } from './buildManifest';
-import { buildPlaceData, extraPlaceFiles } from './tools/places/buildPlaceData';
+import { buildPlaceData, listExtraPlaceFiles } from './tools/places/buildPlaceData';
 
 export interface Bundle {
   entry: string;
@@ -65,7 +65,7 @@ export const buildBundle = async (bundle: Bundle): Promise<Metafile> => {
     build({ ...bundleOptions(bundle), metafile: true }),
     buildManifest(bundle.outDir),
     copyFile(path.join(__dirname, 'data/std-areas.csv'), path.join(bundle.outDir, 'std-areas.csv')),
-    buildPlaceData(bundle.outDir, extraPlaceFiles(process.env)),
+    buildPlaceData(bundle.outDir, listExtraPlaceFiles(process.env)),
   ]);
   return metafile;
 };

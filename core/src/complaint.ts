@@ -1,6 +1,6 @@
 import * as z from 'zod';
 import type { EndReason, Ride } from './ride';
-import { tidyLine } from './text';
+import { normalizeLine } from './text';
 import { DAY_MS, type IsoTime } from './time';
 
 export const COMPLAINT_CATEGORIES = [
@@ -27,10 +27,10 @@ export const MAX_COMPLAINT_LENGTH = 1000;
 const COMPLAINT_WINDOW_MS = 30 * DAY_MS;
 
 /** Tidies each line of `text`, and keeps at most one empty line between paragraphs. */
-export const tidyParagraphs = (text: string): string =>
+export const normalizeParagraphs = (text: string): string =>
   text
     .split(/\r\n?|\n/)
-    .map(tidyLine)
+    .map(normalizeLine)
     .join('\n')
     .replace(/\n{3,}/g, '\n\n')
     .trim();
@@ -39,7 +39,7 @@ export const complaintFormSchema = z.object({
   category: z.enum(COMPLAINT_CATEGORIES),
   description: z
     .string()
-    .overwrite(tidyParagraphs)
+    .overwrite(normalizeParagraphs)
     .min(1, 'Describe what happened.')
     .max(MAX_COMPLAINT_LENGTH, 'Use at most 1,000 characters.'),
 });

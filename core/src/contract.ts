@@ -8,7 +8,7 @@ import { MAX_SEARCH_LENGTH, MIN_SEARCH_LENGTH, type FoundPlace } from './place';
 import { offerSchema, type NearbyVehicle, type PricedQuote, type Quote } from './quote';
 import { MAX_NOTE_LENGTH } from './ride';
 import { getExtraRideTypes } from './rideTypes';
-import { idSchema, lineSchema, tidyLine } from './text';
+import { idSchema, lineSchema, normalizeLine } from './text';
 import type { IsoTime } from './time';
 import { tripSchema, type TripKind } from './trip';
 
@@ -21,7 +21,7 @@ const ofPartner = z.object({ partnerId: idSchema });
 /** A note for the driver. A blank one parses as the empty string, which means no note. */
 export const noteSchema = z
   .string()
-  .overwrite(tidyLine)
+  .overwrite(normalizeLine)
   .max(MAX_NOTE_LENGTH, `Use at most ${MAX_NOTE_LENGTH} characters.`);
 
 /** What each callable takes. */

@@ -8,7 +8,7 @@ const VISIBLE_CHARACTER = /[^\s\p{Cf}\p{Default_Ignorable_Code_Point}\u2800]/u;
  * one space. An unpaired surrogate has no UTF-8 encoding, so Firestore would reject the write.
  * Returns an empty string if no visible character remains.
  */
-export const tidyLine = (text: string): string => {
+export const normalizeLine = (text: string): string => {
   const line = text.replace(/[\s\p{Cc}\p{Cs}]+/gu, ' ').trim();
   return VISIBLE_CHARACTER.test(line) ? line : '';
 };
@@ -16,7 +16,7 @@ export const tidyLine = (text: string): string => {
 export const lineSchema = (maxLength: number, noun = 'some text'): z.ZodString =>
   z
     .string()
-    .overwrite(tidyLine)
+    .overwrite(normalizeLine)
     .min(1, `Enter ${noun}.`)
     .max(maxLength, `Use at most ${maxLength} characters.`);
 

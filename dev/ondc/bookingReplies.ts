@@ -4,7 +4,13 @@ import type { Offer } from '@kitna/core';
 import { advanceBooking, findBooking } from '../partners/bookings';
 import { driverFor } from '../partners/drivers';
 import { PAYMENT_ID } from './bill';
-import { catalogFulfillmentId, catalogOf, createListings, getVariant, offersIn } from './catalog';
+import {
+  catalogFulfillmentId,
+  buildCatalog,
+  createListings,
+  getVariant,
+  listDealOffers,
+} from './catalog';
 import { getBehaviour, getTrip, isRental, tieToRide, type Deal, type Reply } from './deals';
 import { createNack, simulateOrThrow } from './failures';
 import { bookedOrder, orderOf, SELLER_TERMS } from './orders';
@@ -19,7 +25,7 @@ const SCHEDULING_CITY_CODES = ['std:080', 'std:044'];
 
 const getCurrentOffers = (deal: Deal): Offer[] => {
   simulateOrThrow(deal, 'quote', { trip: getTrip(deal, 'cab') });
-  return offersIn(deal);
+  return listDealOffers(deal);
 };
 
 export const replyToSearch: Reply = deal => {
@@ -29,7 +35,7 @@ export const replyToSearch: Reply = deal => {
   const cityCodes = stops.scheduledAt ? SCHEDULING_CITY_CODES : ADMITTED_CITY_CODES;
   const isAdmitted = cityCodes.includes(context.location.city.code);
   if (seller.habits.has('admitsBuyerByCity') && !isAdmitted) throw createNack(seller, 'notServed');
-  return { message: { catalog: catalogOf(deal, getCurrentOffers(deal)) } };
+  return { message: { catalog: buildCatalog(deal, getCurrentOffers(deal)) } };
 };
 
 /** Checks that the buyer echoes the latest fulfillment id and its earlier choices, and records them. */
@@ -88,7 +94,7 @@ export const replyToConfirm: Reply = async (deal, message) => {
   const { seller, offer, context } = deal;
   const isUnbookable =
     seller.habits.has('listsUnbookableItems') &&
-    (isRental(deal) || Number(deal.itemId) >= offersIn(deal).length);
+    (isRental(deal) || Number(deal.itemId) >= listDealOffers(deal).length);
   const lacksTerms =
     seller.version === '2.1.0' && !tags.some(group => isDeepStrictEqual(group, SELLER_TERMS));
   if (!offer || payment.id !== PAYMENT_ID || isUnbookable || lacksTerms) {

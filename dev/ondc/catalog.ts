@@ -1,7 +1,7 @@
 import type { Offer, VehicleKind } from '@kitna/core';
 import { profileOf } from '../partners/roster';
 import { behaviourOf } from '../partners/scenarios';
-import { offersFor } from '../partners/tariffs';
+import { buildOffers } from '../partners/tariffs';
 import { createItemDetails, createRouteEstimate, getCapacity } from './catalogDetails';
 import { getTrip, isRental, type Deal } from './deals';
 import { formatMoney } from './fields';
@@ -26,7 +26,7 @@ const OWN_VARIANTS: Partial<Record<VehicleKind, string>> = {
 export const PROVIDER_ID = 'fleet-1';
 
 /** A search names no ride type, so a seller lists all that it has. A scenario's may be anything. */
-export const offersIn = (deal: Deal): Offer[] => {
+export const listDealOffers = (deal: Deal): Offer[] => {
   const { partnerId } = deal.seller;
   const behaviour = behaviourOf(deal.riderId, partnerId);
   const hasOneList = behaviour.quotes !== undefined || isRental(deal);
@@ -34,14 +34,14 @@ export const offersIn = (deal: Deal): Offer[] => {
   const dealWithoutAddOns = { ...deal, addOnCounts: {} };
   return rideTypes
     .filter(rideType => rideType === 'cab' || rideType === 'auto')
-    .flatMap(rideType => offersFor(partnerId, getTrip(dealWithoutAddOns, rideType), behaviour))
+    .flatMap(rideType => buildOffers(partnerId, getTrip(dealWithoutAddOns, rideType), behaviour))
     .map(offer => ({ ...offer }));
 };
 
 export const getVariant = ({ habits }: Seller, kind: VehicleKind): string | undefined =>
   (habits.has('requiresOwnVariant') ? OWN_VARIANTS : VARIANTS)[kind];
 
-export const vehicleOf = (seller: Seller, kind: VehicleKind): object => {
+export const buildVehicle = (seller: Seller, kind: VehicleKind): object => {
   const [cab, auto] = seller.habits.has('misspellsCategories')
     ? ['CABS', 'AUTO-RICKSHAW']
     : ['CAB', 'AUTO_RICKSHAW'];
@@ -102,7 +102,7 @@ export const createListings = (seller: Seller, offers: Offer[]): Listing[] => [
   ...decoysOf(seller, offers[0]),
 ];
 
-export const catalogOf = (deal: Deal, offers: Offer[]): object => {
+export const buildCatalog = (deal: Deal, offers: Offer[]): object => {
   const { seller } = deal;
   const listings = createListings(seller, offers);
   const hasCategories = seller.version === '2.1.0';
@@ -122,7 +122,7 @@ export const catalogOf = (deal: Deal, offers: Offer[]): object => {
     fulfillments: listings.map(({ offer, fulfillment }, index) => ({
       id: catalogFulfillmentId(`${index}`),
       type: 'DELIVERY',
-      vehicle: { ...vehicleOf(seller, offer.vehicleKind), capacity: getCapacity(seller, offer) },
+      vehicle: { ...buildVehicle(seller, offer.vehicleKind), capacity: getCapacity(seller, offer) },
       tags: createRouteEstimate(seller, offer),
       ...fulfillment,
     })),

@@ -5,7 +5,7 @@ import { driverFor } from '../partners/drivers';
 import { reportOn } from '../partners/rideReport';
 import { streetsBetween } from '../partners/streets';
 import { createBill, createPayments } from './bill';
-import { itemOf, PROVIDER_ID, vehicleOf } from './catalog';
+import { itemOf, PROVIDER_ID, buildVehicle } from './catalog';
 import { isRental, type Deal } from './deals';
 import { createQuote, createTags, formatGps, formatMoney } from './fields';
 import { addToFare, createOrderAddOns, getAddOnPrice } from './rentals';
@@ -33,7 +33,7 @@ const STATES: Partial<Record<RideStatus, string>> = {
   cancelled: 'RIDE_CANCELLED',
 };
 
-const routeTags = ({ seller, stops: { pickup, drop } }: Deal): unknown => {
+const buildRouteTags = ({ seller, stops: { pickup, drop } }: Deal): unknown => {
   if (!drop) return undefined;
   const path = streetsBetween(pickup, drop);
   return createTags(seller, {
@@ -55,7 +55,7 @@ const fulfillmentOf = (
   state: state && { descriptor: { code: state } },
   agent: driver && { person: { name: driver.name }, contact: { phone: driver.phoneMasked } },
   vehicle: {
-    ...vehicleOf(deal.seller, offer.vehicleKind),
+    ...buildVehicle(deal.seller, offer.vehicleKind),
     model: driver?.vehicle,
     registration: driver?.plate,
   },
@@ -72,7 +72,7 @@ const fulfillmentOf = (
       authorization: endOtp && { type: 'OTP', token: endOtp },
     },
   ],
-  tags: routeTags(deal),
+  tags: buildRouteTags(deal),
 });
 
 /** The order before it is confirmed, or with what `report` knows of the ride since. */

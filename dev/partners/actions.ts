@@ -7,7 +7,7 @@ import type { Action, BodyOf, STATUS } from './protocol';
 import { reportOn } from './rideReport';
 import { profileOf } from './roster';
 import type { Behaviour } from './scenarios';
-import { offersFor } from './tariffs';
+import { buildOffers } from './tariffs';
 
 /** An answer, an error status, a page that is not JSON, or a line that drops with no answer. */
 export type Outcome = { json: unknown } | keyof typeof STATUS | 'rubbish' | 'hangUp';
@@ -22,7 +22,7 @@ const handlers: Handlers = {
   quote: ({ partnerId, trip, rideTypes, token }, behaviour) =>
     token && behaviour.refuseToken === true
       ? 'tokenRefused'
-      : { json: offersFor(partnerId, trip, behaviour, rideTypes) },
+      : { json: buildOffers(partnerId, trip, behaviour, rideTypes) },
 
   nearby: ({ partnerId, point }) => ({ json: vehiclesNear(partnerId, point) }),
 

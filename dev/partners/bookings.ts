@@ -58,7 +58,7 @@ const moveTo = (booking: Booking, status: RideStatus): void => {
 export const findBooking = (rideId: string): Booking | undefined => bookings.get(rideId);
 
 /** Oldest first. */
-export const bookingsOf = (riderId: string): Booking[] =>
+export const listBookings = (riderId: string): Booking[] =>
   [...bookings.values()].filter(booking => booking.riderId === riderId);
 
 const scaleFare = (offer: Offer, factor: number): Offer => ({

@@ -2,7 +2,7 @@ import { json, Router } from 'express';
 import type { RideUpdate } from '../../functions/src/partners/adapter';
 import {
   advanceBooking,
-  bookingsOf,
+  listBookings,
   cancelBooking,
   doubleFare,
   dropDriver,
@@ -40,12 +40,12 @@ controlRoutes
 controlRoutes.get('/calls/:uid', ({ params }, response) => response.json(callsOf(params.uid)));
 
 controlRoutes.get('/bookings/:uid', ({ params }, response) =>
-  response.json(bookingsOf(params.uid).map(viewOf)),
+  response.json(listBookings(params.uid).map(viewOf)),
 );
 
 for (const [name, move] of Object.entries(MOVES)) {
   controlRoutes.post(`/bookings/:uid/${name}`, ({ params, query }, response) => {
-    const booking = bookingsOf(params.uid).findLast(
+    const booking = listBookings(params.uid).findLast(
       ({ rideId }) => !query.rideId || rideId === query.rideId,
     );
     if (!booking) return response.status(404).send('This rider has no such booking.');

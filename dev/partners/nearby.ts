@@ -2,7 +2,7 @@ import { MINUTE_MS, type NearbyVehicle, type Point } from '@kitna/core';
 import { chance, pick } from './chance';
 import { profileOf } from './roster';
 import { pointAway } from './streets';
-import { classesOf } from './tariffs';
+import { listVehicleClasses } from './tariffs';
 
 const VEHICLES_PER_PARTNER = 12;
 const AREA_METRES = 2000;
@@ -15,7 +15,9 @@ export const vehiclesNear = (
   point: Point,
 ): Omit<NearbyVehicle, 'partnerId'>[] => {
   const profile = profileOf(partnerId);
-  const kinds = profile.rideTypes.flatMap(type => classesOf(profile, type).map(([kind]) => kind));
+  const kinds = profile.rideTypes.flatMap(type =>
+    listVehicleClasses(profile, type).map(([kind]) => kind),
+  );
   const area = { lat: Number(point.lat.toFixed(2)), lng: Number(point.lng.toFixed(2)) };
   return Array.from({ length: VEHICLES_PER_PARTNER }, (_, index) => {
     const id = [partnerId, Math.round(area.lat * 100), Math.round(area.lng * 100), index].join('-');

@@ -15,11 +15,11 @@ export const LATE_CANCEL_FEE = 30;
 
 const ROAD_KM_PER_STRAIGHT_KM = 1.3;
 
-export const roadKmOf = ({ pickup, drop }: Trip): number =>
+export const getRoadKm = ({ pickup, drop }: Trip): number =>
   drop ? (metresBetween(pickup, drop) / 1000) * ROAD_KM_PER_STRAIGHT_KM : 0;
 
 /** Includes the way back of a round trip. */
-export const getTripKm = (trip: Trip): number => roadKmOf(trip) * (trip.returnAt ? 2 : 1);
+export const getTripKm = (trip: Trip): number => getRoadKm(trip) * (trip.returnAt ? 2 : 1);
 
 export const getKmPerHour = ({ rideType }: Trip): number => (rideType === 'outstation' ? 50 : 20);
 

@@ -3,7 +3,7 @@ import { toIso } from '@kitna/core';
 import type { RideUpdate } from '../../functions/src/partners/adapter';
 import { stageProgress, waitsForItsTime, type Booking } from './bookings';
 import { chance, wholeBetween } from './chance';
-import { getKmPerHour, roadKmOf } from './pricing';
+import { getKmPerHour, getRoadKm } from './pricing';
 import { driverFor } from './drivers';
 import { createFinalBill } from './finalBill';
 import { behaviourOf } from './scenarios';
@@ -23,8 +23,8 @@ const approachPath = ({ trip, rideId, driversDropped }: Booking): Path => {
 const tripPath = ({ trip: { pickup, drop }, rideId }: Booking): Path =>
   streetsBetween(pickup, drop ?? pointAway(pickup, RENTAL_OUTING_METRES, chance(rideId) * 360));
 
-const tripMinutes = ({ trip }: Booking): number =>
-  (trip.rentalPackage?.hours ?? roadKmOf(trip) / getKmPerHour(trip)) * 60;
+const getTripMinutes = ({ trip }: Booking): number =>
+  (trip.rentalPackage?.hours ?? getRoadKm(trip) / getKmPerHour(trip)) * 60;
 
 const underWay = (path: Path, minutes: number, share: number): RideUpdate => ({
   position: positionOn(path, share),
@@ -36,7 +36,7 @@ const stageNews = (booking: Booking): RideUpdate => {
   const progress = stageProgress(booking);
   if (status === 'on_trip') {
     const endOtp = trip.rentalPackage && String(wholeBetween(1000, 9999, `endOtp${rideId}`));
-    return { ...underWay(tripPath(booking), tripMinutes(booking), progress), endOtp };
+    return { ...underWay(tripPath(booking), getTripMinutes(booking), progress), endOtp };
   }
   if (status === 'completed')
     return { position: positionOn(tripPath(booking), 1), ...createFinalBill(booking) };

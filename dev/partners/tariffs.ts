@@ -8,14 +8,17 @@ import type { Behaviour } from './scenarios';
 
 const SURGE_FACTOR = 1.25;
 
-export const classesOf = (profile: PartnerProfile, rideType: RideType): [VehicleKind, string][] => {
+export const listVehicleClasses = (
+  profile: PartnerProfile,
+  rideType: RideType,
+): [VehicleKind, string][] => {
   if (rideType === 'auto') return [['auto', 'Auto']];
   if (rideType === 'bus') return [['bus', 'AC Shuttle']];
   return Object.entries(profile.cars) as [VehicleKind, string][];
 };
 
 const tariffOffers = (profile: PartnerProfile, trip: Trip): Offer[] =>
-  classesOf(profile, trip.rideType).map(([vehicleKind, vehicleClass]) => {
+  listVehicleClasses(profile, trip.rideType).map(([vehicleKind, vehicleClass]) => {
     const level = profile.priceLevel * (profile.surge ? SURGE_FACTOR : 1);
     const fare = getCommonFare(trip, vehicleKind) * level;
     const area = `${trip.pickup.lat.toFixed(2)},${trip.pickup.lng.toFixed(2)}`;
@@ -45,7 +48,7 @@ const listTariffOffers = (profile: PartnerProfile, trip: Trip, rideTypes: RideTy
     .flatMap(rideType => tariffOffers(profile, { ...trip, rideType }));
 
 /** What the partner offers for the trip. A scenario's own `quotes` may be anything at all. */
-export const offersFor = (
+export const buildOffers = (
   partnerId: string,
   trip: Trip,
   behaviour: Behaviour = {},

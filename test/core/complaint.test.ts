@@ -3,7 +3,7 @@ import {
   complaintFormSchema,
   hasReachedPartner,
   isInComplaintWindow,
-  tidyParagraphs,
+  normalizeParagraphs,
   toIso,
 } from '@kitna/core';
 import fc from 'fast-check';
@@ -34,7 +34,7 @@ describe('a description', () => {
     const unit = fc.constantFrom('a', 'क', ' ', '\n', '\r', '\t', '\u0000', '\ud83e', '\uddf3');
     fc.assert(
       fc.property(fc.string({ unit }), text => {
-        expect(tidyParagraphs(tidyParagraphs(text))).toBe(tidyParagraphs(text));
+        expect(normalizeParagraphs(normalizeParagraphs(text))).toBe(normalizeParagraphs(text));
       }),
     );
   });

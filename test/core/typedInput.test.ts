@@ -5,7 +5,7 @@ import {
   mobileSchema,
   nameSchema,
   savedPlaceSchema,
-  tidyLine,
+  normalizeLine,
 } from '@kitna/core';
 import fc from 'fast-check';
 import { describe, expect, test } from 'vitest';
@@ -90,8 +90,8 @@ test('labels are trimmed, 1 to 30 characters, in any script', () => {
   expect(getIssueMessages(label, 'x'.repeat(31))).toEqual(['Use at most 30 characters.']);
 });
 
-test('tidyLine removes unpaired surrogates and keeps surrogate pairs', () => {
-  expect(tidyLine('Gate\udc002 🛺\ud83d')).toBe('Gate 2 🛺');
+test('normalizeLine removes unpaired surrogates and keeps surrogate pairs', () => {
+  expect(normalizeLine('Gate\udc002 🛺\ud83d')).toBe('Gate 2 🛺');
 });
 
 test('times are stored in UTC and read in IST', () => {

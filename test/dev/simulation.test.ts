@@ -15,7 +15,7 @@ import { afterEach, beforeEach, describe, expect, it, vi } from 'vitest';
 import {
   advanceBooking,
   book,
-  bookingsOf,
+  listBookings,
   dropDriver,
   playBookings,
   type Booking,
@@ -24,7 +24,7 @@ import { vehiclesNear } from '../../dev/partners/nearby';
 import { reportOn } from '../../dev/partners/rideReport';
 import { ROSTER } from '../../dev/partners/roster';
 import { behaviourOf, setScenario } from '../../dev/partners/scenarios';
-import { offersFor } from '../../dev/partners/tariffs';
+import { buildOffers } from '../../dev/partners/tariffs';
 import { seedCities, seedPartners } from '../../dev/seed/seedCatalog';
 import type { RideUpdate } from '../../functions/src/partners/adapter';
 import { anOffer, COMMUTE, KORAMANGALA } from '../functions/support/samples';
@@ -68,7 +68,7 @@ describe('offers', () => {
   it('are valid for every partner and each of its ride types', () => {
     for (const { id, rideTypes } of ROSTER) {
       for (const rideType of rideTypes) {
-        const offers = offersFor(id, rideType === 'rental' ? RENTAL : { ...COMMUTE, rideType });
+        const offers = buildOffers(id, rideType === 'rental' ? RENTAL : { ...COMMUTE, rideType });
         expect(offerSchema.array().min(1).safeParse(offers).error).toBeUndefined();
       }
     }
@@ -76,15 +76,15 @@ describe('offers', () => {
 
   it("are a scenario's own, unchecked, and scaled by its price factor", () => {
     const quotes = [offer, { fareMin: 'free' }, null];
-    expect(offersFor('neem', COMMUTE, { quotes })).toEqual(quotes);
-    expect(offersFor('neem', COMMUTE, { quotes, priceFactor: 1.15 })).toEqual([
+    expect(buildOffers('neem', COMMUTE, { quotes })).toEqual(quotes);
+    expect(buildOffers('neem', COMMUTE, { quotes, priceFactor: 1.15 })).toEqual([
       { ...offer, fareMin: 173, fareMax: 196 },
       ...quotes.slice(1),
     ]);
   });
 
   it('come in three classes from a partner that is not on the roster', () => {
-    const kinds = offersFor('bench-249', COMMUTE).map(({ vehicleKind }) => vehicleKind);
+    const kinds = buildOffers('bench-249', COMMUTE).map(({ vehicleKind }) => vehicleKind);
     expect(kinds).toEqual(['mini', 'sedan', 'suv']);
   });
 });
@@ -115,7 +115,7 @@ describe('a booking', () => {
   it('is made once for one ride id', () => {
     const booking = bookTrip();
     book({ ...booking });
-    expect(bookingsOf(booking.riderId)).toMatchObject([{ requests: 2 }]);
+    expect(listBookings(booking.riderId)).toMatchObject([{ requests: 2 }]);
   });
 
   it.each(['manual', 'never'] as const)('stays searching when the driver is %s', driver => {

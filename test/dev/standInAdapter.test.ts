@@ -4,7 +4,7 @@ import { createServer } from 'node:http';
 import type { AddressInfo } from 'node:net';
 import { afterAll, beforeAll, expect, it } from 'vitest';
 import { standInAdapter } from '../../dev/functions/standInAdapter';
-import { bookingsOf } from '../../dev/partners/bookings';
+import { listBookings } from '../../dev/partners/bookings';
 import { callsOf, preciseNow } from '../../dev/partners/callLog';
 import { setScenario, type Behaviour } from '../../dev/partners/scenarios';
 import { handleRequest } from '../../dev/partners/server';
@@ -115,7 +115,7 @@ it('keeps the booking when its fee is above the limit', async () => {
     outcome: 'fee_above_limit',
     fee: 46,
   });
-  expect(bookingsOf(call.riderId)).toMatchObject([{ status: 'searching' }]);
+  expect(listBookings(call.riderId)).toMatchObject([{ status: 'searching' }]);
 });
 
 it('refuses a token that was revoked', async () => {
@@ -135,14 +135,14 @@ it.each([
   expect(await adapter.cancellationFee(call)).toBe(fee);
   expect(await adapter.cancel(call, CANCEL_REQUEST)).toEqual({ outcome: 'cancelled', ...result });
   expect(await adapter.cancel(call, CANCEL_REQUEST)).toEqual({ outcome: 'cancelled', ...result });
-  expect(bookingsOf(call.riderId)).toMatchObject([{ status: 'cancelled' }]);
+  expect(listBookings(call.riderId)).toMatchObject([{ status: 'cancelled' }]);
 });
 
 it.each([{ failCancel: true }, { silent: true }])('keeps the booking under %j', async behaviour => {
   const call = createRideCall(behaviour);
   await adapter.book(call, ORDER);
   await expect(adapter.cancel(call, CANCEL_REQUEST)).rejects.toSatisfy(isUnknownOutcome);
-  expect(bookingsOf(call.riderId)).toMatchObject([{ status: 'searching' }]);
+  expect(listBookings(call.riderId)).toMatchObject([{ status: 'searching' }]);
 });
 
 it('links through a consent page, with a code that works once', async () => {

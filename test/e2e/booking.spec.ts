@@ -1,7 +1,7 @@
 import { DAY_MS, MINUTE_MS, inIst } from '@kitna/core';
 import type { Route } from '@playwright/test';
 import { db } from '../support/admin';
-import { bookingsOf } from '../support/partners';
+import { fetchBookings } from '../support/partners';
 import {
   arriveHome,
   book,
@@ -101,7 +101,7 @@ test('hammering Book while the reply is lost gives one ride', async ({
   }
 
   await expect(heading(page, 'Finding your driver')).toBeVisible();
-  await expect.poll(() => bookingsOf(rider.uid)).toHaveLength(1);
+  await expect.poll(() => fetchBookings(rider.uid)).toHaveLength(1);
   expect(await storedRides(rider)).toHaveLength(1);
 
   await test.step('once that is cancelled, the same offer can be booked afresh', async () => {

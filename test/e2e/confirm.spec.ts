@@ -1,6 +1,6 @@
 import { INDIRANAGAR, KORAMANGALA } from '../functions/support/samples';
 import { db } from '../support/admin';
-import { bookingsOf, setScenario } from '../support/partners';
+import { fetchBookings, setScenario } from '../support/partners';
 import {
   arriveHome,
   book,
@@ -48,5 +48,5 @@ test('a note for the driver reaches the partner', async ({ page, rider }) => {
   await button(page, 'Save').click();
   await book(page, rider);
 
-  expect(await bookingsOf(rider.uid)).toMatchObject([{ note: NOTE }]);
+  expect(await fetchBookings(rider.uid)).toMatchObject([{ note: NOTE }]);
 });

@@ -1,4 +1,4 @@
-import { bookingsOf, setScenario } from '../support/partners';
+import { fetchBookings, setScenario } from '../support/partners';
 import {
   advanceTo,
   arriveHome,
@@ -47,7 +47,7 @@ test('a whole ride through the strict ONDC seller', async ({ page, rider }) => {
   await expect(shown(`₹${fareFinal}`)).toBeVisible();
   await page.getByRole('radio', { name: '5 stars' }).click();
   await expect
-    .poll(() => bookingsOf(rider.uid))
+    .poll(() => fetchBookings(rider.uid))
     .toMatchObject([{ partnerId: 'gharial', requests: 1, rating: 5, rider: { phone: MOBILE } }]);
   await button(page, 'Done').click();
   await expect(whereTo(page)).toBeVisible();

@@ -1,5 +1,5 @@
 import { db } from '../support/admin';
-import { bookingsOf, callsOf } from '../support/partners';
+import { fetchBookings, callsOf } from '../support/partners';
 import { quoteRows } from './support/compare';
 import { expect, test } from './support/fixtures';
 import {
@@ -59,7 +59,7 @@ test('Check 5: Bus flag off', async ({ page, rider }) => {
   await expect(bus.getByText('Coming soon')).toBeVisible();
   await expect(page.getByRole('radio', { name: 'Cab' })).toBeChecked();
   expect(await quoteCallsOf(rider.uid)).toEqual([]);
-  expect(await bookingsOf(rider.uid)).toEqual([]);
+  expect(await fetchBookings(rider.uid)).toEqual([]);
 });
 
 test('Check 11: short trip', async ({ page, rider }) => {

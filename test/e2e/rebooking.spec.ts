@@ -1,6 +1,6 @@
 import { toIso } from '@kitna/core';
 import { storeRide } from '../functions/support/storeRide';
-import { bookingsOf } from '../support/partners';
+import { fetchBookings } from '../support/partners';
 import {
   arriveHome,
   backdateSearch,
@@ -42,7 +42,7 @@ test('switching from a slow search cancels it before the next booking', async ({
   await quoteRows(page).filter({ hasText: 'Lowest auto fare' }).click();
   await button(page, 'Cancel and pay ₹30').click();
   await button(page, /^Book for/).waitFor();
-  expect(await bookingsOf(rider.uid)).toMatchObject([{ status: 'cancelled' }]);
+  expect(await fetchBookings(rider.uid)).toMatchObject([{ status: 'cancelled' }]);
 
   await button(page, /^Book for/).click();
   await expect(button(page, 'Minimise')).toBeVisible();

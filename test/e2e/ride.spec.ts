@@ -2,7 +2,7 @@ import { DRIVER_SEARCH_MS } from '@kitna/core';
 import type { Page } from '@playwright/test';
 import { testStack } from '../support/address';
 import { db } from '../support/admin';
-import { advanceRide, bookingsOf, cancelAsPartner, dropDriver } from '../support/partners';
+import { advanceRide, fetchBookings, cancelAsPartner, dropDriver } from '../support/partners';
 import {
   MOBILE,
   advanceTo,
@@ -53,7 +53,7 @@ test('Check 8: ride lifecycle', async ({ page, rider }) => {
   await page.getByRole('textbox', { name: 'Mobile number' }).fill('+91 98765 43210');
   await button(page, 'Save and book').click();
   await expect(heading(page, 'Finding your driver')).toBeVisible();
-  await expect.poll(() => bookingsOf(rider.uid)).toMatchObject([{ rider: { phone: MOBILE } }]);
+  await expect.poll(() => fetchBookings(rider.uid)).toMatchObject([{ rider: { phone: MOBILE } }]);
 
   const { driver, otp } = await advanceTo(page, rider, 'Assigned');
   await expect(shown(page, driver?.plate)).toBeVisible();

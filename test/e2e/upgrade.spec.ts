@@ -1,7 +1,7 @@
 import { functionUrl } from '../../dev/stack/address';
 import { testStack } from '../support/address';
 import { db } from '../support/admin';
-import { bookingsOf } from '../support/partners';
+import { fetchBookings } from '../support/partners';
 import { advanceTo, book, button, confirmQuote, stageBar, storedRides } from './support/booking';
 import { expect, test, UNREACHABLE, type BrowserRider } from './support/fixtures';
 import { rideRows } from './support/history';
@@ -91,7 +91,7 @@ test.describe('after an upgrade from 1.1.0 during a ride', () => {
       await button(page.getByRole('dialog'), 'Cancel ride').click();
 
       await expect
-        .poll(() => bookingsOf(rider.uid))
+        .poll(() => fetchBookings(rider.uid))
         .toMatchObject([{ status: 'cancelled' }, { status: 'arriving' }]);
     });
 
@@ -102,7 +102,7 @@ test.describe('after an upgrade from 1.1.0 during a ride', () => {
       await confirmQuote(page, 'Koel');
       await book(page, rider);
 
-      expect((await bookingsOf(rider.uid)).at(-1)).toMatchObject({
+      expect((await fetchBookings(rider.uid)).at(-1)).toMatchObject({
         partnerId: 'koel',
         status: 'searching',
       });

@@ -1,7 +1,7 @@
 import { parseAnswer } from '../../functions/src/partners/ondc/mapping/callback';
 import type { CatalogOffer } from '../../functions/src/partners/ondc/mapping/catalog';
 import { getTripOffers } from '../../functions/src/partners/ondc/mapping/tripOffers';
-import { usableOffers } from '../../functions/src/quotes/usableOffers';
+import { filterUsableOffers } from '../../functions/src/quotes/usableOffers';
 import { SEARCH_CASES } from './itemMisreads';
 import { isSupportedVersion, type LoggedCallback } from './logs';
 import { findMisreads } from './misreads';
@@ -17,7 +17,7 @@ const createCatalogReading = (offers: CatalogOffer[]): object => {
   const [ordinarySearch, ...otherSearches] = SEARCH_CASES.map(searchCase => ({
     category: searchCase.category,
     rentalPackage: searchCase.rentalPackage,
-    quotes: usableOffers(getTripOffers(offers, searchCase)),
+    quotes: filterUsableOffers(getTripOffers(offers, searchCase)),
   }));
   return {
     quotes: ordinarySearch?.quotes,

@@ -2,7 +2,7 @@ import { setTimeout as sleep } from 'node:timers/promises';
 import { isDeepStrictEqual } from 'node:util';
 import { MINUTE_MS, SECOND_MS, isPriced, type Quote, type QuotesChunk } from '@kitna/core';
 import { wholeBetween } from '../../dev/partners/chance';
-import { offersFor } from '../../dev/partners/tariffs';
+import { buildOffers } from '../../dev/partners/tariffs';
 import { inMs, percentile, type Figure } from '../bench/figure';
 import { staffCity } from '../bench/staffCity';
 import { anOffer, COMMUTE } from '../functions/support/samples';
@@ -89,7 +89,7 @@ const findMismatches = ({ rider, response }: Comparison, partnerIds: string[]): 
     const quotes = streamedQuotes.filter(quote => quote.partnerId === partnerId);
     const actual = quotes.map(quote => (isPriced(quote) ? quote.fareMin : quote.status));
     const expected = rider.healthyPartnerIds.includes(partnerId)
-      ? offersFor(partnerId, COMMUTE).map(offer => offer.fareMin)
+      ? buildOffers(partnerId, COMMUTE).map(offer => offer.fareMin)
       : ['unavailable'];
     return isDeepStrictEqual(actual, expected) ? [] : [{ partnerId, expected, quotes }];
   });

@@ -13,7 +13,7 @@ import {
 } from '../support/httpClient';
 import {
   advanceRide,
-  bookingsOf,
+  fetchBookings,
   cancelAsPartner,
   doubleFare,
   setScenario,
@@ -81,7 +81,7 @@ export class RideSimulation {
     for (let step = 0; Date.now() < deadline; step += 1) {
       // The ride is read first, so that the partner's booking is at least as new as it.
       const [ride] = await readRides(this.rider.uid);
-      const [booking] = await bookingsOf(this.rider.uid);
+      const [booking] = await fetchBookings(this.rider.uid);
       if (!ride) return;
       this.checkRules(ride, booking);
       const liveBooking = booking && isUnfinished(booking) ? booking : undefined;

@@ -4,7 +4,7 @@ import type { BookingView } from '../../dev/partners/controlRoutes';
 import type { Figure } from '../bench/figure';
 import { getRefusalReason } from '../support/httpClient';
 import { mapConcurrently } from '../support/mapConcurrently';
-import { bookingsOf } from '../support/partners';
+import { fetchBookings } from '../support/partners';
 import { signUpRider } from '../support/rider';
 import type { TestStack } from '../support/stack';
 import { checkNoFailures, checkNoLoggedErrors } from './checks';
@@ -33,7 +33,10 @@ const readOutcome = async ({
   acceptedFee,
   violations,
 }: RideSimulation): Promise<Outcome> => {
-  const [rides, partnerBookings] = await Promise.all([readRides(rider.uid), bookingsOf(rider.uid)]);
+  const [rides, partnerBookings] = await Promise.all([
+    readRides(rider.uid),
+    fetchBookings(rider.uid),
+  ]);
   return {
     seed,
     acceptedFee,

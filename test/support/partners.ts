@@ -25,7 +25,7 @@ export const control = async <Answer>(
 export const setScenario = (uid: string, scenario: Scenario): Promise<Scenario> =>
   control('PUT', `/scenarios/${uid}`, scenario);
 
-export const bookingsOf = (uid: string): Promise<BookingView[]> =>
+export const fetchBookings = (uid: string): Promise<BookingView[]> =>
   control('GET', `/bookings/${uid}`);
 
 export const callsOf = (uid: string): Promise<LoggedCall[]> => control('GET', `/calls/${uid}`);

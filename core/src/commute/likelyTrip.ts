@@ -42,7 +42,7 @@ const commuteOf = ({ pickup, places, rideType }: RiderSituation): Trip | undefin
 };
 
 /** To Work when near Home and to Home when near Work, from where the rider is; else the last trip. */
-export const likeliestTrip = (situation: RiderSituation): LikelyTrip | undefined => {
+export const findLikeliestTrip = (situation: RiderSituation): LikelyTrip | undefined => {
   const commute = commuteOf(situation);
   if (commute) return { trip: commute, reason: 'commute' };
   return situation.lastTrip && { trip: situation.lastTrip, reason: 'last_trip' };

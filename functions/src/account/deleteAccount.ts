@@ -1,6 +1,6 @@
 import type { HttpsFunction } from 'firebase-functions/https';
 import type { Backend } from '../backend';
-import { secretsOf } from '../partners/adapter';
+import { listSecrets } from '../partners/adapter';
 import { revokeAllTokens } from '../partners/revokeTokens';
 import { callable } from '../platform/callable';
 import { db, userDoc } from '../platform/firestore';
@@ -25,7 +25,7 @@ const closeAccount = (riderId: string): Promise<void> =>
 export const deleteAccount = ({ adapters }: Backend): HttpsFunction =>
   callable(
     'deleteAccount',
-    { secrets: secretsOf(adapters), timeoutSeconds: 300 },
+    { secrets: listSecrets(adapters), timeoutSeconds: 300 },
     async (_request, { riderId }) => {
       await closeAccount(riderId);
       await revokeAllTokens(riderId, adapters);

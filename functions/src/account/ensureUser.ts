@@ -1,4 +1,4 @@
-import { MAX_NAME_LENGTH, tidyLine, toIso, withoutUndefined, type User } from '@kitna/core';
+import { MAX_NAME_LENGTH, normalizeLine, toIso, withoutUndefined, type User } from '@kitna/core';
 import type { UserRecord } from 'firebase-admin/auth';
 import { GrpcStatus } from 'firebase-admin/firestore';
 import type { HttpsFunction } from 'firebase-functions/https';
@@ -12,7 +12,7 @@ import { eraseRider } from './eraseRider';
 
 /** A provider's name may be missing, or longer than the rider could save themselves. */
 const nameFrom = (displayName = ''): string =>
-  [...tidyLine(displayName)].slice(0, MAX_NAME_LENGTH).join('').trim() || 'Rider';
+  [...normalizeLine(displayName)].slice(0, MAX_NAME_LENGTH).join('').trim() || 'Rider';
 
 const newUser = ({ uid, displayName, email, photoURL }: UserRecord): User =>
   withoutUndefined({

@@ -1,7 +1,7 @@
 import { hasTimelineEntry } from '@kitna/core';
 import type { HttpsFunction } from 'firebase-functions/https';
 import type { Backend } from '../backend';
-import { secretsOf } from '../partners/adapter';
+import { listSecrets } from '../partners/adapter';
 import { callable } from '../platform/callable';
 import { refusal } from '../platform/refusal';
 import { dispatchComplaintEvent, readComplaint } from './complaintStore';
@@ -11,7 +11,7 @@ import { FIRST_ATTEMPT_TIMEOUT_MS, syncComplaint } from './syncComplaint';
 export const decideComplaint = ({ adapters }: Backend): HttpsFunction =>
   callable(
     'decideComplaint',
-    { secrets: secretsOf(adapters) },
+    { secrets: listSecrets(adapters) },
     async ({ complaintId, decision }, { riderId }) => {
       const key = { riderId, complaintId };
       const state = await dispatchComplaintEvent(key, { type: 'rider_decided', decision });

@@ -3,7 +3,7 @@ import {
   isoTimeSchema,
   omitIfInvalid,
   reportedPriceSchema,
-  tidyParagraphs,
+  normalizeParagraphs,
 } from '@kitna/core';
 import * as z from 'zod';
 import type { ComplaintReply } from '../partners/complaintAdapter';
@@ -11,7 +11,7 @@ import type { ComplaintReply } from '../partners/complaintAdapter';
 const truncateMessage = (message: string): string =>
   message.length > MAX_COMPLAINT_LENGTH ? `${message.slice(0, MAX_COMPLAINT_LENGTH)}…` : message;
 
-const messageSchema = z.string().overwrite(truncateMessage).overwrite(tidyParagraphs).min(1);
+const messageSchema = z.string().overwrite(truncateMessage).overwrite(normalizeParagraphs).min(1);
 
 const replySchema = z.object({
   type: z.enum(['answer', 'question']),

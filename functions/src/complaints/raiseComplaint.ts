@@ -9,10 +9,10 @@ import {
 import type { HttpsFunction } from 'firebase-functions/https';
 import type { Backend } from '../backend';
 import { findPartner } from '../catalog/loadCatalog';
-import { secretsOf, takesComplaints, type Adapters } from '../partners/adapter';
+import { listSecrets, takesComplaints, type Adapters } from '../partners/adapter';
 import { callable } from '../platform/callable';
 import { deriveId } from '../platform/deriveId';
-import { db, readDocument, requireUser, ridesOf } from '../platform/firestore';
+import { db, readDocument, requireUser, getRideCollection } from '../platform/firestore';
 import { refusal } from '../platform/refusal';
 import { unpackState } from '../rides/adapterState';
 import { readRide } from '../rides/rideStore';
@@ -23,7 +23,7 @@ import { FIRST_ATTEMPT_TIMEOUT_MS, syncComplaint } from './syncComplaint';
 export const MAX_COMPLAINTS_PER_RIDE = 12;
 
 const requireEligibleRide = async (riderId: string, rideId: string): Promise<Ride> => {
-  const ride = (await ridesOf(riderId).doc(rideId).get()).data();
+  const ride = (await getRideCollection(riderId).doc(rideId).get()).data();
   if (!ride) throw refusal('ride_not_found');
   if (!hasReachedPartner(ride)) throw refusal('ride_not_booked');
   if (!isInComplaintWindow(ride, Date.now())) throw refusal('complaint_too_late');
@@ -84,7 +84,7 @@ const storeComplaint = async (
 };
 
 export const raiseComplaint = ({ adapters }: Backend): HttpsFunction =>
-  callable('raiseComplaint', { secrets: secretsOf(adapters) }, async (request, { riderId }) => {
+  callable('raiseComplaint', { secrets: listSecrets(adapters) }, async (request, { riderId }) => {
     const complaintId = deriveId(riderId, `complaints/${request.complaintKey}`);
     // First, because a retry must give the same complaint even after the 30 days have ended.
     if (await readComplaint({ riderId, complaintId })) return { complaintId };

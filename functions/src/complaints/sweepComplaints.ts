@@ -3,7 +3,7 @@ import type { QueryDocumentSnapshot } from 'firebase-admin/firestore';
 import { onSchedule, type ScheduleFunction } from 'firebase-functions/scheduler';
 import { Readable } from 'node:stream';
 import type { Backend } from '../backend';
-import { secretsOf, type Adapters } from '../partners/adapter';
+import { listSecrets, type Adapters } from '../partners/adapter';
 import { FUNCTION_DEFAULTS } from '../platform/callable';
 import { db } from '../platform/firestore';
 import { SYNC_COLLECTION, dispatchComplaintEvent } from './complaintStore';
@@ -30,7 +30,7 @@ export const sweepComplaints = ({ adapters }: Backend): ScheduleFunction =>
       ...FUNCTION_DEFAULTS,
       schedule: 'every 1 minutes',
       maxInstances: 1,
-      secrets: secretsOf(adapters),
+      secrets: listSecrets(adapters),
     },
     async () => {
       const { docs } = await db()

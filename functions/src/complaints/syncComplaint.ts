@@ -2,7 +2,7 @@ import { SECOND_MS } from '@kitna/core';
 import { getAdapter, type Adapters, type PartnerCall } from '../partners/adapter';
 import type { ComplaintCall } from '../partners/complaintAdapter';
 import { tryPartnerCall } from '../partners/partnerCall';
-import { ridesOf } from '../platform/firestore';
+import { getRideCollection } from '../platform/firestore';
 import { dispatchComplaintEvent } from './complaintStore';
 import { parseReply } from './parseReply';
 import type { ComplaintEvent, ComplaintState } from './reduceComplaint';
@@ -16,7 +16,7 @@ const sendOrPoll = async (
   partnerCall: PartnerCall,
 ): Promise<ComplaintEvent> => {
   const adapter = getAdapter(sync.partner, adapters).complaints;
-  const ride = (await ridesOf(complaint.userId).doc(complaint.rideId).get()).data();
+  const ride = (await getRideCollection(complaint.userId).doc(complaint.rideId).get()).data();
   if (!adapter || !ride) throw new Error(`Complaint ${complaint.id} has no adapter or no ride`);
 
   const call: ComplaintCall = {

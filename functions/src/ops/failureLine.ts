@@ -1,4 +1,4 @@
-import { tidyLine } from '@kitna/core';
+import { normalizeLine } from '@kitna/core';
 import { GrpcStatus } from 'firebase-admin/firestore';
 import { TimeoutError } from 'p-timeout';
 
@@ -32,10 +32,10 @@ const BY_MESSAGE: [RegExp, string][] = [
 /** Any failure as one line that says what to do. */
 export const failureLine = (error: unknown): string => {
   if (error instanceof TimeoutError) return NO_ANSWER;
-  if (!(error instanceof Error)) return tidyLine(String(error));
+  if (!(error instanceof Error)) return normalizeLine(String(error));
   return (
     BY_MESSAGE.find(([pattern]) => pattern.test(error.message))?.[1] ??
     BY_STATUS.get('code' in error && error.code) ??
-    tidyLine(error.message)
+    normalizeLine(error.message)
   );
 };

@@ -1,5 +1,5 @@
 import path from 'node:path';
-import { RIDE_TYPES, tidyLine } from '@kitna/core';
+import { RIDE_TYPES, normalizeLine } from '@kitna/core';
 import { Command, Option } from 'commander';
 import { readCityFile } from '../places/cityFile';
 import { readPlaceFile } from '../../tools/places/placeFile';
@@ -31,7 +31,7 @@ export const program = new Command('npm run ops --')
   // Typed without the "--", the flag goes to npm, which passes it on only in this variable.
   .addOption(new Option('-n, --dry-run', 'show the changes, make none').env('npm_config_dry_run'))
   .configureHelp({ showGlobalOptions: true })
-  .configureOutput({ outputError: (text, write) => write(`${tidyLine(text)}\n`) })
+  .configureOutput({ outputError: (text, write) => write(`${normalizeLine(text)}\n`) })
   .addHelpText('after', EXAMPLES);
 
 const change = (plan: Plan): Promise<void> => changeProject(program.opts(), plan);

@@ -1,4 +1,4 @@
-import { tidyLine } from '@kitna/core';
+import { normalizeLine } from '@kitna/core';
 import { wordsOf } from '../places/words';
 
 export interface Choices<Item> {
@@ -19,7 +19,7 @@ export const entriesOf = (typed: string[]): string[] =>
     .join(' ')
     .normalize('NFKC')
     .split(/[,;|/\n]/)
-    .map(tidyLine)
+    .map(normalizeLine)
     .filter(keyOf);
 
 const find = <Item>(name: string, { noun, items, namesOf }: Choices<Item>): Item | undefined => {
@@ -37,7 +37,7 @@ const unknown = <Item>(name: string, { noun, hint }: Choices<Item>): never => {
 };
 
 export const pickOne = <Item>(typed: string[], choices: Choices<Item>): Item => {
-  const name = tidyLine(typed.join(' '));
+  const name = normalizeLine(typed.join(' '));
   return find(name, choices) ?? unknown(name, choices);
 };
 

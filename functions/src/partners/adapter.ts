@@ -184,7 +184,7 @@ export const getAdapter = (partner: Partner, adapters: Adapters): PartnerAdapter
 export const takesComplaints = (partner: Partner, adapters: Adapters): boolean =>
   adapters[partner.adapter]?.complaints !== undefined;
 
-export const secretsOf = (adapters: Adapters): HttpsOptions['secrets'] =>
+export const listSecrets = (adapters: Adapters): HttpsOptions['secrets'] =>
   Object.values(adapters).flatMap(adapter => adapter.secrets ?? []);
 
 /** The partner answered, and the answer was no. */

@@ -4,7 +4,7 @@ import * as logger from 'firebase-functions/logger';
 import * as z from 'zod';
 import type { Backend } from '../backend';
 import { noticePage, pageFunction, type Page } from '../platform/page';
-import { secretsOf, type Adapters } from './adapter';
+import { listSecrets, type Adapters } from './adapter';
 import { findLinkablePartner, type LinkablePartner } from './linkPartner';
 import { spendLinkState } from './linkState';
 import { recordLinkDenial, saveLink } from './linkStore';
@@ -63,4 +63,4 @@ const finishLinking = async (query: unknown, adapters: Adapters): Promise<Page> 
 
 /** Where a consent page ends. The rider and the partner come from the state, never the request. */
 export const linkCallback = ({ adapters }: Backend): HttpsFunction =>
-  pageFunction({ secrets: secretsOf(adapters) }, ({ query }) => finishLinking(query, adapters));
+  pageFunction({ secrets: listSecrets(adapters) }, ({ query }) => finishLinking(query, adapters));

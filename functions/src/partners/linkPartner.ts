@@ -5,7 +5,7 @@ import { findPartner } from '../catalog/loadCatalog';
 import { callable } from '../platform/callable';
 import { functionUrl } from '../platform/functionUrl';
 import { refusal } from '../platform/refusal';
-import { secretsOf, type AccountLinking, type Adapters } from './adapter';
+import { listSecrets, type AccountLinking, type Adapters } from './adapter';
 import { issueLinkState } from './linkState';
 
 export interface LinkablePartner {
@@ -26,10 +26,14 @@ export const findLinkablePartner = async (
 
 /** Gives the address of the partner's consent page, which ends at `linkCallback`. */
 export const linkPartner = ({ adapters }: Backend): HttpsFunction =>
-  callable('linkPartner', { secrets: secretsOf(adapters) }, async ({ partnerId }, { riderId }) => {
-    const found = await findLinkablePartner(partnerId, adapters);
-    if (!found) throw refusal('partner_not_found');
-    const state = await issueLinkState(riderId, partnerId);
-    const callbackUrl = functionUrl('linkCallback');
-    return { url: found.linking.consentUrl(found.partner, { state, callbackUrl }) };
-  });
+  callable(
+    'linkPartner',
+    { secrets: listSecrets(adapters) },
+    async ({ partnerId }, { riderId }) => {
+      const found = await findLinkablePartner(partnerId, adapters);
+      if (!found) throw refusal('partner_not_found');
+      const state = await issueLinkState(riderId, partnerId);
+      const callbackUrl = functionUrl('linkCallback');
+      return { url: found.linking.consentUrl(found.partner, { state, callbackUrl }) };
+    },
+  );

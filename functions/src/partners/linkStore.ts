@@ -2,7 +2,7 @@ import { toIso } from '@kitna/core';
 import { GrpcStatus, type Transaction } from 'firebase-admin/firestore';
 import {
   db,
-  partnerLinksOf,
+  getLinkCollection,
   readDocument,
   riderCollection,
   userDoc,
@@ -37,7 +37,7 @@ export const requireLink = async (
   riderId: string,
   partnerId: string,
 ): Promise<void> => {
-  const link = await readDocument(reader, partnerLinksOf(riderId).doc(partnerId));
+  const link = await readDocument(reader, getLinkCollection(riderId).doc(partnerId));
   if (link?.status === 'expired') throw refusal('link_expired');
   if (link?.status !== 'linked') throw refusal('link_required');
 };
@@ -48,7 +48,7 @@ export const saveLink = (riderId: string, partnerId: string, token: string): Pro
     if (!(await transaction.get(userDoc(riderId))).exists) return false;
     const tokenRef = getTokenCollection(riderId).doc(partnerId);
     transaction.set(tokenRef, { token });
-    transaction.set(partnerLinksOf(riderId).doc(partnerId), {
+    transaction.set(getLinkCollection(riderId).doc(partnerId), {
       partnerId,
       userId: riderId,
       status: 'linked',
@@ -67,7 +67,7 @@ export const recordLinkDenial = async (riderId: string, partnerId: string): Prom
 /** A link made after the refused call began has a newer token, and stays. */
 export const expireLink = (riderId: string, partnerId: string, askedAt: number): Promise<void> =>
   db().runTransaction(async transaction => {
-    const linkDoc = partnerLinksOf(riderId).doc(partnerId);
+    const linkDoc = getLinkCollection(riderId).doc(partnerId);
     const link = (await transaction.get(linkDoc)).data();
     if (link?.status === 'linked' && Date.parse(link.linkedAt) <= askedAt)
       transaction.update(linkDoc, { status: 'expired' });
@@ -79,7 +79,7 @@ export const revokeLink = async (
   riderId: string,
   partnerId: string,
 ): Promise<string | undefined> => {
-  const linkDoc = partnerLinksOf(riderId).doc(partnerId);
+  const linkDoc = getLinkCollection(riderId).doc(partnerId);
   if (!(await transaction.get(linkDoc)).exists) return undefined;
   const tokenRef = getTokenCollection(riderId).doc(partnerId);
   const storedToken = await readDocument(transaction, tokenRef);

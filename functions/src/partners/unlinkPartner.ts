@@ -4,7 +4,7 @@ import { callable } from '../platform/callable';
 import { db } from '../platform/firestore';
 import { refusal } from '../platform/refusal';
 import { findUnsettledReason } from '../rides/unsettledRide';
-import { secretsOf } from './adapter';
+import { listSecrets } from './adapter';
 import { revokeLink } from './linkStore';
 import { revokeToken } from './revokeTokens';
 
@@ -12,7 +12,7 @@ import { revokeToken } from './revokeTokens';
 export const unlinkPartner = ({ adapters }: Backend): HttpsFunction =>
   callable(
     'unlinkPartner',
-    { secrets: secretsOf(adapters) },
+    { secrets: listSecrets(adapters) },
     async ({ partnerId }, { riderId }) => {
       const token = await db().runTransaction(async transaction => {
         const reason = await findUnsettledReason(riderId, transaction, partnerId);

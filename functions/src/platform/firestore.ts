@@ -26,12 +26,13 @@ export const riderCollection = <Data extends DocumentData>(
   name: string,
 ): Collection<Data> => collectionAt(`users/${riderId}/${name}`);
 
-export const ridesOf = (riderId: string): Collection<Ride> => riderCollection(riderId, 'rides');
+export const getRideCollection = (riderId: string): Collection<Ride> =>
+  riderCollection(riderId, 'rides');
 
-export const ridePositionsOf = (riderId: string): Collection<RidePosition> =>
+export const getPositionCollection = (riderId: string): Collection<RidePosition> =>
   riderCollection(riderId, 'ridePositions');
 
-export const partnerLinksOf = (riderId: string): Collection<PartnerLink> =>
+export const getLinkCollection = (riderId: string): Collection<PartnerLink> =>
   riderCollection(riderId, 'partnerLinks');
 
 /** A transaction, or the database for a read that takes no lock. */

@@ -24,7 +24,7 @@ import {
 import { expireLink } from '../partners/linkStore';
 import { createPartnerCall } from '../partners/partnerCall';
 import { getServedRideTypes } from './search';
-import { MAX_OFFERS_PER_PARTNER, usableOffers } from './usableOffers';
+import { MAX_OFFERS_PER_PARTNER, filterUsableOffers } from './usableOffers';
 
 /** Leaves the partner most of its own timeout when Firestore does not answer. */
 const TOKEN_READ_TIMEOUT_MS = 3 * SECOND_MS;
@@ -78,7 +78,7 @@ const createQuotedOffer = (
 
 const createAnswer = (sentOffers: PartnerOffer[], source: QuoteSource): PartnerAnswer => {
   if (!Array.isArray(sentOffers)) return { offers: [], unavailable: 'invalid' };
-  const validOffers = usableOffers(sentOffers);
+  const validOffers = filterUsableOffers(sentOffers);
   if (sentOffers.length > 0 && validOffers.length === 0)
     return { offers: [], unavailable: 'invalid' };
 

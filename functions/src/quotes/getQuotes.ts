@@ -2,7 +2,7 @@ import { toIso, type Partner, type Quote, type QuotesChunk, type QuotesOpening }
 import type { HttpsFunction } from 'firebase-functions/https';
 import { setImmediate } from 'node:timers/promises';
 import type { Backend } from '../backend';
-import { secretsOf, type Search } from '../partners/adapter';
+import { listSecrets, type Search } from '../partners/adapter';
 import { callable } from '../platform/callable';
 import { askPartner, type Asker, type PartnerAnswer } from './askPartner';
 import { logOutcomes, type TimedAnswer } from './outcomeLog';
@@ -80,7 +80,7 @@ const streamQuotes = (
 export const getQuotes = ({ adapters }: Backend): HttpsFunction =>
   callable(
     'getQuotes',
-    { secrets: secretsOf(adapters), timeoutSeconds: 30 },
+    { secrets: listSecrets(adapters), timeoutSeconds: 30 },
     async ({ partnerId, extraRideTypes, ...trip }, { riderId, isStreaming, sendChunk }) => {
       const plan = await planSearch(trip, partnerId, extraRideTypes);
       const answers = await streamQuotes(plan, { adapters, riderId }, sendChunk);

@@ -20,7 +20,7 @@ import pTimeout from 'p-timeout';
 import * as z from 'zod';
 import type { Backend } from '../backend';
 import { loadCatalog } from '../catalog/loadCatalog';
-import { secretsOf } from '../partners/adapter';
+import { listSecrets } from '../partners/adapter';
 import { callable } from '../platform/callable';
 import type { Asker } from './askPartner';
 import { listNearbyCandidates } from './nearbyPartners';
@@ -123,7 +123,7 @@ export const nearbyVehicles = ({ adapters }: Backend): HttpsFunction => {
 
   return callable(
     'nearbyVehicles',
-    { secrets: secretsOf(adapters), timeoutSeconds: 15 },
+    { secrets: listSecrets(adapters), timeoutSeconds: 15 },
     async (point, { riderId }) => {
       const catalog = await loadCatalog();
       const city = cityAt(point, catalog.cities);

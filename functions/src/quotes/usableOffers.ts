@@ -50,5 +50,5 @@ const parseOffer = (sentOffer: PartnerOffer): PartnerOffer | undefined => {
 };
 
 /** A partner's valid offers in whole rupees, cheapest first, one for each kind and class. */
-export const usableOffers = (sentOffers: readonly PartnerOffer[]): PartnerOffer[] =>
+export const filterUsableOffers = (sentOffers: readonly PartnerOffer[]): PartnerOffer[] =>
   removeDuplicateClasses(sentOffers.flatMap(sentOffer => parseOffer(sentOffer) ?? []));

@@ -11,11 +11,11 @@ import {
 import { GrpcStatus, type DocumentSnapshot } from 'firebase-admin/firestore';
 import type { HttpsFunction } from 'firebase-functions/https';
 import type { Backend } from '../backend';
-import { TokenRefusal, secretsOf, type Adapters } from '../partners/adapter';
+import { TokenRefusal, listSecrets, type Adapters } from '../partners/adapter';
 import { requireLink } from '../partners/linkStore';
 import { callable } from '../platform/callable';
 import { deriveId } from '../platform/deriveId';
-import { db, requireUser, ridesOf, type DocumentReader } from '../platform/firestore';
+import { db, requireUser, getRideCollection, type DocumentReader } from '../platform/firestore';
 import { ignoreCode } from '../platform/ignoreCode';
 import { refusal } from '../platform/refusal';
 import { askPartner, type QuotedOffer } from '../quotes/askPartner';
@@ -82,7 +82,7 @@ const handleBooking = async (
   const rideId = deriveId(riderId, input.bookingKey);
   // `lock` is read before the rider's rides, so that `commitRide` detects any ride created later.
   const [existingRide, lock] = (await db().getAll(
-    ridesOf(riderId).doc(rideId),
+    getRideCollection(riderId).doc(rideId),
     getRideCreationLock(riderId),
   )) as [DocumentSnapshot, DocumentSnapshot];
   // First, since a retry must give the same ride whatever has changed meanwhile.
@@ -113,7 +113,7 @@ const handleBooking = async (
 
 /** Answers at `searching`; the `followRide` task then books with the partner. */
 export const bookRide = (backend: Backend): HttpsFunction =>
-  callable('bookRide', { secrets: secretsOf(backend.adapters) }, async (input, { riderId }) => {
+  callable('bookRide', { secrets: listSecrets(backend.adapters) }, async (input, { riderId }) => {
     const reply = await handleBooking(input, riderId, backend.adapters);
     // Also for an existing ride, whose first request may have failed between the commit and here.
     if (reply.outcome === 'booked') {

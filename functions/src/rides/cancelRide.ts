@@ -9,7 +9,7 @@ import {
 } from '@kitna/core';
 import type { HttpsFunction } from 'firebase-functions/https';
 import type { Backend } from '../backend';
-import { TokenRefusal, secretsOf } from '../partners/adapter';
+import { TokenRefusal, listSecrets } from '../partners/adapter';
 import { callable } from '../platform/callable';
 import { refusal } from '../platform/refusal';
 import { callPartner } from './callPartner';
@@ -66,11 +66,15 @@ const requestCancellation = async (
 };
 
 export const cancelRide = (backend: Backend): HttpsFunction =>
-  callable('cancelRide', { secrets: secretsOf(backend.adapters) }, async (request, { riderId }) => {
-    const stored = await readRide({ riderId, rideId: request.rideId });
-    if (!stored) throw refusal('ride_not_found');
-    const { ride } = stored.state;
-    if (canRequestCancellation(ride)) return requestCancellation(stored, request, backend);
-    if (ride.status !== 'cancelled') throw refusal('ride_not_cancellable');
-    return { outcome: 'cancelled' };
-  });
+  callable(
+    'cancelRide',
+    { secrets: listSecrets(backend.adapters) },
+    async (request, { riderId }) => {
+      const stored = await readRide({ riderId, rideId: request.rideId });
+      if (!stored) throw refusal('ride_not_found');
+      const { ride } = stored.state;
+      if (canRequestCancellation(ride)) return requestCancellation(stored, request, backend);
+      if (ride.status !== 'cancelled') throw refusal('ride_not_cancellable');
+      return { outcome: 'cancelled' };
+    },
+  );

@@ -3,7 +3,7 @@ import { onTaskDispatched, type TaskQueueFunction } from 'firebase-functions/tas
 import { randomUUID } from 'node:crypto';
 import * as z from 'zod';
 import type { Backend } from '../backend';
-import { secretsOf } from '../partners/adapter';
+import { listSecrets } from '../partners/adapter';
 import { FUNCTION_DEFAULTS } from '../platform/callable';
 import { refusal } from '../platform/refusal';
 import { requirePlainData } from '../platform/requirePlainData';
@@ -35,7 +35,7 @@ export const followRide = (backend: Backend): TaskQueueFunction<unknown> => {
   const taskFunction = onTaskDispatched<unknown>(
     {
       ...FUNCTION_DEFAULTS,
-      secrets: secretsOf(backend.adapters),
+      secrets: listSecrets(backend.adapters),
       timeoutSeconds: BOOKING_LEASE_MS / SECOND_MS + 20,
       // Only Kitna's own failures are retried here, and after these the sweep takes over.
       retryConfig: { maxAttempts: 4, minBackoffSeconds: 1, maxBackoffSeconds: 8 },

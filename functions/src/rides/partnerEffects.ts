@@ -16,7 +16,7 @@ import {
   type RideCall,
 } from '../partners/adapter';
 import type { Reply } from '../partners/partnerCall';
-import { ridesOf } from '../platform/firestore';
+import { getRideCollection } from '../platform/firestore';
 import { callPartner } from './callPartner';
 import type { Ending } from './machine/ending';
 import type { CancelAttempt, PartnerEffect, RideEvent, Task } from './machine/events';
@@ -37,7 +37,7 @@ const createInterruptibleCall = (call: RideCall): RideCall => ({
   ...call,
   saveState: async fields => {
     await call.saveState(fields);
-    const ride = (await ridesOf(call.riderId).doc(call.rideId).get()).data();
+    const ride = (await getRideCollection(call.riderId).doc(call.rideId).get()).data();
     if (!ride || !isUnfinished(ride) || isCancelling(ride))
       throw new BookingInterruptedError(`Ride ${call.rideId} has ended or is being cancelled`);
   },

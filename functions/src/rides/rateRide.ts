@@ -1,9 +1,9 @@
 import { SECOND_MS, toIso } from '@kitna/core';
 import type { HttpsFunction } from 'firebase-functions/https';
 import type { Backend } from '../backend';
-import { secretsOf } from '../partners/adapter';
+import { listSecrets } from '../partners/adapter';
 import { callable } from '../platform/callable';
-import { ridesOf } from '../platform/firestore';
+import { getRideCollection } from '../platform/firestore';
 import { refusal } from '../platform/refusal';
 import { callPartner } from './callPartner';
 import { readRide } from './rideStore';
@@ -14,9 +14,9 @@ const RATING_TIMEOUT_MS = 3 * SECOND_MS;
 export const rateRide = ({ adapters }: Backend): HttpsFunction =>
   callable(
     'rateRide',
-    { secrets: secretsOf(adapters) },
+    { secrets: listSecrets(adapters) },
     async ({ rideId, rating }, { riderId }) => {
-      const rideDoc = ridesOf(riderId).doc(rideId);
+      const rideDoc = getRideCollection(riderId).doc(rideId);
       const ride = (await rideDoc.get()).data();
       if (!ride) throw refusal('ride_not_found');
       if (ride.status !== 'completed') throw refusal('ride_not_completed');

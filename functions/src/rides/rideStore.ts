@@ -13,9 +13,9 @@ import { isDeepStrictEqual } from 'node:util';
 import type { AdapterData } from '../partners/adapter';
 import {
   db,
-  ridePositionsOf,
+  getPositionCollection,
   riderCollection,
-  ridesOf,
+  getRideCollection,
   type Collection,
 } from '../platform/firestore';
 import { ignoreCode } from '../platform/ignoreCode';
@@ -48,7 +48,7 @@ export interface StoredRide {
   version: Timestamp;
 }
 
-export const bookingsOf = (riderId: string): Collection<BookingDocument> =>
+export const getBookingCollection = (riderId: string): Collection<BookingDocument> =>
   riderCollection(riderId, BOOKINGS);
 
 export const getRideKey = ({ ride }: RideState): RideKey => ({
@@ -71,8 +71,8 @@ const parseStoredRide = (
 
 export const readRide = async ({ riderId, rideId }: RideKey): Promise<StoredRide | undefined> => {
   const [rideSnapshot, bookingSnapshot] = (await db().getAll(
-    ridesOf(riderId).doc(rideId),
-    bookingsOf(riderId).doc(rideId),
+    getRideCollection(riderId).doc(rideId),
+    getBookingCollection(riderId).doc(rideId),
   )) as [DocumentSnapshot<Ride>, DocumentSnapshot];
   return parseStoredRide(rideSnapshot.data(), bookingSnapshot);
 };
@@ -84,13 +84,13 @@ export const readRideFromSnapshot = async (
 ): Promise<StoredRide | undefined> => {
   if (!bookingSnapshot.exists) return undefined;
   const rideCopy = bookingSnapshot.get('rideCopy') as Ride | undefined;
-  const ride = rideCopy ?? (await ridesOf(riderId).doc(rideId).get()).data();
+  const ride = rideCopy ?? (await getRideCollection(riderId).doc(rideId).get()).data();
   return parseStoredRide(ride, bookingSnapshot);
 };
 
 /** Like `readRide`, with one read instead of two while the booking holds a copy of the ride. */
 export const readRideFromBooking = async (key: RideKey): Promise<StoredRide | undefined> =>
-  readRideFromSnapshot(key, await bookingsOf(key.riderId).doc(key.rideId).get());
+  readRideFromSnapshot(key, await getBookingCollection(key.riderId).doc(key.rideId).get());
 
 /** `createRide` writes this document, so no ride is created while a transaction that read it is open. */
 export const getRideCreationLock = (riderId: string): DocumentReference =>
@@ -105,8 +105,8 @@ export const createRide = (
   { ride, booking }: RideState,
   lock: DocumentSnapshot,
 ): void => {
-  transaction.create(ridesOf(ride.userId).doc(ride.id), ride);
-  transaction.create(bookingsOf(ride.userId).doc(ride.id), booking);
+  transaction.create(getRideCollection(ride.userId).doc(ride.id), ride);
+  transaction.create(getBookingCollection(ride.userId).doc(ride.id), booking);
   const lockData = { rideId: ride.id };
   if (lock.exists) transaction.update(lock.ref, lockData, { lastUpdateTime: lock.updateTime });
   else transaction.create(lock.ref, lockData);
@@ -114,7 +114,9 @@ export const createRide = (
 
 /** Takes no transaction, because a query's range lock would block the updates of existing rides. */
 export const readUnfinishedRides = async (riderId: string): Promise<Ride[]> => {
-  const { docs } = await ridesOf(riderId).where('status', 'in', UNFINISHED_STATUSES).get();
+  const { docs } = await getRideCollection(riderId)
+    .where('status', 'in', UNFINISHED_STATUSES)
+    .get();
   return docs.map(doc => doc.data());
 };
 
@@ -159,10 +161,13 @@ export const saveRide = async (
   };
 
   const batch = db().batch();
-  batch.update(bookingsOf(riderId).doc(rideId), bookingChanges, { lastUpdateTime: stored.version });
-  if (Object.keys(rideChanges).length > 0) batch.update(ridesOf(riderId).doc(rideId), rideChanges);
+  batch.update(getBookingCollection(riderId).doc(rideId), bookingChanges, {
+    lastUpdateTime: stored.version,
+  });
+  if (Object.keys(rideChanges).length > 0)
+    batch.update(getRideCollection(riderId).doc(rideId), rideChanges);
   if ('position' in bookingChanges) {
-    const positionDoc = ridePositionsOf(riderId).doc(rideId);
+    const positionDoc = getPositionCollection(riderId).doc(rideId);
     if (state.booking.position) batch.set(positionDoc, state.booking.position);
     else batch.delete(positionDoc);
   }
@@ -179,7 +184,7 @@ export const saveRide = async (
  * back the position of a driver who dropped out, or of a deleted account.
  */
 export const updatePosition = async (riderId: string, position: RidePosition): Promise<boolean> => {
-  const positionDoc = ridePositionsOf(riderId).doc(position.rideId);
+  const positionDoc = getPositionCollection(riderId).doc(position.rideId);
   const result = await positionDoc.update({ ...position }).catch(ignoreCode(GrpcStatus.NOT_FOUND));
   return result !== undefined;
 };
@@ -194,7 +199,7 @@ export const saveAdapterState = async (
     new FieldPath('state', name),
     packedFields[name] ?? FieldValue.delete(),
   ]);
-  await bookingsOf(riderId)
+  await getBookingCollection(riderId)
     .doc(rideId)
     .update('writes', FieldValue.increment(1), ...pathsAndValues);
 };

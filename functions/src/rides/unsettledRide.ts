@@ -1,5 +1,5 @@
 import type { Transaction } from 'firebase-admin/firestore';
-import { bookingsOf, getRideCreationLock, readUnfinishedRides } from './rideStore';
+import { getBookingCollection, getRideCreationLock, readUnfinishedRides } from './rideStore';
 
 /**
  * Returns a refusal reason if `riderId` has an unfinished ride or a pending cancellation with
@@ -15,7 +15,7 @@ export const findUnsettledReason = async (
   const rides = await readUnfinishedRides(riderId);
   if (rides.some(ride => matchesPartner(ride.partnerId))) return 'ride_unfinished';
   // Must follow the rides query: one batch both ends a ride and stores its pending cancellation.
-  const { docs } = await bookingsOf(riderId).where('cancellation.tries', '>=', 0).get();
+  const { docs } = await getBookingCollection(riderId).where('cancellation.tries', '>=', 0).get();
   const isCancelling = docs.some(doc => matchesPartner(doc.data().partner.id));
   return isCancelling ? 'cancellation_pending' : undefined;
 };

@@ -1,6 +1,6 @@
 import { toIso } from '@kitna/core';
 import { callable } from '../platform/callable';
-import { db, requireUser, riderCollection, ridesOf } from '../platform/firestore';
+import { db, requireUser, riderCollection, getRideCollection } from '../platform/firestore';
 import { functionUrl } from '../platform/functionUrl';
 import { refusal } from '../platform/refusal';
 import { isShareable, newToken, shareLinks } from './shareLinks';
@@ -20,7 +20,7 @@ const tokenFor = (riderId: string, rideId: string): Promise<string> =>
   });
 
 export const createShareLink = callable('createShareLink', {}, async ({ rideId }, { riderId }) => {
-  const ride = (await ridesOf(riderId).doc(rideId).get()).data();
+  const ride = (await getRideCollection(riderId).doc(rideId).get()).data();
   if (!ride) throw refusal('ride_not_found');
   if (!isShareable(ride, Date.now())) throw refusal('share_expired');
   return { url: `${functionUrl('tripPage')}?t=${await tokenFor(riderId, rideId)}` };

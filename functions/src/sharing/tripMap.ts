@@ -74,7 +74,7 @@ const AUTO = html`<rect x="18.8" y="6.5" width="2.4" height="5" rx="1.2" fill="#
   <path d="M14.8 16h10.4l.8 4v8.5a2 2 0 0 1-2 2h-8a2 2 0 0 1-2-2V20z" fill="#FFC933" />
   <path d="M15.5 21h9M15.5 26h9" stroke="#DDA514" stroke-linecap="round" />`;
 
-const placed = (shape: Markup, at: Pixel): Markup =>
+const translateShape = (shape: Markup, at: Pixel): Markup =>
   html`<g transform="translate(${formatPixel(at)})">${shape}</g>`;
 
 const vehicleShape = (kind: VehicleKind, heading: number): Markup =>
@@ -115,7 +115,7 @@ const renderStopLabels = ({ pickup, drop }: Ride['trip'], project: Projection): 
     const label = html`<text x="${LABEL_OFFSET_X[anchor]}" y="${offsetY}" text-anchor="${anchor}">
       <tspan>${prefix}</tspan> · ${formatShortAddress(stop)}
     </text>`;
-    return placed(label, pixel);
+    return translateShape(label, pixel);
   };
   return html`${renderLabel('Pickup', pickup)} ${drop && renderLabel('Drop', drop)}`;
 };
@@ -127,9 +127,9 @@ export const tripMap = (ride: Ride, position: RidePosition | undefined): Markup 
   const marked = [pickup, drop, position].filter(point => point !== undefined);
   const project = projectionFitting([...marked, ...(route?.points ?? [])]);
   return html`<svg viewBox="0 0 ${WIDTH} ${HEIGHT}" role="img" aria-label="Sketch of the trip">
-    ${route && routeLine(route, project)} ${placed(PICKUP, project(pickup))}
-    ${drop && placed(DROP, project(drop))}
-    ${position && placed(vehicleShape(ride.vehicleKind, position.heading), project(position))}
+    ${route && routeLine(route, project)} ${translateShape(PICKUP, project(pickup))}
+    ${drop && translateShape(DROP, project(drop))}
+    ${position && translateShape(vehicleShape(ride.vehicleKind, position.heading), project(position))}
     ${renderStopLabels(ride.trip, project)}
   </svg>`;
 };

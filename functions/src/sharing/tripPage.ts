@@ -1,7 +1,7 @@
-import { ridePositionsOf, ridesOf, userDoc } from '../platform/firestore';
+import { getPositionCollection, getRideCollection, userDoc } from '../platform/firestore';
 import { noticePage, pageFunction } from '../platform/page';
 import { isShareable, shareLinks, tokenSchema } from './shareLinks';
-import { tripView } from './tripView';
+import { renderTripView } from './tripView';
 
 const UNKNOWN_LINK = noticePage({
   status: 404,
@@ -24,8 +24,8 @@ export const tripPage = pageFunction({ timeoutSeconds: 15 }, async ({ query }) =
   if (!link) return UNKNOWN_LINK;
 
   const [rideDoc, positionDoc, riderDoc] = await Promise.all([
-    ridesOf(link.userId).doc(link.rideId).get(),
-    ridePositionsOf(link.userId).doc(link.rideId).get(),
+    getRideCollection(link.userId).doc(link.rideId).get(),
+    getPositionCollection(link.userId).doc(link.rideId).get(),
     userDoc(link.userId).get(),
   ]);
   const ride = rideDoc.data();
@@ -33,5 +33,5 @@ export const tripPage = pageFunction({ timeoutSeconds: 15 }, async ({ query }) =
   if (!ride || !rider) return UNKNOWN_LINK;
   const now = Date.now();
   if (!isShareable(ride, now)) return EXPIRED_LINK;
-  return tripView({ ride, position: positionDoc.data(), riderName: rider.name }, now);
+  return renderTripView({ ride, position: positionDoc.data(), riderName: rider.name }, now);
 });

@@ -71,7 +71,7 @@ interface SharedTrip {
 }
 
 /** Anyone with the link sees this, so it holds no surname, OTP, phone number or fare. */
-export const tripView = ({ ride, position, riderName }: SharedTrip, now: number): Page => {
+export const renderTripView = ({ ride, position, riderName }: SharedTrip, now: number): Page => {
   const riderLabel = `${getFirstName(riderName)}’s ride`;
   const headline = getViewerHeadline(ride, now);
   const isLive = isUnfinished(ride) || mayBeInVehicle(ride, now);

@@ -11,12 +11,12 @@ import { writeIndex } from './writeIndex';
 
 const postalTownRow = z.object({ town: z.string(), pinPrefixes: listCell });
 
-function shipped(file: string): string {
+function getDataPath(file: string): string {
   return path.join(__dirname, '../../data', file);
 }
 
 /** The files in `KITNA_EXTRA_PLACES`, which lists them with commas or as PATH does. */
-export function extraPlaceFiles(env: Record<string, string | undefined>): string[] {
+export function listExtraPlaceFiles(env: Record<string, string | undefined>): string[] {
   return (env.KITNA_EXTRA_PLACES ?? '')
     .split(new RegExp(`[,${path.delimiter}]`))
     .flatMap(file => file.trim() || [])
@@ -26,9 +26,9 @@ export function extraPlaceFiles(env: Record<string, string | undefined>): string
 /** Compiles the shipped places and the operator's into the index that `placeSearch` loads. */
 export async function buildPlaceData(outDir: string, extraFiles: string[]): Promise<void> {
   const extraRows = extraFiles.flatMap(readPlaceFile);
-  const postalTowns = readTable(shipped('postal-towns.csv'), { row: postalTownRow });
+  const postalTowns = readTable(getDataPath('postal-towns.csv'), { row: postalTownRow });
   const index = compileIndex(compilePlaces([...readShippedPlaces(), ...extraRows]), {
-    cities: readCityFile(shipped('cities.csv')),
+    cities: readCityFile(getDataPath('cities.csv')),
     townsByPinPrefix: Object.fromEntries(
       postalTowns.flatMap(({ town, pinPrefixes }) => pinPrefixes.map(prefix => [prefix, town])),
     ),

@@ -20,11 +20,11 @@ export function compilePlaces(rows: PlaceRow[]): LabelledRow[] {
     word => (word.length > 3 && /^\p{L}/u.test(word) && soundOf(word)) || word,
   );
   const getNameKey = (name: string): string => splitWords(name).map(getWordKey).join('');
-  return addLabels(mergeDuplicates(withStatesAlike(rows), getNameKey), splitWords);
+  return addLabels(mergeDuplicates(unifyStateSpellings(rows), getNameKey), splitWords);
 }
 
 /** Search compares states as text, so each takes its first spelling, which is the shipped one. */
-function withStatesAlike(rows: PlaceRow[]): PlaceRow[] {
+function unifyStateSpellings(rows: PlaceRow[]): PlaceRow[] {
   const spellings = [...new Set(rows.map(row => row.state))];
   const keys = spellings.map(state => wordsOf(state).join(''));
   const first = new Map(keys.map((key, at) => [spellings[at], spellings[keys.indexOf(key)]]));

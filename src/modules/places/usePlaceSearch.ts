@@ -1,4 +1,4 @@
-import { MIN_SEARCH_LENGTH, tidyLine, type FoundPlace, type Point } from '@kitna/core';
+import { MIN_SEARCH_LENGTH, normalizeLine, type FoundPlace, type Point } from '@kitna/core';
 import { useEffect, useEffectEvent, useState } from 'react';
 import { useOnline } from '../../infrastructure/connectivity';
 import { getFailureReason, type FailureReason } from '../../infrastructure/failures';
@@ -22,7 +22,7 @@ interface PlaceSearch {
 }
 
 export const isSearchable = (typed: string): boolean =>
-  Array.from(tidyLine(typed)).length >= MIN_SEARCH_LENGTH;
+  Array.from(normalizeLine(typed)).length >= MIN_SEARCH_LENGTH;
 
 const findPlaces = (text: string, near?: Point): Promise<PlaceAnswer> =>
   searchPlaces(text, near).then(
@@ -31,7 +31,7 @@ const findPlaces = (text: string, near?: Point): Promise<PlaceAnswer> =>
   );
 
 export const usePlaceSearch = (typed: string, near?: Point): PlaceSearch => {
-  const text = tidyLine(typed);
+  const text = normalizeLine(typed);
   const tooShort = !isSearchable(typed);
   const online = useOnline();
   const [answer, setAnswer] = useState<PlaceAnswer>();

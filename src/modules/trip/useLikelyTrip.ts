@@ -1,4 +1,4 @@
-import { likeliestTrip, type LikelyTrip } from '@kitna/core';
+import { findLikeliestTrip, type LikelyTrip } from '@kitna/core';
 import { useSavedPlaces } from '../places';
 import { useLastRide } from '../rides';
 import { usePickup } from './pickup';
@@ -10,5 +10,5 @@ export const useLikelyTrip = (): LikelyTrip | undefined => {
   const lastTrip = useLastRide()?.trip;
   const rideType = useUsualRideType();
   // Offered before the GPS answers, it could turn into another trip under the rider's finger.
-  return locating ? undefined : likeliestTrip({ pickup: stop, places, lastTrip, rideType });
+  return locating ? undefined : findLikeliestTrip({ pickup: stop, places, lastTrip, rideType });
 };

@@ -4,7 +4,7 @@ import { createBookingRequest } from '../../functions/support/bookingRequest';
 import { anOffer } from '../../functions/support/samples';
 import { db } from '../../support/admin';
 import type { BrowserRider } from '../../support/browserRider';
-import { advanceRide, bookingsOf, setScenario, type Behaviour } from '../../support/partners';
+import { advanceRide, fetchBookings, setScenario, type Behaviour } from '../../support/partners';
 import { openQuote, quoting } from './compare';
 import { allowLocation, chooseDrop } from './plan';
 import { signIn } from './signIn';
@@ -81,12 +81,12 @@ export const confirmQuote = async (page: Page, partnerName = 'Neem Cabs'): Promi
 
 const waitForBooking = async (page: Page, rider: BrowserRider, bookingCount: number) => {
   await button(page, 'Minimise').waitFor();
-  await expect.poll(() => bookingsOf(rider.uid)).toHaveLength(bookingCount);
+  await expect.poll(() => fetchBookings(rider.uid)).toHaveLength(bookingCount);
 };
 
 /** From Confirm to the ride's screen, once the partner holds the booking. */
 export const book = async (page: Page, rider: BrowserRider): Promise<void> => {
-  const before = (await bookingsOf(rider.uid)).length;
+  const before = (await fetchBookings(rider.uid)).length;
   await button(page, /^Book for/).click();
   await waitForBooking(page, rider, before + 1);
 };

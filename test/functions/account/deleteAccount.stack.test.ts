@@ -7,7 +7,7 @@ import { auth, db } from '../../support/admin';
 import { COMMUTE_DOCUMENT } from '../../support/commutes';
 import {
   answerConsent,
-  bookingsOf,
+  fetchBookings,
   callsOf,
   setScenario,
   type Behaviour,
@@ -157,7 +157,7 @@ it.each([0, 50, 150])(
       await rider.call('cancelRide', booking.value);
     } else {
       expect(booking.reason).toMatchObject(refusedFor('account_missing'));
-      expect(await bookingsOf(rider.uid)).toEqual([]);
+      expect(await fetchBookings(rider.uid)).toEqual([]);
       await expectGone(rider);
     }
   },

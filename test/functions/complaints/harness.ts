@@ -9,7 +9,7 @@ import { complaintHost } from '../../../functions/src/complaints/complaintHost';
 import { getComplaintCollection } from '../../../functions/src/complaints/complaintStore';
 import { createFunctions } from '../../../functions/src/createFunctions';
 import type { ComplaintAdapter } from '../../../functions/src/partners/complaintAdapter';
-import { db, ridesOf, userDoc } from '../../../functions/src/platform/firestore';
+import { db, getRideCollection, userDoc } from '../../../functions/src/platform/firestore';
 import { testStack } from '../../support/address';
 import { backendWith, callDirectly } from '../support/callDirectly';
 import { aPartner, aRide } from '../support/samples';
@@ -39,7 +39,7 @@ export const createHarness = async (rideFields: Partial<Ride> = {}) => {
   const endedAt = toIso(Date.now());
   const ride = aRide({ userId: riderId, status: 'completed', endedAt, ...rideFields });
   await userDoc(riderId).set({ authId: riderId, name: 'Asha Rao', createdAt: endedAt });
-  await ridesOf(riderId).doc(ride.id).set(withoutUndefined(ride));
+  await getRideCollection(riderId).doc(ride.id).set(withoutUndefined(ride));
 
   vi.useFakeTimers({ toFake: ['Date'] });
   onTestFinished(async () => {

@@ -1,10 +1,10 @@
 import { describe, expect, it } from 'vitest';
 import { parseAnswer } from '../../../functions/src/partners/ondc/mapping/callback';
 import { getTripOffers } from '../../../functions/src/partners/ondc/mapping/tripOffers';
-import { usableOffers } from '../../../functions/src/quotes/usableOffers';
+import { filterUsableOffers } from '../../../functions/src/quotes/usableOffers';
 import { catalogCallback, providerOf, type Listing } from '../../ondc/fixtures';
 
-const offersIn = (...listings: Listing[]) =>
+const parseListings = (...listings: Listing[]) =>
   parseAnswer(catalogCallback(providerOf(listings))).offers ?? [];
 
 describe('a catalog', () => {
@@ -14,13 +14,13 @@ describe('a catalog', () => {
     ['cheaper cabs of one other class', { name: 'Budget', price: { value: '90' } }],
     ['cheaper autos', { price: { value: '50' }, vehicle: { category: 'AUTO_RICKSHAW' } }],
   ])('keeps a cab that is listed after 60 %s', (_name, listing) => {
-    const offers = offersIn(...Array(60).fill(listing), { price: { value: '120' } });
+    const offers = parseListings(...Array(60).fill(listing), { price: { value: '120' } });
     expect(offers).toContainEqual(expect.objectContaining({ rideType: 'cab', fareMin: 120 }));
   });
 
   it('keeps at most 50 classes of one ride type', () => {
     const listings = Array.from({ length: 60 }, (_, index) => ({ name: `Class ${index}` }));
-    expect(offersIn(...listings)).toHaveLength(50);
+    expect(parseListings(...listings)).toHaveLength(50);
   });
 
   it.each([
@@ -28,12 +28,12 @@ describe('a catalog', () => {
     [{ value: '88.5' }, 89, 89],
     [{ value: 90, maximum_value: '110', minimum_value: '' }, 90, 110],
   ])('prices %j from %i to %i', (price, fareMin, fareMax) => {
-    expect(offersIn({ price })).toMatchObject([{ fareMin, fareMax }]);
+    expect(parseListings({ price })).toMatchObject([{ fareMin, fareMax }]);
   });
 
   it('leaves out bikes, unknown vehicles, taxi ranks and items with no fulfillment', () => {
     expect(
-      offersIn(
+      parseListings(
         { vehicle: { category: 'TWO_WHEELER' } },
         { vehicle: { category: 'BOAT' } },
         { type: 'SELF_PICKUP' },
@@ -55,12 +55,12 @@ describe('a catalog', () => {
   });
 
   it('ends up with the cheapest of a repeated class, beside a bad price', () => {
-    const offers = offersIn(
+    const offers = parseListings(
       { price: { value: '260' } },
       { price: 'call us' },
       { price: { value: '210' } },
     );
-    expect(usableOffers(offers)).toMatchObject([{ vehicleClass: 'City Cab', fareMin: 210 }]);
+    expect(filterUsableOffers(offers)).toMatchObject([{ vehicleClass: 'City Cab', fareMin: 210 }]);
   });
 });
 
@@ -74,7 +74,7 @@ describe('a vehicle', () => {
     ['CABS', undefined, 'cab', 'mini'],
     ['AUTO-RICKSHAW', 'Three wheeler', 'auto', 'auto'],
   ])('%s %s is a %s of kind %s, and keeps its variant', (category, variant, rideType, kind) => {
-    const [offer] = offersIn({ vehicle: { category, variant } });
+    const [offer] = parseListings({ vehicle: { category, variant } });
     expect([offer?.rideType, offer?.vehicleKind, offer?.vehicle.variant]).toEqual([
       rideType,
       kind,
@@ -87,7 +87,7 @@ describe('a vehicle', () => {
     ['Budget sedan', 'sedan'],
     ['Suvidha Cab', 'mini'],
   ])('with no variant and the name "%s" is of kind %s', (name, vehicleKind) => {
-    expect(offersIn({ name, vehicle: { category: 'CAB' } })).toMatchObject([{ vehicleKind }]);
+    expect(parseListings({ name, vehicle: { category: 'CAB' } })).toMatchObject([{ vehicleKind }]);
   });
 
   it.each([
@@ -99,7 +99,7 @@ describe('a vehicle', () => {
     ['saver', { category: 'CAB' }, 'Saver'],
     ['Non-AC Mini', { category: 'CAB' }, 'Non-AC Mini'],
   ])('named %s, of %j, is labelled "%s"', (name, vehicle, vehicleClass) => {
-    expect(offersIn({ name, vehicle })).toMatchObject([{ vehicleClass }]);
+    expect(parseListings({ name, vehicle })).toMatchObject([{ vehicleClass }]);
   });
 });
 

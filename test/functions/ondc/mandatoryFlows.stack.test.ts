@@ -1,13 +1,13 @@
 import { describe, expect, it } from 'vitest';
 import { GHARIAL } from '../../../dev/ondc/sellers';
-import { advanceRide, bookingsOf, cancelAsPartner } from '../../support/partners';
+import { advanceRide, fetchBookings, cancelAsPartner } from '../../support/partners';
 import { ondcRider } from './ondcRider';
 
 describe.concurrent("ONDC's mandatory flows, with the strict seller", { timeout: 150_000 }, () => {
   it('completes a ride whose driver comes with on_confirm', async () => {
     const rider = await ondcRider({ ondc: { confirm: 'with_driver' } });
     await rider.bookAndWait(GHARIAL);
-    const [{ otp, driver }] = await bookingsOf(rider.uid);
+    const [{ otp, driver }] = await fetchBookings(rider.uid);
     expect(await rider.ride()).toMatchObject({
       status: 'assigned',
       otp,
@@ -57,7 +57,7 @@ describe.concurrent("ONDC's mandatory flows, with the strict seller", { timeout:
     await rider.call('cancelRide', { rideId, acceptedFee: 10 });
 
     await rider.rideComesTo({ status: 'cancelled', cancelledBy: 'rider', cancelFee: 10 });
-    expect(await bookingsOf(rider.uid)).toMatchObject([{ status: 'cancelled' }]);
+    expect(await fetchBookings(rider.uid)).toMatchObject([{ status: 'cancelled' }]);
   });
 
   it("ends the ride as the partner's cancellation when the driver cancels", async () => {

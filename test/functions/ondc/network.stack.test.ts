@@ -7,7 +7,7 @@ import { TRIP } from '../../ondc/fixtures';
 import { db } from '../../support/admin';
 import {
   advanceRide,
-  bookingsOf,
+  fetchBookings,
   callsOf,
   cancelAsPartner,
   dropDriver,
@@ -104,7 +104,7 @@ describe.concurrent('riding with a seller', { timeout: 150_000 }, () => {
     await rider.rideComesTo({ status: 'completed', fareFinal });
 
     await rider.call('rateRide', { rideId: (await rider.ride()).id, rating: 4 });
-    expect(await bookingsOf(rider.uid)).toMatchObject([
+    expect(await fetchBookings(rider.uid)).toMatchObject([
       { rating: 4, requests: 1, rider: { name: rider.name, phone: '9876543210' } },
     ]);
     expect((await rider.records('ondcRides'))[0]?.applied.length).toBeGreaterThan(0);
@@ -124,14 +124,14 @@ describe.concurrent('riding with a seller', { timeout: 150_000 }, () => {
     await rider.rideComesTo({ otp: (await advanceRide(rider.uid)).otp });
 
     expect(await rider.call('cancelRide', { rideId })).toEqual({ outcome: 'fee_due', fee: 35 });
-    expect(await bookingsOf(rider.uid)).toMatchObject([{ status: 'assigned' }]);
+    expect(await fetchBookings(rider.uid)).toMatchObject([{ status: 'assigned' }]);
     await rider.call('cancelRide', { rideId, acceptedFee: 35 });
     expect(await rider.ride()).toMatchObject({
       status: 'cancelled',
       cancelledBy: 'rider',
       cancelFee: 35,
     });
-    expect(await bookingsOf(rider.uid)).toMatchObject([
+    expect(await fetchBookings(rider.uid)).toMatchObject([
       { status: 'cancelled', cancelReason: '005' },
     ]);
   });
@@ -153,7 +153,7 @@ describe.concurrent('riding with a seller', { timeout: 150_000 }, () => {
     await rideDoc.update({ driverDeadline: toIso(Date.now()) });
     await rider.rideComesTo({ status: 'no_driver' });
     await eventually(async () =>
-      expect(await bookingsOf(rider.uid)).toMatchObject([
+      expect(await fetchBookings(rider.uid)).toMatchObject([
         { status: 'cancelled', cancelReason: '000' },
       ]),
     );
@@ -165,7 +165,7 @@ describe.concurrent('riding with a seller', { timeout: 150_000 }, () => {
       const rider = await ondcRider({ booking: 'lost_reply' });
       await rider.bookAndWait(seller);
       expect(await rider.ride()).toMatchObject({ status: 'searching' });
-      expect(await bookingsOf(rider.uid)).toMatchObject([{ requests: 1, status: 'searching' }]);
+      expect(await fetchBookings(rider.uid)).toMatchObject([{ requests: 1, status: 'searching' }]);
     },
   );
 
@@ -181,6 +181,6 @@ describe.concurrent('riding with a seller', { timeout: 150_000 }, () => {
       endReason: 'price_changed',
       offeredFare: { fareMin: 240, fareMax: 240 },
     });
-    expect(await bookingsOf(rider.uid)).toEqual([]);
+    expect(await fetchBookings(rider.uid)).toEqual([]);
   });
 });

@@ -6,7 +6,7 @@ import { GILHARI, plainSeller } from '../../../dev/ondc/sellers';
 import { adminEnvironment } from '../../../dev/stack/environment';
 import { testStack } from '../../support/address';
 import { db } from '../../support/admin';
-import { advanceRide, bookingsOf } from '../../support/partners';
+import { advanceRide, fetchBookings } from '../../support/partners';
 import { aPartner } from '../support/samples';
 import { ondcRider } from './ondcRider';
 
@@ -62,7 +62,7 @@ it('follows and cancels a ride whose partner ops has given another external id',
   await rider.call('cancelRide', { rideId: (await rider.ride()).id });
 
   await rider.rideComesTo({ status: 'cancelled', cancelledBy: 'rider' });
-  expect(await bookingsOf(rider.uid)).toMatchObject([
+  expect(await fetchBookings(rider.uid)).toMatchObject([
     { partnerId: GILHARI.partnerId, status: 'cancelled' },
   ]);
 }, 300_000);

@@ -2,7 +2,7 @@ import { DAY_MS, HOUR_MS, toIso } from '@kitna/core';
 import { describe, expect, it } from 'vitest';
 import { GHARIAL, GILHARI, NILGAI } from '../../../dev/ondc/sellers';
 import { RENTAL, TRIP } from '../../ondc/fixtures';
-import { advanceRide, bookingsOf, cancelAsPartner } from '../../support/partners';
+import { advanceRide, fetchBookings, cancelAsPartner } from '../../support/partners';
 import { ondcRider } from './ondcRider';
 
 /** Refuses every `status`, so that only the seller's own callbacks can update the ride. */
@@ -28,7 +28,7 @@ describe.concurrent('scheduled trips and rentals over ONDC', { timeout: 150_000 
     const rider = await ondcRider(PUSH_ONLY);
     const scheduledAt = getTimeInDays(30);
     await rider.bookAndWait(GHARIAL, { ...TRIP, scheduledAt });
-    expect(await bookingsOf(rider.uid)).toMatchObject([{ trip: { scheduledAt } }]);
+    expect(await fetchBookings(rider.uid)).toMatchObject([{ trip: { scheduledAt } }]);
 
     await advanceThrough(rider, ['assigned', 'arriving', 'on_trip', 'completed']);
 
@@ -62,7 +62,7 @@ describe.concurrent('scheduled trips and rentals over ONDC', { timeout: 150_000 
     const order = await rider.order(NILGAI, trip);
     await rider.call('bookRide', order);
     await rider.rideComesTo({ partnerRideId: expect.any(String) });
-    expect(await bookingsOf(rider.uid)).toMatchObject([{ trip }]);
+    expect(await fetchBookings(rider.uid)).toMatchObject([{ trip }]);
 
     await advanceThrough(rider, ['assigned', 'arriving', 'on_trip']);
     expect((await rider.ride()).endOtp).toMatch(/^\d{4}$/);

@@ -6,7 +6,7 @@ import type { AddressInfo } from 'node:net';
 import { beforeAll, beforeEach, describe, expect, it } from 'vitest';
 import { TokenRefusal } from '../../../functions/src/partners/adapter';
 import { readToken } from '../../../functions/src/partners/linkStore';
-import { db, partnerLinksOf, userDoc } from '../../../functions/src/platform/firestore';
+import { db, getLinkCollection, userDoc } from '../../../functions/src/platform/firestore';
 import { unanswered } from '../rides/scriptedPartner';
 import { refusedFor } from '../support/callDirectly';
 import { aPartner } from '../support/samples';
@@ -36,7 +36,7 @@ const newState = async () =>
 const callBack = async (query: string) => (await fetch(`${callbackUrl}?${query}`)).status;
 const link = async (code = 'one') => callBack(`state=${await newState()}&code=${code}`);
 const linkStatus = async () =>
-  (await partnerLinksOf(world.riderId).doc('koel').get()).data()?.status;
+  (await getLinkCollection(world.riderId).doc('koel').get()).data()?.status;
 
 describe('a link state', () => {
   it('links its own rider and partner, whatever else the callback names', async () => {
@@ -44,7 +44,7 @@ describe('a link state', () => {
     await callBack(`state=${await newState()}&code=one&userId=${other.riderId}&partnerId=neem`);
     await world.bookUntil({ status: 'searching' }, WITH_KOEL);
     expect(await world.adapter.book.mock.calls[0]?.[0].token()).toBe('token-for-one');
-    expect((await partnerLinksOf(other.riderId).get()).empty).toBe(true);
+    expect((await getLinkCollection(other.riderId).get()).empty).toBe(true);
   });
 
   it('works for one of three callbacks at once', async () => {

@@ -1,6 +1,9 @@
 import path from 'node:path';
 import { describe, expect, it } from 'vitest';
-import { buildPlaceData, extraPlaceFiles } from '../../../functions/tools/places/buildPlaceData';
+import {
+  buildPlaceData,
+  listExtraPlaceFiles,
+} from '../../../functions/tools/places/buildPlaceData';
 import { compilePlaces } from '../../../functions/tools/places/compilePlaces';
 import { loadGazetteer } from '../../../functions/src/places/gazetteer';
 import { readPlaceFile } from '../../../functions/tools/places/placeFile';
@@ -8,12 +11,12 @@ import { saved, scratch } from './scratch';
 
 describe('KITNA_EXTRA_PLACES', () => {
   it('names no file when unset or blank', () => {
-    expect([{}, { KITNA_EXTRA_PLACES: ' ' }].flatMap(extraPlaceFiles)).toEqual([]);
+    expect([{}, { KITNA_EXTRA_PLACES: ' ' }].flatMap(listExtraPlaceFiles)).toEqual([]);
   });
 
   it('names files relative to where npm was run', () => {
     const env = { KITNA_EXTRA_PLACES: `a.csv, /b c.csv${path.delimiter}d.csv,`, INIT_CWD: '/ops' };
-    expect(extraPlaceFiles(env)).toEqual(['/ops/a.csv', '/b c.csv', '/ops/d.csv']);
+    expect(listExtraPlaceFiles(env)).toEqual(['/ops/a.csv', '/b c.csv', '/ops/d.csv']);
   });
 
   it('adds places to the shipped ones', async () => {

@@ -2,10 +2,10 @@ import { offerSchema } from '@kitna/core';
 import fc from 'fast-check';
 import { expect, it } from 'vitest';
 import type { PartnerOffer } from '../../../functions/src/partners/adapter';
-import { usableOffers } from '../../../functions/src/quotes/usableOffers';
+import { filterUsableOffers } from '../../../functions/src/quotes/usableOffers';
 import { anOffer } from '../support/samples';
 
-const usable = (...sent: unknown[]): PartnerOffer[] => usableOffers(sent as PartnerOffer[]);
+const usable = (...sent: unknown[]): PartnerOffer[] => filterUsableOffers(sent as PartnerOffer[]);
 
 it('rounds fares to the rupee and the ETA to the minute', () => {
   expect(usable(anOffer({ fareMin: 149.5, fareMax: 170.49, etaMin: 3.6 }))).toEqual([anOffer()]);

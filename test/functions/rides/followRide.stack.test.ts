@@ -2,7 +2,7 @@ import { MORNING, startWorld, type World } from './world';
 import { DAY_MS, HOUR_MS, MINUTE_MS, activeRideOf, toIso } from '@kitna/core';
 import { beforeEach, describe, expect, it } from 'vitest';
 import { db, userDoc } from '../../../functions/src/platform/firestore';
-import { bookingsOf } from '../../../functions/src/rides/rideStore';
+import { getBookingCollection } from '../../../functions/src/rides/rideStore';
 import { refusedFor } from '../support/callDirectly';
 import { MEENA, RAVI, unanswered } from './scriptedPartner';
 
@@ -85,7 +85,7 @@ describe('following', () => {
     await world.sweep();
     expect(world.queued).toEqual([]);
     expect(world.adapter.follow).toHaveBeenCalledTimes(6);
-    const booking = (await bookingsOf(world.riderId).doc(rideId).get()).data();
+    const booking = (await getBookingCollection(world.riderId).doc(rideId).get()).data();
     expect(booking?.expireAt?.toMillis()).toBe(MORNING + HOUR_MS + 30 * DAY_MS);
   });
 

@@ -3,7 +3,7 @@ import { MINUTE_MS, toIso } from '@kitna/core';
 import { beforeEach, describe, expect, it, onTestFinished, vi } from 'vitest';
 import { PartnerRefusal } from '../../../functions/src/partners/adapter';
 import { dispatchRideEvent } from '../../../functions/src/rides/dispatchRideEvent';
-import { bookingsOf, readRide } from '../../../functions/src/rides/rideStore';
+import { getBookingCollection, readRide } from '../../../functions/src/rides/rideStore';
 import { anOffer } from '../support/samples';
 import { RAVI, unanswered } from './scriptedPartner';
 
@@ -28,7 +28,7 @@ describe('a booking call with no answer', () => {
   it('is not sent again when a pushed update confirms it after the retry has read it', async () => {
     const rideId = await world.book();
     const [{ task }] = world.queued;
-    await bookingsOf(world.riderId).doc(rideId).update({ attempts: 1 });
+    await getBookingCollection(world.riderId).doc(rideId).update({ attempts: 1 });
     const staleRecord = await readRide(task);
     await world.push(rideId, { status: 'assigned', ...RAVI });
 

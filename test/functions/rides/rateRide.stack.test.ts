@@ -1,6 +1,6 @@
 import { startWorld } from './world';
 import { expect, it } from 'vitest';
-import { bookingsOf } from '../../../functions/src/rides/rideStore';
+import { getBookingCollection } from '../../../functions/src/rides/rideStore';
 import { refusedFor } from '../support/callDirectly';
 import { unanswered } from './scriptedPartner';
 
@@ -25,7 +25,7 @@ it('keeps a rating that the partner misses, and one given after the booking expi
   await world.says(rideId, { status: 'completed', fareFinal: 205 });
   expect(await world.ride(rideId)).toMatchObject({ rating: 2, fareFinal: 205 });
 
-  await bookingsOf(world.riderId).doc(rideId).delete();
+  await getBookingCollection(world.riderId).doc(rideId).delete();
   await world.call('rateRide', { rideId, rating: 3 });
   expect((await world.ride(rideId))?.rating).toBe(3);
 });

@@ -10,18 +10,18 @@ beforeEach(async () => {
   world = await startWorld();
 });
 
-const outstationAt = (scheduledAt: string) => ({
+const buildOutstationTrip = (scheduledAt: string) => ({
   trip: { ...COMMUTE, drop: northOf(INDIRANAGAR, 150_000), rideType: 'outstation', scheduledAt },
 });
-const rentalFor = (hours: number) => ({
+const buildRentalTrip = (hours: number) => ({
   trip: { pickup: INDIRANAGAR, rideType: 'rental', rentalPackage: { hours, km: hours * 10 } },
 });
 
 describe('a scheduled ride', () => {
-  const halfPastMidnight = outstationAt('2027-03-11T00:30:00+05:30');
+  const halfPastMidnight = buildOutstationTrip('2027-03-11T00:30:00+05:30');
 
   it("keeps its IST date, outlasts 3 minutes, and leaves today's cab bookable", async () => {
-    const rideId = await world.book(outstationAt('2027-03-10T14:00:00-05:00'));
+    const rideId = await world.book(buildOutstationTrip('2027-03-10T14:00:00-05:00'));
     await world.pass(10 * MINUTE_MS);
     const ride = await world.ride(rideId);
     expect(ride).toMatchObject({ status: 'searching', driverDeadline: '2027-03-10T19:03:00.000Z' });
@@ -30,9 +30,11 @@ describe('a scheduled ride', () => {
   });
 
   it('refuses a 12-hour rental across it, and allows a shorter one', async () => {
-    await world.book(outstationAt(toIso(MORNING + 6 * HOUR_MS)));
-    await expect(world.request(rentalFor(12))).rejects.toMatchObject(refusedFor('ride_overlaps'));
-    expect((await world.request(rentalFor(6))).outcome).toBe('booked');
+    await world.book(buildOutstationTrip(toIso(MORNING + 6 * HOUR_MS)));
+    await expect(world.request(buildRentalTrip(12))).rejects.toMatchObject(
+      refusedFor('ride_overlaps'),
+    );
+    expect((await world.request(buildRentalTrip(6))).outcome).toBe('booked');
   });
 
   it('stays scheduled when its driver drops out the night before, until its own time', async () => {
@@ -71,7 +73,7 @@ describe('a scheduled ride', () => {
   });
 
   it('does not block a ride whose stated duration ends before it', async () => {
-    await world.bookUntil({ status: 'searching' }, outstationAt(toIso(MORNING + HOUR_MS)));
+    await world.bookUntil({ status: 'searching' }, buildOutstationTrip(toIso(MORNING + HOUR_MS)));
     await world.jump(15 * MINUTE_MS);
     await expect(world.request()).rejects.toMatchObject(refusedFor('ride_overlaps'));
 

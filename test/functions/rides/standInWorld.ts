@@ -18,7 +18,7 @@ import type { AddressInfo } from 'node:net';
 import { beforeAll, expect, onTestFinished, vi } from 'vitest';
 import { standInAdapter } from '../../../dev/functions/standInAdapter';
 import { standInOndcConfig } from '../../../dev/ondc/config';
-import { advanceBooking, bookingsOf, type Booking } from '../../../dev/partners/bookings';
+import { advanceBooking, listBookings, type Booking } from '../../../dev/partners/bookings';
 import { STAND_IN_ADAPTER } from '../../../dev/partners/roster';
 import { setScenario, type Behaviour } from '../../../dev/partners/scenarios';
 import { seedPartners } from '../../../dev/seed/seedCatalog';
@@ -26,8 +26,8 @@ import { createFunctions } from '../../../functions/src/createFunctions';
 import type { PartnerAdapter } from '../../../functions/src/partners/adapter';
 import { ondcAdapter } from '../../../functions/src/partners/ondc/ondcAdapter';
 import * as cityFile from '../../../functions/src/places/cityFile';
-import { db, ridesOf, userDoc } from '../../../functions/src/platform/firestore';
-import { tripView } from '../../../functions/src/sharing/tripView';
+import { db, getRideCollection, userDoc } from '../../../functions/src/platform/firestore';
+import { renderTripView } from '../../../functions/src/sharing/tripView';
 import { callDirectly } from '../support/callDirectly';
 import { COMMUTE, aCity } from '../support/samples';
 import { createManualTime } from './manualTime';
@@ -110,8 +110,8 @@ export const startStandInWorld = async (partnerId: string, behaviour: Behaviour 
   let rideId = '';
   const call = <Name extends CallableName>(name: Name, data: object = {}) =>
     callDirectly<Replies[Name]>(functions[name], { rideId, ...data }, { riderId });
-  const readRide = async () => (await ridesOf(riderId).doc(rideId).get()).data() as Ride;
-  const getPartnerBooking = () => bookingsOf(riderId).find(booking => booking.rideId === rideId);
+  const readRide = async () => (await getRideCollection(riderId).doc(rideId).get()).data() as Ride;
+  const getPartnerBooking = () => listBookings(riderId).find(booking => booking.rideId === rideId);
   /** An ONDC seller's push arrives in its own time. */
   const waitForRide = (expected: object) =>
     vi.waitFor(async () => expect(await readRide()).toMatchObject(expected), { timeout: 30_000 });
@@ -147,7 +147,7 @@ export const startStandInWorld = async (partnerId: string, behaviour: Behaviour 
     }
   };
   const renderSharedPage = async () =>
-    String(tripView({ ride: await readRide(), riderName: 'Asha Rao' }, Date.now()).body);
+    String(renderTripView({ ride: await readRide(), riderName: 'Asha Rao' }, Date.now()).body);
   const sweep = () => callDirectly(functions.sweepRides, {});
 
   return {

@@ -6,7 +6,7 @@ import { db } from '../../support/admin';
 import {
   advanceRide,
   answerConsent,
-  bookingsOf,
+  fetchBookings,
   setScenario,
   type Behaviour,
 } from '../../support/partners';
@@ -64,7 +64,9 @@ describe.concurrent('through the functions and the stand-in partners', { timeout
     const { fareFinal } = await advanceRide(rider.uid);
     await rider.rideComesTo(rideId, { status: 'completed', fareFinal, trip });
     await rider.call('rateRide', { rideId, rating: 5 });
-    expect(await bookingsOf(rider.uid)).toMatchObject([{ rating: 5, requests: 1, note: 'Gate 3' }]);
+    expect(await fetchBookings(rider.uid)).toMatchObject([
+      { rating: 5, requests: 1, note: 'Gate 3' },
+    ]);
   });
 
   it('follows a booking whose reply was lost, and cancels it for its fee', async () => {
@@ -74,7 +76,7 @@ describe.concurrent('through the functions and the stand-in partners', { timeout
     expect(await rider.call('cancelRide', { rideId })).toEqual({ outcome: 'fee_due', fee: 40 });
     await rider.call('cancelRide', { rideId, acceptedFee: 40 });
     await rider.rideComesTo(rideId, { status: 'cancelled', cancelledBy: 'rider', cancelFee: 40 });
-    expect(await bookingsOf(rider.uid)).toMatchObject([{ requests: 1, status: 'cancelled' }]);
+    expect(await fetchBookings(rider.uid)).toMatchObject([{ requests: 1, status: 'cancelled' }]);
   });
 
   it('links a partner on consent only, and takes each state once', async () => {

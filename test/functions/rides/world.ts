@@ -3,7 +3,12 @@ import { toIso, type CallableName, type Replies, type RideUpdate } from '@kitna/
 import { randomUUID } from 'node:crypto';
 import { beforeAll } from 'vitest';
 import { createFunctions } from '../../../functions/src/createFunctions';
-import { db, ridePositionsOf, ridesOf, userDoc } from '../../../functions/src/platform/firestore';
+import {
+  db,
+  getPositionCollection,
+  getRideCollection,
+  userDoc,
+} from '../../../functions/src/platform/firestore';
 import { findUnsettledReason } from '../../../functions/src/rides/unsettledRide';
 import { callDirectly } from '../support/callDirectly';
 import { COMMUTE, aCity, aPartner, anOffer } from '../support/samples';
@@ -63,9 +68,11 @@ export const startWorld = async () => {
       await time.pass();
       return rideId;
     };
-    const ride = async (rideId: string) => (await ridesOf(riderId).doc(rideId).get()).data();
-    const rides = async () => (await ridesOf(riderId).get()).docs.map(doc => doc.data());
-    const position = async (id: string) => (await ridePositionsOf(riderId).doc(id).get()).data();
+    const ride = async (rideId: string) =>
+      (await getRideCollection(riderId).doc(rideId).get()).data();
+    const rides = async () => (await getRideCollection(riderId).get()).docs.map(doc => doc.data());
+    const position = async (id: string) =>
+      (await getPositionCollection(riderId).doc(id).get()).data();
     const unsettled = () => db().runTransaction(reader => findUnsettledReason(riderId, reader));
     return { riderId, call, request, book, bookUntil, push, ride, rides, position, unsettled };
   };

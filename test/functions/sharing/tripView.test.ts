@@ -1,15 +1,21 @@
 import { encode } from '@googlemaps/polyline-codec';
 import type { Ride, RidePosition } from '@kitna/core';
 import { expect, it } from 'vitest';
-import { tripView } from '../../../functions/src/sharing/tripView';
+import { renderTripView } from '../../../functions/src/sharing/tripView';
 import { COMMUTE, INDIRANAGAR, aRide } from '../support/samples';
 
 const AT = '2027-01-07T04:00:00.000Z';
 const NOW = Date.parse(AT);
 const POSITION: RidePosition = { rideId: 'ride1', lat: 12.95, lng: 77.63, heading: 200, at: AT };
 
-const pageOf = (fields: Partial<Ride>, position?: RidePosition, riderName = 'Asha Rao'): string =>
-  String(tripView({ ride: aRide({ updatedAt: AT, ...fields }), position, riderName }, NOW).body);
+const renderPage = (
+  fields: Partial<Ride>,
+  position?: RidePosition,
+  riderName = 'Asha Rao',
+): string =>
+  String(
+    renderTripView({ ride: aRide({ updatedAt: AT, ...fields }), position, riderName }, NOW).body,
+  );
 
 const getMapLabels = (page: string): string[] =>
   [...page.matchAll(/<tspan>(.+?)<\/tspan>([^<]+)/g)].map(
@@ -17,7 +23,7 @@ const getMapLabels = (page: string): string[] =>
   );
 
 it('shows the status, driver, vehicle, plate, stops and last position', () => {
-  const page = pageOf({}, POSITION);
+  const page = renderPage({}, POSITION);
   const texts = [
     'On the trip',
     'Ravi K.',
@@ -32,14 +38,14 @@ it('shows the status, driver, vehicle, plate, stops and last position', () => {
 });
 
 it('names the rider by first name only', () => {
-  const page = pageOf({}, POSITION, 'K. S. Tara Menon');
+  const page = renderPage({}, POSITION, 'K. S. Tara Menon');
 
   expect(page).toContain('Tara’s ride');
   expect(page).not.toContain('Menon');
 });
 
 it('labels both ends of the route', () => {
-  expect(getMapLabels(pageOf({}))).toEqual([
+  expect(getMapLabels(renderPage({}))).toEqual([
     'Pickup · 100 Feet Road',
     'Drop · Koramangala 6th Block',
   ]);
@@ -48,13 +54,13 @@ it('labels both ends of the route', () => {
 it('truncates a label that would overflow the map', () => {
   const pickup = { ...INDIRANAGAR, address: 'Krantivira Sangolli Rayanna Railway Station' };
 
-  expect(getMapLabels(pageOf({ trip: { pickup, rideType: 'rental' } }))).toEqual([
+  expect(getMapLabels(renderPage({ trip: { pickup, rideType: 'rental' } }))).toEqual([
     'Pickup · Krantivira Sangolli R…',
   ]);
 });
 
 it('holds no OTP, phone, fare, id or private label', () => {
-  const page = pageOf(
+  const page = renderPage(
     {
       otp: '0482',
       fareMin: 7771,
@@ -71,7 +77,7 @@ it('holds no OTP, phone, fare, id or private label', () => {
 it('shows every rider’s and partner’s text as text', () => {
   const text = '"><script>alert(1)</script>';
   const stop = { ...INDIRANAGAR, address: text };
-  const page = pageOf(
+  const page = renderPage(
     {
       partnerName: text,
       silentSince: AT,
@@ -91,12 +97,12 @@ it('draws the partner’s route, else a dashed line', () => {
     [12.96, 77.62],
     [12.9352, 77.6245],
   ]);
-  expect(pageOf({ route })).toMatch(/class="route"\s+points="\S+ \S+ \S+"/);
-  expect(pageOf({})).toMatch(/class="route dashed"\s+points="\S+ \S+"/);
+  expect(renderPage({ route })).toMatch(/class="route"\s+points="\S+ \S+ \S+"/);
+  expect(renderPage({})).toMatch(/class="route dashed"\s+points="\S+ \S+"/);
 });
 
 it('centres a rental with no drop and no position', () => {
-  const page = pageOf({ trip: { pickup: INDIRANAGAR, rideType: 'rental' } });
+  const page = renderPage({ trip: { pickup: INDIRANAGAR, rideType: 'rental' } });
   expect(page).toContain('translate(195.0,145.0)');
   expect(page).not.toMatch(/NaN|undefined|polyline|Drop|in maps/);
 });
@@ -141,19 +147,19 @@ it.each<[string, string, Partial<Ride>]>([
     { status: 'searching', trip: { ...COMMUTE, scheduledAt: '2027-01-07T19:00:00.000Z' } },
   ],
 ])('tells a watcher "%s", "%s"', (headline, detail, fields) => {
-  expect(pageOf(fields)).toContain(`<h1>${headline}</h1>`);
-  expect(pageOf(fields)).toContain(`<small>${detail}</small>`);
+  expect(renderPage(fields)).toContain(`<h1>${headline}</h1>`);
+  expect(renderPage(fields)).toContain(`<small>${detail}</small>`);
 });
 
 it.each([
   ['page', 'Neem Cabs shows the vehicle’s position only on its own page.'],
   ['none', 'Neem Cabs does not share the vehicle’s position.'],
 ] as const)('says why there is no vehicle when tracking is %s', (tracking, expected) => {
-  expect(pageOf({ tracking })).toContain(expected);
+  expect(renderPage({ tracking })).toContain(expected);
 });
 
 it('does not link to the partner’s page, which may show the OTP or the fare', () => {
-  expect(pageOf({ tracking: 'page', trackingUrl: 'https://neem.example/track' })).not.toContain(
+  expect(renderPage({ tracking: 'page', trackingUrl: 'https://neem.example/track' })).not.toContain(
     'neem.example',
   );
 });
@@ -161,7 +167,7 @@ it('does not link to the partner’s page, which may show the OTP or the fare', 
 it('says since when a ride that is no longer polled has had no news', () => {
   const tenMinutesAgo = '2027-01-07T03:50:00.000Z';
 
-  expect(pageOf({ createdAt: tenMinutesAgo, updatedAt: tenMinutesAgo })).toContain(
+  expect(renderPage({ createdAt: tenMinutesAgo, updatedAt: tenMinutesAgo })).toContain(
     'No news from Neem Cabs since 09:20 IST.',
   );
 });

@@ -1,6 +1,6 @@
 import { randomUUID } from 'node:crypto';
 import type { RequestOf, Trip } from '@kitna/core';
-import { offersFor } from '../../../dev/partners/tariffs';
+import { buildOffers } from '../../../dev/partners/tariffs';
 import { anOffer, COMMUTE } from './samples';
 
 /** A `bookRide` request for the partner's first offer, at the fare that its stand-in will quote. */
@@ -9,7 +9,7 @@ export const createBookingRequest = (
   trip: Trip = COMMUTE,
 ): RequestOf<'bookRide'> => ({
   trip,
-  quote: { ...anOffer(offersFor(partnerId, trip)[0]), partnerId },
+  quote: { ...anOffer(buildOffers(partnerId, trip)[0]), partnerId },
   paymentMethod: 'Cash',
   phone: '98765 43210',
   bookingKey: randomUUID(),

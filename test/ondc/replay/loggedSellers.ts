@@ -1,7 +1,7 @@
 import { partnerSchema, type Offer } from '@kitna/core';
 import { parseAnswer } from '../../../functions/src/partners/ondc/mapping/callback';
 import { getTripOffers } from '../../../functions/src/partners/ondc/mapping/tripOffers';
-import { usableOffers } from '../../../functions/src/quotes/usableOffers';
+import { filterUsableOffers } from '../../../functions/src/quotes/usableOffers';
 import { selectValues } from '../jsonPath';
 import { isSupportedVersion, readRideCallbacks } from '../logs';
 
@@ -45,7 +45,7 @@ export const readLoggedSellers = (directory: string): LoggedSeller[] => {
       subscriberId: `${loggedId}/${partnerId}`,
       version,
       loggedMessage: selectValues(payload, '$.message')[0],
-      offers: usableOffers(getTripOffers(parseAnswer(payload).offers ?? [], {})),
+      offers: filterUsableOffers(getTripOffers(parseAnswer(payload).offers ?? [], {})),
     };
   });
 };

@@ -1,4 +1,4 @@
-import { tidyLine } from '@kitna/core';
+import { normalizeLine } from '@kitna/core';
 import { isGenericName } from '../genericNames';
 import { PIN_CODE_PATTERN, type PlaceRow } from '../placeFile';
 import type { OsmTags } from './pbfReader';
@@ -34,7 +34,7 @@ function getNames(tags: OsmTags): string[] {
   const keys = NAME_KEYS.filter(key => tags[key] && !(key === 'addr:housename' && tags.name));
   return keys
     .flatMap(key => tags[key]?.normalize('NFKC').split(/[;|]/) ?? [])
-    .map(name => tidyLine(name.replace(/[\ufffd\u200b]/g, '')).replace(FORMULA_PREFIX, ''))
+    .map(name => normalizeLine(name.replace(/[\ufffd\u200b]/g, '')).replace(FORMULA_PREFIX, ''))
     .filter(Boolean);
 }
 

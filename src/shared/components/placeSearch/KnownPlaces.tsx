@@ -1,4 +1,4 @@
-import { stopAtSavedPlace, stopTitle, tidyLine, type Stop } from '@kitna/core';
+import { stopAtSavedPlace, stopTitle, normalizeLine, type Stop } from '@kitna/core';
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import {
@@ -13,7 +13,7 @@ import { SAVED_ICONS } from '../places/placeIcons';
 import { PlaceRow, type PlaceListProps } from './PlaceRow';
 
 const hasWordWithPrefix = (stop: Stop, typed: string): boolean =>
-  ` ${stopTitle(stop)}`.toLowerCase().includes(` ${tidyLine(typed)}`.toLowerCase());
+  ` ${stopTitle(stop)}`.toLowerCase().includes(` ${normalizeLine(typed)}`.toLowerCase());
 
 /** Saved places whose label is being typed. Before typing, their chips stand for them. */
 export const MatchingSavedPlaces = (list: PlaceListProps): ReactElement | null => {

@@ -1,4 +1,4 @@
-import { pointSchema, tidyLine, type Fare } from '@kitna/core';
+import { pointSchema, normalizeLine, type Fare } from '@kitna/core';
 import * as z from 'zod';
 import { normalizeErrorCode } from '../protocol';
 
@@ -27,7 +27,7 @@ const scalar = z.union([z.string(), z.number().transform(String)]);
 /** Kept exactly as sent, since it is echoed back. */
 export const id = scalar.pipe(z.string().min(1).max(300));
 
-export const text = id.transform(tidyLine).pipe(z.string().min(1));
+export const text = id.transform(normalizeLine).pipe(z.string().min(1));
 
 /** An enum value however it is spelt: `auto-rickshaw` is `AUTO_RICKSHAW`. */
 export const code = text.transform(value => value.toUpperCase().replace(/[ -]/g, '_'));
