@@ -1,7 +1,7 @@
 import * as z from 'zod';
 import type { EndReason, Ride } from './ride';
 import { normalizeLine } from './text';
-import { DAY_MS, type IsoTime } from './time';
+import { DAY_MS, MINUTE_MS, type IsoTime } from './time';
 
 export const COMPLAINT_CATEGORIES = [
   'overcharged',
@@ -25,6 +25,7 @@ export const COMPLAINT_TITLES: Record<ComplaintCategory, string> = {
 
 export const MAX_COMPLAINT_LENGTH = 1000;
 const COMPLAINT_WINDOW_MS = 30 * DAY_MS;
+const DELIVERY_TIMEOUT_MS = 2 * MINUTE_MS;
 
 /** Tidies each line of `text`, and keeps at most one empty line between paragraphs. */
 export const normalizeParagraphs = (text: string): string =>
@@ -96,8 +97,18 @@ export const isComplaintOpen = ({ status }: Complaint): boolean =>
 export const hasTimelineEntry = ({ timeline }: Complaint, type: ComplaintEntry['type']): boolean =>
   timeline.some(entry => entry.type === type);
 
+/** The partner has still not confirmed the complaint or its escalation. The retries continue. */
+export const isDeliveryOverdue = ({ status, updatedAt }: Complaint, now: number): boolean =>
+  status === 'sending' && now - Date.parse(updatedAt) > DELIVERY_TIMEOUT_MS;
+
 export const isAnswerOverdue = ({ answerDueAt }: Complaint, now: number): boolean =>
   answerDueAt !== undefined && now >= Date.parse(answerDueAt);
+
+/** The complaint is not progressing through Kitna, so the rider should contact the partner. */
+export const needsSupportContact = (complaint: Complaint, now: number): boolean =>
+  isDeliveryOverdue(complaint, now) ||
+  isAnswerOverdue(complaint, now) ||
+  complaint.timeline.at(-1)?.type === 'question';
 
 export const isDecisionAllowed = (
   complaint: Complaint,

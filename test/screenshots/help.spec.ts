@@ -48,7 +48,7 @@ const ANSWER: ComplaintEntry = {
 };
 
 const STATES: Record<string, [expectedText: string, Partial<Complaint>]> = {
-  sending: ['We can’t reach', { updatedAt: getPastTime(1) }],
+  sending: ['has not confirmed getting it', { updatedAt: getPastTime(1) }],
   sent: ['Waiting for', { status: 'sent', timeline: [SENT], answerDueAt: getPastTime(-20) }],
   overdue: ['is overdue', { status: 'sent', timeline: [SENT], answerDueAt: getPastTime(2) }],
   resolved: [

@@ -1,9 +1,9 @@
 import {
-  MINUTE_MS,
   formatDayAndClock,
   formatFare,
   formatRupees,
   isAnswerOverdue,
+  isDeliveryOverdue,
   type Complaint,
   type ComplaintCategory,
   type ComplaintEntry,
@@ -53,14 +53,13 @@ const formatEntry = ({ partnerName, timeline }: Complaint, entry: ComplaintEntry
 };
 
 const getPendingStep = (complaint: Complaint, now: number): TimelineStep | undefined => {
-  const { status, partnerName, answerDueAt, updatedAt } = complaint;
+  const { status, partnerName, answerDueAt } = complaint;
   if (status === 'sending') {
-    const isDelayed = now - Date.parse(updatedAt) > 2 * MINUTE_MS;
-    return isDelayed
+    return isDeliveryOverdue(complaint, now)
       ? {
           state: 'attention',
-          title: `We can’t reach ${partnerName} yet`,
-          detail: 'We will keep trying',
+          title: `${partnerName} has not confirmed getting it`,
+          detail: 'We will keep trying. Please contact their support too.',
         }
       : { state: 'waiting', title: `Sending to ${partnerName}…`, detail: 'You need not wait here' };
   }

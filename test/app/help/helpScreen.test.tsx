@@ -51,6 +51,22 @@ describe('support contacts', () => {
     expectShown(/Write to help@neem.example/);
   });
 
+  test.each<[string, Partial<Complaint>, RegExp]>([
+    ['come first if delivery is overdue', { updatedAt: SENT_AT }, /Call/],
+    ['come first if the answer is overdue', { ...SENT, answerDueAt: SENT_AT }, /Call/],
+    [
+      'come first if the partner has a question',
+      { ...SENT, timeline: [{ type: 'question', at: SENT_AT }] },
+      /Call/,
+    ],
+    ['follow the categories while an answer is not due yet', SENT, /I felt unsafe/],
+  ])('%s', async (_, fields, expectedName) => {
+    await storeComplaint(fields);
+    await renderHelp();
+    const [firstRow] = screen.getAllByRole('button', { name: /Call Neem Cabs|I felt unsafe/ });
+    expect(firstRow).toHaveAccessibleName(expectedName);
+  });
+
   test('a partner with none says so', async () => {
     await storeSupport(undefined);
     await renderHelp();
@@ -90,7 +106,7 @@ describe('the categories', () => {
 describe('a complaint', () => {
   test.each<[Partial<Complaint>, string[]]>([
     [{}, ['Sending', 'Sending to Neem Cabs…']],
-    [{ updatedAt: SENT_AT }, ['Sending', 'We can’t reach Neem Cabs yet']],
+    [{ updatedAt: SENT_AT }, ['Not confirmed', 'Neem Cabs has not confirmed getting it']],
     [SENT, ['Sent', 'Sent to Neem Cabs', 'Waiting for an answer']],
     [ANSWERED, ['Answered', 'Neem Cabs offers a ₹65 refund', 'Sorry.']],
     [{ ...ANSWERED, status: 'resolved' }, ['Resolved']],

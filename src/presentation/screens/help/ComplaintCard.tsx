@@ -1,4 +1,4 @@
-import { COMPLAINT_TITLES, isAnswerOverdue, type Complaint } from '@kitna/core';
+import { COMPLAINT_TITLES, isAnswerOverdue, isDeliveryOverdue, type Complaint } from '@kitna/core';
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { Badge, Text } from '../../../shared/components/ui';
@@ -6,13 +6,21 @@ import { radius, space, useTheme, type Accent } from '../../../shared/theme';
 import { ComplaintActions } from './ComplaintActions';
 import { ComplaintTimeline } from './ComplaintTimeline';
 
-const BADGES: Record<Complaint['status'] | 'overdue', { label: string; accent: Accent }> = {
+type BadgeKey = Complaint['status'] | 'unconfirmed' | 'overdue';
+
+const BADGES: Record<BadgeKey, { label: string; accent: Accent }> = {
   sending: { label: 'Sending', accent: 'warning' },
+  unconfirmed: { label: 'Not confirmed', accent: 'danger' },
   sent: { label: 'Sent', accent: 'warning' },
   overdue: { label: 'Overdue', accent: 'danger' },
   answered: { label: 'Answered', accent: 'warning' },
   resolved: { label: 'Resolved', accent: 'primary' },
   closed: { label: 'Closed', accent: 'primary' },
+};
+
+const getBadgeKey = (complaint: Complaint, now: number): BadgeKey => {
+  if (isDeliveryOverdue(complaint, now)) return 'unconfirmed';
+  return isAnswerOverdue(complaint, now) ? 'overdue' : complaint.status;
 };
 
 interface ComplaintCardProps {
@@ -29,7 +37,7 @@ export const ComplaintCard = ({ complaint, now }: ComplaintCardProps): ReactElem
           <Text variant="strong" role="heading" style={styles.title}>
             {COMPLAINT_TITLES[complaint.category]}
           </Text>
-          <Badge {...BADGES[isAnswerOverdue(complaint, now) ? 'overdue' : complaint.status]} />
+          <Badge {...BADGES[getBadgeKey(complaint, now)]} />
         </View>
         <Text variant="small" color="secondary" selectable>
           {complaint.description}

@@ -1,4 +1,4 @@
-import { SECOND_MS } from '@kitna/core';
+import { SECOND_MS, needsSupportContact } from '@kitna/core';
 import type { ReactElement } from 'react';
 import { useServerTime } from '../../../infrastructure/clock';
 import { useComplaintsStatus, useRideComplaints } from '../../../modules/complaints';
@@ -22,6 +22,7 @@ export const HelpScreen = ({ navigation, route }: RootScreenProps<'Help'>): Reac
   const now = useServerTime(15 * SECOND_MS);
   if (!ride) return <RideNotLoaded failure={failure} onBack={navigation.goBack} />;
 
+  const isSupportFirst = complaints.some(complaint => needsSupportContact(complaint, now));
   return (
     <Screen
       // A new complaint is added at the top, so it resets the scroll position.
@@ -36,8 +37,9 @@ export const HelpScreen = ({ navigation, route }: RootScreenProps<'Help'>): Reac
       {complaints.map(complaint => (
         <ComplaintCard key={complaint.id} complaint={complaint} now={now} />
       ))}
+      {isSupportFirst && <SupportContacts ride={ride} />}
       <CategoryList ride={ride} complaints={complaints} now={now} />
-      <SupportContacts ride={ride} />
+      {!isSupportFirst && <SupportContacts ride={ride} />}
     </Screen>
   );
 };
