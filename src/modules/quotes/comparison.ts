@@ -44,12 +44,15 @@ export const getRemainingLifetimeMs = ({ startTime }: Comparison): number =>
 export interface ComparisonProgress {
   /** Undefined until the first chunk. */
   askedCount?: number;
-  /** Partners that sent a fare. */
+  /** Partners that responded, with or without a fare. */
   answeredCount: number;
   /** Partners that sent a fare or are unavailable. */
   settledCount: number;
   isLoading: boolean;
 }
+
+const isUnanswered = (quote: Quote): boolean =>
+  quote.status === 'unavailable' && (quote.reason === 'timeout' || quote.reason === 'error');
 
 /** Counts only the partners that were asked for `rideType`. */
 export const getProgress = (
@@ -59,10 +62,9 @@ export const getProgress = (
   const askedCount = askedPartners?.filter(({ rideTypes }) => rideTypes.includes(rideType)).length;
   const settledQuotes = quotes.filter(quote => quote.rideType === rideType);
   const settledCount = new Set(settledQuotes.map(quote => quote.partnerId)).size;
-  const unavailableCount = settledQuotes.filter(quote => quote.status === 'unavailable').length;
   return {
     askedCount,
-    answeredCount: settledCount - unavailableCount,
+    answeredCount: settledCount - settledQuotes.filter(isUnanswered).length,
     settledCount,
     isLoading: !failure && settledCount !== askedCount,
   };
