@@ -1,6 +1,7 @@
 import { toIso } from '@kitna/core';
 import { act } from '@testing-library/react-native';
 import { updateFilters } from '../../../src/modules/quotes';
+import { dragMapTo } from '../plan/support';
 import { backend, refusal } from '../support';
 import {
   createQuote,
@@ -60,4 +61,20 @@ test.each([
   for (const name of [...buttonNames, /^Book for/, 'Compare again']) await pressAndNavigate(name);
 
   expect(getListedPartners()).toEqual(['Jamun', 'Koel', 'Champa', 'Neem']);
+});
+
+test('going back to the ending after moving a pin sends no comparison', async () => {
+  await launchOnRide(SEARCHING);
+  await storeRide(NO_DRIVER);
+  await waitForQuotes();
+  await pressAndNavigate(/Jamun/);
+  await pressAndNavigate(/Adjust drop pin$/);
+  await dragMapTo({ lat: 12.95, lng: 77.6 });
+  await pressAndNavigate('Confirm drop');
+  backend.callable('getQuotes').mockClear();
+
+  await pressAndNavigate('Back');
+
+  expectShown('No driver found');
+  expect(backend.callable('getQuotes')).not.toHaveBeenCalled();
 });
