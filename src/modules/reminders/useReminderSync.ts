@@ -8,7 +8,7 @@ import { useRiderId } from '../auth';
 import { useResolvedCommutes } from '../commutes';
 import { useLocationQuestionAnswered } from '../permissions';
 import { useKnownRides } from '../rides';
-import { createCommuteContent, createRideContent } from './notificationContent';
+import { createNotifications } from './notificationContent';
 import { enableReminders } from './reminders';
 import { useRemindersStore } from './useRemindersStore';
 
@@ -51,12 +51,8 @@ export const useReminderSync = (): void => {
 
   useEffect(() => {
     if (!riderId || !permission) return;
-    const notifications = planReminders(commutes, rides, getServerTime()).map(reminder => ({
-      ...('ride' in reminder
-        ? createRideContent(reminder.ride, riderId)
-        : createCommuteContent(reminder.departure, riderId)),
-      deviceTime: reminder.time - clockOffsetMs,
-    }));
+    const reminders = planReminders(commutes, rides, getServerTime());
+    const notifications = createNotifications(reminders, riderId, clockOffsetMs);
     setPending(permission === 'granted' ? notifications : []);
     // The system prompt would cover an active ride's OTP and SOS.
     if (activeRideOf(rides, getServerTime())) return;

@@ -59,6 +59,14 @@ describe('with a commute', () => {
     expect(getPending(services)[0].deviceTime).toBe(parseIst('Thu 18:20'));
   });
 
+  test('only the last reminder says that no more will come', async () => {
+    const { services } = await renderApp();
+    const pending = getPending(services);
+    expect(pending.filter(({ body }) => body.includes('last commute reminder'))).toEqual([
+      pending.at(-1),
+    ]);
+  });
+
   test('an unchanged list is not scheduled again', async () => {
     const { services } = await renderApp();
     services.notifications.setPending.mockClear();
