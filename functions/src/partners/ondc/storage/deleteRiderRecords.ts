@@ -6,11 +6,9 @@ import { REQUESTS } from './requests';
 import { SEARCH_ANSWERS } from './searches';
 
 export const deleteRiderRecords = async (riderId: string): Promise<void> => {
-  await Promise.all(
-    [REQUESTS, CLAIMS, ISSUE_CLAIMS].map(collection =>
-      deleteOwnedIn(db().collection(collection), riderId),
-    ),
-  );
-  // Last, because an answer can be written for as long as its search's request exists.
-  await deleteOwnedIn(db().collectionGroup(SEARCH_ANSWERS), riderId);
+  const queries = [
+    ...[REQUESTS, CLAIMS, ISSUE_CLAIMS].map(collection => db().collection(collection)),
+    db().collectionGroup(SEARCH_ANSWERS),
+  ];
+  await Promise.all(queries.map(query => deleteOwnedIn(query, riderId)));
 };

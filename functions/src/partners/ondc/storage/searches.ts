@@ -1,8 +1,8 @@
 import { hash } from 'node:crypto';
 import DataLoader from 'dataloader';
-import type { DocumentReference, Transaction } from 'firebase-admin/firestore';
+import type { DocumentReference } from 'firebase-admin/firestore';
 import * as z from 'zod';
-import { db, userDoc } from '../../../platform/firestore';
+import { db } from '../../../platform/firestore';
 import { listOf } from '../mapping/fields';
 import {
   getRequestId,
@@ -14,6 +14,7 @@ import {
   type RequestKey,
   type RequestRecord,
 } from './requests';
+import { writeForExistingRiders, type RiderDocument } from './riderDocuments';
 import { answerSchema, jsonText } from './storedAnswer';
 
 /** A subcollection of a search's request. Each document holds the answers of one batch. */
@@ -34,7 +35,7 @@ const storedAnswersSchema = listOf(jsonText.pipe(searchAnswerSchema));
 /** An answer to a search that has ended is accepted, and not stored. */
 type StoreOutcome = 'accepted' | 'search_unknown';
 
-interface OpenSearch extends RequestRecord {
+interface StoredSearch extends RequestRecord {
   reference: DocumentReference;
 }
 
@@ -58,40 +59,38 @@ export const splitIntoDocuments = (answers: string[]): string[][] => {
   return groups;
 };
 
-const writeAnswers = (
-  transaction: Transaction,
-  { reference, userId, expireAt }: OpenSearch,
-  batch: readonly PendingAnswer[],
-): void => {
-  const ownAnswers = batch.filter(({ requestId }) => requestId === reference.id);
-  for (const answers of splitIntoDocuments(ownAnswers.map(({ json }) => json))) {
+const buildAnswerDocuments = (
+  { reference, userId, expireAt }: StoredSearch,
+  searchAnswers: string[] = [],
+): RiderDocument[] =>
+  splitIntoDocuments(searchAnswers).map(answers => ({
     // The same content gets the same id, so the listener does not receive a repeat.
-    const document = reference.collection(SEARCH_ANSWERS).doc(hash('sha256', answers.join()));
-    transaction.set(document, { userId, expireAt, answers });
-  }
+    reference: reference.collection(SEARCH_ANSWERS).doc(hash('sha256', answers.join())),
+    data: { userId, expireAt, answers },
+  }));
+
+const groupByRequestId = (batch: readonly PendingAnswer[]): Map<string, string[]> => {
+  const groups = new Map<string, string[]>(batch.map(({ requestId }) => [requestId, []]));
+  for (const { requestId, json } of batch) groups.get(requestId)?.push(json);
+  return groups;
 };
 
-/**
- * The transaction reads the riders, so that no answer is written after an account's deletion. It
- * does not read the searches, because its locks would block the writes that close them.
- */
-const writeBatch = (searches: OpenSearch[], batch: readonly PendingAnswer[]): Promise<void> =>
-  db().runTransaction(async transaction => {
-    const users = await transaction.getAll(...searches.map(({ userId }) => userDoc(userId)));
-    for (const [index, search] of searches.entries()) {
-      if (users[index]?.exists && isOpen(search)) writeAnswers(transaction, search, batch);
-    }
-  });
-
-const storeBatch = async (batch: readonly PendingAnswer[]): Promise<StoreOutcome[]> => {
-  const requestIds = [...new Set(batch.map(({ requestId }) => requestId))];
+/** Not in a transaction, whose locks would block the writes that close the searches. */
+const readSearches = async (requestIds: string[]): Promise<StoredSearch[]> => {
   const snapshots = await db().getAll(...requestIds.map(id => db().collection(REQUESTS).doc(id)));
-  const searches = snapshots.flatMap(snapshot => {
+  return snapshots.flatMap(snapshot => {
     const record = parseRequestRecord(snapshot);
     return record ? [{ ...record, reference: snapshot.ref }] : [];
   });
-  const openSearches = searches.filter(isOpen);
-  if (openSearches.length > 0) await writeBatch(openSearches, batch);
+};
+
+const storeBatch = async (batch: readonly PendingAnswer[]): Promise<StoreOutcome[]> => {
+  const answersByRequestId = groupByRequestId(batch);
+  const searches = await readSearches([...answersByRequestId.keys()]);
+  const documents = searches
+    .filter(isOpen)
+    .flatMap(search => buildAnswerDocuments(search, answersByRequestId.get(search.reference.id)));
+  if (documents.length > 0) await writeForExistingRiders(documents);
 
   const knownIds = new Set(searches.map(({ reference }) => reference.id));
   return batch.map(({ requestId }) => (knownIds.has(requestId) ? 'accepted' : 'search_unknown'));
