@@ -18,6 +18,7 @@ import { KEY_ID, publicKeyOf } from './keys';
 import { replies } from './replies';
 import { cancelSchema, envelopeSchema, searchSchema, type Context } from './requests';
 import { countRequest, getRequestCounts } from './requestCounts';
+import { restoreOrder } from './restoreOrder';
 import { riderWhoSearched } from './riders';
 import { plainSeller, sellers, sellerUrl, type Seller } from './sellers';
 
@@ -158,6 +159,10 @@ complaintEvents.on('reply', pushIssueStatus);
 /** ONDC in small: a registry, a gateway and the sellers, all signing and checking for real. */
 export const ondcNetwork = Router()
   .put('/registry/sellers/:partnerId', json({ type: '*/*', limit: '1mb' }), registerSeller)
+  .post('/orders', json(), ({ body }, response) => {
+    restoreOrder(body);
+    response.json(ACK);
+  })
   .get('/activity/:uid', ({ params: { uid } }, response) => {
     response.json({
       isAlertingDrivers: isAlertingDriversFor(uid),
