@@ -1,5 +1,9 @@
 import { randomUUID } from 'node:crypto';
-import { DOMAIN, type OrderIds, type Transaction } from '../../functions/src/partners/ondc/protocol';
+import {
+  DOMAIN,
+  type OrderIds,
+  type Transaction,
+} from '../../functions/src/partners/ondc/protocol';
 import { book, type Booking } from '../partners/bookings';
 import { BUYER_ID } from './config';
 import { openDeal, tieToRide } from './deals';

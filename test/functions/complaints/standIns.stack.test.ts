@@ -12,9 +12,7 @@ import { setScenario, type Behaviour } from '../../support/partners';
 import { signUpRider } from '../../support/rider';
 import { createBookingRequest } from '../support/bookingRequest';
 import { tracesOf } from '../support/tracesOf';
-
-const waitForFields = (path: string, expected: object) =>
-  expect.poll(async () => (await db.doc(path).get()).data()).toMatchObject(expected);
+import { waitForFields } from '../support/waitForFields';
 
 /** Books and cancels a ride, and complains while the partner shows `behaviour`. */
 const raiseComplaint = async (partnerId: string, behaviour: Behaviour = {}) => {

@@ -9,21 +9,19 @@ import { db } from '../../support/admin';
 import { createComplaintRequest, replyToComplaint } from '../../support/complaints';
 import {
   advanceRide,
-  bookingsOf,
+  fetchBookings,
   cancelAsPartner,
   control,
   setScenario,
 } from '../../support/partners';
 import { parseSnapshot, restoreDocuments, runQueuedTask } from '../../support/releaseSnapshot';
 import { signUpRider } from '../../support/rider';
+import { waitForFields } from '../support/waitForFields';
 
 /** An arriving ride and a completed ride with each of the stand-in sellers that 1.1.0 had. */
 const SNAPSHOT_LINES = readFileSync(join(__dirname, 'fixtures/rides-1.1.0.jsonl'), 'utf8')
   .trim()
   .split('\n');
-
-const waitForFields = (path: string, expected: object) =>
-  expect.poll(async () => (await db.doc(path).get()).data()).toMatchObject(expected);
 
 /** Restores the ride's documents and the seller's order. No task polls the ride until `runTask`. */
 const restoreRide = async (partnerId: string, status: RideStatus) => {
@@ -32,7 +30,8 @@ const restoreRide = async (partnerId: string, status: RideStatus) => {
   const snapshot = SNAPSHOT_LINES.map(line =>
     parseSnapshot(line, { RIDER_ID: uid, TRANSACTION_ID: transactionId }),
   ).find(
-    ({ partnerBookings: [booking] }) => booking.partnerId === partnerId && booking.status === status,
+    ({ partnerBookings: [booking] }) =>
+      booking.partnerId === partnerId && booking.status === status,
   );
   const [booking] = snapshot.partnerBookings;
   const { rideId } = booking;
@@ -80,7 +79,7 @@ describe.each(['shikra', 'nilgai', 'gilhari'])('a ride that 1.1.0 booked with %s
     await call('cancelRide', { rideId, acceptedFee: LATE_CANCEL_FEE });
 
     await waitForRide({ status: 'cancelled', cancelledBy: 'rider', cancelFee: LATE_CANCEL_FEE });
-    expect(await bookingsOf(uid)).toMatchObject([{ status: 'cancelled' }]);
+    expect(await fetchBookings(uid)).toMatchObject([{ status: 'cancelled' }]);
   });
 
   it('is cancelled by the seller', async () => {
@@ -96,7 +95,7 @@ describe.each(['shikra', 'nilgai', 'gilhari'])('a ride that 1.1.0 booked with %s
 
     await call('rateRide', { rideId, rating: 4 });
 
-    await expect.poll(() => bookingsOf(uid)).toMatchObject([{ rating: 4 }]);
+    await expect.poll(() => fetchBookings(uid)).toMatchObject([{ rating: 4 }]);
   });
 
   it("gets an answer to a complaint after the ride's claim has expired", async () => {
