@@ -81,8 +81,8 @@ test('after a sign-out, the next rider finds nothing of the first visible, store
   await expect.poll(secretsKept).toEqual([]);
 
   const requests: string[] = [];
-  await continueAs(page, next.name);
   page.on('request', request => requests.push(request.url() + request.postData()));
+  await continueAs(page, next.name);
   const quiet = page.waitForTimeout(LISTENER_RETRY_MS);
   await openFromMenu(page, 'Your rides');
   await expect(heading(page, 'No rides yet')).toBeVisible();

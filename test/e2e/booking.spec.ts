@@ -95,6 +95,7 @@ test('hammering Book while the reply is lost gives one ride', async ({
   });
   await button(page, 'Back').click();
   await expect(page.getByRole('alert')).toContainText('Your ride is being booked');
+  await expect.poll(() => held.length).toBeGreaterThan(0);
   for (const route of held) {
     await route.fetch();
     await route.abort();

@@ -1,3 +1,4 @@
+import { inIst } from '@kitna/core';
 import type { Page } from '@playwright/test';
 import { storeCommutePlaces } from '../support/commutes';
 import { arriveHome, book, button, directPartners, storedRides } from './support/booking';
@@ -22,7 +23,10 @@ test('a new commute’s reminder leads from a closed app to a booking in three t
   await storeCommutePlaces(`users/${rider.uid}`);
   await button(page, 'Work').waitFor();
   await openFromMenu(page, 'Commutes');
-  for (const name of ['Add a commute', 'Save', 'Allow']) await button(page, name).click();
+  await button(page, 'Add a commute').click();
+  // A reminder for today could come due during the test, and its dialog would cover the app.
+  await page.getByRole('checkbox', { name: inIst(Date.now()).format('dddd') }).uncheck();
+  for (const name of ['Save', 'Allow']) await button(page, name).click();
   const reminder = getReminders(page).filter({ hasText: 'Leave for Work at 08:30' }).first();
   await expect(reminder).toContainText('08:20 IST');
   await button(reminder, 'Fire now').click();

@@ -89,9 +89,8 @@ test('Check 4: partner timeout', async ({ page, rider }) => {
 
   await expect(unavailableRows(page)).toHaveText([/Mynah GoDid not answer in timeUnavailable/]);
   await expect(quoteRows(page).last()).toBeInViewport();
-  const calls = await callsOf(rider.uid);
-  const slow = calls.find(call => call.partnerId === 'mynah' && call.action === 'quote');
-  expect(slow).toHaveProperty('abortedAt');
+  const abortedCall = { partnerId: 'mynah', action: 'quote', abortedAt: expect.any(Number) };
+  await expect.poll(() => callsOf(rider.uid)).toContainEqual(expect.objectContaining(abortedCall));
 });
 
 test('a rental is compared on the package that the rider picks', async ({ page, rider }) => {

@@ -17,6 +17,10 @@ import {
   selectDayAndTime,
 } from './support/schedule';
 
+/** Far enough ahead that its label does not become "Tomorrow" if a test runs across midnight IST. */
+const PICKUP_DAY = inIst(Date.now() + 3 * DAY_MS).startOf('day');
+const PICKUP_DAY_LABEL = PICKUP_DAY.format('ddd, D MMM');
+
 test.beforeEach(async ({ page, rider }) => {
   await directPartners(rider);
   await arriveHome(page, rider);
@@ -28,12 +32,9 @@ test.beforeEach(async ({ page, rider }) => {
 test.describe('on a phone set to New York', () => {
   test.use({ timezoneId: 'America/New_York' });
 
-  test('a cab booked for tomorrow does not block one now', async ({ page, rider }) => {
-    const scheduledAt = inIst(Date.now() + DAY_MS)
-      .startOf('day')
-      .add(5, 'hours')
-      .toISOString();
-    await scheduleRide(page, 'Tomorrow', '05:00');
+  test('a cab booked for another day does not block one now', async ({ page, rider }) => {
+    const scheduledAt = PICKUP_DAY.clone().add(5, 'hours').toISOString();
+    await scheduleRide(page, PICKUP_DAY_LABEL, '05:00');
     await button(page, 'Work').click();
     await confirmQuote(page);
     await book(page, rider);
@@ -56,15 +57,16 @@ test.describe('at 320 × 568', () => {
 
   test('the picker shows the day and time that its wheels are scrolled to', async ({ page }) => {
     await button(page, 'Pickup time: Now').click();
-    await selectDayAndTime(page, 'Tomorrow', '20:55');
+    await selectDayAndTime(page, PICKUP_DAY_LABEL, '20:55');
     await expect(getWheelOption(page, 'Hour', '21')).toBeInViewport({ ratio: 1 });
     await getWheelOption(page, 'Hour', '20').hover();
     await page.mouse.wheel(0, 500);
 
     await expectWheelValue(page, 'Hour', '23');
-    await expect(getWheelOption(page, 'Day', 'Tomorrow')).toBeInViewport({ ratio: 1 });
+    await expect(getWheelOption(page, 'Day', PICKUP_DAY_LABEL)).toBeInViewport({ ratio: 1 });
     await expect(getWheelOption(page, 'Hour', '23')).toBeInViewport({ ratio: 1 });
     await expect(getWheelOption(page, 'Minute', '55')).toBeInViewport({ ratio: 1 });
-    await expect(button(page, 'Set for Tomorrow, 23:55')).toBeInViewport({ ratio: 1 });
+    const submitLabel = new RegExp(`^Set for ${PICKUP_DAY_LABEL}( \\d{4})?, 23:55$`);
+    await expect(button(page, submitLabel)).toBeInViewport({ ratio: 1 });
   });
 });

@@ -1,6 +1,7 @@
 import axe from 'axe-core';
 import { storePosition, storeRide } from '../functions/support/storeRide';
 import { expect, test } from './support/fixtures';
+import { holdRequests } from './support/transactions';
 
 test('The shared trip page shows a driver’s name as text, and follows the ride by itself', async ({
   page,
@@ -16,9 +17,12 @@ test('The shared trip page shows a driver’s name as text, and follows the ride
   page.on('request', request => requested.add(request.url()));
   await page.setViewportSize({ width: 320, height: 568 });
   await page.goto(url);
+  // The page reloads itself every 10 s, which would destroy the context in which axe runs.
+  const releaseReloads = await holdRequests(page, /tripPage/);
   expect(await page.evaluate(`${axe.source}; axe.run().then(found => found.violations)`)).toEqual(
     [],
   );
+  await releaseReloads();
   await expect(page.getByRole('heading')).toHaveText('Driver arriving');
   await expect(page.getByText(driver.name)).toBeVisible();
   await expect(page.getByText(driver.plate)).toHaveCSS('background-color', 'rgb(255, 201, 51)');

@@ -115,6 +115,10 @@ export const startRide = async (
   const quote = { ...anOffer(), partnerId: 'neem' };
   await rider.call('bookRide', { ...createBookingRequest('neem'), quote });
   await waitForBooking(page, rider, 1);
+  // Until Kitna has stored the partner's reply, `cancelRide` reports the fee as unknown.
+  await expect
+    .poll(() => storedRides(rider))
+    .toContainEqual(expect.objectContaining({ confirmedAt: expect.any(String) }));
 };
 
 /** From Searching back to Compare. */
