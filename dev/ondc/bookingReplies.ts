@@ -62,7 +62,8 @@ const priceSelection = (deal: Deal, message: unknown): Offer => {
   acceptSelection(deal, message);
   const offer = listings[Number(deal.itemId)]?.offer;
   if (!offer) throw createNack(deal.seller, 'noSuchItem');
-  deal.offer = addToFare(offer, getAddOnPrice(offer.vehicleKind, deal.addOnCounts ?? {}));
+  const addOnPrice = getAddOnPrice(offer.vehicleKind, deal.addOnCounts ?? {});
+  deal.offer = addToFare(offer, addOnPrice + (getBehaviour(deal).ondc?.selectSurcharge ?? 0));
   return deal.offer;
 };
 

@@ -33,6 +33,8 @@ const behaviourSchema = z
     /** Only ONDC sellers read this. */
     ondc: z
       .strictObject({
+        /** Rupees that `on_select` adds to the fare in the catalog. */
+        selectSurcharge: z.int().positive(),
         confirm: z.enum(['with_driver', 'no_driver']),
         /** `refused` is a NACK, and `unanswered` is an ACK that no callback follows. */
         status: z.enum(['refused', 'unanswered']),

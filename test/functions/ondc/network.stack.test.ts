@@ -8,7 +8,6 @@ import { db } from '../../support/admin';
 import {
   advanceRide,
   fetchBookings,
-  callsOf,
   cancelAsPartner,
   dropDriver,
   setScenario,
@@ -170,13 +169,9 @@ describe.concurrent('riding with a seller', { timeout: 150_000 }, () => {
   );
 
   it('confirms nothing when the price rises between the search and the select', async () => {
-    const rider = await ondcRider({ quotes: [anOffer({ fareMin: 200, fareMax: 200 })] });
-    const order = await rider.order(NILGAI);
-    await rider.behave({ delayMs: 2500 });
-    const booking = rider.call('bookRide', order);
-    await eventually(async () => expect(await callsOf(rider.uid)).toHaveLength(2 * sellers.size));
-    await rider.behave({ priceFactor: 1.2 });
-    await booking;
+    const quotes = [anOffer({ fareMin: 200, fareMax: 200 })];
+    const rider = await ondcRider({ quotes, ondc: { selectSurcharge: 40 } });
+    await rider.book(NILGAI);
     await rider.rideComesTo({
       endReason: 'price_changed',
       offeredFare: { fareMin: 240, fareMax: 240 },

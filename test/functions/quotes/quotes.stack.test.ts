@@ -129,10 +129,15 @@ it('bookRide refuses a bus that a partner offers for a cab trip', async () => {
 it('nearbyVehicles gives a handful of cars and of autos', async () => {
   const rider = await signUpRider();
   await setScenario(rider.uid, { all: { delayMs: 0 } });
-  const { vehicles } = await rider.call('nearbyVehicles', northOf(INDIRANAGAR, 7000));
-  const autos = vehicles.filter(({ vehicleKind }) => vehicleKind === 'auto');
-  expect(vehicles.length - autos.length).toBe(8);
-  expect(autos.length).toBeGreaterThanOrEqual(4);
+  const countVehicles = async () => {
+    const { vehicles } = await rider.call('nearbyVehicles', northOf(INDIRANAGAR, 7000));
+    const autoCount = vehicles.filter(({ vehicleKind }) => vehicleKind === 'auto').length;
+    return { carCount: vehicles.length - autoCount, autoCount };
+  };
+  // A reply omits each partner that takes over 2 s, so the test refreshes as the app does.
+  await expect
+    .poll(countVehicles, { interval: 3000 })
+    .toEqual({ carCount: 8, autoCount: expect.toSatisfy(count => count >= 4) });
 });
 
 it.each([

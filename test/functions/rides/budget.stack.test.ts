@@ -1,10 +1,9 @@
 import { startStandInWorld } from './standInWorld';
 import { DAY_MS, POLL_INTERVAL_MS } from '@kitna/core';
-import { expect, it, vi } from 'vitest';
+import { expect, it } from 'vitest';
 import { playBookings } from '../../../dev/partners/bookings';
 import { countFirestoreOperations } from '../../support/countFirestoreOperations';
-
-const WAIT_OPTIONS = { timeout: 30_000, interval: 2 };
+import { waitForAssertion } from './manualTime';
 
 /** Plays a ride from its quote to the last poll after its end, and returns what it cost. */
 const measureRide = async (partnerId: string) => {
@@ -23,9 +22,11 @@ const measureRide = async (partnerId: string) => {
     await world.pass(POLL_INTERVAL_MS);
     // An ONDC seller's callbacks arrive in real time, so the clock waits for them.
     if (booking.status !== previousStatus)
-      await vi.waitUntil(() => isStatusWritten(booking.status), WAIT_OPTIONS);
+      await waitForAssertion(() => expect(isStatusWritten(booking.status)).toBe(true));
     else if (booking.status !== 'searching')
-      await vi.waitUntil(() => getWrites('ridePositions').length > positionCount, WAIT_OPTIONS);
+      await waitForAssertion(() =>
+        expect(getWrites('ridePositions').length).toBeGreaterThan(positionCount),
+      );
   }
   await world.pass(DAY_MS);
 

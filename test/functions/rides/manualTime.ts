@@ -1,5 +1,22 @@
+import { setTimeout } from 'node:timers/promises';
 import { onTestFinished, vi } from 'vitest';
 import type { RideTask } from '../../../functions/src/rides/scheduler';
+
+const WAIT_TIMEOUT_MS = 30_000;
+const WAIT_INTERVAL_MS = 5;
+
+/** Like `vi.waitFor`, which would advance the manual clock by the real time that it waits. */
+export const waitForAssertion = async (assertion: () => unknown) => {
+  const deadline = performance.now() + WAIT_TIMEOUT_MS;
+  while (true) {
+    try {
+      return await assertion();
+    } catch (error) {
+      if (performance.now() > deadline) throw error;
+    }
+    await setTimeout(WAIT_INTERVAL_MS);
+  }
+};
 
 /** A clock that moves only when told to, and a task queue that runs by it. */
 export const createManualTime = (startTime: number, run: (task: RideTask) => Promise<unknown>) => {

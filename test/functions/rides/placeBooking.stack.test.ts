@@ -5,6 +5,7 @@ import { PartnerRefusal } from '../../../functions/src/partners/adapter';
 import { dispatchRideEvent } from '../../../functions/src/rides/dispatchRideEvent';
 import { getBookingCollection, readRide } from '../../../functions/src/rides/rideStore';
 import { anOffer } from '../support/samples';
+import { waitForAssertion } from './manualTime';
 import { RAVI, unanswered } from './scriptedPartner';
 
 let world: World;
@@ -101,7 +102,7 @@ describe('a booking call with no answer', () => {
     );
     const rideId = await world.book();
     world.startDueTasks();
-    await vi.waitUntil(() => world.held.has(rideId), { timeout: 20_000 });
+    await waitForAssertion(() => expect(world.held.has(rideId)).toBe(true));
 
     await world.says(rideId, { status: 'assigned', ...RAVI });
 
@@ -113,7 +114,7 @@ describe('a booking call with no answer', () => {
     world.adapter.book.mockImplementationOnce(blockUntilTestEnds);
     await world.book();
     world.startDueTasks();
-    await vi.waitUntil(() => world.adapter.book.mock.calls.length === 1, { timeout: 20_000 });
+    await waitForAssertion(() => expect(world.adapter.book).toHaveBeenCalledOnce());
 
     await world.pass(100_000);
     expect(world.adapter.book).toHaveBeenCalledOnce();
@@ -205,7 +206,7 @@ describe('the task queue', () => {
     world.adapter.book.mockImplementationOnce(blockUntilTestEnds);
     await world.book();
     world.startDueTasks();
-    await vi.waitUntil(() => world.adapter.book.mock.calls.length === 1, { timeout: 20_000 });
+    await waitForAssertion(() => expect(world.adapter.book).toHaveBeenCalledOnce());
 
     for (const queuedTask of world.queued) queuedTask.at = Date.now();
     await world.pass();

@@ -30,7 +30,7 @@ import { db, getRideCollection, userDoc } from '../../../functions/src/platform/
 import { renderTripView } from '../../../functions/src/sharing/tripView';
 import { callDirectly } from '../support/callDirectly';
 import { COMMUTE, aCity } from '../support/samples';
-import { createManualTime } from './manualTime';
+import { createManualTime, waitForAssertion } from './manualTime';
 
 /** For `describe.each`. The ONDC seller is the strict one. */
 export const PARTNERS = [
@@ -114,7 +114,7 @@ export const startStandInWorld = async (partnerId: string, behaviour: Behaviour 
   const getPartnerBooking = () => listBookings(riderId).find(booking => booking.rideId === rideId);
   /** An ONDC seller's push arrives in its own time. */
   const waitForRide = (expected: object) =>
-    vi.waitFor(async () => expect(await readRide()).toMatchObject(expected), { timeout: 30_000 });
+    waitForAssertion(async () => expect(await readRide()).toMatchObject(expected));
 
   /** Calls `bookRide` for the partner's first offer, and runs no task. */
   const requestRide = async (trip: Trip = COMMUTE, bookedPartnerId = partnerId) => {
@@ -132,7 +132,7 @@ export const startStandInWorld = async (partnerId: string, behaviour: Behaviour 
     setBehaviour({ ...behaviour, bookDelayMs: HOUR_MS });
     await requestRide();
     time.startDueTasks();
-    await vi.waitUntil(getPartnerBooking, { timeout: 30_000 });
+    await waitForAssertion(() => expect(getPartnerBooking()).toBeDefined());
   };
   /** Changes the partner's booking at a later timestamp, and then runs one poll. */
   const moveBooking = async (move: (booking: Booking) => void) => {

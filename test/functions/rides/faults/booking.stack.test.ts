@@ -62,6 +62,7 @@ describe.each(PARTNERS)('booking with %s', (_description, partnerId) => {
 
       await world.requestRide();
 
+      await world.waitForRide({ status: 'failed' });
       expect(getEndingText(await world.readRide()).message).toContain(
         'could not send your booking',
       );
@@ -96,7 +97,7 @@ describe.each(PARTNERS)('booking with %s', (_description, partnerId) => {
 
       world.enqueue.mockRejectedValue(queueError);
       await world.pass(200_000);
-      expect(await world.readRide()).toHaveProperty('silentSince');
+      await world.waitForRide({ silentSince: expect.any(String) });
 
       world.enqueue.mockReset();
       await world.sweep();
