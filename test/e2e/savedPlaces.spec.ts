@@ -1,5 +1,5 @@
-import type { Page } from '@playwright/test';
 import { db } from '../support/admin';
+import { button } from './support/booking';
 import { quoteRows } from './support/compare';
 import { expect, test, UNREACHABLE } from './support/fixtures';
 import { allowLocation, placeResults } from './support/plan';
@@ -7,8 +7,6 @@ import { openFromMenu, signIn } from './support/signIn';
 
 const HOME = { kind: 'home', label: 'Home', lat: 12.9721, lng: 77.6414, address: 'Indiranagar' };
 const WORK = { kind: 'work', label: 'Work', lat: 12.9352, lng: 77.6245, address: 'Koramangala' };
-
-const button = (page: Page, name: string) => page.getByRole('button', { name, exact: true });
 
 const placesOf = async (uid: string) => {
   const { docs } = await db.collection(`users/${uid}/places`).get();

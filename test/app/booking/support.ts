@@ -1,8 +1,11 @@
 import { QUOTE_LIFETIME_MS, toIso, type PricedQuote, type Ride } from '@kitna/core';
-import { act, fireEvent, screen } from '@testing-library/react-native';
+import { screen } from '@testing-library/react-native';
 import { getServerTime } from '../../../src/infrastructure/clock';
 import { anOffer, aRide } from '../../functions/support/samples';
 import { backend, RIDER_ID } from '../support';
+import { advanceTime } from '../support/actions';
+
+export { advanceTime as wait, press } from '../support/actions';
 
 export const MOBILE = '9876543210';
 
@@ -30,13 +33,8 @@ export const storeMobile = (): Promise<void> =>
 
 export const button = (name: string | RegExp) => screen.getByRole('button', { name });
 
-export const press = (name: string | RegExp): Promise<void> =>
-  act(async () => fireEvent.press(button(name)));
-
-export const wait = (ms: number): Promise<void> => act(() => jest.advanceTimersByTimeAsync(ms));
-
 /** Time passes as it does in the background: the clock moves, and only then do timers run. */
 export const skip = async (ms: number): Promise<void> => {
   jest.setSystemTime(Date.now() + ms);
-  await wait(1000);
+  await advanceTime(1000);
 };

@@ -1,10 +1,12 @@
 import { toIso } from '@kitna/core';
-import { act, fireEvent, screen } from '@testing-library/react-native';
+import { act, screen } from '@testing-library/react-native';
 import { PassThrough } from 'node:stream';
 import { useOnline } from '../../../src/infrastructure/connectivity';
 import { compareFares } from '../../../src/modules/quotes';
 import { CompareScreen } from '../../../src/presentation/screens/compare/CompareScreen';
 import { backend, INDIRANAGAR, renderScreen } from '../support';
+
+export { advanceTime, press } from '../support/actions';
 
 export const TRIP = {
   pickup: { ...INDIRANAGAR, address: 'Indiranagar' },
@@ -33,8 +35,6 @@ export const renderCompare = (tripChanges = {}, options = {}) =>
   renderScreen(CompareScreen, {
     prepare: () => compareFares({ ...TRIP, ...tripChanges }, options),
   });
-
-export const advanceTime = ms => act(() => jest.advanceTimersByTimeAsync(ms));
 
 export const runAndFlush = action =>
   act(async () => {
@@ -93,6 +93,3 @@ export const getListedPartners = () =>
 
 export const getRow = partnerName =>
   screen.getAllByTestId('quote')[getListedPartners().indexOf(partnerName)];
-
-export const press = (name, role = 'button') =>
-  act(async () => fireEvent.press(screen.getByRole(role, { name })));

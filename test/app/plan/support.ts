@@ -1,6 +1,9 @@
 import type { FoundPlace } from '@kitna/core';
 import { act, fireEvent, screen } from '@testing-library/react-native';
 import { backend, RIDER_ID } from '../support';
+import { advanceTime } from '../support/actions';
+
+export { advanceTime as pass, press } from '../support/actions';
 
 export const BENGALURU = { name: 'Bengaluru', center: { lat: 12.97, lng: 77.59 }, radiusKm: 40 };
 export const WORK = { kind: 'work', label: 'Work', lat: 12.98, lng: 77.73, address: 'Whitefield' };
@@ -26,14 +29,9 @@ export const openBengaluru = async (): Promise<void> => {
   }));
 };
 
-export const pass = (ms: number): Promise<void> => act(() => jest.advanceTimersByTimeAsync(ms));
-
-export const press = (name: string | RegExp, role = 'button'): Promise<void> =>
-  act(async () => fireEvent.press(screen.getByRole(role, { name })));
-
 export const type = async (field: string, text: string): Promise<void> => {
   fireEvent.changeText(screen.getByLabelText(field), text);
-  await pass(300);
+  await advanceTime(300);
 };
 
 export const dragMapTo = (centre: object): Promise<void> =>

@@ -14,6 +14,7 @@ import {
   mockCancellation,
   mockQuotes,
   NINE_IST,
+  NO_DRIVER,
   openRide,
   PENDING,
   press,
@@ -21,12 +22,10 @@ import {
   SEARCHING,
   storeRide,
   wait,
+  waitForQuotes,
 } from './support';
 
-const NO_DRIVER = { status: 'no_driver', driver: undefined } as const;
 const EXPECTED_PARTNERS = ['Jamun', 'Tulsi', 'Champa'];
-
-const waitForQuotes = () => wait(100);
 
 const openRideWithQuotes = async fields => {
   const { navigated } = await openRide(fields);

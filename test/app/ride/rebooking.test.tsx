@@ -10,16 +10,13 @@ import {
   launchOnRide,
   mockQuotes,
   NINE_IST,
+  NO_DRIVER,
   openRide,
   pressAndNavigate,
   SEARCHING,
   storeRide,
-  wait,
+  waitForQuotes,
 } from './support';
-
-const NO_DRIVER = { status: 'no_driver', driver: undefined } as const;
-
-const waitForQuotes = () => wait(100);
 
 beforeEach(() => void mockQuotes());
 

@@ -5,7 +5,7 @@ import { aQuote, press, storeMobile, storeRide, wait } from '../booking/support'
 import { backend, renderApp } from '../support';
 
 export { expectShown, NINE_IST, openRide } from '../booking/rideScreen';
-export { button, press, skip, storeRide, wait } from '../booking/support';
+export { button, press, storeRide, wait } from '../booking/support';
 export { holdNext } from '../plan/support';
 
 const TRANSITION_MS = 2000;
@@ -19,7 +19,10 @@ export const SEARCHING: Partial<Ride> = {
 };
 export const ASSIGNED: Partial<Ride> = { status: 'assigned' };
 export const CANCELLED: Partial<Ride> = { status: 'cancelled', cancelledBy: 'rider' };
+export const NO_DRIVER: Partial<Ride> = { status: 'no_driver', driver: undefined };
 export const PENDING = { state: 'pending', requestedAt: toIso(NINE_IST) } as const;
+
+export const waitForQuotes = () => wait(100);
 
 export const queryButton = (name: string | RegExp) => screen.queryByRole('button', { name });
 
