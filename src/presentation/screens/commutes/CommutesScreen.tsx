@@ -1,13 +1,13 @@
 import { MAX_COMMUTES } from '@kitna/core';
 import { useNavigation } from '@react-navigation/native';
 import { useDeferredValue, type ReactElement, type ReactNode } from 'react';
-import { useOnline } from '../../../infrastructure/connectivity';
 import { COMMUTE_LIMIT_MESSAGE, useCommutes, useCommutesStatus } from '../../../modules/commutes';
 import { useSavedPlaces, useSavedPlacesStatus } from '../../../modules/places';
 import { NotLoaded } from '../../../shared/components/connection/NotLoaded';
 import { OfflineBanner } from '../../../shared/components/connection/OfflineBanner';
 import { RemindersOffBanner } from '../../../shared/components/reminders/RemindersOffBanner';
-import { Button, InlineEmptyState, Screen, Text } from '../../../shared/components/ui';
+import { InlineEmptyState, Screen } from '../../../shared/components/ui';
+import { AddButton } from '../../../shared/components/writes/AddButton';
 import { MenuButton } from '../../../shared/navigation/HeaderButtons';
 import type { RootNavigation } from '../../../shared/navigation/params';
 import { CommuteCard } from './CommuteCard';
@@ -41,19 +41,14 @@ export const CommutesScreen = (): ReactElement => {
   const navigation = useNavigation<RootNavigation>();
   const commutes = useCommutes() ?? [];
   const status = useCommutesStatus();
-  const isOnline = useOnline();
-  const footer =
-    commutes.length < MAX_COMMUTES ? (
-      <Button
-        label="Add a commute"
-        disabled={!isOnline}
-        onPress={() => navigation.navigate('Commute', {})}
-      />
-    ) : (
-      <Text variant="small" color="secondary" centred>
-        {COMMUTE_LIMIT_MESSAGE}
-      </Text>
-    );
+  const footer = (
+    <AddButton
+      label="Add a commute"
+      canAdd={commutes.length < MAX_COMMUTES}
+      limitMessage={COMMUTE_LIMIT_MESSAGE}
+      onPress={() => navigation.navigate('Commute', {})}
+    />
+  );
   return (
     <Screen scrolls title="Commutes" leading={<MenuButton />} footer={footer}>
       <OfflineBanner

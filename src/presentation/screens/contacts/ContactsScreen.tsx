@@ -2,7 +2,6 @@ import { CONTACT_IDS, formatMobile, type TrustedContact } from '@kitna/core';
 import { useNavigation } from '@react-navigation/native';
 import type { ReactElement } from 'react';
 import { View } from 'react-native';
-import { useOnline } from '../../../infrastructure/connectivity';
 import {
   canAddContact,
   CONTACT_LIMIT_MESSAGE,
@@ -11,15 +10,8 @@ import {
 } from '../../../modules/safety';
 import { NotLoaded } from '../../../shared/components/connection/NotLoaded';
 import { OfflineBanner } from '../../../shared/components/connection/OfflineBanner';
-import {
-  Button,
-  InlineEmptyState,
-  Halo,
-  Icon,
-  ListRow,
-  Screen,
-  Text,
-} from '../../../shared/components/ui';
+import { InlineEmptyState, Halo, Icon, ListRow, Screen, Text } from '../../../shared/components/ui';
+import { AddButton } from '../../../shared/components/writes/AddButton';
 import { MenuButton } from '../../../shared/navigation/HeaderButtons';
 import type { RootNavigation } from '../../../shared/navigation/params';
 
@@ -57,14 +49,15 @@ export const ContactsScreen = (): ReactElement => {
   const navigation = useNavigation<RootNavigation>();
   const contacts = useContacts();
   const status = useContactsStatus();
-  const online = useOnline();
   const open = (contact?: TrustedContact): void => navigation.navigate('Contact', { contact });
-  const footer = canAddContact(contacts ?? []) ? (
-    <Button icon="plus" label="Add a contact" disabled={!online} onPress={open} />
-  ) : (
-    <Text variant="small" color="secondary" centred>
-      {CONTACT_LIMIT_MESSAGE}
-    </Text>
+  const footer = (
+    <AddButton
+      icon="plus"
+      label="Add a contact"
+      canAdd={canAddContact(contacts ?? [])}
+      limitMessage={CONTACT_LIMIT_MESSAGE}
+      onPress={open}
+    />
   );
   return (
     <Screen scrolls title="Trusted contacts" leading={<MenuButton />} footer={footer}>

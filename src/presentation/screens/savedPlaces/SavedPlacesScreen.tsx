@@ -22,8 +22,8 @@ import {
   InlineEmptyState,
   ListRow,
   Screen,
-  Text,
 } from '../../../shared/components/ui';
+import { AddButton } from '../../../shared/components/writes/AddButton';
 import { MenuButton } from '../../../shared/navigation/HeaderButtons';
 import type { RootNavigation, RootParams } from '../../../shared/navigation/params';
 
@@ -79,12 +79,14 @@ export const SavedPlacesScreen = (): ReactElement => {
   const isOnline = useOnline();
   const loadMore = useLoadMorePlaces();
   const open = (form: RootParams['SavedPlace']): void => navigation.navigate('SavedPlace', form);
-  const footer = canAddCustomPlace(places ?? []) ? (
-    <Button icon="plus" label="Add a place" disabled={!isOnline} onPress={() => open({})} />
-  ) : (
-    <Text variant="small" color="secondary" centred>
-      {PLACE_LIMIT_MESSAGE}
-    </Text>
+  const footer = (
+    <AddButton
+      icon="plus"
+      label="Add a place"
+      canAdd={canAddCustomPlace(places ?? [])}
+      limitMessage={PLACE_LIMIT_MESSAGE}
+      onPress={() => open({})}
+    />
   );
   return (
     <Screen scrolls title="Saved places" leading={<MenuButton />} footer={footer}>

@@ -1,36 +1,23 @@
 import { MAX_SEARCH_LENGTH } from '@kitna/core';
 import type { ReactElement } from 'react';
-import { StyleSheet, TextInput, type TextInputProps } from 'react-native';
-import { fonts, size, typography, useTheme } from '../../theme';
+import { StyleSheet, type TextInputProps } from 'react-native';
+import { size, typography } from '../../theme';
+import { TextInput } from '../ui';
 
 /** For a `StopLine`. It takes the keyboard as it appears. */
-export const PlaceInput = (props: TextInputProps): ReactElement => {
-  const { colors, dark } = useTheme();
-  return (
-    <TextInput
-      autoFocus
-      autoCorrect={false}
-      autoComplete="off"
-      enterKeyHint="search"
-      clearButtonMode="while-editing"
-      maxLength={MAX_SEARCH_LENGTH}
-      maxFontSizeMultiplier={2}
-      keyboardAppearance={dark ? 'dark' : 'light'}
-      placeholderTextColor={colors.secondary}
-      cursorColor={colors.primary}
-      {...props}
-      style={[styles.input, { color: colors.text }]}
-    />
-  );
-};
+export const PlaceInput = (props: TextInputProps): ReactElement => (
+  <TextInput
+    autoFocus
+    autoCorrect={false}
+    autoComplete="off"
+    enterKeyHint="search"
+    clearButtonMode="while-editing"
+    maxLength={MAX_SEARCH_LENGTH}
+    {...props}
+    style={styles.input}
+  />
+);
 
 const styles = StyleSheet.create({
-  input: {
-    minHeight: size.touch,
-    padding: 0,
-    fontFamily: fonts.regular,
-    fontSize: typography.body.fontSize,
-    outlineStyle: 'solid',
-    outlineWidth: 0,
-  },
+  input: { minHeight: size.touch, padding: 0, fontSize: typography.body.fontSize },
 });

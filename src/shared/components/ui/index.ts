@@ -22,6 +22,7 @@ export * from './feedback/Toast';
 export * from './feedback/useBackButton';
 export * from './form/FormField';
 export * from './form/SwitchRow';
+export * from './form/TextInput';
 export * from './layout/EmptyState';
 export * from './layout/MapSheetLayout';
 export * from './layout/Screen';

@@ -1,9 +1,9 @@
 import { useEffect, type ReactElement } from 'react';
 import { AccessibilityInfo, StyleSheet, View } from 'react-native';
-import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { create } from 'zustand';
-import { floatingShadow, radius, size, space, useTheme } from '../../../theme';
+import { floatingShadow, radius, space, useTheme } from '../../../theme';
 import { Text } from '../display/Text';
+import { FloatingNoticeStack } from './FloatingNoticeStack';
 
 const TOAST_DURATION_MS = 5000;
 
@@ -18,7 +18,6 @@ export const showToast = (message: string): void => {
 export const ToastHost = (): ReactElement | null => {
   const { toast } = useToastStore();
   const { colors } = useTheme();
-  const insets = useSafeAreaInsets();
 
   useEffect(() => {
     if (!toast) return;
@@ -27,21 +26,19 @@ export const ToastHost = (): ReactElement | null => {
   }, [toast]);
 
   if (!toast) return null;
-  const top = insets.top + size.touch + space.edge;
   return (
-    <View role="alert" style={[styles.toast, { top, backgroundColor: colors.text }]}>
-      <Text variant="label" color="background">
-        {toast.message}
-      </Text>
-    </View>
+    <FloatingNoticeStack>
+      <View role="alert" style={[styles.toast, { backgroundColor: colors.text }]}>
+        <Text variant="label" color="background">
+          {toast.message}
+        </Text>
+      </View>
+    </FloatingNoticeStack>
   );
 };
 
 const styles = StyleSheet.create({
   toast: {
-    position: 'absolute',
-    left: space.lg,
-    right: space.lg,
     padding: space.lg,
     borderRadius: radius.control,
     boxShadow: floatingShadow,

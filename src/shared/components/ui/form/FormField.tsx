@@ -1,9 +1,10 @@
 import { useState, type ReactElement } from 'react';
 import { useController, type Control, type FieldPath, type FieldValues } from 'react-hook-form';
-import { StyleSheet, TextInput, View, type TextInputProps } from 'react-native';
-import { fonts, radius, size, space, useTheme } from '../../../theme';
+import { StyleSheet, View, type TextInputProps } from 'react-native';
+import { radius, size, space, useTheme } from '../../../theme';
 import { Text } from '../display/Text';
 import { useAnnouncement } from '../feedback/useAnnouncement';
+import { TextInput } from './TextInput';
 
 interface FormFieldProps<Values extends FieldValues> extends TextInputProps {
   control: Control<Values>;
@@ -35,7 +36,7 @@ export const FormField = <Values extends FieldValues>({
   hint,
   ...input
 }: FormFieldProps<Values>): ReactElement => {
-  const { colors, dark } = useTheme();
+  const { colors } = useTheme();
   const [focused, setFocused] = useState(false);
   const {
     field: { ref, value, onChange, onBlur },
@@ -56,14 +57,10 @@ export const FormField = <Values extends FieldValues>({
           setFocused(false);
           onBlur();
         }}
-        maxFontSizeMultiplier={2}
-        keyboardAppearance={dark ? 'dark' : 'light'}
-        placeholderTextColor={colors.secondary}
-        cursorColor={colors.primary}
         style={[
           styles.input,
           input.multiline && styles.multiline,
-          { borderColor, color: colors.text, backgroundColor: colors.raised },
+          { borderColor, backgroundColor: colors.raised },
         ]}
       />
       <FieldError>{error?.message}</FieldError>
@@ -83,10 +80,7 @@ const styles = StyleSheet.create({
     paddingHorizontal: space.lg,
     borderWidth: 1,
     borderRadius: radius.control,
-    fontFamily: fonts.regular,
     fontSize: 16,
-    outlineStyle: 'solid',
-    outlineWidth: 0,
   },
   multiline: {
     height: 144,
