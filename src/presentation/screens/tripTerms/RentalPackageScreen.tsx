@@ -6,7 +6,6 @@ import {
   stopTitle,
 } from '@kitna/core';
 import { useState, type ReactElement } from 'react';
-import { useController, useForm } from 'react-hook-form';
 import { DepartureButton } from '../../../shared/components/trip/DepartureButton';
 import { Button, Screen, StopLine, StopsCard, Text } from '../../../shared/components/ui';
 import { BackButton } from '../../../shared/navigation/HeaderButtons';
@@ -19,18 +18,17 @@ export const RentalPackageScreen = ({
   route: { params },
 }: RootScreenProps<'RentalPackage'>): ReactElement => {
   const openCompare = useOpenCompare();
-  const [trip, setTrip] = useState(params.trip);
+  const [trip, setTrip] = useState({
+    ...params.trip,
+    rentalPackage: params.trip.rentalPackage ?? findFittingPackage(getTripMetres(params.trip)),
+  });
   const { pickup, drop } = trip;
   const dropMetres = getTripMetres(trip);
-  const { control, handleSubmit } = useForm({
-    defaultValues: { rentalPackage: trip.rentalPackage ?? findFittingPackage(dropMetres) },
-  });
-  const { field } = useController({ control, name: 'rentalPackage' });
 
-  const submitPackage = handleSubmit(({ rentalPackage }) => {
-    if (pickup) openCompare({ ...trip, pickup, rentalPackage }, params.options);
-    else navigation.navigate('Search', { end: 'pickup', trip: { ...trip, rentalPackage } });
-  });
+  const submitPackage = (): void => {
+    if (pickup) openCompare({ ...trip, pickup }, params.options);
+    else navigation.navigate('Search', { end: 'pickup', trip });
+  };
 
   const pickupLine = (
     <StopLine
@@ -65,12 +63,7 @@ export const RentalPackageScreen = ({
       title="Choose a package"
       leading={<BackButton />}
       scrolls
-      footer={
-        <Button
-          label={pickup ? 'Compare fares' : 'Choose pickup'}
-          onPress={() => void submitPackage()}
-        />
-      }
+      footer={<Button label={pickup ? 'Compare fares' : 'Choose pickup'} onPress={submitPackage} />}
     >
       <StopsCard pickup={pickupLine} drop={dropLine} />
       <ChoiceGrid label="Package">
@@ -80,9 +73,9 @@ export const RentalPackageScreen = ({
             columnCount={3}
             title={hours === 1 ? '1 hour' : `${hours} hours`}
             detail={`${km} km`}
-            isSelected={hours === field.value?.hours}
+            isSelected={hours === trip.rentalPackage?.hours}
             disabled={km * 1000 < dropMetres}
-            onPress={() => field.onChange({ hours, km })}
+            onPress={() => setTrip({ ...trip, rentalPackage: { hours, km } })}
           />
         ))}
       </ChoiceGrid>
