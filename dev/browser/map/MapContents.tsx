@@ -1,6 +1,6 @@
 import { polyline, type Map as LeafletMap } from 'leaflet';
 import { useEffect, type ReactNode } from 'react';
-import { mapColors, ROUTE_WIDTH } from '../../../src/infrastructure/device/map/mapLook';
+import { ROUTE_WIDTH } from '../../../src/infrastructure/device/map/mapLook';
 import type { MapViewProps } from '../../../src/infrastructure/mapView';
 import { PreviewMarker } from './PreviewMarker';
 import { runAfterPaint } from './runAfterPaint';
@@ -13,7 +13,7 @@ export function MapContents({ map, ...props }: MapViewProps & { map: LeafletMap 
   useCamera(map, props);
 
   useEffect(() => {
-    const streets = new StreetLayer(mapColors(dark));
+    const streets = new StreetLayer(dark);
     const cancelDrawing = runAfterPaint(() => streets.addTo(map));
     return () => {
       cancelDrawing();

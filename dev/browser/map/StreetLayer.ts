@@ -1,10 +1,9 @@
 import { GridLayer, type Coords } from 'leaflet';
-import type { MapColors } from '../../../src/infrastructure/device/map/mapLook';
 import { drawTile, TILE_SIZE } from './drawTile';
 
 /** Invented streets, drawn in the page so that no tile server is needed. */
 export class StreetLayer extends GridLayer {
-  constructor(private readonly colors: MapColors) {
+  constructor(private readonly isDark: boolean) {
     super({ tileSize: TILE_SIZE, updateWhenIdle: false, updateWhenZooming: false });
   }
 
@@ -15,7 +14,7 @@ export class StreetLayer extends GridLayer {
     const pen = canvas.getContext('2d');
     if (pen) {
       pen.scale(density, density);
-      drawTile(pen, tile, this.colors);
+      drawTile(pen, tile, this.isDark);
     }
     return canvas;
   }

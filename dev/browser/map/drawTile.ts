@@ -1,5 +1,5 @@
 import type { Coords } from 'leaflet';
-import { STREET_ZOOM, type MapColors } from '../../../src/infrastructure/device/map/mapLook';
+import { mapColors, STREET_ZOOM } from '../../../src/infrastructure/device/map/mapLook';
 import { districtsAround, type District, type Districts } from './districts';
 
 export const TILE_SIZE = 256;
@@ -70,7 +70,8 @@ const drawStreets = (
 /** Closer than street level the same roads grow. Further out, each zoom has its own. */
 const growthAt = (zoom: number): number => 2 ** Math.max(0, zoom - STREET_ZOOM);
 
-export const drawTile = (pen: Pen, tile: Coords, colors: MapColors): void => {
+export const drawTile = (pen: Pen, tile: Coords, isDark: boolean): void => {
+  const colors = { ...mapColors(isDark), street: isDark ? '#252C30' : '#F8FAF7' };
   const corner = { x: tile.x * TILE_SIZE, y: tile.y * TILE_SIZE };
   const growth = growthAt(tile.z);
   const spacing = DISTRICT_SPACING * growth;
