@@ -41,6 +41,19 @@ test.each(['on_trip', 'completed'] as const)('%s shows the partner’s route', a
   });
 });
 
+test('the map’s focus is the bounding box of the stops and the route', async () => {
+  const points = [
+    { lat: 13.1, lng: 77.6 },
+    { lat: 12.9, lng: 77.8 },
+    { lat: 12.8, lng: 77.5 },
+  ];
+  await openRide({ status: 'on_trip', route: encode(points) });
+  expect(screen.getByTestId('map').props.focus).toEqual([
+    { lat: 12.8, lng: 77.5 },
+    { lat: 13.1, lng: 77.8 },
+  ]);
+});
+
 const ignoreListener = () => () => {};
 
 const failListener = (_reference, _options, _onNext, onError?: () => void) => {

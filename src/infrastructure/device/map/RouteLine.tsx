@@ -1,5 +1,5 @@
 import { metresBetween, type Point, type Route } from '@kitna/core';
-import type { ReactElement } from 'react';
+import { memo, type ReactElement } from 'react';
 import { PixelRatio, Platform } from 'react-native';
 import { Polyline } from 'react-native-maps';
 import { toLatLng } from './camera';
@@ -30,8 +30,15 @@ interface RouteLineProps {
   color: string;
 }
 
-/** Draws the route if it is of this line's sort, and otherwise stays on the map unseen. */
-export const RouteLine = ({ route, dashed, color }: RouteLineProps): ReactElement => {
+/**
+ * Draws `route` if its `dashed` equals this line's, and otherwise stays mounted and invisible. It is
+ * memoized because a route can have thousands of points.
+ */
+export const RouteLine = memo(function RouteLine({
+  route,
+  dashed,
+  color,
+}: RouteLineProps): ReactElement {
   const points = route?.dashed === dashed ? route.points : NO_LINE;
   return (
     <Polyline
@@ -44,4 +51,4 @@ export const RouteLine = ({ route, dashed, color }: RouteLineProps): ReactElemen
       lineJoin="round"
     />
   );
-};
+});
