@@ -21,7 +21,7 @@ export interface MapMarker extends Point {
 export interface MapViewProps {
   /**
    * One point is centred at street level; several are fitted. The camera moves only when these
-   * values, the padding or `focusKey` change, so it never fights the rider's finger.
+   * values or `focusKey` change, or when the padding does before the rider has moved the map.
    */
   focus: Point[];
   /** Change it to return to an unchanged `focus`. */

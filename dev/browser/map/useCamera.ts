@@ -1,7 +1,7 @@
 import { latLngBounds, type Map as LeafletMap } from 'leaflet';
 import { useEffect, useEffectEvent, useRef } from 'react';
 import { useReducedMotion } from 'react-native-reanimated';
-import { focusSignature } from '../../../src/infrastructure/device/map/focusSignature';
+import { getFocusSignature } from '../../../src/infrastructure/device/map/focusSignature';
 import {
   FIT_MARGIN,
   NO_PADDING,
@@ -37,9 +37,13 @@ export function useCamera(map: LeafletMap, props: MapViewProps): void {
   const mover = useRef<'app' | 'rider'>('app');
   const dragging = useRef(false);
   const reducedMotion = useReducedMotion();
+  const { top, bottom } = props.padding ?? NO_PADDING;
+  const signature = getFocusSignature(props);
+  const dismissedSignature = useRef<string>(undefined);
 
   const refocus = useEffectEvent((animate: boolean) => {
-    if (dragging.current) return;
+    if (dragging.current || signature === dismissedSignature.current) return;
+    dismissedSignature.current = undefined;
     mover.current = 'app';
     aim(map, props, animate && !props.still && !reducedMotion);
   });
@@ -53,7 +57,7 @@ export function useCamera(map: LeafletMap, props: MapViewProps): void {
   const onMoveEnd = useEffectEvent(() => {
     if (!dragging.current) return;
     dragging.current = false;
-    const { top, bottom } = props.padding ?? NO_PADDING;
+    dismissedSignature.current = signature;
     const middle = map
       .getSize()
       .add([0, top - bottom])
@@ -62,9 +66,8 @@ export function useCamera(map: LeafletMap, props: MapViewProps): void {
     props.onDragEnd?.({ lat, lng });
   });
 
-  const signature = focusSignature(props);
   useEffect(() => refocus(false), []);
-  useEffect(() => runAfterPaint(() => refocus(true)), [signature]);
+  useEffect(() => runAfterPaint(() => refocus(true)), [signature, top, bottom]);
 
   useEffect(() => {
     const listening = new AbortController();

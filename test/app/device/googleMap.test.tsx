@@ -99,6 +99,24 @@ test('only the rider’s moves are reported, and the camera leaves them alone', 
   expect(flights).not.toHaveBeenCalled();
 });
 
+describe('after the rider has moved the map', () => {
+  beforeEach(() => {
+    show();
+    move('Start', true);
+    move('Complete', true);
+  });
+
+  test('new padding does not move the camera', () => {
+    change({ padding: { top: 0, bottom: 200 } });
+    expect(flights).not.toHaveBeenCalled();
+  });
+
+  test.each([{ focusKey: 1 }, { focus: [DROP] }])('%j moves the camera', props => {
+    change(props);
+    expect(flights).toHaveBeenCalledTimes(1);
+  });
+});
+
 test('a still map takes no touches', () => {
   show({ still: true });
   expect(screen.root).toHaveStyle({ pointerEvents: 'none' });

@@ -4,7 +4,7 @@ import MapView, { PROVIDER_GOOGLE } from 'react-native-maps';
 import { useReducedMotion } from 'react-native-reanimated';
 import type { MapViewProps } from '../../mapView';
 import { cameraFor, type Size } from './camera';
-import { focusSignature } from './focusSignature';
+import { getFocusSignature } from './focusSignature';
 import { googleStyle } from './googleStyle';
 import { ImageMarker } from './ImageMarker';
 import { mapColors, NO_PADDING } from './mapLook';
@@ -19,6 +19,9 @@ const SizedMap = ({ size, ...props }: MapViewProps & { size: Size }): ReactEleme
   const map = useRef<MapView>(null);
   const dragging = useRef(false);
   const aimedBefore = useRef(false);
+  const signature = getFocusSignature(props);
+  // The focus that the rider has dragged away from. A change of padding does not return to it.
+  const dismissedSignature = useRef<string>(undefined);
   // Android recreates its map, with the old camera, whenever the view is reattached to the window.
   const [timesBuilt, setTimesBuilt] = useState(0);
   const slots = useMarkerSlots(markers);
@@ -26,19 +29,19 @@ const SizedMap = ({ size, ...props }: MapViewProps & { size: Size }): ReactEleme
   const reducedMotion = useReducedMotion();
 
   const aim = useEffectEvent(() => {
-    if (dragging.current) return;
+    if (dragging.current || signature === dismissedSignature.current) return;
+    dismissedSignature.current = undefined;
     const camera = cameraFor(props, size);
     if (aimedBefore.current && !still && !reducedMotion) map.current?.animateCamera(camera);
     else map.current?.setCamera(camera);
     aimedBefore.current = true;
   });
 
-  const signature = focusSignature(props);
   useEffect(() => {
     if (timesBuilt === 0) return;
     const wait = setTimeout(() => aim(), PADDING_SETTLES_MS);
     return () => clearTimeout(wait);
-  }, [timesBuilt, signature]);
+  }, [timesBuilt, signature, padding.top, padding.bottom]);
 
   return (
     <MapView
@@ -51,7 +54,10 @@ const SizedMap = ({ size, ...props }: MapViewProps & { size: Size }): ReactEleme
       customMapStyle={googleStyle(mapColors(dark))}
       // Android crashes on padding that arrives before its map exists.
       mapPadding={timesBuilt > 0 ? { ...padding, left: 0, right: 0 } : undefined}
-      onMapReady={() => setTimesBuilt(times => times + 1)}
+      onMapReady={() => {
+        dismissedSignature.current = undefined;
+        setTimesBuilt(times => times + 1);
+      }}
       onRegionChangeStart={(_, { isGesture }) => {
         if (!isGesture || dragging.current) return;
         dragging.current = true;
@@ -60,6 +66,7 @@ const SizedMap = ({ size, ...props }: MapViewProps & { size: Size }): ReactEleme
       onRegionChangeComplete={({ latitude, longitude }) => {
         if (!dragging.current) return;
         dragging.current = false;
+        dismissedSignature.current = signature;
         props.onDragEnd?.({ lat: latitude, lng: longitude });
       }}
       rotateEnabled={false}

@@ -1,5 +1,5 @@
 import type { MapViewProps } from '../../mapView';
 
-/** Changes exactly when the camera should move, however often the props are built anew. */
-export const focusSignature = ({ focus, focusKey, padding }: MapViewProps): string =>
-  [focusKey, padding?.top, padding?.bottom, ...focus.flatMap(({ lat, lng }) => [lat, lng])].join();
+/** Equal for props with the same `focus` points and `focusKey`, whatever their identity. */
+export const getFocusSignature = ({ focus, focusKey }: MapViewProps): string =>
+  [focusKey, ...focus.flatMap(({ lat, lng }) => [lat, lng])].join();
