@@ -1,5 +1,5 @@
 import type { PricedQuote } from '@kitna/core';
-import type { ReactElement } from 'react';
+import { memo, type ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { fonts, partnerColors } from '../../theme';
 import { Text, VehiclePicture } from '../ui';
@@ -60,18 +60,23 @@ interface PartnerVehicleProps {
 }
 
 /** The vehicle's picture, with its partner's mark on the top left corner. */
-export const PartnerVehicle = ({ offer, width = 60 }: PartnerVehicleProps): ReactElement => (
-  <View style={styles.vehicle}>
-    <VehiclePicture kind={offer.vehicleKind} width={width} />
-    <View style={styles.corner}>
-      <PartnerMark
-        partnerId={offer.partnerId}
-        partnerName={offer.partnerName}
-        size={width < 50 ? 19 : 22}
-      />
+export const PartnerVehicle = memo(function PartnerVehicle({
+  offer,
+  width = 60,
+}: PartnerVehicleProps): ReactElement {
+  return (
+    <View style={styles.vehicle}>
+      <VehiclePicture kind={offer.vehicleKind} width={width} />
+      <View style={styles.corner}>
+        <PartnerMark
+          partnerId={offer.partnerId}
+          partnerName={offer.partnerName}
+          size={width < 50 ? 19 : 22}
+        />
+      </View>
     </View>
-  </View>
-);
+  );
+});
 
 const styles = StyleSheet.create({
   mark: { alignItems: 'center', justifyContent: 'center' },

@@ -1,5 +1,5 @@
 import type { Offer } from '@kitna/core';
-import type { ReactElement } from 'react';
+import { memo, type ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { formatEta } from '../../../modules/quotes';
 import { useNarrowScreen } from '../../hooks/useNarrowScreen';
@@ -12,10 +12,10 @@ interface VehicleSummaryProps {
 }
 
 /** The class, seats and pickup time, each only if stated: "Mini · 4 seats · 10 min away". */
-export const VehicleSummary = ({
+export const VehicleSummary = memo(function VehicleSummary({
   offer: { vehicleClass, seats, etaMin },
   color,
-}: VehicleSummaryProps): ReactElement => {
+}: VehicleSummaryProps): ReactElement {
   const textProps = { variant: useNarrowScreen() ? 'caption' : 'small', color } as const;
   const etaSuffix = etaMin === undefined ? '' : ` · ${formatEta(etaMin)}`;
   if (seats === undefined) return <Text {...textProps}>{vehicleClass + etaSuffix}</Text>;
@@ -31,7 +31,7 @@ export const VehicleSummary = ({
       {etaMin !== undefined && <Text {...textProps}>{formatEta(etaMin)}</Text>}
     </View>
   );
-};
+});
 
 const styles = StyleSheet.create({
   line: { flexDirection: 'row', flexWrap: 'wrap', columnGap: 4 },

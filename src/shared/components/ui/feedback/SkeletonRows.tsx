@@ -1,5 +1,5 @@
 import { Layout } from '@ui-kitten/components';
-import type { ReactElement } from 'react';
+import { memo, type ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { radius, space, useTheme } from '../../../theme';
 
@@ -10,27 +10,32 @@ interface SkeletonRowsProps {
   rowHeight?: number;
 }
 
+/** Memoized, because a list of quotes changes `count` each time a partner answers. */
+const SkeletonRow = memo(function SkeletonRow({ height }: { height: number }): ReactElement {
+  const { colors } = useTheme();
+  return (
+    <View style={[styles.row, { height, borderColor: colors.line }]}>
+      <Layout level="2" style={styles.picture} />
+      <View style={styles.lines}>
+        <Layout level="2" style={[styles.line, styles.long]} />
+        <Layout level="2" style={[styles.line, styles.short]} />
+      </View>
+      <Layout level="2" style={[styles.line, styles.figure]} />
+    </View>
+  );
+});
+
 export const SkeletonRows = ({
   label,
   count = 4,
   rowHeight = 62,
-}: SkeletonRowsProps): ReactElement => {
-  const { colors } = useTheme();
-  return (
-    <View accessible role="progressbar" aria-label={label}>
-      {Array.from({ length: count }, (_, index) => (
-        <View key={index} style={[styles.row, { height: rowHeight, borderColor: colors.line }]}>
-          <Layout level="2" style={styles.picture} />
-          <View style={styles.lines}>
-            <Layout level="2" style={[styles.line, styles.long]} />
-            <Layout level="2" style={[styles.line, styles.short]} />
-          </View>
-          <Layout level="2" style={[styles.line, styles.figure]} />
-        </View>
-      ))}
-    </View>
-  );
-};
+}: SkeletonRowsProps): ReactElement => (
+  <View accessible role="progressbar" aria-label={label}>
+    {Array.from({ length: count }, (_, index) => (
+      <SkeletonRow key={index} height={rowHeight} />
+    ))}
+  </View>
+);
 
 const styles = StyleSheet.create({
   row: { flexDirection: 'row', alignItems: 'center', gap: space.md, borderBottomWidth: 1 },
