@@ -10,6 +10,7 @@ import { countRidesRead, storePastRides } from './support/history';
 import { openFromMenu } from './support/signIn';
 
 const MONTH_RIDE_COUNT = 25;
+const FIRST_PAGE_SIZE = 20;
 
 const getSharedFile = async (page: Page) => {
   await page.waitForFunction('kitnaOutbox.length > 0');
@@ -55,7 +56,7 @@ test('Statement shares an IST month as a CSV file, with Kannada intact and a for
 });
 
 for (const olderRideCount of [0, 2000]) {
-  test(`a month’s total reads only that month’s rides, with ${olderRideCount} older ones`, async ({
+  test(`a month’s total reads no ride beyond the first page, with ${olderRideCount} older ones`, async ({
     page,
     rider,
   }) => {
@@ -66,6 +67,6 @@ for (const olderRideCount of [0, 2000]) {
     await openFromMenu(page, 'Your rides');
 
     await expect(button(page, /^March 2026, ₹2,800/)).toBeVisible();
-    expect(await getRideReadCount()).toBe(MONTH_RIDE_COUNT);
+    expect(await getRideReadCount()).toBe(FIRST_PAGE_SIZE);
   });
 }

@@ -1,24 +1,33 @@
 import {
   MINUTE_MS,
+  SECOND_MS,
   UNFINISHED_STATUSES,
   UNRIDDEN_STATUSES,
   getMonthRange,
+  type FareTotal,
   type Month,
   type Replies,
   type RequestOf,
   type Ride,
 } from '@kitna/core';
 import {
+  count,
   doc,
   documentId,
+  getAggregateFromServer,
+  getDocsFromServer,
   limit,
   orderBy,
   query,
   startAfter,
+  sum,
   where,
+  type Query,
   type QueryConstraint,
 } from 'firebase/firestore';
+import pTimeout from 'p-timeout';
 import { callFunction } from '../../infrastructure/callables';
+import { requireOnline } from '../../infrastructure/failures';
 import {
   subscribeToDocument,
   subscribeToQuery,
@@ -30,6 +39,8 @@ import { PAGE_SIZE, type PastFilter } from './types';
 
 /** The timeout of the `cancelRide` function, which may call the partner for the fee and to cancel. */
 export const CANCEL_TIMEOUT_MS = MINUTE_MS;
+
+const READ_TIMEOUT = { milliseconds: 20 * SECOND_MS };
 
 const STATUSES_BY_FILTER = { completed: ['completed'], cancelled: UNRIDDEN_STATUSES };
 
@@ -69,18 +80,37 @@ export const subscribeToPastRides = (
     observer,
   );
 
-/** Reads only the rides that were completed in `month`, however many older ones there are. */
-export const subscribeToMonthRides = (month: Month, observer: RidesObserver): Unsubscribe => {
+const createMonthQuery = (month: Month): Query => {
   const { start, end } = getMonthRange(month);
-  return subscribeToRides(
-    [
-      where('status', '==', 'completed'),
-      where('endedAt', '>=', start),
-      where('endedAt', '<', end),
-      orderBy('endedAt', 'desc'),
-    ],
-    observer,
+  return query(
+    getRiderCollection('rides'),
+    where('status', '==', 'completed'),
+    where('endedAt', '>=', start),
+    where('endedAt', '<', end),
+    orderBy('endedAt', 'desc'),
   );
+};
+
+/** Reads only the rides that were completed in `month`, however many older ones there are. */
+export const fetchMonthRides = async (month: Month): Promise<Ride[]> => {
+  requireOnline();
+  const { docs } = await pTimeout(getDocsFromServer(createMonthQuery(month)), READ_TIMEOUT);
+  return docs.map(snapshot => snapshot.data() as Ride);
+};
+
+/** Firestore computes the total from its indexes, and sends no ride. */
+export const fetchMonthTotal = async (month: Month): Promise<FareTotal> => {
+  requireOnline();
+  const monthQuery = createMonthQuery(month);
+  const pricedQuery = query(monthQuery, where('fareFinal', '>=', 0));
+  const responses = Promise.all([
+    getAggregateFromServer(monthQuery, { rideCount: count() }),
+    getAggregateFromServer(pricedQuery, { pricedCount: count(), rupees: sum('fareFinal') }),
+  ]);
+  const [monthResult, pricedResult] = await pTimeout(responses, READ_TIMEOUT);
+  const { rideCount } = monthResult.data();
+  const { pricedCount, rupees } = pricedResult.data();
+  return { rupees, rideCount, unpricedCount: rideCount - pricedCount };
 };
 
 export const subscribeToLatestPartnerRide = (

@@ -1,40 +1,52 @@
-import type { Month, Ride } from '@kitna/core';
+import { SECOND_MS, getFareTotal, type FareTotal, type Month } from '@kitna/core';
 import { useEffect, useState } from 'react';
-import type { LiveStatus } from '../../infrastructure/liveQuery';
+import { useShallow } from 'zustand/react/shallow';
 import type { Unsubscribe } from '../../infrastructure/subscriptions';
-import { getIds, selectListedMonth, selectRides } from './rideCache';
-import { subscribeToMonthRides } from './ridesApi';
-import type { RideListing } from './useRideLists';
+import { selectListedMonth, selectRides } from './rideCache';
+import { fetchMonthTotal } from './ridesApi';
 import { useRidesStore } from './useRidesStore';
-import { useSelectedRides } from './useSelectedRides';
 
-interface MonthResult {
-  ids?: string[];
-  status: LiveStatus;
+const RETRY_DELAY_MS = 5 * SECOND_MS;
+
+/** While the total is loading, both fields are undefined. */
+interface MonthTotalResult {
+  total?: FareTotal;
+  hasFailed?: boolean;
 }
 
-const LOADING_RESULT: MonthResult = { status: 'loading' };
-
-const watchMonth = (month: Month, onResult: (result: MonthResult) => void): Unsubscribe => {
-  let liveRides: Ride[] | undefined;
-  return subscribeToMonthRides(month, {
-    getCachedData: () => liveRides ?? selectListedMonth(useRidesStore.getState(), month),
-    onResult: ({ status, data: rides }) => {
-      if (status === 'live') {
-        liveRides = rides;
-        useRidesStore.getState().upsertRides(rides);
-      }
-      onResult({ ids: rides && getIds(rides), status });
-    },
-  });
+/** Requests the total until one request succeeds, and emits the result of each. */
+const loadMonthTotal = (
+  month: Month,
+  onResult: (result: MonthTotalResult) => void,
+): Unsubscribe => {
+  let isCancelled = false;
+  let retryTimer: ReturnType<typeof setTimeout> | undefined;
+  const requestTotal = async (): Promise<void> => {
+    const total = await fetchMonthTotal(month).catch(() => undefined);
+    if (isCancelled) return;
+    onResult({ total, hasFailed: !total });
+    if (!total) retryTimer = setTimeout(() => void requestTotal(), RETRY_DELAY_MS);
+  };
+  void requestTotal();
+  return () => {
+    isCancelled = true;
+    clearTimeout(retryTimer);
+  };
 };
 
-/** Subscribes to the rides that were completed in `month`. `rides` is all of them, or undefined. */
-export const useMonthRides = (month: Month): RideListing => {
-  const [resultByMonth, setResultByMonth] = useState<Record<Month, MonthResult>>({});
-  useEffect(() => watchMonth(month, result => setResultByMonth({ [month]: result })), [month]);
+/** Totals the rides that were completed in `month`: from the list if it has all, else on the server. */
+export const useMonthTotal = (month: Month): MonthTotalResult => {
+  const monthRides = useRidesStore(useShallow(cache => selectListedMonth(cache, month)));
+  const listedRides = useRidesStore(
+    useShallow(cache => selectRides(cache, cache.pastLists.completed?.ids ?? [])),
+  );
+  const [resultByMonth, setResultByMonth] = useState<Record<Month, MonthTotalResult>>({});
+  const needsRequest = !monthRides;
 
-  const { ids, status } = resultByMonth[month] ?? LOADING_RESULT;
-  const rides = useSelectedRides(cache => selectRides(cache, ids ?? []));
-  return { rides: ids && rides, status };
+  // An aggregation has no listener, so it is requested again whenever `listedRides` changes.
+  useEffect(() => {
+    if (needsRequest) return loadMonthTotal(month, result => setResultByMonth({ [month]: result }));
+  }, [month, needsRequest, listedRides]);
+
+  return monthRides ? { total: getFareTotal(monthRides) } : (resultByMonth[month] ?? {});
 };

@@ -2,7 +2,7 @@ import { HOUR_MS, toIso, type Ride } from '@kitna/core';
 import { screen } from '@testing-library/react-native';
 import Papa from 'papaparse';
 import { expectShown, NINE_IST, openFromMenu, restartWithoutBackend } from '../account/support';
-import { button, storeRide } from '../booking/support';
+import { button, storeRide, wait } from '../booking/support';
 import { openBengaluru, press } from '../plan/support';
 import { backend, renderApp, RIDER_ID } from '../support';
 
@@ -84,6 +84,30 @@ describe('the month’s total', () => {
     expectTotal('January, ₹162');
   });
 
+  test('counts a ride beyond the first page that has no final fare', async () => {
+    await storeJanuaryRides(25);
+    await storeEndedRide(JANUARY_START, { fareFinal: undefined });
+    await openHistory();
+    expectTotal('January, ₹2,400');
+    expectShown('25 rides · total leaves out 1 with no final fare');
+  });
+
+  test('follows a late final fare in a month that is longer than the first page', async () => {
+    await storeJanuaryRides(25);
+    await storeEndedRide(NINE_IST, { fareFinal: undefined });
+    await openHistory();
+    await storeEndedRide(NINE_IST, { fareFinal: 162 });
+    expectTotal('January, ₹2,662');
+  });
+
+  test('appears once the server is reachable again', async () => {
+    await storeJanuaryRides(25);
+    await openHistoryOffline();
+    await backend.setReachable(true);
+    await wait(5000);
+    expectTotal('January, ₹2,500');
+  });
+
   test('comes from the phone’s copy offline, if that has the whole month', async () => {
     await storeJanuaryRides(19);
     for (const hours of [1, 2]) await storeEndedRide(JANUARY_START - hours * HOUR_MS);
@@ -136,6 +160,25 @@ describe('Statement', () => {
       { Date: '2026-12-31', 'Fare (INR)': '500' },
       { Date: 'Total', 'Fare (INR)': '500' },
     ]);
+  });
+
+  test('includes the rides beyond the first page', async () => {
+    await storeJanuaryRides(25);
+    const { shareFile } = await openHistory();
+    await press('Statement');
+
+    const [file] = shareFile.mock.lastCall;
+    expect(Papa.parse(file.text, { header: true }).data).toHaveLength(25 + 1);
+  });
+
+  test('shares nothing, and says why, when the month’s rides cannot be read', async () => {
+    await storeJanuaryRides(25);
+    const { shareFile } = await openHistory();
+    await backend.setReachable(false);
+    await press('Statement');
+
+    expectShown('We couldn’t reach Kitna. Check your connection and try again.');
+    expect(shareFile).not.toHaveBeenCalled();
   });
 
   test('says so when the share sheet does not open', async () => {

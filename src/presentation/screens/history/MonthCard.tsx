@@ -1,7 +1,6 @@
 import {
   MINUTE_MS,
   formatRupees,
-  getFareTotal,
   getMonth,
   listMonthsSpanning,
   type Month,
@@ -10,32 +9,13 @@ import {
 import { useState, type ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { useServerTime } from '../../../infrastructure/clock';
-import { formatTotalNote, shareStatement } from '../../../modules/history';
+import { formatTotalNote } from '../../../modules/history';
 import { useUser } from '../../../modules/profile';
-import { useMonthRides } from '../../../modules/rides';
-import { showShareFailure } from '../../../shared/components/sharing/showShareFailure';
-import { Chip, Text } from '../../../shared/components/ui';
+import { useMonthTotal } from '../../../modules/rides';
+import { Text } from '../../../shared/components/ui';
 import { radius, space, useTheme } from '../../../shared/theme';
 import { MonthPicker } from './MonthPicker';
-
-const StatementButton = ({ month, rides = [] }: { month: Month; rides?: Ride[] }): ReactElement => {
-  // Android rejects a second share while the first is open.
-  const [isSharing, setIsSharing] = useState(false);
-  const handlePress = (): void => {
-    setIsSharing(true);
-    void shareStatement(month, rides)
-      .catch(showShareFailure)
-      .finally(() => setIsSharing(false));
-  };
-  return (
-    <Chip
-      icon="file-arrow-down"
-      label="Statement"
-      disabled={isSharing || rides.length === 0}
-      onPress={handlePress}
-    />
-  );
-};
+import { StatementButton } from './StatementButton';
 
 /** A month's total and statement. It starts on the month of the first of `listedRides`, the latest. */
 export const MonthCard = ({ listedRides }: { listedRides: Ride[] }): ReactElement => {
@@ -47,10 +27,10 @@ export const MonthCard = ({ listedRides }: { listedRides: Ride[] }): ReactElemen
   const [selectedMonth, setSelectedMonth] = useState<Month>();
   const month = selectedMonth ?? getMonth(latestEndedAt);
 
-  const { rides, status } = useMonthRides(month);
-  const total = rides && getFareTotal(rides);
-  const placeholder =
-    status === 'failed' ? 'The total will appear as soon as we can reach Kitna.' : 'Adding up…';
+  const { total, hasFailed } = useMonthTotal(month);
+  const placeholder = hasFailed
+    ? 'The total will appear as soon as we can reach Kitna.'
+    : 'Adding up…';
   return (
     <View style={[styles.card, { borderColor: colors.line }]}>
       <View style={styles.row}>
@@ -61,7 +41,7 @@ export const MonthCard = ({ listedRides }: { listedRides: Ride[] }): ReactElemen
           now={now}
           onChange={setSelectedMonth}
         />
-        <StatementButton month={month} rides={rides} />
+        <StatementButton month={month} hasRides={Boolean(total?.rideCount)} />
       </View>
       <Text variant="small" color="secondary" aria-live="polite">
         {total ? formatTotalNote(total) : placeholder}

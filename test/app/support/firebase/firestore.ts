@@ -117,6 +117,31 @@ const addListener = (
 
 export const onSnapshot = jest.fn(addListener);
 
+const findOnServer = (source: Reference): Snapshot[] => {
+  if (reachable.getState()) return find(source);
+  throw Object.assign(new Error('The server is unreachable.'), { code: 'unavailable' });
+};
+
+export const getDocsFromServer = async (source: Reference) => ({ docs: findOnServer(source) });
+
+type Aggregate = (docs: Snapshot[]) => number;
+
+export const count = (): Aggregate => docs => docs.length;
+
+export const sum =
+  (field: string): Aggregate =>
+  docs =>
+    docs.reduce((total, { data }) => total + Number(data()?.[field]), 0);
+
+export const getAggregateFromServer = async (
+  source: Reference,
+  aggregates: Record<string, Aggregate>,
+) => {
+  const docs = findOnServer(source);
+  const results = Object.entries(aggregates).map(([alias, aggregate]) => [alias, aggregate(docs)]);
+  return { data: () => Object.fromEntries(results) };
+};
+
 const commit = (reads: Map<string, unknown>, writes: Map<string, Fields | undefined>): void => {
   const hasConflict = [...reads].some(([path, fields]) => backend.read(path) !== fields);
   if (hasConflict)
