@@ -1,5 +1,5 @@
 import type { RideType } from './catalog';
-import { formatClock, formatDay, formatDayAndClock } from './ist';
+import { formatClock, formatDayAndClock, formatInlineDay, formatInlineDayAndClock } from './ist';
 import type { Offer } from './quote';
 import { MINUTE_MS } from './time';
 import type { RentalPackage, Trip } from './trip';
@@ -31,7 +31,7 @@ export const formatTripTerms = (
   if (!scheduledAt) return rentalPackage ? formatPackage(rentalPackage) : 'Now';
   const departure = formatDayAndClock(scheduledAt, now);
   if (rentalPackage) return `${formatPackage(rentalPackage)} · ${departure}`;
-  if (returnAt) return `${departure}\nReturn ${formatDayAndClock(returnAt, now)}`;
+  if (returnAt) return `${departure}\nReturn ${formatInlineDayAndClock(returnAt, now)}`;
   return rideType === 'outstation' ? `${departure} · One way` : departure;
 };
 
@@ -50,7 +50,7 @@ export const formatArrival = (
     return undefined;
   const startTime = scheduledAt ? Date.parse(scheduledAt) : now;
   const arrivalTime = startTime + (waitMin + durationMin) * MINUTE_MS;
-  const arrivalDay = formatDay(arrivalTime, now);
-  const dayPrefix = arrivalDay === formatDay(startTime, now) ? '' : `${arrivalDay}, `;
+  const arrivalDay = formatInlineDay(arrivalTime, now);
+  const dayPrefix = arrivalDay === formatInlineDay(startTime, now) ? '' : `${arrivalDay}, `;
   return `Reach by ${dayPrefix}~${formatClock(arrivalTime)}`;
 };

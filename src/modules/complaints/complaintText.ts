@@ -1,5 +1,6 @@
 import {
   formatDayAndClock,
+  formatInlineDayAndClock,
   formatFare,
   formatRupees,
   isAnswerOverdue,
@@ -64,7 +65,7 @@ const getPendingStep = (complaint: Complaint, now: number): TimelineStep | undef
       : { state: 'waiting', title: `Sending to ${partnerName}…`, detail: 'You need not wait here' };
   }
   if (!answerDueAt) return undefined;
-  const detail = `Due: ${formatDayAndClock(answerDueAt, now)}`;
+  const detail = `Due ${formatInlineDayAndClock(answerDueAt, now)}`;
   return isAnswerOverdue(complaint, now)
     ? { state: 'attention', title: 'The answer is overdue', detail }
     : { state: 'waiting', title: 'Waiting for an answer', detail };

@@ -40,7 +40,7 @@ export const selectOptions = async optionsByWheel => {
 
 export const submitTomorrowAtFive = async () => {
   await selectOptions({ Day: 'Tomorrow', Hour: '05', Minute: '00' });
-  await press('Set for Tomorrow, 05:00');
+  await press('Set for tomorrow, 05:00');
 };
 
 export const TOMORROW_AT_FIVE = toIsoFromIst('01-22T05:00');

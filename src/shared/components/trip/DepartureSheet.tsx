@@ -1,7 +1,7 @@
 import {
   MINUTE_MS,
   clampToSlot,
-  formatDayAndClock,
+  formatInlineDayAndClock,
   getDepartureRange,
   toIso,
   type IsoTime,
@@ -39,7 +39,7 @@ export const DepartureSheet = ({
       }
       footer={
         <Button
-          label={`Set for ${formatDayAndClock(time, now)}`}
+          label={`Set for ${formatInlineDayAndClock(time, now)}`}
           onPress={() => submitDeparture(toIso(time))}
         />
       }
