@@ -37,9 +37,9 @@ export const DaysField = ({ value, error, onChange }: DaysFieldProps): ReactElem
               aria-label={WEEKDAY_NAMES[day]}
               aria-checked={isSelected}
               onPress={() => setDaySelected(day, !isSelected)}
-              style={styles.target}
+              style={[styles.target, isNarrow && styles.narrowTarget]}
             >
-              <View style={[styles.circle, isNarrow && styles.narrowCircle, { backgroundColor }]}>
+              <View style={[styles.circle, { backgroundColor }]}>
                 <Text
                   variant="strong"
                   color={isSelected ? 'onPrimary' : 'text'}
@@ -59,10 +59,17 @@ export const DaysField = ({ value, error, onChange }: DaysFieldProps): ReactElem
 
 const styles = StyleSheet.create({
   field: { gap: space.xs },
-  days: { flexDirection: 'row', marginHorizontal: -space.xs },
-  // Extends into the screen's padding, so that each target is 44 points wide at a width of 320.
-  narrowDays: { marginHorizontal: -14 },
-  target: { flex: 1, minHeight: size.touch, alignItems: 'center', justifyContent: 'center' },
+  days: { flexDirection: 'row', justifyContent: 'center', marginHorizontal: -space.xs },
+  target: {
+    flexGrow: 1,
+    minWidth: size.touch,
+    minHeight: size.touch,
+    alignItems: 'center',
+    justifyContent: 'center',
+  },
+  // Seven touch targets do not fit a narrow screen, so the weekend wraps to a second row.
+  narrowDays: { flexWrap: 'wrap', justifyContent: 'flex-start', marginHorizontal: -space.sm },
+  narrowTarget: { flexGrow: 0, width: '20%' },
   circle: {
     width: 42,
     aspectRatio: 1,
@@ -70,5 +77,4 @@ const styles = StyleSheet.create({
     justifyContent: 'center',
     borderRadius: radius.round,
   },
-  narrowCircle: { width: 36 },
 });
