@@ -69,7 +69,7 @@ const TripSubtitle = ({ trip }: { trip: Trip }): ReactElement => {
           </Text>
           <Icon name="chevron-down" size={10} color="primary" />
         </View>
-        <Text {...SUBTITLE_TEXT_PROPS} style={styles.route}>
+        <Text {...SUBTITLE_TEXT_PROPS} style={styles.shrink}>
           {`· ${subtitle}`}
         </Text>
       </Touchable>
@@ -91,13 +91,15 @@ export const TripTitle = ({ trip, onPress }: { trip: Trip; onPress: () => void }
         onPress={onPress}
         style={[styles.line, styles.stops]}
       >
-        <Text {...STOP_TEXT_PROPS} style={styles.pickup}>
-          {from}
-        </Text>
-        {to && <Icon name="arrow-right" size={11} color="secondary" />}
-        <Text {...STOP_TEXT_PROPS} style={styles.drop}>
-          {to}
-        </Text>
+        <Text {...STOP_TEXT_PROPS}>{from}</Text>
+        {to && (
+          <View style={styles.drop}>
+            <Icon name="arrow-right" size={11} color="secondary" />
+            <Text {...STOP_TEXT_PROPS} style={styles.shrink}>
+              {to}
+            </Text>
+          </View>
+        )}
       </Touchable>
       <TripSubtitle trip={trip} />
     </>
@@ -106,11 +108,10 @@ export const TripTitle = ({ trip, onPress }: { trip: Trip; onPress: () => void }
 
 const styles = StyleSheet.create({
   line: { minHeight: LINE_HEIGHT },
-  stops: { flexDirection: 'row', alignItems: 'center', gap: 6, paddingTop: space.xs },
+  // The drop wraps to a second line before either stop is truncated.
+  stops: { flexDirection: 'row', flexWrap: 'wrap', columnGap: 6, paddingTop: space.xs },
+  drop: { flexDirection: 'row', alignItems: 'center', gap: 6, maxWidth: '100%' },
   subtitle: { flexDirection: 'row', alignItems: 'flex-start', gap: space.xs },
   departure: { flexDirection: 'row', alignItems: 'center', gap: space.xs },
-  route: { flexShrink: 1 },
-  pickup: { flexShrink: 1 },
-  // The pickup truncates first, so that a short drop name stays complete.
-  drop: { flexShrink: 0, maxWidth: '55%' },
+  shrink: { flexShrink: 1 },
 });
