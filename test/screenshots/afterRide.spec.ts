@@ -1,5 +1,4 @@
 import { MINUTE_MS, inIst, toIso, type Ride } from '@kitna/core';
-import type { Page } from '@playwright/test';
 import { arriveHome } from '../e2e/support/booking';
 import { openFromMenu } from '../e2e/support/signIn';
 import { storePosition, storeRide } from '../functions/support/storeRide';
@@ -7,6 +6,7 @@ import { openStoredRide, pressButton } from './support/actions';
 import { test } from './support/fixtures';
 import { LONG_NAMES } from './support/longNames';
 import { seedCommuter, seedContact } from './support/seedCommuter';
+import { setServerTime } from './support/responses';
 
 const createCompletedRide = (endTime = Date.now()): Partial<Ride> => ({
   status: 'completed',
@@ -25,13 +25,6 @@ const createCompletedRide = (endTime = Date.now()): Partial<Ride> => ({
   ],
   invoiceUrl: 'https://neem.example/invoices/NEE-20931',
 });
-
-/** Replaces the time in `ensureUser`'s response, which the app sets its clock from. */
-const setServerTime = (page: Page, time: number) =>
-  page.route('**/ensureUser', async route => {
-    const response = await route.fetch();
-    await route.fulfill({ response, json: { result: { serverTime: toIso(time) } } });
-  });
 
 test('Summary and the trip record', async ({ page, rider, captureScreen }) => {
   await openStoredRide(page, rider);

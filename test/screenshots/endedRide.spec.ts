@@ -1,9 +1,12 @@
 import { HOUR_MS, toIso, type Ride } from '@kitna/core';
-import { offerAlternatives } from '../e2e/support/booking';
+import { arriveHome, offerAlternatives, stageBar } from '../e2e/support/booking';
+import { applyFilter, comparisonEnds } from '../e2e/support/compare';
+import { chooseDrop } from '../e2e/support/plan';
 import { storeRide } from '../functions/support/storeRide';
 import { openStoredRide } from './support/actions';
 import { test } from './support/fixtures';
 import { LONG_NAMES } from './support/longNames';
+import { editResponseBody } from './support/responses';
 
 interface EndState extends Partial<Ride> {
   expectedText: string;
@@ -74,4 +77,29 @@ test('each end state of a ride', async ({ page, rider, captureScreen }) => {
     await storeRide(rider.uid, { ...overrides, endedAt: toIso(Date.now()) });
     await captureScreen(`ended-${stateName}`, expectedText);
   }
+});
+
+test('alternative fares from a stream that ends early', async ({ page, rider, captureScreen }) => {
+  await offerAlternatives(rider);
+  await editResponseBody(page, '**/getQuotes', body =>
+    body.replace(/^data: .*"vehicleKind":"sedan".*\n\n/gm, ''),
+  );
+  await openStoredRide(page, rider);
+  await storeRide(rider.uid, { status: 'no_driver', endedAt: toIso(Date.now()) });
+  await page.getByText('some partners are missing').scrollIntoViewIfNeeded();
+  await captureScreen('ended-alternatives-incomplete');
+});
+
+test('alternative fares that a filter hides', async ({ page, rider, captureScreen }) => {
+  await offerAlternatives(rider);
+  await arriveHome(page, rider);
+  await chooseDrop(page);
+  await comparisonEnds(page);
+  await applyFilter(page, 'Sedan');
+  await storeRide(rider.uid);
+  await page.reload();
+  await stageBar(page).waitFor();
+  await storeRide(rider.uid, { status: 'no_driver', endedAt: toIso(Date.now()) });
+  await page.getByText('Filters hide').scrollIntoViewIfNeeded();
+  await captureScreen('ended-alternatives-filtered');
 });

@@ -1,5 +1,4 @@
 import { QUOTE_LIFETIME_MS } from '@kitna/core';
-import type { Page } from '@playwright/test';
 import { arriveHome, checkPins, directPartners } from '../e2e/support/booking';
 import { applyFilter, comparisonEnds, quoting } from '../e2e/support/compare';
 import { UNREACHABLE } from '../e2e/support/fixtures';
@@ -7,18 +6,12 @@ import { chooseDrop, chooseRideType } from '../e2e/support/plan';
 import { setScenario } from '../support/partners';
 import { openCheapestQuote, pressButton } from './support/actions';
 import { test } from './support/fixtures';
+import { editResponseBody } from './support/responses';
 
 test.beforeEach(async ({ page, rider }) => {
   await directPartners(rider);
   await arriveHome(page, rider);
 });
-
-/** Replaces the body of each `getQuotes` response with the result of `editBody`. */
-const editQuotesResponse = (page: Page, editBody: (body: string) => string) =>
-  page.route('**/getQuotes', async route => {
-    const response = await route.fetch();
-    await route.fulfill({ response, body: editBody(await response.text()) });
-  });
 
 test.describe('Compare', () => {
   test('autos', async ({ page, rider, captureScreen }) => {
@@ -37,14 +30,14 @@ test.describe('Compare', () => {
   });
 
   test('a stream that ends early', async ({ page, captureScreen }) => {
-    await editQuotesResponse(page, body => `${body.split('\n\n', 5).join('\n\n')}\n\n`);
+    await editResponseBody(page, '**/getQuotes', body => `${body.split('\n\n', 5).join('\n\n')}\n\n`);
     await chooseDrop(page);
     await captureScreen('compare-connection-dropped', 'The connection dropped');
   });
 
   test('no partner for the ride type', async ({ page, captureScreen }) => {
     const opening = { asking: [], serverTime: new Date().toISOString() };
-    await editQuotesResponse(page, () => `data: ${JSON.stringify({ message: opening })}\n\n`);
+    await editResponseBody(page, '**/getQuotes', () => `data: ${JSON.stringify({ message: opening })}\n\n`);
     await chooseDrop(page);
     await captureScreen('compare-no-partners', 'Nobody serves this yet');
   });

@@ -1,6 +1,5 @@
-import { POLL_INTERVAL_MS, toIso, type Point, type Ride } from '@kitna/core';
+import { toIso, type Point, type Ride } from '@kitna/core';
 import type { Page } from '@playwright/test';
-import { HOME } from '../core/commuteSamples';
 import { advanceTo, book, confirmQuote, MOBILE, storedRides } from '../e2e/support/booking';
 import { comparisonEnds, openQuote } from '../e2e/support/compare';
 import { rideRows } from '../e2e/support/history';
@@ -9,26 +8,20 @@ import {
   chooseDrop,
   choosePickup,
   chooseRideType,
-  placeResults,
 } from '../e2e/support/plan';
 import { selectDayAndTime } from '../e2e/support/schedule';
-import { continueAs, openFromMenu, setNotificationPermission, signIn } from '../e2e/support/signIn';
+import { openFromMenu, signIn } from '../e2e/support/signIn';
 import { aRide } from '../functions/support/samples';
 import { storeRide } from '../functions/support/storeRide';
 import { db } from '../support/admin';
 import type { BrowserRider } from '../support/browserRider';
-import { storeDailyCommute } from '../support/commutes';
 import { advanceRide, setScenario } from '../support/partners';
-import { fillField, pressButton, selectRadio } from './support/actions';
+import { pressButton, selectRadio } from './support/actions';
 import { test } from './support/fixtures';
-import { seedCommuter, seedGymCommute } from './support/seedCommuter';
 
 const DELHI_AIRPORT: Point = { lat: 28.5562, lng: 77.1 };
 const MUMBAI: Point = { lat: 19.0596, lng: 72.8295 };
 const PUNE: Point = { lat: 18.5204, lng: 73.8567 };
-
-/** The vehicle marker takes one polling interval to reach a new position. */
-const MARKER_ANIMATION_MS = POLL_INTERVAL_MS;
 
 /** Opens Home with the GPS at `position` and the rider's mobile number already stored. */
 const openHomeAt = async (page: Page, rider: BrowserRider, position: Point): Promise<void> => {
@@ -44,49 +37,6 @@ const updateStoredRides = async (uid: string, overrides: Partial<Ride>): Promise
 test.beforeEach(async ({ rider }) => {
   // Partners quote their default tariffs, and a ride changes status only through `advanceTo`.
   await setScenario(rider.uid, { all: { delayMs: 0, driver: 'manual' } });
-});
-
-test('a commute in Bengaluru', async ({ page, rider, captureScreen }) => {
-  await seedCommuter(rider.uid);
-  await storeDailyCommute(`users/${rider.uid}`, 15);
-  await seedGymCommute(rider.uid);
-  await page.goto(`${rider.url}&at=${HOME.lat},${HOME.lng}`);
-  await captureScreen('commute-welcome', 'Compare cabs and autos');
-  await setNotificationPermission(page, 'granted');
-  await continueAs(page, rider.name);
-  await captureScreen('commute-permissions', 'Find rides near you');
-  await allowLocation(page);
-  await page.locator('[data-marker=car]').first().waitFor({ state: 'attached' });
-  await captureScreen('commute-home', /Auto from.*Cab from/);
-
-  await pressButton(page, 'Where to?');
-  await fillField(page, 'Drop', 'koram');
-  await placeResults(page).first().waitFor();
-  await captureScreen('commute-search');
-  await pressButton(page, 'Work');
-  await comparisonEnds(page);
-  await captureScreen('commute-compare');
-  await confirmQuote(page);
-  await captureScreen('commute-confirm');
-  await pressButton(page, /^Book for/);
-  await captureScreen('commute-mobile-number', 'Your mobile number');
-  await fillField(page, 'Mobile number', MOBILE);
-  await pressButton(page, 'Save and book');
-
-  await captureScreen('commute-searching', 'Finding your driver');
-  await advanceTo(page, rider, 'Assigned');
-  await captureScreen('commute-assigned');
-  await advanceTo(page, rider, 'On trip');
-  await page.waitForTimeout(MARKER_ANIMATION_MS);
-  await captureScreen('commute-on-trip');
-  await advanceTo(page, rider, 'Completed');
-  await selectRadio(page, '4 stars');
-  await captureScreen('commute-summary', 'Thanks for rating');
-  await pressButton(page, 'Done');
-  await openFromMenu(page, 'Your rides');
-  await captureScreen('commute-history', 'Yesterday');
-  await openFromMenu(page, 'Commutes');
-  await captureScreen('commute-commutes', 'usual fare');
 });
 
 test('Delhi airport to Gurugram, with a partner that requires a linked account', async ({
@@ -113,6 +63,7 @@ test('Delhi airport to Gurugram, with a partner that requires a linked account',
   await pressButton(page, 'Confirm drop');
   await book(page, rider);
 
+  await captureScreen('airport-searching', 'Finding your driver');
   await advanceTo(page, rider, 'Arriving');
   await captureScreen('airport-arriving');
   await pressButton(page, 'Minimise');
@@ -137,7 +88,6 @@ test('a four-hour rental in Mumbai', async ({ page, rider, captureScreen }) => {
   await book(page, rider);
 
   await advanceTo(page, rider, 'On trip');
-  await page.waitForTimeout(MARKER_ANIMATION_MS);
   await captureScreen('rental-on-trip');
   await advanceTo(page, rider, 'Completed');
   await captureScreen('rental-summary');

@@ -1,3 +1,4 @@
+import { MINUTE_MS } from '@kitna/core';
 import { arriveHome, confirmQuote } from '../e2e/support/booking';
 import { comparisonEnds } from '../e2e/support/compare';
 import { chooseDrop, chooseRideType } from '../e2e/support/plan';
@@ -25,6 +26,16 @@ test('a cab for tomorrow', async ({ page, captureScreen }) => {
   await captureScreen('later-compare');
   await confirmQuote(page);
   await captureScreen('later-confirm');
+});
+
+test('a pickup time that has become too soon', async ({ page, captureScreen }) => {
+  await pressButton(page, 'Pickup time: Now');
+  await pressButton(page, /^Set for/);
+  await pressButton(page, 'Work');
+  await comparisonEnds(page);
+  await page.clock.setSystemTime(Date.now() + 30 * MINUTE_MS);
+  await pressButton(page, 'Refresh');
+  await captureScreen('later-too-soon', 'That time is too soon');
 });
 
 test('Confirm with a note, and a lost response', async ({

@@ -53,11 +53,19 @@ test('each notice on an unfinished ride', async ({ page, rider, captureScreen })
   }
 });
 
-test('a cancellation that fails on Home', async ({ page, rider, captureScreen }) => {
+test('cancellation notices on Home', async ({ page, rider, captureScreen }) => {
   await openStoredRide(page, rider, CANCELLING);
   await pressButton(page, 'Minimise');
   await storeRide(rider.uid, { ...ASSIGNED, cancellation: { state: 'failed', reason: 'refused' } });
   await captureScreen('home-cancel-failed', 'View ride');
+  await storeRide(rider.uid, {
+    id: 'earlier',
+    status: 'failed',
+    endReason: 'closed_while_cancelling',
+    endedAt: toIso(Date.now()),
+    cancellation: { state: 'fee_due', fee: 30 },
+  });
+  await captureScreen('home-stacked-notices', 'for your earlier ride');
 });
 
 test('a switch from a slow search', async ({ page, rider, captureScreen, allowConsoleError }) => {

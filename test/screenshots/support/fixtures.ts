@@ -61,7 +61,7 @@ export const test = baseTest.extend<ScreenshotOptions & ScreenshotFixtures>({
         await page.emulateMedia({ colorScheme });
         await waitForPaint(page);
         await page.screenshot({ path: getScreenshotPath(project.name, colorScheme, screenName) });
-        const violations = await findSeriousViolations(page);
+        const violations = await findSeriousViolations(page, colorScheme);
         expect.soft(violations, `axe violations on ${screenName} (${colorScheme})`).toEqual([]);
       }
       await page.emulateMedia({ colorScheme: 'light' });
