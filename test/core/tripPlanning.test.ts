@@ -68,7 +68,10 @@ test.each([
   [{ rideType: 'rental', rentalPackage, scheduledAt }, '1 h · 10 km · Tomorrow, 08:30'],
   [{ rideType: 'outstation', scheduledAt }, 'Tomorrow, 08:30 · One way'],
   [{ rideType: 'outstation', scheduledAt, returnAt }, 'Tomorrow, 08:30\nReturn Sat, 9 Jan, 08:30'],
-  [{ rideType: 'outstation', scheduledAt, returnAt: toIso(NOW + 34 * HOUR_MS) }, 'Tomorrow, 08:30\nReturn tomorrow, 18:30'],
+  [
+    { rideType: 'outstation', scheduledAt, returnAt: toIso(NOW + 34 * HOUR_MS) },
+    'Tomorrow, 08:30\nReturn tomorrow, 18:30',
+  ],
 ])('formatTripTerms(%j) is %j', (trip, expected) =>
   expect(formatTripTerms(trip, NOW)).toBe(expected),
 );
@@ -80,7 +83,12 @@ test.each([
   ['needs the duration', {}, { etaMin: 10 }, undefined],
   ['counts from a scheduled time', { scheduledAt }, { durationMin: 55 }, 'Reach by ~09:25'],
   ['names a later day', { scheduledAt }, { durationMin: 960 }, 'Reach by Sat, 9 Jan, ~00:30'],
-  ['names tomorrow in lower case', {}, { etaMin: 0, durationMin: 960 }, 'Reach by tomorrow, ~00:30'],
+  [
+    'names tomorrow in lower case',
+    {},
+    { etaMin: 0, durationMin: 960 },
+    'Reach by tomorrow, ~00:30',
+  ],
   ['skips a rental', { rentalPackage }, { etaMin: 10, durationMin: 60 }, undefined],
   ['skips a round trip', { scheduledAt, returnAt }, { durationMin: 300 }, undefined],
 ])('formatArrival %s', (_name, trip, offer, expected) =>

@@ -30,14 +30,22 @@ test.describe('Compare', () => {
   });
 
   test('a stream that ends early', async ({ page, captureScreen }) => {
-    await editResponseBody(page, '**/getQuotes', body => `${body.split('\n\n', 5).join('\n\n')}\n\n`);
+    await editResponseBody(
+      page,
+      '**/getQuotes',
+      body => `${body.split('\n\n', 5).join('\n\n')}\n\n`,
+    );
     await chooseDrop(page);
     await captureScreen('compare-connection-dropped', 'The connection dropped');
   });
 
   test('no partner for the ride type', async ({ page, captureScreen }) => {
     const opening = { asking: [], serverTime: new Date().toISOString() };
-    await editResponseBody(page, '**/getQuotes', () => `data: ${JSON.stringify({ message: opening })}\n\n`);
+    await editResponseBody(
+      page,
+      '**/getQuotes',
+      () => `data: ${JSON.stringify({ message: opening })}\n\n`,
+    );
     await chooseDrop(page);
     await captureScreen('compare-no-partners', 'Nobody serves this yet');
   });

@@ -3,12 +3,7 @@ import type { Page } from '@playwright/test';
 import { advanceTo, book, confirmQuote, MOBILE, storedRides } from '../e2e/support/booking';
 import { comparisonEnds, openQuote } from '../e2e/support/compare';
 import { rideRows } from '../e2e/support/history';
-import {
-  allowLocation,
-  chooseDrop,
-  choosePickup,
-  chooseRideType,
-} from '../e2e/support/plan';
+import { allowLocation, chooseDrop, choosePickup, chooseRideType } from '../e2e/support/plan';
 import { selectDayAndTime } from '../e2e/support/schedule';
 import { openFromMenu, signIn } from '../e2e/support/signIn';
 import { aRide } from '../functions/support/samples';

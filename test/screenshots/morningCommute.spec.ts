@@ -8,7 +8,7 @@ import { continueAs, openFromMenu, setNotificationPermission } from '../e2e/supp
 import { storeRide } from '../functions/support/storeRide';
 import { db } from '../support/admin';
 import { storeCommutePlaces } from '../support/commutes';
-import { bookingsOf, setScenario } from '../support/partners';
+import { fetchBookings, setScenario } from '../support/partners';
 import { fillField, pressButton, selectRadio } from './support/actions';
 import { test } from './support/fixtures';
 import { seedCommuter, seedGymCommute } from './support/seedCommuter';
@@ -71,7 +71,7 @@ test('a morning commute in Bengaluru', async ({ page, rider, captureScreen }) =>
   await captureScreen('commute-mobile-number', 'Your mobile number');
   await fillField(page, 'Mobile number', MOBILE);
   await pressButton(page, 'Save and book');
-  await expect.poll(() => bookingsOf(rider.uid)).toHaveLength(1);
+  await expect.poll(() => fetchBookings(rider.uid)).toHaveLength(1);
 
   await advanceTo(page, rider, 'Assigned');
   await captureScreen('commute-assigned');
