@@ -123,6 +123,13 @@ describe('a request', () => {
       500,
       'refused',
     ],
+    ['a NACK for too many requests', receipt('NACK'), 429, 'in doubt'],
+    [
+      "the gateway's NACK of the signature",
+      receipt('NACK', { error: { code: '10001' } }),
+      401,
+      'in doubt',
+    ],
     ['a redirect', {}, 307, 'in doubt'],
     ['an oversize reply', receipt('ACK', { padding: 'x'.repeat(600_000) }), 200, 'in doubt'],
   ])('is posted once and judged by %s', async (_name, json, status, expected) => {

@@ -56,9 +56,12 @@ export const tagValuesSchema = z.record(z.string(), z.string());
 export type TagValues = z.infer<typeof tagValuesSchema>;
 
 export const ERROR_CODES = {
+  badSignatureAtGateway: '10001',
   badSignature: '20001',
   badCallback: '20000',
+  badSignatureAtSeller: '30016',
   noSuchOrder: '30018',
+  staleRequest: '30022',
   retry: '31001',
   noDriver: '90203',
 } as const;
@@ -81,8 +84,13 @@ export class SellerRefusal extends PartnerRefusal {
   }
 }
 
-/** Retry, invalid signature and stale request. None of them is a decision about the order. */
-const TRANSIENT_ERROR_CODES = [ERROR_CODES.retry, '30016', '30022'];
+/** None of these is a decision about the trip or the order. */
+const TRANSIENT_ERROR_CODES: string[] = [
+  ERROR_CODES.retry,
+  ERROR_CODES.badSignatureAtGateway,
+  ERROR_CODES.badSignatureAtSeller,
+  ERROR_CODES.staleRequest,
+];
 
 export const createSellerError = (code: string): Error =>
   TRANSIENT_ERROR_CODES.includes(code)

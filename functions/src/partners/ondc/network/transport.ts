@@ -47,7 +47,8 @@ export const postEnvelope = async (
   const receipt = receiptSchema.safeParse(json).data;
   // Some sellers report an unknown order with a 5xx status.
   const isServerError = status >= 500 && receipt?.error !== ERROR_CODES.noSuchOrder;
-  if (!receipt || isServerError)
+  const isRateLimited = status === 429;
+  if (!receipt || isServerError || isRateLimited)
     throw new Error(`ONDC ${envelope.context.action} was not acknowledged (HTTP ${status})`);
   if (receipt.message.ack.status !== 'ACK') throw createSellerError(receipt.error ?? 'NACK');
 };
