@@ -1,7 +1,10 @@
 import { randomUUID } from 'node:crypto';
 import { MINUTE_MS, toIso } from '@kitna/core';
 import { Agent, request } from 'undici';
-import { authorizationFor, type Signer } from '../../functions/src/partners/ondc/network/signing';
+import {
+  createAuthorization,
+  type Signer,
+} from '../../functions/src/partners/ondc/network/signing';
 import { replyDelayMs } from '../partners/actions';
 import type { Booking } from '../partners/bookings';
 import { preciseNow, type LoggedCall } from '../partners/callLog';
@@ -53,7 +56,7 @@ export const postCallback = (
   const body = Buffer.from(JSON.stringify({ context, ...content }, null, 1));
   const headers = {
     'content-type': 'application/json',
-    authorization: authorizationFor(body, signer, Date.now()),
+    authorization: createAuthorization(body, signer, Date.now()),
   };
   request(`${buyerUrl}/${action}`, { method: 'POST', headers, body, dispatcher: agent })
     .then(response => response.body.dump())

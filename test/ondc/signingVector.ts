@@ -2,12 +2,12 @@ import { verify } from 'node:crypto';
 import { readFileSync } from 'node:fs';
 import * as z from 'zod';
 import {
-  digestOf,
+  computeDigest,
   isCurrent,
   isSignedBy,
   readPublicKey,
   readSignature,
-  signingString,
+  buildSigningString,
 } from '../../functions/src/partners/ondc/network/signing';
 
 const vectorSchema = z.object({
@@ -27,8 +27,9 @@ export const checkSigningVector = (file: string): string[] => {
   const { created, expires, value } = signature;
 
   const claims = {
-    'the digest matches': digestOf(body) === vector.digest,
-    'the signing string matches': signingString(body, created, expires) === vector.signingString,
+    'the digest matches': computeDigest(body) === vector.digest,
+    'the signing string matches':
+      buildSigningString(body, created, expires) === vector.signingString,
     'the signature verifies': isSignedBy(publicKey, signature, body),
     'a changed body fails': !isSignedBy(publicKey, signature, Buffer.from(`${body} `)),
     'the misprinted string fails': !verify(

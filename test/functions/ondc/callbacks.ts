@@ -4,7 +4,7 @@ import { BUYER_ID } from '../../../dev/ondc/config';
 import { signerOf } from '../../../dev/ondc/keys';
 import type { Seller } from '../../../dev/ondc/sellers';
 import {
-  authorizationFor,
+  createAuthorization,
   type Signer,
 } from '../../../functions/src/partners/ondc/network/signing';
 import { openRequest } from '../../../functions/src/partners/ondc/storage/requests';
@@ -49,7 +49,7 @@ export const createSignedCallback = (
   }: CallbackOverrides = {},
 ): { body: string; authorization: string } => {
   const body = JSON.stringify(createCallback(seller, transactionId, content, context));
-  return { body, authorization: authorizationFor(Buffer.from(body), signer, signedAt) };
+  return { body, authorization: createAuthorization(Buffer.from(body), signer, signedAt) };
 };
 
 /** Stores a pending search for `riderId`, and returns the `on_search` callback that answers it. */
@@ -72,7 +72,7 @@ export const createSignedRequest = (
 ): HttpRequest => {
   const body = JSON.stringify(callback ?? null);
   const signer = signerOf(seller.subscriberId);
-  const authorization = authorizationFor(Buffer.from(body), signer, Date.now());
+  const authorization = createAuthorization(Buffer.from(body), signer, Date.now());
   const headers = { 'content-type': 'application/json', authorization };
   return { path: `ondc/${action}`, method: 'POST', headers, body };
 };

@@ -2,23 +2,23 @@ import fc from 'fast-check';
 import { expect, it } from 'vitest';
 import { publicKeyOf, signerOf } from '../../../dev/ondc/keys';
 import {
-  authorizationFor,
+  createAuthorization,
   isCurrent,
   isSignedBy,
   readSignature,
   readSigningKey,
-  signingString,
+  buildSigningString,
 } from '../../../functions/src/partners/ondc/network/signing';
 
 const NOW = 1_800_000_000_000;
 const SELLER = 'seller.example/rides';
 const [signer, publicKey] = [signerOf(SELLER), publicKeyOf(SELLER)];
 const signatureOf = (body: Buffer) =>
-  readSignature(authorizationFor(body, signer, NOW)) ?? expect.unreachable();
+  readSignature(createAuthorization(body, signer, NOW)) ?? expect.unreachable();
 
 it("signs three lines, the last with the body's BLAKE2b-512", () => {
   // The digest of "abc" in RFC 7693 begins BA 80 A5 3F 98 1C.
-  expect(signingString(Buffer.from('abc'), 1, 2)).toMatch(
+  expect(buildSigningString(Buffer.from('abc'), 1, 2)).toMatch(
     /^\(created\): 1\n\(expires\): 2\ndigest: BLAKE-512=uoClP5gc\S{80}$/,
   );
 });

@@ -41,10 +41,10 @@ describe('the registry', () => {
     answerWith([entry]);
     const registry = newRegistry();
     const keys = await Promise.all(
-      ['k1', 'k2', 'k3'].map(keyId => registry.keyOf('seller.example', keyId)),
+      ['k1', 'k2', 'k3'].map(keyId => registry.findPublicKey('seller.example', keyId)),
     );
     expect(keys.map(Boolean)).toEqual([true, false, false]);
-    expect([await registry.urlOf('seller.example'), reply.calls]).toEqual([
+    expect([await registry.getSellerUrl('seller.example'), reply.calls]).toEqual([
       entry.subscriber_url,
       1,
     ]);
@@ -59,13 +59,13 @@ describe('the registry', () => {
     { signing_public_key: 'c2hvcnQ=' },
   ])('gives no key or address from an entry with %j', async change => {
     answerWith([{ ...entry, ...change }]);
-    expect(await newRegistry().keyOf('seller.example', 'k1')).toBeUndefined();
-    await expect(newRegistry().urlOf('seller.example')).rejects.toThrow('does not list');
+    expect(await newRegistry().findPublicKey('seller.example', 'k1')).toBeUndefined();
+    await expect(newRegistry().getSellerUrl('seller.example')).rejects.toThrow('does not list');
   });
 
   describe('after the cached entries expire', () => {
     let registry: Registry;
-    const getKey = () => registry.keyOf('seller.example', 'k1');
+    const getKey = () => registry.findPublicKey('seller.example', 'k1');
 
     beforeEach(async () => {
       registry = newRegistry();
@@ -99,9 +99,9 @@ describe('the registry', () => {
   it('is asked again after a failure', async () => {
     const registry = newRegistry();
     answerWith({}, 503);
-    await expect(registry.urlOf('seller.example')).rejects.toThrow('HTTP 503');
+    await expect(registry.getSellerUrl('seller.example')).rejects.toThrow('HTTP 503');
     answerWith([entry]);
-    expect(await registry.urlOf('seller.example')).toBe(entry.subscriber_url);
+    expect(await registry.getSellerUrl('seller.example')).toBe(entry.subscriber_url);
   });
 });
 

@@ -9,16 +9,16 @@ import { ADAPTER_NAME } from './protocol';
 import { readSettings } from './settings';
 
 /** A deploy runs the bundle to list its functions and secrets before it loads functions/.env. */
-const environment = (folder: string): NodeJS.ProcessEnv => {
+const readEnvironment = (directory: string): NodeJS.ProcessEnv => {
   const files = ['.env', `.env.${process.env.GCLOUD_PROJECT}`]
-    .map(name => join(folder, name))
+    .map(name => join(directory, name))
     .filter(existsSync);
   return Object.assign({}, ...files.map(file => parseEnv(readFileSync(file, 'utf8'))), process.env);
 };
 
 /** Nothing until an operator sets ONDC up, since a deploy stops at a secret that does not exist. */
-export const configuredOndc = (settingsFolder = join(__dirname, '..')): Adapters => {
-  const reading = readSettings(environment(settingsFolder));
+export const configuredOndc = (settingsDirectory = join(__dirname, '..')): Adapters => {
+  const reading = readSettings(readEnvironment(settingsDirectory));
   if ('problems' in reading) {
     logger.warn(`ONDC is off: ${reading.problems.join(', ')}.`);
     return {};

@@ -2,7 +2,7 @@ import { SECOND_MS } from '@kitna/core';
 import type { ComplaintAction, ComplaintAdapter, ComplaintCall } from '../../complaintAdapter';
 import { rideStateSchema } from '../flows/rideState';
 import type { Network } from '../network/network';
-import { createSellerClient, type SellerClient } from '../network/sellerClient';
+import { createSellerClient, getSellerId, type SellerClient } from '../network/sellerClient';
 import { readIssueClaim, writeIssueClaim } from '../storage/issueClaims';
 import { createIssueRequest, createIssueStatusRequest } from './issueRequests';
 
@@ -11,8 +11,7 @@ const STATUS_TIMEOUT_MS = 5 * SECOND_MS;
 /** Also writes the claim that lets the seller's callbacks reach the complaint. */
 const connectToSeller = async (network: Network, call: ComplaintCall): Promise<SellerClient> => {
   const { riderId, partner, complaint, signal } = call;
-  const sellerId = partner.externalId;
-  if (!sellerId) throw new Error(`The partner ${partner.id} has no externalId`);
+  const sellerId = getSellerId(partner);
   const { transaction } = rideStateSchema.parse(call.rideState);
   await writeIssueClaim(complaint.id, {
     userId: riderId,

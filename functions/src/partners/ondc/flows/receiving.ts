@@ -7,7 +7,7 @@ import { getPricedUpdate } from '../mapping/fare';
 import { correctNoDriver } from '../mapping/order';
 import type { CallbackHandler, CallbackHandlers } from '../network/endpoint';
 import { Rejection } from '../network/rejection';
-import { digestOf } from '../network/signing';
+import { computeDigest } from '../network/signing';
 import type { VerifiedCallback } from '../network/trust';
 import { getCachedClaim, markApplied, readClaim, type Claim } from '../storage/claims';
 import { storeAnswer, type RequestKey } from '../storage/requests';
@@ -63,7 +63,7 @@ const handleOrder = async (host: AdapterHost, callback: VerifiedCallback): Promi
 
   const claim = requireOwnClaim(await readClaim(address.transaction_id), address);
   const update = getPricedUpdate(answer, claim.quotedFare);
-  const fingerprint = digestOf(body).slice(0, FINGERPRINT_LENGTH);
+  const fingerprint = computeDigest(body).slice(0, FINGERPRINT_LENGTH);
   // Some sellers report the state RIDE_CANCELLED when they only quote the fee.
   const isFeeQuote =
     address.action === 'on_cancel' && isReply(address) && answer.order?.isSoftCancel;

@@ -2,7 +2,7 @@ import { HOUR_MS } from '@kitna/core';
 import { LRUCache } from 'lru-cache';
 import type { RideCall } from '../../adapter';
 import type { Network } from '../network/network';
-import { createSellerClient, type SellerClient } from '../network/sellerClient';
+import { createSellerClient, getSellerId, type SellerClient } from '../network/sellerClient';
 import { createClaim, readClaim } from '../storage/claims';
 import { rideStateSchema, type RideState } from './rideState';
 
@@ -31,8 +31,7 @@ const pushingSellers = new LRUCache<string, true>({ max: 1000, ttl: HOUR_MS });
 export const createSession = (network: Network, call: RideCall): Session => {
   // `partner` is the copy from the time of booking, so the ride keeps its seller.
   const { riderId, rideId, partner, trip, signal } = call;
-  const sellerId = partner.externalId;
-  if (!sellerId) throw new Error(`The partner ${partner.id} has no externalId`);
+  const sellerId = getSellerId(partner);
   const state = rideStateSchema.parse(call.state);
   const { transaction, quotedFare } = state;
 

@@ -2,7 +2,7 @@ import { offerSchema } from '@kitna/core';
 import { MAX_OFFERS_PER_PARTNER, selectCheapestOffers } from '../../../quotes/usableOffers';
 import type { CatalogOffer } from './catalog';
 
-/** A character takes up to 3 bytes, and a document holds up to 1 MiB. */
+/** Under `MAX_DOCUMENT_CHARACTERS`, with room for the JSON around the offers. */
 const MAX_CATALOG_CHARACTERS = 290_000;
 
 const TRIP_SERVICES = ['ON_DEMAND_TRIP', 'SCHEDULED_TRIP'] as const;

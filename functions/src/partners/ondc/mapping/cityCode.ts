@@ -7,7 +7,7 @@ import type { StdArea } from '../../../places/cityFile';
  */
 const CITY_REACH = 2.2;
 
-/** Its own type, since that is all that the log of a comparison tells. */
+/** A subclass, because a comparison logs only an error's class name. */
 class MissingStdCode extends Error {}
 
 /** Sellers go by the dialling code of the pickup's own town: Gurugram is not Delhi. */

@@ -4,7 +4,7 @@ import * as logger from 'firebase-functions/logger';
 import type { PartnerAdapter } from '../../adapter';
 import { createCallbackFunction } from '../../callbackFunction';
 import { ERROR_CODES } from '../protocol';
-import { answerChallenge, siteVerificationPage } from './joining';
+import { answerChallenge, renderSiteVerification } from './joining';
 import type { Network } from './network';
 import { Rejection } from './rejection';
 import { MAX_BODY_BYTES } from './transport';
@@ -37,7 +37,7 @@ const handleRequest = async (
   const { method } = request;
   const action = basename(request.path);
   if (method === 'GET' && action === 'ondc-site-verification.html') {
-    return siteVerificationPage(network.config);
+    return renderSiteVerification(network.config);
   }
   if (method === 'POST' && action === 'on_subscribe') {
     return answerChallenge(network.config, readBody(request));

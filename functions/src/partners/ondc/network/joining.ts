@@ -6,7 +6,7 @@ import type { OndcConfig } from '../settings';
 import { readSigningKey, signText } from './signing';
 
 /** Shows the registry that whoever asked to join holds both this domain and the signing key. */
-export const siteVerificationPage = ({ requestId, signingKey }: OndcConfig): string => {
+export const renderSiteVerification = ({ requestId, signingKey }: OndcConfig): string => {
   const signature = signText(requestId, readSigningKey(signingKey()));
   return `<!doctype html>
 <html>
@@ -15,7 +15,7 @@ export const siteVerificationPage = ({ requestId, signingKey }: OndcConfig): str
 </html>`;
 };
 
-const sharedSecret = ({ encryptionKey, registryPublicKey }: OndcConfig): Buffer => {
+const deriveSharedSecret = ({ encryptionKey, registryPublicKey }: OndcConfig): Buffer => {
   const der = { format: 'der', encoding: 'base64' } as const;
   return diffieHellman({
     privateKey: createPrivateKey({ ...der, key: encryptionKey(), type: 'pkcs8' }),
@@ -29,7 +29,7 @@ export const answerChallenge = (config: OndcConfig, body: Buffer): { answer: str
     .object({ subscriber_id: z.literal(config.subscriberId), challenge: z.string() })
     .safeParse(parseJson(body.toString()));
   if (!data) throw new Rejection(400, 'Expected our subscriber_id and a challenge');
-  const decipher = createDecipheriv('aes-256-ecb', sharedSecret(config), null);
+  const decipher = createDecipheriv('aes-256-ecb', deriveSharedSecret(config), null);
   try {
     return { answer: decipher.update(data.challenge, 'base64', 'utf8') + decipher.final('utf8') };
   } catch {

@@ -6,16 +6,16 @@ import { DOMAIN } from '../protocol';
 import { code, id, listOf, maybe } from '../mapping/fields';
 import type { OndcConfig } from '../settings';
 import { readPublicKey } from './signing';
-import { signedPost } from './transport';
+import { postSignedJson } from './transport';
 
 const CACHE_MS = 5 * MINUTE_MS;
 const OUTAGE_CACHE_MS = MINUTE_MS;
 const LOOKUP_TIMEOUT_MS = 5 * SECOND_MS;
 
 export interface Registry {
-  keyOf: (sellerId: string, keyId: string) => Promise<KeyObject | undefined>;
+  findPublicKey: (sellerId: string, keyId: string) => Promise<KeyObject | undefined>;
   /** The only address to which a seller's requests are posted. */
-  urlOf: (sellerId: string) => Promise<string>;
+  getSellerUrl: (sellerId: string) => Promise<string>;
 }
 
 const instant = maybe(z.string().transform(Date.parse).pipe(z.number()));
@@ -41,12 +41,12 @@ const isInForce = ({
 }: Entry): boolean =>
   status === 'SUBSCRIBED' && valid_from <= Date.now() && Date.now() <= valid_until;
 
-const lookUp = async (config: OndcConfig, sellerId: string): Promise<Entry[]> => {
+const fetchEntries = async (config: OndcConfig, sellerId: string): Promise<Entry[]> => {
   const query = { subscriber_id: sellerId, domain: DOMAIN, type: 'BPP', country: 'IND' };
   const timeout = AbortSignal.timeout(LOOKUP_TIMEOUT_MS);
-  const { status, json } = await signedPost(config, config.registryUrl, query, timeout);
+  const { status, json } = await postSignedJson(config, config.registryUrl, query, timeout);
   if (!Array.isArray(json)) throw new Error(`The ONDC registry sent no list (HTTP ${status})`);
-  // Riders' numbers travel no less securely than the lookup did.
+  // A seller's URL must have the registry's scheme, so that https is never downgraded to http.
   const { protocol } = new URL(config.registryUrl);
   return listOf(entrySchema)
     .parse(json)
@@ -60,7 +60,7 @@ export const createRegistry = (config: OndcConfig): Registry => {
     ttl: CACHE_MS,
     fetchMethod: async (sellerId, staleEntries, { options }) => {
       try {
-        return await lookUp(config, sellerId);
+        return await fetchEntries(config, sellerId);
       } catch (error) {
         if (!staleEntries) throw error;
         // Caching the stale entries keeps each request from waiting for the lookup's timeout.
@@ -73,9 +73,9 @@ export const createRegistry = (config: OndcConfig): Registry => {
     (await cache.forceFetch(sellerId)).filter(isInForce);
 
   return {
-    keyOf: async (sellerId, keyId) =>
+    findPublicKey: async (sellerId, keyId) =>
       (await getEntries(sellerId)).find(entry => entry.ukId === keyId)?.signing_public_key,
-    urlOf: async sellerId => {
+    getSellerUrl: async sellerId => {
       const [entry] = await getEntries(sellerId);
       if (!entry) throw new Error(`The ONDC registry does not list ${sellerId}`);
       return entry.subscriber_url;

@@ -1,3 +1,4 @@
+import type { Partner } from '@kitna/core';
 import pTimeout from 'p-timeout';
 import type { Answer } from '../mapping/callback';
 import { createEnvelope, type Envelope, type Request } from '../mapping/envelope';
@@ -22,12 +23,17 @@ export interface SellerClient {
   fetchAnswer: (request: Request, timeoutMs?: number) => Promise<Answer>;
 }
 
+export const getSellerId = ({ id, externalId }: Partner): string => {
+  if (!externalId) throw new Error(`The partner ${id} has no externalId`);
+  return externalId;
+};
+
 export const createSellerClient = (
   { config, registry }: Network,
   { riderId, sellerId, transaction, signal }: SellerCall,
 ): SellerClient => {
   const addressRequest = async (request: Request): Promise<{ url: string; envelope: Envelope }> => {
-    const url = await registry.urlOf(sellerId);
+    const url = await registry.getSellerUrl(sellerId);
     return {
       url: `${url.replace(/\/$/, '')}/${request.action}`,
       envelope: createEnvelope(config, transaction, request, { id: sellerId, url }),

@@ -41,16 +41,16 @@ export const readPublicKey = (base64: string): KeyObject => {
   return createPublicKey({ key: { kty: 'OKP', crv: 'Ed25519', x }, format: 'jwk' });
 };
 
-export const digestOf = (body: Buffer): string =>
+export const computeDigest = (body: Buffer): string =>
   createHash('blake2b512').update(body).digest('base64');
 
-export const signingString = (body: Buffer, created: number, expires: number): string =>
-  `(created): ${created}\n(expires): ${expires}\ndigest: BLAKE-512=${digestOf(body)}`;
+export const buildSigningString = (body: Buffer, created: number, expires: number): string =>
+  `(created): ${created}\n(expires): ${expires}\ndigest: BLAKE-512=${computeDigest(body)}`;
 
 export const signText = (text: string, privateKey: KeyObject): string =>
   sign(null, Buffer.from(text), privateKey).toString('base64');
 
-export const authorizationFor = (body: Buffer, signer: Signer, now: number): string => {
+export const createAuthorization = (body: Buffer, signer: Signer, now: number): string => {
   const created = Math.floor(now / SECOND_MS);
   const expires = created + LIFETIME_SECONDS;
   const fields = Object.entries({
@@ -59,7 +59,7 @@ export const authorizationFor = (body: Buffer, signer: Signer, now: number): str
     created,
     expires,
     headers: '(created) (expires) digest',
-    signature: signText(signingString(body, created, expires), signer.privateKey),
+    signature: signText(buildSigningString(body, created, expires), signer.privateKey),
   });
   return `Signature ${fields.map(([name, value]) => `${name}="${value}"`).join(',')}`;
 };
@@ -91,6 +91,6 @@ export const isCurrent = ({ created, expires }: Signature, now: number): boolean
   (created - CLOCK_SKEW_SECONDS) * SECOND_MS <= now && now <= expires * SECOND_MS;
 
 export const isSignedBy = (publicKey: KeyObject, signature: Signature, body: Buffer): boolean => {
-  const signed = Buffer.from(signingString(body, signature.created, signature.expires));
+  const signed = Buffer.from(buildSigningString(body, signature.created, signature.expires));
   return verify(null, signed, publicKey, Buffer.from(signature.value, 'base64'));
 };

@@ -4,7 +4,7 @@ import type { Envelope } from '../mapping/envelope';
 import { createSellerError, ERROR_CODES } from '../protocol';
 import { code, errorCode, maybe, parseJson } from '../mapping/fields';
 import type { OndcConfig } from '../settings';
-import { authorizationFor, readSigningKey } from './signing';
+import { createAuthorization, readSigningKey } from './signing';
 
 /** In either direction. */
 export const MAX_BODY_BYTES = 512 * 1024;
@@ -17,7 +17,7 @@ const receiptSchema = z.object({
 });
 
 /** Redirects are not followed, so a request reaches the given address or nobody. */
-export const signedPost = async (
+export const postSignedJson = async (
   { subscriberId, keyId, signingKey }: OndcConfig,
   url: string,
   payload: object,
@@ -27,7 +27,7 @@ export const signedPost = async (
   const signer = { subscriberId, keyId, privateKey: readSigningKey(signingKey()) };
   const headers = {
     'content-type': 'application/json',
-    authorization: authorizationFor(body, signer, Date.now()),
+    authorization: createAuthorization(body, signer, Date.now()),
   };
   // Loaded here, so that functions which never post do not start slower for it.
   const undici = await import('undici');
@@ -43,7 +43,7 @@ export const postEnvelope = async (
   envelope: Envelope,
   signal: AbortSignal,
 ): Promise<void> => {
-  const { status, json } = await signedPost(config, url, envelope, signal);
+  const { status, json } = await postSignedJson(config, url, envelope, signal);
   const receipt = receiptSchema.safeParse(json).data;
   // Some sellers report an unknown order with a 5xx status.
   const isServerError = status >= 500 && receipt?.error !== ERROR_CODES.noSuchOrder;

@@ -47,7 +47,7 @@ const verifySignature = async (
   if (!(await isKnownSeller(subscriberId, action))) {
     throw new Rejection(403, 'The signer is not one of our partners');
   }
-  const key = await registry.keyOf(subscriberId, keyId);
+  const key = await registry.findPublicKey(subscriberId, keyId);
   if (!key || !isSignedBy(key, signature, body)) {
     throw new Rejection(401, 'The signature does not match a key in the registry');
   }
