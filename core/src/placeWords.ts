@@ -18,7 +18,7 @@ export const formatDistance = (metres: number): string => {
   return `${km < 10 ? km.toFixed(1) : Math.round(metres / 1000).toLocaleString('en-IN')} km`;
 };
 
-export interface NamePiece {
+interface NamePiece {
   text: string;
   matched: boolean;
 }

@@ -22,7 +22,7 @@ const HEADLINES: Record<RidePhase, { rider: string; viewer?: string }> = {
 
 type EndCause = EndReason | 'ended_early' | 'no_driver' | 'failed' | 'rider' | 'partner';
 
-export interface EndingText {
+interface EndingText {
   title: string;
   message: string;
 }

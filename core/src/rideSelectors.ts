@@ -59,7 +59,7 @@ export const getStaleSince = (ride: Ride, now: number): IsoTime | undefined => {
   return ride.silentSince ?? (now - checkpointTime >= STALE_AFTER_MS ? ride.updatedAt : undefined);
 };
 
-export type CloseReason = 'ended' | 'cancel_unconfirmed' | 'stale' | 'overrun';
+type CloseReason = 'ended' | 'cancel_unconfirmed' | 'stale' | 'overrun';
 
 /** Returns why `closeRide` accepts the ride, or undefined if it has nothing to close yet. */
 export const getCloseReason = (ride: Ride, now: number): CloseReason | undefined => {

@@ -1,7 +1,7 @@
 import { getMedian } from './median';
 import type { OfferFacts } from './offerFacts';
 
-export type RouteEstimate = Pick<OfferFacts, 'distanceKm' | 'durationMin'>;
+type RouteEstimate = Pick<OfferFacts, 'distanceKm' | 'durationMin'>;
 
 /** The medians of the distances and durations that `offers` state. */
 export const estimateRoute = (offers: readonly RouteEstimate[]): RouteEstimate => ({

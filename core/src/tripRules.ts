@@ -9,7 +9,7 @@ const MAX_CITY_TRIP_METRES = 80_000;
 export const MIN_SCHEDULE_AHEAD_MS = HOUR_MS;
 export const MAX_SCHEDULE_AHEAD_MS = 30 * DAY_MS;
 
-export type TripVerdict =
+type TripVerdict =
   { ok: true; city: City; tripKind: TripKind } | { ok: false; reason: RefusalReason };
 
 export const stopsProblem = ({ pickup, drop, rideType }: Trip): RefusalReason | undefined => {

@@ -10,7 +10,7 @@ import { openDeal, tieToRide } from './deals';
 import { sellers } from './sellers';
 
 /** An order that a seller accepted before this process started. */
-export interface ExistingOrder {
+interface ExistingOrder {
   transaction: Transaction;
   ids: OrderIds;
   booking: Booking;

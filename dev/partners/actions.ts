@@ -12,7 +12,7 @@ import { buildOffers } from './tariffs';
 /** An answer, an error status, a page that is not JSON, or a line that drops with no answer. */
 export type Outcome = { json: unknown } | keyof typeof STATUS | 'rubbish' | 'hangUp';
 
-export type PartnerRequest<Name extends Action> = BodyOf<Name> & { partnerId: string };
+type PartnerRequest<Name extends Action> = BodyOf<Name> & { partnerId: string };
 
 type Handlers = {
   [Name in Action]: (request: PartnerRequest<Name>, behaviour: Behaviour) => Outcome;

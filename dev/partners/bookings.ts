@@ -12,7 +12,7 @@ import { wholeBetween } from './chance';
 import { LATE_CANCEL_FEE } from './pricing';
 import { behaviourOf } from './scenarios';
 
-export interface BookingRequest {
+interface BookingRequest {
   rideId: string;
   riderId: string;
   partnerId: string;

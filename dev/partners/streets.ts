@@ -2,7 +2,7 @@ import { headingBetween, metresBetween, type Point } from '@kitna/core';
 import { chance } from './chance';
 
 export type Path = [Point, ...Point[]];
-export type Position = Point & { heading: number };
+type Position = Point & { heading: number };
 
 const METRES_PER_DEGREE = 111_320;
 const BLOCKS = 5;

@@ -1,6 +1,6 @@
 import { create } from 'zustand';
 
-export interface Choice<Value> {
+interface Choice<Value> {
   label: string;
   detail?: string;
   value: Value;

@@ -9,7 +9,7 @@ import { buildDevFunctions, rebuildOnEdits } from './functionsBundle';
 import { typeScript } from './program';
 import type { Supervisor } from './supervisor';
 
-export interface BackendOptions {
+interface BackendOptions {
   /** Reload the functions and the rules on edits. */
   watch?: boolean;
   /** Serves the functions' bundle in place of the Functions emulator. */

@@ -7,7 +7,7 @@ import { metadataGuards } from './environment';
 import { inProject, inStackFolder } from './folders';
 import type { Supervisor } from './supervisor';
 
-export type Emulator = 'auth' | 'firestore' | 'functions';
+type Emulator = 'auth' | 'firestore' | 'functions';
 
 const RULES = 'firestore.rules';
 /** Each concurrent call costs a 135 MB process, and too few would starve partners' callbacks. */

@@ -4,7 +4,7 @@ import { inProject } from './folders';
 import { packageCommand, typeScript, type Program } from './program';
 import type { Supervisor } from './supervisor';
 
-export type Entry = 'browser' | 'phone';
+type Entry = 'browser' | 'phone';
 
 /** Writes the place names that the browser entry's map fetches. */
 export const MAP_LABELS: Program = {

@@ -8,7 +8,7 @@ export interface SignInSettings {
   facebookAppId: string;
 }
 
-export interface Settings {
+interface Settings {
   firebase: FirebaseOptions;
   /** The load balancer in front of the functions, if the deployment has one. */
   functionsUrl?: string;

@@ -1,7 +1,7 @@
 import type { RentalPackage } from '@kitna/core';
 import { tagGroup, type Listing } from './fixtures';
 
-export interface AddOnFields {
+interface AddOnFields {
   id: string;
   unit: string;
   size: unknown;

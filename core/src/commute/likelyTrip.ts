@@ -14,7 +14,7 @@ export const stopAtSavedPlace = ({ lat, lng, address, label }: SavedPlace): Stop
   name: label,
 });
 
-export interface RiderSituation {
+interface RiderSituation {
   pickup?: Stop;
   places: readonly SavedPlace[];
   lastTrip?: Trip;

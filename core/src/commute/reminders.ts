@@ -4,7 +4,7 @@ import { isCancellable, startOf, type Ride } from '../ride';
 import { DAY_MS, MINUTE_MS } from '../time';
 
 /** iOS keeps at most this many pending notifications for an app. */
-export const MAX_PENDING_REMINDERS = 64;
+const MAX_PENDING_REMINDERS = 64;
 
 const RIDE_REMINDER_LEAD_MS = 30 * MINUTE_MS;
 const REMINDER_HORIZON_MS = 60 * DAY_MS;

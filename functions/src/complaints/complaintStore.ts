@@ -11,7 +11,7 @@ import {
 
 export const SYNC_COLLECTION = 'complaintSyncs';
 
-export interface ComplaintKey {
+interface ComplaintKey {
   riderId: string;
   complaintId: string;
 }

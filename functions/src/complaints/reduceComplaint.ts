@@ -16,7 +16,7 @@ import type { ComplaintAction, ComplaintCall, ComplaintReply } from '../partners
 
 const ANSWER_TIMEOUT_MS = DAY_MS;
 /** A complaint expires after this long without a change. */
-export const IDLE_TIMEOUT_MS = 30 * DAY_MS;
+const IDLE_TIMEOUT_MS = 30 * DAY_MS;
 /** Longer than a partner call, so that two calls about one action never overlap. */
 export const MIN_SYNC_DELAY_MS = 20 * SECOND_MS;
 const MAX_SYNC_DELAY_MS = HOUR_MS;

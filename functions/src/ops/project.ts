@@ -7,7 +7,7 @@ import { applyChanges, readCatalog, type Plan, type StoredCatalog } from './cata
 /** Left alone, Firestore's client keeps trying for minutes. */
 const FIRESTORE_TIMEOUT_MS = 30 * SECOND_MS;
 
-export interface ProjectOptions {
+interface ProjectOptions {
   project?: string;
   dryRun?: boolean;
 }

@@ -41,7 +41,7 @@ export const CALLS_PER_MINUTE: Record<CallableName, number> = {
   deleteAccount: 5,
 };
 
-export interface Caller {
+interface Caller {
   riderId: string;
   isStreaming: boolean;
   /** Streams `chunk` without waiting for the write. It does nothing unless `isStreaming`. */

@@ -4,7 +4,7 @@ import * as z from 'zod';
 import { collectionAt, type Collection } from '../platform/firestore';
 
 /** `shareLinks/{token}`. It stores no expiry: that is worked out from the ride on each read. */
-export interface ShareLink {
+interface ShareLink {
   token: string;
   userId: string;
   rideId: string;

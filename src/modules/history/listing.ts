@@ -21,7 +21,7 @@ export const getListedTime = (ride: Ride): number => {
   return time ? Date.parse(time) : startOf(ride);
 };
 
-export interface DaySection {
+interface DaySection {
   /** The formatted day. */
   key: string;
   data: Ride[];
@@ -58,7 +58,7 @@ const formatStatus = (ride: Ride, now: number): string | undefined => {
   return ride.fareFinal === undefined ? 'No final fare yet' : undefined;
 };
 
-export interface RideRowText {
+interface RideRowText {
   title: string;
   detail: string;
   statusLabel?: string;

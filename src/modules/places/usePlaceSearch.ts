@@ -6,7 +6,7 @@ import { searchPlaces } from './placesApi';
 
 const DEBOUNCE_MS = 200;
 
-export interface PlaceAnswer {
+interface PlaceAnswer {
   text: string;
   places: FoundPlace[];
   /** What to paste instead of a link that holds no location. */

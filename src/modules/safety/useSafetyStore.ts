@@ -4,7 +4,7 @@ import type { LiveStatus } from '../../infrastructure/liveQuery';
 import { createPersistedStore } from '../../infrastructure/stores';
 import { getFollowedRides } from '../rides';
 
-export interface EmergencyState {
+interface EmergencyState {
   /** The ride at the first call, so that a driver who then leaves it can still be reported. */
   ride: Ride;
   /** The server time of the latest call. */

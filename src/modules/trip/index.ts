@@ -1,7 +1,7 @@
 export * from './departure';
 export * from './formatMismatch';
 export * from './rideType';
-export { useFreshPickup, usePickup, useReturnToGps, useRiderArea, type Pickup } from './pickup';
+export { useFreshPickup, usePickup, useReturnToGps, useRiderArea } from './pickup';
 export * from './useLikelyTrip';
 export * from './useNearbyVehicles';
 export * from './useScheduleDraft';

@@ -22,7 +22,7 @@ const CHOSEN_PICKUP_LIFETIME_MS = HOUR_MS;
 
 const { clearChosenPickup, clearFix, markFixSeen } = useTripStore.getState();
 
-export interface Pickup {
+interface Pickup {
   stop?: Stop;
   /** There is no stop yet, and a GPS read is in progress. */
   locating: boolean;

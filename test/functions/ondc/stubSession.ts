@@ -11,7 +11,7 @@ export const CONFIRMED = { selectSent: true, confirmSent: true, orderId: 'order-
 /** The script item for a request that waits only for its ACK. */
 export const ACK = {};
 
-export interface StubSession extends Session {
+interface StubSession extends Session {
   sent: Request[];
 }
 

@@ -35,7 +35,7 @@ export const getBookingRows = (ride: Ride): DetailRow[] =>
     'Booking id': ride.partnerRideId,
   });
 
-export interface TripRecordSection {
+interface TripRecordSection {
   title: string;
   rows: DetailRow[];
 }

@@ -21,7 +21,7 @@ export const FAULTS = [
   'crashBefore',
   'crashAfter',
 ] as const;
-export type Fault = (typeof FAULTS)[number];
+type Fault = (typeof FAULTS)[number];
 
 const LATENCY_MS = 20;
 const SLOW_MS = 7 * SECOND_MS;

@@ -35,7 +35,7 @@ const RATINGS: Partial<Record<Complaint['status'], string>> = {
   closed: 'THUMBS-DOWN',
 };
 
-export interface IssueDraft extends Pick<ComplaintCall, 'complaint' | 'ride' | 'rider'> {
+interface IssueDraft extends Pick<ComplaintCall, 'complaint' | 'ride' | 'rider'> {
   ids: OrderIds;
 }
 

@@ -24,7 +24,7 @@ export const cancellationTerms = z
 
 /** The highest fixed fee in rupees, and the highest fee as a percentage of the fare. */
 export const feeLimitsSchema = z.object({ amount: z.number(), percentage: z.number() });
-export type FeeLimits = z.infer<typeof feeLimitsSchema>;
+type FeeLimits = z.infer<typeof feeLimitsSchema>;
 
 /** Returns undefined if no fee is stated, or if one is unreadable and so may be the highest. */
 export const getFeeLimits = (terms: CancellationTerm[]): FeeLimits | undefined => {

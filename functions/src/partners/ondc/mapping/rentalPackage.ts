@@ -65,7 +65,7 @@ export const getRentalTerms = (itemTags: Tags, addOns: AddOn[]): RentalTerms | u
   return hours && km ? { hours, km, addOns } : undefined;
 };
 
-export interface AddOnSelection {
+interface AddOnSelection {
   addOns: SelectedAddOn[];
   /** In rupees, not rounded. */
   price: number;

@@ -7,7 +7,7 @@ export const SERVICES = [
   'ON_DEMAND_RENTAL',
   'SCHEDULED_RENTAL',
 ] as const;
-export type Service = (typeof SERVICES)[number];
+type Service = (typeof SERVICES)[number];
 
 export type TripTerms = Pick<Trip, 'rentalPackage' | 'scheduledAt'>;
 

@@ -8,7 +8,7 @@ import { postAndListen } from './inbox';
 import type { Network } from './network';
 import { postEnvelope } from './transport';
 
-export interface SellerCall {
+interface SellerCall {
   riderId: string;
   sellerId: string;
   transaction: Transaction;

@@ -20,7 +20,7 @@ export interface Signer {
 }
 
 /** An `Authorization` header. Times are Unix seconds. */
-export interface Signature {
+interface Signature {
   subscriberId: string;
   keyId: string;
   created: number;

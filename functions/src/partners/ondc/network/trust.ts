@@ -7,7 +7,7 @@ import type { Network } from './network';
 import { Rejection } from './rejection';
 import { isCurrent, isSignedBy, readSignature } from './signing';
 
-export interface Delivery {
+interface Delivery {
   /** The last part of the path, such as `on_search`. */
   action: string;
   authorization: string;

@@ -8,7 +8,7 @@ export const ISSUE_CLAIMS = 'ondcIssues';
 /** Counted from the last request, and longer than a complaint can stay idle. */
 const CLAIM_LIFETIME_MS = 60 * DAY_MS;
 
-export interface IssueClaim {
+interface IssueClaim {
   userId: string;
   partnerId: string;
   sellerId: string;
