@@ -7,7 +7,9 @@ import { SEARCH_ANSWERS } from './searches';
 
 export const deleteRiderRecords = async (riderId: string): Promise<void> => {
   const queries = [
-    ...[REQUESTS, CLAIMS, ISSUE_CLAIMS].map(collection => db().collection(collection)),
+    db().collection(REQUESTS),
+    db().collection(CLAIMS),
+    db().collection(ISSUE_CLAIMS),
     db().collectionGroup(SEARCH_ANSWERS),
   ];
   await Promise.all(queries.map(query => deleteOwnedIn(query, riderId)));
