@@ -77,11 +77,16 @@ export class Surroundings {
 
   /** A city by itself, or a lesser town with its state. */
   getTownNames(spot: Spot): string[] {
+    const { townsByPinPrefix } = this.metadata;
+    // The PIN code nearest to Sector 56 Noida is Ghaziabad's.
+    const sectorTown = /^Sector \w+ (.+)$/.exec(spot.name)?.[1];
+    if (sectorTown && Object.values(townsByPinPrefix).includes(sectorTown)) return [sectorTown];
+
     const isInState = ({ state }: { state: string }): boolean =>
       !spot.state || state === spot.state;
     const pincode = spot.pincode || this.findNearestPincode(spot, isInState);
     const postalTown = [6, 5, 4, 3]
-      .map(digits => pincode && this.metadata.townsByPinPrefix[pincode.slice(0, digits)])
+      .map(digits => pincode && townsByPinPrefix[pincode.slice(0, digits)])
       .find(Boolean);
     if (postalTown) return [postalTown];
 

@@ -7,6 +7,7 @@ export const SHIPPED_PLACE_FILES = [
   'places.csv',
   'well-known-places.csv',
   'metro-stations.csv',
+  'destinations.csv',
 ].map(file => path.join(__dirname, '../../data', file));
 
 /** The rows of the shipped files, without generic names, wrong points and wrong PIN codes. */

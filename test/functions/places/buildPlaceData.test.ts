@@ -5,7 +5,6 @@ import {
   listExtraPlaceFiles,
 } from '../../../functions/tools/places/buildPlaceData';
 import { compilePlaces } from '../../../functions/tools/places/compilePlaces';
-import { loadGazetteer } from '../../../functions/src/places/gazetteer';
 import { readPlaceFile } from '../../../functions/tools/places/placeFile';
 import { saved, scratch } from './scratch';
 
@@ -17,14 +16,6 @@ describe('KITNA_EXTRA_PLACES', () => {
   it('names files relative to where npm was run', () => {
     const env = { KITNA_EXTRA_PLACES: `a.csv, /b c.csv${path.delimiter}d.csv,`, INIT_CWD: '/ops' };
     expect(listExtraPlaceFiles(env)).toEqual(['/ops/a.csv', '/b c.csv', '/ops/d.csv']);
-  });
-
-  it('adds places to the shipped ones', async () => {
-    await buildPlaceData(scratch, [saved('Name;Lat;Lng\nNeem Tree Cafe;12,9751;77,6402')]);
-    expect(loadGazetteer(scratch).search('neem tree')[0]).toMatchObject({
-      name: 'Neem Tree Cafe',
-      address: 'Indiranagar, Bengaluru',
-    });
   });
 
   it('stops the build on a faulty file', async () => {

@@ -1,9 +1,9 @@
 import fc from 'fast-check';
 import { beforeAll, describe, expect, it } from 'vitest';
-import { buildPlaceData } from '../../../functions/tools/places/buildPlaceData';
-import { loadGazetteer, type Gazetteer } from '../../../functions/src/places/gazetteer';
+import type { Gazetteer } from '../../../functions/src/places/gazetteer';
 import { readTrials, topThreeShare, TRIAL_FILES } from '../../bench/placesTrials';
-import { scratch } from './scratch';
+import { createShippedGazetteer, SHIPPED_BUILD_TIMEOUT_MS } from './createGazetteer';
+import { saved } from './scratch';
 
 const BENGALURU = { lat: 12.9719, lng: 77.5937 };
 const DELHI = { lat: 28.6315, lng: 77.2167 };
@@ -13,8 +13,15 @@ const PUNE = { lat: 18.5196, lng: 73.8554 };
 let gazetteer: Gazetteer;
 
 beforeAll(async () => {
-  await buildPlaceData(scratch, []);
-  gazetteer = loadGazetteer(scratch);
+  const extraFile = saved('Name;Lat;Lng\nNeem Tree Cafe;12,9751;77,6402');
+  gazetteer = await createShippedGazetteer([extraFile]);
+}, SHIPPED_BUILD_TIMEOUT_MS);
+
+it('gives a place from an extra file its address from the shipped places', () => {
+  expect(gazetteer.search('neem tree')[0]).toMatchObject({
+    name: 'Neem Tree Cafe',
+    address: 'Indiranagar, Bengaluru',
+  });
 });
 
 describe('searching the shipped places', () => {

@@ -4,17 +4,19 @@ import fc from 'fast-check';
 import { beforeAll, describe, expect, it } from 'vitest';
 import * as z from 'zod';
 import { readTable } from '../../../functions/src/places/csvTable';
-import { loadGazetteer, type Gazetteer } from '../../../functions/src/places/gazetteer';
+import type { Gazetteer } from '../../../functions/src/places/gazetteer';
 import { numberCell, pointCells } from '../../../functions/src/places/tableCells';
-import { buildPlaceData } from '../../../functions/tools/places/buildPlaceData';
-import { scratch } from './scratch';
+import { createShippedGazetteer, SHIPPED_BUILD_TIMEOUT_MS } from './createGazetteer';
 
 const BENGALURU = { lat: 12.97, lng: 77.6 };
+const CHANDIGARH = { lat: 30.74, lng: 76.79 };
 const CHENNAI = { lat: 13.06, lng: 80.25 };
 const DELHI = { lat: 28.63, lng: 77.22 };
 const HYDERABAD = { lat: 17.39, lng: 78.48 };
 const KOCHI = { lat: 9.98, lng: 76.3 };
 const KOLKATA = { lat: 22.57, lng: 88.36 };
+const PANAJI = { lat: 15.5, lng: 73.83 };
+const PATNA = { lat: 25.59, lng: 85.14 };
 
 const RIDER_QUERIES = readTable(path.join(__dirname, 'rider-queries.csv'), {
   row: z.object({
@@ -33,15 +35,29 @@ const TWO_LOCALITIES = 'Guduvancheri, Potheri';
 let gazetteer: Gazetteer;
 
 beforeAll(async () => {
-  await buildPlaceData(scratch, []);
-  gazetteer = loadGazetteer(scratch);
-});
+  gazetteer = await createShippedGazetteer();
+}, SHIPPED_BUILD_TIMEOUT_MS);
 
 it.each(RIDER_QUERIES)('leads with the right point for $kind: $query', row => {
   const { places } = gazetteer.resolveText(row.query, { lat: row.nearLat, lng: row.nearLng });
   const leadingPlaces = places.slice(0, row.query.includes(TWO_LOCALITIES) ? 2 : 1);
   const errorKm = Math.min(...leadingPlaces.map(place => metresBetween(place, row))) / 1000;
   expect(errorKm).toBeLessThanOrEqual(row.toleranceKm);
+});
+
+it.each([
+  ['Sector 17', CHANDIGARH, 'Sector 17 Chandigarh', 'Chandigarh'],
+  ['#212 sec 35 c chd', CHANDIGARH, 'Sector 35 Chandigarh', 'Chandigarh'],
+  ['Kankarbagh', PATNA, 'Kankarbagh', 'Patna'],
+  ['south railway station', KOCHI, 'Ernakulam Junction Railway Station', 'Kochi'],
+  ['candolim', PANAJI, 'Candolim', 'Goa'],
+  ['Coorg', BENGALURU, 'Madikeri (Coorg)', 'Karnataka'],
+  ['Nandi Hills', BENGALURU, 'Nandi Hills', 'Karnataka'],
+  ['manali', DELHI, 'Manali', 'Himachal Pradesh'],
+  ['manali', CHENNAI, 'Manali', 'Chennai'],
+])('finds "%s" from %o as %s in %s', (text, near, name, region) => {
+  const [first] = gazetteer.search(text, near);
+  expect(first).toMatchObject({ name, address: expect.stringContaining(region) });
 });
 
 describe('Indian scripts', () => {

@@ -4,8 +4,10 @@ import { HINTS } from '../../../functions/src/places/pasted/pastedText';
 import { createGazetteer } from './createGazetteer';
 
 const BENGALURU = { lat: 12.97, lng: 77.6 };
+const CHANDIGARH = { lat: 30.74, lng: 76.79 };
 const DELHI = { lat: 28.63, lng: 77.22 };
 const MUMBAI = { lat: 19.07, lng: 72.88 };
+const MYSURU = { lat: 12.3, lng: 76.65 };
 const PANIPAT = { lat: 29.39, lng: 76.97 };
 
 let gazetteer: Gazetteer;
@@ -23,6 +25,8 @@ beforeAll(async () => {
     'Yelahanka,locality,13.1,77.59,72,Karnataka',
     'Manyata Tech Park,business_park,13.047,77.62,76,Karnataka',
     'Apollo Hospital,hospital,12.9,77.6,70,Karnataka',
+    'Apollo Hospital,hospital,13.06,80.25,70,Tamil Nadu',
+    'Apollo Hospital,hospital,17.41,78.41,70,Telangana',
     'Neem Residency,apartment,12.915,77.612,40,Karnataka',
     'Neem Residency,apartment,13.102,77.592,40,Karnataka',
     '560064,pincode,13.11,77.58,30,Karnataka,Attur',
@@ -32,6 +36,10 @@ beforeAll(async () => {
     'Thane Railway Station,rail_station,19.186,72.976,80,Maharashtra',
     'Bandra West,locality,19.06,72.83,80,Maharashtra',
     'Mulund West,locality,19.175,72.945,70,Maharashtra',
+    'Dr Rao Chowk,locality,19.1,72.9,50,Maharashtra',
+    'Mussoorie,town,30.46,78.07,73,Uttarakhand',
+    'Sector 44 Chandigarh,locality,30.71,76.75,64,Chandigarh',
+    '122001,pincode,28.59,77.31,30,Uttar Pradesh',
     'Fort,locality,26.46,80.35,49,Uttar Pradesh',
     'Sindhi Colony,locality,26.93,75.79,49,Rajasthan',
     'Mahilpur,town,31.36,76.03,56,Punjab',
@@ -53,6 +61,7 @@ describe('a place outside the rider’s city', () => {
     ['a look-alike', 'mahipalpur', DELHI],
     ['a common word', 'fort', MUMBAI],
     ['a name that many cities have', 'sindhi colony', BENGALURU],
+    ['a well-known name that several cities have', 'apollo hospital', DELHI],
     ['a later word of its name', 'gandhi international', MUMBAI],
     ['a road named after it', 'Zxqv Towers, Mysore Road', BENGALURU],
     ['a main road that leads to it', 'Zxqv Towers, Hosur Main Road', BENGALURU],
@@ -68,6 +77,26 @@ describe('a place outside the rider’s city', () => {
       expect(findNames(text, BENGALURU)).toEqual(['Mysuru']);
     },
   );
+
+  it('is found by a well-known name that only its city has', () => {
+    expect(findNames('yelahanka', DELHI)).toEqual(['Yelahanka']);
+  });
+
+  it('is found by a common name from a neighbouring city', () => {
+    expect(gazetteer.search('apollo hospital', MYSURU)).toMatchObject([{ lat: 12.9 }]);
+  });
+
+  it('is found despite a typo if it is a popular destination', () => {
+    expect(findNames('mussorie', DELHI)).toEqual(['Mussoorie']);
+  });
+});
+
+it('does not read a word as a two-letter abbreviation with the same sound', () => {
+  expect(findNames('dadar', MUMBAI)).toEqual([]);
+});
+
+it('puts a sector in the town that its name gives, whichever PIN code is nearest', () => {
+  expect(gazetteer.search('sector 14 noida', DELHI)).toMatchObject([{ address: 'Noida' }]);
 });
 
 describe('an unknown place', () => {
@@ -77,6 +106,8 @@ describe('an unknown place', () => {
     ['Manyata Gate 3', BENGALURU, 'Manyata Tech Park'],
     ['dwarka sector 31', DELHI, 'Dwarka'],
     ['sector 14 gurgaon', DELHI, 'Gurugram'],
+    ['H.No 1234, Sector 44-B', CHANDIGARH, 'Sector 44 Chandigarh'],
+    ['SCO 45, Sector 44', CHANDIGARH, 'Sector 44 Chandigarh'],
     ['Hotel Zxqv, Mysore', BENGALURU, 'Mysuru'],
     ['Zxqv Towers, Bengaluru 560064', BENGALURU, 'Attur'],
   ])('gives only the area that "%s" names, marked approximate', (text, near, name) => {

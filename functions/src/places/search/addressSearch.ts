@@ -143,7 +143,6 @@ export class AddressSearch {
 
   /** Joins "Sector 14" or "5th Block" to the locality or city that the address names elsewhere. */
   private findSubdivision(areaMention: Mention | undefined): RankedMatch[] {
-    const [cityMention] = this.scope.cityMentions;
     const isSector = (words: string[]): boolean => words.some(word => SECTOR_WORDS.has(word));
     // The "east" of "East Point College, Andheri" is no side of Andheri.
     const subdivisions = this.address.parts.flatMap(part => {
@@ -161,10 +160,17 @@ export class AddressSearch {
     const sector = subdivisions.find(isSector);
     if (inArea.length > 0 || !sector) return inArea;
 
+    const matches = this.findSector(sector, areaMention);
+    // Sector 44-B lies in Sector 44.
+    return matches.length > 0 ? matches : this.findSector(sector.slice(0, 2), areaMention);
+  }
+
+  /** Finds a sector whose name lacks the address's locality, by the town and PIN code around it. */
+  private findSector(sector: string[], areaMention: Mention | undefined): RankedMatch[] {
+    const [cityMention] = this.scope.cityMentions;
     const center = areaMention?.place ?? this.scope.pincodePlace;
-    if (!center && !cityMention) return [];
     const town = cityMention && this.findTown(cityMention.place);
-    return this.findByName(
+    const matches = this.findByName(
       sector,
       center && { center, radiusKm: (areaMention ? 1 : 3) * AREA_RADIUS_KM },
       ({ place, quality, untypedClasses }) =>
@@ -173,6 +179,10 @@ export class AddressSearch {
         (isArea(place) || isWellKnown(place)) &&
         (town === undefined || this.findTown(place) === town),
     );
+    if (center || cityMention) return matches;
+    // Chandigarh has one Sector 34, but Delhi NCR has several.
+    const areas = matches.filter(({ place }) => isArea(place));
+    return areas.length === 1 ? areas : [];
   }
 
   private findTown(place: PlaceSummary): string | undefined {

@@ -10,10 +10,13 @@ import type { SearchContext } from './searchContext';
 import { QUALITY } from './terms';
 
 const SAME_LOCATION_KM = 10;
-const OUTLYING_AIRPORT_KM = 150;
+/** A rider may mean a place this close without naming its city. */
+const NEIGHBOURING_CITY_KM = 150;
 const DISTANT_CITY_PENALTY = 20;
 const UNNAMED_AIRPORT_PENALTY = 20;
 const FAMOUS_IMPORTANCE = 78;
+/** Among areas, only cities and the most popular outstation destinations reach this. */
+const POPULAR_DESTINATION_IMPORTANCE = 73;
 const MIN_PREFIX_LENGTH = 4;
 const MIN_MISSPELT_LENGTH = 6;
 const MIN_DISTANT_TRANSLITERATION = 0.83;
@@ -39,9 +42,13 @@ function isCredibleAtDistance(match: LabelMatch, words: string[]): boolean {
   if (quality >= QUALITY.longestPrefix) return true;
   // Among thousands of towns, one always sounds roughly like a short or transliterated word.
   if (!words.every(isLatin)) return isWellKnown(place) && quality >= MIN_DISTANT_TRANSLITERATION;
-  if (quality >= QUALITY.shortestPrefix) return isWellKnown(place) || length >= MIN_PREFIX_LENGTH;
+  if (quality >= QUALITY.shortestPrefix) {
+    return length >= MIN_PREFIX_LENGTH || (isIntercity(place) && isWellKnown(place));
+  }
   if (!isIntercity(place) || !isWholeName(match) || length < MIN_MISSPELT_LENGTH) return false;
-  return quality >= (place.kind === 'city' ? QUALITY.oneTypo : QUALITY.sameSound);
+  if (!isArea(place)) return isWellKnown(place) && quality >= QUALITY.sameSound;
+  const isPopular = place.importance >= POPULAR_DESTINATION_IMPORTANCE;
+  return quality >= (isPopular ? QUALITY.oneTypo : QUALITY.sameSound);
 }
 
 /** The places in the rider's region whose name accounts for all the words. */
@@ -87,11 +94,29 @@ function adjustForBareName(match: RankedMatch): RankedMatch {
   return { ...match, points: getPoints(place, fit, place) - DISTANT_CITY_PENALTY };
 }
 
+/**
+ * Many cities have an MG Road or an Apollo Hospital, and the rider's own may be missing from the
+ * data. A rider who means a distant one adds its city.
+ */
+function isUnambiguous(
+  { place, quality }: LabelMatch,
+  matches: LabelMatch[],
+  near: Point,
+): boolean {
+  if (isIntercity(place)) return true;
+  const namesakes = matches.filter(other => kmBetween(other.place, place) > SAME_LOCATION_KM);
+  if (!isWellKnown(place)) return namesakes.length === 0;
+  if (kmBetween(place, near) <= NEIGHBOURING_CITY_KM) return true;
+  return (
+    namesakes.filter(other => isWellKnown(other.place) && other.quality >= quality).length <= 1
+  );
+}
+
 /** "Airport" still has an answer in a city that has none. */
 function findOutlyingAirports(words: string[], near: Point, matcher: NameMatcher): RankedMatch[] {
   return matcher.findByName({
     words,
-    circle: { center: near, radiusKm: OUTLYING_AIRPORT_KM },
+    circle: { center: near, radiusKm: NEIGHBOURING_CITY_KM },
     origin: near,
     notableOnly: true,
     accepts: ({ place }) => isAirport(place),
@@ -116,13 +141,9 @@ export function findDistantMatches(words: string[], context: SearchContext): Dis
     accepts: match => isCredibleAtDistance(match, words) && !isInCircle(match.place, homeRegion),
   });
   const prominent = matches.filter(match => isProminent(match, words));
-  // A rider who means one of several obscure namesakes adds its city.
-  const isUnambiguous = ({ place }: LabelMatch): boolean =>
-    isIntercity(place) ||
-    isWellKnown(place) ||
-    matches.every(other => kmBetween(other.place, place) <= SAME_LOCATION_KM);
+  const others = matches.filter(match => !prominent.includes(match));
   return {
     prominent: words.length === 1 ? prominent.map(adjustForBareName) : prominent,
-    obscure: matches.filter(match => !prominent.includes(match) && isUnambiguous(match)),
+    obscure: others.filter(match => isUnambiguous(match, matches, near)),
   };
 }

@@ -25,6 +25,7 @@ export const QUALITY = {
 /** The edit distance between two sounds, as a share of their length, at which they differ. */
 const MAX_SOUND_DIFFERENCE = 0.5;
 const MIN_LISTED_PREFIX_LENGTH = 3;
+const MIN_RESPELT_LENGTH = 3;
 const MIN_TYPO_LENGTH = 4;
 const MIN_TWO_TYPOS_LENGTH = 7;
 const MIN_PREFIX_OUTLINE_LENGTH = 4;
@@ -145,11 +146,14 @@ export class TermExpander {
   }
 
   private addOtherSpellings(word: string, options: TermOptions, add: AddMeaning): void {
-    if (word.length < 3) return;
+    if (word.length < MIN_RESPELT_LENGTH) return;
     const { vocabulary } = this;
     const sound = soundOf(word);
     const outline = outlineOf(sound);
-    for (const id of vocabulary.findBySound(sound)) add(id, QUALITY.sameSound);
+    for (const id of vocabulary.findBySound(sound)) {
+      // "Dadar" has the sound of "Dr".
+      if (vocabulary.getWord(id).length >= MIN_RESPELT_LENGTH) add(id, QUALITY.sameSound);
+    }
     if (options.completion === 'typing') this.addSoundCompletions(word, sound, add);
     if (!options.allowsTypos || word.length < MIN_TYPO_LENGTH) return;
     for (const id of vocabulary.findByOneEdit(word)) add(id, QUALITY.oneTypo);

@@ -25,7 +25,7 @@ const BRACKETED_DIRECTION = /[(,-]\s*(e|w|east|west)\.?\s*(\)|(?=[,-]|$))/gi;
 const PART_SEPARATOR = /[,;:()[\]|\n]|\s[-–—]+\s/;
 
 const UNIT_NOUNS =
-  'flat|house|h|hno|door|plot|shop|room|office|unit|suite|villa|building|bldg|tower|wing|floor|level|gate|exit|platform|pillar|survey|sy|khasra';
+  'flat|house|h|hno|door|plot|shop|sco|scf|room|office|unit|suite|villa|building|bldg|tower|wing|floor|level|gate|exit|platform|pillar|survey|sy|khasra';
 const UNITS = [
   /\b(\d+|ground|first|second|third|fourth|fifth|top) (floor|flr)\b/g,
   new RegExp(`\\b(${UNIT_NOUNS})( [a-z])? \\d+( [a-z]\\b)?`, 'g'),
