@@ -1,8 +1,9 @@
 import { partnerSchema, type City, type Partner, type PartnerSupport } from '@kitna/core';
 import type { Firestore } from 'firebase-admin/firestore';
 import { applyChanges, type Change } from '../../functions/src/ops/catalogStore';
-import { SHIPPED_CITY_FILE, newCity } from '../../functions/src/ops/cities';
+import { newCity } from '../../functions/src/ops/cities';
 import { readCityFile } from '../../functions/src/places/cityFile';
+import { SHIPPED_CITY_FILE } from '../../functions/tools/places/dataFiles';
 import { ONDC_PARTNERS } from '../ondc/partners';
 import { chance } from '../partners/chance';
 import { ROSTER, STAND_IN_ADAPTER } from '../partners/roster';

@@ -1,11 +1,9 @@
 /** Cuts the place files into small squares, so that the map fetches only the names it may show. */
 import { mkdirSync, statSync, writeFileSync } from 'node:fs';
 import path from 'node:path';
+import { SHIPPED_PLACE_FILES } from '../../../functions/tools/places/dataFiles';
 import type { PlaceRow } from '../../../functions/tools/places/placeFile';
-import {
-  readShippedPlaces,
-  SHIPPED_PLACE_FILES,
-} from '../../../functions/tools/places/shippedPlaces';
+import { readShippedPlaces } from '../../../functions/tools/places/shippedPlaces';
 import {
   CITY_IMPORTANCE,
   LABELS_FOLDER,

@@ -1,4 +1,3 @@
-import path from 'node:path';
 import { isDeepStrictEqual } from 'node:util';
 import { withoutUndefined } from '@kitna/core';
 import type { CityRow } from '../places/cityFile';
@@ -10,8 +9,6 @@ import {
   type StoredCity,
 } from './catalogStore';
 import { keyOf, pickAll } from './typedNames';
-
-export const SHIPPED_CITY_FILE = path.join(__dirname, '../../data/cities.csv');
 
 /** All that a file says about a city. Its flags are not among them. */
 const FILE_FIELDS = ['name', 'aliases', 'center', 'radiusKm', 'stdCode'] as const;

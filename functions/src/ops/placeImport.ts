@@ -1,7 +1,7 @@
+import { SHIPPED_CITY_FILE } from '../../tools/places/dataFiles';
 import { importPlaces } from '../../tools/places/osm/importPlaces';
 import type { PlaceRow } from '../../tools/places/placeFile';
 import { readCityFile } from '../places/cityFile';
-import { SHIPPED_CITY_FILE } from './cities';
 import { counted } from './project';
 
 const PROGRESS_STEP_PERCENT = 5;

@@ -1,5 +1,5 @@
 import { normalizeLine } from '@kitna/core';
-import { wordsOf } from '../places/words';
+import { splitWords } from '../places/text/words';
 
 export interface Choices<Item> {
   noun: string;
@@ -11,7 +11,7 @@ export interface Choices<Item> {
 }
 
 /** Equal for names that differ only in case, spacing, accents or punctuation. */
-export const keyOf = (name: string): string => wordsOf(name).join('');
+export const keyOf = (name: string): string => splitWords(name).join('');
 
 /** The entries of a list, wherever the shell split it. */
 export const entriesOf = (typed: string[]): string[] =>

@@ -29,7 +29,8 @@ const stdCodeCell = codeCell
   .regex(/^0?[1-9]\d{1,3}$/, 'is not a dialling code such as 080')
   .transform(code => code.replace(/^0?/, '0'));
 
-const fitting = (field: z.ZodString): z.ZodString =>
+/** A cell with the length limit of `field`. */
+const createTextCell = (field: z.ZodString): z.ZodString =>
   z.string().refine(cell => field.safeParse(cell).success, 'is too long');
 
 const cityRow = z
@@ -38,8 +39,8 @@ const cityRow = z
       .string()
       .toLowerCase()
       .regex(/^[a-z\d]+(-[a-z\d]+)*$/, 'may hold only letters, digits and hyphens')
-      .pipe(fitting(citySchema.shape.id)),
-    name: fitting(citySchema.shape.name),
+      .pipe(createTextCell(citySchema.shape.id)),
+    name: createTextCell(citySchema.shape.name),
     aliases: listCell,
     state: z.string().default(''),
     ...pointCells,
@@ -54,14 +55,14 @@ const stdAreaRow = z
 
 export function readCityFile(path: string): CityRow[] {
   const otherHeadings = { ...POINT_HEADINGS, alias: 'aliases', std: 'stdCode' };
-  return readTable(path, { row: cityRow, otherHeadings, unique: 'id' }).map(withCenter);
+  return readTable(path, { row: cityRow, otherHeadings, unique: 'id' }).map(nestCenter);
 }
 
 export function readStdAreaFile(path: string): StdArea[] {
-  return readTable(path, { row: stdAreaRow, otherHeadings: POINT_HEADINGS }).map(withCenter);
+  return readTable(path, { row: stdAreaRow, otherHeadings: POINT_HEADINGS }).map(nestCenter);
 }
 
-function withCenter<Row extends CityRow['center']>({
+function nestCenter<Row extends CityRow['center']>({
   lat,
   lng,
   ...rest

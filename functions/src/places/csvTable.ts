@@ -7,7 +7,7 @@ const DELIMITERS = [',', ';', '\t', '|'];
 const MAX_TITLE_ROWS = 30;
 const LINE_ENDS = ['\r\n', '\n', '\r'];
 
-/** A fault in a data file, worded for whoever has to mend the file. */
+/** A fault in a data file, with its row and cause. */
 export class TableError extends Error {
   constructor(path: string, row: number | undefined, cause: string) {
     super(`${path}${row === undefined ? '' : `, row ${row}`}: ${cause}`);
@@ -40,9 +40,11 @@ export function readTable<Schema extends z.ZodObject>(
   const header = findHeader(path, text, format);
   const [headings = [], ...records] = splitRecords(path, text, header);
   const rows: z.output<Schema>[] = [];
-  const taken = new Set<unknown>();
+  const seenValues = new Set<unknown>();
   records.forEach((cells, index) => {
-    const isBlankOrHeader = cells.every((cell, at) => !cell.trim() || cell === headings[at]);
+    const isBlankOrHeader = cells.every(
+      (cell, column) => !cell.trim() || cell === headings[column],
+    );
     if (isBlankOrHeader) return;
     const refuse = (cause: string): never => {
       throw new TableError(path, header.row + 1 + index, cause);
@@ -50,8 +52,9 @@ export function readTable<Schema extends z.ZodObject>(
     const row = checkRow(labelCells(cells, header, refuse), format.row, refuse);
     if (format.unique) {
       const value = row[format.unique];
-      if (taken.has(value)) refuse(`${format.unique} "${String(value)}" is on an earlier row too`);
-      taken.add(value);
+      if (seenValues.has(value))
+        refuse(`${format.unique} "${String(value)}" is on an earlier row too`);
+      seenValues.add(value);
     }
     rows.push(row);
   });
@@ -67,7 +70,7 @@ function readText(path: string): string {
   }
 }
 
-function squash(heading: string): string {
+function normaliseHeading(heading: string): string {
   return heading
     .normalize('NFKC')
     .toLowerCase()
@@ -86,27 +89,29 @@ function findHeader<Schema extends z.ZodObject>(
   }
   const names = Object.keys(schema.shape);
   const byHeading = new Map(Object.entries(otherHeadings));
-  for (const name of names) byHeading.set(squash(name), name);
-  const known = (header: Header): string[] => header.columns.filter(name => name !== undefined);
+  for (const name of names) byHeading.set(normaliseHeading(name), name);
+  const listColumns = (header: Header): string[] =>
+    header.columns.filter(name => name !== undefined);
   const header = text
     .split(/\r\n|\n|\r/, MAX_TITLE_ROWS + 1)
     .flatMap((line, index) =>
       DELIMITERS.map(delimiter => ({
         row: index + 1,
         delimiter,
-        columns: line.split(delimiter).map(heading => byHeading.get(squash(heading))),
+        columns: line.split(delimiter).map(heading => byHeading.get(normaliseHeading(heading))),
       })),
     )
-    .reduce((best, next) => (known(next).length > known(best).length ? next : best));
+    .reduce((best, next) => (listColumns(next).length > listColumns(best).length ? next : best));
 
-  const found = known(header);
+  const found = listColumns(header);
   const required = names.filter(name => !schema.shape[name].safeParse(undefined).success);
   const missing = required.filter(name => !found.includes(name));
   if (missing.length > 0) {
     throw new TableError(path, header.row, `the header has no column for ${missing.join(', ')}`);
   }
-  const twice = found.find((name, at) => found.indexOf(name) !== at);
-  if (twice) throw new TableError(path, header.row, `the header has two columns for ${twice}`);
+  const repeatedColumn = found.find((name, index) => found.indexOf(name) !== index);
+  if (repeatedColumn)
+    throw new TableError(path, header.row, `the header has two columns for ${repeatedColumn}`);
   return header;
 }
 
@@ -130,13 +135,13 @@ type Refuse = (cause: string) => never;
 
 function labelCells(cells: string[], header: Header, refuse: Refuse): Record<string, string> {
   const labelled: Record<string, string> = {};
-  cells.forEach((raw, at) => {
+  cells.forEach((raw, index) => {
     const cell = raw.replace(/[\s\u200b]+/g, ' ').trim();
     if (!cell) return;
-    if (at >= header.columns.length) {
+    if (index >= header.columns.length) {
       refuse(`more cells than the header has. Quote any cell that holds "${header.delimiter}"`);
     }
-    const column = header.columns[at];
+    const column = header.columns[index];
     if (!column) return;
     if (cell.includes('\ufffd')) refuse(`"${cell}" is not UTF-8. Save the file as "CSV UTF-8"`);
     labelled[column] = cell.normalize('NFKC');

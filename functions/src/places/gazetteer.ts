@@ -6,7 +6,8 @@ import { Vocabulary } from './index/vocabulary';
 import type { PastedPoint } from './pasted/coordinates';
 import { decodePlusCode } from './pasted/gridCodes';
 import { HINTS, parsePastedText } from './pasted/pastedText';
-import { isArea, kmBetween } from './placeData';
+import { kmBetween } from './geometry';
+import { isArea } from './place';
 import { AddressSearch } from './search/addressSearch';
 import { NameMatcher } from './search/nameMatcher';
 import { ALL_INDIA, getRegionAround } from './search/regions';
@@ -15,7 +16,7 @@ import { searchText } from './search/searchText';
 import { TermExpander } from './search/terms';
 import { Surroundings } from './surroundings';
 import { parseAddress } from './text/address';
-import { soundOf, wordsOf } from './words';
+import { getSound, splitWords } from './text/words';
 
 const MAX_RESULTS = 8;
 const SAME_AREA_KM = 4;
@@ -59,7 +60,7 @@ export class Gazetteer {
       // The centre of an area is not an address, however accurate its coordinates are.
       const approx = place.approx || isArea(place) || result.isSubstitute;
       const found = { name, address: this.surroundings.getAddress(place), lat, lng, kind, approx };
-      if (!results.some(earlier => looksTheSame(earlier, found))) results.push(found);
+      if (!results.some(earlier => areDuplicates(earlier, found))) results.push(found);
       if (results.length === MAX_RESULTS) break;
     }
     return results;
@@ -83,7 +84,7 @@ export class Gazetteer {
 
   private createContext(text: string, near: Point | undefined): SearchContext {
     const { places, vocabulary, expander, surroundings, cities } = this;
-    const matcher = new NameMatcher(places, vocabulary, expander, wordsOf(text).at(-1));
+    const matcher = new NameMatcher(places, vocabulary, expander, splitWords(text).at(-1));
     const homeRegion = near ? getRegionAround(near, cities) : ALL_INDIA;
     return { matcher, surroundings, cities, near, homeRegion };
   }
@@ -94,9 +95,9 @@ export function loadGazetteer(directory: string): Gazetteer {
 }
 
 /** Whether a rider could not tell two results apart, or would not care to. */
-function looksTheSame(a: FoundPlace, b: FoundPlace): boolean {
+function areDuplicates(a: FoundPlace, b: FoundPlace): boolean {
   const isWide = isArea(a) || isArea(b) || a.approx || b.approx;
   const isClose = kmBetween(a, b) <= (isWide ? SAME_AREA_KM : SAME_SPOT_KM);
   if (!isClose) return a.name === b.name && a.address === b.address;
-  return soundOf(wordsOf(a.name).join('')) === soundOf(wordsOf(b.name).join(''));
+  return getSound(splitWords(a.name).join('')) === getSound(splitWords(b.name).join(''));
 }

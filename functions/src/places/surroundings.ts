@@ -1,10 +1,11 @@
 import type { FoundPlace, Point } from '@kitna/core';
 import type { IndexMetadata } from './index/indexFiles';
 import type { PlaceSummary, PlaceTable } from './index/placeTable';
-import { isAirport, isArea, kmBetween, TERMINAL_TO_AIRPORT_KM, type Place } from './placeData';
+import { kmBetween, sortByDistance } from './geometry';
+import { isAirport, isArea, TERMINAL_TO_AIRPORT_KM, type Place } from './place';
 import { findServiceArea } from './search/regions';
 
-const RIGHT_THERE_KM = 0.06;
+const AT_PLACE_KM = 0.06;
 const LANDMARK_KM = 0.3;
 const AIRPORT_KM = 1.5;
 const LOCALITY_KM = 1.5;
@@ -19,13 +20,6 @@ const NEIGHBOURHOOD_KINDS = ['locality', 'town'];
 const REMOTE_LANDMARK_KINDS = ['locality', 'town', 'city', 'pincode', 'rail_station', 'airport'];
 
 type Spot = Point & Pick<Place, 'name' | 'kind' | 'state' | 'pincode'>;
-
-function sortByDistance(places: PlaceSummary[], point: Point): PlaceSummary[] {
-  return places
-    .map(place => ({ place, km: kmBetween(point, place) }))
-    .sort((a, b) => a.km - b.km)
-    .map(({ place }) => place);
-}
 
 /** Says where a point is, in the words of the places around it. */
 export class Surroundings {
@@ -68,11 +62,11 @@ export class Surroundings {
     if (!place) {
       return { ...pin, name: 'Dropped pin', address: `${lat.toFixed(5)}, ${lng.toFixed(5)}` };
     }
-    const isThere = !place.approx && kmBetween(pin, place) <= RIGHT_THERE_KM;
+    const isAtPlace = !place.approx && kmBetween(pin, place) <= AT_PLACE_KM;
     // A neighbour's PIN code need not be the pin's.
     const neighbour = { ...place, ...(isArea(place) && { lat, lng }), pincode: '' };
-    const address = this.getAddress(isThere ? place : neighbour);
-    return { ...pin, name: isThere ? place.name : `Near ${place.name}`, address };
+    const address = this.getAddress(isAtPlace ? place : neighbour);
+    return { ...pin, name: isAtPlace ? place.name : `Near ${place.name}`, address };
   }
 
   /** A city by itself, or a lesser town with its state. */

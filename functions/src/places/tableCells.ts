@@ -1,5 +1,5 @@
 import * as z from 'zod';
-import { isInIndia } from './india';
+import { isInIndia } from './geometry';
 
 /** No figure in these files reaches a thousand, so a comma can only be a decimal mark. */
 export const numberCell = z

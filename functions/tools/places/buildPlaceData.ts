@@ -5,15 +5,12 @@ import { readTable } from '../../src/places/csvTable';
 import { listCell } from '../../src/places/tableCells';
 import { compileIndex } from './compileIndex';
 import { compilePlaces } from './compilePlaces';
+import { POSTAL_TOWN_FILE, SHIPPED_CITY_FILE } from './dataFiles';
 import { readPlaceFile } from './placeFile';
 import { readShippedPlaces } from './shippedPlaces';
 import { writeIndex } from './writeIndex';
 
 const postalTownRow = z.object({ town: z.string(), pinPrefixes: listCell });
-
-function getDataPath(file: string): string {
-  return path.join(__dirname, '../../data', file);
-}
 
 /** The files in `KITNA_EXTRA_PLACES`, which lists them with commas or as PATH does. */
 export function listExtraPlaceFiles(env: Record<string, string | undefined>): string[] {
@@ -24,14 +21,14 @@ export function listExtraPlaceFiles(env: Record<string, string | undefined>): st
 }
 
 /** Compiles the shipped places and the operator's into the index that `placeSearch` loads. */
-export async function buildPlaceData(outDir: string, extraFiles: string[]): Promise<void> {
+export async function buildPlaceData(outputDirectory: string, extraFiles: string[]): Promise<void> {
   const extraRows = extraFiles.flatMap(readPlaceFile);
-  const postalTowns = readTable(getDataPath('postal-towns.csv'), { row: postalTownRow });
+  const postalTowns = readTable(POSTAL_TOWN_FILE, { row: postalTownRow });
   const index = compileIndex(compilePlaces([...readShippedPlaces(), ...extraRows]), {
-    cities: readCityFile(getDataPath('cities.csv')),
+    cities: readCityFile(SHIPPED_CITY_FILE),
     townsByPinPrefix: Object.fromEntries(
       postalTowns.flatMap(({ town, pinPrefixes }) => pinPrefixes.map(prefix => [prefix, town])),
     ),
   });
-  await writeIndex(outDir, index);
+  await writeIndex(outputDirectory, index);
 }

@@ -4,12 +4,15 @@ import {
   type IndexMetadata,
   type PlaceRecord,
 } from '../../src/places/index/indexFiles';
-import { addTo, isNotable, isWellKnown } from '../../src/places/placeData';
+import { addToMultimap } from '../../src/places/multimap';
+import { isNotable, isWellKnown } from '../../src/places/place';
 import { classifyWord } from '../../src/places/text/wordClasses';
 import { KIND_NAMES, SYNONYMS } from '../../src/places/text/wordLists';
-import { outlineOf, soundOf, wordsOf } from '../../src/places/words';
+import { getOutline, getSound, splitWords } from '../../src/places/text/words';
 import type { LabelledRow } from './labels';
+import { getDisplayName } from './placeFile';
 
+const ALPHABET = 'abcdefghijklmnopqrstuvwxyz';
 const LETTER_NAMES =
   'e bi si di i ef ji ech ai je ke el em en o pi kyu ar es ti yu vi dablyu eks vai jed'.split(' ');
 
@@ -17,31 +20,29 @@ const LETTER_NAMES =
 function listSounds(word: string): string[] {
   if (!/^\p{L}/u.test(word)) return [];
   const isInitials = /^[b-df-hj-np-tv-z]{1,4}$/.test(word);
-  const spoken = word.replace(/[a-z]/g, letter => LETTER_NAMES[parseInt(letter, 36) - 10] ?? '');
-  return (isInitials ? [word, spoken] : [word]).map(soundOf).filter(Boolean);
+  const spoken = word.replace(/[a-z]/g, letter => LETTER_NAMES[ALPHABET.indexOf(letter)] ?? '');
+  return (isInitials ? [word, spoken] : [word]).map(getSound).filter(Boolean);
 }
 
 /** A city's names stand for each other inside other names too: "Bangalore Palace". */
 function listOneWordNames({ name, aliases }: LabelledRow): string[] {
-  return [name, ...aliases].map(wordsOf).flatMap(words => (words.length === 1 ? words : []));
+  return [name, ...aliases].map(splitWords).flatMap(words => (words.length === 1 ? words : []));
 }
 
-function toRecord({ name, aliases, kind, state, pincode, approx }: LabelledRow): PlaceRecord {
-  // Riders know a PIN code by its post office. The digits go on the second line.
-  return kind === 'pincode'
-    ? [aliases[0] ?? name, state, name, approx]
-    : [name, state, pincode, approx];
+function toRecord(row: LabelledRow): PlaceRecord {
+  const pincode = row.kind === 'pincode' ? row.name : row.pincode;
+  return [getDisplayName(row), row.state, pincode, row.approx];
 }
 
-/** Inverts `items`: the sorted distinct keys, and for each the indexes of the items that have it. */
-function invert<Item>(
+/** The sorted distinct keys, and for each the indexes of the items that have it. */
+function createInvertedIndex<Item>(
   items: Item[],
   listKeys: (item: Item, index: number) => string[],
   extraKeys: string[] = [],
 ): { keys: string[]; lists: number[][] } {
   const indexesByKey = new Map<string, number[]>(extraKeys.map(key => [key, []]));
   items.forEach((item, index) => {
-    for (const key of new Set(listKeys(item, index))) addTo(indexesByKey, key, index);
+    for (const key of new Set(listKeys(item, index))) addToMultimap(indexesByKey, key, index);
   });
   const keys = [...indexesByKey.keys()].sort();
   return { keys, lists: keys.map(key => indexesByKey.get(key) ?? []) };
@@ -60,13 +61,16 @@ export function compileIndex(
     ...places.filter(row => row.kind === 'city').map(listOneWordNames),
   ];
 
-  const byKind = invert(places, ({ kind }) => [kind]);
-  const byWord = invert(places, ({ labels }) => labels.flat(), [...synonyms.flat(), ...KIND_NAMES]);
+  const byKind = createInvertedIndex(places, ({ kind }) => [kind]);
+  const byWord = createInvertedIndex(places, ({ labels }) => labels.flat(), [
+    ...synonyms.flat(),
+    ...KIND_NAMES,
+  ]);
   const notablePlacesByWord = byWord.lists.map(ids => ids.filter(id => notableFlags[id]));
-  const bySound = invert(byWord.keys, listSounds);
-  const byOutline = invert(bySound.keys, (sound, soundId) =>
+  const bySound = createInvertedIndex(byWord.keys, listSounds);
+  const byOutline = createInvertedIndex(bySound.keys, (sound, soundId) =>
     bySound.lists[soundId]?.some(wordId => notablePlacesByWord[wordId]?.length)
-      ? [outlineOf(sound)]
+      ? [getOutline(sound)]
       : [],
   );
   const wordIds = new Map(byWord.keys.map((word, id) => [word, id]));

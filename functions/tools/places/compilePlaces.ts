@@ -1,32 +1,38 @@
-import { soundOf, wordsOf } from '../../src/places/words';
+import { LRUCache } from 'lru-cache';
+import { getSound, splitWords } from '../../src/places/text/words';
 import { addLabels, type LabelledRow } from './labels';
 import { mergeDuplicates } from './mergeDuplicates';
 import type { PlaceRow } from './placeFile';
 
-function memoise<Result>(compute: (text: string) => Result): (text: string) => Result {
-  const results = new Map<string, Result>();
-  return text => {
-    const result = results.get(text) ?? compute(text);
-    results.set(text, result);
-    return result;
-  };
-}
+const CACHE_SIZE = 200_000;
 
 /** Merges duplicate rows, and splits their names into the words that search compares. */
 export function compilePlaces(rows: PlaceRow[]): LabelledRow[] {
-  const splitWords = memoise(wordsOf);
-  // Short words keep their spelling, or "Block C" would be "Block K".
-  const getWordKey = memoise(
-    word => (word.length > 3 && /^\p{L}/u.test(word) && soundOf(word)) || word,
-  );
-  const getNameKey = (name: string): string => splitWords(name).map(getWordKey).join('');
-  return addLabels(mergeDuplicates(unifyStateSpellings(rows), getNameKey), splitWords);
+  const nameWords = new LRUCache<string, string[]>({ max: CACHE_SIZE, memoMethod: splitWords });
+  const wordKeys = new LRUCache<string, string>({ max: CACHE_SIZE, memoMethod: getWordKey });
+  const splitName = (name: string): string[] => nameWords.memo(name);
+  const getNameKey = (name: string): string =>
+    splitName(name)
+      .map(word => wordKeys.memo(word))
+      .join('');
+  return addLabels(mergeDuplicates(unifyStateSpellings(rows), getNameKey), splitName);
+}
+
+/** Short words keep their spelling, or "Block C" would be "Block K". */
+function getWordKey(word: string): string {
+  const isLongWord = word.length > 3 && /^\p{L}/u.test(word);
+  return (isLongWord && getSound(word)) || word;
 }
 
 /** Search compares states as text, so each takes its first spelling, which is the shipped one. */
 function unifyStateSpellings(rows: PlaceRow[]): PlaceRow[] {
-  const spellings = [...new Set(rows.map(row => row.state))];
-  const keys = spellings.map(state => wordsOf(state).join(''));
-  const first = new Map(keys.map((key, at) => [spellings[at], spellings[keys.indexOf(key)]]));
-  return rows.map(row => ({ ...row, state: first.get(row.state) ?? row.state }));
+  const statesByKey = new Map<string, string>();
+  const statesBySpelling = new Map<string, string>();
+  for (const spelling of new Set(rows.map(row => row.state))) {
+    const key = splitWords(spelling).join('');
+    const state = statesByKey.get(key) ?? spelling;
+    statesByKey.set(key, state);
+    statesBySpelling.set(spelling, state);
+  }
+  return rows.map(row => ({ ...row, state: statesBySpelling.get(row.state) ?? row.state }));
 }

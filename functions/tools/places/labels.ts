@@ -1,7 +1,8 @@
 import { CODE_MARK } from '../../src/places/index/indexFiles';
-import { isArea, isWellKnown, kmBetween, TERMINAL_TO_AIRPORT_KM } from '../../src/places/placeData';
+import { kmBetween } from '../../src/places/geometry';
+import { isArea, isWellKnown, TERMINAL_TO_AIRPORT_KM } from '../../src/places/place';
 import { FILLER_WORDS, toWordSet } from '../../src/places/text/wordLists';
-import type { PlaceRow } from './placeFile';
+import { sortByImportance, type PlaceRow } from './placeFile';
 
 const CODED_KINDS = new Set(['airport', 'rail_station']);
 const TERMINAL_USES = ['domestic', 'international'];
@@ -62,21 +63,17 @@ function getTerminalLabels({ labels }: LabelledRow, airport: LabelledRow): Label
 
 /** Makes a search for the airport list its terminals instead, the main one first. */
 function replaceWithTerminals(airport: LabelledRow, terminals: LabelledRow[]): void {
-  for (const [index, terminal] of terminals.toSorted(compareImportance).entries()) {
+  for (const [index, terminal] of sortByImportance(terminals).entries()) {
     terminal.labels.push(...airport.labels);
     terminal.importance = airport.importance - index;
   }
   airport.labels = [];
 }
 
-function compareImportance(a: PlaceRow, b: PlaceRow): number {
-  return b.importance - a.importance;
-}
-
 export function addLabels(rows: PlaceRow[], splitWords: SplitWords): LabelledRow[] {
   const labelled = rows.map(row => ({ ...row, labels: getOwnLabels(row, splitWords) }));
   const unassigned = new Set(labelled.filter(({ kind }) => kind === 'airport_terminal'));
-  for (const airport of labelled.filter(({ kind }) => kind === 'airport').sort(compareImportance)) {
+  for (const airport of sortByImportance(labelled.filter(({ kind }) => kind === 'airport'))) {
     const terminals = [...unassigned].filter(
       row => kmBetween(row, airport) <= TERMINAL_TO_AIRPORT_KM,
     );

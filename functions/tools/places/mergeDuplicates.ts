@@ -1,5 +1,7 @@
-import { addTo, isArea, kmBetween } from '../../src/places/placeData';
-import type { PlaceRow } from './placeFile';
+import { kmBetween, sortByDistance } from '../../src/places/geometry';
+import { addToMultimap } from '../../src/places/multimap';
+import { isArea } from '../../src/places/place';
+import { sortByImportance, type PlaceRow } from './placeFile';
 import { hasEstimatedPoint, isImported } from './sources';
 
 /** A road has one row for each stretch of this length. */
@@ -31,7 +33,7 @@ class NameIndex {
     const band = getLatitudeBand(row);
     const rowsByKey = this.bands.get(band) ?? new Map<string, PlaceRow[]>();
     this.bands.set(band, rowsByKey);
-    addTo(rowsByKey, key, row);
+    addToMultimap(rowsByKey, key, row);
   }
 
   findNamesakes(key: string, row: PlaceRow): PlaceRow[] {
@@ -47,22 +49,27 @@ function getLatitudeBand({ kind, lat }: PlaceRow): number {
 
 /**
  * Makes one row of rows that lie close together where one's name is the other's name or alias.
- * Names with the same `keyOf` count as equal.
+ * Names with the same `getNameKey` count as equal.
  */
-export function mergeDuplicates(rows: PlaceRow[], keyOf: (name: string) => string): PlaceRow[] {
+export function mergeDuplicates(
+  rows: PlaceRow[],
+  getNameKey: (name: string) => string,
+): PlaceRow[] {
   const byName = new NameIndex();
   const byAlias = new NameIndex();
   const merged: PlaceRow[] = [];
-  for (const row of rows.toSorted((a, b) => b.importance - a.importance)) {
-    const nameKey = keyOf(getBaseName(row.name, row.kind));
-    const aliasKeys = row.aliases.map(alias => keyOf(getBaseName(alias, row.kind)));
-    const [duplicate] = [
+  for (const row of sortByImportance(rows)) {
+    const nameKey = getNameKey(getBaseName(row.name, row.kind));
+    const aliasKeys = row.aliases.map(alias => getNameKey(getBaseName(alias, row.kind)));
+    const namesakes = [
       ...byName.findNamesakes(nameKey, row),
       ...byAlias.findNamesakes(nameKey, row),
       ...aliasKeys.flatMap(aliasKey => byName.findNamesakes(aliasKey, row)),
-    ]
-      .filter(other => isSamePlace(row, other))
-      .sort((a, b) => kmBetween(row, a) - kmBetween(row, b));
+    ];
+    const [duplicate] = sortByDistance(
+      namesakes.filter(other => isSamePlace(row, other)),
+      row,
+    );
     if (duplicate) {
       mergeRow(duplicate, row);
       continue;

@@ -55,3 +55,13 @@ export function readPlaceFile(path: string): PlaceRow[] {
     },
   });
 }
+
+/** A PIN code's row is named by its digits, but riders know it by its post office, the first alias. */
+export function getDisplayName({ kind, name, aliases }: PlaceRow): string {
+  return kind === 'pincode' ? (aliases[0] ?? name) : name;
+}
+
+/** Most important first. */
+export function sortByImportance<Row extends PlaceRow>(rows: Row[]): Row[] {
+  return rows.toSorted((a, b) => b.importance - a.importance);
+}

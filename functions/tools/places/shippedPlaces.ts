@@ -1,14 +1,7 @@
-import path from 'node:path';
+import { SHIPPED_PLACE_FILES } from './dataFiles';
 import { isGenericName } from './genericNames';
 import { readPlaceFile, type PlaceRow } from './placeFile';
 import { cleanPostalRows } from './postal/cleanPostalRows';
-
-export const SHIPPED_PLACE_FILES = [
-  'places.csv',
-  'well-known-places.csv',
-  'metro-stations.csv',
-  'destinations.csv',
-].map(file => path.join(__dirname, '../../data', file));
 
 /** The rows of the shipped files, without generic names, wrong points and wrong PIN codes. */
 export function readShippedPlaces(): PlaceRow[] {

@@ -9,7 +9,7 @@ import { switchBus } from '../../../functions/src/ops/cities';
 import { listCities } from '../../../functions/src/ops/listings';
 import { enablePartner, switchPartner } from '../../../functions/src/ops/partners';
 import { testStack } from '../../support/address';
-import { saved, scratch } from '../places/scratch';
+import { writeTempCsv, tempDirectory } from '../places/tempFiles';
 
 Object.assign(process.env, adminEnvironment(testStack));
 
@@ -30,11 +30,11 @@ interface Outcome {
   err: string;
 }
 
-/** Typed in the scratch folder, where the test's files are. */
+/** Typed in the tempDirectory folder, where the test's files are. */
 const npmRunOps = (line: string): Promise<Outcome> =>
   new Promise(resolve => {
     const args = ['--silent', '--prefix', process.cwd(), 'run', 'ops', ...line.split(' ')];
-    execFile('npm', args, { env, cwd: scratch }, (error, out, err) =>
+    execFile('npm', args, { env, cwd: tempDirectory }, (error, out, err) =>
       resolve({ failed: Boolean(error), out, err }),
     );
   });
@@ -43,7 +43,7 @@ const npmRunOps = (line: string): Promise<Outcome> =>
 const runOps = async (line: string): Promise<string> => {
   // `program` retains its parsed options, and initialises the default app.
   vi.resetModules();
-  vi.stubEnv('INIT_CWD', scratch);
+  vi.stubEnv('INIT_CWD', tempDirectory);
   const { program } = await import('../../../functions/src/ops/program');
   const outputLines: string[] = [];
   vi.spyOn(console, 'log').mockImplementation(text => outputLines.push(`${text}\n`));
@@ -116,7 +116,9 @@ describe('a new project, step by step', () => {
 
   it('keeps its flags when cities are loaded again', async () => {
     await runOps('bus on bangalore');
-    saved('ID;Name;Latitude;Longitude;Radius (km)\r\nBengaluru;Bengaluru;12,97;77,59;40\r\n');
+    writeTempCsv(
+      'ID;Name;Latitude;Longitude;Radius (km)\r\nBengaluru;Bengaluru;12,97;77,59;40\r\n',
+    );
     expect(await runOps('cities load table.csv')).toContain('Made 1 change.');
     expect(listCities(await readCatalog(db))).toContain(
       'Bengaluru (bengaluru): 40 km; Bus on; asks Metro Cabs\n',
@@ -144,9 +146,9 @@ describe('a new project, step by step', () => {
 });
 
 it('checks a place file with no project, and names the row and cause of a fault', async () => {
-  saved('Malls\n\nName\tLatitude\tLongitude\nForum\t12,93\t77,61\n');
+  writeTempCsv('Malls\n\nName\tLatitude\tLongitude\nForum\t12,93\t77,61\n');
   expect((await npmRunOps('places check table.csv')).out).toBe('The file is fine: 1 row.\n');
-  saved('name,lat,lng\nForum,77.61,12.93');
+  writeTempCsv('name,lat,lng\nForum,77.61,12.93');
   const { err } = await npmRunOps('places check table.csv');
   expect(err).toMatch(/^error: .*table\.csv, row 2: lat 77.61 and lng 12.93 are swapped\n$/);
 });

@@ -2,16 +2,12 @@ import type { Partner } from '@kitna/core';
 import fc from 'fast-check';
 import { describe, expect, it } from 'vitest';
 import type { StoredCatalog } from '../../../functions/src/ops/catalogStore';
-import {
-  SHIPPED_CITY_FILE,
-  loadCities,
-  newCity,
-  pickCities,
-} from '../../../functions/src/ops/cities';
+import { loadCities, newCity, pickCities } from '../../../functions/src/ops/cities';
 import { newPartner, type TypedPartner } from '../../../functions/src/ops/newPartner';
 import { addPartner, switchPartner } from '../../../functions/src/ops/partners';
 import { readCityFile } from '../../../functions/src/places/cityFile';
-import { saved } from '../places/scratch';
+import { SHIPPED_CITY_FILE } from '../../../functions/tools/places/dataFiles';
+import { writeTempCsv } from '../places/tempFiles';
 
 const TYPED: TypedPartner = {
   name: ['Metro', 'Cabs'],
@@ -84,7 +80,9 @@ describe('cities as people type them', () => {
 });
 
 describe('loading cities', () => {
-  const plan = loadCities(readCityFile(saved('id,name,lat,lng,radiusKm\npune,Pune,18.5,73.9,41')));
+  const plan = loadCities(
+    readCityFile(writeTempCsv('id,name,lat,lng,radiusKm\npune,Pune,18.5,73.9,41')),
+  );
   const area = { center: { lat: 18.5, lng: 73.9 }, radiusKm: 41 };
 
   it('keeps the aliases and the dialling code that a file leaves out', () => {

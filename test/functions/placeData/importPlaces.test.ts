@@ -6,11 +6,11 @@ import { beforeEach, expect, it, vi } from 'vitest';
 import { runPlaceImport } from '../../../functions/src/ops/placeImport';
 import { importPlaces } from '../../../functions/tools/places/osm/importPlaces';
 import { readPlaceFile } from '../../../functions/tools/places/placeFile';
-import { scratch } from '../places/scratch';
+import { tempDirectory } from '../places/tempFiles';
 import { createNode, encodeExtract, saveExtract } from './pbfFile';
 
 const cities = [{ center: { lat: 13, lng: 77.6 }, radiusKm: 30 }];
-const outputPath = path.join(scratch, 'imported.csv');
+const outputPath = path.join(tempDirectory, 'imported.csv');
 const encodeMall = (tags = {}) =>
   encodeExtract([createNode(1, 13, 77.6, { shop: 'mall', name: 'Neem Mall', ...tags })]);
 const EXTRACT = encodeMall();
@@ -61,7 +61,7 @@ it.each([
 });
 
 it('refuses a missing file', async () => {
-  const inputPath = path.join(scratch, 'absent.osm.pbf');
+  const inputPath = path.join(tempDirectory, 'absent.osm.pbf');
   await expect(importExtract('', { inputPath })).rejects.toThrow('absent.osm.pbf: cannot be read');
 });
 
@@ -74,13 +74,13 @@ it.each([
   ['absent/places.csv', 'cannot be written'],
   ['extract.osm.pbf', 'must end in .csv'],
 ])('refuses the output path %s', async (file, message) => {
-  const options = { outputPath: path.join(scratch, file) };
+  const options = { outputPath: path.join(tempDirectory, file) };
   await expect(importExtract(EXTRACT, options)).rejects.toThrow(message);
 });
 
 it('leaves no file after a failure', async () => {
   await expect(importExtract(EXTRACT.subarray(0, -1))).rejects.toThrow();
-  expect(readdirSync(scratch).filter(file => file.startsWith('imported'))).toEqual([]);
+  expect(readdirSync(tempDirectory).filter(file => file.startsWith('imported'))).toEqual([]);
 });
 
 it('keeps the previous output after a failure', async () => {

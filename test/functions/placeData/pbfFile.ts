@@ -2,7 +2,7 @@ import { writeFileSync } from 'node:fs';
 import path from 'node:path';
 import { deflateSync } from 'node:zlib';
 import Pbf from 'pbf';
-import { scratch } from '../places/scratch';
+import { tempDirectory } from '../places/tempFiles';
 
 type Tags = Record<string, string>;
 
@@ -102,7 +102,7 @@ export function encodeExtract(elements: Element[]): Buffer {
 }
 
 export function saveExtract(contents: Buffer | string): string {
-  const file = path.join(scratch, 'extract.osm.pbf');
+  const file = path.join(tempDirectory, 'extract.osm.pbf');
   writeFileSync(file, contents);
   return file;
 }

@@ -2,7 +2,7 @@ import { describe, expect, it } from 'vitest';
 import * as z from 'zod';
 import { readCityFile } from '../../../functions/src/places/cityFile';
 import { readTable } from '../../../functions/src/places/csvTable';
-import { kmBetween } from '../../../functions/src/places/placeData';
+import { kmBetween } from '../../../functions/src/places/geometry';
 import { pointCells } from '../../../functions/src/places/tableCells';
 import { readPlaceFile } from '../../../functions/tools/places/placeFile';
 import { readShippedPlaces } from '../../../functions/tools/places/shippedPlaces';

@@ -6,7 +6,7 @@ import {
 } from '../../../functions/tools/places/buildPlaceData';
 import { compilePlaces } from '../../../functions/tools/places/compilePlaces';
 import { readPlaceFile } from '../../../functions/tools/places/placeFile';
-import { saved, scratch } from './scratch';
+import { writeTempCsv, tempDirectory } from './tempFiles';
 
 describe('KITNA_EXTRA_PLACES', () => {
   it('names no file when unset or blank', () => {
@@ -19,20 +19,22 @@ describe('KITNA_EXTRA_PLACES', () => {
   });
 
   it('stops the build on a faulty file', async () => {
-    const build = buildPlaceData(scratch, [saved('name,lat,lng\nCafe,77.6,12.9')]);
+    const build = buildPlaceData(tempDirectory, [writeTempCsv('name,lat,lng\nCafe,77.6,12.9')]);
     await expect(build).rejects.toThrow('table.csv, row 2: lat 77.6 and lng 12.9 are swapped');
   });
 });
 
 it('takes a state however a later row writes it', () => {
   const rows = ['A,13,80,Tamil Nadu', 'B,12,79,TAMILNADU', 'C,11,78,tamil nadu.'];
-  const places = compilePlaces(readPlaceFile(saved(['name,lat,lng,state', ...rows].join('\n'))));
+  const places = compilePlaces(
+    readPlaceFile(writeTempCsv(['name,lat,lng,state', ...rows].join('\n'))),
+  );
   expect(places.map(place => place.state)).toEqual(Array(3).fill('Tamil Nadu'));
 });
 
 describe('merging rows', () => {
   const compile = (...rows: string[]) => {
-    const file = saved(['name,kind,lat,lng,importance,approx', ...rows].join('\n'));
+    const file = writeTempCsv(['name,kind,lat,lng,importance,approx', ...rows].join('\n'));
     return compilePlaces(readPlaceFile(file));
   };
 

@@ -1,6 +1,6 @@
 import { describe, expect, it } from 'vitest';
 import { readCityFile, readStdAreaFile } from '../../../functions/src/places/cityFile';
-import { saved } from './scratch';
+import { writeTempCsv } from './tempFiles';
 
 const HEADER = 'id,name,lat,lng,Radius (km),STD code\n';
 
@@ -26,7 +26,7 @@ describe('a city file', () => {
     ["'020", '020'],
     ['', ''],
   ])('reads the dialling code "%s" as "%s"', (cell, stdCode) => {
-    const file = saved(`${HEADER}pune,Pune,18.5,73.9,22,${cell}`);
+    const file = writeTempCsv(`${HEADER}pune,Pune,18.5,73.9,22,${cell}`);
     expect(readCityFile(file)).toMatchObject([{ stdCode }]);
   });
 
@@ -36,7 +36,7 @@ describe('a city file', () => {
     ['Pune" is too long', `pune,${'Pune'.repeat(16)},18.5,73.9,22`],
     ['row 2: radiusKm "22000" is over 200 km', 'pune,Pune,18.5,73.9,22000'],
   ])('is refused with "%s"', (message, rows) => {
-    expect(() => readCityFile(saved(HEADER + rows))).toThrow(message);
+    expect(() => readCityFile(writeTempCsv(HEADER + rows))).toThrow(message);
   });
 });
 

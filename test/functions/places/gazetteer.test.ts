@@ -2,18 +2,14 @@ import fc from 'fast-check';
 import { beforeAll, describe, expect, it } from 'vitest';
 import type { Gazetteer } from '../../../functions/src/places/gazetteer';
 import { readTrials, topThreeShare, TRIAL_FILES } from '../../bench/placesTrials';
+import { BENGALURU, DELHI, MUMBAI, PUNE } from './cityPoints';
 import { createShippedGazetteer, SHIPPED_BUILD_TIMEOUT_MS } from './createGazetteer';
-import { saved } from './scratch';
-
-const BENGALURU = { lat: 12.9719, lng: 77.5937 };
-const DELHI = { lat: 28.6315, lng: 77.2167 };
-const MUMBAI = { lat: 19.0728, lng: 72.8826 };
-const PUNE = { lat: 18.5196, lng: 73.8554 };
+import { writeTempCsv } from './tempFiles';
 
 let gazetteer: Gazetteer;
 
 beforeAll(async () => {
-  const extraFile = saved('Name;Lat;Lng\nNeem Tree Cafe;12,9751;77,6402');
+  const extraFile = writeTempCsv('Name;Lat;Lng\nNeem Tree Cafe;12,9751;77,6402');
   gazetteer = await createShippedGazetteer([extraFile]);
 }, SHIPPED_BUILD_TIMEOUT_MS);
 

@@ -2,7 +2,7 @@ import fc from 'fast-check';
 import { describe, expect, it } from 'vitest';
 import { TableError } from '../../../functions/src/places/csvTable';
 import { readPlaceFile } from '../../../functions/tools/places/placeFile';
-import { saved } from './scratch';
+import { writeTempCsv } from './tempFiles';
 
 const HEADER = 'name,aliases,kind,lat,lng,state,pincode,importance,source,approx';
 const ROW = 'Majestic,KBS|मैजेस्टिक,bus_station,12.9775,77.5725,Karnataka,560009,80,survey,1';
@@ -52,12 +52,12 @@ describe('a place file', () => {
     ['yes for a flag', CLEAN.replace('survey,1', 'survey,yes')],
     ['a kind written as words', CLEAN.replace('bus_station', 'Bus Station.')],
   ])('reads the same with %s', (_, contents) => {
-    expect(readPlaceFile(saved(contents))).toEqual([MAJESTIC]);
+    expect(readPlaceFile(writeTempCsv(contents))).toEqual([MAJESTIC]);
   });
 
   it('needs only a name and a point', () => {
     const defaults = { aliases: [], kind: 'landmark', state: '', pincode: '', importance: 50 };
-    expect(readPlaceFile(saved('name,@lat,@lon\nMajestic,12.9775,77.5725'))).toEqual([
+    expect(readPlaceFile(writeTempCsv('name,@lat,@lon\nMajestic,12.9775,77.5725'))).toEqual([
       { ...MAJESTIC, ...defaults, source: '', approx: false },
     ]);
   });
@@ -79,7 +79,7 @@ describe('a place file', () => {
     [': is empty', '\r\n'],
     [': has no rows under its header', HEADER],
   ])('is refused with "table.csv%s"', (message, contents) => {
-    expect(() => readPlaceFile(saved(contents))).toThrow(`table.csv${message}`);
+    expect(() => readPlaceFile(writeTempCsv(contents))).toThrow(`table.csv${message}`);
   });
 
   it('is named when it does not exist', () => {
@@ -106,7 +106,7 @@ describe('a place file', () => {
         const text = [...how.title, ['name', 'lat', 'lng'], ...places.map(Object.values)]
           .map(cells => cells.map(quote).join(how.delimiter))
           .join(how.lineEnd);
-        const file = saved(Buffer.from(`\ufeff${text}`, how.encoding));
+        const file = writeTempCsv(Buffer.from(`\ufeff${text}`, how.encoding));
         expect(readPlaceFile(file)).toMatchObject(places);
       }),
     );
@@ -115,7 +115,7 @@ describe('a place file', () => {
   it('yields points in India or a TableError, however it is damaged', () => {
     fc.assert(
       fc.property(fc.nat(CLEAN.length), fc.nat(9), fc.string(), (at, cut, rubbish) => {
-        const file = saved(CLEAN.slice(0, at) + rubbish + CLEAN.slice(at + cut));
+        const file = writeTempCsv(CLEAN.slice(0, at) + rubbish + CLEAN.slice(at + cut));
         try {
           return readPlaceFile(file).every(({ lat, lng }) => lat >= 6 && lng >= 68);
         } catch (error) {

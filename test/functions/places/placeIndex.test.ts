@@ -4,9 +4,9 @@ import { beforeAll, expect, it } from 'vitest';
 import { IndexFiles } from '../../../functions/src/places/index/indexFiles';
 import { PlaceTable } from '../../../functions/src/places/index/placeTable';
 import { Vocabulary } from '../../../functions/src/places/index/vocabulary';
-import { isInCircle } from '../../../functions/src/places/placeData';
+import { isInCircle } from '../../../functions/src/places/geometry';
 import { createGazetteer } from './createGazetteer';
-import { scratch } from './scratch';
+import { tempDirectory } from './tempFiles';
 
 /** Enough for every file of the index to span several pages. */
 const PLACE_COUNT = 5000;
@@ -24,7 +24,7 @@ let vocabulary: Vocabulary;
 
 beforeAll(async () => {
   await createGazetteer(PLACES.map(({ name, lat, lng }) => `${name},landmark,${lat},${lng}`));
-  const files = new IndexFiles(scratch);
+  const files = new IndexFiles(tempDirectory);
   places = new PlaceTable(files);
   vocabulary = new Vocabulary(files);
 });

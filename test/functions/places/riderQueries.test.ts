@@ -6,17 +6,18 @@ import * as z from 'zod';
 import { readTable } from '../../../functions/src/places/csvTable';
 import type { Gazetteer } from '../../../functions/src/places/gazetteer';
 import { numberCell, pointCells } from '../../../functions/src/places/tableCells';
+import {
+  BENGALURU,
+  CHANDIGARH,
+  CHENNAI,
+  DELHI,
+  HYDERABAD,
+  KOCHI,
+  KOLKATA,
+  PANAJI,
+  PATNA,
+} from './cityPoints';
 import { createShippedGazetteer, SHIPPED_BUILD_TIMEOUT_MS } from './createGazetteer';
-
-const BENGALURU = { lat: 12.97, lng: 77.6 };
-const CHANDIGARH = { lat: 30.74, lng: 76.79 };
-const CHENNAI = { lat: 13.06, lng: 80.25 };
-const DELHI = { lat: 28.63, lng: 77.22 };
-const HYDERABAD = { lat: 17.39, lng: 78.48 };
-const KOCHI = { lat: 9.98, lng: 76.3 };
-const KOLKATA = { lat: 22.57, lng: 88.36 };
-const PANAJI = { lat: 15.5, lng: 73.83 };
-const PATNA = { lat: 25.59, lng: 85.14 };
 
 const RIDER_QUERIES = readTable(path.join(__dirname, 'rider-queries.csv'), {
   row: z.object({

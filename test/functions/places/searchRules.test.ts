@@ -1,14 +1,8 @@
 import { beforeAll, describe, expect, it } from 'vitest';
 import type { Gazetteer } from '../../../functions/src/places/gazetteer';
 import { HINTS } from '../../../functions/src/places/pasted/pastedText';
+import { BENGALURU, CHANDIGARH, DELHI, MUMBAI, MYSURU, PANIPAT } from './cityPoints';
 import { createGazetteer } from './createGazetteer';
-
-const BENGALURU = { lat: 12.97, lng: 77.6 };
-const CHANDIGARH = { lat: 30.74, lng: 76.79 };
-const DELHI = { lat: 28.63, lng: 77.22 };
-const MUMBAI = { lat: 19.07, lng: 72.88 };
-const MYSURU = { lat: 12.3, lng: 76.65 };
-const PANIPAT = { lat: 29.39, lng: 76.97 };
 
 let gazetteer: Gazetteer;
 

@@ -1,10 +1,10 @@
 import fc from 'fast-check';
 import { describe, expect, it } from 'vitest';
-import { outlineOf, soundOf, wordsOf } from '../../../functions/src/places/words';
+import { getOutline, getSound, splitWords } from '../../../functions/src/places/text/words';
 
 const typed = fc.string({ unit: fc.constantFrom(..."abmgsthRD  .,-'&/16é६कोरमंड़\u200d") });
 
-describe('wordsOf', () => {
+describe('splitWords', () => {
   it.each([
     ['M. G. Road', 'mg road'],
     ['T.Nagar', 't nagar'],
@@ -14,13 +14,13 @@ describe('wordsOf', () => {
     ['सेक्टर ६२', 'sector 62'],
     ['Café & Co', 'cafe and co'],
   ])('reads "%s" as "%s"', (text, words) => {
-    expect(wordsOf(text)).toEqual(words.split(' '));
+    expect(splitWords(text)).toEqual(words.split(' '));
   });
 
   it('gives only letters or only digits, whatever the text', () => {
     fc.assert(
       fc.property(fc.oneof(typed, fc.string({ unit: 'binary' })), text => {
-        for (const word of wordsOf(text)) expect(word).toMatch(/^(\d+|[\p{L}\p{M}]+)$/u);
+        for (const word of splitWords(text)) expect(word).toMatch(/^(\d+|[\p{L}\p{M}]+)$/u);
       }),
     );
   });
@@ -28,7 +28,7 @@ describe('wordsOf', () => {
   it('changes nothing the second time', () => {
     fc.assert(
       fc.property(typed, text => {
-        expect(wordsOf(wordsOf(text).join(' '))).toEqual(wordsOf(text));
+        expect(splitWords(splitWords(text).join(' '))).toEqual(splitWords(text));
       }),
     );
   });
@@ -37,13 +37,13 @@ describe('wordsOf', () => {
     fc.assert(
       fc.property(typed, text => {
         const retyped = ` ${text.toUpperCase().replaceAll(' ', ' \t')} `.normalize('NFD');
-        expect(wordsOf(retyped)).toEqual(wordsOf(text));
+        expect(splitWords(retyped)).toEqual(splitWords(text));
       }),
     );
   });
 });
 
-describe('soundOf', () => {
+describe('getSound', () => {
   it.each([
     ['yeshwanthpur', 'yesvantpur'],
     ['velachery', 'velacheri'],
@@ -52,14 +52,14 @@ describe('soundOf', () => {
     ['चंडीगढ़', 'chandigarh'],
     ['चेंबूर', 'chembur'],
   ])('is the same for %s and %s', (one, other) => {
-    expect(soundOf(one)).toBe(soundOf(other));
+    expect(getSound(one)).toBe(getSound(other));
   });
 
   it('keeps different names apart', () => {
-    expect(new Set(['pune', 'puri', 'patna', 'panaji'].map(soundOf)).size).toBe(4);
+    expect(new Set(['pune', 'puri', 'patna', 'panaji'].map(getSound)).size).toBe(4);
   });
 
   it('keeps the consonants of an English word written in Devanagari', () => {
-    expect(outlineOf(soundOf('प्लेस'))).toBe(outlineOf(soundOf('place')));
+    expect(getOutline(getSound('प्लेस'))).toBe(getOutline(getSound('place')));
   });
 });

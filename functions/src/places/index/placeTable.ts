@@ -1,4 +1,5 @@
-import { isInCircle, KM_PER_DEGREE, type Circle, type Place } from '../placeData';
+import { isInCircle, KM_PER_DEGREE, type Circle } from '../geometry';
+import type { Place } from '../place';
 import { LABEL_END, type IndexFiles, type PlaceRecord } from './indexFiles';
 import type { IntegerFile } from './pagedFiles';
 import { findLowerBound, type ListTable } from './tables';

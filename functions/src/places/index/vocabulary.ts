@@ -1,4 +1,4 @@
-import { addTo } from '../placeData';
+import { addToMultimap } from '../multimap';
 import type { WordClass } from '../text/wordClasses';
 import type { IndexFiles } from './indexFiles';
 import type { IntegerFile } from './pagedFiles';
@@ -36,7 +36,7 @@ export class Vocabulary {
     this.wordsBySound = files.openLists('wordsBySound');
     this.soundsByOutline = files.openLists('soundsByOutline');
     for (const group of files.metadata.synonyms) {
-      for (const word of group) group.forEach(other => addTo(this.synonyms, word, other));
+      for (const word of group) group.forEach(other => addToMultimap(this.synonyms, word, other));
     }
   }
 

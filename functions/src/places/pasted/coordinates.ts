@@ -1,6 +1,6 @@
 import { pointSchema, type Point } from '@kitna/core';
 import CoordinateParser from 'coordinate-parser';
-import { isInIndia } from '../india';
+import { isInIndia } from '../geometry';
 
 export interface PastedPoint {
   point: Point;

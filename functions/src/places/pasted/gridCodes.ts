@@ -1,7 +1,7 @@
 import type { Point } from '@kitna/core';
 import { getLatLngFromDigiPin } from 'digitalpin';
 import OpenLocationCode from 'open-location-code-typescript';
-import { isInIndia } from '../india';
+import { isInIndia } from '../geometry';
 
 const PLUS_CODE = /(?<![\w+])([2-9CFGHJMPQRVWX]{2}){2,4}\+[2-9CFGHJMPQRVWX]{2,7}(?![\w+])/i;
 const DIGIPIN = /(?<!\w)[2-9CFJKLMPT]([ –-]?[2-9CFJKLMPT]){9}(?!\w)/gi;

@@ -1,10 +1,11 @@
 import type { Point } from '@kitna/core';
 import type { PlaceSummary } from '../index/placeTable';
-import { isInCircle, isWellKnown, kmBetween, type Circle } from '../placeData';
+import { isInCircle, kmBetween, type Circle } from '../geometry';
+import { isWellKnown } from '../place';
 import type { Address } from '../text/address';
 import { hasNameWord } from '../text/wordClasses';
 import { toWordSet } from '../text/wordLists';
-import { isLatin } from '../words';
+import { isLatin } from '../text/words';
 import type { Mention } from './mentions';
 import { getPoints, sortByPoints } from './ranking';
 import { ALL_INDIA, getRegionAround, isRegionCenter } from './regions';

@@ -1,6 +1,7 @@
 import type { Point } from '@kitna/core';
 import type { PlaceSummary } from '../index/placeTable';
-import { isAirport, isArea, isInCircle, isNotable, isWellKnown, type Circle } from '../placeData';
+import { isInCircle, type Circle } from '../geometry';
+import { isAirport, isArea, isNotable, isWellKnown } from '../place';
 import type { Address } from '../text/address';
 import { splitSubdivisions } from '../text/subdivisions';
 import { hasNameWord, SECTOR_WORDS, WordClass } from '../text/wordClasses';

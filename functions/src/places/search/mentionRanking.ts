@@ -1,5 +1,6 @@
 import type { Point } from '@kitna/core';
-import { isArea, isWellKnown, kmBetween } from '../placeData';
+import { kmBetween } from '../geometry';
+import { isArea, isWellKnown } from '../place';
 import type { AddressPart } from '../text/address';
 import { endsPart, type AddressScope } from './addressScope';
 import type { Mention } from './mentions';

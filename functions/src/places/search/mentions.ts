@@ -1,6 +1,6 @@
 import type { PlaceSummary } from '../index/placeTable';
 import { CODE_MARK } from '../index/indexFiles';
-import { isArea, isWellKnown } from '../placeData';
+import { isArea, isWellKnown } from '../place';
 import type { AddressPart } from '../text/address';
 import { hasNameWord, ROAD_WORDS, SUBDIVISION_WORDS } from '../text/wordClasses';
 import { toWordSet } from '../text/wordLists';

@@ -1,9 +1,9 @@
 import type { Point } from '@kitna/core';
 import type { PlaceSummary, PlaceTable } from '../index/placeTable';
 import type { Vocabulary } from '../index/vocabulary';
-import type { Circle } from '../placeData';
+import type { Circle } from '../geometry';
 import { WordClass } from '../text/wordClasses';
-import { isLatin } from '../words';
+import { isLatin } from '../text/words';
 import { matchKind, matchLabel, type LabelMatch } from './labelMatch';
 import { Ranking, type RankedMatch } from './ranking';
 import type { Term, TermExpander, TermOptions } from './terms';

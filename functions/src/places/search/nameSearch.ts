@@ -1,7 +1,8 @@
 import type { Point } from '@kitna/core';
-import { isAirport, isArea, isInCircle, isIntercity, isWellKnown, kmBetween } from '../placeData';
+import { isInCircle, kmBetween } from '../geometry';
+import { isAirport, isArea, isIntercity, isWellKnown } from '../place';
 import { classifyWord, hasNameWord, SECTOR_WORDS, WordClass } from '../text/wordClasses';
-import { isLatin } from '../words';
+import { isLatin } from '../text/words';
 import { isWholeName, type LabelMatch } from './labelMatch';
 import type { NameMatcher } from './nameMatcher';
 import { getPoints, type RankedMatch } from './ranking';

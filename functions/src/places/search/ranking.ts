@@ -1,6 +1,7 @@
 import type { Point } from '@kitna/core';
 import type { PlaceSummary } from '../index/placeTable';
-import { isAirport, kmBetween } from '../placeData';
+import { kmBetween } from '../geometry';
+import { isAirport } from '../place';
 import type { LabelMatch } from './labelMatch';
 
 const FIT_POINTS = 100;

@@ -1,6 +1,6 @@
 import { cityAt, type Point } from '@kitna/core';
 import type { CityRow } from '../cityFile';
-import { kmBetween, type Circle } from '../placeData';
+import { kmBetween, type Circle } from '../geometry';
 
 export const ALL_INDIA: Circle = { center: { lat: 22, lng: 82 }, radiusKm: 3000 };
 

@@ -1,7 +1,7 @@
 import type { Point } from '@kitna/core';
 import type { CityRow } from '../cityFile';
 import type { PlaceSummary } from '../index/placeTable';
-import type { Circle } from '../placeData';
+import type { Circle } from '../geometry';
 import type { Surroundings } from '../surroundings';
 import type { NameMatcher } from './nameMatcher';
 

@@ -1,7 +1,8 @@
-import { kmBetween, TERMINAL_TO_AIRPORT_KM } from '../placeData';
+import { kmBetween } from '../geometry';
+import { TERMINAL_TO_AIRPORT_KM } from '../place';
 import { parseAddress } from '../text/address';
 import { FILLER_WORDS } from '../text/wordLists';
-import { wordsOf } from '../words';
+import { splitWords } from '../text/words';
 import { AddressSearch } from './addressSearch';
 import { findDistantMatches, findLocalMatches } from './nameSearch';
 import { sortByPoints } from './ranking';
@@ -22,7 +23,7 @@ function groupTerminals(results: SearchResult[]): SearchResult[] {
  * A place may be listed more than once.
  */
 export function searchText(text: string, context: SearchContext): SearchResult[] {
-  const textWords = wordsOf(text);
+  const textWords = splitWords(text);
   // The last word stays, since "the" may be the start of "Theni".
   const words = textWords.filter(
     (word, index) => !FILLER_WORDS.has(word) || index === textWords.length - 1,

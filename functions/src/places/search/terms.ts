@@ -5,7 +5,7 @@ import type { Vocabulary } from '../index/vocabulary';
 import { createSoundNormaliser } from '../text/romanise';
 import { classifyWord, WordClass } from '../text/wordClasses';
 import { KIND_WORDS } from '../text/wordLists';
-import { getConsonants, isLatin, outlineOf, soundOf } from '../words';
+import { getConsonants, isLatin, getOutline, getSound } from '../text/words';
 
 /** The confidence of each way to read a typed word. Callers use these as thresholds too. */
 export const QUALITY = {
@@ -148,8 +148,8 @@ export class TermExpander {
   private addOtherSpellings(word: string, options: TermOptions, add: AddMeaning): void {
     if (word.length < MIN_RESPELT_LENGTH) return;
     const { vocabulary } = this;
-    const sound = soundOf(word);
-    const outline = outlineOf(sound);
+    const sound = getSound(word);
+    const outline = getOutline(sound);
     for (const id of vocabulary.findBySound(sound)) {
       // "Dadar" has the sound of "Dr".
       if (vocabulary.getWord(id).length >= MIN_RESPELT_LENGTH) add(id, QUALITY.sameSound);
@@ -167,12 +167,12 @@ export class TermExpander {
     const normalise = createSoundNormaliser(word);
     // ड़ is "d" in Vijayawada and "r" in Paharganj. English often drops a final "am".
     const spellings = [word, word.replaceAll('ड\u093c', 'र'), word.replace(/[\u0c02\u0c82]$/, '')];
-    for (const sound of new Set(spellings.map(soundOf))) {
+    for (const sound of new Set(spellings.map(getSound))) {
       if (sound === '') continue;
       for (const id of this.vocabulary.findBySound(sound)) add(id, QUALITY.transliterated);
       const typedSound = normalise(sound);
       const typedConsonants = getConsonants(typedSound);
-      for (const homophones of this.vocabulary.findByOutline(outlineOf(sound))) {
+      for (const homophones of this.vocabulary.findByOutline(getOutline(sound))) {
         const otherSound = normalise(homophones.sound);
         if (getConsonants(otherSound) !== typedConsonants) continue;
         const difference =
@@ -185,7 +185,7 @@ export class TermExpander {
   }
 
   private addSoundCompletions(word: string, sound: string, add: AddMeaning): void {
-    const outline = outlineOf(sound);
+    const outline = getOutline(sound);
     if (outline.length < MIN_PREFIX_OUTLINE_LENGTH - (isLatin(word) ? 0 : 1)) return;
     const normalise = createSoundNormaliser(word);
     const typedSound = normalise(sound);

@@ -1,4 +1,4 @@
-import { wordsOf } from '../words';
+import { splitWords } from './words';
 import { findState } from './states';
 import { FILLER_WORDS, RELATION_WORDS, toWordSet } from './wordLists';
 
@@ -94,7 +94,7 @@ export function parseAddress(text: string): Address {
     .replace(PINCODE, ',')
     .replace(BRACKETED_DIRECTION, ' $1,')
     .split(PART_SEPARATOR)
-    .flatMap(piece => splitAtRelations(wordsOf(piece)));
+    .flatMap(piece => splitAtRelations(splitWords(piece)));
 
   const partsWithoutUnits = rawParts.map(removeUnits);
   const hasUnit = countWords(partsWithoutUnits) < countWords(rawParts);

@@ -1,4 +1,5 @@
 import type { Point } from '@kitna/core';
+import { findLowerBound } from '../../../src/places/index/tables';
 
 /**
  * The points of a fixed set of nodes, at 16 bytes a node. A `Map` would take several times that,
@@ -33,13 +34,8 @@ export class NodeLocations {
   }
 
   private findIndex(nodeId: number): number {
-    let low = 0;
-    let high = this.ids.length;
-    while (low < high) {
-      const middle = (low + high) >>> 1;
-      if ((this.ids[middle] ?? Infinity) < nodeId) low = middle + 1;
-      else high = middle;
-    }
-    return this.ids[low] === nodeId ? low : -1;
+    const range = { start: 0, end: this.ids.length };
+    const index = findLowerBound(range, other => (this.ids[other] ?? Infinity) < nodeId);
+    return this.ids[index] === nodeId ? index : -1;
   }
 }

@@ -1,11 +1,10 @@
 import type { Point } from '@kitna/core';
-import type { CityRow } from '../../../src/places/cityFile';
-import { kmBetween } from '../../../src/places/placeData';
-import { wordsOf } from '../../../src/places/words';
+import { isInCircle, type Circle } from '../../../src/places/geometry';
+import { splitWords } from '../../../src/places/text/words';
 import { mergeDuplicates } from '../mergeDuplicates';
 import type { PlaceRow } from '../placeFile';
 import { describeTags, type PlaceDescription } from './describeTags';
-import { locatePlace, sampleNodeIds } from './geometry';
+import { locatePlace, sampleNodeIds } from './locatePlace';
 import { NodeLocations } from './nodeLocations';
 import { PbfReader } from './pbfReader';
 
@@ -13,7 +12,7 @@ const PASS_COUNT = 4;
 
 export interface OsmReadOptions {
   /** The service areas. Places outside them are left out. */
-  cities: Pick<CityRow, 'center' | 'radiusKm'>[];
+  cities: Circle[];
   /** `fraction` rises from 0 to 1 over all passes. */
   onProgress?: (fraction: number) => void;
 }
@@ -64,7 +63,7 @@ export async function readOsmPlaces(
   const rows: PlaceRow[] = [];
   const addPlace = (description: PlaceDescription, points: Point[]): void => {
     for (const location of locatePlace(description.kind, points)) {
-      const isServed = cities.some(city => kmBetween(location, city.center) <= city.radiusKm);
+      const isServed = cities.some(city => isInCircle(location, city));
       if (isServed) rows.push({ ...description, ...location });
     }
   };
@@ -85,5 +84,5 @@ export async function readOsmPlaces(
     const nodeIds = wayIds.flatMap(wayId => nodeIdsByMember.get(wayId) ?? []);
     addPlace(description, locations.getPoints(nodeIds));
   }
-  return mergeDuplicates(rows, name => wordsOf(name).join(' '));
+  return mergeDuplicates(rows, name => splitWords(name).join(' '));
 }

@@ -1,5 +1,6 @@
 import type { Point } from '@kitna/core';
-import { addTo, kmBetween } from '../../../src/places/placeData';
+import { kmBetween } from '../../../src/places/geometry';
+import { addToMultimap } from '../../../src/places/multimap';
 import type { PlaceRow } from '../placeFile';
 import { hasPostalPoint, isPostOffice } from '../sources';
 import { getRelativeDistance, PostalDistricts, type PostalDistrict } from './postalDistricts';
@@ -37,7 +38,7 @@ class PostalPointChecker {
       const district = districts.getDistrict(row);
       if (!district || !this.isConfirmed(row, district)) continue;
       this.confirmedRows.add(row);
-      addTo(this.confirmedByDistrict, district, row);
+      addToMultimap(this.confirmedByDistrict, district, row);
     }
   }
 

@@ -1,6 +1,7 @@
 import type { Point } from '@kitna/core';
 import KDBush from 'kdbush';
-import { addTo, kmBetween } from '../../../src/places/placeData';
+import { kmBetween } from '../../../src/places/geometry';
+import { addToMultimap } from '../../../src/places/multimap';
 import type { PlaceRow } from '../placeFile';
 
 const MIN_CODE_COUNT = 5;
@@ -52,7 +53,7 @@ export class PostalDistricts {
     const pointsByCode = new Map<string, Point[]>();
     for (const row of this.pinCodeRows) {
       this.tree.add(row.lng, row.lat);
-      addTo(pointsByCode, getDistrictCode(row.pincode), row);
+      addToMultimap(pointsByCode, getDistrictCode(row.pincode), row);
     }
     this.tree.finish();
     for (const [code, points] of pointsByCode) {

@@ -1,8 +1,9 @@
-import { addTo, kmBetween } from '../../../src/places/placeData';
-import { soundOf } from '../../../src/places/words';
+import { sortByDistance } from '../../../src/places/geometry';
+import { addToMultimap } from '../../../src/places/multimap';
+import { getSound } from '../../../src/places/text/words';
 import { isGenericName } from '../genericNames';
 import { getBaseName } from '../mergeDuplicates';
-import type { PlaceRow } from '../placeFile';
+import { getDisplayName, type PlaceRow } from '../placeFile';
 import { hasPostalPoint } from '../sources';
 
 /** These are too large to stand for the post office that is named after them. */
@@ -11,12 +12,7 @@ const LARGE_KINDS = new Set(['city', 'airport', 'pincode']);
 /** Equal for "Bidhan Nagar" and "Bidhannagr". Empty for a name with no Latin letter or digit. */
 function getNameKey(name: string): string {
   const letters = name.toLowerCase().replace(/[^a-z\d]/g, '');
-  return letters && soundOf(letters);
-}
-
-/** A PIN code's row is named by its digits, and its first alias is its post office. */
-function getOfficeName({ kind, name, aliases }: PlaceRow): string {
-  return (kind === 'pincode' && aliases[0]) || name;
+  return letters && getSound(letters);
 }
 
 /** The places whose points are not India Post's, by name. */
@@ -30,19 +26,19 @@ export class TrustedNamesakes {
       const names = row.kind === 'rail_station' ? [row.name] : [row.name, ...row.aliases];
       for (const name of names) {
         const key = getNameKey(getBaseName(name, row.kind));
-        if (key) addTo(this.rowsByKey, key, row);
+        if (key) addToMultimap(this.rowsByKey, key, row);
       }
     }
   }
 
   /** Nearest first. */
   findByWholeName(office: PlaceRow): PlaceRow[] {
-    return this.findByName(getOfficeName(office), office);
+    return this.findByName(getDisplayName(office), office);
   }
 
   /** Longest name first: "Nungambakkam High Road" before "Nungambakkam". */
   findByLeadingWords(office: PlaceRow): PlaceRow[] {
-    const words = getOfficeName(office).split(' ');
+    const words = getDisplayName(office).split(' ');
     return words
       .map((_, omittedCount) => words.slice(0, words.length - omittedCount).join(' '))
       .filter(name => !isGenericName(name, office.kind))
@@ -50,7 +46,6 @@ export class TrustedNamesakes {
   }
 
   private findByName(name: string, office: PlaceRow): PlaceRow[] {
-    const namesakes = this.rowsByKey.get(getNameKey(name)) ?? [];
-    return namesakes.toSorted((a, b) => kmBetween(office, a) - kmBetween(office, b));
+    return sortByDistance(this.rowsByKey.get(getNameKey(name)) ?? [], office);
   }
 }

@@ -1,5 +1,6 @@
 import type { Point } from '@kitna/core';
-import { kmBetween } from '../../../src/places/placeData';
+import { kmBetween } from '../../../src/places/geometry';
+import { isArea } from '../../../src/places/place';
 import { ROAD_SPACING_KM } from '../mergeDuplicates';
 import type { PlaceRow } from '../placeFile';
 
@@ -8,7 +9,6 @@ export type Location = Pick<PlaceRow, 'lat' | 'lng' | 'approx'>;
 const MAX_SAMPLED_NODES = 8;
 /** The centre of a ground with a longer diagonal is too far from its gate to be a pickup point. */
 const MAX_EXACT_DIAGONAL_KM = 0.25;
-const AREA_KINDS = new Set(['town', 'locality']);
 
 /** Evenly spaced nodes, both ends included, so that memory does not follow a way's detail. */
 export function sampleNodeIds(nodeIds: number[]): number[] {
@@ -43,6 +43,6 @@ export function locatePlace(kind: string, points: Point[]): Location[] {
   const min = { lat: Math.min(...latitudes), lng: Math.min(...longitudes) };
   const max = { lat: Math.max(...latitudes), lng: Math.max(...longitudes) };
   const center = { lat: (min.lat + max.lat) / 2, lng: (min.lng + max.lng) / 2 };
-  const isLarge = AREA_KINDS.has(kind) || kmBetween(min, max) > MAX_EXACT_DIAGONAL_KM;
+  const isLarge = isArea({ kind }) || kmBetween(min, max) > MAX_EXACT_DIAGONAL_KM;
   return [createLocation(center, isLarge)];
 }

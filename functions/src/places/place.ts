@@ -11,13 +11,6 @@ export interface Place extends Point {
   approx: boolean;
 }
 
-export interface Circle {
-  center: Point;
-  radiusKm: number;
-}
-
-export const KM_PER_DEGREE = 111.195;
-
 /** A terminal belongs to an airport within this distance. */
 export const TERMINAL_TO_AIRPORT_KM = 5;
 
@@ -49,24 +42,4 @@ export function isNotable(place: Pick<Place, 'kind' | 'importance'>): boolean {
 
 export function isWellKnown({ importance }: Pick<Place, 'importance'>): boolean {
   return importance >= WELL_KNOWN_IMPORTANCE;
-}
-
-/**
- * The equirectangular distance, which is within 1% of `metresBetween` across India. It allocates
- * nothing, and one search can measure ten thousand places.
- */
-export function kmBetween(from: Point, to: Point): number {
-  const northDegrees = to.lat - from.lat;
-  const eastDegrees = (to.lng - from.lng) * Math.cos(((from.lat + to.lat) * Math.PI) / 360);
-  return KM_PER_DEGREE * Math.sqrt(northDegrees * northDegrees + eastDegrees * eastDegrees);
-}
-
-export function isInCircle(point: Point, { center, radiusKm }: Circle): boolean {
-  return kmBetween(point, center) <= radiusKm;
-}
-
-export function addTo<Key, Item>(lists: Map<Key, Item[]>, key: Key, item: Item): void {
-  const list = lists.get(key);
-  if (list) list.push(item);
-  else lists.set(key, [item]);
 }

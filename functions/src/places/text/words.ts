@@ -1,12 +1,12 @@
 import anyAscii from 'any-ascii';
-import { translateLocalWords } from './text/localWords';
-import { applyRules, removeVoicing, romanise, type Rules } from './text/romanise';
+import { translateLocalWords } from './localWords';
+import { applyRules, removeVoicing, romanise, type Rules } from './romanise';
 
 /** Older Malayalam keyboards write each of these letters as consonant, virama and joiner. */
 const CHILLU_LETTERS: Record<string, string> = { ണ: 'ൺ', ന: 'ൻ', ര: 'ർ', ല: 'ൽ', ള: 'ൾ' };
 
 /** The words of a name or a query, in the one form in which they are compared. */
-export function wordsOf(text: string): string[] {
+export function splitWords(text: string): string[] {
   const words = text
     .normalize('NFKC')
     .replace(/(?![ -~])[\p{sc=Latin}\p{Nd}]/gu, anyAscii)
@@ -55,7 +55,7 @@ const SOUND_RULES: Rules = [
 ];
 
 /** Equal for spellings that are read alike: "Koramangala", "Kormangla" and "कोरमंगला". */
-export function soundOf(word: string): string {
+export function getSound(word: string): string {
   return applyRules(isLatin(word) ? word : romanise(word), SOUND_RULES);
 }
 
@@ -72,6 +72,6 @@ export function getConsonants(sound: string): string {
 }
 
 /** A sound's consonants without the distinctions that some script does not write. */
-export function outlineOf(sound: string): string {
+export function getOutline(sound: string): string {
   return getConsonants(removeVoicing(sound.replaceAll('v', 'b')));
 }

@@ -1,0 +1,13 @@
+export const BENGALURU = { lat: 12.97, lng: 77.6 };
+export const CHANDIGARH = { lat: 30.74, lng: 76.79 };
+export const CHENNAI = { lat: 13.06, lng: 80.25 };
+export const DELHI = { lat: 28.63, lng: 77.22 };
+export const HYDERABAD = { lat: 17.39, lng: 78.48 };
+export const KOCHI = { lat: 9.98, lng: 76.3 };
+export const KOLKATA = { lat: 22.57, lng: 88.36 };
+export const MUMBAI = { lat: 19.07, lng: 72.88 };
+export const MYSURU = { lat: 12.3, lng: 76.65 };
+export const PANAJI = { lat: 15.5, lng: 73.83 };
+export const PANIPAT = { lat: 29.39, lng: 76.97 };
+export const PATNA = { lat: 25.59, lng: 85.14 };
+export const PUNE = { lat: 18.52, lng: 73.86 };
