@@ -15,7 +15,7 @@ export class TableError extends Error {
   }
 }
 
-export interface TableFormat<Schema extends z.ZodObject> {
+interface TableFormat<Schema extends z.ZodObject> {
   /** Gets each cell as trimmed text, or undefined when it is blank or its column is absent. */
   row: Schema;
   /** Other headings people give a column, in lower case without spaces. */

@@ -135,7 +135,7 @@ describe('searching the shipped places', () => {
     );
   });
 
-  it.each(TRIAL_FILES)('has the right place in the first three for 85%% of %s', file => {
+  it.each(TRIAL_FILES)('meets the accuracy target for the queries in %s', file => {
     expect(topThreeShare(gazetteer, readTrials(file))).toBeGreaterThanOrEqual(0.85);
   });
 });

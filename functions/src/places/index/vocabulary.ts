@@ -7,7 +7,7 @@ import type { ListTable, Range, StringTable } from './tables';
 const LETTERS = [...'abcdefghijklmnopqrstuvwxyz'];
 
 /** The words that have one sound. */
-export interface Homophones {
+interface Homophones {
   sound: string;
   wordIds: number[];
 }

@@ -27,7 +27,7 @@ const GOOGLE_VIEW = new RegExp(
 const OSM_VIEW = new RegExp(`map=(?<zoom>${NUMBER})/(?<lat>${NUMBER})/(?<lng>${NUMBER})`, 'g');
 const GEO_PATH = new RegExp(`^(?<lat>${NUMBER}),(?<lng>${NUMBER})`, 'g');
 
-export interface MapLink {
+interface MapLink {
   pastedPoint?: PastedPoint;
   /** The name, address or plus code in a link that has no coordinates. */
   placeText?: string;

@@ -10,7 +10,7 @@ export const HINTS = {
   plusCodeWithoutTown: 'Add the city after the plus code.',
 };
 
-export interface PastedText {
+interface PastedText {
   /** From coordinates, a map link, a full plus code or a DIGIPIN. */
   pastedPoint?: PastedPoint;
   /** To be decoded near the place that `searchText` names. */

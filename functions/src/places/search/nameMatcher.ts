@@ -12,7 +12,7 @@ const MAX_NAME_WORDS = 16;
 const MAX_WORDS_TO_RESPACE = 6;
 const MAX_WORDS_TO_CORRECT_JOINED = 3;
 
-export interface NameQuery {
+interface NameQuery {
   words: string[];
   circle: Circle;
   /** Places nearer to this rank higher. */

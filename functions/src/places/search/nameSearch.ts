@@ -69,7 +69,7 @@ export function findLocalMatches(words: string[], context: SearchContext): Ranke
   return matches.filter(({ quality }) => !isKnownName || quality >= QUALITY.sameSound);
 }
 
-export interface DistantMatches {
+interface DistantMatches {
   /** Worth listing among local matches: cities, and towns and famous places named in full. */
   prominent: RankedMatch[];
   /** Worth listing only when nothing local matches. */

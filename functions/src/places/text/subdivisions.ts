@@ -4,7 +4,7 @@ import { toWordSet } from './wordLists';
 /** Numbered like subdivisions, as in "5th Cross" and "Terminal 2". */
 const NUMBERED_WORDS = new Set([...SUBDIVISION_WORDS, ...toWordSet('main cross terminal t')]);
 
-export interface SplitName {
+interface SplitName {
   /** Each as its words: "sector 18 a", "2 stage" or "west". */
   subdivisions: string[][];
   baseWords: string[];

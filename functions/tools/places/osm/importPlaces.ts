@@ -6,7 +6,7 @@ import { PLACE_COLUMNS, type PlaceRow } from '../placeFile';
 import { ExtractError } from './pbfReader';
 import { readOsmPlaces, type OsmReadOptions } from './readOsmPlaces';
 
-export interface ImportOptions extends OsmReadOptions {
+interface ImportOptions extends OsmReadOptions {
   inputPath: string;
   outputPath: string;
 }

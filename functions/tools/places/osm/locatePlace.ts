@@ -4,7 +4,7 @@ import { isArea } from '../../../src/places/place';
 import { ROAD_SPACING_KM } from '../mergeDuplicates';
 import type { PlaceRow } from '../placeFile';
 
-export type Location = Pick<PlaceRow, 'lat' | 'lng' | 'approx'>;
+type Location = Pick<PlaceRow, 'lat' | 'lng' | 'approx'>;
 
 const MAX_SAMPLED_NODES = 8;
 /** The centre of a ground with a longer diagonal is too far from its gate to be a pickup point. */

@@ -16,20 +16,20 @@ interface OsmElement {
   tags?: OsmTags;
 }
 
-export interface OsmNode extends OsmElement {
+interface OsmNode extends OsmElement {
   type: 'node';
   lat: number;
   lon: number;
 }
 
-export interface OsmWay extends OsmElement {
+interface OsmWay extends OsmElement {
   type: 'way';
   refs: number[];
 }
 
-export interface OsmRelation extends OsmElement {
+interface OsmRelation extends OsmElement {
   type: 'relation';
-  members: { type: ElementType; ref: number; role: string }[];
+  members: { type: ElementType; ref: number }[];
 }
 
 interface ElementsByType {
@@ -40,7 +40,7 @@ interface ElementsByType {
 type ElementType = keyof ElementsByType;
 
 /** `passIndex` counts the calls of `readElements` from 0. `fraction` is the share of bytes read. */
-export type PassListener = (passIndex: number, fraction: number) => void;
+type PassListener = (passIndex: number, fraction: number) => void;
 
 /** A fault in an extract, in one line for the operator. */
 export class ExtractError extends Error {

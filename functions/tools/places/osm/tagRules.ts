@@ -2,7 +2,7 @@ import type { PlaceRow } from '../placeFile';
 import { OSM_SOURCE_PREFIX } from '../sources';
 import type { OsmTags } from './pbfReader';
 
-export type Classification = Pick<PlaceRow, 'kind' | 'importance' | 'source'>;
+type Classification = Pick<PlaceRow, 'kind' | 'importance' | 'source'>;
 
 type TagRule = [key: string, values: RegExp, kind: string, importance: number];
 
