@@ -61,6 +61,8 @@ const createProject = (platform, testDirectory) => {
     ],
     // Reading a global through Jest's sandbox is slow, and React reads these for every element.
     sandboxInjectedGlobals: ['Array', 'Error', 'Math', 'Number', 'Object', 'Reflect', 'String'],
+    // Fake timers otherwise start at the real time, and some screens depend on the hour or the date.
+    fakeTimers: { now: Date.parse('2027-01-08T09:00:00+05:30') },
     setupFiles: ['react-native-gesture-handler/jestSetup'],
     setupFilesAfterEnv: ['<rootDir>/test/app/support/setup.ts'],
   };
@@ -70,6 +72,8 @@ const createProject = (platform, testDirectory) => {
 const createIntegrationProject = platform => ({
   ...createProject(platform, 'test/phone'),
   displayName: `phone-${platform}`,
+  // The stack runs on the real clock.
+  fakeTimers: {},
   setupFilesAfterEnv: ['<rootDir>/test/phone/support/setup.ts'],
 });
 
