@@ -3,6 +3,7 @@ import { parseArgs } from 'node:util';
 import { DEV_STACK, LOOPBACK, urlOf, type StackAddress } from './stack/address';
 import { startBackend } from './stack/backend';
 import { startMetro } from './stack/expo';
+import { logFileOf } from './stack/folders';
 import { warmFunctions } from './stack/functionCalls';
 import { allOrNone, exitWithMessage, hold, prepareStack } from './stack/launch';
 
@@ -30,8 +31,12 @@ const main = async (): Promise<void> => {
   console.log('Starting the emulators, the partners and the app…');
   await allOrNone(stack, [startMetro(stack, entry), startBackend(stack, { watch: true })]);
   console.log(entry === 'phone' ? phoneSteps(address) : `Kitna is ready: ${urlOf(address, 'web')}`);
-  // Not awaited: the app is usable meanwhile, and this ends while its first page loads.
-  warmFunctions(address).catch(console.error);
+  // Not awaited, because the app is usable meanwhile.
+  warmFunctions(address).catch(() =>
+    console.warn(
+      `The functions did not warm up, so first calls will be slower. See ${logFileOf(address, 'emulators')}`,
+    ),
+  );
   await hold(stack);
 };
 

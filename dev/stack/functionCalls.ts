@@ -9,18 +9,15 @@ const SWEEP_EVERY_MS = 15 * SECOND_MS;
 const SWEEP_FUNCTIONS = ['sweepRides', 'sweepComplaints'];
 
 /** The functions that a first ride waits for. The others start on their first call. */
-const WARMED_FUNCTIONS: (CallableName | 'ondc')[] = [
-  'nearbyVehicles',
-  'getQuotes',
+const WARM_PROCESS_COUNTS: Partial<Record<CallableName | 'ondc', number>> = {
+  nearbyVehicles: 1,
+  getQuotes: 1,
   // A process for each seller, since they call back at the same time.
-  'ondc',
-  'ondc',
-  'ondc',
-  'ondc',
-  'bookRide',
+  ondc: 4,
+  bookRide: 1,
   // SOS sends its message without the link if this is slow.
-  'createShareLink',
-];
+  createShareLink: 1,
+};
 
 /** Starts a process for the function with a preflight request, which runs none of our code. */
 const sendPreflight = (address: StackAddress, functionName: string): Promise<Response> =>
@@ -57,12 +54,17 @@ const warmPlaceSearch = async (address: StackAddress): Promise<void> => {
   await Promise.all([sendSearch(), sendSearch()]);
 };
 
-/** Spares the first calls the emulator's cold start. */
+/**
+ * Spares the first calls the emulator's cold start. It warms one function at a time, because on a
+ * busy machine many concurrent starts exceed the emulator's load timeout.
+ */
 export const warmFunctions = async (address: StackAddress): Promise<void> => {
-  await Promise.all([
-    warmPlaceSearch(address),
-    ...WARMED_FUNCTIONS.map(functionName => sendPreflight(address, functionName)),
-  ]);
+  await warmPlaceSearch(address);
+  for (const [functionName, processCount] of Object.entries(WARM_PROCESS_COUNTS)) {
+    await Promise.all(
+      Array.from({ length: processCount }, () => sendPreflight(address, functionName)),
+    );
+  }
 };
 
 /** The emulator never fires a schedule, but runs the function on a POST to this name. */
