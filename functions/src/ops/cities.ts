@@ -8,7 +8,7 @@ import {
   type StoredCatalog,
   type StoredCity,
 } from './catalogStore';
-import { keyOf, pickAll } from './typedNames';
+import { getNameKey, pickAll } from './typedNames';
 
 /** All that a file says about a city. Its flags are not among them. */
 const FILE_FIELDS = ['name', 'aliases', 'center', 'radiusKm', 'stdCode'] as const;
@@ -17,7 +17,7 @@ export const onOrOff = (on: boolean): string => (on ? 'on' : 'off');
 
 export const pickCities = (typed: string[], { cities }: StoredCatalog): StoredCity[] => {
   if (cities.length === 0) throw new Error('The project has no cities. Run "cities load" first.');
-  if (keyOf(typed.join(' ')) === 'all') return cities;
+  if (getNameKey(typed.join(' ')) === 'all') return cities;
   return pickAll(typed, {
     noun: 'city',
     items: cities,

@@ -8,7 +8,7 @@ import {
 import anyAscii from 'any-ascii';
 import type { AdapterNeeds } from '../partners/adapter';
 import { ADAPTER_NEEDS } from './adapterNeeds';
-import { entriesOf, keyOf, pickAll, pickOne, type Choices } from './typedNames';
+import { entriesOf, getNameKey, pickAll, pickOne, type Choices } from './typedNames';
 
 export interface TypedPartner {
   name: string[];
@@ -45,7 +45,7 @@ const ADAPTER_CHOICES: Choices<AdapterNeeds> = {
 const USUAL_PAYMENTS = ['Cash', 'UPI', 'Card', 'Paytm', 'PhonePe', 'Google Pay', 'Amazon Pay'];
 
 const usualPayment = (typed: string): string | undefined =>
-  USUAL_PAYMENTS.find(label => keyOf(label) === keyOf(typed));
+  USUAL_PAYMENTS.find(label => getNameKey(label) === getNameKey(typed));
 
 /** Riders read these, so the usual ones get their usual spelling. Any other stays as typed. */
 const paymentLabels = (typed: string[]): string[] => {
@@ -54,7 +54,7 @@ const paymentLabels = (typed: string[]): string[] => {
     return usualPayment(entry) ?? (words.every(word => word !== undefined) ? words : entry);
   });
   if (labels.length === 0) throw new Error('Name at least one payment method.');
-  return [...new Map(labels.map(label => [keyOf(label), label])).values()];
+  return [...new Map(labels.map(label => [getNameKey(label), label])).values()];
 };
 
 const idFrom = (text: string): string =>

@@ -11,7 +11,7 @@ export interface Choices<Item> {
 }
 
 /** Equal for names that differ only in case, spacing, accents or punctuation. */
-export const keyOf = (name: string): string => splitWords(name).join('');
+export const getNameKey = (name: string): string => splitWords(name).join('');
 
 /** The entries of a list, wherever the shell split it. */
 export const entriesOf = (typed: string[]): string[] =>
@@ -20,12 +20,12 @@ export const entriesOf = (typed: string[]): string[] =>
     .normalize('NFKC')
     .split(/[,;|/\n]/)
     .map(normalizeLine)
-    .filter(keyOf);
+    .filter(getNameKey);
 
 const find = <Item>(name: string, { noun, items, namesOf }: Choices<Item>): Item | undefined => {
-  const key = keyOf(name);
+  const key = getNameKey(name);
   const byId = items.filter(item => namesOf(item)[0] === name.toLowerCase());
-  const named = items.filter(item => namesOf(item).some(other => keyOf(other) === key));
+  const named = items.filter(item => namesOf(item).some(other => getNameKey(other) === key));
   const found = byId.length > 0 ? byId : named;
   if (found.length <= 1) return found[0];
   const ids = found.map(item => namesOf(item)[0]).join(', ');
@@ -49,7 +49,7 @@ const pickAlong = <Item>(words: string[], choices: Choices<Item>): Item[] => {
   }
   const [first, ...rest] = words;
   if (first === undefined) return [];
-  return keyOf(first) === 'and' ? pickAlong(rest, choices) : unknown(words.join(' '), choices);
+  return getNameKey(first) === 'and' ? pickAlong(rest, choices) : unknown(words.join(' '), choices);
 };
 
 /** At least one item, each once, from a list with or without commas. */
