@@ -2,8 +2,10 @@ import type { ReactElement, ReactNode } from 'react';
 import { Pressable, ScrollView, StyleSheet, View } from 'react-native';
 import Animated, { SlideInDown } from 'react-native-reanimated';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { useScrollOverflow } from '../../../hooks/useScrollOverflow';
 import { maxFontScale, radius, size, space, useTheme } from '../../../theme';
 import { Text } from '../display/Text';
+import { Footer } from '../layout/Footer';
 import { Overlay } from './Popup';
 
 const ENTERING_ANIMATION = SlideInDown.duration(220);
@@ -22,6 +24,7 @@ interface SheetProps {
 export const Sheet = ({ title, action, footer, onDismiss, children }: SheetProps): ReactElement => {
   const { colors } = useTheme();
   const insets = useSafeAreaInsets();
+  const { hasOverflow, scrollViewProps } = useScrollOverflow();
   return (
     <Overlay label={title} onDismiss={onDismiss}>
       <Pressable
@@ -52,10 +55,14 @@ export const Sheet = ({ title, action, footer, onDismiss, children }: SheetProps
           </Text>
           {action}
         </View>
-        <ScrollView alwaysBounceVertical={false} contentContainerStyle={styles.content}>
+        <ScrollView
+          {...scrollViewProps}
+          alwaysBounceVertical={false}
+          contentContainerStyle={styles.content}
+        >
           {children}
         </ScrollView>
-        <View style={styles.footer}>{footer}</View>
+        <Footer hasDivider={hasOverflow}>{footer}</Footer>
       </Animated.View>
     </Overlay>
   );
@@ -79,5 +86,4 @@ const styles = StyleSheet.create({
   },
   title: { flex: 1 },
   content: { gap: space.md, paddingHorizontal: space.edge, paddingTop: space.sm },
-  footer: { paddingHorizontal: space.edge, paddingVertical: space.md },
 });

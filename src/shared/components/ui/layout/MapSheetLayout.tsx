@@ -4,6 +4,7 @@ import { useEffect, useMemo, useRef, useState, type ReactElement, type ReactNode
 import { ScrollView, StyleSheet, View, type ViewProps } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { floatingShadow, radius, size, space } from '../../../theme';
+import { Footer } from './Footer';
 
 const HANDLE_HEIGHT = 20;
 const PEEK_HEIGHT = 104;
@@ -67,6 +68,7 @@ export const MapSheetLayout = ({
   const topBarHeight = insets.top + space.md + size.touch + space.md;
   const availableHeight = containerHeight - topBarHeight;
   const bottomInset = footer ? 0 : insets.bottom;
+  const contentPadding = footer ? space.sm : insets.bottom + space.md;
   const collapsedHeight = PEEK_HEIGHT + bottomInset;
   const fittedHeight = Math.min(contentHeight + HANDLE_HEIGHT, availableHeight);
   const expandedHeight = Math.max(collapsedHeight + 1, fittedHeight);
@@ -75,6 +77,7 @@ export const MapSheetLayout = ({
     [collapsedHeight, expandedHeight],
   );
   const sheetHeight = collapsed ? collapsedHeight : expandedHeight;
+  const isContentClipped = HANDLE_HEIGHT + contentHeight - contentPadding > sheetHeight;
 
   // Under MIN_MAP_HEIGHT the camera also uses the area between the top buttons.
   const isMapShort = availableHeight - sheetHeight < MIN_MAP_HEIGHT;
@@ -84,7 +87,7 @@ export const MapSheetLayout = ({
 
   const content = (
     <View
-      style={[styles.content, { paddingBottom: bottomInset + space.md }]}
+      style={[styles.content, { paddingBottom: contentPadding }]}
       onLayout={event => setContentHeight(event.nativeEvent.layout.height || contentHeight)}
     >
       {children}
@@ -134,7 +137,9 @@ export const MapSheetLayout = ({
         )}
       </View>
       {footer ? (
-        <View style={[styles.footer, { paddingBottom: insets.bottom + space.md }]}>{footer}</View>
+        <Footer hasDivider={isContentClipped} style={{ paddingBottom: insets.bottom + space.md }}>
+          {footer}
+        </Footer>
       ) : null}
     </Layout>
   );
@@ -159,5 +164,4 @@ const styles = StyleSheet.create({
   handle: { height: HANDLE_HEIGHT, alignItems: 'center', justifyContent: 'center' },
   grip: { width: 40, height: 4, borderRadius: radius.round },
   content: { gap: space.md, paddingHorizontal: space.edge, paddingTop: space.xs },
-  footer: { gap: space.sm, paddingHorizontal: space.edge, paddingTop: space.xs },
 });

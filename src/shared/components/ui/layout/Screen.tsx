@@ -2,8 +2,10 @@ import { Layout } from '@ui-kitten/components';
 import type { ReactElement, ReactNode } from 'react';
 import { KeyboardAvoidingView, ScrollView, StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { useScrollOverflow } from '../../../hooks/useScrollOverflow';
 import { maxFontScale, size, space } from '../../../theme';
 import { Text } from '../display/Text';
+import { Footer } from './Footer';
 
 interface ScreenProps {
   /** A string is centred. An element fills the space between the two buttons. */
@@ -26,6 +28,7 @@ export const Screen = ({
   children,
 }: ScreenProps): ReactElement => {
   const insets = useSafeAreaInsets();
+  const { hasOverflow, scrollViewProps } = useScrollOverflow(space.edge);
   return (
     <Layout style={[styles.fill, { paddingTop: insets.top, paddingBottom: insets.bottom }]}>
       <KeyboardAvoidingView behavior="padding" style={styles.fill}>
@@ -52,6 +55,7 @@ export const Screen = ({
         ) : null}
         {scrolls ? (
           <ScrollView
+            {...scrollViewProps}
             keyboardShouldPersistTaps="handled"
             contentContainerStyle={styles.content}
             tabIndex={0}
@@ -61,7 +65,7 @@ export const Screen = ({
         ) : (
           <View style={styles.fill}>{children}</View>
         )}
-        {footer ? <View style={styles.footer}>{footer}</View> : null}
+        {footer ? <Footer hasDivider={scrolls && hasOverflow}>{footer}</Footer> : null}
       </KeyboardAvoidingView>
     </Layout>
   );
@@ -77,5 +81,4 @@ const styles = StyleSheet.create({
     padding: space.edge,
     paddingTop: space.sm,
   },
-  footer: { gap: space.sm, paddingHorizontal: space.edge, paddingVertical: space.md },
 });
