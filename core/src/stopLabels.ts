@@ -35,8 +35,8 @@ export const resolveTripLabels = (trip: Trip, places: readonly SavedPlace[]): Tr
   return pickup === trip.pickup && drop === trip.drop ? trip : { ...trip, pickup, drop };
 };
 
-/** A narrow header truncates each of two long titles to about this many characters. */
-const VISIBLE_TITLE_LENGTH = 8;
+/** Two titles that start with this many equal characters are hard to tell apart. */
+const MIN_SHARED_LENGTH = 8;
 
 /** Returns both titles, with an ellipsis for leading words that would make them truncate alike. */
 export const getDistinctStopTitles = (pickup: Stop, drop: Stop): [pickup: string, drop: string] => {
@@ -44,7 +44,7 @@ export const getDistinctStopTitles = (pickup: Stop, drop: Stop): [pickup: string
   const dropWords = stopTitle(drop).split(' ');
   const differenceIndex = pickupWords.findIndex((word, index) => word !== dropWords[index]);
   const sharedCount = differenceIndex < 0 ? pickupWords.length : differenceIndex;
-  const isAmbiguous = pickupWords.slice(0, sharedCount).join(' ').length >= VISIBLE_TITLE_LENGTH;
+  const isAmbiguous = pickupWords.slice(0, sharedCount).join(' ').length >= MIN_SHARED_LENGTH;
   const formatTitle = (words: string[]): string =>
     isAmbiguous && words.length > sharedCount
       ? `…${words.slice(sharedCount).join(' ')}`

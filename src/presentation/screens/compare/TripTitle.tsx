@@ -13,6 +13,7 @@ import {
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { useComparison } from '../../../modules/quotes';
+import { StopTitles } from '../../../shared/components/trip/StopTitles';
 import { Icon, Text, Touchable } from '../../../shared/components/ui';
 import { maxFontScale, size, space } from '../../../shared/theme';
 import { useTimeEditor } from './useTimeEditor';
@@ -20,11 +21,6 @@ import { useTimeEditor } from './useTimeEditor';
 /** Each of the two lines reaches a full touch target with a `hitSlop` away from the other. */
 const LINE_HEIGHT = size.touch / 2;
 
-const STOP_TEXT_PROPS = {
-  variant: 'button',
-  numberOfLines: 1,
-  maxFontSizeMultiplier: maxFontScale.controlRow,
-} as const;
 const SUBTITLE_TEXT_PROPS = {
   variant: 'small',
   color: 'secondary',
@@ -69,7 +65,7 @@ const TripSubtitle = ({ trip }: { trip: Trip }): ReactElement => {
           </Text>
           <Icon name="chevron-down" size={10} color="primary" />
         </View>
-        <Text {...SUBTITLE_TEXT_PROPS} style={styles.shrink}>
+        <Text {...SUBTITLE_TEXT_PROPS} style={styles.route}>
           {`· ${subtitle}`}
         </Text>
       </Touchable>
@@ -79,10 +75,10 @@ const TripSubtitle = ({ trip }: { trip: Trip }): ReactElement => {
 };
 
 export const TripTitle = ({ trip, onPress }: { trip: Trip; onPress: () => void }): ReactElement => {
-  const [from, to] = trip.drop
-    ? getDistinctStopTitles(trip.pickup, trip.drop)
-    : [stopTitle(trip.pickup)];
-  const stops = to ? `${from} → ${to}` : `From ${from}`;
+  const { pickup, drop } = trip;
+  const stops = drop
+    ? getDistinctStopTitles(pickup, drop).join(' → ')
+    : `From ${stopTitle(pickup)}`;
   return (
     <>
       <Touchable
@@ -91,15 +87,7 @@ export const TripTitle = ({ trip, onPress }: { trip: Trip; onPress: () => void }
         onPress={onPress}
         style={[styles.line, styles.stops]}
       >
-        <Text {...STOP_TEXT_PROPS}>{from}</Text>
-        {to && (
-          <View style={styles.drop}>
-            <Icon name="arrow-right" size={11} color="secondary" />
-            <Text {...STOP_TEXT_PROPS} style={styles.shrink}>
-              {to}
-            </Text>
-          </View>
-        )}
+        <StopTitles trip={trip} variant="button" maxFontSizeMultiplier={maxFontScale.controlRow} />
       </Touchable>
       <TripSubtitle trip={trip} />
     </>
@@ -108,10 +96,8 @@ export const TripTitle = ({ trip, onPress }: { trip: Trip; onPress: () => void }
 
 const styles = StyleSheet.create({
   line: { minHeight: LINE_HEIGHT },
-  // The drop wraps to a second line before either stop is truncated.
-  stops: { flexDirection: 'row', flexWrap: 'wrap', columnGap: 6, paddingTop: space.xs },
-  drop: { flexDirection: 'row', alignItems: 'center', gap: 6, maxWidth: '100%' },
+  stops: { paddingTop: space.xs },
   subtitle: { flexDirection: 'row', alignItems: 'flex-start', gap: space.xs },
   departure: { flexDirection: 'row', alignItems: 'center', gap: space.xs },
-  shrink: { flexShrink: 1 },
+  route: { flexShrink: 1 },
 });

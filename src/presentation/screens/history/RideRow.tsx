@@ -1,16 +1,11 @@
-import {
-  getDistinctStopTitles,
-  isComplaintOpen,
-  isUnfinished,
-  type Ride,
-  type Stop,
-} from '@kitna/core';
+import { isComplaintOpen, isUnfinished, type Ride } from '@kitna/core';
 import { useNavigation } from '@react-navigation/native';
 import { Layout } from '@ui-kitten/components';
 import { memo, type ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { useRideComplaints } from '../../../modules/complaints';
 import { getRideRowText } from '../../../modules/history';
+import { StopTitles } from '../../../shared/components/trip/StopTitles';
 import { Badge, Text, Touchable, VehiclePicture } from '../../../shared/components/ui';
 import { useLargeText } from '../../../shared/hooks/useLargeText';
 import { useNarrowScreen } from '../../../shared/hooks/useNarrowScreen';
@@ -22,26 +17,10 @@ const COMPLAINT_LABEL = 'Complaint open';
 
 export const RowDivider = (): ReactElement => <Layout level="3" style={styles.divider} />;
 
-/** The drop wraps to a line of its own, so that a long pickup cannot truncate it away. */
-const StopTitles = ({ pickup, drop }: { pickup: Stop; drop: Stop }): ReactElement => {
-  const [pickupTitle, dropTitle] = getDistinctStopTitles(pickup, drop);
-  return (
-    <View style={styles.stopTitles}>
-      <Text variant="strong" numberOfLines={1} style={styles.stopTitle}>
-        {pickupTitle}
-      </Text>
-      <Text variant="strong" numberOfLines={1} style={styles.stopTitle}>
-        {`→ ${dropTitle}`}
-      </Text>
-    </View>
-  );
-};
-
 const Row = ({ ride, now }: { ride: Ride; now: number }): ReactElement => {
   const navigation = useNavigation<RootNavigation>();
   const largeText = useLargeText();
   const narrowScreen = useNarrowScreen();
-  const { pickup, drop } = ride.trip;
   const unfinished = isUnfinished(ride);
   const { title, detail, statusLabel, amount } = getRideRowText(ride, now);
   const hasOpenComplaint = useRideComplaints(ride.id).some(isComplaintOpen);
@@ -64,8 +43,8 @@ const Row = ({ ride, now }: { ride: Ride; now: number }): ReactElement => {
     >
       {!largeText && <VehiclePicture kind={ride.vehicleKind} width={PICTURE_WIDTH} />}
       <View style={styles.textColumn}>
-        {drop ? (
-          <StopTitles pickup={pickup} drop={drop} />
+        {ride.trip.drop ? (
+          <StopTitles trip={ride.trip} variant="strong" />
         ) : (
           <Text variant="strong" numberOfLines={2}>
             {title}
@@ -98,10 +77,14 @@ const styles = StyleSheet.create({
     paddingVertical: space.md,
   },
   textColumn: { flex: 1 },
-  stopTitles: { flexDirection: 'row', flexWrap: 'wrap', columnGap: space.xs },
-  stopTitle: { maxWidth: '100%' },
   amount: { alignItems: 'flex-end', gap: 2 },
-  stackedAmount: { alignItems: 'flex-start', gap: 2 },
+  stackedAmount: {
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    alignItems: 'center',
+    columnGap: space.sm,
+    marginTop: space.xs,
+  },
   statusLabel: { alignSelf: 'flex-start', maxWidth: '100%', marginTop: space.xs },
   divider: { height: 1, marginLeft: space.edge + PICTURE_WIDTH + space.md },
 });
