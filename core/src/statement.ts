@@ -36,7 +36,7 @@ const COLUMNS: Record<string, (ride: Ride) => string | number | undefined> = {
   Partner: ride => ride.partnerName,
   Vehicle: ride => ride.vehicleClass,
   Plate: ride => ride.driver?.plate,
-  'Booking id': ({ partnerRideId }) => partnerRideId && formatBookingId(partnerRideId),
+  'Booking ID': ({ partnerRideId }) => partnerRideId && formatBookingId(partnerRideId),
   Payment: ride => ride.paymentMethod,
   'Fare (INR)': ride => ride.fareFinal,
   Note: ride => (ride.fareFinal === undefined ? 'No final fare' : undefined),

@@ -39,7 +39,7 @@ it.each([
 ])('writes the label %s as %s', (label, expected) => expect(getLabelCell(label)).toBe(expected));
 
 it('keeps a numeric booking id as text', () => {
-  expect(parseStatement(createRide({ partnerRideId: '0042' }))[0]?.['Booking id']).toBe('#0042');
+  expect(parseStatement(createRide({ partnerRideId: '0042' }))[0]?.['Booking ID']).toBe('#0042');
 });
 
 it('keeps any label whole in one cell that is no formula', () => {

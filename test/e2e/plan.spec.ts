@@ -71,7 +71,7 @@ test('Check 11: short trip', async ({ page, rider }) => {
   await movePin(page, 22);
   await page.getByRole('button', { name: 'Confirm drop' }).click();
 
-  await expect(page.getByText('Pickup and drop are too close.')).toBeVisible();
+  await expect(page.getByText('Pickup and drop are too close')).toBeVisible();
   expect(await quoteCallsOf(rider.uid)).toEqual([]);
 
   await page.getByRole('button', { name: 'Change drop' }).click();

@@ -26,7 +26,7 @@ const EXPECTED_SECTIONS = [
   ],
   [
     'Partner: Neem Cabs',
-    'Booking id: NEE-20&31',
+    'Booking ID: NEE-20&31',
     'Ride: Cab · Mini',
     'Plate: KA 01 AB 1234',
     'Driver: Ravi K.',

@@ -22,7 +22,7 @@ const explainFailure = (failure: FailureReason): Explanation => {
     case 'too_close':
       return {
         icon: 'person-walking',
-        title: failureMessage,
+        title: 'Pickup and drop are too close',
         message: 'They need to be at least 200 m apart.',
         actionName: 'drop',
       };

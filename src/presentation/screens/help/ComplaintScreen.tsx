@@ -81,7 +81,7 @@ const ComplaintForm = ({ ride, category }: ComplaintFormProps): ReactElement => 
         multiline
       />
       <Text variant="small" color="secondary">
-        {ride.partnerName} gets this with your name, mobile number and booking id. Their answer will
+        {ride.partnerName} gets this with your name, mobile number and booking ID. Their answer will
         appear in this ride’s Help.
       </Text>
       <DiscardGuard isDirty={isDirty && !isSubmitting && !isSubmitSuccessful} isFinished={false} />

@@ -30,7 +30,7 @@ export const RideCard = ({ ride, now }: { ride: Ride; now: number }): ReactEleme
       {ride.partnerRideId ? (
         <View style={[styles.bookingId, { borderColor: colors.line }]}>
           <Text variant="caption" color="secondary">
-            Booking id
+            Booking ID
           </Text>
           <Text variant="captionStrong" selectable style={styles.shrink}>
             {ride.partnerRideId}

@@ -32,7 +32,7 @@ export const getBookingRows = (ride: Ride): DetailRow[] =>
     [ride.isFixedFare ? 'Fixed fare' : 'Estimate']: formatFare(ride),
     Payment: formatPayment(ride),
     'Note for the driver': ride.note,
-    'Booking id': ride.partnerRideId,
+    'Booking ID': ride.partnerRideId,
   });
 
 interface TripRecordSection {
@@ -51,7 +51,7 @@ export const getTripRecordSections = (ride: Ride): TripRecordSection[] => {
   });
   const bookingRows = toDetailRows({
     Partner: ride.partnerName,
-    'Booking id': ride.partnerRideId,
+    'Booking ID': ride.partnerRideId,
     Ride: formatRideKind(ride),
     Package: trip.rentalPackage && formatPackage(trip.rentalPackage),
     Plate: driver?.plate,

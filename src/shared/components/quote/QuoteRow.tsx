@@ -27,7 +27,7 @@ const formatPaymentLine = ({ quote, isUnlinked, rating }: QuoteRowProps): string
   [
     isUnlinked && 'Link account',
     ...quote.paymentMethods,
-    rating && `You rated\u00A0★\u00A0${rating}`,
+    rating && `You\u00A0rated\u00A0★\u00A0${rating}`,
   ]
     .filter(Boolean)
     .join(' · ');

@@ -1,8 +1,9 @@
 import type { Fare, Ride } from '@kitna/core';
 import { useState, type ReactElement } from 'react';
+import { View } from 'react-native';
 import { useOnline } from '../../../../infrastructure/connectivity';
 import { useBooking } from '../../../../modules/booking';
-import { Button } from '../../../../shared/components/ui';
+import { Button, Text } from '../../../../shared/components/ui';
 import { BookingProblem } from '../../../../shared/components/booking/BookingProblem';
 import { FareRise } from '../../../../shared/components/booking/FareRise';
 import { useMobileNumber } from '../../../../shared/components/booking/useMobileNumber';
@@ -34,7 +35,12 @@ export const LateFareOffer = ({ ride, fare, onCompareAgain }: LateFareOfferProps
     withMobile(phone => booking.book({ trip, quote, paymentMethod, note, phone }));
   return (
     <>
-      <FareRise from={ride} to={quote} />
+      <View>
+        <Text variant="smallStrong" centred numberOfLines={1}>
+          {`${ride.partnerName} · ${vehicleClass}`}
+        </Text>
+        <FareRise from={ride} to={quote} />
+      </View>
       <BookingProblem
         reason={booking.failure}
         trip={trip}
