@@ -4,6 +4,7 @@ import { memo, type ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { getServerTime } from '../../../infrastructure/clock';
 import { Banner } from '../../../shared/components/ui';
+import { useNarrowScreen } from '../../../shared/hooks/useNarrowScreen';
 import { space } from '../../../shared/theme';
 import type { RootNavigation } from '../../../shared/navigation/params';
 import { useTimeEditor } from './useTimeEditor';
@@ -16,11 +17,12 @@ export const TripTermsBanner = memo(function TripTermsBanner({
 }): ReactElement | null {
   const navigation = useNavigation<RootNavigation>();
   const { openTimeEditor, timeEditor } = useTimeEditor(trip);
+  const isNarrow = useNarrowScreen();
   if (!trip.rentalPackage && !trip.scheduledAt) return null;
   const changeTerms = (): void =>
     trip.rentalPackage ? navigation.navigate('RentalPackage', { trip }) : openTimeEditor();
   return (
-    <View style={styles.container}>
+    <View style={[styles.container, isNarrow && styles.narrowContainer]}>
       <Banner
         accent="primary"
         icon={trip.rentalPackage ? 'clock' : 'calendar-day'}
@@ -33,5 +35,6 @@ export const TripTermsBanner = memo(function TripTermsBanner({
 });
 
 const styles = StyleSheet.create({
-  container: { paddingHorizontal: space.edge, paddingBottom: space.sm },
+  container: { paddingHorizontal: space.edge, paddingBottom: space.xs },
+  narrowContainer: { paddingHorizontal: space.md },
 });

@@ -20,21 +20,20 @@ const PICTURES: Record<RideType, { kind: VehicleKind; badgeIcon?: string }> = {
   bus: { kind: 'bus' },
 };
 
-/** The width of the longest label, "Outstation", at a font scale of 1. */
-const MIN_TAB_WIDTH = 66;
-const MIN_NARROW_TAB_WIDTH = 60;
+/** The width that five tabs need at a font scale of 1. */
+const MIN_ROW_WIDTH = 296;
 
 /** The largest font scale at which three tabs fit a row of the narrowest screen. */
-const MAX_FONT_SCALE = 1.6;
+const MAX_FONT_SCALE = 1.4;
 
 interface TabProps {
   rideType: RideType;
-  columnCount: number;
+  isWrapped: boolean;
   isSelected: boolean;
   isEnabled: boolean;
 }
 
-const Tab = ({ rideType, columnCount, isSelected, isEnabled }: TabProps): ReactElement => {
+const Tab = ({ rideType, isWrapped, isSelected, isEnabled }: TabProps): ReactElement => {
   const { colors } = useTheme();
   const isNarrow = useNarrowScreen();
   const { kind, badgeIcon } = PICTURES[rideType];
@@ -48,7 +47,7 @@ const Tab = ({ rideType, columnCount, isSelected, isEnabled }: TabProps): ReactE
       aria-label={isEnabled ? name : `${name}, coming soon`}
       disabled={!isEnabled}
       onPress={() => chooseRideType(rideType)}
-      style={[styles.tab, { width: `${99.9 / columnCount}%` }]}
+      style={[styles.tab, isWrapped ? styles.wrappedTab : styles.inlineTab]}
     >
       {isSelected && <View style={[StyleSheet.absoluteFill, styles.highlight, highlightColors]} />}
       <View style={!isEnabled && styles.disabledPicture}>
@@ -63,18 +62,11 @@ const Tab = ({ rideType, columnCount, isSelected, isEnabled }: TabProps): ReactE
         variant="captionStrong"
         color={isSelected ? 'primary' : unselectedColor}
         maxFontSizeMultiplier={MAX_FONT_SCALE}
-        style={isNarrow && styles.narrowName}
       >
         {name}
       </Text>
       {!isEnabled && (
-        <Text
-          variant="tabCaption"
-          color="secondary"
-          centred
-          maxFontSizeMultiplier={MAX_FONT_SCALE}
-          style={isNarrow && styles.narrowCaption}
-        >
+        <Text variant="tabCaption" color="secondary" centred maxFontSizeMultiplier={MAX_FONT_SCALE}>
           Coming soon
         </Text>
       )}
@@ -82,21 +74,24 @@ const Tab = ({ rideType, columnCount, isSelected, isEnabled }: TabProps): ReactE
   );
 };
 
-/** Five tabs of equal width, which wrap onto a second row when large text needs it. */
+/** Five tabs, which wrap onto a second row when large text needs it. */
 export const RideTypeTabs = ({ value, city }: { value: RideType; city?: City }): ReactElement => {
   const { width: screenWidth, fontScale } = useWindowDimensions();
-  const labelScale = Math.min(fontScale, MAX_FONT_SCALE);
-  const minTabWidth = (useNarrowScreen() ? MIN_NARROW_TAB_WIDTH : MIN_TAB_WIDTH) * labelScale;
-  const columnCount = 5 * minTabWidth <= screenWidth - 2 * space.sm ? 5 : 3;
-  // The row extends into the screen's side padding only as far as its labels need.
-  const marginHorizontal = Math.min(0, (screenWidth - columnCount * minTabWidth) / 2 - space.edge);
+  const rowWidth = MIN_ROW_WIDTH * Math.min(fontScale, MAX_FONT_SCALE);
+  const isWrapped = rowWidth > screenWidth - 2 * space.sm;
+  // A single row extends into the screen's side padding only as far as its labels need.
+  const marginHorizontal = isWrapped ? 0 : Math.min(0, (screenWidth - rowWidth) / 2 - space.edge);
   return (
-    <View role="radiogroup" aria-label="Ride type" style={[styles.tabs, { marginHorizontal }]}>
+    <View
+      role="radiogroup"
+      aria-label="Ride type"
+      style={[styles.tabs, isWrapped && styles.wrappedTabs, { marginHorizontal }]}
+    >
       {RIDE_TYPES.map(rideType => (
         <Tab
           key={rideType}
           rideType={rideType}
-          columnCount={columnCount}
+          isWrapped={isWrapped}
           isSelected={rideType === value}
           isEnabled={isOffered(rideType, city)}
         />
@@ -106,11 +101,12 @@ export const RideTypeTabs = ({ value, city }: { value: RideType; city?: City }):
 };
 
 const styles = StyleSheet.create({
-  tabs: { flexDirection: 'row', flexWrap: 'wrap' },
+  tabs: { flexDirection: 'row' },
+  wrappedTabs: { flexWrap: 'wrap', rowGap: space.xs },
   tab: { alignItems: 'center', minHeight: 66, paddingTop: 10, paddingBottom: 2 },
+  inlineTab: { flexGrow: 1, paddingHorizontal: space.xs },
+  wrappedTab: { width: '33.3%' },
   highlight: { borderWidth: 1, borderRadius: radius.control },
   badge: { position: 'absolute', top: -7, right: -1 },
   disabledPicture: { opacity: 0.4, filter: 'grayscale(1)' },
-  narrowName: { fontSize: 11 },
-  narrowCaption: { letterSpacing: -0.4 },
 });
