@@ -21,7 +21,7 @@ export const AdjustableStops = ({
     const hint = stop.approx ? (
       <Badge label="Approximate" accent="warning" />
     ) : (
-      <Text variant="smallStrong" color="primary">
+      <Text variant="smallStrong" color={disabled ? 'secondary' : 'primary'}>
         Adjust
       </Text>
     );

@@ -47,7 +47,7 @@ export const DriverNoteCard = ({ note, disabled, onSave }: DriverNoteCardProps):
             </Text>
           ) : null}
         </View>
-        <Text variant="smallStrong" color="primary">
+        <Text variant="smallStrong" color={disabled ? 'secondary' : 'primary'}>
           {note ? 'Edit' : 'Add'}
         </Text>
       </Touchable>

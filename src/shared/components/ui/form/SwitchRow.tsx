@@ -15,6 +15,10 @@ interface SwitchRowProps {
 /** The whole row is the control, because React Native's `Switch` is under the minimum touch size. */
 export const SwitchRow = ({ icon, label, value, onChange }: SwitchRowProps): ReactElement => {
   const { colors } = useTheme();
+  const trackColors = value
+    ? { borderColor: colors.primary, backgroundColor: colors.primary }
+    : { borderColor: colors.secondary, backgroundColor: colors.raised };
+  const thumbColor = value ? colors.background : colors.secondary;
   return (
     <Touchable
       role="switch"
@@ -27,14 +31,8 @@ export const SwitchRow = ({ icon, label, value, onChange }: SwitchRowProps): Rea
       <Text variant="strong" style={styles.label}>
         {label}
       </Text>
-      <View
-        style={[
-          styles.track,
-          value && styles.checkedTrack,
-          { backgroundColor: value ? colors.primary : colors.secondary },
-        ]}
-      >
-        <View style={[styles.thumb, { backgroundColor: colors.background }]} />
+      <View style={[styles.track, value && styles.checkedTrack, trackColors]}>
+        <View style={[styles.thumb, { backgroundColor: thumbColor }]} />
       </View>
     </Touchable>
   );
@@ -43,7 +41,7 @@ export const SwitchRow = ({ icon, label, value, onChange }: SwitchRowProps): Rea
 const styles = StyleSheet.create({
   row: { flexDirection: 'row', alignItems: 'center', gap: space.md, minHeight: size.touch },
   label: { flex: 1 },
-  track: { width: 46, padding: 3, borderRadius: radius.round },
+  track: { width: 46, padding: 2, borderWidth: 2, borderRadius: radius.round },
   checkedTrack: { alignItems: 'flex-end' },
-  thumb: { width: 22, height: 22, borderRadius: radius.round },
+  thumb: { width: 20, height: 20, borderRadius: radius.round },
 });
