@@ -57,9 +57,9 @@ const PAST_RIDES: PastRide[] = [
   { daysAgo: 5, startHour: 8, dropAddress: 'MG Road', ...CANCELLED, cancelFee: 30 },
 ];
 
-const seedPastRide = async (uid: string, pastRide: PastRide): Promise<void> => {
+const seedPastRide = async (uid: string, pastRide: PastRide, now: number): Promise<void> => {
   const { daysAgo, startHour, dropAddress, ...overrides } = pastRide;
-  const midnight = inIst(Date.now()).startOf('day').subtract(daysAgo, 'days');
+  const midnight = inIst(now).startOf('day').subtract(daysAgo, 'days');
   const startMs = midnight.add(startHour, 'hours').valueOf();
   await storeRide(uid, {
     id: `past${startMs}`,
@@ -81,11 +81,11 @@ export const seedGymCommute = async (uid: string): Promise<void> => {
   await db.doc(`users/${uid}/commutes/2`).set(GYM_COMMUTE);
 };
 
-/** Stores a trusted contact, saved places and past rides in Bengaluru for the user `uid`. */
-export const seedCommuter = async (uid: string): Promise<void> => {
+/** Stores a trusted contact, saved places and rides in Bengaluru before `now` for the user `uid`. */
+export const seedCommuter = async (uid: string, now = Date.now()): Promise<void> => {
   await seedContact(uid);
   for (const [placeId, place] of Object.entries(SAVED_PLACES)) {
     await db.doc(`users/${uid}/places/${placeId}`).set(place);
   }
-  for (const pastRide of PAST_RIDES) await seedPastRide(uid, pastRide);
+  for (const pastRide of PAST_RIDES) await seedPastRide(uid, pastRide, now);
 };
