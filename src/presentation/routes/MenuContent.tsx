@@ -59,9 +59,7 @@ export const MenuContent = ({ state, navigation }: DrawerContentComponentProps):
             onPress={() => (current ? navigation.closeDrawer() : navigation.navigate(name))}
             style={[styles.entry, current && currentEntryStyle]}
           >
-            <View style={styles.icon}>
-              <Icon name={icon} size={17} color={current ? 'primary' : 'secondary'} />
-            </View>
+            <Icon fixedWidth name={icon} size={17} color={current ? 'primary' : 'secondary'} />
             <Text variant="label" color={current ? 'primary' : 'text'} style={styles.label}>
               {label}
             </Text>
@@ -88,7 +86,6 @@ const styles = StyleSheet.create({
     borderLeftWidth: 4,
     borderColor: 'transparent',
   },
-  icon: { width: 22, alignItems: 'center' },
   label: { flex: 1 },
   footer: { marginTop: 'auto', padding: space.lg },
 });

@@ -43,13 +43,11 @@ export const CommuteCard = ({ commute, places }: CommuteCardProps): ReactElement
         onPress={() => navigation.navigate('Commute', { commute })}
         style={styles.header}
       >
-        <View style={styles.icon}>
-          {resolved ? (
-            <Icon name={SAVED_ICONS[resolved.to.kind]} color="primary" />
-          ) : (
-            <Icon name="triangle-exclamation" color="warning" />
-          )}
-        </View>
+        {resolved ? (
+          <Icon fixedWidth name={SAVED_ICONS[resolved.to.kind]} color="primary" />
+        ) : (
+          <Icon fixedWidth name="triangle-exclamation" color="warning" />
+        )}
         <View style={styles.content}>
           {resolved ? <CommuteTitle commute={resolved} /> : <Text variant="strong">{label}</Text>}
           <Text variant="small" color="secondary">
@@ -67,7 +65,6 @@ export const CommuteCard = ({ commute, places }: CommuteCardProps): ReactElement
 const styles = StyleSheet.create({
   card: { paddingHorizontal: 14, borderWidth: 1, borderRadius: radius.control },
   header: { flexDirection: 'row', alignItems: 'center', gap: space.md, paddingVertical: space.md },
-  icon: { width: 20, alignItems: 'center' },
   content: { flex: 1, gap: 2 },
   title: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'center', columnGap: space.sm },
 });

@@ -45,9 +45,7 @@ const StatusRow = ({ icon, iconColor, text, children }: StatusRowProps): ReactEl
   return (
     <View style={styles.row}>
       <View style={[styles.status, { flexBasis: MIN_STATUS_WIDTH * fontScale }]}>
-        <View style={styles.icon}>
-          <Icon name={icon} size={13} color={iconColor ?? 'secondary'} />
-        </View>
+        <Icon fixedWidth name={icon} size={13} color={iconColor ?? 'secondary'} />
         <Text variant="small" color="secondary" aria-live="polite" style={styles.text}>
           {text}
         </Text>
@@ -148,7 +146,6 @@ const styles = StyleSheet.create({
     gap: space.md,
     paddingVertical: space.sm,
   },
-  icon: { width: 20, alignItems: 'center' },
   text: { flex: 1 },
   actions: { flexDirection: 'row', marginLeft: 'auto', marginRight: -space.sm },
   failure: { paddingBottom: space.md },

@@ -52,9 +52,7 @@ export const PickupFacts = ({ ride, now }: { ride: Ride; now: number }): ReactEl
     <View aria-live="polite" style={[styles.card, { borderColor: colors.line }]}>
       {facts.map(({ icon, color, title, caption }, index) => (
         <View key={index} style={styles.row}>
-          <View style={styles.icon}>
-            <Icon name={icon} size={14} color={color} />
-          </View>
+          <Icon fixedWidth name={icon} size={14} color={color} />
           <View style={styles.text}>
             <Text variant="label">{title}</Text>
             {caption && (
@@ -78,6 +76,5 @@ const styles = StyleSheet.create({
     borderRadius: radius.control,
   },
   row: { flexDirection: 'row', alignItems: 'center', gap: 10 },
-  icon: { width: 18, alignItems: 'center' },
   text: { flex: 1 },
 });

@@ -52,7 +52,7 @@ export const FareDetailsCard = ({
 const styles = StyleSheet.create({
   card: { paddingHorizontal: 14, borderWidth: 1, borderRadius: radius.control },
   header: { flexDirection: 'row', alignItems: 'center', gap: space.md, minHeight: size.touch },
-  title: { flex: 1 },
+  title: { flex: 1, marginVertical: space.md },
   breakup: { marginBottom: space.sm, paddingBottom: space.sm, borderBottomWidth: 1 },
   rows: { marginTop: -space.xs, paddingBottom: space.md },
 });

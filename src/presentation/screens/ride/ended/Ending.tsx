@@ -19,6 +19,7 @@ import { ArrivalOffer } from '../../../../shared/components/safety/ArrivalOffer'
 import { SosButton } from '../../../../shared/components/safety/SosButton';
 import { TripTerms } from '../../../../shared/components/trip/TripTerms';
 import { IconButton, Notice, Screen, Text } from '../../../../shared/components/ui';
+import { useLargeText } from '../../../../shared/hooks/useLargeText';
 import { useShortScreen } from '../../../../shared/hooks/useShortScreen';
 import { useOpenQuote } from '../../../../shared/navigation/useOpenQuote';
 import { space } from '../../../../shared/theme';
@@ -49,6 +50,7 @@ export const Ending = ({ ride, cancelFlow, onDone }: EndingProps): ReactElement 
   const navigation = useNavigation();
   const openQuote = useOpenQuote();
   const isShortScreen = useShortScreen();
+  const isLargeText = useLargeText();
   const now = useServerTime(15 * SECOND_MS);
   const trip = getRebookableTrip(ride.trip, now);
   const openAlternative = (quote: PricedQuote): void =>
@@ -66,7 +68,8 @@ export const Ending = ({ ride, cancelFlow, onDone }: EndingProps): ReactElement 
   const hasSos = mayBeInVehicle(ride, now);
   const needsNewRide = !wasEndedByRider(ride) || switchQuote !== undefined;
   // The halo is decoration, so it is omitted where it would push the fares out of the viewport.
-  const isCrowded = isShortScreen || hasSos || Boolean(ride.offeredFare ?? ride.cancellation);
+  const isCrowded =
+    isShortScreen || isLargeText || hasSos || Boolean(ride.offeredFare ?? ride.cancellation);
   const hasHalo = !needsNewRide || !isCrowded;
   const charge = formatCharge(ride);
   const closeRide = (): void => {

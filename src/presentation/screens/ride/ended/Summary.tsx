@@ -39,7 +39,7 @@ export const Summary = ({ ride, onDone }: { ride: Ride; onDone: () => void }): R
       }
     >
       <View style={styles.outcome}>
-        {!isShortScreen && (
+        {!isCompact && (
           <Halo icon={ride.isPaid ? 'check' : 'flag-checkered'} accent="primary" size={52} />
         )}
         <FinalFare ride={ride} caption={formatPaymentInstruction(ride)} />

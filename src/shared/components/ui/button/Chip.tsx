@@ -23,7 +23,7 @@ export const Chip = ({ label, icon, selected, grows, ...props }: ChipProps): Rea
   const colorStyle = selected
     ? { borderColor: colors.primary, backgroundColor: colors.primaryTint }
     : { borderColor: colors.line };
-  const textColor = props.disabled ? 'disabled' : selected ? 'primary' : 'text';
+  const textColor = props.disabled ? 'secondary' : selected ? 'primary' : 'text';
   return (
     <Touchable
       role={selected === undefined ? 'button' : 'radio'}
@@ -70,7 +70,12 @@ export const ChipRow = ({ children }: PropsWithChildren): ReactElement => (
 );
 
 const styles = StyleSheet.create({
-  target: { minHeight: size.touch, minWidth: size.touch, justifyContent: 'center' },
+  target: {
+    minHeight: size.touch,
+    minWidth: size.touch,
+    justifyContent: 'center',
+    paddingVertical: space.xs,
+  },
   chip: {
     flexDirection: 'row',
     alignItems: 'center',
@@ -78,6 +83,7 @@ const styles = StyleSheet.create({
     gap: space.sm,
     minHeight: 36,
     paddingHorizontal: 14,
+    paddingVertical: 2,
     borderWidth: 1,
     borderRadius: radius.round,
   },

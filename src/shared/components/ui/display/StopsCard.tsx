@@ -36,7 +36,7 @@ export const StopLine = ({
   return (
     <Line {...props} style={styles.line}>
       <View style={[styles.mark, markStyle]} />
-      <View style={styles.grow}>
+      <View style={[styles.grow, largeText && Boolean(children) && styles.text]}>
         {children ?? (
           <View style={styles.text}>
             <Text numberOfLines={2}>{text}</Text>
