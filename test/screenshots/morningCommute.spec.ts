@@ -14,10 +14,11 @@ import { test } from './support/fixtures';
 import { seedCommuter, seedGymCommute } from './support/seedCommuter';
 import { setServerTime } from './support/responses';
 
-// The README shows these screens, so the app's clock is set to a weekday morning.
+// The README shows these screens, so the app's clock is set to a weekday morning. It is in the past,
+// so that no quote from the server has expired and no vehicle position is stale.
 const DEPARTURE_TIME = inIst(Date.now())
   .subtract(1, 'week')
-  .isoWeekday('Friday')
+  .day('Friday')
   .startOf('day')
   .add(COMMUTE_DOCUMENT.leaveMinute, 'minutes')
   .valueOf();

@@ -107,6 +107,6 @@ const styles = StyleSheet.create({
   inlineTab: { flexGrow: 1, paddingHorizontal: space.xs },
   wrappedTab: { width: '33.3%' },
   highlight: { borderWidth: 1, borderRadius: radius.control },
-  badge: { position: 'absolute', top: -7, right: -1 },
+  badge: { position: 'absolute', bottom: '75%', left: '82%' },
   disabledPicture: { opacity: 0.4, filter: 'grayscale(1)' },
 });

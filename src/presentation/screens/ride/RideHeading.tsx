@@ -66,7 +66,7 @@ export const RideHeading = ({ ride, now, detail }: RideHeadingProps): ReactEleme
           <Countdown until={deadline} label="We’ll keep looking for" overLabel="One last check…" />
         ) : null}
       </View>
-      {deadline ? (
+      {deadline && !largeText ? (
         <ActivityIndicator size="large" color={colors.primary} aria-label="Searching" />
       ) : null}
       {otp ? <Otp label={isOnTrip ? 'End OTP' : 'OTP'} code={otp} /> : null}

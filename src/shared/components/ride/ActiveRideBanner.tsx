@@ -22,6 +22,7 @@ import {
   type CancelStatus,
 } from '../../../modules/rides';
 import { useIsDisconnected } from '../../../modules/tracking';
+import { useLargeText } from '../../hooks/useLargeText';
 import type { RootNavigation } from '../../navigation/params';
 import { radius, space, useTheme } from '../../theme';
 import { Icon, ListRow, VehiclePicture } from '../ui';
@@ -50,6 +51,7 @@ interface RideLinkProps {
 const RideLink = ({ ride, variant }: RideLinkProps): ReactElement => {
   const navigation = useNavigation<RootNavigation>();
   const { colors } = useTheme();
+  const isLargeText = useLargeText();
   const now = useServerTime(15 * SECOND_MS);
   const headline = getRideHeadline(ride, now, useIsDisconnected());
   const warning = getWarning(ride, useCancelStatus(ride));
@@ -63,7 +65,7 @@ const RideLink = ({ ride, variant }: RideLinkProps): ReactElement => {
   return (
     <ListRow
       aria-label={`${VARIANTS[variant].label}: ${title}. ${subtitle}`}
-      leading={<VehiclePicture kind={ride.vehicleKind} width={48} />}
+      leading={!isLargeText && <VehiclePicture kind={ride.vehicleKind} width={48} />}
       title={title}
       titleColor={color}
       subtitle={subtitle}

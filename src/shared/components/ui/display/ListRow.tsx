@@ -1,5 +1,6 @@
 import type { ReactElement, ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
+import { useLargeText } from '../../../hooks/useLargeText';
 import { space, useTheme, type ColorName } from '../../../theme';
 import { Touchable, type TouchableProps } from '../button/Touchable';
 import { Halo } from './Halo';
@@ -29,17 +30,18 @@ export const ListRow = ({
   ...props
 }: ListRowProps): ReactElement => {
   const { colors } = useTheme();
+  const maxLineCount = useLargeText() ? 4 : 2;
   const Row = props.onPress ? Touchable : View;
   return (
     <Row {...props} style={[styles.row, style]}>
       {icon ? <Halo icon={icon} /> : leading}
       <View style={[styles.body, divided && styles.divided, { borderColor: colors.line }]}>
         <View style={styles.words}>
-          <Text variant="label" color={titleColor} numberOfLines={2}>
+          <Text variant="label" color={titleColor} numberOfLines={maxLineCount}>
             {title}
           </Text>
           {subtitle ? (
-            <Text variant="small" color="secondary" numberOfLines={2}>
+            <Text variant="small" color="secondary" numberOfLines={maxLineCount}>
               {subtitle}
             </Text>
           ) : null}

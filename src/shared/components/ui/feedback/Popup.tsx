@@ -5,6 +5,7 @@ import { useEffect, type PropsWithChildren, type ReactElement } from 'react';
 import { Keyboard, KeyboardAvoidingView, ScrollView, StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { create } from 'zustand';
+import { useLargeText } from '../../../hooks/useLargeText';
 import { radius, space, useTheme } from '../../../theme';
 import { Notice, type NoticeProps } from '../layout/EmptyState';
 import { useBackButton } from './useBackButton';
@@ -67,9 +68,10 @@ export const Overlay = (props: OverlayProps): ReactElement | null =>
 type PopupProps = NoticeProps & Pick<OverlayProps, 'onDismiss'>;
 
 /** Shows for as long as the focused screen renders it. */
-export const Popup = ({ onDismiss, ...notice }: PopupProps): ReactElement => {
+export const Popup = ({ icon, onDismiss, ...notice }: PopupProps): ReactElement => {
   const { colors } = useTheme();
   const insets = useSafeAreaInsets();
+  const isLargeText = useLargeText();
   return (
     <Overlay label={notice.title} onDismiss={onDismiss}>
       <ScrollView
@@ -78,7 +80,7 @@ export const Popup = ({ onDismiss, ...notice }: PopupProps): ReactElement => {
         contentContainerStyle={styles.centre}
       >
         <Layout style={[styles.card, { borderColor: colors.line }]}>
-          <Notice {...notice} />
+          <Notice {...notice} icon={isLargeText ? undefined : icon} />
         </Layout>
       </ScrollView>
     </Overlay>
