@@ -102,6 +102,7 @@ describe('an unknown place', () => {
     ['sector 14 gurgaon', DELHI, 'Gurugram'],
     ['H.No 1234, Sector 44-B', CHANDIGARH, 'Sector 44 Chandigarh'],
     ['SCO 45, Sector 44', CHANDIGARH, 'Sector 44 Chandigarh'],
+    ['mysore bus stand', BENGALURU, 'Mysuru'],
     ['Hotel Zxqv, Mysore', BENGALURU, 'Mysuru'],
     ['Zxqv Towers, Bengaluru 560064', BENGALURU, 'Attur'],
   ])('gives only the area that "%s" names, marked approximate', (text, near, name) => {

@@ -34,6 +34,11 @@ function isAnchor(mention: Mention): boolean {
   return mention.namesArea || (mention.place.kind === 'road' && !isWholePart(mention));
 }
 
+/** Patiala Bus Stand is in Patiala, whereas Mysore Silks may be anywhere. */
+function namesBusStand({ part, end }: Mention): boolean {
+  return /^(new |old )?bus (stand|station|depot|adda)$/.test(part.words.slice(end).join(' '));
+}
+
 /** Finds the most precise known place that an address names, followed by the areas around it. */
 export class AddressSearch {
   private readonly scope: AddressScope;
@@ -210,7 +215,8 @@ export class AddressSearch {
     const isHomeCenter = ({ place }: Mention): boolean =>
       near !== undefined && isRegionCenter(place, homeRegion);
     return this.scope.cityMentions
-      .filter(mention => endsPart(mention) && (isWholeAddress(mention) || !isHomeCenter(mention)))
+      .filter(mention => endsPart(mention) || namesBusStand(mention))
+      .filter(mention => isWholeAddress(mention) || !isHomeCenter(mention))
       .slice(0, 1);
   }
 }
