@@ -1,8 +1,11 @@
 import { metresBetween, type Point } from './geo';
-import type { Stop } from './trip';
+import { stopSchema, type Stop } from './trip';
 
 /** A pin moved this far has found the place's gate; any further and it is another place. */
 export const SAME_PLACE_METRES = 150;
+
+const NEAR_PLACE_METRES = 1000;
+const NEAR_PREFIX = 'Near ';
 
 const coordinatesOf = ({ lat, lng }: Point): string => `${lat.toFixed(5)}, ${lng.toFixed(5)}`;
 
@@ -20,6 +23,17 @@ export const pinnedWithin = (place: Stop, { lat, lng }: Point): Stop | undefined
   if (metresBetween(place, { lat, lng }) > SAME_PLACE_METRES) return undefined;
   const address = place.address.replace(coordinatesOf(place), coordinatesOf({ lat, lng }));
   return { ...place, lat, lng, address, approx: false };
+};
+
+/** Names `point` after `place`, or returns undefined if `place` is too far or has no name to give. */
+export const createStopNear = (place: Stop, { lat, lng }: Point): Stop | undefined => {
+  const hasOwnName =
+    !place.address.startsWith(NEAR_PREFIX) && !place.address.includes(coordinatesOf(place));
+  if (!hasOwnName || metresBetween(place, { lat, lng }) > NEAR_PLACE_METRES) return undefined;
+  const address = NEAR_PREFIX + place.address;
+  // The prefix can take a long address past its limit.
+  return stopSchema.safeParse({ lat, lng, name: address.split(', ')[0], address, approx: false })
+    .data;
 };
 
 /** Returns the nearest of `places` within `SAME_PLACE_METRES` of `point`. */

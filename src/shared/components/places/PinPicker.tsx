@@ -24,7 +24,7 @@ const getPinRowText = (pinned: PinnedStop | undefined): { title: string; subtitl
   const { stop, named } = pinned;
   return {
     title: stopTitle(stop),
-    subtitle: named ? stopDetail(stop) : 'No address found. The pin still works.',
+    subtitle: named ? stopDetail(stop) : 'We couldn’t get its address. The pin still works.',
   };
 };
 
