@@ -1,7 +1,7 @@
 import {
   MINUTE_MS,
+  formatFare,
   formatRate,
-  formatRupees,
   getFareDifference,
   type Fare,
   type FareDetails,
@@ -41,7 +41,11 @@ export const formatPartnerFailure = ({ status, endedAt }: PartnerFailure, now: n
 /** "₹24 more", or undefined unless both ends of `fare` are above those of `baseline`. */
 export const formatFareDifference = (fare: Fare, baseline: Fare): string | undefined => {
   const difference = getFareDifference(fare, baseline);
-  return difference > 0 ? `${formatRupees(difference)} more` : undefined;
+  if (difference === 0) return undefined;
+  // Against ₹403–452, "₹8 more" would make ₹460 look cheaper than ₹443–496, which is "₹40 more".
+  const maxDifference =
+    fare.fareMin === fare.fareMax ? fare.fareMin - baseline.fareMin : difference;
+  return `${formatFare({ fareMin: difference, fareMax: maxDifference })} more`;
 };
 
 /** "40 km included · extra ₹16/km, ₹210/h", with only the parts that are stated. */

@@ -1,5 +1,9 @@
 import { rankQuotes } from '@kitna/core';
-import { explainFirstRow, formatHireTerms } from '../../../src/modules/quotes/quoteText';
+import {
+  explainFirstRow,
+  formatFareDifference,
+  formatHireTerms,
+} from '../../../src/modules/quotes/quoteText';
 
 const createQuote = ([fare, etaMin]) => ({ status: 'ok', fareMin: fare, fareMax: fare, etaMin });
 
@@ -26,4 +30,12 @@ test.each([
   [{ tolls: 'extra' }, undefined],
 ])('the hire terms of %o read %s', (details, expected) => {
   expect(formatHireTerms(details)).toBe(expected);
+});
+
+test.each([
+  [443, 496, '₹40 more'],
+  [460, 460, '₹8–57 more'],
+  [434, 434, undefined],
+])('₹%i–%i against ₹403–452 reads %s', (fareMin, fareMax, expected) => {
+  expect(formatFareDifference({ fareMin, fareMax }, { fareMin: 403, fareMax: 452 })).toBe(expected);
 });
