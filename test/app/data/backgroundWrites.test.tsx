@@ -53,6 +53,16 @@ describe('a rating that fails after Done', () => {
   });
 });
 
+test('a rating that fails just before Done is still reported over Home', async () => {
+  backend.callable('rateRide').mockRejectedValue(refusal('rate_limited'));
+  await storeRide({});
+  await renderApp();
+  await completeRide();
+  await press('4 stars', 'radio');
+  await go('Done');
+  expectShown('Where to?', NOT_SAVED);
+});
+
 test('a rating whose response is lost is reported as unknown', async () => {
   await rateAndLeave(new Error('The connection was reset.'));
   await pass(RESPONSE_DELAY_MS);

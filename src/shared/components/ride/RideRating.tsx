@@ -1,22 +1,23 @@
 import type { Ride } from '@kitna/core';
 import { useState, type ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
-import { useWrite } from '../../../infrastructure/useWrite';
+import { runWrite, type WriteOutcome } from '../../../infrastructure/writes';
 import { createRatingWrite } from '../../../modules/rides';
 import { size, space } from '../../theme';
-import { Button, FieldError, Icon, Text, Touchable } from '../ui';
+import { Icon, Text, Touchable } from '../ui';
 
 const STARS = [1, 2, 3, 4, 5];
 
-/** A tap saves the rating. If that fails after the screen has closed, the rider is still told. */
+/** A tap saves the rating. A failure is shown over the screen, so that it outlasts a tap on Done. */
 export const RideRating = ({ ride }: { ride: Ride }): ReactElement => {
-  const { submitWrite, status, failure } = useWrite();
+  const [status, setStatus] = useState<'pending' | WriteOutcome['status']>();
   const [tappedStars, setTappedStars] = useState(0);
   const shownStars = status === 'pending' || status === 'done' ? tappedStars : (ride.rating ?? 0);
 
   const saveRating = (stars: number): void => {
     setTappedStars(stars);
-    void submitWrite(createRatingWrite(ride.id, stars));
+    setStatus('pending');
+    void runWrite(createRatingWrite(ride.id, stars)).then(outcome => setStatus(outcome.status));
   };
 
   return (
@@ -39,10 +40,6 @@ export const RideRating = ({ ride }: { ride: Ride }): ReactElement => {
           </Touchable>
         ))}
       </View>
-      <FieldError>{failure?.message}</FieldError>
-      {failure && (
-        <Button compact variant="ghost" label="Try again" onPress={() => saveRating(tappedStars)} />
-      )}
       {status === 'done' ? (
         <Text variant="small" color="secondary" aria-live="polite">
           Thanks for rating
