@@ -2,3 +2,4 @@ export * from './draft';
 export * from './useBooking';
 export * from './useDraft';
 export * from './useDriverNote';
+export * from './useUnresolvedBooking';

@@ -1,20 +1,22 @@
-import { MINUTE_MS, type PricedQuote, type RequestOf, type Ride } from '@kitna/core';
+import type { PricedQuote, RequestOf, Ride } from '@kitna/core';
 import { randomUUID } from 'expo-crypto';
-import { useEffect, useEffectEvent, useRef, useState } from 'react';
+import { useEffect, useRef, useState } from 'react';
 import { getServerTime } from '../../infrastructure/clock';
 import {
   getFailureReason,
   isOutcomeUnknown,
   type FailureReason,
 } from '../../infrastructure/failures';
-import type { Unsubscribe } from '../../infrastructure/subscriptions';
 import { useKnownRides } from '../rides';
-import { bookRide, subscribeToLatestRide } from './bookingApi';
+import { bookRide } from './bookingApi';
+import {
+  isRideCreatedSince,
+  useLatestRideAfterTimeout,
+  type BookingAttempt,
+} from './bookingAttempt';
+import { useBookingStore } from './useBookingStore';
 
-/** The timeout of the `bookRide` function, after which a request can no longer create a ride. */
-const SERVER_TIMEOUT_MS = MINUTE_MS;
-/** The maximum error of `getServerTime`. */
-const CLOCK_TOLERANCE_MS = MINUTE_MS;
+const { setUnresolvedAttempt } = useBookingStore.getState();
 
 /** A retry that fails with one of these says nothing about the outcome of an earlier request. */
 const INCONCLUSIVE_FAILURES: FailureReason[] = ['offline', 'unreachable', 'rate_limited'];
@@ -35,12 +37,6 @@ export interface Booking extends BookingOutcome {
   clearFailure: () => void;
 }
 
-interface FirstRequest {
-  /** Server time. */
-  sentAt: number;
-  previousRideIds: string[];
-}
-
 /**
  * One attempt to book an offer. Every retry sends the same `bookingKey`, so the server creates at
  * most one ride.
@@ -48,53 +44,45 @@ interface FirstRequest {
 export const useBooking = (quoteId: string, onPriceRise: (quote: PricedQuote) => void): Booking => {
   const [bookingKey] = useState(() => randomUUID());
   const [outcome, setOutcome] = useState<BookingOutcome>({});
-  const [firstRequest, setFirstRequest] = useState<FirstRequest>();
-  // The server time at which the latest request without a response was sent.
-  const [unansweredAt, setUnansweredAt] = useState<number>();
+  const [attempt, setAttempt] = useState<BookingAttempt>();
+  const [hasLostResponse, setHasLostResponse] = useState(false);
   // Taps can come faster than renders.
   const isSendingRef = useRef(false);
 
   const rides = useKnownRides();
   const isBookedRide = (ride: Ride): boolean =>
-    firstRequest !== undefined &&
-    ride.quoteId === quoteId &&
-    Date.parse(ride.createdAt) > firstRequest.sentAt - CLOCK_TOLERANCE_MS &&
-    !firstRequest.previousRideIds.includes(ride.id);
+    ride.quoteId === quoteId && isRideCreatedSince(ride, attempt);
+  // The ride may arrive before the reply does, or when the reply has been lost.
+  const rideId = outcome.rideId ?? rides.find(isBookedRide)?.id;
 
-  const resolveUnknownOutcome = useEffectEvent((latestRides: Ride[]) => {
-    const rideId = latestRides.find(isBookedRide)?.id;
-    setUnansweredAt(undefined);
-    setOutcome(rideId ? { busy: true, rideId } : { failure: 'not_booked' });
+  useLatestRideAfterTimeout(hasLostResponse && !outcome.busy ? attempt : undefined, latestRides => {
+    const ride = latestRides.find(isBookedRide);
+    setHasLostResponse(false);
+    setOutcome(ride ? { busy: true, rideId: ride.id } : { failure: 'not_booked' });
   });
+
+  // Home takes the attempt over if this screen or the app closes before its outcome is known.
+  const isUnresolved = !rideId && (outcome.busy || hasLostResponse);
   useEffect(() => {
-    if (unansweredAt === undefined || outcome.busy) return;
-    let unsubscribe: Unsubscribe | undefined;
-    // An open listener is silent on a dead connection too, so only a new one proves an absence.
-    const checkLatestRide = (): void => {
-      unsubscribe = subscribeToLatestRide({
-        onResult: ({ status, data }) => status === 'live' && resolveUnknownOutcome(data),
-      });
-    };
-    const timer = setTimeout(checkLatestRide, unansweredAt + SERVER_TIMEOUT_MS - getServerTime());
-    return () => {
-      clearTimeout(timer);
-      unsubscribe?.();
-    };
-  }, [unansweredAt, outcome.busy]);
+    if (attempt) setUnresolvedAttempt(isUnresolved ? attempt : undefined);
+  }, [attempt, isUnresolved]);
 
   const sendOrder = async (order: Order): Promise<BookingOutcome> => {
     const sentAt = getServerTime();
-    setFirstRequest(firstRequest ?? { sentAt, previousRideIds: rides.map(ride => ride.id) });
+    setAttempt({
+      ...(attempt ?? { firstSentAt: sentAt, previousRideIds: rides.map(ride => ride.id) }),
+      lastSentAt: sentAt,
+    });
     try {
       const reply = await bookRide({ ...order, bookingKey });
-      setUnansweredAt(undefined);
+      setHasLostResponse(false);
       if (reply.outcome === 'booked') return { busy: true, rideId: reply.rideId };
       onPriceRise(reply.quote);
       return {};
     } catch (error) {
       const failure = getFailureReason(error);
-      if (isOutcomeUnknown(error)) setUnansweredAt(sentAt);
-      else if (!INCONCLUSIVE_FAILURES.includes(failure)) setUnansweredAt(undefined);
+      if (isOutcomeUnknown(error)) setHasLostResponse(true);
+      else if (!INCONCLUSIVE_FAILURES.includes(failure)) setHasLostResponse(false);
       return { failure };
     } finally {
       isSendingRef.current = false;
@@ -103,9 +91,8 @@ export const useBooking = (quoteId: string, onPriceRise: (quote: PricedQuote) =>
 
   return {
     busy: outcome.busy,
-    // The ride may arrive before the reply does, or when the reply has been lost.
-    rideId: outcome.rideId ?? rides.find(isBookedRide)?.id,
-    failure: unansweredAt === undefined ? outcome.failure : 'outcome_unknown',
+    rideId,
+    failure: hasLostResponse ? 'outcome_unknown' : outcome.failure,
     clearFailure: () => setOutcome({ ...outcome, failure: undefined }),
     book: order => {
       if (isSendingRef.current) return;

@@ -23,6 +23,7 @@ import { homeMarkers } from './homeMarkers';
 import { LocationBanner } from './LocationBanner';
 import { Planner } from './Planner';
 import { ReturnToRide } from './ReturnToRide';
+import { UnresolvedBookingBanner } from './UnresolvedBookingBanner';
 
 export const HomeScreen = (): ReactElement => {
   const navigation = useNavigation<RootNavigation>();
@@ -65,6 +66,7 @@ export const HomeScreen = (): ReactElement => {
         }
       >
         <ActiveRideBanner />
+        {isVisible && <UnresolvedBookingBanner />}
         <OfflineBanner consequence="Fares and booking are off." />
         <DueCommuteCard />
         <LocationBanner />

@@ -27,7 +27,14 @@ const PIN_PROBLEMS: FailureReason[] = ['too_close', 'too_far', 'city_unsupported
 
 const UNKNOWN_OUTCOME_MESSAGE =
   'We don’t know yet whether your ride was booked. We’re checking, and it’s safe to try again.';
-const NOT_BOOKED_MESSAGE = 'Your ride was not booked. You can book it again.';
+
+export const NotBookedBanner = (): ReactElement => (
+  <Banner
+    icon="circle-exclamation"
+    accent="danger"
+    message="Your ride was not booked. You can book it again."
+  />
+);
 
 interface BookingProblemProps {
   reason?: BookingFailure;
@@ -52,8 +59,7 @@ export const BookingProblem = (props: BookingProblemProps): ReactElement | null 
     return <Banner icon="hourglass-half" message={UNKNOWN_OUTCOME_MESSAGE} />;
   if (!isOnline) return <OfflineBanner consequence="Booking needs a connection." />;
   if (!reason || reason === 'offline') return null;
-  if (reason === 'not_booked')
-    return <Banner icon="circle-exclamation" accent="danger" message={NOT_BOOKED_MESSAGE} />;
+  if (reason === 'not_booked') return <NotBookedBanner />;
 
   const actions: Record<RecoveryAction, (() => void) | undefined> = {
     'Try again': onRetry,
