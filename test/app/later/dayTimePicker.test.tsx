@@ -1,11 +1,11 @@
 import { DAY_MS, toIso } from '@kitna/core';
-import { act, fireEvent, within } from '@testing-library/react-native';
+import { act, fireEvent, screen, within } from '@testing-library/react-native';
 import { syncClock } from '../../../src/infrastructure/clock';
 import { WHEEL_ROW_HEIGHT } from '../../../src/shared/components/time/WheelScroller';
 import { DepartureSheet } from '../../../src/shared/components/trip/DepartureSheet';
 import { pass } from '../plan/support';
 import { renderScreen } from '../support';
-import { NOW, getWheel, getWheelValues, selectOptions, setUpPlanning } from './support';
+import { NOW, getWheel, getWheelValues, selectOptions, setUpPlanning, toIsoFromIst } from './support';
 
 beforeEach(setUpPlanning);
 
@@ -101,4 +101,15 @@ test('a screen reader steps through a wheel', async () => {
   await renderSheet();
   await fireWheelEvent('Day', 'accessibilityAction', { nativeEvent: { actionName: 'increment' } });
   expect(getWheelValues()).toEqual(['Tomorrow', '10', '05']);
+});
+
+test.each([
+  ['00:40', 'Tomorrow', 1],
+  ['00:40', 'Today', 0],
+  ['22:00', 'Tomorrow', 0],
+])('at %s, choosing %s shows %i notices about midnight', async (clock, day, expectedCount) => {
+  syncClock(toIsoFromIst(`01-21T${clock}`));
+  await renderSheet();
+  await selectOptions({ Day: day });
+  expect(screen.queryAllByText(/past midnight/)).toHaveLength(expectedCount);
 });

@@ -5,6 +5,9 @@ import { Text } from '../ui';
 import { TimeWheels } from './TimeOfDayPicker';
 import { Wheel, WheelGroup, type WheelOption } from './Wheel';
 
+/** From midnight until this IST hour, riders still call the coming morning "tomorrow". */
+const MORNING_START_HOUR = 5;
+
 const getDayStart = (time: number): number => inIst(time).startOf('day').valueOf();
 
 const listDays = ({ earliest, latest }: TimeRange, now: number): WheelOption[] => {
@@ -36,6 +39,10 @@ export const DayTimePicker = ({
   const dayStart = getDayStart(value);
   const toMinuteOfDay = (time: number): number => (time - dayStart) / MINUTE_MS;
   const selectTime = (time: number): void => onChange(clampToSlot(time, range));
+  const isTomorrowAmbiguous =
+    inIst(now).hour() < MORNING_START_HOUR &&
+    dayStart === getDayStart(now) + DAY_MS &&
+    range.earliest < dayStart;
   return (
     <View>
       <WheelGroup>
@@ -53,9 +60,11 @@ export const DayTimePicker = ({
           onChange={minuteOfDay => selectTime(dayStart + minuteOfDay * MINUTE_MS)}
         />
       </WheelGroup>
-      <Text variant="caption" color="secondary" centred>
+      {isTomorrowAmbiguous ? (<Text variant="captionStrong" color="warning" centred aria-live="polite">
+        It’s past midnight, so this morning is Today
+      </Text>) : (<Text variant="caption" color="secondary" centred>
         India time, from 1 hour to 30 days ahead
-      </Text>
+      </Text>)}
     </View>
   );
 };
