@@ -69,6 +69,7 @@ describe('a fare that the partner raises', () => {
     await openRide({ status: 'on_trip', offeredFare });
 
     expectShown('The fare has gone up');
+    expectShown(/tell them from Help/);
     expect(queryButton('Cancel ride')).toBeNull();
   });
 });

@@ -15,12 +15,13 @@ interface RideDecisionsProps {
 const RaisedFareCard = ({ ride, cancelFlow }: RideDecisionsProps): ReactElement | null => {
   const { offeredFare, partnerName } = ride;
   if (!offeredFare) return null;
+  const riseText = `${partnerName} now asks ${risePercent(ride, offeredFare)}% more.`;
   return (
     <DecisionCard
       icon="arrow-trend-up"
       accent="warning"
       title="The fare has gone up"
-      message={`${partnerName} now asks ${risePercent(ride, offeredFare)}% more.`}
+      message={isCancellable(ride) ? riseText : `${riseText} If you disagree, tell them from Help.`}
       detail={<FareRise from={ride} to={offeredFare} />}
     >
       <Button
