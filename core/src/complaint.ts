@@ -104,11 +104,14 @@ export const isDeliveryOverdue = ({ status, updatedAt }: Complaint, now: number)
 export const isAnswerOverdue = ({ answerDueAt }: Complaint, now: number): boolean =>
   answerDueAt !== undefined && now >= Date.parse(answerDueAt);
 
+export const hasOpenQuestion = ({ timeline }: Complaint): boolean =>
+  timeline.at(-1)?.type === 'question';
+
 /** The complaint is not progressing through Kitna, so the rider should contact the partner. */
 export const needsSupportContact = (complaint: Complaint, now: number): boolean =>
   isDeliveryOverdue(complaint, now) ||
   isAnswerOverdue(complaint, now) ||
-  complaint.timeline.at(-1)?.type === 'question';
+  hasOpenQuestion(complaint);
 
 export const isDecisionAllowed = (
   complaint: Complaint,

@@ -3,6 +3,7 @@ import {
   formatInlineDayAndClock,
   formatFare,
   formatRupees,
+  hasOpenQuestion,
   isAnswerOverdue,
   isDeliveryOverdue,
   type Complaint,
@@ -81,6 +82,17 @@ export const getTimelineSteps = (complaint: Complaint, now: number): TimelineSte
   }));
   const pendingStep = getPendingStep(complaint, now);
   return pendingStep ? [...pastSteps, pendingStep] : pastSteps;
+};
+
+/** Undefined unless `complaint` needs the rider's attention. */
+export const formatComplaintNotice = (complaint: Complaint, now: number): string | undefined => {
+  const { partnerName, status } = complaint;
+  if (isDeliveryOverdue(complaint, now))
+    return `${partnerName} has not confirmed getting your complaint.`;
+  if (status === 'answered') return `${partnerName} has answered your complaint.`;
+  if (hasOpenQuestion(complaint)) return `${partnerName} has a question about your complaint.`;
+  if (isAnswerOverdue(complaint, now)) return `${partnerName} is late answering your complaint.`;
+  return undefined;
 };
 
 export const formatDeletionWarning = (openComplaints: Complaint[]): string | undefined => {

@@ -3,6 +3,7 @@ import { useEffect, useState } from 'react';
 import { useShallow } from 'zustand/react/shallow';
 import { useOnline } from '../../infrastructure/connectivity';
 import type { LiveStatus } from '../../infrastructure/liveQuery';
+import { formatComplaintNotice } from './complaintText';
 import { fetchTakesComplaints } from './complaintsApi';
 import { useComplaintsStore } from './useComplaintsStore';
 
@@ -16,6 +17,20 @@ export const useRideComplaints = (rideId: string): Complaint[] =>
 
 export const useOpenComplaints = (): Complaint[] =>
   useComplaintsStore(useShallow(state => state.complaints.filter(isComplaintOpen)));
+
+/** The newest complaint whose notice is unseen. A cached one is ignored, as it may be out of date. */
+export const useUnseenComplaint = (now: number): Complaint | undefined =>
+  useComplaintsStore(({ complaints, seenUpdates, status }) =>
+    status === 'live'
+      ? complaints.find(
+          complaint =>
+            seenUpdates[complaint.id] !== complaint.updatedAt &&
+            formatComplaintNotice(complaint, now),
+        )
+      : undefined,
+  );
+
+export const { markComplaintSeen } = useComplaintsStore.getState();
 
 interface TakesComplaintsResult {
   /** Undefined until the server has answered. */

@@ -1,4 +1,4 @@
-import type { Complaint } from '@kitna/core';
+import type { Complaint, IsoTime } from '@kitna/core';
 import type { LiveResult, LiveStatus } from '../../infrastructure/liveQuery';
 import { createPersistedStore } from '../../infrastructure/stores';
 
@@ -7,6 +7,9 @@ interface ComplaintsState {
   complaints: Complaint[];
   status: LiveStatus;
   takesComplaintsByPartnerId: Partial<Record<string, boolean>>;
+  /** By complaint id, its `updatedAt` when the rider last saw its notice. */
+  seenUpdates: Partial<Record<string, IsoTime>>;
+  markComplaintSeen: (complaint: Complaint) => void;
   receiveComplaints: (result: LiveResult<Complaint[]>) => void;
   setTakesComplaints: (partnerId: string, takesComplaints: boolean) => void;
 }
@@ -16,11 +19,18 @@ export const useComplaintsStore = createPersistedStore<ComplaintsState>(
     complaints: [],
     status: 'loading',
     takesComplaintsByPartnerId: {},
+    seenUpdates: {},
+    markComplaintSeen: ({ id, updatedAt }) =>
+      set(({ seenUpdates }) => ({ seenUpdates: { ...seenUpdates, [id]: updatedAt } })),
     receiveComplaints: ({ data: complaints = [], status }) => set({ complaints, status }),
     setTakesComplaints: (partnerId, takesComplaints) =>
       set(({ takesComplaintsByPartnerId: previous }) => ({
         takesComplaintsByPartnerId: { ...previous, [partnerId]: takesComplaints },
       })),
   }),
-  { name: 'complaints', version: 1, partialize: ({ complaints }) => ({ complaints }) },
+  {
+    name: 'complaints',
+    version: 1,
+    partialize: ({ complaints, seenUpdates }) => ({ complaints, seenUpdates }),
+  },
 );

@@ -5,7 +5,14 @@ import { WHEEL_ROW_HEIGHT } from '../../../src/shared/components/time/WheelScrol
 import { DepartureSheet } from '../../../src/shared/components/trip/DepartureSheet';
 import { pass } from '../plan/support';
 import { renderScreen } from '../support';
-import { NOW, getWheel, getWheelValues, selectOptions, setUpPlanning, toIsoFromIst } from './support';
+import {
+  NOW,
+  getWheel,
+  getWheelValues,
+  selectOptions,
+  setUpPlanning,
+  toIsoFromIst,
+} from './support';
 
 beforeEach(setUpPlanning);
 

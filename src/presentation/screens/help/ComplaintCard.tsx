@@ -1,6 +1,7 @@
 import { COMPLAINT_TITLES, isAnswerOverdue, isDeliveryOverdue, type Complaint } from '@kitna/core';
-import type { ReactElement } from 'react';
+import { useEffect, type ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
+import { formatComplaintNotice, markComplaintSeen } from '../../../modules/complaints';
 import { Badge, Text } from '../../../shared/components/ui';
 import { radius, space, useTheme, type Accent } from '../../../shared/theme';
 import { ComplaintActions } from './ComplaintActions';
@@ -30,6 +31,11 @@ interface ComplaintCardProps {
 
 export const ComplaintCard = ({ complaint, now }: ComplaintCardProps): ReactElement => {
   const { colors } = useTheme();
+  const hasNotice = formatComplaintNotice(complaint, now) !== undefined;
+  useEffect(() => {
+    if (hasNotice) markComplaintSeen(complaint);
+  }, [complaint, hasNotice]);
+
   return (
     <View style={[styles.card, { borderColor: colors.line }]}>
       <View style={styles.summary}>

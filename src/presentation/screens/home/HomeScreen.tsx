@@ -18,6 +18,7 @@ import { Button, IconButton, MapSheetLayout, Notice } from '../../../shared/comp
 import { MenuButton } from '../../../shared/navigation/HeaderButtons';
 import type { RootNavigation } from '../../../shared/navigation/params';
 import { useIsScreenVisible } from '../../../shared/navigation/useIsScreenVisible';
+import { ComplaintBanner } from './ComplaintBanner';
 import { DueCommuteCard } from './DueCommuteCard';
 import { homeMarkers } from './homeMarkers';
 import { LocationBanner } from './LocationBanner';
@@ -69,6 +70,7 @@ export const HomeScreen = (): ReactElement => {
         {isVisible && <UnresolvedBookingBanner />}
         <OfflineBanner consequence="Fares and booking are off." />
         <DueCommuteCard />
+        <ComplaintBanner />
         <LocationBanner />
         {pickup && isUnserved ? (
           <Notice

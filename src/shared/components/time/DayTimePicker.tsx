@@ -60,11 +60,15 @@ export const DayTimePicker = ({
           onChange={minuteOfDay => selectTime(dayStart + minuteOfDay * MINUTE_MS)}
         />
       </WheelGroup>
-      {isTomorrowAmbiguous ? (<Text variant="captionStrong" color="warning" centred aria-live="polite">
-        It’s past midnight, so this morning is Today
-      </Text>) : (<Text variant="caption" color="secondary" centred>
-        India time, from 1 hour to 30 days ahead
-      </Text>)}
+      {isTomorrowAmbiguous ? (
+        <Text variant="captionStrong" color="warning" centred aria-live="polite">
+          It’s past midnight, so this morning is Today
+        </Text>
+      ) : (
+        <Text variant="caption" color="secondary" centred>
+          India time, from 1 hour to 30 days ahead
+        </Text>
+      )}
     </View>
   );
 };
