@@ -6,4 +6,4 @@ export * from './useLikelyTrip';
 export * from './useNearbyVehicles';
 export * from './useScheduleDraft';
 export * from './useStopsDraft';
-export { chooseDeparture, chooseRideType } from './useTripStore';
+export { chooseDeparture, chooseRideType, resetTripTerms } from './useTripStore';

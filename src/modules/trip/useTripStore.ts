@@ -31,6 +31,8 @@ interface TripState {
   choosePickup: (stop: Stop) => void;
   clearChosenPickup: () => void;
   chooseDeparture: (scheduledAt: IsoTime | undefined) => void;
+  /** Returns Home to the usual ride type, leaving now. */
+  resetTripTerms: () => void;
   startGpsRequest: (requestId: symbol) => void;
   failGpsRequest: (requestId: symbol) => void;
   setFix: (stop: Stop, hasAddress: boolean) => void;
@@ -53,6 +55,7 @@ export const useTripStore = createPersistedStore<TripState>(
     clearChosenPickup: () => set({ chosenPickup: undefined }),
     chooseDeparture: scheduledAt =>
       set({ departure: scheduledAt ? { scheduledAt, chosenAt: getServerTime() } : undefined }),
+    resetTripTerms: () => set({ selectedRideType: undefined, departure: undefined }),
     startGpsRequest: gpsRequestId =>
       set(({ fix }) => ({
         gpsRequestId,
@@ -78,4 +81,5 @@ export const useTripStore = createPersistedStore<TripState>(
   },
 );
 
-export const { chooseDeparture, choosePickup, chooseRideType } = useTripStore.getState();
+export const { chooseDeparture, choosePickup, chooseRideType, resetTripTerms } =
+  useTripStore.getState();

@@ -1,12 +1,12 @@
 import { CommonActions, useNavigation, usePreventRemove } from '@react-navigation/native';
 import { useEffect } from 'react';
 import type { Booking } from '../../modules/booking';
-import { chooseDeparture } from '../../modules/trip';
+import { resetTripTerms } from '../../modules/trip';
 import { showToast } from '../components/ui';
 
 /**
  * Once there is a ride, it replaces everything above Home, so that Back cannot book it again, and
- * Home's pickup time returns to now.
+ * Home returns to the usual ride type and to now.
  */
 export const useOpenBookedRide = ({ busy = false, rideId }: Booking): void => {
   const navigation = useNavigation();
@@ -16,11 +16,15 @@ export const useOpenBookedRide = ({ busy = false, rideId }: Booking): void => {
   );
   useEffect(() => {
     if (!rideId) return;
-    chooseDeparture(undefined);
-    navigation.dispatch(({ routes: [home] }) =>
+    resetTripTerms();
+    navigation.dispatch(({ routes: [menu] }) =>
       CommonActions.reset({
         index: 1,
-        routes: [home, { name: 'Ride', params: { rideId } }],
+        // The booking may have started on another menu screen, which has no banner for the ride.
+        routes: [
+          { ...menu, params: { screen: 'Home' } },
+          { name: 'Ride', params: { rideId } },
+        ],
       } as Parameters<typeof CommonActions.reset>[0]),
     );
   }, [navigation, rideId]);
