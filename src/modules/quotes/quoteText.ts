@@ -61,7 +61,8 @@ export const formatHireTerms = ({
     .filter(Boolean)
     .join(', ');
   if (includedKm === undefined) return rates ? `Extra ${rates}` : undefined;
-  return rates ? `${includedKm} km included · extra ${rates}` : `${includedKm} km included`;
+  const includedText = `${includedKm.toLocaleString('en-IN')} km included`;
+  return rates ? `${includedText} · extra ${rates}` : includedText;
 };
 
 const explainBestValue = (first: PricedQuote, { priced, cheapest = first }: Ranking): string => {

@@ -25,7 +25,7 @@ test('Best value claims no time saved against a lowest fare with no ETA', () => 
 });
 
 test.each([
-  [{ includedKm: 150 }, '150 km included'],
+  [{ includedKm: 1290 }, '1,290 km included'],
   [{ extraKmRate: 12 }, 'Extra ₹12/km'],
   [{ tolls: 'extra' }, undefined],
 ])('the hire terms of %o read %s', (details, expected) => {

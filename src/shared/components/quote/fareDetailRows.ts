@@ -34,7 +34,8 @@ const formatUnitRate = (rupees: number | undefined, unit: string): string | unde
 export const getFareDetailRows = (details: FareDetails = {}): DetailRow[] => {
   const { breakup = [], includedKm, tolls, waiting, cancellation } = details;
   const valuesByLabel = {
-    'Included distance': includedKm === undefined ? undefined : `${includedKm} km`,
+    'Included distance':
+      includedKm === undefined ? undefined : `${includedKm.toLocaleString('en-IN')} km`,
     'Extra distance': formatUnitRate(details.extraKmRate, 'km'),
     'Extra time': formatUnitRate(details.extraHourRate, 'h'),
     'Driver’s allowance': formatUnitRate(details.driverAllowance, 'day'),
