@@ -1,29 +1,13 @@
 import '../rides/privateProject';
-import { HOUR_MS } from '@kitna/core';
-import { randomUUID } from 'node:crypto';
 import { expect, it, onTestFinished, vi } from 'vitest';
 import { deleteRiderRecords } from '../../../functions/src/partners/ondc/storage/deleteRiderRecords';
 import {
   getRequestReference,
-  openRequest,
   type RequestKey,
 } from '../../../functions/src/partners/ondc/storage/requests';
-import {
-  SEARCH_ANSWERS,
-  storeSearchAnswer,
-} from '../../../functions/src/partners/ondc/storage/searches';
+import { SEARCH_ANSWERS } from '../../../functions/src/partners/ondc/storage/searches';
 import { db } from '../../../functions/src/platform/firestore';
-
-const openSearch = async () => {
-  const riderId = randomUUID();
-  const key = { action: 'search', transaction_id: randomUUID(), message_id: randomUUID() };
-  await db().doc(`users/${riderId}`).set({ name: 'Asha Rao' });
-  await openRequest(riderId, key, Date.now() + HOUR_MS);
-  return { riderId, key };
-};
-
-const storeCatalog = (key: RequestKey, sellerId: string) =>
-  storeSearchAnswer(key, { sellerId, answer: { offers: [] } });
+import { openSearch, storeCatalog } from './storedSearch';
 
 const readSellerIds = async (key: RequestKey) => {
   const { docs } = await getRequestReference(key).collection(SEARCH_ANSWERS).get();

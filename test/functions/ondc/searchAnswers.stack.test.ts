@@ -1,13 +1,11 @@
 import { beforeEach, expect, it, onTestFinished, vi } from 'vitest';
 import { GHARIAL, NILGAI, SHIKRA, type Seller } from '../../../dev/ondc/sellers';
+import { getAnswerFeed } from '../../../functions/src/partners/ondc/storage/answerFeed';
 import {
   closeRequest,
   getRequestReference,
 } from '../../../functions/src/partners/ondc/storage/requests';
-import {
-  SEARCH_ANSWERS,
-  watchSearchAnswers,
-} from '../../../functions/src/partners/ondc/storage/searches';
+import { SEARCH_ANSWERS } from '../../../functions/src/partners/ondc/storage/searches';
 import { TRIP } from '../../ondc/fixtures';
 import { sendRequest } from '../../support/httpClient';
 import { createSignedRequest, prepareSearchCallback } from './callbacks';
@@ -34,7 +32,9 @@ beforeEach(async () => {
 
 it("delivers each seller's catalog to the listener once, even if the seller repeats it", async () => {
   const onAnswers = vi.fn();
-  onTestFinished(watchSearchAnswers(searchKey, { onAnswers, onError: vi.fn() }));
+  const feed = getAnswerFeed();
+  await getRequestReference(searchKey).update({ feedId: feed.id });
+  onTestFinished(feed.watchSearch(searchKey, { onAnswers, onError: vi.fn() }));
   const getSellerIds = () => onAnswers.mock.calls.flat(2).map(answer => answer.sellerId);
   await eventually(async () => expect(onAnswers).toHaveBeenCalled());
 

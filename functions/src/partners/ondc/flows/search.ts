@@ -14,8 +14,9 @@ import { ONDC_NEEDS } from '../needs';
 import { postAndListen, type Inbox } from '../network/inbox';
 import type { Network } from '../network/network';
 import { createSellerError, type Transaction } from '../protocol';
+import { getAnswerFeed } from '../storage/answerFeed';
 import { closeRequest, openRequest, type RequestKey } from '../storage/requests';
-import { watchSearchAnswers, type SearchAnswer } from '../storage/searches';
+import type { SearchAnswer } from '../storage/searches';
 import type { RideState } from './rideState';
 
 /** Nothing marks a seller's last catalog, and its cabs may come just after its autos. */
@@ -59,11 +60,12 @@ const searchGateway = async (
   };
   const envelope = createEnvelope(config, transaction, createSearchRequest(config, trip));
 
-  await openRequest(riderId, envelope.context, closesAt);
+  const feed = getAnswerFeed();
+  await openRequest(riderId, envelope.context, closesAt, feed.id);
   const posting = {
     url: config.gatewayUrl,
     envelope,
-    watch: watchSearchAnswers,
+    watch: feed.watchSearch,
     signal: closeOnAbort(envelope.context, signal),
   };
   return { trip, transaction, closesAt, inbox: await postAndListen(config, posting) };

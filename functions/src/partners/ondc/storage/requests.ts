@@ -41,6 +41,8 @@ const requestRecordSchema = z.object({
   userId: z.string(),
   /** Epoch ms, from which no instance waits for an answer. */
   closesAt: z.number(),
+  /** The `AnswerFeed` that receives a search's answers. Other requests have none. */
+  feedId: z.string().nullable(),
   expireAt: z.custom<Timestamp>(value => value instanceof Timestamp),
 });
 export type RequestRecord = z.infer<typeof requestRecordSchema>;
@@ -50,9 +52,14 @@ export const parseRequestRecord = (snapshot?: DocumentSnapshot): RequestRecord |
 
 export const isOpen = (request?: RequestRecord): boolean => Date.now() < (request?.closesAt ?? 0);
 
-export const openRequest = (userId: string, key: RequestKey, closesAt: number): Promise<void> => {
+export const openRequest = (
+  userId: string,
+  key: RequestKey,
+  closesAt: number,
+  feedId: string | null = null,
+): Promise<void> => {
   const expiryTime = Date.now() + REQUEST_LIFETIME_MS;
-  const request = { userId, closesAt: Math.min(closesAt, expiryTime) };
+  const request = { userId, closesAt: Math.min(closesAt, expiryTime), feedId };
   return createRiderRecord(getRequestReference(key), request, expiryTime);
 };
 

@@ -1,16 +1,14 @@
 import { hash } from 'node:crypto';
 import DataLoader from 'dataloader';
-import type { DocumentReference } from 'firebase-admin/firestore';
+import type { DocumentReference, QueryDocumentSnapshot } from 'firebase-admin/firestore';
 import * as z from 'zod';
 import { db } from '../../../platform/firestore';
 import { listOf } from '../mapping/fields';
 import {
   getRequestId,
-  getRequestReference,
   isOpen,
   parseRequestRecord,
   REQUESTS,
-  type AnswerListener,
   type RequestKey,
   type RequestRecord,
 } from './requests';
@@ -60,13 +58,13 @@ export const splitIntoDocuments = (answers: string[]): string[][] => {
 };
 
 const buildAnswerDocuments = (
-  { reference, userId, expireAt }: StoredSearch,
+  { reference, userId, expireAt, feedId }: StoredSearch,
   searchAnswers: string[] = [],
 ): RiderDocument[] =>
   splitIntoDocuments(searchAnswers).map(answers => ({
     // The same content gets the same id, so the listener does not receive a repeat.
     reference: reference.collection(SEARCH_ANSWERS).doc(hash('sha256', answers.join())),
-    data: { userId, expireAt, answers },
+    data: { userId, expireAt, feedId, answers },
   }));
 
 const groupByRequestId = (batch: readonly PendingAnswer[]): Map<string, string[]> => {
@@ -121,16 +119,9 @@ export const storeSearchAnswer = (key: RequestKey, answer: SearchAnswer): Promis
   return outcome;
 };
 
-/** Returns the function that stops the listener. */
-export const watchSearchAnswers = (
-  key: RequestKey,
-  listener: AnswerListener<SearchAnswer>,
-): (() => void) =>
-  getRequestReference(key)
-    .collection(SEARCH_ANSWERS)
-    .onSnapshot(snapshot => {
-      const additions = snapshot.docChanges().filter(({ type }) => type === 'added');
-      listener.onAnswers(
-        additions.flatMap(({ doc }) => storedAnswersSchema.parse(doc.get('answers'))),
-      );
-    }, listener.onError);
+export const parseAnswerDocument = (
+  snapshot: QueryDocumentSnapshot,
+): { requestId: string; answers: SearchAnswer[] } => {
+  const [, requestId = ''] = snapshot.ref.path.split('/');
+  return { requestId, answers: storedAnswersSchema.parse(snapshot.get('answers')) };
+};
