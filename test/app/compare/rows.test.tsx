@@ -11,10 +11,10 @@ import {
   sendQuotes,
 } from './support';
 
-// Each row renders one `VehicleSummary`, so its calls count the renders of rows.
+// Each row renders one `VehicleSummary`. Without its `memo`, its calls count the renders of rows.
 jest.mock('../../../src/shared/components/quote/VehicleSummary', () => ({
   VehicleSummary: jest.fn(
-    jest.requireActual('../../../src/shared/components/quote/VehicleSummary').VehicleSummary,
+    jest.requireActual('../../../src/shared/components/quote/VehicleSummary').VehicleSummary.type,
   ),
 }));
 
