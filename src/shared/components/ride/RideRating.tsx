@@ -22,8 +22,10 @@ export const RideRating = ({ ride }: { ride: Ride }): ReactElement => {
 
   return (
     <View style={styles.rating}>
-      <Text variant="strong" centred>
-        How was your ride with {ride.partnerName}?
+      <Text variant="strong" centred aria-live="polite">
+        {status === 'done'
+          ? `Thanks for rating ${ride.partnerName}`
+          : `How was your ride with ${ride.partnerName}?`}
       </Text>
       <View role="radiogroup" aria-label="Your rating" style={styles.stars}>
         {STARS.map(stars => (
@@ -40,11 +42,6 @@ export const RideRating = ({ ride }: { ride: Ride }): ReactElement => {
           </Touchable>
         ))}
       </View>
-      {status === 'done' ? (
-        <Text variant="small" color="secondary" aria-live="polite">
-          Thanks for rating
-        </Text>
-      ) : null}
     </View>
   );
 };
