@@ -8,12 +8,15 @@ export const UNNAMED_PIN_STOP = 'Dropped pin';
 /** Booked rides store this name and are offered again, so it must not mean "current position". */
 export const UNNAMED_GPS_STOP = 'Pinned location';
 
+/** Returns true for a pin or a GPS position whose address is only its coordinates. */
+export const isUnnamedStop = ({ name }: Stop): boolean =>
+  name === UNNAMED_PIN_STOP || name === UNNAMED_GPS_STOP;
+
 /** The address of a search result starts with its name. Any other name is a saved place's label. */
-const hasSavedLabel = ({ name, address }: Stop): boolean =>
-  name !== undefined &&
-  name !== UNNAMED_PIN_STOP &&
-  name !== UNNAMED_GPS_STOP &&
-  !`${address}, `.startsWith(`${name}, `);
+const hasSavedLabel = (stop: Stop): boolean =>
+  stop.name !== undefined &&
+  !isUnnamedStop(stop) &&
+  !`${stop.address}, `.startsWith(`${stop.name}, `);
 
 /**
  * Returns `stop` without its label if that saved place has moved or been deleted, or with the new

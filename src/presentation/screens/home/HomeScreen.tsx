@@ -1,4 +1,4 @@
-import { stopLine } from '@kitna/core';
+import { isUnnamedStop, stopLine, type Stop } from '@kitna/core';
 import { useNavigation } from '@react-navigation/native';
 import { useState, type ReactElement } from 'react';
 import { INDIA_BOUNDS } from '../../../infrastructure/mapView';
@@ -25,6 +25,11 @@ import { LocationBanner } from './LocationBanner';
 import { Planner } from './Planner';
 import { ReturnToRide } from './ReturnToRide';
 import { UnresolvedBookingBanner } from './UnresolvedBookingBanner';
+
+const formatUnservedPickup = (pickup: Stop): string =>
+  isUnnamedStop(pickup)
+    ? 'No partner serves this pickup yet.'
+    : `No partner serves this pickup yet: ${stopLine(pickup)}.`;
 
 export const HomeScreen = (): ReactElement => {
   const navigation = useNavigation<RootNavigation>();
@@ -77,7 +82,7 @@ export const HomeScreen = (): ReactElement => {
             vehicle="auto"
             haloSize={88}
             title="Not yet in your city"
-            message={`No partner serves this pickup yet: ${stopLine(pickup)}.`}
+            message={formatUnservedPickup(pickup)}
           >
             <Button
               label="Choose another pickup"
