@@ -40,6 +40,7 @@ export const Progress = (progress: ComparisonProgress): ReactElement => {
           compact
           icon="rotate-right"
           label="Refresh"
+          maxFontSizeMultiplier={maxFontScale.controlRow}
           // Offline, a refresh would only discard the quotes that have arrived.
           disabled={!isOnline}
           onPress={() => refreshFares()}

@@ -2,7 +2,8 @@ import type { ReactElement } from 'react';
 import { Image, StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { Text, VehiclePicture } from '../../../shared/components/ui';
-import { brand, fonts, radius, space } from '../../../shared/theme';
+import { brand, fonts, maxFontScale, radius, space } from '../../../shared/theme';
+import { useLargeText } from '../../../shared/hooks/useLargeText';
 import { useShortScreen } from '../../../shared/hooks/useShortScreen';
 
 const TOWER_HEIGHTS = ['46%', '80%', '60%', '100%', '53%', '85%', '64%', '94%'] as const;
@@ -10,9 +11,10 @@ const ROAD_HEIGHT = 44;
 
 export const WelcomeHero = (): ReactElement => {
   const insets = useSafeAreaInsets();
-  const short = useShortScreen();
-  const logo = short ? 56 : 80;
-  const vehicle = short ? 104 : 160;
+  const isLargeText = useLargeText();
+  const isCompact = useShortScreen() || isLargeText;
+  const logo = isCompact ? 56 : 80;
+  const vehicle = isCompact ? 104 : 160;
   return (
     <View style={[styles.hero, { paddingTop: insets.top }]}>
       <View style={styles.name}>
@@ -24,11 +26,17 @@ export const WelcomeHero = (): ReactElement => {
         <Text variant="hero" color="white" role="heading" allowFontScaling={false}>
           Kitna
         </Text>
-        <Text variant="heading" color="white" centred style={styles.tagline}>
+        <Text
+          variant="heading"
+          color="white"
+          centred
+          maxFontSizeMultiplier={maxFontScale.header}
+          style={styles.tagline}
+        >
           Every fare, one look.
         </Text>
       </View>
-      <View style={[styles.skyline, { height: short ? 64 : 148 }]}>
+      <View style={[styles.skyline, { height: isCompact ? 64 : 148 }]}>
         {TOWER_HEIGHTS.map(height => (
           <View key={height} style={[styles.tower, { height }]} />
         ))}

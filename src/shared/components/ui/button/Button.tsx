@@ -1,7 +1,7 @@
 import { ImpactFeedbackStyle, impactAsync } from 'expo-haptics';
 import type { ReactElement } from 'react';
 import { ActivityIndicator, StyleSheet } from 'react-native';
-import { radius, size, space, useTheme, type ColorName } from '../../../theme';
+import { maxFontScale, radius, size, space, useTheme, type ColorName } from '../../../theme';
 import { Icon } from '../display/Icon';
 import { Text } from '../display/Text';
 import { Touchable, type TouchableProps } from './Touchable';
@@ -31,6 +31,7 @@ export interface ButtonProps extends Omit<TouchableProps, 'children'> {
   compact?: boolean;
   /** Shows a spinner and takes no presses. */
   busy?: boolean;
+  maxFontSizeMultiplier?: number;
 }
 
 export const Button = ({
@@ -41,6 +42,7 @@ export const Button = ({
   iconColor,
   compact,
   busy,
+  maxFontSizeMultiplier = maxFontScale.content,
   disabled,
   style,
   ...props
@@ -75,6 +77,7 @@ export const Button = ({
         variant={compact ? 'smallStrong' : 'button'}
         color={textColor}
         centred
+        maxFontSizeMultiplier={maxFontSizeMultiplier}
         style={styles.label}
       >
         {label}
