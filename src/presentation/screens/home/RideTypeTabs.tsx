@@ -20,20 +20,21 @@ const PICTURES: Record<RideType, { kind: VehicleKind; badgeIcon?: string }> = {
   bus: { kind: 'bus' },
 };
 
-/** The width that five tabs need at a font scale of 1. */
-const MIN_ROW_WIDTH = 296;
+/** The width of the longest label, "Outstation", at a font scale of 1. */
+const MIN_TAB_WIDTH = 66;
+const MIN_NARROW_TAB_WIDTH = 60;
 
 /** The largest font scale at which three tabs fit a row of the narrowest screen. */
-const MAX_FONT_SCALE = 1.4;
+const MAX_FONT_SCALE = 1.6;
 
 interface TabProps {
   rideType: RideType;
-  isWrapped: boolean;
+  columnCount: number;
   isSelected: boolean;
   isEnabled: boolean;
 }
 
-const Tab = ({ rideType, isWrapped, isSelected, isEnabled }: TabProps): ReactElement => {
+const Tab = ({ rideType, columnCount, isSelected, isEnabled }: TabProps): ReactElement => {
   const { colors } = useTheme();
   const isNarrow = useNarrowScreen();
   const { kind, badgeIcon } = PICTURES[rideType];
@@ -47,7 +48,7 @@ const Tab = ({ rideType, isWrapped, isSelected, isEnabled }: TabProps): ReactEle
       aria-label={isEnabled ? name : `${name}, coming soon`}
       disabled={!isEnabled}
       onPress={() => chooseRideType(rideType)}
-      style={[styles.tab, isWrapped ? styles.wrappedTab : styles.inlineTab]}
+      style={[styles.tab, { width: `${99.9 / columnCount}%` }]}
     >
       {isSelected && <View style={[StyleSheet.absoluteFill, styles.highlight, highlightColors]} />}
       <View style={!isEnabled && styles.disabledPicture}>
@@ -62,11 +63,18 @@ const Tab = ({ rideType, isWrapped, isSelected, isEnabled }: TabProps): ReactEle
         variant="captionStrong"
         color={isSelected ? 'primary' : unselectedColor}
         maxFontSizeMultiplier={MAX_FONT_SCALE}
+        style={isNarrow && styles.narrowName}
       >
         {name}
       </Text>
       {!isEnabled && (
-        <Text variant="tabCaption" color="secondary" centred maxFontSizeMultiplier={MAX_FONT_SCALE}>
+        <Text
+          variant="tabCaption"
+          color="secondary"
+          centred
+          maxFontSizeMultiplier={MAX_FONT_SCALE}
+          style={isNarrow && styles.narrowCaption}
+        >
           Coming soon
         </Text>
       )}
@@ -74,24 +82,21 @@ const Tab = ({ rideType, isWrapped, isSelected, isEnabled }: TabProps): ReactEle
   );
 };
 
-/** Five tabs, which wrap onto a second row when large text needs it. */
+/** Five tabs of equal width, which wrap onto a second row when large text needs it. */
 export const RideTypeTabs = ({ value, city }: { value: RideType; city?: City }): ReactElement => {
   const { width: screenWidth, fontScale } = useWindowDimensions();
-  const rowWidth = MIN_ROW_WIDTH * Math.min(fontScale, MAX_FONT_SCALE);
-  const isWrapped = rowWidth > screenWidth - 2 * space.sm;
-  // A single row extends into the screen's side padding only as far as its labels need.
-  const marginHorizontal = isWrapped ? 0 : Math.min(0, (screenWidth - rowWidth) / 2 - space.edge);
+  const labelScale = Math.min(fontScale, MAX_FONT_SCALE);
+  const minTabWidth = (useNarrowScreen() ? MIN_NARROW_TAB_WIDTH : MIN_TAB_WIDTH) * labelScale;
+  const columnCount = 5 * minTabWidth <= screenWidth - 2 * space.sm ? 5 : 3;
+  // The row extends into the screen's side padding only as far as its labels need.
+  const marginHorizontal = Math.min(0, (screenWidth - columnCount * minTabWidth) / 2 - space.edge);
   return (
-    <View
-      role="radiogroup"
-      aria-label="Ride type"
-      style={[styles.tabs, isWrapped && styles.wrappedTabs, { marginHorizontal }]}
-    >
+    <View role="radiogroup" aria-label="Ride type" style={[styles.tabs, { marginHorizontal }]}>
       {RIDE_TYPES.map(rideType => (
         <Tab
           key={rideType}
           rideType={rideType}
-          isWrapped={isWrapped}
+          columnCount={columnCount}
           isSelected={rideType === value}
           isEnabled={isOffered(rideType, city)}
         />
@@ -101,12 +106,11 @@ export const RideTypeTabs = ({ value, city }: { value: RideType; city?: City }):
 };
 
 const styles = StyleSheet.create({
-  tabs: { flexDirection: 'row' },
-  wrappedTabs: { flexWrap: 'wrap', rowGap: space.xs },
+  tabs: { flexDirection: 'row', flexWrap: 'wrap', rowGap: space.xs },
   tab: { alignItems: 'center', minHeight: 66, paddingTop: 10, paddingBottom: 2 },
-  inlineTab: { flexGrow: 1, paddingHorizontal: space.xs },
-  wrappedTab: { width: '33.3%' },
   highlight: { borderWidth: 1, borderRadius: radius.control },
-  badge: { position: 'absolute', bottom: '75%', left: '82%' },
+  badge: { position: 'absolute', bottom: '75%', left: '78%' },
   disabledPicture: { opacity: 0.4, filter: 'grayscale(1)' },
+  narrowName: { fontSize: 11, letterSpacing: -0.4 },
+  narrowCaption: { letterSpacing: -0.6 },
 });
