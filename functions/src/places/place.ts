@@ -16,6 +16,10 @@ export const TERMINAL_TO_AIRPORT_KM = 5;
 
 /** The lowest importance of a place that most riders in its city know. */
 const WELL_KNOWN_IMPORTANCE = 63;
+/** Among areas, only cities and the most popular outstation destinations reach this. */
+const POPULAR_DESTINATION_IMPORTANCE = 73;
+/** A city's importance follows its population, and this is about one million. */
+const METROPOLIS_IMPORTANCE = 93;
 
 const NOTABLE_IMPORTANCE = 55;
 const AREA_KINDS = new Set(['city', 'town', 'locality', 'pincode']);
@@ -42,4 +46,13 @@ export function isNotable(place: Pick<Place, 'kind' | 'importance'>): boolean {
 
 export function isWellKnown({ importance }: Pick<Place, 'importance'>): boolean {
   return importance >= WELL_KNOWN_IMPORTANCE;
+}
+
+export function isPopularDestination({ importance }: Pick<Place, 'importance'>): boolean {
+  return importance >= POPULAR_DESTINATION_IMPORTANCE;
+}
+
+/** Whether the city is so large that most of its places are far from its centre. */
+export function isMetropolis({ importance }: Pick<Place, 'importance'>): boolean {
+  return importance >= METROPOLIS_IMPORTANCE;
 }

@@ -9,5 +9,6 @@ export const MUMBAI = { lat: 19.07, lng: 72.88 };
 export const MYSURU = { lat: 12.3, lng: 76.65 };
 export const PANAJI = { lat: 15.5, lng: 73.83 };
 export const PANIPAT = { lat: 29.39, lng: 76.97 };
+export const PATIALA = { lat: 30.336, lng: 76.392 };
 export const PATNA = { lat: 25.59, lng: 85.14 };
 export const PUNE = { lat: 18.52, lng: 73.86 };

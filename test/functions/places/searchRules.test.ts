@@ -25,6 +25,7 @@ beforeAll(async () => {
     'Neem Residency,apartment,13.102,77.592,40,Karnataka',
     '560064,pincode,13.11,77.58,30,Karnataka,Attur',
     'Hosur,town,12.736,77.83,66,Tamil Nadu',
+    'Hosur Railway Station,rail_station,12.718,77.823,60,Tamil Nadu',
     'Mysuru,city,12.3,76.65,93,Karnataka,Mysore',
     'Thane,city,19.197,72.964,94,Maharashtra',
     'Thane Railway Station,rail_station,19.186,72.976,80,Maharashtra',
@@ -102,7 +103,6 @@ describe('an unknown place', () => {
     ['sector 14 gurgaon', DELHI, 'Gurugram'],
     ['H.No 1234, Sector 44-B', CHANDIGARH, 'Sector 44 Chandigarh'],
     ['SCO 45, Sector 44', CHANDIGARH, 'Sector 44 Chandigarh'],
-    ['mysore bus stand', BENGALURU, 'Mysuru'],
     ['Hotel Zxqv, Mysore', BENGALURU, 'Mysuru'],
     ['Zxqv Towers, Bengaluru 560064', BENGALURU, 'Attur'],
   ])('gives only the area that "%s" names, marked approximate', (text, near, name) => {

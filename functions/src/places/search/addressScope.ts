@@ -41,6 +41,11 @@ export function endsPart({ part, end }: Mention): boolean {
   return part.words.slice(end).every(word => CITY_SUFFIXES.has(word) || /^\d/.test(word));
 }
 
+/** Gandhi Nagar and Sri Nagar are localities of many cities. */
+export function isCommonLocalityName(mention: Mention): boolean {
+  return getSpanWords(mention)[1] === 'nagar';
+}
+
 function findPincodePlace(
   { pincode }: Address,
   { matcher }: SearchContext,
@@ -55,9 +60,8 @@ function findPincodePlace(
 /** Many shops and buildings are named after a town, so its position in the text matters. */
 function canNameRegion(mention: Mention, address: Address): boolean {
   const { place, part, start, quality } = mention;
-  const [firstWord = '', secondWord] = getSpanWords(mention);
-  // Gandhi Nagar and Sri Nagar are localities of many cities.
-  if (secondWord === 'nagar' && address.state === undefined) return false;
+  const [firstWord = ''] = getSpanWords(mention);
+  if (isCommonLocalityName(mention) && address.state === undefined) return false;
   const isLongWord = isLatin(firstWord) && firstWord.length >= MIN_UNMISTAKABLE_LENGTH;
   if (quality < QUALITY.longestPrefix && !isLongWord) return false;
   if (place.kind === 'city')

@@ -1,7 +1,7 @@
 import type { Point } from '@kitna/core';
 import type { PlaceSummary } from '../index/placeTable';
 import { isInCircle, type Circle } from '../geometry';
-import { isAirport, isArea, isNotable, isWellKnown } from '../place';
+import { isAirport, isArea, isMetropolis, isNotable, isWellKnown } from '../place';
 import type { Address } from '../text/address';
 import { splitSubdivisions } from '../text/subdivisions';
 import { hasNameWord, SECTOR_WORDS, WordClass } from '../text/wordClasses';
@@ -15,6 +15,7 @@ import { isRegionCenter } from './regions';
 import { toResults, type SearchContext, type SearchResult } from './searchContext';
 import { areOverlapping, getSpanWords, isWholePart, listPhrases, type Span } from './spans';
 import { QUALITY } from './terms';
+import { findTownInName } from './townFallback';
 
 /** How far from the centre of a locality or a PIN code a place in it can be. */
 const AREA_RADIUS_KM = 3.5;
@@ -34,14 +35,10 @@ function isAnchor(mention: Mention): boolean {
   return mention.namesArea || (mention.place.kind === 'road' && !isWholePart(mention));
 }
 
-/** Patiala Bus Stand is in Patiala, whereas Mysore Silks may be anywhere. */
-function namesBusStand({ part, end }: Mention): boolean {
-  return /^(new |old )?bus (stand|station|depot|adda)$/.test(part.words.slice(end).join(' '));
-}
-
 /** Finds the most precise known place that an address names, followed by the areas around it. */
 export class AddressSearch {
   private readonly scope: AddressScope;
+  private readonly allMentions: Mention[];
   /** Best first, without the cities. */
   private readonly mentions: Mention[];
 
@@ -49,9 +46,9 @@ export class AddressSearch {
     private readonly address: Address,
     private readonly context: SearchContext,
   ) {
-    const allMentions = address.parts.flatMap(part => findMentions(part, context.matcher));
-    this.scope = findAddressScope(address, allMentions, context);
-    const inScope = allMentions.filter(({ place }) => this.isInScope(place));
+    this.allMentions = address.parts.flatMap(part => findMentions(part, context.matcher));
+    this.scope = findAddressScope(address, this.allMentions, context);
+    const inScope = this.allMentions.filter(({ place }) => this.isInScope(place));
     this.mentions = rankMentions(inScope, address.parts, this.scope);
   }
 
@@ -86,6 +83,19 @@ export class AddressSearch {
       ...(spots.length > 0 ? [] : byPhrase.flatMap(({ trailing }) => trailing)),
     ];
     return results.length > 0 ? results : toResults(this.findCityFallback(), true);
+  }
+
+  /** The last resort, for a text that matches no place by name or by address. */
+  listTownResults(): SearchResult[] {
+    const mentions = this.allMentions.filter(({ place }) => !this.isHomeMetropolis(place));
+    const town = findTownInName(this.address, mentions, this.context);
+    return toResults(town ? [town] : [], true);
+  }
+
+  /** The centre of the rider's own metropolis says nothing about where in it they want to go. */
+  private isHomeMetropolis(place: PlaceSummary): boolean {
+    const { near, homeRegion } = this.context;
+    return near !== undefined && isMetropolis(place) && isRegionCenter(place, homeRegion);
   }
 
   private isInScope(place: PlaceSummary): boolean {
@@ -207,16 +217,12 @@ export class AddressSearch {
     return this.findByName(baseWords, this.findArea(phrase), accepts).slice(0, 1);
   }
 
-  /** The centre of the rider's own city says nothing about where in it they want to go. */
   private findCityFallback(): Mention[] {
-    const { near, homeRegion } = this.context;
     const isWholeAddress = (mention: Mention): boolean =>
       this.address.parts[0] === mention.part && isWholePart(mention);
-    const isHomeCenter = ({ place }: Mention): boolean =>
-      near !== undefined && isRegionCenter(place, homeRegion);
     return this.scope.cityMentions
-      .filter(mention => endsPart(mention) || namesBusStand(mention))
-      .filter(mention => isWholeAddress(mention) || !isHomeCenter(mention))
+      .filter(endsPart)
+      .filter(mention => isWholeAddress(mention) || !this.isHomeMetropolis(mention.place))
       .slice(0, 1);
   }
 }

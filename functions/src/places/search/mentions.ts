@@ -64,7 +64,7 @@ function isCredible(mention: Mention): boolean {
   const words = getSpanWords(mention);
   if (ROAD_WORDS.has(part.words[end] ?? '')) return false;
   // Velachery Main Road is in Velachery, but Magadi Main Road only leads to the town of Magadi.
-  if (part.words[end] === 'main' && isArea(place) && place.kind !== 'locality') return false;
+  if (part.words[end] === 'main' && mention.namesArea && place.kind !== 'locality') return false;
   if (!hasNameWord(words)) return isWellKnown(place) && (words.length > 1 || isWholePart(mention));
   if (quality >= QUALITY.transliterated) return true;
   const minLength = isWholePart(mention) ? MIN_MISSPELT_PART_LENGTH : MIN_MISSPELT_SPAN_LENGTH;

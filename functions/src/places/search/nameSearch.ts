@@ -1,6 +1,6 @@
 import type { Point } from '@kitna/core';
 import { isInCircle, kmBetween } from '../geometry';
-import { isAirport, isArea, isIntercity, isWellKnown } from '../place';
+import { isAirport, isArea, isIntercity, isPopularDestination, isWellKnown } from '../place';
 import { classifyWord, hasNameWord, SECTOR_WORDS, WordClass } from '../text/wordClasses';
 import { isLatin } from '../text/words';
 import { isWholeName, type LabelMatch } from './labelMatch';
@@ -16,8 +16,6 @@ const NEIGHBOURING_CITY_KM = 150;
 const DISTANT_CITY_PENALTY = 20;
 const UNNAMED_AIRPORT_PENALTY = 20;
 const FAMOUS_IMPORTANCE = 78;
-/** Among areas, only cities and the most popular outstation destinations reach this. */
-const POPULAR_DESTINATION_IMPORTANCE = 73;
 const MIN_PREFIX_LENGTH = 4;
 const MIN_MISSPELT_LENGTH = 6;
 const MIN_DISTANT_TRANSLITERATION = 0.83;
@@ -48,8 +46,7 @@ function isCredibleAtDistance(match: LabelMatch, words: string[]): boolean {
   }
   if (!isIntercity(place) || !isWholeName(match) || length < MIN_MISSPELT_LENGTH) return false;
   if (!isArea(place)) return isWellKnown(place) && quality >= QUALITY.sameSound;
-  const isPopular = place.importance >= POPULAR_DESTINATION_IMPORTANCE;
-  return quality >= (isPopular ? QUALITY.oneTypo : QUALITY.sameSound);
+  return quality >= (isPopularDestination(place) ? QUALITY.oneTypo : QUALITY.sameSound);
 }
 
 /** The places in the rider's region whose name accounts for all the words. */

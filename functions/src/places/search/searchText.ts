@@ -31,8 +31,11 @@ export function searchText(text: string, context: SearchContext): SearchResult[]
   const local = findLocalMatches(words, context);
   const { prominent, obscure } = findDistantMatches(words, context);
   const isLocalName = local.some(({ quality }) => quality >= QUALITY.shortestPrefix);
-  const byAddress = isLocalName ? [] : new AddressSearch(parseAddress(text), context).listResults();
+  const addressSearch = isLocalName ? undefined : new AddressSearch(parseAddress(text), context);
+  const byAddress = addressSearch?.listResults() ?? [];
   const isUnanswered = local.length === 0 && byAddress.length === 0;
   const byName = sortByPoints([...local, ...prominent, ...(isUnanswered ? obscure : [])]);
-  return groupTerminals([...toResults(byName, false), ...byAddress]);
+  const results = [...toResults(byName, false), ...byAddress];
+  if (results.length === 0 && addressSearch) return addressSearch.listTownResults();
+  return groupTerminals(results);
 }

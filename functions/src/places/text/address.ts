@@ -2,7 +2,7 @@ import { splitWords } from './words';
 import { findState } from './states';
 import { FILLER_WORDS, RELATION_WORDS, toWordSet } from './wordLists';
 
-/** The words between two commas, or after "near". */
+/** The words between two commas, or after "near" or "in". */
 export interface AddressPart {
   words: string[];
   /** The part names something near the place or around it: a landmark or a district. */
@@ -22,7 +22,8 @@ const PINCODE = /(?<!\d)[1-8]\d\d(\d{3}| [01]\d\d)(?!\d)/g;
 const FIELD_LABEL =
   /\b((address|landmark|location|ph|phone|mob|mobile|tel)\W{0,2}:|pin( ?code)?(?=\W*\d))/gi;
 const BRACKETED_DIRECTION = /[(,-]\s*(e|w|east|west)\.?\s*(\)|(?=[,-]|$))/gi;
-const PART_SEPARATOR = /[,;:()[\]|\n]|\s[-–—]+\s/;
+/** "Hotel in Ooty" has two parts, but Ahmedabad's Drive In Road is one. */
+const PART_SEPARATOR = /[,;:()[\]|\n]|\s[-–—]+\s|\sin\s(?!(?:road|rd)\b)/i;
 
 const UNIT_NOUNS =
   'flat|house|h|hno|door|plot|shop|sco|scf|room|office|unit|suite|villa|building|bldg|tower|wing|floor|level|gate|exit|platform|pillar|survey|sy|khasra';
