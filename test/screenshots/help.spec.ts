@@ -99,6 +99,12 @@ test('an open complaint in History and Settings', async ({ page, rider, captureS
   await captureScreen('help-deletion-warning', 'an open complaint');
 });
 
+test('an answered complaint on Home', async ({ page, rider, captureScreen }) => {
+  await arriveHome(page, rider);
+  await storeComplaint(rider.uid, { status: 'answered', timeline: [SENT, ANSWER] });
+  await captureScreen('home-complaint-answered', 'has answered your complaint');
+});
+
 test('Help during a ride with long names', async ({ page, rider, captureScreen }) => {
   await openStoredRide(page, rider, { ...LONG_NAMES, partnerRideId: crypto.randomUUID() });
   await captureScreen('help-live-entry');

@@ -54,6 +54,8 @@ test('Confirm with a note, and a lost response', async ({
   await page.route('**/bookRide', route => route.abort());
   await pressButton(page, /^Book for/);
   await captureScreen('confirm-outcome-unknown', 'We don’t know yet');
+  await page.reload();
+  await captureScreen('home-outcome-unknown', /A driver may be on the way|was not booked/);
 });
 
 test('rides that do not fit their stops', async ({ page, captureScreen }) => {
