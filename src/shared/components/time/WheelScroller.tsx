@@ -1,6 +1,7 @@
 import {
   useEffect,
   useEffectEvent,
+  useLayoutEffect,
   useRef,
   useState,
   type PropsWithChildren,
@@ -46,7 +47,8 @@ export const WheelScroller = ({
   };
 
   const handleSelectionChange = useEffectEvent(() => scrollToSelection(isAnimated));
-  useEffect(() => handleSelectionChange(), [selectedIndex]);
+  // The debounce timer can fire before a passive effect, and would select the previous row again.
+  useLayoutEffect(() => handleSelectionChange(), [selectedIndex]);
 
   const handleScrollEnd = useEffectEvent(() => {
     const index = Math.min(maxIndex, Math.max(minIndex, Math.round(offset / WHEEL_ROW_HEIGHT)));
