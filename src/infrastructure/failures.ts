@@ -36,7 +36,8 @@ export const isOutcomeUnknown = (error: unknown): boolean =>
   getFailureReason(error) === 'unreachable' && !(error instanceof NotAppliedError);
 
 export const getFailureMessage = (reason: FailureReason): string => {
-  if (reason === 'offline') return 'You’re offline. Connect and try again.';
+  // In the past tense, because the message can stay on screen after the phone has reconnected.
+  if (reason === 'offline') return 'You were offline. Try again when you’re connected.';
   if (reason === 'unreachable')
     return 'We couldn’t reach Kitna. Check your connection and try again.';
   return refusalWords(reason);

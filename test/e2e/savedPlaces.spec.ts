@@ -78,7 +78,7 @@ test('saved places open with no backend, and a save that cannot be made says so'
 
   await context.setOffline(true);
   await button(page, 'Save place').click();
-  await expect(page.getByRole('alert')).toContainText('You’re offline');
+  await expect(page.getByRole('alert')).toContainText('You were offline');
 
   await context.unroute(isBackend);
   await context.setOffline(false);

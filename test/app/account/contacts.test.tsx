@@ -79,7 +79,7 @@ describe('on a phone whose list is behind', () => {
     expect(button('Add a contact')).toBeDisabled();
     await go(/^Edit A/);
     await fillIn('Amma', '9000000001');
-    expectShown('Amma wasn’t saved. You’re offline. Connect and try again.');
+    expectShown('Amma wasn’t saved. You were offline. Try again when you’re connected.');
     expect(screen.getByLabelText('Name')).toHaveDisplayValue('Amma');
     expect(stored('name')).toEqual(['A']);
   });

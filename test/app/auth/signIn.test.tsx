@@ -20,7 +20,7 @@ test.each([
     () => backend.callable('ensureUser').mockRejectedValue(new Error('no')),
     FAILED,
   ],
-  ['is offline', () => setOnline(false), 'You’re offline. Connect and try again.'],
+  ['is offline', () => setOnline(false), 'You were offline. Try again when you’re connected.'],
 ])('a guest who %s gets a toast and stays on Welcome', async (_name, arrange, toast) => {
   const services = testServices();
   await arrange(services);

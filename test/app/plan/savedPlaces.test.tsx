@@ -89,7 +89,7 @@ test('saving offline says so at once and keeps the form', async () => {
   await press('Save place');
 
   expect(
-    screen.getByText('Gym wasn’t saved. You’re offline. Connect and try again.'),
+    screen.getByText('Gym wasn’t saved. You were offline. Try again when you’re connected.'),
   ).toBeOnTheScreen();
   expect(screen.getByRole('button', { name: 'Save place' })).not.toBeBusy();
   expect(screen.getByLabelText('Label')).toHaveDisplayValue('Gym');

@@ -162,7 +162,7 @@ describe('a failed cancellation', () => {
     await press('Cancel ride');
     await setOnline(false);
     await press('Cancel ride');
-    expectShown(/^We couldn’t cancel it. You’re offline/);
+    expectShown(/^We couldn’t cancel it. You were offline/);
 
     await press('Keep my ride');
     expect(screen.queryByText(/couldn’t cancel|wasn’t saved/)).toBeNull();
