@@ -1,7 +1,7 @@
 import { HOUR_MS } from '@kitna/core';
 import { screen } from '@testing-library/react-native';
 import { button, storeRide } from '../booking/support';
-import { openBengaluru, pass, press, type } from '../plan/support';
+import { openBengaluru, advanceTime, press, type } from '../plan/support';
 import { backend, renderApp, setAppState } from '../support';
 import { go, NINE_IST, restartWithoutBackend, storeContacts } from './support';
 
@@ -27,7 +27,7 @@ const relaunchApp = async () => {
   await setAppState('active');
   await backend.setReachable(false);
   const { services } = await renderApp();
-  await pass(1000);
+  await advanceTime(1000);
   return services;
 };
 

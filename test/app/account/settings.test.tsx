@@ -7,7 +7,7 @@ import { SettingsScreen } from '../../../src/presentation/screens/settings/Setti
 import { darkColors, lightColors } from '../../../src/shared/theme';
 import { aPartner, COMMUTE } from '../../functions/support/samples';
 import { button, storeRide } from '../booking/support';
-import { holdNext, openBengaluru, pass, press, type } from '../plan/support';
+import { holdNext, openBengaluru, advanceTime, press, type } from '../plan/support';
 import { backend, refusal, renderApp, RIDER_ID, setOnline } from '../support';
 import { expectShown, go, openFromMenu, startAt, storeContacts } from './support';
 
@@ -60,7 +60,7 @@ test('a partner is unlinked and linked again', async () => {
   await go('Relink Koel');
   expectShown('Link Koel');
   await storeLink('linked', toIso(Date.now()));
-  await pass(1000);
+  await advanceTime(1000);
   expectShown('Linked');
   await storeLink('expired');
   expectShown('Link expired', 'Relink');
@@ -133,7 +133,7 @@ test('a deletion cut short after the session has ended is not called done', asyn
   await press('Delete everything');
   await backend.put(USER, undefined);
   fail(new Error('The line dropped'));
-  await pass(1000);
+  await advanceTime(1000);
   expectShown(/Sign in once more to finish\. If Kitna opens, delete the account again/);
 });
 
@@ -149,7 +149,7 @@ test('signing out stops every listener, and a link that arrives afterwards is no
   await openFromMenu('Sign out');
   await go('Sign out');
   await answer({ url: 'https://example.com/tripPage?t=secret' });
-  await pass(30_000);
+  await advanceTime(30_000);
   expect(backend.listenedPaths()).toEqual([]);
   expect(await riderKeys()).toEqual([]);
   expect(backend.callable('createShareLink')).toHaveBeenCalledTimes(1);

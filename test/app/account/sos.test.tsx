@@ -1,7 +1,7 @@
 import { MINUTE_MS, toIso, type Ride } from '@kitna/core';
 import { screen } from '@testing-library/react-native';
 import { button, storeRide } from '../booking/support';
-import { holdNext, openBengaluru, pass, press, type } from '../plan/support';
+import { holdNext, openBengaluru, advanceTime, press, type } from '../plan/support';
 import { backend, renderApp, RIDER_ID, setAppState, setOnline } from '../support';
 import { expectShown, go, NINE_IST, restartWithoutBackend, storeContacts } from './support';
 
@@ -60,9 +60,9 @@ describe('SOS', () => {
     await raiseSos();
     expect(dial.mock.calls).toEqual([['112']]);
 
-    await pass(10_000);
+    await advanceTime(10_000);
     await setAppState('background');
-    await pass(10_000);
+    await advanceTime(10_000);
     expect(sms.compose).not.toHaveBeenCalled();
     await setAppState('active');
     for (const fact of [LINK, PLATE, VEHICLE_SEEN])
@@ -83,7 +83,7 @@ describe('SOS', () => {
     await raiseSos();
     for (const state of ['inactive', 'active', 'inactive', 'background'] as const) {
       await setAppState(state);
-      await pass(state === 'active' ? 2000 : 6000);
+      await advanceTime(state === 'active' ? 2000 : 6000);
     }
     expect(sms.compose).not.toHaveBeenCalled();
     await setAppState('active');
@@ -95,7 +95,7 @@ describe('SOS', () => {
     await raiseSos();
     await setAppState('inactive');
     await setAppState('active');
-    await pass(4000);
+    await advanceTime(4000);
     expect(sms.compose).toHaveBeenCalledTimes(1);
   });
 
@@ -158,7 +158,7 @@ describe('SOS', () => {
     const { dial, sms } = await ride();
     dial.mockRejectedValue(new Error('No activity found'));
     await raiseSos();
-    await pass(10_000);
+    await advanceTime(10_000);
     expectShown(/The call wasn’t started.*dial 112/);
     expect(sms.compose).not.toHaveBeenCalled();
   });
@@ -219,7 +219,7 @@ describe('Share trip', () => {
     await storeRide({ status: 'assigned' });
     expect(createShareLink()).toHaveBeenCalledTimes(1);
     createShareLink().mockResolvedValue({ url: LINK });
-    await pass(30_000);
+    await advanceTime(30_000);
     expect(createShareLink()).toHaveBeenCalledTimes(2);
   });
 

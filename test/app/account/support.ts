@@ -1,5 +1,5 @@
 import { fireEvent, screen } from '@testing-library/react-native';
-import { pass, press } from '../plan/support';
+import { advanceTime, press } from '../plan/support';
 import { backend, renderApp, RIDER_ID } from '../support';
 
 export const NINE_IST = Date.parse('2027-01-08T03:30:00Z');
@@ -15,14 +15,14 @@ export const storeContacts = async (...names: string[]): Promise<void> => {
 /** Presses, and lets the screens finish moving. */
 export const go = async (name: string | RegExp): Promise<void> => {
   await press(name);
-  await pass(1000);
+  await advanceTime(1000);
 };
 
 export const openFromMenu = async (entry: string): Promise<void> => {
   await press('Open menu');
   // The drawer is unhidden by an animated prop, which the test renderer never gets.
   fireEvent.press(screen.getByLabelText(entry, { includeHiddenElements: true }));
-  await pass(1000);
+  await advanceTime(1000);
 };
 
 export const startAt = async (entry: string): Promise<void> => {

@@ -2,7 +2,7 @@ import { HOUR_MS, toIso, type Ride } from '@kitna/core';
 import { screen } from '@testing-library/react-native';
 import Papa from 'papaparse';
 import { expectShown, NINE_IST, openFromMenu, restartWithoutBackend } from '../account/support';
-import { button, storeRide, wait } from '../booking/support';
+import { button, storeRide, advanceTime } from '../booking/support';
 import { openBengaluru, press } from '../plan/support';
 import { backend, renderApp, RIDER_ID } from '../support';
 
@@ -104,7 +104,7 @@ describe('the month’s total', () => {
     await storeJanuaryRides(25);
     await openHistoryOffline();
     await backend.setReachable(true);
-    await wait(5000);
+    await advanceTime(5000);
     expectTotal('January, ₹2,500');
   });
 

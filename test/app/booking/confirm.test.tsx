@@ -4,7 +4,16 @@ import { syncClock } from '../../../src/infrastructure/clock';
 import { ConfirmScreen } from '../../../src/presentation/screens/confirm/ConfirmScreen';
 import { COMMUTE, INDIRANAGAR, KORAMANGALA, northOf } from '../../functions/support/samples';
 import { backend, refusal, renderScreen, RIDER_ID, setOnline } from '../support';
-import { aQuote, button, MOBILE, press, skip, storeMobile, storeRide, wait } from './support';
+import {
+  aQuote,
+  button,
+  MOBILE,
+  press,
+  skip,
+  storeMobile,
+  storeRide,
+  advanceTime,
+} from './support';
 
 jest.mock('expo-crypto', () => ({ randomUUID: jest.requireActual('node:crypto').randomUUID }));
 jest.useFakeTimers();
@@ -34,7 +43,7 @@ const openConfirm = async ({ trip = COMMUTE as Trip, prepare = storeMobile } = {
 
 const movePin = async (stopName: string, { lat, lng }: { lat: number; lng: number }) => {
   await act(async () => screen.getByTestId('map').props.onDragEnd({ lat, lng }));
-  await wait(1000);
+  await advanceTime(1000);
   await press(`Confirm ${stopName}`);
 };
 
@@ -65,7 +74,7 @@ test.each([-7, 7])('a phone clock %i minutes off refreshes once, at 120 s', asyn
   await skip(QUOTE_LIFETIME_MS - 3000);
   expect(getQuotes()).not.toHaveBeenCalled();
 
-  await wait(5000);
+  await advanceTime(5000);
   expect(getQuotes().mock.calls).toEqual([[{ ...COMMUTE, partnerId: 'neem' }]]);
   expect(button(/^Book for/)).toBeEnabled();
 });

@@ -3,7 +3,7 @@ import { watchPartnerLinks } from '../../../src/modules/partners';
 import { watchUser } from '../../../src/modules/profile';
 import { LinkPartnerScreen } from '../../../src/presentation/screens/link/LinkPartnerScreen';
 import { backend, renderScreen, RIDER_ID } from '../support';
-import { press, wait } from './support';
+import { press, advanceTime } from './support';
 
 jest.useFakeTimers();
 
@@ -14,7 +14,7 @@ const consentPage = () => screen.getByTestId('consent-page').props;
 
 const loadStores = async () => {
   const unsubscribes = [watchPartnerLinks(), watchUser()];
-  await wait(0);
+  await advanceTime(0);
   unsubscribes.forEach(unsubscribe => unsubscribe());
 };
 

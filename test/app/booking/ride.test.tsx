@@ -3,7 +3,7 @@ import { act, fireEvent, screen } from '@testing-library/react-native';
 import { COMMUTE } from '../../functions/support/samples';
 import { backend, refusal, renderApp, RIDER_ID, setAppState } from '../support';
 import { expectShown, NINE_IST, openRide } from './rideScreen';
-import { button, press, skip, storeRide, wait } from './support';
+import { button, press, skip, storeRide, advanceTime } from './support';
 
 jest.useFakeTimers();
 
@@ -101,12 +101,12 @@ test('a silent partner leaves the trip on screen, to be closed after 15 minutes'
   backend.callable('closeRide').mockResolvedValue({});
   await openRide({ status: 'on_trip', etaMin: 9, silentSince: toIso(NINE_IST) });
   await skip(14 * MINUTE_MS);
-  await wait(5000);
+  await advanceTime(5000);
   expectShown(/^No news since 09:00/);
   expectShown('KA 01 AB 1234');
   expect(screen.queryByText(/9 min|Close ride/)).toBeNull();
 
-  await wait(MINUTE_MS);
+  await advanceTime(MINUTE_MS);
   await press('Close ride');
   expect(backend.callable('closeRide')).not.toHaveBeenCalled();
   await press('Close ride');
@@ -117,10 +117,10 @@ test('a trip that its partner never ends can be closed 12 hours past its span', 
   await openRide({ status: 'on_trip', startedAt: toIso(NINE_IST) });
   await skip(13 * HOUR_MS - MINUTE_MS);
   await storeRide({ createdAt: toIso(NINE_IST), startedAt: toIso(NINE_IST) });
-  await wait(5000);
+  await advanceTime(5000);
   expect(screen.queryByRole('button', { name: 'Close ride' })).toBeNull();
 
-  await wait(MINUTE_MS);
+  await advanceTime(MINUTE_MS);
   expect(button('Close ride')).toBeOnTheScreen();
 });
 
@@ -172,7 +172,7 @@ test('the app opens on the active ride, and returns to it once when it ends in t
   await renderApp();
   await screen.findByRole('button', { name: 'Minimise' });
   await press('Minimise');
-  await wait(2000);
+  await advanceTime(2000);
   expect(button(/^Live ride: Arriving in 3 min/)).toBeOnTheScreen();
 
   await setAppState('background');
@@ -181,7 +181,7 @@ test('the app opens on the active ride, and returns to it once when it ends in t
   expectShown('₹162');
 
   await press('Done');
-  await wait(2000);
+  await advanceTime(2000);
   expect(button('Open menu')).toBeOnTheScreen();
   expect(screen.queryByRole('button', { name: /^Live ride/ })).toBeNull();
 });
@@ -191,12 +191,12 @@ test('news of a cancelled ride leaves the next one on screen', async () => {
   await renderApp();
   await storeRide({ id: 'earlier', status: 'cancelled', cancelledBy: 'rider' });
   await press('Done');
-  await wait(2000);
+  await advanceTime(2000);
   await storeRide({ status: 'arriving', etaMin: 3 });
-  await wait(2000);
+  await advanceTime(2000);
 
   await storeRide({ id: 'earlier', status: 'cancelled', cancelledBy: 'rider', cancelFee: 30 });
-  await wait(2000);
+  await advanceTime(2000);
 
   expectShown('Arriving in 3 min');
   expect(screen.queryByText(/₹30/)).toBeNull();

@@ -5,7 +5,7 @@ import { enableNetwork } from 'firebase/firestore';
 import { backend, renderApp, RIDER_ID, setAppState, setOnline } from '../support';
 import { onSnapshot } from '../support/firebase/firestore';
 import { expectShown, NINE_IST, openRide } from './rideScreen';
-import { press, skip, storeRide, wait } from './support';
+import { press, skip, storeRide, advanceTime } from './support';
 
 jest.useFakeTimers();
 
@@ -83,9 +83,9 @@ test('the ride is labelled offline while only its position listener is failing',
   await openRide({ status: 'searching', driver: undefined });
   await onSnapshot.withImplementation(failListener, () => storeRide({ status: 'assigned' }));
 
-  await wait(100);
+  await advanceTime(100);
   expectShown(/^Offline – last update at/);
-  await wait(5000);
+  await advanceTime(5000);
   expect(screen.queryByText(/^Offline/)).toBeNull();
 });
 
@@ -135,7 +135,7 @@ test('a stored ride is labelled offline when no snapshot arrives within 5 s of l
 
   await onSnapshot.withImplementation(ignoreListener, async () => {
     await renderApp();
-    await wait(5000);
+    await advanceTime(5000);
   });
 
   expectShown(/^Offline – last update at/);
@@ -145,7 +145,7 @@ test('a position received while the ride is minimised is available offline', asy
   await storeRide({ status: 'on_trip' });
   await renderApp();
   await press('Minimise');
-  await wait(2000);
+  await advanceTime(2000);
   await storePosition(12.95);
 
   await backend.setReachable(false);
@@ -158,11 +158,11 @@ test('listeners that end in an error are attached again', async () => {
   await storePosition(12.95);
   await onSnapshot.withImplementation(failListener, async () => {
     await openRide({ status: 'on_trip' });
-    await wait(100);
+    await advanceTime(100);
   });
   expectShown('No connection');
 
-  await wait(5000);
+  await advanceTime(5000);
   expect(vehicle()).toMatchObject({ lat: 12.95 });
   expect(screen.queryByText(/^Offline/)).toBeNull();
 });

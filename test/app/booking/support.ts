@@ -5,7 +5,7 @@ import { anOffer, aRide } from '../../functions/support/samples';
 import { backend, RIDER_ID } from '../support';
 import { advanceTime } from '../support/actions';
 
-export { advanceTime as wait, press } from '../support/actions';
+export { advanceTime, press } from '../support/actions';
 
 export const MOBILE = '9876543210';
 

@@ -3,7 +3,7 @@ import { screen } from '@testing-library/react-native';
 import { NOW, setUpPlanning } from '../later/support';
 import { backend, refusal, setOnline } from '../support';
 import { BOOK, renderConfirm } from './renderConfirm';
-import { button, press, storeRide, wait } from './support';
+import { button, press, storeRide, advanceTime } from './support';
 
 const UNKNOWN = /We don’t know yet/;
 const NOT_BOOKED = /Your ride was not booked/;
@@ -34,23 +34,23 @@ describe('when the connection drops after Book', () => {
   test.each(['searching', 'no_driver'])('a ride that arrives as %s opens', async status => {
     const { hasOpenedRide } = await bookAndLoseResponse();
     await storeRide({ status, createdAt: toIso(NOW) });
-    await wait(status === 'searching' ? 0 : MINUTE_MS);
+    await advanceTime(status === 'searching' ? 0 : MINUTE_MS);
     expect(hasOpenedRide()).toBe(true);
   });
 
   test('no ride after the server’s timeout means that none was booked', async () => {
     await storeRide({ id: 'earlier', status: 'cancelled', createdAt: toIso(NOW - DAY_MS) });
     await bookAndLoseResponse();
-    await wait(MINUTE_MS - 1000);
+    await advanceTime(MINUTE_MS - 1000);
     expect(screen.getByText(UNKNOWN)).toBeOnTheScreen();
-    await wait(1000);
+    await advanceTime(1000);
     expect(screen.getByText(NOT_BOOKED)).toBeOnTheScreen();
   });
 
   test('the outcome stays unknown until the rides can be read', async () => {
     await bookAndLoseResponse();
     await backend.setReachable(false);
-    await wait(1.5 * MINUTE_MS);
+    await advanceTime(1.5 * MINUTE_MS);
     expect(screen.getByText(UNKNOWN)).toBeOnTheScreen();
     await backend.setReachable(true);
     expect(screen.getByText(NOT_BOOKED)).toBeOnTheScreen();

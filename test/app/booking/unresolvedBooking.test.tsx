@@ -4,7 +4,7 @@ import { NOW, setUpPlanning } from '../later/support';
 import { holdNext } from '../plan/support';
 import { backend, refusal, renderApp } from '../support';
 import { BOOK, renderConfirm } from './renderConfirm';
-import { press, storeRide, wait } from './support';
+import { press, storeRide, advanceTime } from './support';
 
 const UNKNOWN = /We don’t know yet whether your ride was booked/;
 const NOT_BOOKED = /Your ride was not booked/;
@@ -28,12 +28,12 @@ describe('when the app is killed before `bookRide` responds', () => {
 
   test('Home shows the outcome as unknown until the rides can be read', async () => {
     await backend.setReachable(false);
-    await wait(2 * MINUTE_MS);
+    await advanceTime(2 * MINUTE_MS);
     expect(screen.getByText(UNKNOWN)).toBeOnTheScreen();
   });
 
   test('Home reports that no ride was booked after the server’s timeout', async () => {
-    await wait(MINUTE_MS);
+    await advanceTime(MINUTE_MS);
     expect(screen.getByText(NOT_BOOKED)).toBeOnTheScreen();
   });
 
@@ -44,7 +44,7 @@ describe('when the app is killed before `bookRide` responds', () => {
 
   test('a ride that ended meanwhile opens on its ending', async () => {
     await storeRide({ status: 'no_driver', createdAt: toIso(NOW), endedAt: toIso(NOW) });
-    await wait(2000);
+    await advanceTime(2000);
     expect(screen.getByText('No driver found')).toBeOnTheScreen();
   });
 });

@@ -3,7 +3,7 @@ import { toIso } from '@kitna/core';
 import { createScheduledRide, parseIst } from '../../core/commuteSamples';
 import { anOffer } from '../../functions/support/samples';
 import { expectShown, go, openFromMenu } from '../account/support';
-import { pass } from '../plan/support';
+import { advanceTime } from '../plan/support';
 import { backend, renderApp, setAppState, setOnline } from '../support';
 import { getRouteName, setUpCommuter, storeCommute, storePastRides, storeRide } from './support';
 
@@ -35,7 +35,7 @@ const countRequests = () => backend.callable('getQuotes').mock.calls.length;
 const renderHomeAt = async text => {
   jest.setSystemTime(parseIst(text));
   await renderApp();
-  await pass(1000);
+  await advanceTime(1000);
 };
 
 beforeEach(async () => {
@@ -53,7 +53,7 @@ test('shows the lowest auto and cab fares, and the usual ride', async () => {
 test('appears 45 minutes before the departure, and requests nothing earlier', async () => {
   await renderHomeAt('Mon 07:44:45');
   expect([screen.queryByText(TITLE), countRequests()]).toEqual([null, 0]);
-  await pass(15_000);
+  await advanceTime(15_000);
   expectShown(TITLE);
 });
 
@@ -65,9 +65,9 @@ test('opens Compare on the same search', async () => {
 
 test('refreshes once in each quote lifetime', async () => {
   await renderHomeAt('Mon 08:00');
-  await pass(115_000);
+  await advanceTime(115_000);
   expect(countRequests()).toBe(1);
-  await pass(10_000);
+  await advanceTime(10_000);
   expect(countRequests()).toBe(2);
 });
 
@@ -77,7 +77,7 @@ test.each([
 ])('does not refresh %s', async (_, hideHome) => {
   await renderHomeAt('Mon 08:00');
   await hideHome();
-  await pass(130_000);
+  await advanceTime(130_000);
   expect(countRequests()).toBe(1);
 });
 

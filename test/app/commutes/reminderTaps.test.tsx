@@ -3,7 +3,7 @@ import { screen } from '@testing-library/react-native';
 import { createScheduledRide, parseIst } from '../../core/commuteSamples';
 import { aRide } from '../../functions/support/samples';
 import { expectShown, go } from '../account/support';
-import { comparedTrip, pass } from '../plan/support';
+import { comparedTrip, advanceTime } from '../plan/support';
 import { RIDER_ID, backend, renderApp, setOnline } from '../support';
 import {
   OUTWARD_PAYLOAD,
@@ -102,7 +102,7 @@ describe('in a closed app, a reminder', () => {
 
   const launchFromReminder = async () => {
     await renderApp({ services: createLaunchServices() });
-    await pass(1000);
+    await advanceTime(1000);
   };
 
   test('opens Compare', async () => {

@@ -10,7 +10,7 @@ import {
   createCompletedRide,
   parseIst,
 } from '../../core/commuteSamples';
-import { openBengaluru, pass, press } from '../plan/support';
+import { openBengaluru, advanceTime, press } from '../plan/support';
 import { RIDER_ID, backend, testServices } from '../support';
 
 export const getCommutePath = (id = '1') => `users/${RIDER_ID}/commutes/${id}`;
@@ -68,7 +68,7 @@ export const OUTWARD_PAYLOAD = {
 export const tapReminder = async (services, payload: unknown = OUTWARD_PAYLOAD) => {
   const [onTap] = services.notifications.subscribeToTaps.mock.lastCall;
   await act(async () => onTap(payload));
-  await pass(1000);
+  await advanceTime(1000);
 };
 
 /** Returns the services of a phone on which a tap on the outward reminder launches the app. */

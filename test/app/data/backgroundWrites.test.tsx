@@ -5,7 +5,7 @@ import { useMobileNumber } from '../../../src/shared/components/booking/useMobil
 import { Button } from '../../../src/shared/components/ui';
 import { expectShown, go } from '../account/support';
 import { MOBILE, storeRide } from '../booking/support';
-import { openBengaluru, pass, press, type } from '../plan/support';
+import { openBengaluru, advanceTime, press, type } from '../plan/support';
 import { backend, refusal, renderApp, renderScreen } from '../support';
 import { delayReads, sleep } from './support';
 
@@ -33,11 +33,11 @@ const rateAndLeave = async (error: Error) => {
 describe('a rating that fails after Done', () => {
   beforeEach(async () => {
     await rateAndLeave(refusal('rate_limited'));
-    await pass(RESPONSE_DELAY_MS);
+    await advanceTime(RESPONSE_DELAY_MS);
   });
 
   test('is reported over Home until the rider responds', async () => {
-    await pass(60_000);
+    await advanceTime(60_000);
     expectShown('Where to?', NOT_SAVED);
   });
 
@@ -65,21 +65,21 @@ test('a rating that fails just before Done is still reported over Home', async (
 
 test('a rating whose response is lost is reported as unknown', async () => {
   await rateAndLeave(new Error('The connection was reset.'));
-  await pass(RESPONSE_DELAY_MS);
+  await advanceTime(RESPONSE_DELAY_MS);
   expectShown(/Your rating may or may not have been saved/);
 });
 
 test('a lost response is not reported if the ride shows the rating', async () => {
   await rateAndLeave(new Error('The connection was reset.'));
   await completeRide({ rating: 4 });
-  await pass(RESPONSE_DELAY_MS);
+  await advanceTime(RESPONSE_DELAY_MS);
   expect(screen.queryByText(/Your rating/)).toBeNull();
 });
 
 test('a failure that arrives after a sign-out is not shown', async () => {
   await rateAndLeave(refusal('rate_limited'));
   await act(signOut);
-  await pass(RESPONSE_DELAY_MS);
+  await advanceTime(RESPONSE_DELAY_MS);
   expect(screen.queryByText(/Your rating/)).toBeNull();
 });
 
@@ -93,6 +93,6 @@ test('the mobile number given for a booking is reported if it cannot be saved', 
   await press('Book');
   await type('Mobile number', MOBILE);
   await press('Save and book');
-  await pass(8000);
+  await advanceTime(8000);
   expectShown(/Your mobile number wasn’t saved/);
 });

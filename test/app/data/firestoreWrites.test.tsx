@@ -1,7 +1,7 @@
 import { screen } from '@testing-library/react-native';
 import { contactPath, expectShown, go, startAt, storeContacts } from '../account/support';
 import { button, MOBILE, storeMobile } from '../booking/support';
-import { openBengaluru, pass, placePath, press, type, WORK } from '../plan/support';
+import { openBengaluru, advanceTime, placePath, press, type, WORK } from '../plan/support';
 import { backend, RIDER_ID, setOnline } from '../support';
 import {
   delayReads,
@@ -64,10 +64,10 @@ test.each([
   const before = backend.read(path);
   delayReads();
   await submit();
-  await pass(ATTEMPT_TIMEOUT_MS);
+  await advanceTime(ATTEMPT_TIMEOUT_MS);
   expectShown(new RegExp(message));
 
-  await pass(60_000);
+  await advanceTime(60_000);
   expect(backend.read(path)).toBe(before);
 });
 
@@ -77,8 +77,8 @@ test.each([
 ])('a new contact is saved when the commit’s response %s', async (_name, respond) => {
   loseCommitResponses(respond);
   await addContact();
-  await pass(ATTEMPT_TIMEOUT_MS);
-  await pass(1000);
+  await advanceTime(ATTEMPT_TIMEOUT_MS);
+  await advanceTime(1000);
   expect(screen.getAllByRole('button', { name: /^Edit Dev/ })).toHaveLength(1);
 });
 
@@ -92,8 +92,8 @@ test('a commit that succeeds after the first timeout is done', async () => {
     sleep(SLOW_RESPONSE_MS).then(applyWrites),
   );
   await deleteContact();
-  await pass(SLOW_RESPONSE_MS);
-  await pass(1000);
+  await advanceTime(SLOW_RESPONSE_MS);
+  await advanceTime(1000);
   expectShown('No trusted contacts yet');
 });
 
@@ -107,7 +107,7 @@ test('a commit that conflicts with another phone’s is applied to the new data'
   backend.transport.commit.mockImplementationOnce(applyWrites => sleep(1000).then(applyWrites));
   await addContact();
   await storeContacts('Amma', 'Bina');
-  await pass(1000);
+  await advanceTime(1000);
   expect([2, 3].map(id => backend.read(contactPath(id))?.name)).toEqual(['Bina', 'Dev']);
 });
 
@@ -115,7 +115,7 @@ describe('when a commit is sent and nothing responds', () => {
   beforeEach(async () => {
     backend.transport.commit.mockImplementation(neverResolve);
     await deleteContact();
-    await pass(2 * ATTEMPT_TIMEOUT_MS);
+    await advanceTime(2 * ATTEMPT_TIMEOUT_MS);
   });
 
   test('the outcome is shown as unknown', () => {
@@ -146,7 +146,7 @@ test('a failure is shown after its dialog has been hidden', async () => {
   delayReads();
   await deleteContact();
   await press('Hide');
-  await pass(ATTEMPT_TIMEOUT_MS);
+  await advanceTime(ATTEMPT_TIMEOUT_MS);
   expectShown(/Amma wasn’t deleted/);
 });
 
@@ -154,7 +154,7 @@ test('a save that fails after its form has closed can be retried', async () => {
   backend.transport.read.mockImplementationOnce(neverResolve);
   await addContact();
   await go('Back');
-  await pass(ATTEMPT_TIMEOUT_MS);
+  await advanceTime(ATTEMPT_TIMEOUT_MS);
   await press('Try again');
   expect(backend.read(contactPath(2))).toEqual({ name: 'Dev', phone: '9123456789' });
 });

@@ -2,7 +2,7 @@ import { collection, enableNetwork, onSnapshot } from 'firebase/firestore';
 import { subscribeToQuery } from '../../../src/infrastructure/liveQuery';
 import { watchReconnection } from '../../../src/infrastructure/reconnect';
 import { getServices, provideServices } from '../../../src/infrastructure/services';
-import { pass } from '../plan/support';
+import { advanceTime } from '../plan/support';
 import { backend, setAppState, testServices } from '../support';
 
 const PUNE = { id: 'pune', name: 'Pune' };
@@ -23,7 +23,7 @@ const subscribeToCities = async (getCachedData?: () => object[]) => {
   const onResult = jest.fn();
   const cities = collection(getServices().firestore, 'cities');
   unsubscribes.push(subscribeToQuery(cities, { onResult, getCachedData }));
-  await pass(0);
+  await advanceTime(0);
   return onResult;
 };
 
@@ -57,9 +57,9 @@ test('with no connection and no copy, the query has failed', async () => {
 test('a query that gets no snapshot fails after 5 s', async () => {
   jest.mocked(onSnapshot).mockReturnValueOnce(() => {});
   const onResult = await subscribeToCities();
-  await pass(4999);
+  await advanceTime(4999);
   expect(onResult).not.toHaveBeenCalled();
-  await pass(1);
+  await advanceTime(1);
   expect(onResult).toHaveBeenLastCalledWith({ status: 'failed' });
 });
 
@@ -69,7 +69,7 @@ test('a listener that Firestore terminates is attached again', async () => {
     return () => {};
   });
   const onResult = await subscribeToCities();
-  await pass(5000);
+  await advanceTime(5000);
   expect(onResult.mock.calls.map(([{ status }]) => status)).toEqual(['failed', 'live']);
 });
 
@@ -90,9 +90,9 @@ describe('on returning to the app', () => {
     const onResult = await subscribeToCities();
     await suspendApp(20_000);
     await backend.setReachable(false);
-    await pass(1000);
+    await advanceTime(1000);
     await backend.setReachable(true);
-    await pass(10_000);
+    await advanceTime(10_000);
     expect(onResult.mock.calls.map(([{ status }]) => status)).toEqual(['live', 'live']);
   });
 
@@ -100,7 +100,7 @@ describe('on returning to the app', () => {
     const onResult = await subscribeToCities();
     await suspendApp(20_000);
     await backend.setReachable(false);
-    await pass(5000);
+    await advanceTime(5000);
     expect(onResult).toHaveBeenLastCalledWith({ status: 'cached', data: [PUNE] });
   });
 });

@@ -1,7 +1,7 @@
 import { screen } from '@testing-library/react-native';
 import { Platform, StyleSheet } from 'react-native';
 import type { ReactTestInstance } from 'react-test-renderer';
-import { openBengaluru, pass, press } from '../plan/support';
+import { openBengaluru, advanceTime, press } from '../plan/support';
 import { renderApp } from '../support';
 
 jest.mock('react-native-reanimated', () => ({
@@ -20,7 +20,7 @@ beforeEach(async () => {
   await openBengaluru();
   await renderApp();
   await press('Where to?');
-  await pass(1000);
+  await advanceTime(1000);
 });
 
 test('with reduced motion, a covered map is not under `display: none`', () => {

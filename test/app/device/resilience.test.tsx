@@ -3,7 +3,7 @@ import { act, screen } from '@testing-library/react-native';
 import { hide as hideSplash } from 'expo-splash-screen';
 import { chooseTheme } from '../../../src/shared/theme';
 import { button, storeRide } from '../booking/support';
-import { openBengaluru, pass, press } from '../plan/support';
+import { openBengaluru, advanceTime, press } from '../plan/support';
 import { renderApp, setAppState, testServices } from '../support';
 
 jest.mock('expo-splash-screen');
@@ -43,7 +43,7 @@ describe('a render error', () => {
   test('on one screen leaves the others working', async () => {
     await openBrokenRide();
     await press('Back');
-    await pass(1000);
+    await advanceTime(1000);
     expect(button('Open menu')).toBeOnTheScreen();
   });
 

@@ -4,7 +4,7 @@ import { Linking } from 'react-native';
 import { HelpScreen } from '../../../src/presentation/screens/help/HelpScreen';
 import { expectShown, NINE_IST } from '../account/support';
 import { button } from '../booking/support';
-import { pass, press } from '../plan/support';
+import { advanceTime, press } from '../plan/support';
 import { backend, refusal, renderScreen, setOnline } from '../support';
 import { prepareHelp, SENT_AT, storeComplaint, storeCompletedRide, storeSupport } from './support';
 
@@ -119,7 +119,7 @@ describe('a complaint', () => {
   test('becomes overdue while the screen is open, and can then be escalated', async () => {
     await storeComplaint(SENT);
     await renderHelp();
-    await pass(2 * MINUTE_MS);
+    await advanceTime(2 * MINUTE_MS);
     expectShown('The answer is overdue');
     expect(button('Escalate')).toBeEnabled();
   });

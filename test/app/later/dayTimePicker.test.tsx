@@ -3,7 +3,7 @@ import { act, fireEvent, screen, within } from '@testing-library/react-native';
 import { syncClock } from '../../../src/infrastructure/clock';
 import { WHEEL_ROW_HEIGHT } from '../../../src/shared/components/time/WheelScroller';
 import { DepartureSheet } from '../../../src/shared/components/trip/DepartureSheet';
-import { pass } from '../plan/support';
+import { advanceTime } from '../plan/support';
 import { renderScreen } from '../support';
 import {
   NOW,
@@ -37,7 +37,7 @@ const dragToRow = async (label, rowIndex) => {
   await fireWheelEvent(label, 'scrollBeginDrag');
   await scrollToRow(label, rowIndex);
   await fireWheelEvent(label, 'scrollEndDrag');
-  await pass(200);
+  await advanceTime(200);
 };
 
 test('starts at the earliest time that leaves five minutes to book', async () => {
@@ -100,7 +100,7 @@ test('an animation that stalls on the way to a tapped row changes nothing', asyn
   await renderSheet();
   await selectOptions({ Hour: '20' });
   await scrollToRow('Hour', 14);
-  await pass(200);
+  await advanceTime(200);
   expect(getWheelValues()).toEqual(['Today', '20', '05']);
 });
 

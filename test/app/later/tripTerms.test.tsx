@@ -3,7 +3,7 @@ import { compareFares } from '../../../src/modules/quotes';
 import { CompareScreen } from '../../../src/presentation/screens/compare/CompareScreen';
 import { COMMUTE } from '../../functions/support/samples';
 import { storeRide } from '../booking/support';
-import { comparedTrip, pass, press } from '../plan/support';
+import { comparedTrip, advanceTime, press } from '../plan/support';
 import { renderApp, renderScreen, testServices } from '../support';
 import { getWheelValues, selectOptions, setUpPlanning, toIsoFromIst } from './support';
 
@@ -17,7 +17,7 @@ const planTrip = async (rideTypeName, dropLabel) => {
 };
 
 const changeDrop = async dropLabel => {
-  await pass(1000);
+  await advanceTime(1000);
   await press(/Change stops$/);
   await press(dropLabel);
 };

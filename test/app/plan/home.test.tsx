@@ -14,7 +14,7 @@ import {
   comparedTrip,
   holdNext,
   openBengaluru,
-  pass,
+  advanceTime,
   placePath,
   press,
   type,
@@ -37,7 +37,7 @@ const choosePickup = async (name: string) => {
   await press(/^Pickup:/);
   await type('Pickup', name);
   await press(new RegExp(`^${name}`));
-  await pass(1000);
+  await advanceTime(1000);
 };
 
 const leaveFor = async (ms: number) => {
@@ -58,7 +58,7 @@ describe('the pickup', () => {
     const sendFix = await startWithSlowGps();
     expect(screen.getByText('Finding your location…')).toBeOnTheScreen();
 
-    await pass(4999);
+    await advanceTime(4999);
     expect(screen.getByText('Enter pickup')).toBeOnTheScreen();
     expect(screen.getByText(/We couldn’t find you/)).toBeOnTheScreen();
     expect(screen.queryByText('Not yet in your city')).toBeNull();
@@ -72,7 +72,7 @@ describe('the pickup', () => {
     const sendFirstFix = holdNext(services.location.position);
     holdNext(services.location.position);
     await renderApp({ services });
-    await pass(5000);
+    await advanceTime(5000);
     await press('Try again');
 
     await sendFirstFix(INDIRANAGAR);
@@ -179,19 +179,19 @@ describe('nearby vehicles', () => {
   test('are asked for every 15 s, only while Home is visible and the app in front', async () => {
     const nearby = backend.callable('nearbyVehicles');
     await renderApp();
-    await pass(14_900);
+    await advanceTime(14_900);
     expect(nearby.mock.calls).toEqual([[INDIRANAGAR]]);
-    await pass(100);
+    await advanceTime(100);
     expect(nearby).toHaveBeenCalledTimes(2);
 
     await setAppState('background');
-    await pass(31_000);
+    await advanceTime(31_000);
     expect(nearby).toHaveBeenCalledTimes(2);
     await setAppState('active');
     expect(nearby).toHaveBeenCalledTimes(3);
 
     await press('Where to?');
-    await pass(31_000);
+    await advanceTime(31_000);
     expect(nearby).toHaveBeenCalledTimes(3);
   });
 
@@ -199,9 +199,9 @@ describe('nearby vehicles', () => {
     const nearby = backend.callable('nearbyVehicles');
     nearby.mockResolvedValue({ vehicles: [], retryAfterMs: 60_000 });
     await renderApp();
-    await pass(59_000);
+    await advanceTime(59_000);
     expect(nearby).toHaveBeenCalledTimes(1);
-    await pass(1000);
+    await advanceTime(1000);
     expect(nearby).toHaveBeenCalledTimes(2);
   });
 

@@ -2,7 +2,7 @@ import { screen, within } from '@testing-library/react-native';
 import { Image, StyleSheet } from 'react-native';
 import { northOf } from '../../functions/support/samples';
 import { backend, INDIRANAGAR, renderApp } from '../support';
-import { openBengaluru, pass, placePath, press, type } from './support';
+import { openBengaluru, advanceTime, placePath, press, type } from './support';
 
 beforeEach(async () => {
   await openBengaluru();
@@ -35,7 +35,7 @@ describe('Add Home', () => {
   test('returns to Home on Back', async () => {
     await press('Add Home');
     await press('Back');
-    await pass(1000);
+    await advanceTime(1000);
     expect(screen.getByRole('button', { name: 'Where to?' })).toBeOnTheScreen();
   });
 });

@@ -2,7 +2,16 @@ import { screen } from '@testing-library/react-native';
 import { runTransaction } from 'firebase/firestore';
 import { SavedPlaceScreen } from '../../../src/presentation/screens/savedPlaces/SavedPlaceScreen';
 import { backend, renderApp, renderScreen, setOnline } from '../support';
-import { dragMapTo, found, openBengaluru, pass, placePath, press, type, WORK } from './support';
+import {
+  dragMapTo,
+  found,
+  openBengaluru,
+  advanceTime,
+  placePath,
+  press,
+  type,
+  WORK,
+} from './support';
 
 const transact = jest.mocked(runTransaction);
 
@@ -22,7 +31,7 @@ const fillIn = async (label: string) => {
 
 const save = async () => {
   await press('Save place');
-  await pass(1000);
+  await advanceTime(1000);
 };
 
 test('an approximate place is saved under its own name, at the pin that the rider checked', async () => {

@@ -11,7 +11,7 @@ import {
   found,
   holdNext,
   openBengaluru,
-  pass,
+  advanceTime,
   placePath,
   press,
   type,
@@ -67,7 +67,7 @@ test('a failed search is not shown as an empty one, and can be tried again', asy
   expect(screen.queryByText('No places found')).toBeNull();
 
   await press('Try again');
-  await pass(300);
+  await advanceTime(300);
   expect(screen.getByText('No places found')).toBeOnTheScreen();
 });
 
@@ -102,9 +102,9 @@ test('an abandoned swap leaves the pickup on Home unchanged', async () => {
   await press(/Change stops$/);
   await press('Swap stops');
   await press('Back');
-  await pass(1000);
+  await advanceTime(1000);
   await press('Back');
-  await pass(1000);
+  await advanceTime(1000);
 
   expect(screen.getByRole('button', { name: /^Pickup: Near Indiranagar/ })).toBeOnTheScreen();
 });
@@ -123,7 +123,7 @@ test('a rental with no drop can be compared again from the current location', as
   await renderApp();
   await press(/^Pickup:/);
   await press('Work');
-  await pass(1000);
+  await advanceTime(1000);
   await press('Rental', 'radio');
   await press('Compare rentals');
   await press('Compare fares');
@@ -166,7 +166,7 @@ test.each([
   placeSearch().mockImplementation(lookup);
   await press('Pin on map');
   await dragMapTo(PIN);
-  await pass(3000);
+  await advanceTime(3000);
   expect(screen.getByTestId('map').props).toMatchObject({ focus: [INDIRANAGAR], focusKey: 0 });
 
   await press('Confirm drop');
@@ -196,7 +196,7 @@ test('a pin adjusted on Confirm is compared after going back', async () => {
     .mockImplementation(async ({ partnerId }) => (partnerId ? reply : [opening, reply]));
   await renderApp();
   await press('Work');
-  await pass(1000);
+  await advanceTime(1000);
   await press(/Neem Cabs/);
   await press(/Adjust drop pin$/);
   await dragMapTo(PIN);

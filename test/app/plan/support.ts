@@ -3,7 +3,7 @@ import { act, fireEvent, screen } from '@testing-library/react-native';
 import { backend, RIDER_ID } from '../support';
 import { advanceTime } from '../support/actions';
 
-export { advanceTime as pass, press } from '../support/actions';
+export { advanceTime, press } from '../support/actions';
 
 export const BENGALURU = { name: 'Bengaluru', center: { lat: 12.97, lng: 77.59 }, radiusKm: 40 };
 export const WORK = { kind: 'work', label: 'Work', lat: 12.98, lng: 77.73, address: 'Whitefield' };

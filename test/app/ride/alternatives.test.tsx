@@ -21,7 +21,7 @@ import {
   pressAndNavigate,
   SEARCHING,
   storeRide,
-  wait,
+  advanceTime,
   waitForQuotes,
 } from './support';
 
@@ -75,7 +75,7 @@ describe('on an ending', () => {
   test('the fares are refreshed when they expire', async () => {
     await openRideWithQuotes(NO_DRIVER);
     mockQuotes(() => [createQuote('Koel', 390)]);
-    await wait(QUOTE_LIFETIME_MS);
+    await advanceTime(QUOTE_LIFETIME_MS);
 
     expect(getListedPartners()).toEqual(['Koel']);
   });
@@ -147,10 +147,10 @@ describe('on Searching', () => {
 
   test('the fares are requested and shown only after 45 s', async () => {
     await openRide(SEARCHING);
-    await wait(44_000);
+    await advanceTime(44_000);
     expect(backend.callable('getQuotes')).not.toHaveBeenCalled();
 
-    await wait(1000);
+    await advanceTime(1000);
     await waitForQuotes();
     expect(getListedPartners()).toEqual(EXPECTED_PARTNERS);
   });

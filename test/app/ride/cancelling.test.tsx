@@ -15,7 +15,7 @@ import {
   queryButton,
   SEARCHING,
   storeRide,
-  wait,
+  advanceTime,
 } from './support';
 
 const confirmCancellation = async (confirmLabel = 'Cancel ride') => {
@@ -56,10 +56,10 @@ describe('a cancellation that the partner has not confirmed', () => {
   test('can be closed after 2 minutes, with a warning', async () => {
     const closeRide = backend.callable('closeRide').mockResolvedValue({});
     await openRide({ ...SEARCHING, cancellation: PENDING });
-    await wait(2 * MINUTE_MS - 5000);
+    await advanceTime(2 * MINUTE_MS - 5000);
     expect(queryButton('Close ride')).toBeNull();
 
-    await wait(5000);
+    await advanceTime(5000);
     await press('Close ride');
     expectShown(/^A driver may still come. We’ll keep trying/);
     await press('Close ride');
@@ -194,7 +194,7 @@ describe('a cancellation that gets no response', () => {
   });
 
   test('has failed if the ride is unchanged after the server’s timeout', async () => {
-    await wait(MINUTE_MS);
+    await advanceTime(MINUTE_MS);
 
     expectShown('Your ride is still on');
     expectShown(/did not get through/);
@@ -202,7 +202,7 @@ describe('a cancellation that gets no response', () => {
 
   test('stays unknown while the server is unreachable', async () => {
     await backend.setReachable(false);
-    await wait(2 * MINUTE_MS);
+    await advanceTime(2 * MINUTE_MS);
 
     expectShown('We don’t know yet');
   });

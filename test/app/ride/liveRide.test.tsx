@@ -15,7 +15,7 @@ import {
   queryButton,
   SEARCHING,
   storeRide,
-  wait,
+  advanceTime,
 } from './support';
 
 describe('no driver at the deadline, with a fee to cancel', () => {
@@ -86,7 +86,7 @@ test('a partner that is silent from arriving leaves SOS on screen, and the ride 
 
 test('a ride that the server has stopped updating says since when', async () => {
   await openRide({ status: 'arriving' });
-  await wait(90_000);
+  await advanceTime(90_000);
 
   expectShown('No news since 09:00. This may be out of date.');
 });

@@ -1,11 +1,11 @@
 import { toIso, type Ride } from '@kitna/core';
 import { screen } from '@testing-library/react-native';
 import { NINE_IST } from '../booking/rideScreen';
-import { aQuote, press, storeMobile, storeRide, wait } from '../booking/support';
+import { aQuote, press, storeMobile, storeRide, advanceTime } from '../booking/support';
 import { backend, renderApp } from '../support';
 
 export { expectShown, NINE_IST, openRide } from '../booking/rideScreen';
-export { button, press, storeRide, wait } from '../booking/support';
+export { button, press, storeRide, advanceTime } from '../booking/support';
 export { holdNext } from '../plan/support';
 
 const TRANSITION_MS = 2000;
@@ -22,7 +22,7 @@ export const CANCELLED: Partial<Ride> = { status: 'cancelled', cancelledBy: 'rid
 export const NO_DRIVER: Partial<Ride> = { status: 'no_driver', driver: undefined };
 export const PENDING = { state: 'pending', requestedAt: toIso(NINE_IST) } as const;
 
-export const waitForQuotes = () => wait(100);
+export const waitForQuotes = () => advanceTime(100);
 
 export const queryButton = (name: string | RegExp) => screen.queryByRole('button', { name });
 
@@ -78,10 +78,10 @@ export const launchOnRide = async (fields: Partial<Ride>) => {
   await storeMobile();
   await storeRide(fields);
   await renderApp();
-  await wait(TRANSITION_MS);
+  await advanceTime(TRANSITION_MS);
 };
 
 export const pressAndNavigate = async (name: string | RegExp) => {
   await press(name);
-  await wait(TRANSITION_MS);
+  await advanceTime(TRANSITION_MS);
 };
