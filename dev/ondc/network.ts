@@ -147,6 +147,13 @@ const registerSeller: RequestHandler<{ partnerId: string }> = ({ params, body = 
   response.json(ACK);
 };
 
+/** Changes the options of every seller, and keeps its habits. */
+const updateSellers: RequestHandler = ({ body }, response) => {
+  const options = sellerOptionsSchema.parse(body);
+  for (const [partnerId, seller] of sellers) sellers.set(partnerId, { ...seller, ...options });
+  response.json(ACK);
+};
+
 /** What the sellers have received and are doing for one rider. */
 export interface SellerActivity {
   isAlertingDrivers: boolean;
@@ -159,6 +166,7 @@ complaintEvents.on('reply', pushIssueStatus);
 /** ONDC in small: a registry, a gateway and the sellers, all signing and checking for real. */
 export const ondcNetwork = Router()
   .put('/registry/sellers/:partnerId', json({ type: '*/*', limit: '1mb' }), registerSeller)
+  .put('/registry/sellers', json({ type: '*/*' }), updateSellers)
   .post('/orders', json(), ({ body }, response) => {
     restoreOrder(body);
     response.json(ACK);

@@ -23,6 +23,12 @@ export const addSeller = async (
   await db.doc(`partners/${id}`).set(partner);
 };
 
+/** By default a seller sends one callback at a time, so under load its own queue makes them late. */
+export const enableConcurrentCallbacks = (): Promise<unknown> =>
+  control('PUT', '/ondc/registry/sellers', {
+    connectionCount: Math.floor(CONNECTION_COUNT / sellers.size),
+  });
+
 /** Makes these sellers the city's only partners. They replace the usual stand-in sellers. */
 export const staffBengaluruWithSellers = async (sellerCount: number): Promise<string[]> => {
   const usualIds = [...sellers.keys()];

@@ -2,6 +2,7 @@ import { setTimeout as sleep } from 'node:timers/promises';
 import { MINUTE_MS, RIDE_STATUSES, SECOND_MS, isUnfinished, type Ride } from '@kitna/core';
 import type { BookingView } from '../../dev/partners/controlRoutes';
 import type { Figure } from '../bench/figure';
+import { enableConcurrentCallbacks } from '../ondc/sellerControls';
 import { getRefusalReason } from '../support/httpClient';
 import { mapConcurrently } from '../support/mapConcurrently';
 import { fetchBookings } from '../support/partners';
@@ -81,6 +82,7 @@ const formatStatusCounts = (outcomes: Outcome[]): string =>
   }).join(', ');
 
 export const stressRides = async ({ singleProcess }: TestStack): Promise<Figure[]> => {
+  await enableConcurrentCallbacks();
   const simulations = await mapConcurrently(
     Array(RIDE_COUNT).keys(),
     SETUP_CONCURRENCY,
